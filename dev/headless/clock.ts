@@ -1,0 +1,59 @@
+import type { ClockPort } from '../../src/ports/clock';
+
+interface Timer {
+  dueMs: number;
+  periodMs: number | null;
+  run: () => void;
+}
+
+/** A clock that moves only when told to. */
+export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
+  const timers = new Set<Timer>();
+  let monoMs = 0;
+  let wallOffsetMs = startMs;
+
+  function add(delayMs: number, periodMs: number | null, run: () => void) {
+    const timer = { dueMs: monoMs + Math.max(0, delayMs), periodMs, run };
+    timers.add(timer);
+    return () => void timers.delete(timer);
+  }
+
+  function nextDue(untilMs: number): Timer | null {
+    let next: Timer | null = null;
+    for (const timer of timers) {
+      if (timer.dueMs <= untilMs && (!next || timer.dueMs < next.dueMs)) next = timer;
+    }
+    return next;
+  }
+
+  const port: ClockPort = {
+    nowMs: () => wallOffsetMs + monoMs,
+    monoMs: () => monoMs,
+    after: (delayMs, run) => add(delayMs, null, run),
+    every: (periodMs, run) => add(periodMs, periodMs, run),
+    breathe: () => Promise.resolve(),
+  };
+
+  return {
+    ...port,
+
+    /** Lets time pass, running each timer at its moment. */
+    advance(elapsedMs: number): void {
+      const untilMs = monoMs + elapsedMs;
+      for (let timer = nextDue(untilMs); timer; timer = nextDue(untilMs)) {
+        monoMs = timer.dueMs;
+        if (timer.periodMs === null) timers.delete(timer);
+        else timer.dueMs += timer.periodMs;
+        timer.run();
+      }
+      monoMs = untilMs;
+    },
+
+    /** Sets the phone's clock, as a user or a network would. */
+    setWall(nowMs: number): void {
+      wallOffsetMs = nowMs - monoMs;
+    },
+  };
+}
+
+export type ManualClock = ReturnType<typeof createManualClock>;

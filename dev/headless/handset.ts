@@ -1,0 +1,89 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Fix } from '../../src/domain/fix/fix';
+import type { ClockPort } from '../../src/ports/clock';
+import type { Battery } from '../../src/ports/device';
+import type { MotionSample } from '../../src/ports/motion';
+import type { Notification } from '../../src/ports/notifications';
+import type { Grant, PermissionKind } from '../../src/ports/permissions';
+import type { BackgroundGps } from '../../src/ports/position';
+import { createEmitter } from '../../src/services/emitter';
+
+/** What the world does to the phone. Tests and the simulator's panel set these. */
+export interface Conditions {
+  foreground: boolean;
+  connected: boolean;
+  battery: Battery | null;
+  diskFull: boolean;
+  /** Media volume, from 0 to 1. */
+  volume: number;
+  exactAlarms: boolean;
+  batteryOptimised: boolean;
+  chartToken: 'good' | 'refused' | 'missing';
+  grants: Record<PermissionKind, Grant>;
+}
+
+/** What the app has made the phone do. */
+export interface Outputs {
+  backgroundGps: BackgroundGps;
+  keptAlive: boolean;
+  motionIntervalMs: number | null;
+  awakeTags: string[];
+  brightness: number | null;
+  systemBars: string | null;
+  hapticAlerts: number;
+  /** The name of the sound that is playing. */
+  sound: string | null;
+  vibrating: boolean;
+  notifications: Notification[];
+  settingsOpened: string | null;
+}
+
+const FAIR: Conditions = {
+  foreground: true,
+  connected: true,
+  battery: { pct: 86, charging: true },
+  diskFull: false,
+  volume: 1,
+  exactAlarms: true,
+  batteryOptimised: false,
+  chartToken: 'good',
+  grants: {
+    location: 'granted',
+    locationServices: 'granted',
+    preciseLocation: 'granted',
+    backgroundLocation: 'granted',
+    notifications: 'granted',
+    camera: 'granted',
+  },
+};
+
+const AT_REST: Outputs = {
+  backgroundGps: 'off',
+  keptAlive: false,
+  motionIntervalMs: null,
+  awakeTags: [],
+  brightness: null,
+  systemBars: null,
+  hapticAlerts: 0,
+  sound: null,
+  vibrating: false,
+  notifications: [],
+  settingsOpened: null,
+};
+
+/** The phone that the stand-ins share. It outlives an app, as a real one outlives a kill. */
+export const createHandset = (clock: ClockPort) => ({
+  clock,
+  conditions: createStore(() => FAIR),
+  outputs: createStore(() => AT_REST),
+  /** The receiver: emit batches of raw fixes here. */
+  gps: createEmitter<Fix[]>(),
+  sensors: createEmitter<MotionSample>(),
+});
+
+export type Handset = ReturnType<typeof createHandset>;
+
+export function refuseIfFull({ conditions }: Handset): void {
+  if (conditions.getState().diskFull) throw new Error('ENOSPC: no space left on device');
+}

@@ -1,0 +1,4 @@
+import type { ScannerPort } from '../../src/ports/scanner';
+import type { Handset } from './handset';
+
+export const createMemoryScanner = (_handset: Handset): ScannerPort => ({});

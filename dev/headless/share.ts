@@ -1,0 +1,4 @@
+import type { SharePort } from '../../src/ports/share';
+import type { Handset } from './handset';
+
+export const createMemoryShare = (_handset: Handset): SharePort => ({});

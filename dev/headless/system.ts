@@ -1,0 +1,71 @@
+import type { Adapters } from '../../src/ports';
+import type { Conditions, Handset } from './handset';
+
+type SystemAdapters = Pick<
+  Adapters,
+  'clock' | 'device' | 'display' | 'haptics' | 'keepAlive' | 'motion' | 'permissions' | 'position'
+>;
+
+/** The stand-ins that only read a handset's conditions or note its outputs. */
+export function createSystemAdapters({
+  clock,
+  conditions,
+  outputs,
+  gps,
+  sensors,
+}: Handset): SystemAdapters {
+  const watch =
+    <Key extends keyof Conditions>(key: Key) =>
+    (onChange: (value: Conditions[Key]) => void) => {
+      onChange(conditions.getState()[key]);
+      return conditions.subscribe((now, before) => now[key] !== before[key] && onChange(now[key]));
+    };
+
+  return {
+    clock,
+    device: {
+      watchForeground: watch('foreground'),
+      watchNetwork: watch('connected'),
+      watchBattery: watch('battery'),
+    },
+    display: {
+      keepAwake(tag) {
+        outputs.setState(({ awakeTags }) => ({ awakeTags: [...awakeTags, tag] }));
+        return () =>
+          outputs.setState(({ awakeTags }) => ({
+            awakeTags: awakeTags.filter((each) => each !== tag),
+          }));
+      },
+      setBrightness: (brightness) => outputs.setState({ brightness }),
+      setSystemBars: (systemBars) => outputs.setState({ systemBars }),
+    },
+    haptics: {
+      tap() {},
+      alert: () => outputs.setState(({ hapticAlerts }) => ({ hapticAlerts: hapticAlerts + 1 })),
+    },
+    keepAlive: { setRunning: async (keptAlive) => outputs.setState({ keptAlive }) },
+    motion: {
+      watch(motionIntervalMs, onSample) {
+        const stop = sensors.on(onSample);
+        outputs.setState({ motionIntervalMs });
+        return () => {
+          stop();
+          outputs.setState({ motionIntervalMs: null });
+        };
+      },
+    },
+    permissions: {
+      check: async (kind) => conditions.getState().grants[kind],
+      async request(kind) {
+        const { grants } = conditions.getState();
+        if (grants[kind] === 'unasked')
+          conditions.setState({ grants: { ...grants, [kind]: 'granted' } });
+      },
+      openSettings: async (settingsOpened) => outputs.setState({ settingsOpened }),
+    },
+    position: {
+      watch: gps.on,
+      setBackground: async (backgroundGps) => outputs.setState({ backgroundGps }),
+    },
+  };
+}

@@ -1,0 +1,68 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const ban = (regex, message, allowTypeImports = false) => ({ regex, message, allowTypeImports });
+const folders = (...names) => `^(\\.\\.?/)+(src/)?(${names.join('|')})(/|$)`;
+
+const STAND_INS = ban(folders('dev', 'test'), 'Shipped code never imports dev/ or test/.');
+const NATIVE = ban(folders('native'), 'Only an entry point imports native/.');
+const DEVICE = ban(
+  '^(expo-(?!router)|@notifee/|@rnmapbox/|@dr\\.pogodin/|@react-native-async-storage/' +
+    '|@react-native-community/netinfo|react-native-(background-actions|view-shot|volume-manager))',
+  'Only native/ imports a library that touches the device.',
+);
+const DEVICE_APIS = {
+  ...ban('^react-native$', 'Only native/ touches the device.'),
+  importNames: ['AppState', 'Linking', 'PermissionsAndroid', 'Share', 'Vibration'],
+};
+const COVERS_ALARM = {
+  ...ban('^react-native$', 'It would cover the alarm and the MOB button: use Sheet.'),
+  importNames: ['Alert', 'Modal'],
+};
+const REACT = ban('^(@?react|@?expo|zustand$)', 'This folder runs in plain Node.', true);
+const VIEWS = ban(
+  folders('screens', 'widgets', 'components', 'hooks'),
+  'This folder has no views.',
+);
+const NOT_DOMAIN = ban(
+  folders('ports', 'store', 'services', 'presentation', 'theme', 'i18n', 'createApp'),
+  'domain/ imports no other src folder.',
+);
+const BEYOND_DOMAIN = ban('/src/(?!domain/)', 'The relay imports only domain/ from src.');
+const HEAVY = ban('^(zod|date-fns)$', 'Import zod/mini, or one date-fns function by its path.');
+
+const wall = (files, ...patterns) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [STAND_INS, ...patterns] }],
+    'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand in an adapter instead.' }],
+    'no-restricted-syntax': [
+      'error',
+      { selector: "Identifier[name='NODE_ENV']", message: 'Hand in an adapter instead.' },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'build/', 'test-results/', 'android/', 'ios/'] },
+  expo,
+  {
+    // tsc already checks these, several times faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  wall(['{app,src}/**/*.{ts,tsx}'], HEAVY, NATIVE, DEVICE, DEVICE_APIS, COVERS_ALARM),
+  wall(
+    ['src/{services,store,ports,presentation,i18n}/**/*.ts', 'src/createApp.ts'],
+    ...[HEAVY, NATIVE, DEVICE, REACT, VIEWS],
+  ),
+  wall(['src/domain/**/*.ts'], HEAVY, NATIVE, DEVICE, REACT, VIEWS, NOT_DOMAIN),
+  wall(['index.ts', 'src/native/**/*.{ts,tsx}'], HEAVY),
+  wall(['server/**/*.ts'], BEYOND_DOMAIN),
+]);

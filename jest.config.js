@@ -1,0 +1,10 @@
+const { phoneProject, plainNode } = require('./test/support/jestProjects');
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...plainNode, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    phoneProject('ios', ['native', 'screens']),
+    phoneProject('android', ['native']),
+  ],
+};

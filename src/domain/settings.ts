@@ -1,0 +1,52 @@
+import * as z from 'zod/mini';
+
+export const SPEED_UNITS = ['kn', 'km/h', 'm/s'] as const;
+export const NORTH_REFS = ['magnetic', 'true'] as const;
+export const THEME_CHOICES = ['day', 'night', 'red', 'auto'] as const;
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export const SETTING_RANGES = {
+  variationDeg: { min: -180, max: 180 },
+  trackIntervalS: { min: 1, max: 60 },
+  minMoveM: { min: 1, max: 100 },
+  cacheLimitMb: { min: 1, max: 10_000 },
+  anchorConfirmS: { min: 0, max: 30 },
+  brightness: { min: 0.05, max: 1 },
+} satisfies Record<string, Range>;
+
+const within = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
+
+export const settingsSchema = z.object({
+  speedUnit: z.enum(SPEED_UNITS),
+  headingRef: z.enum(NORTH_REFS),
+  /** Positive east; null takes it from the World Magnetic Model. */
+  variationDeg: z.nullable(within(SETTING_RANGES.variationDeg)),
+  trackIntervalS: within(SETTING_RANGES.trackIntervalS),
+  minMoveM: within(SETTING_RANGES.minMoveM),
+  cacheLimitMb: within(SETTING_RANGES.cacheLimitMb),
+  anchorConfirmS: within(SETTING_RANGES.anchorConfirmS),
+  theme: z.enum(THEME_CHOICES),
+  /** Null leaves it to the phone. */
+  brightness: z.nullable(within(SETTING_RANGES.brightness)),
+  gloveMode: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SpeedUnit = Settings['speedUnit'];
+
+export const DEFAULT_SETTINGS: Settings = {
+  speedUnit: 'kn',
+  headingRef: 'magnetic',
+  variationDeg: null,
+  trackIntervalS: 5,
+  minMoveM: 5,
+  cacheLimitMb: 500,
+  anchorConfirmS: 0,
+  theme: 'day',
+  brightness: null,
+  gloveMode: false,
+};

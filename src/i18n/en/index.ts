@@ -1,0 +1,29 @@
+import { alarm } from './alarm';
+import { anchor } from './anchor';
+import { chart } from './chart';
+import { common } from './common';
+import { compass } from './compass';
+import { instruments } from './instruments';
+import { mob } from './mob';
+import { offline } from './offline';
+import { pairing } from './pairing';
+import { permissions } from './permissions';
+import { settings } from './settings';
+import { tracks } from './tracks';
+import { weather } from './weather';
+
+export const en = {
+  alarm,
+  anchor,
+  chart,
+  common,
+  compass,
+  instruments,
+  mob,
+  offline,
+  pairing,
+  permissions,
+  settings,
+  tracks,
+  weather,
+};

@@ -1,0 +1,6 @@
+export interface HapticsPort {
+  /** A light confirmation. */
+  tap(): void;
+  /** Strong enough to feel through a glove. */
+  alert(): void;
+}

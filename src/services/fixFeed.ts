@@ -1,0 +1,93 @@
+import { STALE_AFTER_MS, type FeedFix, type Fix } from '../domain/fix/fix';
+import { createFixAge } from '../domain/fix/fixAge';
+import { createGroundVector } from '../domain/fix/groundVector';
+import { createJumpFilter } from '../domain/fix/jumpFilter';
+import { createTimeOrder } from '../domain/fix/timeOrder';
+import type { Stop } from '../ports/stop';
+import type { Base } from './base';
+import { createEmitter } from './emitter';
+import type { Ticker } from './ticker';
+
+const NOTE_POSITION_EVERY_MS = 60_000;
+
+/** The one stream of fixes that every feature reads. */
+export function createFixFeed(base: Base, ticker: Ticker) {
+  const { adapters, stores, follow, onStop, isStopped } = base;
+  const { clock } = adapters;
+  const unfiltered = createEmitter<FeedFix>();
+  const filtered = createEmitter<FeedFix>();
+  const putInOrder = createTimeOrder();
+  const dropJumps = createJumpFilter();
+  const withGroundVector = createGroundVector();
+  let ageOf = createFixAge();
+  let stopWatching: Stop | null = null;
+  let cancelStale: Stop = () => {};
+
+  function show(fix: FeedFix): void {
+    const ageMs = clock.monoMs() - fix.monoMs;
+    const wallMs = clock.nowMs() - ageMs;
+    const live = ageMs <= STALE_AFTER_MS;
+    const { lastKnown } = stores.position.getState();
+    const noted = lastKnown && Math.abs(wallMs - lastKnown.wallMs) < NOTE_POSITION_EVERY_MS;
+    cancelStale();
+    if (live) {
+      cancelStale = clock.after(STALE_AFTER_MS - ageMs + 1, () =>
+        stores.position.setState({ live: false }),
+      );
+    }
+    stores.position.setState({
+      fix,
+      live,
+      lastKnown: noted ? lastKnown : { lat: fix.lat, lon: fix.lon, wallMs },
+    });
+  }
+  filtered.on(show);
+
+  function deliver(batch: readonly Fix[]): void {
+    if (isStopped()) return;
+    const { fixes, rebased } = putInOrder(batch);
+    const newest = fixes.at(-1);
+    if (rebased) ageOf = createFixAge();
+    if (newest) {
+      const monoMs = clock.monoMs();
+      const newestMonoMs = monoMs - ageOf(newest.timeMs, clock.nowMs(), monoMs);
+      fixes.forEach((raw, i) => {
+        const fix = {
+          ...raw,
+          monoMs: newestMonoMs - (newest.timeMs - raw.timeMs),
+          newBaseline: rebased && i === 0,
+        };
+        unfiltered.emit(fix);
+        for (const passed of dropJumps(fix)) filtered.emit(withGroundVector(passed));
+      });
+    }
+    ticker.tick();
+  }
+
+  function watchIfAble(): void {
+    const able =
+      stores.device.getState().foreground && stores.permissions.getState().location === 'granted';
+    stopWatching?.();
+    stopWatching = able ? adapters.position.watch(deliver) : null;
+  }
+
+  return {
+    /** Takes a batch as the receiver gave it, in any order. */
+    deliver,
+    /** Every fix in time order, jumps included, with the receiver's own speed and course. */
+    onUnfilteredFix: unfiltered.on,
+    /** The fixes that pass the jump filter, with speed and course completed. */
+    onFix: filtered.on,
+
+    start(): void {
+      follow(stores.device, (device) => device.foreground, watchIfAble);
+      follow(stores.permissions, (grants) => grants.location, watchIfAble);
+      onStop(() => {
+        stopWatching?.();
+        cancelStale();
+      });
+    },
+  };
+}
+
+export type FixFeed = ReturnType<typeof createFixFeed>;

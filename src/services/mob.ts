@@ -1,0 +1,78 @@
+import { v4 as uuid } from 'uuid';
+
+import type { FeedFix } from '../domain/fix/fix';
+import { isActive, markMob, refineMob, type MobEvent, type Sighting } from '../domain/mob';
+import { lacksLocation } from '../store/permissionsStore';
+import type { Core } from './core';
+
+export function createMob({
+  adapters: { clock, haptics },
+  stores,
+  feed,
+  duties,
+  follow,
+  onStop,
+}: Core) {
+  const { getState, setState } = stores.mob;
+
+  function lastSighting(): Sighting | null {
+    const { fix, lastKnown } = stores.position.getState();
+    if (fix) return { ...fix, offsetMs: fix.monoMs - clock.monoMs() };
+    return lastKnown && { ...lastKnown, offsetMs: lastKnown.wallMs - clock.nowMs() };
+  }
+
+  function refineWith(fix: FeedFix): void {
+    const { events, offered } = getState();
+    const fixWallMs = clock.nowMs() - (clock.monoMs() - fix.monoMs);
+    const refine = (event: MobEvent) =>
+      refineMob(event, { ...fix, offsetMs: fixWallMs - Date.parse(event.at) });
+    const refined = { events: events.map(refine), offered: offered && refine(offered) };
+    if (refined.offered !== offered || refined.events.some((event, i) => event !== events[i]))
+      setState(refined);
+  }
+
+  return {
+    /** Captures the position before anything else happens: nothing in here waits. */
+    press(): void {
+      const { events, offered } = getState();
+      const event = markMob(uuid(), events, clock.nowMs(), lastSighting());
+      if (events.some(isActive)) {
+        // Of several presses before an answer, the first is nearest to where the person fell.
+        setState({ offered: offered ?? event, showing: 'screen' });
+      } else if (lacksLocation(stores.permissions.getState())) {
+        setState({ showing: 'refusal' });
+        return;
+      } else {
+        setState({ events: [event], offered: null, followedId: null, showing: 'screen' });
+      }
+      haptics.alert();
+    },
+
+    addOffered(): void {
+      const { events, offered } = getState();
+      if (offered) setState({ events: [...events, offered], offered: null, followedId: null });
+    },
+
+    dropOffered: () => setState({ offered: null }),
+    followPoint: (followedId: string) => setState({ followedId }),
+    open: () => setState({ showing: 'screen' }),
+    hide: () => setState({ showing: 'nothing' }),
+
+    cancel(id: string): void {
+      const events = getState().events.map((event): MobEvent =>
+        event.id === id ? { ...event, state: 'cancelled' } : event,
+      );
+      setState(events.some(isActive) ? { events } : { events, offered: null, showing: 'nothing' });
+    },
+
+    start(): void {
+      if (getState().events.some(isActive)) setState({ showing: 'screen' });
+      follow(
+        stores.mob,
+        ({ events }) => events.some(isActive),
+        (active) => duties.set('mob', active),
+      );
+      onStop(feed.onFix(refineWith));
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { PERMISSION_KINDS, type Grant, type PermissionKind } from '../ports/permissions';
+import type { Base } from './base';
+
+export function createPermissions({ adapters: { permissions }, stores, follow }: Base) {
+  async function check(kind: PermissionKind): Promise<void> {
+    const grant = await permissions.check(kind).catch((): Grant => 'denied');
+    if (grant !== stores.permissions.getState()[kind])
+      stores.permissions.setState({ [kind]: grant });
+  }
+
+  async function refresh(): Promise<void> {
+    await Promise.all(PERMISSION_KINDS.map(check));
+  }
+
+  /** Puts the system's question, and tells whether the answer was yes. */
+  async function request(kind: PermissionKind): Promise<boolean> {
+    await permissions.request(kind).catch(console.error);
+    await refresh();
+    return stores.permissions.getState()[kind] === 'granted';
+  }
+
+  return {
+    refresh,
+    request,
+
+    /** Asks if the system still will; otherwise opens the phone's settings. */
+    async remedy(kind: PermissionKind): Promise<void> {
+      if (stores.permissions.getState()[kind] === 'unasked') await request(kind);
+      else await permissions.openSettings(kind).catch(console.error);
+    },
+
+    start(): void {
+      // The user changes these outside the app, and the first sign may be that fixes stop.
+      follow(
+        stores.device,
+        (device) => device.foreground,
+        () => void refresh(),
+      );
+      follow(
+        stores.position,
+        (position) => position.live,
+        () => void refresh(),
+      );
+    },
+  };
+}
+
+export type Permissions = ReturnType<typeof createPermissions>;

@@ -1,0 +1,37 @@
+import type { Base } from './base';
+import { createEmitter } from './emitter';
+
+const SECOND_MS = 1000;
+
+/**
+ * The app's one heartbeat. It beats on each second, and also after each delivery of fixes and on
+ * coming to the foreground, since timers may have been frozen. Listeners compare deadlines with the
+ * clock; they never count beats.
+ */
+export function createTicker({ adapters: { clock }, stores, follow, onStop, isStopped }: Base) {
+  const ticks = createEmitter();
+  let cancel = () => {};
+
+  function tick(): void {
+    if (!isStopped()) ticks.emit();
+  }
+
+  function beat(): void {
+    const nowMs = clock.nowMs();
+    cancel();
+    cancel = clock.after(Math.ceil(SECOND_MS - (nowMs % SECOND_MS)), beat);
+    stores.time.setState({ nowMs, monoMs: clock.monoMs() });
+    tick();
+  }
+
+  return {
+    tick,
+    onTick: ticks.on,
+    start(): void {
+      follow(stores.device, (device) => device.foreground, beat);
+      onStop(() => cancel());
+    },
+  };
+}
+
+export type Ticker = ReturnType<typeof createTicker>;

@@ -1,0 +1,3 @@
+import type { WeatherPort } from '../ports/weather';
+
+export const createWeatherClient = (_baseUrl: string): WeatherPort => ({});

@@ -1,0 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Grant, PermissionKind } from '../ports/permissions';
+
+/** A kind is absent until the phone has been asked about it. */
+export type Grants = Partial<Record<PermissionKind, Grant>>;
+
+export const createPermissionsStore = () => createStore<Grants>(() => ({}));
+
+/** No fix can come: location is refused, still to be allowed, or switched off on the phone. */
+export const lacksLocation = ({ location, locationServices }: Grants): boolean =>
+  location === 'denied' || location === 'unasked' || locationServices === 'denied';

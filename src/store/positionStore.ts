@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+import { createStore } from 'zustand/vanilla';
+
+import type { FeedFix } from '../domain/fix/fix';
+import type { Records } from './records';
+
+const schema = z.object({
+  /** Where the phone last was, noted once a minute and kept over a restart. */
+  lastKnown: z.nullable(z.object({ lat: z.number(), lon: z.number(), wallMs: z.number() })),
+});
+
+export interface PositionState extends z.infer<typeof schema> {
+  /** The newest fix of this run to pass the jump filter. */
+  fix: FeedFix | null;
+  /** That fix is at most 5 s old. */
+  live: boolean;
+}
+
+export const createPositionStore = (records: Records) =>
+  records.keep(
+    createStore<PositionState>(() => ({ fix: null, live: false, lastKnown: null })),
+    { key: 'position', version: 1, schema },
+  );

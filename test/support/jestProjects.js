@@ -1,0 +1,54 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+
+/** Packages that ship only ES modules, which Jest has to transpile. */
+const ES_MODULES = [
+  'uuid',
+  'suncalc',
+  'd3-.*',
+  'internmap',
+  'geojson-vt',
+  'stream-json',
+  'stream-chain',
+  'react-error-boundary',
+  '@mapbox',
+  'pbf',
+];
+const PHONE_MODULES = [
+  '.*react-native.*',
+  '.*expo.*',
+  '@rnmapbox',
+  '@gorhom',
+  'nanoid',
+  'standard-navigation',
+];
+
+const transpile = (packages, platform) => ({
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${packages.join('|')})/)`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['expo/internal/babel-preset'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+});
+
+exports.plainNode = { rootDir, testEnvironment: 'node', ...transpile(ES_MODULES, 'ios') };
+
+exports.phoneProject = (platform, folders) => ({
+  rootDir,
+
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.{ts,tsx}`),
+  ...transpile([...ES_MODULES, ...PHONE_MODULES], platform),
+});
