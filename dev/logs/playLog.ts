@@ -1,0 +1,32 @@
+import type { ClockPort } from '../../src/ports/clock';
+import type { Stop } from '../../src/ports/stop';
+import type { LogRow } from './readLog';
+
+/**
+ * Hands over each row as long after the first as it was logged, starting now. A row whose time
+ * repeats or goes back follows at once, with its time as logged.
+ */
+export function playLog(
+  rows: readonly LogRow[],
+  clock: ClockPort,
+  onRow: (row: LogRow, index: number) => void,
+): Stop {
+  const logAheadMs = (rows[0]?.timeMs ?? 0) - clock.monoMs();
+  let next = 0;
+  let cancel: Stop = () => {};
+
+  function playDueRows(): void {
+    for (let row = rows[next]; row; row = rows[next]) {
+      const waitMs = Math.round(row.timeMs - logAheadMs - clock.monoMs());
+      if (waitMs > 0) {
+        cancel = clock.after(waitMs, playDueRows);
+        return;
+      }
+      onRow(row, next);
+      next += 1;
+    }
+  }
+
+  playDueRows();
+  return () => cancel();
+}
