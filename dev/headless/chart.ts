@@ -1,4 +1,5 @@
 import type { ChartPort } from '../../src/ports/chart';
 import type { Handset } from './handset';
 
-export const createMemoryChart = (_handset: Handset): ChartPort => ({});
+/** No engine, so a chart shows its overlays on the plotting sheet. */
+export const createMemoryChart = (_handset: Handset): ChartPort => ({ load: async () => null });
