@@ -1,6 +1,7 @@
 import type { RelayPort } from '../../src/ports/relay';
-import { createMemoryRelay } from '../headless/relay';
+import { createRelayClient } from '../../src/services/relayClient';
+import { overNetwork } from '../relay/overNetwork';
 import type { BrowserHandset } from './browserHandset';
 
 export const createBrowserRelay = (handset: BrowserHandset): RelayPort =>
-  createMemoryRelay(handset);
+  overNetwork(handset, createRelayClient(handset.relayUrl));

@@ -1,0 +1,24 @@
+import type { RelayAnswer, RelayPort } from '../../src/ports/relay';
+import type { Handset } from '../headless/handset';
+
+export const UNREACHABLE = { ok: false, failure: 'unreachable' } as const;
+
+/** Takes one call to the relay and brings its answer back, or fails to. */
+export type Carrier = <Value>(
+  call: () => Promise<RelayAnswer<Value>>,
+) => Promise<RelayAnswer<Value>>;
+
+export const carriedBy = (carry: Carrier, relay: RelayPort): RelayPort => ({
+  open: () => carry(() => relay.open()),
+  send: (ticket, message) => carry(() => relay.send(ticket, message)),
+  read: (code, options) => carry(() => relay.read(code, options)),
+  end: (ticket) => carry(() => relay.end(ticket)),
+});
+
+/** With the handset's network off, no request leaves and no answer arrives. */
+export const overNetwork = ({ conditions }: Handset, relay: RelayPort): RelayPort =>
+  carriedBy(async (call) => {
+    if (!conditions.getState().connected) return UNREACHABLE;
+    const answer = await call();
+    return conditions.getState().connected ? answer : UNREACHABLE;
+  }, relay);

@@ -1,0 +1,40 @@
+import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+
+import { CODE_ALPHABET, CODE_LENGTH } from '../src/domain/relay/pairCode';
+
+type Role = 'boat' | 'watcher';
+
+/** What a secret or a watch token proves. `boatId` tells apart two boats that drew one code. */
+export interface Proof {
+  role: Role;
+  boatId: string;
+}
+
+export const drawCode = (): string =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    '',
+  );
+
+/** Credentials are signed, not stored, so any relay with the same key accepts them at any time. */
+export function createCredentials(key: string) {
+  function sign(code: string, role: string, boatId: string): string {
+    const claim = `${role}.${boatId}`;
+    return `${claim}.${createHmac('sha256', key).update(`${code}.${claim}`).digest('base64url')}`;
+  }
+
+  return {
+    newSecret: (code: string) => sign(code, 'boat', randomBytes(12).toString('base64url')),
+    watchToken: (code: string, boatId: string) => sign(code, 'watcher', boatId),
+
+    verify(code: string, credential: string): Proof | null {
+      const [role, boatId] = credential.split('.');
+      if ((role !== 'boat' && role !== 'watcher') || !boatId) return null;
+      const given = Buffer.from(credential);
+      const signed = Buffer.from(sign(code, role, boatId));
+      const genuine = given.length === signed.length && timingSafeEqual(given, signed);
+      return genuine ? { role, boatId } : null;
+    },
+  };
+}
+
+export type Credentials = ReturnType<typeof createCredentials>;

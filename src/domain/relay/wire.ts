@@ -1,0 +1,60 @@
+import * as z from 'zod/mini';
+
+/** The boat sends this often, and the relay holds a watcher's request this long. */
+export const RELAY_PERIOD_MS = 10_000;
+
+const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
+const notNegative = z.number().check(z.gte(0));
+const seq = z.int().check(z.gte(0));
+const place = { lat: between(-90, 90), lon: between(-180, 180) };
+
+export const boatMessageSchema = z.object({
+  /** The boat, not the anchor. */
+  pos: z.nullable(z.object({ ...place, accM: z.nullable(notNegative) })),
+  /** In metres. */
+  radius: between(10, 500),
+  state: z.enum(['idle', 'armed', 'alarm', 'acknowledged']),
+  /** By the boat's clock, which may be wrong: it tells messages apart and never gives their age. */
+  sentAt: z.union([z.iso.datetime({ offset: true }), notNegative]),
+  anchor: z.optional(z.object(place)),
+  cause: z.optional(z.enum(['dragging', 'no-fix'])),
+  fixAgeS: z.optional(notNegative),
+  batteryPct: z.optional(between(0, 100)),
+  charging: z.optional(z.boolean()),
+  seq: z.optional(seq),
+});
+
+/** The answer to `POST /pair`. */
+export const ticketSchema = z.object({ code: z.string(), secret: z.string() });
+
+/** The answer to `PUT /pair/{code}`. */
+export const receiptSchema = z.object({
+  watcherAgeS: z.nullable(notNegative),
+  seq: z.nullable(seq),
+});
+
+/** The answer to `GET /pair/{code}`. */
+export const boatReportSchema = z.extend(boatMessageSchema, {
+  ageS: notNegative,
+  watchToken: z.string(),
+});
+
+export const refusalSchema = z.object({
+  error: z.enum([
+    'bad-request',
+    'wrong-secret',
+    'unknown-code',
+    'code-taken',
+    'ended',
+    'too-large',
+    'too-many-tries',
+    'relay-full',
+  ]),
+  message: z.string(),
+});
+
+export type BoatMessage = z.infer<typeof boatMessageSchema>;
+export type Ticket = z.infer<typeof ticketSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+export type BoatReport = z.infer<typeof boatReportSchema>;
+export type Refusal = z.infer<typeof refusalSchema>['error'];
