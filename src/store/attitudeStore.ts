@@ -1,21 +1,50 @@
+import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
+import { mountSchema } from '../domain/attitude/frame';
+import type { EarthField } from '../domain/variation';
 import type { Records } from './records';
 
-export interface AttitudeState {
+const schema = z.object({
+  /** How the phone sat in the boat at "Set level". */
+  mount: z.nullable(mountSchema),
+});
+
+/** What the sensors say, for digits: damped, in whole degrees, and null once samples stop. */
+export interface SensedState {
   hdgMagDeg: number | null;
   /** Positive to starboard. */
   heelDeg: number | null;
-  /** The variation in force, manual or modelled; positive east. */
-  variationDeg: number | null;
   /** The magnetic field is implausible, so the heading may be wrong. */
   interference: boolean;
+  /** The sensors are on and give no heading, so arrows follow COG. */
+  noCompass: boolean;
+  /** The phone no longer lies as it was levelled, so readings are those of an unlevelled one. */
+  offMount: boolean;
 }
 
-export const createAttitudeStore = (_records: Records) =>
-  createStore<AttitudeState>(() => ({
-    hdgMagDeg: null,
-    heelDeg: null,
-    variationDeg: null,
-    interference: false,
-  }));
+export interface AttitudeState extends SensedState, z.infer<typeof schema> {
+  /** The variation in force, manual or modelled; positive east. */
+  variationDeg: number | null;
+  /** The modelled field at the current or last known position. */
+  earth: EarthField | null;
+}
+
+export const NOTHING_SENSED: SensedState = {
+  hdgMagDeg: null,
+  heelDeg: null,
+  interference: false,
+  noCompass: false,
+  offMount: false,
+};
+
+export const createAttitudeStore = (records: Records) =>
+  records.keep(
+    createStore<AttitudeState>(() => ({
+      ...NOTHING_SENSED,
+      variationDeg: null,
+      earth: null,
+      mount: null,
+    })),
+    { key: 'attitude', version: 1, schema },
+  );

@@ -1,0 +1,53 @@
+import { toDeg, wrap360 } from '../angles';
+import { assumedFrame, dipDeg, DISPLAY_AXES, heelIn, type BoatFrame } from './frame';
+import type { MotionSample } from './sample';
+import { between, cross, dot, magnitude, unit, type Vector } from './vector';
+
+/** What one sample says. Directions are null where the field gives none. */
+export interface AttitudeReading {
+  /** Where the bow points. */
+  hdgMagDeg: number | null;
+  /** Positive to starboard. */
+  heelDeg: number;
+  /** Where "up" on the display leads, in a mount or in the hand. */
+  facingMagDeg: number | null;
+  /** Where the display's side edges point, for sighting along one. */
+  sightMagDeg: number | null;
+}
+
+/** The World Magnetic Model's blackout limit: a weaker horizontal field turns no compass. */
+const LEAST_HORIZONTAL_UT = 2;
+
+/** An edge raised this far points at no landmark, and hands over to the way the phone faces. */
+const EDGE_HANDOVER_DEG = { from: 20, to: 30 };
+
+function azimuthDeg(direction: Vector, down: Vector, field: Vector | null): number | null {
+  if (!field) return null;
+  const east = cross(down, field);
+  const horizontalUt = magnitude(east);
+  if (!Number.isFinite(horizontalUt) || horizontalUt < LEAST_HORIZONTAL_UT) return null;
+  const north = cross(east, down);
+  return wrap360(toDeg(Math.atan2(dot(direction, east), dot(direction, north))));
+}
+
+function sightLine(edge: Vector, facing: Vector, down: Vector): Vector {
+  const { from, to } = EDGE_HANDOVER_DEG;
+  const raised = (Math.abs(dipDeg(edge, down)) - from) / (to - from);
+  return between(edge, facing, Math.max(0, Math.min(1, raised)));
+}
+
+/** With no frame, the screen is taken to face aft or up. */
+export function readAttitude(
+  { gravity, field, screenDeg }: MotionSample,
+  frame: BoatFrame | null,
+): AttitudeReading {
+  const down = unit(gravity);
+  const held = assumedFrame(down, screenDeg);
+  const boat = frame ?? held;
+  return {
+    hdgMagDeg: azimuthDeg(boat.bow, down, field),
+    heelDeg: heelIn(boat, down),
+    facingMagDeg: azimuthDeg(held.bow, down, field),
+    sightMagDeg: azimuthDeg(sightLine(DISPLAY_AXES[screenDeg].top, held.bow, down), down, field),
+  };
+}

@@ -1,0 +1,122 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { levelMount, type Mount } from '../../domain/attitude/frame';
+import type { AttitudeReading } from '../../domain/attitude/reading';
+import { digitsOf, extendRun, type AttitudeRun } from '../../domain/attitude/run';
+import { hasGravity, type MotionSample } from '../../domain/attitude/sample';
+import { unit } from '../../domain/attitude/vector';
+import type { Stop } from '../../ports/stop';
+import { NOTHING_SENSED, type SensedState } from '../../store/attitudeStore';
+import type { Core } from '../core';
+import { createEmitter } from '../emitter';
+import { watchVariation } from './variationWatch';
+
+/** How often the sensors are read, and how often the digits may change. */
+const PACES = {
+  digits: { sampleMs: 200, showMs: 500 },
+  smooth: { sampleMs: 50, showMs: 250 },
+};
+const SILENT_AFTER_MS = 2000;
+
+type Pace = keyof typeof PACES;
+
+/** Heading, heel and variation. */
+export function createAttitude(core: Core) {
+  const { adapters, stores, ticker, follow, onStop, isStopped } = core;
+  const { clock } = adapters;
+  const { getState, setState } = stores.attitude;
+  const readings = createEmitter<AttitudeReading>();
+  const holds = new Set<{ pace: Pace }>();
+  let sensing: { pace: Pace; sinceMs: number; stop: Stop } | null = null;
+  let run: AttitudeRun | null = null;
+  let shownMs = -Infinity;
+
+  function show(sensed: SensedState): void {
+    if (shallow(getState(), { ...getState(), ...sensed })) return;
+    shownMs = clock.monoMs();
+    setState(sensed);
+  }
+
+  function take(sample: MotionSample, pace: Pace): void {
+    if (!hasGravity(sample)) return;
+    const monoMs = clock.monoMs();
+    const due = !run || monoMs - shownMs >= PACES[pace].showMs;
+    run = extendRun(run, sample, monoMs, getState());
+    const { latest } = run;
+    if (due) show(digitsOf(run));
+    readings.emit(latest);
+  }
+
+  function forget(noCompass: boolean): void {
+    run = null;
+    show({ ...NOTHING_SENSED, noCompass });
+  }
+
+  /** Digits outlast a release by a moment, so that they do not blink between two screens. */
+  function forgetIfSilent(): void {
+    const longAgo = (monoMs: number) => clock.monoMs() - monoMs >= SILENT_AFTER_MS;
+    if (!run || longAgo(run.monoMs)) forget(!!sensing && longAgo(sensing.sinceMs));
+  }
+
+  function wantedPace(): Pace | undefined {
+    if (isStopped() || !stores.device.getState().foreground || holds.size === 0) return undefined;
+    return [...holds].some(({ pace }) => pace === 'smooth') ? 'smooth' : 'digits';
+  }
+
+  function runSensorsAsHeld(): void {
+    const pace = wantedPace();
+    if (pace === sensing?.pace) return;
+    const sinceMs = sensing?.sinceMs ?? clock.monoMs();
+    sensing?.stop();
+    sensing = null;
+    if (!pace) return;
+    const stop = adapters.motion.watch(PACES[pace].sampleMs, (sample) => take(sample, pace));
+    sensing = { pace, sinceMs, stop };
+  }
+
+  function changeMount(mount: Mount | null): void {
+    setState({ mount, offMount: false });
+  }
+
+  return {
+    /** Runs the motion sensors until released: slowly for `digits`, quickly for `smooth` motion. */
+    hold(pace: Pace): Stop {
+      const hold = { pace };
+      holds.add(hold);
+      runSensorsAsHeld();
+      return () => {
+        holds.delete(hold);
+        runSensorsAsHeld();
+      };
+    },
+
+    /** Every sample's reading, undamped, while something holds the sensors. */
+    onAttitude: readings.on,
+
+    /** Records the way the phone lies now as level. False if the sensors are not reading. */
+    setLevel(): boolean {
+      if (!run) return false;
+      changeMount(levelMount(unit(run.damped.gravity), run.screenDeg, clock.nowMs()));
+      return true;
+    },
+
+    /** Null forgets the level; an earlier one undoes a change. */
+    changeMount,
+
+    start(): void {
+      watchVariation(core);
+      follow(
+        stores.device,
+        (device) => device.foreground,
+        (foreground) => {
+          runSensorsAsHeld();
+          if (!foreground) forget(false);
+        },
+      );
+      onStop(ticker.onTick(forgetIfSilent));
+      onStop(runSensorsAsHeld);
+    },
+  };
+}
+
+export type Attitude = ReturnType<typeof createAttitude>;

@@ -1,0 +1,35 @@
+import { distanceM, type LatLon } from '../../domain/geodesy';
+import { earthField } from '../../domain/variation';
+import type { Base } from '../base';
+
+const REMODEL_AFTER_M = 5000;
+const REMODEL_AFTER_MS = 24 * 3_600_000;
+
+/** Keeps the modelled field and the variation in force current. It needs no sensor. */
+export function watchVariation({ adapters: { clock }, stores, follow }: Base): void {
+  let modelled: { at: LatLon; wallMs: number } | null = null;
+
+  function publish(earth = stores.attitude.getState().earth): void {
+    const variationDeg = stores.settings.getState().variationDeg ?? earth?.variationDeg ?? null;
+    stores.attitude.setState({ earth, variationDeg });
+  }
+
+  function remodelIfDue(at: LatLon | null): void {
+    if (!at) return;
+    const wallMs = clock.nowMs();
+    const current =
+      modelled &&
+      distanceM(modelled.at, at) < REMODEL_AFTER_M &&
+      Math.abs(wallMs - modelled.wallMs) < REMODEL_AFTER_MS;
+    if (current) return;
+    modelled = { at, wallMs };
+    publish(earthField(at, wallMs));
+  }
+
+  follow(stores.position, ({ fix, lastKnown }) => fix ?? lastKnown, remodelIfDue);
+  follow(
+    stores.settings,
+    (settings) => settings.variationDeg,
+    () => publish(),
+  );
+}

@@ -1,0 +1,48 @@
+import { settle } from './rig';
+
+const rad = (deg) => (deg * Math.PI) / 180;
+
+/** A vector's coordinates in axes that have been turned, right-handed, about one of their own. */
+function turnAxes(vector, about, deg) {
+  const [i, j] = [(about + 1) % 3, (about + 2) % 3];
+  const turned = [...vector];
+  turned[i] = vector[i] * Math.cos(rad(deg)) + vector[j] * Math.sin(rad(deg));
+  turned[j] = vector[j] * Math.cos(rad(deg)) - vector[i] * Math.sin(rad(deg));
+  return turned;
+}
+
+/**
+ * What a phone's sensors read, by plain rotations that share no code with the app. The field is
+ * that of San Francisco Bay unless given. The mount leans `leanDeg` to starboard and raises the
+ * screen `tiltDeg` from flat to face aft; the phone is turned `turnDeg` anticlockwise in it.
+ */
+export function sampleOf({
+  hdgMagDeg = 0,
+  trimDeg = 0,
+  heelDeg = 0,
+  leanDeg = 0,
+  tiltDeg = 0,
+  turnDeg = 0,
+  screenDeg = turnDeg,
+  strengthUt = 47.5,
+  dipDeg = 61,
+  compass = true,
+} = {}) {
+  function inPhone(northEastDown) {
+    const level = turnAxes(northEastDown, 2, hdgMagDeg);
+    const [bow, starboard, keel] = turnAxes(turnAxes(level, 1, trimDeg), 0, heelDeg + leanDeg);
+    const [x, y, z] = turnAxes(turnAxes([starboard, bow, -keel], 0, tiltDeg), 2, turnDeg);
+    return { x, y, z };
+  }
+  const field = [strengthUt * Math.cos(rad(dipDeg)), 0, strengthUt * Math.sin(rad(dipDeg))];
+  return { gravity: inPhone([0, 0, 9.81]), field: compass ? inPhone(field) : null, screenDeg };
+}
+
+/** Seconds of samples, twenty a second, in one pose or in `pose(ms)`. */
+export async function sense(rig, seconds, pose = {}) {
+  for (let ms = 50; ms <= seconds * 1000; ms += 50) {
+    rig.clock.advance(50);
+    rig.handset.sensors.emit(sampleOf(typeof pose === 'function' ? pose(ms) : pose));
+  }
+  await settle();
+}
