@@ -1,3 +1,5 @@
+import type { AlarmCause } from '../domain/anchor/rhythms';
+
 export interface Notification {
   /** Showing or scheduling an id again replaces it. */
   id: string;
@@ -5,6 +7,8 @@ export interface Notification {
   kind: 'ongoing' | 'news' | 'alarm';
   title: string;
   body: string;
+  /** The siren of an `alarm`; dragging's if none is given. */
+  siren?: AlarmCause;
   /** Adds a MOB button, whose press the entry point hands to the MOB service. */
   withMob?: boolean;
 }

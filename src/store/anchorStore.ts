@@ -1,5 +1,41 @@
+import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
+import { groundTackleSchema } from '../domain/anchor/radius';
+import { progressSchema } from '../domain/anchor/rule';
+import type { TrailPoint } from '../domain/anchor/trail';
+import { anchorWatchSchema, DEFAULT_RADIUS_M, radiusSchema, ROLES } from '../domain/anchor/watch';
+import type { FeedFix } from '../domain/fix/fix';
 import type { Records } from './records';
 
-export const createAnchorStore = (_records: Records) => createStore(() => ({}));
+const schema = z.object({
+  role: z.enum(ROLES),
+  /** Null until an anchor point is set. Disarming leaves it there, idle. */
+  watch: z.nullable(anchorWatchSchema),
+  /** The radius last chosen, which the next anchor starts with. */
+  radiusM: radiusSchema,
+  /** What the last suggested radius was worked out from. */
+  tackle: z.nullable(groundTackleSchema),
+  /** Where the rule had got to, with its deadlines in wall time. Only a restart reads it. */
+  checkpoint: z.nullable(progressSchema),
+});
+
+export interface AnchorState extends z.infer<typeof schema> {
+  /** The newest fix that the running watch could judge, jumps included. */
+  judged: FeedFix | null;
+  trail: TrailPoint[];
+}
+
+export const createAnchorStore = (records: Records) =>
+  records.keep(
+    createStore<AnchorState>(() => ({
+      role: 'boat',
+      watch: null,
+      radiusM: DEFAULT_RADIUS_M,
+      tackle: null,
+      checkpoint: null,
+      judged: null,
+      trail: [],
+    })),
+    { key: 'anchor', version: 1, schema },
+  );

@@ -1,1 +1,27 @@
-export const alarm = {} as const;
+export const alarm = {
+  title: { dragging: 'Anchor dragging', 'no-fix': 'No GPS fix', 'link-lost': 'Link lost' },
+  boat: {
+    dragging: 'The boat has left its circle.',
+    'no-fix': 'No usable position for a minute. The boat may be dragging unseen.',
+  },
+  watcher: {
+    dragging: 'The boat you are watching has left its circle.',
+    'no-fix': 'The boat’s phone has had no usable position for a minute.',
+  },
+  linkLost: 'Nothing has come from the boat for a minute.',
+  distance: '{{distance}} m from the anchor',
+  lastDistance: 'Last seen {{distance}} m from the anchor',
+  acknowledge: 'Acknowledge',
+  stopped: {
+    title: 'Anchor watch has stopped',
+    body: 'The phone has closed or frozen Lubberline. Open it to carry on the watch.',
+  },
+  battery: {
+    title: 'This phone’s battery is at {{pct}}%',
+    body: 'Put it on charge, or the anchor watch will stop.',
+  },
+  test: {
+    title: 'Sound test',
+    body: 'This is how the anchor alarm sounds.',
+  },
+} as const;

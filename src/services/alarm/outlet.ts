@@ -1,0 +1,44 @@
+import type { Core } from '../core';
+
+const PATIENCE_MS = 3000;
+
+type Order = () => Promise<void>;
+
+/**
+ * Carries orders to one thing that makes noise, where only the newest order matters. They go one at
+ * a time, so that "stop" cannot overtake "start". An order that hangs holds the next up for three
+ * seconds at most, one that fails is tried again, and the caller never waits or sees an error.
+ */
+export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }: Core) {
+  let waiting: Order | null = null;
+  let current: { order: Order; sinceMs: number; failed: boolean } | null = null;
+  let reported = false;
+
+  async function carryOut(order: Order): Promise<void> {
+    const attempt = (current = { order, sinceMs: clock.monoMs(), failed: false as boolean });
+    waiting = null;
+    try {
+      await order();
+      reported = false;
+      if (current === attempt) current = null;
+    } catch (error) {
+      if (!reported) console.error(error);
+      reported = attempt.failed = true;
+    }
+    if (waiting) advance();
+  }
+
+  function advance(): void {
+    if (isStopped()) return;
+    const free = !current || clock.monoMs() - current.sinceMs >= PATIENCE_MS;
+    if (waiting && (free || current?.failed)) void carryOut(waiting);
+    else if (free && current?.failed) void carryOut(current.order);
+  }
+
+  onStop(ticker.onTick(advance));
+
+  return (order: Order): void => {
+    waiting = order;
+    advance();
+  };
+}

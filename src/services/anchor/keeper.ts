@@ -1,0 +1,81 @@
+import { resumeDeadline, storeDeadline } from '../../domain/anchor/deadline';
+import {
+  beginVigil,
+  NO_FIX_AFTER_MS,
+  RING_AGAIN_AFTER_MS,
+  type Vigil,
+} from '../../domain/anchor/rule';
+import type { AnchorWatch } from '../../domain/anchor/watch';
+import type { Alarm } from '../alarm';
+import type { Core } from '../core';
+
+/**
+ * Every fix moves the no-fix deadline, and storing each would wear the flash. A restart therefore
+ * finds that deadline up to this much early, and never late.
+ */
+const CHECKPOINT_EVERY_MS = 15_000;
+
+/** Android may start a new process for each fix, so the count outside is stored at once. */
+const outsideCount = (vigil: Vigil | null) =>
+  vigil?.run?.side === 'outside' ? vigil.run.count : 0;
+
+/** Holds the running rule, and keeps the alarm, the store and its record in step with it. */
+export function createKeeper({ adapters: { clock }, stores }: Core, alarm: Alarm) {
+  const { getState, setState } = stores.anchor;
+  let vigil: Vigil | null = null;
+  let storedAtWallMs = -Infinity;
+
+  function store(watch: AnchorWatch): void {
+    storedAtWallMs = clock.nowMs();
+    const { state, cause } = vigil ?? ({ state: 'idle', cause: null } as const);
+    setState({
+      watch: watch.state === state && watch.cause === cause ? watch : { ...watch, state, cause },
+      checkpoint: vigil && {
+        run: vigil.run,
+        distM: vigil.distM,
+        fixDueMs: storeDeadline(vigil.fixDueMs, clock),
+        quietUntilMs: storeDeadline(vigil.quietUntilMs, clock),
+      },
+    });
+  }
+
+  /** Null ends the watch. */
+  function keep(next: Vigil | null, watch: AnchorWatch): void {
+    const changed =
+      next?.state !== vigil?.state ||
+      next?.cause !== vigil?.cause ||
+      outsideCount(next) !== outsideCount(vigil);
+    vigil = next;
+
+    // The noise comes first, so that nothing which follows the store can stand in its way.
+    if (next?.state === 'alarm' && next.cause) {
+      alarm.raise('boat', { cause: next.cause, distM: next.distM, radiusM: watch.radiusM });
+    } else {
+      alarm.clear('boat');
+    }
+    // Judged by wall time, so that changing the phone's clock rewrites the stored deadlines too.
+    if (changed || Math.abs(clock.nowMs() - storedAtWallMs) >= CHECKPOINT_EVERY_MS) store(watch);
+  }
+
+  return {
+    keep,
+
+    /** Moves the rule on, if a watch is running. */
+    advance(step: (vigil: Vigil, watch: AnchorWatch) => Vigil): void {
+      const { watch } = getState();
+      if (vigil && watch) keep(step(vigil, watch), watch);
+    },
+
+    resume(): void {
+      const { watch, checkpoint } = getState();
+      if (!watch || watch.state === 'idle') return;
+      const progress = checkpoint && {
+        ...checkpoint,
+        fixDueMs: resumeDeadline(checkpoint.fixDueMs, NO_FIX_AFTER_MS, clock),
+        quietUntilMs: resumeDeadline(checkpoint.quietUntilMs, RING_AGAIN_AFTER_MS, clock),
+      };
+      const { state, cause } = watch;
+      keep({ ...beginVigil(clock.monoMs()), ...progress, state, cause }, watch);
+    },
+  };
+}

@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+
+import { afterFix, afterTick, beginVigil, sideOf } from '../../../src/domain/anchor/rule';
+import { destination } from '../../../src/domain/geodesy';
+import { BAY, settle } from '../../support/rig';
+import { anchored } from './anchored';
+
+const DRAGGING = { state: 'alarm', cause: 'dragging' };
+const NO_FIX = { state: 'alarm', cause: 'no-fix' };
+
+/** The state after each `[timeMs, distM, accM]`. */
+function statesAfter(fixes, { anchor = BAY, confirmS = 0 } = {}) {
+  let vigil = beginVigil(0);
+  return fixes.map(([timeMs, distM, accM = 4]) => {
+    const fix = { ...destination(anchor, 90, distM), timeMs, monoMs: 0, accM };
+    vigil = afterTick(afterFix(vigil, { ...anchor, radiusM: 40, confirmS }, fix), 0);
+    return vigil.state;
+  });
+}
+
+const ringsAt = (...args) => statesAfter(...args).indexOf('alarm');
+const eachSecond = (...distances) => distances.map((distM, i) => [i * 1000, distM]);
+
+describe('judging fixes', () => {
+  test.each([
+    [40, 30, 'inside'],
+    [40.1, 30, 'outside'],
+    [41, null, 'outside'],
+    [9, 31, 'inside'],
+    [10, 31, null],
+    [71, 31, null],
+    [72, 31, 'outside'],
+    [0, 2000, null],
+  ])('%s m off, accurate to %s m, is %s of a 40 m circle', (distM, accM, side) => {
+    expect(sideOf(distM, accM, 40)).toBe(side);
+  });
+
+  test('it rings at the first three consecutive fixes outside, and at nothing less', () => {
+    fc.assert(
+      fc.property(fc.array(fc.boolean(), { maxLength: 40 }), (outside) => {
+        const third = outside.findIndex((out, i) => out && outside[i - 1] && outside[i - 2]);
+        expect(ringsAt(eachSecond(...outside.map((out) => (out ? 900 : 39))))).toBe(third);
+      }),
+      { seed: 5 },
+    );
+  });
+
+  test('fixes under 0.8 s apart count as one', () => {
+    const fiveASecond = Array.from({ length: 12 }, (_, i) => [i * 200, 60]);
+    expect(fiveASecond[ringsAt(fiveASecond)][0]).toBe(1600);
+  });
+
+  test('a doubtful fix neither adds to the count nor starts it again', () => {
+    const fixes = eachSecond(60, 60, 60, 60);
+    fixes[2].push(100);
+    expect(ringsAt(fixes)).toBe(3);
+  });
+
+  test('it goes on counting when the receiver’s clock goes back', () => {
+    expect(ringsAt([[9e6, 60], ...eachSecond(60, 60)])).toBe(2);
+  });
+
+  test('a circle across 180° is still one circle', () => {
+    const anchor = { lat: -16.8, lon: 179.9999 };
+    expect(ringsAt(eachSecond(39, 39, 39, 41, 41, 41), { anchor })).toBe(5);
+  });
+
+  test('a confirmation time lets a shorter excursion pass, even if the clock jumps ahead', () => {
+    const outside = (seconds) => Array(seconds + 1).fill(60);
+    expect(ringsAt(eachSecond(...outside(14), 10, ...outside(15)), { confirmS: 15 })).toBe(31);
+    expect(ringsAt([...eachSecond(60, 60), [9e6, 60]], { confirmS: 15 })).toBe(-1);
+  });
+
+  test('the confirmation time comes from Settings', async () => {
+    const rig = await anchored();
+    rig.app.stores.settings.setState({ anchorConfirmS: 10 });
+    await rig.lie(30, 10);
+    expect(rig.watch().state).toBe('armed');
+    await rig.lie(30, 1);
+    expect(rig.watch()).toMatchObject(DRAGGING);
+  });
+
+  test('it hears of jumps that the instruments drop', async () => {
+    const rig = await anchored();
+    for (const distM of [500, 1500, 2500]) await rig.lie(distM, 1);
+    expect(rig.watch()).toMatchObject({ ...DRAGGING, maxDistM: 0 });
+    expect(rig.state('anchor').judged).toMatchObject(rig.at);
+  });
+
+  test('an excursion inside one late batch rings', async () => {
+    const rig = await anchored();
+    await rig.wait(30);
+    const batch = [5, 25, 26, 25, 5].map((distM, i) => ({
+      ...destination(BAY, 0, distM),
+      timeMs: rig.clock.nowMs() - 20_000 + i * 1000,
+      accM: 4,
+    }));
+    rig.handset.gps.emit(batch.reverse());
+    await settle();
+    expect(rig.outputs.sound).toBe('dragging');
+  });
+});
+
+describe('no fix', () => {
+  test.each([
+    ['no fixes', (rig, seconds) => rig.wait(seconds)],
+    ['only doubtful fixes', (rig, seconds) => rig.lie(0, seconds, { accM: 65 })],
+  ])('it rings after 60 s of %s', async (_, pass) => {
+    const rig = await anchored();
+    await pass(rig, 59);
+    expect(rig.watch().state).toBe('armed');
+    await pass(rig, 1);
+    expect(rig.watch()).toMatchObject(NO_FIX);
+    expect(rig.outputs.sound).toBe('no-fix');
+  });
+
+  test('a receiver that repeats one fix is giving none', async () => {
+    const rig = await anchored();
+    await rig.lie(0, 60, { timeMs: rig.clock.nowMs() });
+    expect(rig.watch()).toMatchObject(NO_FIX);
+  });
+});
+
+describe('ringing', () => {
+  test('neither coming back inside nor losing GPS hides that the boat dragged', async () => {
+    const rig = await anchored();
+    await rig.lie(30, 3);
+    await rig.lie(5, 200);
+    await rig.wait(70);
+    expect(rig.watch()).toMatchObject(DRAGGING);
+    expect(rig.outputs.sound).toBe('dragging');
+  });
+
+  test('returning fixes do not silence it, and turn it to dragging if they are outside', async () => {
+    const rig = await anchored();
+    await rig.wait(60);
+    await rig.lie(5, 10);
+    expect(rig.outputs.sound).toBe('no-fix');
+    await rig.lie(30, 3);
+    expect(rig.outputs.sound).toBe('dragging');
+  });
+});
+
+describe('acknowledged', () => {
+  const causes = [
+    { ...DRAGGING, go: (rig, seconds) => rig.lie(30, seconds) },
+    { ...NO_FIX, go: (rig, seconds) => rig.wait(seconds) },
+  ];
+
+  async function acknowledged({ go }) {
+    const rig = await anchored();
+    await rig.lie(5, 5);
+    await go(rig, 60);
+    await rig.acknowledge();
+    expect(rig.watch().state).toBe('acknowledged');
+    return rig;
+  }
+
+  test.each(causes)('$cause rings again after 2 minutes while it holds', async (trouble) => {
+    const rig = await acknowledged(trouble);
+    await trouble.go(rig, 119);
+    expect(rig.outputs.sound).toBeNull();
+    await trouble.go(rig, 1);
+    expect(rig.outputs.sound).toBe(trouble.cause);
+  });
+
+  test.each(causes)('$cause ends with three fixes inside, and can ring anew', async (trouble) => {
+    const rig = await acknowledged(trouble);
+    await rig.lie(5, 2);
+    expect(rig.watch().state).toBe('acknowledged');
+    await rig.lie(5, 1);
+    expect(rig.watch()).toMatchObject({ state: 'armed', cause: null });
+    await trouble.go(rig, 60);
+    expect(rig.outputs.sound).toBe(trouble.cause);
+  });
+
+  test('a different cause rings at once', async () => {
+    const rig = await acknowledged(causes[1]);
+    await rig.lie(30, 3);
+    expect(rig.watch()).toMatchObject(DRAGGING);
+    await rig.acknowledge();
+    await rig.wait(60);
+    expect(rig.watch()).toMatchObject(NO_FIX);
+    await rig.acknowledge();
+    await rig.wait(100);
+    expect(rig.outputs.sound).toBeNull();
+  });
+
+  test('a boat that hovers on the edge, never three fixes inside, rings again', async () => {
+    const rig = await acknowledged(causes[0]);
+    for (let s = 0; s < 122; s += 1) await rig.lie(s % 2 ? 19 : 21, 1);
+    expect(rig.watch()).toMatchObject(DRAGGING);
+  });
+});
