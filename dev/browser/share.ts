@@ -1,6 +1,27 @@
 import type { SharePort } from '../../src/ports/share';
-import { createMemoryShare } from '../headless/share';
 import type { BrowserHandset } from './browserHandset';
+import { createBrowserFiles } from './files';
 
-export const createBrowserShare = (handset: BrowserHandset): SharePort =>
-  createMemoryShare(handset);
+function download(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+/** A download stands in for the share sheet. */
+export function createBrowserShare(handset: BrowserHandset): SharePort {
+  const files = createBrowserFiles(handset);
+
+  return {
+    async offerFile(path, mimeType) {
+      const text = await files.read(path);
+      if (text === null) throw new Error(`There is no file ${path}`);
+      const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      download(url, path.slice(path.lastIndexOf('/') + 1));
+      URL.revokeObjectURL(url);
+    },
+    async capture(view) {
+      const { captureRef } = await import('react-native-view-shot');
+      return captureRef(view, { format: 'png', result: 'data-uri' });
+    },
+    offerPicture: async (uri, fileName) => download(uri, fileName),
+  };
+}

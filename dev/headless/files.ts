@@ -1,5 +1,12 @@
-import type { FilesPort } from '../../src/ports/files';
+import type { FileEntry, FilesPort } from '../../src/ports/files';
 import { refuseIfFull, type Handset } from './handset';
+
+/** Of files given as path and size, those directly in a folder. */
+export const entriesIn = (folder: string, files: [string, number][]): FileEntry[] =>
+  files
+    .filter(([path]) => path.startsWith(`${folder}/`))
+    .map(([path, sizeBytes]) => ({ name: path.slice(folder.length + 1), sizeBytes }))
+    .filter(({ name }) => !name.includes('/'));
 
 export function createMemoryFiles(handset: Handset): FilesPort {
   const texts = new Map<string, string>();
@@ -16,9 +23,10 @@ export function createMemoryFiles(handset: Handset): FilesPort {
     readPart: async (path, offset, length) =>
       (texts.get(path) ?? '').slice(offset, offset + length),
     list: async (folder) =>
-      [...texts]
-        .filter(([path]) => path.startsWith(`${folder}/`))
-        .map(([path, text]) => ({ name: path.slice(folder.length + 1), sizeBytes: text.length })),
+      entriesIn(
+        folder,
+        [...texts].map(([path, text]) => [path, text.length]),
+      ),
     remove: async (path) => void texts.delete(path),
   };
 }

@@ -1,0 +1,3 @@
+export const shareAsync = jest.fn(async (url) => {
+  if (!url.startsWith('file://')) throw new Error('Only local file URLs are supported');
+});
