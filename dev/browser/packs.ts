@@ -1,6 +1,43 @@
-import type { PacksPort } from '../../src/ports/packs';
-import { createMemoryPacks } from '../headless/packs';
-import type { BrowserHandset } from './browserHandset';
+import { clear, delMany, entries, keys, set } from 'idb-keyval';
 
-export const createBrowserPacks = (handset: BrowserHandset): PacksPort =>
-  createMemoryPacks(handset);
+import { isCell } from '../../src/domain/chartCache/cells';
+import type { PacksPort } from '../../src/ports/packs';
+import { refuseIfFull } from '../headless/handset';
+import { reachOf } from '../headless/packs';
+import type { Bundle } from '../tiles/protocol';
+import type { BrowserHandset } from './browserHandset';
+import { askTileServer, GLYPH_PACK, shelfOf } from './packsSource';
+
+const sizeBytesOf = (bundle: Bundle) => JSON.stringify(bundle).length;
+
+/** Packs from the stand-in tile server, kept in IndexedDB. */
+export function createBrowserPacks(handset: BrowserHandset): PacksPort {
+  const shelf = shelfOf(handset, 'packs');
+
+  async function save(name: string, signal: AbortSignal): Promise<number> {
+    const bundle: Bundle = await (await askTileServer(handset, `packs/${name}`, signal)).json();
+    refuseIfFull(handset);
+    await set(name, bundle, shelf);
+    return sizeBytesOf(bundle);
+  }
+
+  return {
+    async probe(signal) {
+      if (reachOf(handset) !== 'online') return reachOf(handset);
+      return askTileServer(handset, 'style', signal).then(
+        () => 'online',
+        () => 'offline',
+      );
+    },
+    list: async () =>
+      (await entries<string, Bundle>(shelf)).flatMap(([cell, bundle]) =>
+        isCell(cell) ? [{ cell, sizeBytes: sizeBytesOf(bundle), complete: true }] : [],
+      ),
+    async download(cell, { signal }) {
+      if (!(await keys(shelf)).includes(GLYPH_PACK)) await save(GLYPH_PACK, signal);
+      return save(cell, signal);
+    },
+    remove: (cells) => delMany(cells, shelf),
+    clearAmbient: () => clear(shelfOf(handset, 'ambient')),
+  };
+}

@@ -1,4 +1,46 @@
-import type { PacksPort } from '../../src/ports/packs';
-import type { Handset } from './handset';
+import type { Cell } from '../../src/domain/chartCache/cells';
+import type { ChartReach, PacksPort, StoredPack } from '../../src/ports/packs';
+import { refuseIfFull, type Handset } from './handset';
 
-export const createMemoryPacks = (_handset: Handset): PacksPort => ({});
+export function reachOf({ conditions }: Handset): ChartReach {
+  const { chartToken, connected } = conditions.getState();
+  if (chartToken === 'missing') return 'missing';
+  if (!connected) return 'offline';
+  return chartToken === 'refused' ? 'refused' : 'online';
+}
+
+/** Packs that hold no tiles, only a size. Each comes in two halves, by the handset's clock. */
+export function createMemoryPacks(handset: Handset) {
+  const stored = new Map<Cell, StoredPack>();
+  /** How the server behaves, and each download that it has been asked for. */
+  const server = { packBytes: 1_000_000, packMs: 1000, hangs: false, downloads: [] as Cell[] };
+
+  const answer = (delayMs: number, signal: AbortSignal) =>
+    new Promise<ChartReach>((resolve) => {
+      const reply = () => server.hangs || resolve(reachOf(handset));
+      signal.addEventListener('abort', () => resolve('offline'));
+      if (signal.aborted) resolve('offline');
+      else if (delayMs > 0) handset.clock.after(delayMs, reply);
+      else reply();
+    });
+
+  const port: PacksPort = {
+    probe: (signal) => answer(0, signal),
+    list: async () => [...stored.values()],
+    async download(cell, { signal, onProgress }) {
+      server.downloads.push(cell);
+      const halves = [0.5, 1].map((part) => [part, answer(part * server.packMs, signal)] as const);
+      for (const [part, reach] of halves) {
+        if ((await reach) !== 'online') throw new Error(`${cell} is out of reach`);
+        refuseIfFull(handset);
+        if (part === 1 || !stored.get(cell)?.complete)
+          stored.set(cell, { cell, sizeBytes: part * server.packBytes, complete: part === 1 });
+        onProgress(part);
+      }
+      return server.packBytes;
+    },
+    remove: async (cells) => cells.forEach((cell) => stored.delete(cell)),
+    async clearAmbient() {},
+  };
+  return { ...port, stored, server };
+}

@@ -1,1 +1,31 @@
-export type PacksPort = object;
+import type { Cell } from '../domain/chartCache/cells';
+
+/** What the chart's server makes of a request: `refused` and `missing` speak of the access token. */
+export type ChartReach = 'online' | 'offline' | 'refused' | 'missing';
+
+export interface StoredPack {
+  cell: Cell;
+  sizeBytes: number;
+  complete: boolean;
+}
+
+export interface DownloadOptions {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** Offline packs, one a cell: base tiles, sea marks and glyphs. The chart draws from them by itself. */
+export interface PacksPort {
+  /** Asks the server, past any cache. An aborted request counts as no answer. Never rejects. */
+  probe(signal: AbortSignal): Promise<ChartReach>;
+  list(): Promise<StoredPack[]>;
+  /**
+   * Starts a pack, finishes an unfinished one or renews a complete one, and gives its size in bytes.
+   * Rejects on failure or abort, and a complete pack then stays as it was. It may hang for ever.
+   */
+  download(cell: Cell, options: DownloadOptions): Promise<number>;
+  /** Skips cells that have no pack. */
+  remove(cells: Cell[]): Promise<void>;
+  /** Empties the map's own cache of recently drawn tiles, which is apart from the packs. */
+  clearAmbient(): Promise<void>;
+}

@@ -1,5 +1,9 @@
+import type { ViewedArea } from '../../domain/chartCache/cells';
 import type { Core } from '../core';
 
-export function createChartCache(_core: Core) {
-  return { start(): void {} };
+export function createChartCache({ stores }: Core) {
+  return {
+    noteView: (view: ViewedArea) => stores.chartCache.setState({ view }),
+    start(): void {},
+  };
 }

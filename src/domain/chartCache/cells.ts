@@ -1,0 +1,87 @@
+import { wrapBounds, type Bounds } from '../chart/bounds';
+import { fromMercator, toMercator } from '../chart/mercator';
+
+export interface ViewedArea extends Bounds {
+  zoom: number;
+}
+
+/**
+ * Mapbox downloads tiles in fixed bundles: every zoom of one band, under one tile of the band's
+ * grid. Zooms below the first band are left to the map's own cache.
+ */
+export const BANDS = {
+  passage: { gridZoom: 6, minZoom: 6, maxZoom: 10 },
+  coastal: { gridZoom: 11, minZoom: 11, maxZoom: 14 },
+  harbour: { gridZoom: 12, minZoom: 15, maxZoom: 16 },
+};
+
+export type Band = keyof typeof BANDS;
+
+export const ALL_BANDS = Object.keys(BANDS) as Band[];
+
+/** One square of a band's grid, by column and row. It is also the name of the square's pack. */
+export type Cell = `${Band}-${number}-${number}`;
+
+const CELL_PATTERN = new RegExp(`^(${ALL_BANDS.join('|')})-\\d+-\\d+$`);
+
+export const isCell = (name: unknown): name is Cell =>
+  typeof name === 'string' && CELL_PATTERN.test(name);
+
+export const bandOf = (cell: Cell) => cell.slice(0, cell.indexOf('-')) as Band;
+
+export function gridTileOf(cell: Cell): [x: number, y: number, z: number] {
+  const [, x, y] = cell.split('-');
+  return [Number(x), Number(y), BANDS[bandOf(cell)].gridZoom];
+}
+
+export function boundsOfCell(cell: Cell): Bounds {
+  const [x, y, z] = gridTileOf(cell);
+  const northWest = fromMercator({ x: x / 2 ** z, y: y / 2 ** z });
+  const southEast = fromMercator({ x: (x + 1) / 2 ** z, y: (y + 1) / 2 ** z });
+  return { west: northWest.lon, south: southEast.lat, east: southEast.lon, north: northWest.lat };
+}
+
+/** Each zoom holds four times the tiles of the one before. */
+export function tilesPerCell(band: Band): number {
+  const { gridZoom, minZoom, maxZoom } = BANDS[band];
+  return (4 ** (maxZoom + 1 - gridZoom) - 4 ** (minZoom - gridZoom)) / 3;
+}
+
+export const bandAt = (zoom: number): Band | null =>
+  ALL_BANDS.findLast((band) => zoom >= BANDS[band].minZoom) ?? null;
+
+function gridUnder(bounds: Bounds, band: Band) {
+  const size = 2 ** BANDS[band].gridZoom;
+  const { west, south, east, north } = wrapBounds({
+    ...bounds,
+    east: bounds.east < bounds.west ? bounds.east + 360 : bounds.east,
+  });
+  const from = toMercator({ lat: north, lon: west });
+  const to = toMercator({ lat: south, lon: east });
+  const rowAt = (y: number) => Math.max(0, Math.min(size - 1, Math.floor(y * size)));
+  const left = Math.floor(from.x * size);
+  const top = rowAt(from.y);
+  const columns = Math.min(size, Math.floor(to.x * size) - left + 1);
+  return { size, left, top, columns, rows: rowAt(to.y) - top + 1 };
+}
+
+/** Quick for bounds of any size, so ask this before `cellsUnder`. */
+export function countCells(bounds: Bounds, band: Band): number {
+  const { columns, rows } = gridUnder(bounds, band);
+  return columns * rows;
+}
+
+/** The cells that the bounds touch, from the middle outward. */
+export function cellsUnder(bounds: Bounds, band: Band): Cell[] {
+  const { size, left, top, columns, rows } = gridUnder(bounds, band);
+  const squares: { cell: Cell; offCentre: number }[] = [];
+  for (let row = 0; row < rows; row += 1) {
+    for (let column = 0; column < columns; column += 1) {
+      squares.push({
+        cell: `${band}-${(left + column) % size}-${top + row}`,
+        offCentre: Math.hypot(column - (columns - 1) / 2, row - (rows - 1) / 2),
+      });
+    }
+  }
+  return squares.sort((a, b) => a.offCentre - b.offCentre).map(({ cell }) => cell);
+}
