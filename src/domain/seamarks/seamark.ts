@@ -12,7 +12,7 @@ export const MARK_COLOURS = [
 ] as const;
 
 export const BUOY_BODIES = ['can', 'cone', 'sphere', 'pillar', 'spar', 'barrel', 'float'] as const;
-export const BEACON_BODIES = ['stake', 'tower'] as const;
+export const BODIES = [...BUOY_BODIES, 'stake', 'tower'] as const;
 
 /** Symbols that are drawn whole, in one ink. */
 export const SIGNS = [
@@ -77,7 +77,7 @@ export const seamarkSchema = z.object({
   /** The lowest zoom whose tiles hold it. */
   minZoom: z.number(),
 
-  symbol: z.enum([...BUOY_BODIES, ...BEACON_BODIES, ...SIGNS]),
+  symbol: z.enum([...BODIES, ...SIGNS]),
   colour,
   secondColour: colour,
   pattern: z.optional(z.enum(PATTERNS)),
@@ -102,7 +102,7 @@ export const seamarkSchema = z.object({
 export type Seamark = z.infer<typeof seamarkSchema>;
 export type MarkKind = Seamark['kind'];
 export type MarkColour = (typeof MARK_COLOURS)[number];
-export type Body = (typeof BUOY_BODIES | typeof BEACON_BODIES)[number];
+export type Body = (typeof BODIES)[number];
 export type Sign = (typeof SIGNS)[number];
 export type Topmark = (typeof TOPMARKS)[number];
 export type Pattern = (typeof PATTERNS)[number];

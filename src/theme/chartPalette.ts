@@ -1,0 +1,126 @@
+import type { Flare, MarkColour } from '../domain/seamarks/seamark';
+
+export interface ChartPalette {
+  water: string;
+  land: string;
+  /** Under the hatching, where there is no chart. It is neither the water's colour nor the land's. */
+  blank: string;
+  /** How strongly the black hatching shows on it. */
+  hatchOpacity: number;
+  coast: string;
+  road: string;
+  graticule: string;
+  landName: string;
+  waterName: string;
+  /** Outlines and text, and the margin that keeps them clear of what lies behind. */
+  ink: string;
+  halo: string;
+  /** The chart maker's magenta: anchorages, and what the user has picked. */
+  accent: string;
+  boat: string;
+  track: string;
+  anchor: string;
+  danger: string;
+  /** The paint on sea marks. */
+  paints: Record<MarkColour, string>;
+  flares: Record<Flare, string>;
+  /** Multiplies the map provider's logo, whose own colours are fixed. */
+  logoTint: string | null;
+}
+
+/** A paper chart. The water has one tint all over, since a second would be read as depth. */
+const day: ChartPalette = {
+  water: '#D9ECF7',
+  land: '#F4E4B2',
+  blank: '#E8EAED',
+  hatchOpacity: 0.13,
+  coast: '#6B5F3C',
+  road: '#D6C083',
+  graticule: '#A9B2BF',
+  landName: '#594D2B',
+  waterName: '#29638A',
+  ink: '#0F172A',
+  halo: '#FFFFFF',
+  accent: '#A21CAF',
+  boat: '#0369A1',
+  track: '#C2410C',
+  anchor: '#047857',
+  danger: '#DC2626',
+  paints: {
+    white: '#FFFFFF',
+    black: '#0F172A',
+    red: '#E5252A',
+    green: '#12A150',
+    blue: '#2563EB',
+    yellow: '#FFD60A',
+    orange: '#FB8A1E',
+    grey: '#B4BCC8',
+  },
+  flares: { red: '#F0433F', green: '#1FB760', yellow: '#F5B800', mixed: '#C93BD4' },
+  logoTint: null,
+};
+
+const night: ChartPalette = {
+  water: '#0A1628',
+  land: '#33301F',
+  blank: '#23272F',
+  hatchOpacity: 0.5,
+  coast: '#857D58',
+  road: '#4B462D',
+  graticule: '#475569',
+  landName: '#B8B08C',
+  waterName: '#6F9BC0',
+  ink: '#CBD5E1',
+  halo: '#070E1A',
+  accent: '#DD8AE8',
+  boat: '#7DD3FC',
+  track: '#FB923C',
+  anchor: '#6EE7B7',
+  danger: '#F87171',
+  paints: {
+    white: '#DDE3EA',
+    black: '#04070D',
+    red: '#E03B3B',
+    green: '#1FA85A',
+    blue: '#3B82F6',
+    yellow: '#E0BE1B',
+    orange: '#E07F22',
+    grey: '#64748B',
+  },
+  flares: { red: '#F05252', green: '#2FC56E', yellow: '#EBC93A', mixed: '#CF6BDB' },
+  logoTint: '#94A3B8',
+};
+
+/** Paint looks as it does under a red lamp: red and yellow are bright, green and black are dark. */
+const red: ChartPalette = {
+  water: '#000000',
+  land: '#330000',
+  blank: '#240000',
+  hatchOpacity: 1,
+  coast: '#A31212',
+  road: '#520505',
+  graticule: '#661010',
+  landName: '#F01818',
+  waterName: '#F01818',
+  ink: '#FF3B30',
+  halo: '#000000',
+  accent: '#FF3B30',
+  boat: '#FF3B30',
+  track: '#C81414',
+  anchor: '#F01818',
+  danger: '#FF3B30',
+  paints: {
+    white: '#FF3B30',
+    black: '#000000',
+    red: '#C81414',
+    green: '#000000',
+    blue: '#000000',
+    yellow: '#FF3B30',
+    orange: '#C81414',
+    grey: '#520505',
+  },
+  flares: { red: '#C81414', green: '#000000', yellow: '#FF3B30', mixed: '#7F1D1D' },
+  logoTint: '#F01818',
+};
+
+export const CHART_PALETTES = { day, night, red };
