@@ -1,4 +1,18 @@
-import type { ScannerPort } from '../../src/ports/scanner';
+import type { ScannerPort, ViewfinderProps } from '../../src/ports/scanner';
 import type { Handset } from './handset';
 
-export const createMemoryScanner = (_handset: Handset): ScannerPort => ({});
+export function createMemoryScanner(_handset: Handset) {
+  let viewfinder: ViewfinderProps | null = null;
+  const port: ScannerPort = {
+    Viewfinder(props) {
+      viewfinder = props;
+      return null;
+    },
+  };
+  return {
+    ...port,
+    /** Holds a QR code up to the camera. */
+    see: (text: string) => viewfinder?.onScan(text),
+    fail: () => viewfinder?.onFail(),
+  };
+}

@@ -1,0 +1,47 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
+
+import { TEST_RELAY_KEY } from './testKey';
+
+const ROOT = resolve(__dirname, '../..');
+
+/** Runs the production build into a folder, and gives the bundle's path. */
+export async function buildRelay(folder: string): Promise<string> {
+  const bundle = resolve(folder, 'relay.cjs');
+  const args = ['run', '-s', 'relay:build', '--', `--outfile=${bundle}`];
+  await promisify(execFile)('npm', args, { cwd: ROOT });
+  return bundle;
+}
+
+/** Starts a built relay as a process of its own, on a free loopback port unless told one. */
+export async function spawnRelay(bundle: string, settings: Record<string, string> = {}) {
+  const child = spawn(process.execPath, [bundle], {
+    env: { NODE_ENV: 'production', RELAY_KEY: TEST_RELAY_KEY, PORT: '0', ...settings },
+  });
+  const exited = once(child, 'close').then(([exitCode]) => exitCode as number | null);
+  let output = '';
+
+  const url = await new Promise<string>((listening, failed) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.setEncoding('utf8').on('data', (text: string) => {
+        output += text;
+        const address = /listening on (\S+)\n/.exec(output)?.[1];
+        if (address) listening(address);
+      });
+    }
+    exited.then((exitCode) => failed(new Error(`Exit code ${exitCode}: ${output}`)), failed);
+  });
+
+  return {
+    url,
+    pid: child.pid,
+    output: () => output,
+    /** Resolves to the exit code. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
