@@ -1,0 +1,98 @@
+import { setImmediate } from 'node:timers/promises';
+
+import compression from 'compression';
+import { Router, type RequestHandler } from 'express';
+import * as z from 'zod/mini';
+
+import { MAX_AREA_NODES } from '../../src/domain/weather/area';
+import { refuse } from '../refuse';
+import { gridAnswer, sampleAnswer } from './answers';
+import type { Forecast, ForecastSource } from './source';
+
+const NUMBER_FORMS = { number: /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, 'whole number': /^\d+$/ };
+
+function ranged(
+  name: string,
+  min: number,
+  max: number,
+  form: keyof typeof NUMBER_FORMS = 'number',
+) {
+  const rule = `${name} must be a ${form} from ${min} to ${max}.`;
+  return z.pipe(
+    z.string(rule).check(z.trim(), z.regex(NUMBER_FORMS[form], rule)),
+    z.coerce.number<string>(rule).check(z.gte(min, rule), z.lte(max, rule)),
+  );
+}
+
+const TIME_RULE = 'time must be an ISO 8601 time with its zone, such as 2026-06-20T18:00:00Z.';
+
+const time = z.optional(
+  z.pipe(
+    z.pipe(
+      z.string(TIME_RULE).check(
+        z.trim(),
+        // In a query, an unescaped plus sign arrives as a space.
+        z.overwrite((text) => text.replace(/ (?=\d\d:\d\d$)/, '+')),
+        z.overwrite((text) => text.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00')),
+      ),
+      z.iso.datetime({ offset: true, error: TIME_RULE }),
+    ),
+    z.transform((text: string) => Date.parse(text)),
+  ),
+);
+
+const sampleQuery = z.object({ lat: ranged('lat', -90, 90), lon: ranged('lon', -180, 180), time });
+
+const gridQuery = z
+  .object({
+    south: ranged('south', -90, 90),
+    west: ranged('west', -180, 180),
+    stepDeg: ranged('stepDeg', 0.01, 30),
+    rows: ranged('rows', 1, MAX_AREA_NODES, 'whole number'),
+    cols: ranged('cols', 1, MAX_AREA_NODES, 'whole number'),
+    time,
+  })
+  .check(
+    z.refine(
+      ({ rows, cols }) => rows * cols <= MAX_AREA_NODES,
+      `rows times cols must be at most ${MAX_AREA_NODES}.`,
+    ),
+    z.refine(
+      ({ south, rows, stepDeg }) => south + (rows - 1) * stepDeg <= 90,
+      'The rows must end at or before 90 degrees north.',
+    ),
+  );
+
+/** `GET /weather` and `GET /weather/grid`. */
+export function weatherRoutes(source: ForecastSource, nowMs: () => number): Router {
+  const answering =
+    <Query>(
+      schema: z.ZodMiniType<Query>,
+      answer: (forecast: Forecast, query: Query) => object | null | Promise<object | null>,
+    ): RequestHandler =>
+    async (req, res) => {
+      // The phone keeps its own cache, and must be able to tell how old an answer is.
+      res.set('Cache-Control', 'no-store');
+      const query = schema.safeParse(req.query);
+      if (!query.success)
+        return refuse(res, 400, 'bad_query', query.error.issues[0]?.message ?? '');
+      const body = await source.consult((forecast) => answer(forecast, query.data));
+      if (body) res.json(body);
+      else refuse(res, 404, 'no_coverage', 'No forecast covers that place and time.');
+    };
+
+  return Router()
+    .get(
+      '/weather',
+      answering(sampleQuery, (forecast, { time = nowMs(), ...place }) =>
+        sampleAnswer(forecast, place, time, nowMs()),
+      ),
+    )
+    .get(
+      '/weather/grid',
+      compression({ level: 4 }),
+      answering(gridQuery, (forecast, { time = nowMs(), ...area }) =>
+        gridAnswer(forecast, area, time, setImmediate),
+      ),
+    );
+}

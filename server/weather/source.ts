@@ -1,0 +1,37 @@
+import type { Frame } from '../../src/domain/weather/frame';
+import type { Places } from '../../src/domain/weather/lattice';
+
+export interface Reading {
+  frame: Frame;
+  /** When the model run began; the oldest, if the places' wind comes from several. */
+  runMs: number;
+}
+
+/** A forecast that does not change. */
+export interface Forecast {
+  /** The times of its steps for these places, ascending. It may leave out those far from `nearMs`. */
+  stepTimes(places: Places, nearMs: number): number[];
+  /** Null if none of the places has wind and temperature at that time. */
+  read(places: Places, timeMs: number): Reading | null;
+}
+
+export interface ForecastSource {
+  /** Lends the current forecast, which stays whole and readable until `work` ends. */
+  consult<Result>(work: (forecast: Forecast) => Result | Promise<Result>): Promise<Result>;
+  newestRunMs(nowMs: number): number | null;
+  close(): Promise<void>;
+}
+
+export type Log = (line: string) => void;
+
+/** Seconds since the newest model run began, or null with no forecast. */
+export function forecastAgeS(source: ForecastSource, nowMs: number): number | null {
+  const runMs = source.newestRunMs(nowMs);
+  return runMs === null ? null : Math.round((nowMs - runMs) / 1000);
+}
+
+/** An error's own words, or those of its cause: `fetch` only says that it failed. */
+export function reasonOf(error: unknown): string {
+  const { message, cause } = error as Error;
+  return (cause ? reasonOf(cause) : '') || message;
+}

@@ -1,0 +1,22 @@
+import type { Quantity } from '../../../src/domain/weather/frame';
+import type { Lattice, Places } from '../../../src/domain/weather/lattice';
+
+export interface FieldLabel {
+  quantity: Quantity;
+  lattice: Lattice;
+  runMs: number;
+  validMs: number;
+}
+
+/** One quantity of one model run at one time. */
+export interface Field extends FieldLabel {
+  /** NaN where it has no value. */
+  at(places: Places): Float32Array;
+}
+
+export interface DecodedFile {
+  fields: Field[];
+  /** Why some of its fields were left out, if any were. */
+  leftOut: string | null;
+  close(): Promise<void>;
+}

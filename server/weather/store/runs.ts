@@ -1,0 +1,126 @@
+import {
+  betweenSteps,
+  byQuantity,
+  hasCoverage,
+  knownAt,
+  stepsAround,
+  type Frame,
+  type Quantity,
+} from '../../../src/domain/weather/frame';
+import { reaches, type Lattice, type Places } from '../../../src/domain/weather/lattice';
+import type { Forecast } from '../source';
+import type { Field } from './field';
+
+/** One quantity of one run on one lattice, through time. */
+interface Series {
+  lattice: Lattice;
+  timesMs: number[];
+  fields: Field[];
+}
+
+interface Run {
+  runMs: number;
+  /** Finest lattice first. */
+  series: Record<Quantity, Series[]>;
+}
+
+const ESSENTIALS = ['eastwardKn', 'northwardKn', 'tempC'] as const;
+
+const cellSize = ({ lattice }: Field) => lattice.latStepDeg * lattice.lonStepDeg;
+
+/** Newest first. */
+function sortIntoRuns(fields: Field[]): Run[] {
+  const runs = new Map<number, Run>();
+  const allSeries = new Map<string, Series>();
+  const sorted = [...fields].sort(
+    (a, b) => b.runMs - a.runMs || cellSize(a) - cellSize(b) || a.validMs - b.validMs,
+  );
+  for (const field of sorted) {
+    const { runMs, quantity, lattice, validMs } = field;
+    const key = JSON.stringify([runMs, quantity, lattice]);
+    const run = runs.get(runMs) ?? { runMs, series: byQuantity((): Series[] => []) };
+    const series = allSeries.get(key) ?? { lattice, timesMs: [], fields: [] };
+    if (!allSeries.has(key)) run.series[quantity].push(series);
+    runs.set(runMs, run);
+    allSeries.set(key, series);
+    if (series.timesMs.at(-1) === validMs) continue;
+    series.timesMs.push(validMs);
+    series.fields.push(field);
+  }
+  return [...runs.values()];
+}
+
+const unknownAt = ({ lats, lons }: Places) => new Float32Array(lats.length * lons.length).fill(NaN);
+
+function fillGaps(values: Float32Array, from: () => Float32Array): void {
+  if (!values.includes(NaN)) return;
+  from().forEach((value, i) => {
+    if (Number.isNaN(values[i])) values[i] = value;
+  });
+}
+
+function valuesOf(run: Run, quantity: Quantity, places: Places, timeMs: number): Float32Array {
+  const values = unknownAt(places);
+  for (const { timesMs, fields } of run.series[quantity]) {
+    const steps = stepsAround(timesMs, timeMs);
+    if (steps) fillGaps(values, () => betweenSteps(steps, (i) => fields[i]?.at(places) ?? values));
+  }
+  return values;
+}
+
+/** A place's wind and gusts all come from one run. Tells whether this run gave any. */
+function fillWind(frame: Frame, read: (quantity: Quantity) => Float32Array): boolean {
+  if (!frame.eastwardKn.includes(NaN)) return false;
+  const [eastward, northward, gusts] = [read('eastwardKn'), read('northwardKn'), read('gustKn')];
+  let gave = false;
+  eastward.forEach((eastwardKn, i) => {
+    const northwardKn = northward[i] ?? NaN;
+    if (knownAt(frame.eastwardKn, i) !== null || Number.isNaN(eastwardKn + northwardKn)) return;
+    frame.eastwardKn[i] = eastwardKn;
+    frame.northwardKn[i] = northwardKn;
+    frame.gustKn[i] = gusts[i] ?? NaN;
+    gave = true;
+  });
+  return gave;
+}
+
+/**
+ * One forecast from any mix of runs, regions and files. Each place takes the newest run that has a
+ * value there. A run that lacks wind or temperature, such as one of waves alone or one that is still
+ * arriving, only fills what the others leave open.
+ */
+export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number | null } {
+  const runs = sortIntoRuns(fields);
+
+  function preferred(places: Places, timeMs: number): Run[] {
+    const serves = (each: Series) =>
+      stepsAround(each.timesMs, timeMs) && reaches(each.lattice, places);
+    const whole = runs.filter(({ series }) =>
+      ESSENTIALS.every((each) => series[each].some(serves)),
+    );
+    return [...new Set([...whole, ...runs])];
+  }
+
+  return {
+    newestRunMs: runs.find(({ series }) => series.eastwardKn.length > 0)?.runMs ?? null,
+
+    stepTimes(places) {
+      const timesMs = runs
+        .flatMap(({ series }) => series.eastwardKn)
+        .flatMap((each) => (reaches(each.lattice, places) ? each.timesMs : []));
+      return [...new Set(timesMs)].sort((a, b) => a - b);
+    },
+
+    read(places, timeMs) {
+      const frame = byQuantity(() => unknownAt(places));
+      let runMs = Infinity;
+      for (const run of preferred(places, timeMs)) {
+        const read = (quantity: Quantity) => valuesOf(run, quantity, places, timeMs);
+        if (fillWind(frame, read)) runMs = Math.min(runMs, run.runMs);
+        for (const quantity of ['tempC', 'pressureHpa', 'waveM'] as const)
+          fillGaps(frame[quantity], () => read(quantity));
+      }
+      return hasCoverage(frame) ? { frame, runMs } : null;
+    },
+  };
+}
