@@ -69,7 +69,13 @@ export function createApp(adapters: Adapters) {
   return {
     adapters,
     stores: base.stores,
-    services: { ...features, feed, permissions, notify: base.notify },
+    services: {
+      ...features,
+      feed,
+      permissions,
+      notify: base.notify,
+      dismissNotice: base.dismissNotice,
+    },
     /** Resolves once stored data is loaded and the services run. */
     ready: boot(),
     /** Resolves once every change so far has been written, or has failed to be. */

@@ -37,6 +37,9 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
   return {
     ...port,
 
+    /** When the next timer falls due, on the monotonic clock. */
+    nextDueMs: () => nextDue(Infinity)?.dueMs ?? Infinity,
+
     /** Lets time pass, running each timer at its moment. */
     advance(elapsedMs: number): void {
       const untilMs = monoMs + elapsedMs;

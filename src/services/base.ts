@@ -36,6 +36,10 @@ export function createBase(adapters: Adapters) {
     stores,
     records,
     notify,
+    dismissNotice: (notice: Notice) =>
+      stores.notice.setState(({ waiting }) => ({
+        waiting: waiting.filter((each) => each !== notice),
+      })),
     onStop,
     isStopped: () => stopped,
 

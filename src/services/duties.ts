@@ -1,6 +1,6 @@
 import { t } from '../i18n';
 import type { BackgroundGps } from '../ports/position';
-import { DUTIES, type Duty } from '../store/dutiesStore';
+import { DUTIES, WATCH_DUTIES, type Duty } from '../store/dutiesStore';
 import type { Base } from './base';
 
 const NOTIFICATION_ID = 'on-watch';
@@ -35,7 +35,7 @@ export function createDuties({ adapters, stores, follow, notify, isStopped }: Ba
     const { held, screenOnOnly: warned } = stores.duties.getState();
     const [gps, timers] = await Promise.allSettled([
       position.setBackground(location === 'granted' ? gpsFor(held) : 'off'),
-      keepAlive.setRunning(held.includes('anchor') || held.includes('watcher')),
+      keepAlive.setRunning(held.some((duty) => WATCH_DUTIES.includes(duty))),
       announce(held),
     ]);
     const screenOnOnly =

@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 /** What must go on with the screen off, most urgent first. */
-export const DUTIES = ['mob', 'anchor', 'watcher', 'track'] as const;
+export const DUTIES = ['mob', 'anchor', 'pairing', 'watcher', 'track'] as const;
 
 export type Duty = (typeof DUTIES)[number];
+
+/** The anchor watch's duties, which have deadlines to keep even when no fix comes. */
+export const WATCH_DUTIES: Duty[] = ['anchor', 'pairing', 'watcher'];
 
 interface DutiesState {
   held: Duty[];

@@ -29,6 +29,7 @@ export const common = {
     grouped: 'Type {{plain}} or {{decimal}}: {{typed}} could mean either',
     tooLong: 'Use at most {{max}} characters; this has {{length}}',
     empty: 'Enter a name',
+    range: 'From {{min}} to {{max}} {{unit}}',
   },
   storage: {
     saveFailed: 'Could not save. The phone may be full: free some space. Lubberline keeps trying.',
@@ -39,6 +40,7 @@ export const common = {
     track: 'Recording a track',
     mob: 'Man overboard',
     anchor: 'Anchor watch',
+    pairing: 'Sending to a watcher',
     watcher: 'Watching a boat',
     gps: 'Using GPS with the screen off',
     screenOnOnly: 'Could not start running in the background. Keep Lubberline on screen.',

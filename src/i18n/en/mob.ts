@@ -1,1 +1,39 @@
-export const mob = {} as const;
+export const mob = {
+  title: 'Man overboard',
+  short: 'MOB',
+  point: 'MOB {{number}}',
+  points: 'MOB points',
+  open: 'Show the MOB screen',
+  hide: 'Back to the app; MOB stays active',
+  distance: 'Distance',
+  bearing: 'Bearing',
+  elapsed: 'Elapsed',
+  arrow: 'Arrow to the person in the water',
+  approximate: {
+    before: 'Approximate: the fix is from {{age}} before the press',
+    after: 'Approximate: the fix is from {{age}} after the press',
+  },
+  noPosition: 'No position yet. The time, {{time}}, is recorded; the first fix will mark the spot.',
+  noFix: 'No fix: distance and bearing are from your last position',
+  byCog: 'No compass: the arrow follows your course over ground',
+  northUp: 'No heading: north is up',
+  interference: 'Magnetic interference: the arrow may be wrong',
+  cancel: {
+    label: 'Cancel MOB',
+    hint: 'Hold for 2 s',
+    title: 'Cancel {{point}}?',
+    body: 'You will no longer be guided back to {{point}}, marked at {{time}}.',
+    confirm: 'Cancel {{point}}',
+    keep: 'Keep it',
+  },
+  offer: {
+    title: 'Add a new MOB point?',
+    body: 'Your position at {{time}} is captured. Add it as {{point}} and steer to it?',
+    confirm: 'Add {{point}}',
+    drop: 'Do not add',
+  },
+  refusal: {
+    title: 'MOB cannot work without location',
+    advice: 'Keep the person in sight, throw a lifebuoy and call Mayday on VHF channel 16.',
+  },
+} as const;

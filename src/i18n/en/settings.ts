@@ -1,1 +1,74 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  light: 'Theme and dimmer',
+  display: 'Display',
+  theme: { title: 'Theme', day: 'Day', night: 'Night', red: 'Red', auto: 'Auto' },
+  themeHint: {
+    day: 'Strong contrast for sunlight.',
+    night: 'Dark, for dusk and below decks.',
+    red: 'Red on black keeps your night vision.',
+    auto: 'Day until sunset where the boat is, Night in twilight, then Red.',
+  },
+  dimmer: {
+    title: 'Dimmer',
+    release: 'Let the phone set the brightness',
+    automatic: 'The phone sets the brightness.',
+    level: 'Brightness is {{pct}}% while Lubberline is open.',
+  },
+  glove: { title: 'Glove mode', hint: 'Larger buttons for gloves and wet hands' },
+  units: 'Units',
+  speedUnit: { title: 'Speed', kn: 'Knots (kn)', 'km/h': 'km/h', 'm/s': 'm/s' },
+  headingRef: {
+    title: 'Heading reference',
+    hint: 'For heading, course and every bearing',
+    magnetic: 'Magnetic (M)',
+    true: 'True (T)',
+  },
+  about: {
+    title: 'About',
+    row: 'About and privacy',
+    version: 'Version {{version}}',
+    safety: {
+      title: 'Safety',
+      chart: {
+        title: 'Not an official chart',
+        body: 'The chart has no depths, and sea marks may be missing or out of date. It does not replace an official chart.',
+      },
+      alarm: {
+        title: 'An aid to keeping watch',
+        body: 'A phone can run flat, lose its fix or be stopped by its system. Keep it charging and test the sound before you sleep.',
+      },
+    },
+    privacy: {
+      title: 'Privacy',
+      phone: {
+        title: 'On this phone',
+        body: 'There are no accounts, adverts or analytics. Tracks, bearings and settings stay here unless you share them.',
+      },
+      mapbox: {
+        title: 'What reaches Mapbox',
+        body: 'Requests for the chart areas that you view or keep, with your IP address. Telemetry is off, but Mapbox still counts active installations for billing.',
+      },
+      relay: {
+        title: 'What reaches our relay',
+        body: 'While a watcher is paired: the boat’s position, anchor, radius, alarm state and battery level. The last message is held in memory until you disarm, or for 24 hours of silence. For weather: the grid cell in view, never your exact position. The relay sees your IP address and does not log it.',
+      },
+    },
+    credits: {
+      title: 'Credits',
+      chart: {
+        title: 'Chart',
+        body: '© Mapbox. Map data and sea marks © OpenStreetMap contributors, under the ODbL.',
+      },
+      weather: { title: 'Weather', body: 'NOAA’s GFS and GFS-Wave models.' },
+      variation: {
+        title: 'Variation',
+        body: 'World Magnetic Model 2025, by NOAA NCEI and the British Geological Survey.',
+      },
+      type: {
+        title: 'Digits and icons',
+        body: 'JetBrains Mono (SIL Open Font License) and Material Design Icons (Apache 2.0).',
+      },
+    },
+  },
+} as const;

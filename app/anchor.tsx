@@ -1,0 +1,1 @@
+export { AnchorRoute as default } from '../src/screens';

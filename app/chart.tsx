@@ -1,0 +1,1 @@
+export { ChartRoute as default } from '../src/screens';

@@ -1,0 +1,1 @@
+export { CompassRoute as default } from '../src/screens';

@@ -1,0 +1,1 @@
+export { InstrumentsRoute as default } from '../src/screens';

@@ -1,0 +1,1 @@
+export { TrackRoute as default } from '../../../src/screens';

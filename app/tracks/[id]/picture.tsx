@@ -1,0 +1,1 @@
+export { PictureRoute as default } from '../../../src/screens';

@@ -1,0 +1,1 @@
+export { TracksRoute as default } from '../../src/screens';

@@ -1,0 +1,56 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { makeStyles, radius, space } from '../../theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+const INK = { primary: 'onPrimary', danger: 'onDanger', plain: 'text', caution: 'danger' } as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** `caution` is an outlined `danger`, for a step that will still ask. */
+  kind?: keyof typeof INK;
+  icon?: GlyphName;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ label, kind = 'plain', icon, grow, style, ...touch }: Props) {
+  const styles = useStyles();
+  return (
+    <Touch {...touch} style={[styles.button, styles[kind], grow && styles.grow, style]}>
+      {icon && <Glyph name={icon} size={20} color={INK[kind]} />}
+      <Words
+        kind="strong"
+        color={INK[kind]}
+        center
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
+        {label}
+      </Words>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  grow: { flex: 1 },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  plain: { backgroundColor: colors.surface, borderColor: colors.border },
+  caution: { backgroundColor: colors.surface, borderColor: colors.danger },
+}));

@@ -1,0 +1,28 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+
+import { useTheme } from '../../theme';
+import type { ColorRole } from '../../theme/palettes';
+
+export type GlyphName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: GlyphName;
+  size?: number;
+  color?: ColorRole;
+}
+
+/** An icon. It is decoration: whatever holds it carries the label. */
+export function Glyph({ name, size = 22, color = 'text' }: Props) {
+  const { colors, scale } = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={Math.round(size * scale)}
+      color={colors[color]}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { makeStyles, radius } from '../../theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Touch } from './Touch';
+
+interface Props {
+  icon: GlyphName;
+  label: string;
+  onPress: () => void;
+  /** With its own ground, to float over a chart. */
+  raised?: boolean;
+  /** Filled, for a mode that is on. */
+  active?: boolean;
+  disabled?: boolean;
+}
+
+export function RoundButton({ icon, label, raised, active, ...touch }: Props) {
+  const styles = useStyles();
+  return (
+    <Touch
+      {...touch}
+      aria-label={label}
+      style={[styles.round, raised && styles.raised, active && styles.active]}
+    >
+      <Glyph name={icon} size={24} color={active ? 'onPrimary' : 'text'} />
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  round: { width: target, height: target, alignItems: 'center', borderRadius: radius.pill },
+  raised: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+  active: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

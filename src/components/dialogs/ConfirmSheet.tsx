@@ -1,0 +1,47 @@
+import type { ComponentType } from 'react';
+
+import { t } from '../../i18n';
+import { Button } from '../atoms/Button';
+import { Words } from '../atoms/Words';
+import { Sheet } from './Sheet';
+import type { SheetProps } from './SheetFrame';
+
+interface Props {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  insistent?: boolean;
+  onConfirm: () => void;
+  /** Called after either answer. */
+  onClose: () => void;
+  /** `SheetFrame` draws it in place, over a full screen. */
+  frame?: ComponentType<SheetProps>;
+}
+
+export function ConfirmSheet({
+  body,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  danger,
+  onConfirm,
+  frame: Frame = Sheet,
+  ...sheet
+}: Props) {
+  const confirm = () => {
+    onConfirm();
+    sheet.onClose();
+  };
+  const actions = (
+    <>
+      <Button grow label={cancelLabel} onPress={sheet.onClose} />
+      <Button grow kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} />
+    </>
+  );
+  return (
+    <Frame {...sheet} actions={actions}>
+      <Words>{body}</Words>
+    </Frame>
+  );
+}

@@ -1,0 +1,19 @@
+import { Portal } from '@gorhom/portal';
+import { useId } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { SheetFrame, type SheetProps } from './SheetFrame';
+
+/**
+ * Every dialog of the tabs; render it to open it. It is drawn at the root, under the MOB button and
+ * any alarm, which a native modal would cover. Keep a field's state inside it, as `Field` does.
+ */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <ErrorBoundary key={useId()} fallback={null} onError={props.onClose}>
+        <SheetFrame {...props} />
+      </ErrorBoundary>
+    </Portal>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { useCovering } from '../../hooks/useCovering';
+import { t } from '../../i18n';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { Button } from '../atoms/Button';
+import { RoundButton } from '../atoms/RoundButton';
+import { Words } from '../atoms/Words';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons, in a row that stays in view while the rest scrolls. */
+  actions?: ReactNode;
+  /** Something has been typed, so dismissing the sheet asks first. */
+  dirty?: boolean;
+  /** Only its actions close it. */
+  insistent?: boolean;
+}
+
+/** A card over a scrim, within the thumb's reach and clear of the MOB button and the keyboard. */
+export function SheetFrame({ title, onClose, children, actions, dirty, insistent }: SheetProps) {
+  const styles = useStyles();
+  const { sideways, tablet, tabBarHeight, mobRoom } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const dismiss = insistent ? undefined : () => (dirty ? setAsking(true) : onClose());
+  const belowMob = !sideways && !tablet;
+  const marginBottom = insets.bottom + (belowMob ? tabBarHeight + mobRoom : space.sm);
+  const marginHorizontal = Math.max(insets.left, insets.right) + (belowMob ? space.sm : mobRoom);
+  useBackButton(dismiss);
+  useCovering();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={space.sm - marginBottom}
+      style={styles.scrim}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <View
+        style={[styles.place, { marginTop: insets.top + space.sm, marginBottom, marginHorizontal }]}
+      >
+        <View role="dialog" aria-label={title} style={styles.card}>
+          <View style={styles.head}>
+            <Words kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+              {title}
+            </Words>
+            {dismiss && <RoundButton icon="close" label={t('common.close')} onPress={dismiss} />}
+          </View>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {asking && (
+            <Words kind="strong" role="alert" style={styles.question}>
+              {t('common.discard.question')}
+            </Words>
+          )}
+          {asking ? (
+            <View style={styles.actions}>
+              <Button grow kind="caution" label={t('common.discard.yes')} onPress={onClose} />
+              <Button
+                grow
+                kind="primary"
+                label={t('common.discard.no')}
+                onPress={() => setAsking(false)}
+              />
+            </View>
+          ) : actions ? (
+            <View style={styles.actions}>{actions}</View>
+          ) : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, sideways, tablet, target }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  place: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: sideways || tablet ? 'center' : 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  head: {
+    minHeight: target + (sideways ? 0 : space.md),
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1, paddingVertical: space.sm },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.lg },
+  question: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  actions: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: sideways ? space.sm : space.lg,
+  },
+}));

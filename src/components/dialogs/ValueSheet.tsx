@@ -1,0 +1,58 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { t } from '../../i18n';
+import { Button } from '../atoms/Button';
+import { Field } from '../molecules/Field';
+import { Sheet } from './Sheet';
+
+interface Props<Value> {
+  title: string;
+  label: string;
+  unit?: string;
+  hint?: string;
+  initial: string;
+  /** From `typedNumber` or `typedText`. */
+  schema: z.ZodMiniType<Value, string>;
+  inputMode?: 'decimal' | 'numeric';
+  onSave: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A form with one field. */
+export function ValueSheet<Value>({
+  title,
+  initial,
+  schema,
+  onSave,
+  onClose,
+  ...field
+}: Props<Value>) {
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { value: initial },
+    resolver: standardSchemaResolver(z.object({ value: schema })),
+  });
+  const save = handleSubmit(({ value }) => {
+    onSave(value);
+    onClose();
+  });
+  const actions = (
+    <>
+      <Button grow label={t('common.cancel')} onPress={onClose} />
+      <Button grow kind="primary" label={t('common.save')} onPress={() => void save()} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} dirty={formState.isDirty} actions={actions}>
+      <Field
+        control={control}
+        name="value"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => void save()}
+        {...field}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { Glyph } from '../atoms/Glyph';
+import { Words } from '../atoms/Words';
+
+interface Props<Typed extends FieldValues, Parsed> extends TextInputProps {
+  control: Control<Typed, unknown, Parsed>;
+  name: FieldPath<Typed>;
+  label: string;
+  unit?: string;
+  hint?: string;
+}
+
+/** A labelled field of a form, with its error beside it. For numbers pass `inputMode="decimal"`. */
+export function Field<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  unit,
+  hint,
+  style,
+  ...input
+}: Props<Typed, Parsed>) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const caption = unit ? `${label} (${unit})` : label;
+  return (
+    <View style={styles.field}>
+      <Words kind="small" color="secondary">
+        {caption}
+      </Words>
+      <TextInput
+        ref={ref}
+        aria-label={caption}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        disableFullscreenUI
+        maxFontSizeMultiplier={1.5}
+        keyboardAppearance={theme.name === 'day' ? 'light' : 'dark'}
+        selectionColor={theme.colors.stale}
+        placeholderTextColor={theme.colors.secondary}
+        {...input}
+        style={[styles.input, focused && styles.focused, error && styles.wrong, style]}
+      />
+      {error ? (
+        <View role="alert" style={styles.error}>
+          <Glyph name="alert-circle-outline" size={16} color="danger" />
+          <Words kind="caption" color="danger" style={styles.message}>
+            {error.message}
+          </Words>
+        </View>
+      ) : hint ? (
+        <Words kind="caption">{hint}</Words>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target, scale }) => ({
+  field: { gap: space.xs },
+  input: {
+    minHeight: target,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.stale,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontSize: 18 * scale,
+  },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  wrong: { borderColor: colors.danger, outlineColor: colors.danger },
+  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { makeStyles, radius, space } from '../../theme';
+import { Glyph, type GlyphName } from '../atoms/Glyph';
+import { Words } from '../atoms/Words';
+
+interface Props {
+  title: string;
+  icon: GlyphName;
+  /** A word at the end of the title strip, such as "No fix". */
+  note?: string | false | null;
+  /** Shows the note as a warning. */
+  warn?: boolean;
+  /** Readings. */
+  children: ReactNode;
+  /** Lesser readings, under a rule. */
+  lesser?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** The frame of every instrument and statistic. */
+export function InstrumentCard({
+  title,
+  icon,
+  note,
+  warn,
+  children,
+  lesser,
+  style,
+  testID,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <View testID={testID} style={[styles.card, style]}>
+      <View style={styles.strip}>
+        <Glyph
+          name={note && warn ? 'alert-outline' : icon}
+          size={16}
+          color={note && warn ? 'warning' : 'secondary'}
+        />
+        <Words kind="small" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Words>
+        {note ? (
+          <Words
+            kind="caption"
+            color={warn ? 'warning' : 'secondary'}
+            maxFontSizeMultiplier={1.2}
+            style={styles.note}
+          >
+            {note}
+          </Words>
+        ) : null}
+      </View>
+      <View style={styles.body}>{children}</View>
+      {lesser ? <View style={styles.lesser}>{lesser}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tablet }) => {
+  const side = tablet ? space.lg : space.sm;
+  const above = tablet ? space.sm : 2;
+  return {
+    card: {
+      flexGrow: 1,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.card,
+      backgroundColor: colors.surface,
+    },
+    strip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: tablet ? space.sm : space.xs,
+      paddingHorizontal: side,
+      paddingVertical: above,
+      borderTopLeftRadius: radius.card - 1,
+      borderTopRightRadius: radius.card - 1,
+      borderBottomWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.inset,
+    },
+    title: { flex: 1 },
+    note: { fontWeight: '600' },
+    body: { flexGrow: 1, paddingHorizontal: side, paddingVertical: above },
+    lesser: {
+      marginHorizontal: side,
+      paddingVertical: above,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+  };
+});

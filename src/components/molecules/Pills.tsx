@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { makeStyles, radius, space } from '../../theme';
+import { Glyph, type GlyphName } from '../atoms/Glyph';
+import { Touch } from '../atoms/Touch';
+import { Words } from '../atoms/Words';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: GlyphName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few. The pills share the row, and wrap when it is too short. */
+export function Pills<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const ink = chosen ? 'onPrimary' : 'text';
+        return (
+          <Touch
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.pill, chosen && styles.chosen]}
+          >
+            {option.icon && <Glyph name={option.icon} size={18} color={ink} />}
+            <Words kind="small" color={ink} maxFontSizeMultiplier={1.5}>
+              {option.label}
+            </Words>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

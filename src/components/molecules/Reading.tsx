@@ -1,0 +1,85 @@
+import { createContext, memo, useContext } from 'react';
+import { View } from 'react-native';
+
+import { makeStyles, space } from '../../theme';
+import type { ColorRole } from '../../theme/palettes';
+import { FittedDigits, type DigitsProps } from '../atoms/FittedDigits';
+import { Words } from '../atoms/Words';
+
+/** True where cards are too short for a label above the digits, so it stands beside them. */
+export const ShortCardContext = createContext(false);
+
+interface Named {
+  label: string;
+  unit?: string;
+}
+
+const Legend = memo(function Legend({ label, unit, gap = ' ' }: Named & { gap?: string }) {
+  const styles = useStyles();
+  return (
+    <Words kind="label" maxFontSizeMultiplier={1.4}>
+      {label}
+      {unit ? (
+        <Words
+          kind="label"
+          style={styles.unit}
+          maxFontSizeMultiplier={1.4}
+        >{`${gap}(${unit})`}</Words>
+      ) : null}
+    </Words>
+  );
+});
+
+/** A card's main figure, under its label and unit, or after them when `inline`. */
+export function Reading({
+  label,
+  unit,
+  inline,
+  ...digits
+}: Named & DigitsProps & { inline?: boolean }) {
+  const styles = useStyles();
+  const beside = useContext(ShortCardContext) || inline;
+  return (
+    <View style={beside ? styles.beside : styles.under}>
+      <Legend label={label} unit={unit} gap={beside ? '\n' : ' '} />
+      <FittedDigits {...digits} />
+    </View>
+  );
+}
+
+/** A small figure for under a card's rule. */
+export function LesserReading({
+  label,
+  unit,
+  digits,
+  ...words
+}: Named & { digits: string; color?: ColorRole; testID?: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.lesser}>
+      <Legend label={label} unit={unit} />
+      <Words
+        kind="digits"
+        color="secondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.lesserDigits}
+        {...words}
+      >
+        {digits}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ tablet }) => ({
+  under: { flexGrow: 1, alignItems: 'flex-end' },
+  beside: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  unit: { fontWeight: '400', letterSpacing: 0, textTransform: 'none' },
+  lesser: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  lesserDigits: {
+    flexGrow: 1,
+    textAlign: 'right',
+    fontSize: tablet ? 24 : 15,
+    lineHeight: tablet ? 32 : 20,
+  },
+}));

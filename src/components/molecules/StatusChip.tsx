@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { Glyph, type GlyphName } from '../atoms/Glyph';
+import { Touch } from '../atoms/Touch';
+import { Words } from '../atoms/Words';
+
+interface Props {
+  icon: GlyphName;
+  /** About ten characters: three chips share a small phone's width. */
+  text: string;
+  /** For screen readers. */
+  label: string;
+  /** `danger` is filled; the others are outlined. */
+  tone: 'primary' | 'good' | 'warning' | 'danger';
+  onPress: () => void;
+}
+
+/** Tells of something that is running, and opens its screen. */
+export function StatusChip({ icon, text, label, tone, onPress }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const ink = tone === 'danger' ? 'onDanger' : tone;
+  return (
+    <Touch aria-label={label} onPress={onPress}>
+      <View
+        style={[styles.chip, { borderColor: colors[tone] }, tone === 'danger' && styles.filled]}
+      >
+        <Glyph name={icon} size={16} color={ink} />
+        <Words kind="small" color={ink} maxFontSizeMultiplier={1.2} style={styles.text}>
+          {text}
+        </Words>
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  chip: {
+    height: target - space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    backgroundColor: colors.surface,
+  },
+  filled: { backgroundColor: colors.danger },
+  text: { fontVariant: ['tabular-nums'] },
+}));

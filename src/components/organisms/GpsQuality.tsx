@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { showDistance } from '../../presentation/quantities';
+import { lacksLocation } from '../../store/permissionsStore';
+import { makeStyles, space } from '../../theme';
+import { Glyph } from '../atoms/Glyph';
+import { Words } from '../atoms/Words';
+
+export function GpsQuality() {
+  const styles = useStyles();
+  const off = useAppStore('permissions', lacksLocation);
+  const live = useAppStore('position', (position) => position.live) && !off;
+  const accM = useAppStore('position', ({ fix }) => (fix?.accM ? Math.ceil(fix.accM) : null));
+  const good = live && (accM ?? 0) <= GOOD_ACCURACY_M;
+  const color = good ? 'good' : 'warning';
+  const accuracy = accM === null ? t('common.gps.on') : `±${showDistance(accM).text}`;
+  const quality = live ? accuracy : t(off ? 'common.gps.off' : 'common.noFix');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('common.gps.label', { quality })}
+      testID="gps-quality"
+      style={styles.quality}
+    >
+      <Glyph
+        name={good ? 'crosshairs-gps' : live ? 'crosshairs-question' : 'crosshairs-off'}
+        size={16}
+        color={color}
+      />
+      <Words kind="small" color={color} maxFontSizeMultiplier={1.1}>
+        {quality}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  quality: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+}));

@@ -1,0 +1,50 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { lacksLocation } from '../../store/permissionsStore';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { Glyph } from '../atoms/Glyph';
+import { Touch } from '../atoms/Touch';
+import { Words } from '../atoms/Words';
+
+/** Floats in the same place over every screen, sheet and alarm. */
+export function MobButton() {
+  const styles = useStyles();
+  const { tabBarHeight } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { mob } = useApp().services;
+  const unable = useAppStore('permissions', lacksLocation);
+  const ink = unable ? 'danger' : 'onDanger';
+  const place = { right: insets.right + space.sm, bottom: insets.bottom + tabBarHeight + space.sm };
+  return (
+    <Touch
+      aria-label={t('mob.title')}
+      testID="mob-button"
+      onPress={mob.press}
+      style={[styles.button, unable && styles.unable, place]}
+    >
+      <Glyph name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />
+      <Words kind="strong" color={ink} allowFontScaling={false} style={styles.name}>
+        {t('mob.short')}
+      </Words>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors, mobSize }) => ({
+  button: {
+    position: 'absolute',
+    width: mobSize,
+    height: mobSize,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.onDanger,
+    backgroundColor: colors.danger,
+    boxShadow: `0 2px 6px ${colors.shadow}`,
+  },
+  unable: { backgroundColor: colors.surface, borderColor: colors.danger },
+  name: { fontWeight: '800' },
+}));

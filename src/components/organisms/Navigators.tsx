@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useTheme } from '../../theme';
+import { TabRail } from './TabRail';
+
+export function TabNavigator() {
+  const sceneStyle = { backgroundColor: useTheme().colors.background };
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => <TabRail {...props} />}
+      screenOptions={{ headerShown: false, sceneStyle }}
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="settings" options={{ popToTopOnBlur: true }} />
+    </Tabs>
+  );
+}
+
+export function StackNavigator() {
+  const contentStyle = { backgroundColor: useTheme().colors.background };
+  return <Stack screenOptions={{ headerShown: false, contentStyle }} />;
+}

@@ -1,0 +1,3 @@
+export function RecordingChip() {
+  return null;
+}

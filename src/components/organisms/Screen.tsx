@@ -1,0 +1,73 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, space, useTheme } from '../../theme';
+import { Masthead } from './Masthead';
+
+interface Props extends ComponentProps<typeof Masthead> {
+  /**
+   * `fixed` and `scroll` keep the content clear of the MOB button. `bleed` gives it the whole area,
+   * and it must then leave the bottom right `theme.mobRoom` square free itself.
+   */
+  layout?: 'fixed' | 'scroll' | 'bleed';
+  /** The screen's main actions, in a row beside the MOB button. */
+  dock?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every screen. */
+export function Screen({ layout = 'fixed', dock, children, ...masthead }: Props) {
+  const styles = useStyles();
+  const { sideways } = useTheme();
+  const insets = useSafeAreaInsets();
+  const docked = layout !== 'bleed' && (Boolean(dock) || !sideways);
+  return (
+    <View style={styles.screen}>
+      <Masthead {...masthead} />
+      <View
+        style={[
+          styles.fill,
+          layout !== 'bleed' && styles.besideMob,
+          { marginLeft: insets.left, marginRight: insets.right },
+        ]}
+      >
+        {layout === 'scroll' ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={styles.column}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {docked && <View style={styles.dock}>{dock}</View>}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, mobRoom, sideways }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  besideMob: { paddingRight: sideways ? mobRoom - space.sm : 0 },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 760,
+    gap: space.md,
+    padding: space.sm,
+  },
+  dock: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingLeft: space.sm,
+    ...(sideways
+      ? { paddingRight: space.sm, paddingVertical: space.xs }
+      : { paddingRight: mobRoom + space.sm, paddingVertical: space.md, minHeight: mobRoom }),
+  },
+}));

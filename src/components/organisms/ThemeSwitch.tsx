@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+import { t } from '../../i18n';
+import { useTheme } from '../../theme';
+import { RoundButton } from '../atoms/RoundButton';
+import { deferred } from '../deferred';
+import { Sheet } from '../dialogs/Sheet';
+
+const LightControls = deferred(async () => (await import('./LightControls')).LightControls);
+
+const ICONS = { day: 'white-balance-sunny', night: 'weather-night', red: 'eye-outline' } as const;
+
+/** Opens the themes and the dimmer. It does not cycle: one stray tap in Red would be a white screen. */
+export function ThemeSwitch() {
+  const { name } = useTheme();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <RoundButton icon={ICONS[name]} label={t('settings.light')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('settings.light')} onClose={() => setOpen(false)}>
+          <LightControls />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function WatchChip() {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes over Android's back button while mounted. The newest caller wins. */
+export function useBackButton(onBack: (() => void) | undefined): void {
+  const back = useEffectEvent(() => onBack?.());
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,13 @@
+import { createContext, useContext, useLayoutEffect } from 'react';
+
+/** Counts the sheets and full screens that lie over the tabs. */
+export const CoverContext = createContext<(change: 1 | -1) => void>(() => {});
+
+/** Hides the tabs from screen readers while mounted. */
+export function useCovering(): void {
+  const count = useContext(CoverContext);
+  useLayoutEffect(() => {
+    count(1);
+    return () => count(-1);
+  }, [count]);
+}

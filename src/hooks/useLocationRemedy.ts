@@ -1,0 +1,21 @@
+import { t } from '../i18n';
+import { lacksLocation } from '../store/permissionsStore';
+import { useApp } from './useApp';
+import { useAppStore } from './useAppStore';
+
+/** Why no fix can come and the button that mends it, or null when location is in order. */
+export function useLocationRemedy() {
+  const { permissions } = useApp().services;
+  const location = useAppStore('permissions', (grants) => lacksLocation(grants) && grants.location);
+  if (!location) return null;
+  const cause = location === 'granted' ? 'switchedOff' : location;
+  return {
+    title: t('permissions.locationNeeded'),
+    body: t(`permissions.${cause}.body`),
+    action: {
+      label: t(`permissions.${cause}.action`),
+      onPress: () =>
+        void permissions.remedy(location === 'granted' ? 'locationServices' : 'location'),
+    },
+  };
+}

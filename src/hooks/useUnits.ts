@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { showDirectionIn, showSpeed } from '../presentation/quantities';
+import { useAppStore } from './useAppStore';
+
+type Maybe = number | null | undefined;
+
+/** The formats that depend on the user's choice of units. */
+export function useUnits() {
+  const speedUnit = useAppStore('settings', (settings) => settings.speedUnit);
+  const headingRef = useAppStore('settings', (settings) => settings.headingRef);
+  const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
+  return useMemo(
+    () => ({
+      speedUnit,
+      speed: (kn: Maybe, decimals?: number) => showSpeed(kn, speedUnit, decimals),
+      fromTrue: (deg: Maybe) => showDirectionIn(deg, 'true', headingRef, variationDeg),
+      fromMagnetic: (deg: Maybe) => showDirectionIn(deg, 'magnetic', headingRef, variationDeg),
+    }),
+    [speedUnit, headingRef, variationDeg],
+  );
+}

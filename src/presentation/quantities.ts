@@ -1,0 +1,71 @@
+import { magneticFromTrue, trueFromMagnetic, wrap360, type NorthRef } from '../domain/angles';
+import type { SpeedUnit } from '../domain/settings';
+import { M_PER_NM, MPS_PER_KN } from '../domain/units';
+
+export const UNKNOWN = '---';
+
+type Maybe = number | null | undefined;
+
+/** A value ready to show: its parts for a card, and `text` for a sentence. */
+export interface Shown {
+  digits: string;
+  unit: string;
+  text: string;
+}
+
+export function shown(value: Maybe, decimals: number, unit: string): Shown {
+  if (value == null || !Number.isFinite(value)) return { digits: UNKNOWN, unit, text: UNKNOWN };
+  // Parsing it again turns "-0.0" into "0.0".
+  const digits = Number(value.toFixed(decimals)).toFixed(decimals);
+  return { digits, unit, text: `${digits} ${unit}` };
+}
+
+const PER_KNOT: Record<SpeedUnit, number> = { kn: 1, 'km/h': M_PER_NM / 1000, 'm/s': MPS_PER_KN };
+
+export const speedIn = (kn: number, unit: SpeedUnit): number => kn * PER_KNOT[unit];
+
+export const showSpeed = (kn: Maybe, unit: SpeedUnit, decimals = 1): Shown =>
+  shown(kn == null ? null : speedIn(kn, unit), decimals, unit);
+
+export const showMiles = (nm: Maybe): Shown => shown(nm, (nm ?? 0) < 99.995 ? 2 : 1, 'nm');
+
+/** Metres below one nautical mile, then miles. */
+export const showDistance = (m: Maybe): Shown =>
+  m != null && m >= M_PER_NM ? showMiles(m / M_PER_NM) : shown(m, 0, 'm');
+
+/** From 000 to 359, with M or T: `045°M`. */
+export function showDirection(deg: Maybe, ref: NorthRef): Shown {
+  const unit = ref === 'true' ? 'T' : 'M';
+  if (deg == null) return { digits: UNKNOWN, unit, text: UNKNOWN };
+  const digits = `${String(wrap360(Math.round(deg))).padStart(3, '0')}°`;
+  return { digits, unit, text: digits + unit };
+}
+
+/** A direction in the wanted reference, or in its own where variation is unknown. */
+export function showDirectionIn(
+  deg: Maybe,
+  own: NorthRef,
+  wanted: NorthRef,
+  variationDeg: number | null,
+): Shown {
+  if (variationDeg === null || own === wanted) return showDirection(deg, own);
+  const convert = wanted === 'true' ? trueFromMagnetic : magneticFromTrue;
+  return showDirection(deg == null ? null : convert(deg, variationDeg), wanted);
+}
+
+/** `13.0° E` */
+export const variationText = (deg: Maybe): string =>
+  deg == null ? UNKNOWN : `${Math.abs(deg).toFixed(1)}° ${deg < 0 ? 'W' : 'E'}`;
+
+/** Signed whole degrees, positive to starboard, and the side that is down. */
+export function showHeel(deg: Maybe): {
+  digits: string;
+  side: 'port' | 'starboard' | 'level' | null;
+} {
+  if (deg == null) return { digits: UNKNOWN, side: null };
+  const whole = Math.round(Math.abs(deg));
+  if (whole === 0) return { digits: '0°', side: 'level' };
+  return deg < 0
+    ? { digits: `-${whole}°`, side: 'port' }
+    : { digits: `+${whole}°`, side: 'starboard' };
+}

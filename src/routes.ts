@@ -1,0 +1,2 @@
+/** Every file of app/, gathered by the bundler. */
+export const routes = require.context('../app');

@@ -1,0 +1,3 @@
+export function AlarmScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlarmStrip() {
+  return null;
+}

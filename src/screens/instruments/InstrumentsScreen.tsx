@@ -1,0 +1,64 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Callout } from '../../components/molecules/Callout';
+import { ShortCardContext } from '../../components/molecules/Reading';
+import { Screen } from '../../components/organisms/Screen';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocationRemedy } from '../../hooks/useLocationRemedy';
+import { useMotion } from '../../hooks/useMotion';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { t } from '../../i18n';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
+import { TileGrid } from './TileGrid';
+
+/** The height that the tiles need at the normal text size, with labels over or beside the digits. */
+const NEEDED = { upright: { over: 450, beside: 410 }, wide: { over: 280, beside: 250 } };
+
+export function InstrumentsScreen() {
+  const styles = useStyles();
+  const { permissions } = useApp().services;
+  const { target, tabBarHeight, scale } = useTheme();
+  const { width, height } = useFrame();
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const remedy = useLocationRemedy();
+  const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
+  useMotion('digits');
+  useScreenAwake('instruments');
+
+  const wide = width > height;
+  const needed = NEEDED[wide ? 'wide' : 'upright'];
+  // Upright, the strip of chips may come at any time.
+  const bars = insets.top + target * (wide ? 1 : 2) + tabBarHeight + insets.bottom + space.sm;
+  const room = (height - bars) / (scale * Math.max(1, fontScale));
+  const scrolls = room < needed.beside || remedy !== null || approximate;
+
+  return (
+    <Screen title={t('common.tabs.instruments')} layout={scrolls ? 'scroll' : 'bleed'}>
+      {remedy ? (
+        <Callout icon="map-marker-off-outline" {...remedy} />
+      ) : approximate ? (
+        <Callout
+          title={t('permissions.approximate.title')}
+          body={t('permissions.approximate.body')}
+          action={{
+            label: t('permissions.approximate.action'),
+            onPress: () => void permissions.remedy('preciseLocation'),
+          }}
+        />
+      ) : null}
+      <View style={scrolls ? styles.scrolling : styles.fitted}>
+        <ShortCardContext value={!scrolls && room < needed.over}>
+          <TileGrid wide={wide} besideMob={!scrolls} />
+        </ShortCardContext>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ sideways }) => ({
+  fitted: { flex: 1, padding: space.sm },
+  scrolling: { flexGrow: 1, minHeight: sideways ? 300 : 520 },
+}));

@@ -1,0 +1,88 @@
+import { memo, type ComponentType } from 'react';
+import { View } from 'react-native';
+
+import { deferred } from '../../components/deferred';
+import { t } from '../../i18n';
+import { makeStyles, space } from '../../theme';
+import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
+import { CogWidget } from '../../widgets/CogWidget';
+import { HeadingWidget } from '../../widgets/HeadingWidget';
+import { HeelWidget } from '../../widgets/HeelWidget';
+import { LogWidget } from '../../widgets/LogWidget';
+import { PositionWidget } from '../../widgets/PositionWidget';
+import { SogWidget } from '../../widgets/SogWidget';
+import { TimeWidget } from '../../widgets/TimeWidget';
+import type { UnitHoldProps } from './UnitHold';
+
+const UnitHold = deferred(async () => (await import('./UnitHold')).UnitHold);
+
+type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
+
+const TILES: Record<Tile, { Widget: ComponentType; changes?: UnitHoldProps['changes'] }> = {
+  position: { Widget: PositionWidget },
+  heading: { Widget: HeadingWidget, changes: 'headingRef' },
+  sog: { Widget: SogWidget, changes: 'speedUnit' },
+  cog: { Widget: CogWidget, changes: 'headingRef' },
+  heel: { Widget: HeelWidget },
+  log: { Widget: LogWidget },
+  average: { Widget: AverageSpeedWidget, changes: 'speedUnit' },
+  time: { Widget: TimeWidget },
+};
+
+/** `share` is a row's part of the height that is left once every row has its least. */
+type Rows = { share: number; tiles: Tile[] }[];
+
+const UPRIGHT: Rows = [
+  { share: 2, tiles: ['position'] },
+  { share: 4, tiles: ['heading', 'sog'] },
+  { share: 4, tiles: ['cog', 'heel'] },
+  { share: 2, tiles: ['log', 'average'] },
+  { share: 1, tiles: ['time'] },
+];
+
+const ABREAST: Rows = [
+  { share: 2, tiles: ['position'] },
+  { share: 4, tiles: ['heading', 'sog', 'cog', 'heel'] },
+  { share: 2, tiles: ['log', 'average', 'time'] },
+];
+
+interface Props {
+  wide: boolean;
+  /** The last row stops short of the MOB button. */
+  besideMob: boolean;
+}
+
+export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {(wide ? ABREAST : UPRIGHT).map(({ share, tiles }, i, rows) => (
+        <View
+          key={i}
+          style={[
+            styles.row,
+            { flexGrow: share },
+            besideMob && i === rows.length - 1 && styles.besideMob,
+          ]}
+        >
+          {tiles.map((tile) => {
+            const { Widget, changes } = TILES[tile];
+            return (
+              <View key={tile} style={styles.tile}>
+                <Widget />
+                {changes && <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ mobSize }) => ({
+  grid: { flexGrow: 1, gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  tile: { flex: 1 },
+  besideMob: { minHeight: mobSize, marginRight: mobSize + space.sm },
+}));

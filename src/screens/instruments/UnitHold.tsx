@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SPEED_UNITS } from '../../domain/settings';
+import { useApp } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { makeStyles, radius } from '../../theme';
+
+export interface UnitHoldProps {
+  title: string;
+  changes: 'speedUnit' | 'headingRef';
+}
+
+/** Lies over a tile, and steps to the next unit when it is held. */
+export function UnitHold({ title, changes }: UnitHoldProps) {
+  const styles = useStyles();
+  const { adapters, services, stores } = useApp();
+  const [held, setHeld] = useState(false);
+
+  function nextUnit() {
+    const settings = stores.settings.getState();
+    if (changes === 'speedUnit') {
+      const speedUnit = SPEED_UNITS[SPEED_UNITS.indexOf(settings.speedUnit) + 1] ?? SPEED_UNITS[0];
+      services.settings.change({ speedUnit });
+      services.notify({ text: t('instruments.nowSpeed', { unit: speedUnit }) });
+    } else {
+      const headingRef = settings.headingRef === 'true' ? 'magnetic' : 'true';
+      services.settings.change({ headingRef });
+      services.notify({ text: t(`instruments.nowNorth.${headingRef}`) });
+    }
+    adapters.haptics.tap();
+  }
+
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .maxDistance(24)
+    .onBegin(() => setHeld(true))
+    .onStart(nextUnit)
+    .onFinalize(() => setHeld(false));
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={hold} touchAction="pan-y">
+        <View
+          accessible
+          collapsable={false}
+          role="button"
+          aria-label={t('instruments.changeUnit', { title })}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={nextUnit}
+          style={[styles.area, held && styles.held]}
+        />
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  area: { flex: 1, borderRadius: radius.card },
+  held: { borderWidth: 2, borderColor: colors.primary },
+}));

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { Animated, Easing, View } from 'react-native';
+
+import { Touch } from '../../components/atoms/Touch';
+import { Words } from '../../components/atoms/Words';
+import { useApp } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { makeStyles, radius, space } from '../../theme';
+
+const HOLD_MS = 2000;
+
+/** Acts only when held, and fills a bar meanwhile. */
+export function CancelHold({ onHeld }: { onHeld: () => void }) {
+  const styles = useStyles();
+  const { haptics } = useApp().adapters;
+  const [progress] = useState(() => new Animated.Value(0));
+
+  // Not onLongPress, which gives up when a finger slides 10 px, as one does on a rolling boat.
+  function begin() {
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: HOLD_MS,
+      easing: Easing.linear,
+      useNativeDriver: false,
+    }).start(({ finished }) => finished && finish());
+  }
+
+  function finish() {
+    haptics.tap();
+    onHeld();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touch
+        onPressIn={begin}
+        onPressOut={() => progress.setValue(0)}
+        accessibilityActions={[{ name: 'longpress', label: t('mob.cancel.label') }]}
+        onAccessibilityAction={finish}
+        style={styles.button}
+      >
+        <Words kind="strong" maxFontSizeMultiplier={1.3}>
+          {t('mob.cancel.label')}
+        </Words>
+        <Words kind="caption" maxFontSizeMultiplier={1.3}>
+          {t('mob.cancel.hint')}
+        </Words>
+        <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
+      </Touch>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tabBarHeight }) => ({
+  row: { minHeight: tabBarHeight + space.xs, paddingTop: space.xs, paddingBottom: space.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: space.sm,
+    backgroundColor: colors.danger,
+  },
+}));

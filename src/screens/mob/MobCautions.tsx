@@ -1,0 +1,51 @@
+import { Words } from '../../components/atoms/Words';
+import type { MobEvent } from '../../domain/mob';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { durationText } from '../../presentation/time';
+import { makeStyles, radius, space } from '../../theme';
+import { mobWords } from './mobWords';
+
+function doubtOfSpot(event: MobEvent): string | null {
+  const { fixOffsetMs, approximate } = event;
+  if (fixOffsetMs === null) return t('mob.noPosition', mobWords(event));
+  const age = durationText(Math.abs(fixOffsetMs) / 1000);
+  return approximate ? t(`mob.approximate.${fixOffsetMs < 0 ? 'before' : 'after'}`, { age }) : null;
+}
+
+/** Every reason not to take the arrow at its word. */
+export function MobCautions({ event }: { event: MobEvent }) {
+  const styles = useStyles();
+  const live = useAppStore('position', (position) => position.live);
+  const hasCourse = useAppStore('position', ({ fix }) => fix?.cogDeg != null) && live;
+  const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
+  const interference = useAppStore('attitude', (attitude) => attitude.interference);
+  const cautions = [
+    doubtOfSpot(event),
+    !live && event.lat !== null && t('mob.noFix'),
+    noCompass ? t(hasCourse ? 'mob.byCog' : 'mob.northUp') : interference && t('mob.interference'),
+  ].filter(Boolean);
+  if (cautions.length === 0) return null;
+  return (
+    <Words
+      kind="small"
+      color="warning"
+      center
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      style={styles.cautions}
+    >
+      {cautions.join('\n')}
+    </Words>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  cautions: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1.5,
+    borderColor: colors.warning,
+    borderRadius: radius.card,
+  },
+}));

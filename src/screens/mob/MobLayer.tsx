@@ -1,0 +1,37 @@
+import { Button } from '../../components/atoms/Button';
+import { Words } from '../../components/atoms/Words';
+import { SheetFrame } from '../../components/dialogs/SheetFrame';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocationRemedy } from '../../hooks/useLocationRemedy';
+import { t } from '../../i18n';
+import { followedMob } from '../../store/mobStore';
+import { MobScreen } from './MobScreen';
+
+function Refusal() {
+  const { mob } = useApp().services;
+  const remedy = useLocationRemedy();
+  if (!remedy) return null;
+  const mend = () => {
+    mob.hide();
+    remedy.action.onPress();
+  };
+  return (
+    <SheetFrame
+      title={t('mob.refusal.title')}
+      onClose={mob.hide}
+      actions={<Button grow kind="primary" label={remedy.action.label} onPress={mend} />}
+    >
+      <Words kind="strong">{t('mob.refusal.advice')}</Words>
+      <Words color="secondary">{remedy.body}</Words>
+    </SheetFrame>
+  );
+}
+
+/** Whatever a press of MOB has put on screen. */
+export function MobLayer() {
+  const showing = useAppStore('mob', (mob) => mob.showing);
+  const event = useAppStore('mob', followedMob);
+  if (showing === 'refusal') return <Refusal />;
+  return showing === 'screen' && event ? <MobScreen event={event} /> : null;
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { Touch } from '../../components/atoms/Touch';
+import { Words } from '../../components/atoms/Words';
+import { deferred } from '../../components/deferred';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { SheetFrame } from '../../components/dialogs/SheetFrame';
+import { Takeover } from '../../components/organisms/Takeover';
+import type { MobEvent } from '../../domain/mob';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { makeStyles, space, useFrame } from '../../theme';
+import { AlarmStrip } from '../alarm/AlarmStrip';
+import { CancelHold } from './CancelHold';
+import { MobCautions } from './MobCautions';
+import { MobFigures, MobSpot } from './MobFigures';
+import { mobWords } from './mobWords';
+import { PointChoice } from './PointChoice';
+
+const MobDial = deferred(async () => (await import('./MobDial')).MobDial);
+
+export function MobScreen({ event }: { event: MobEvent }) {
+  const styles = useStyles();
+  const { mob } = useApp().services;
+  const { width, height } = useFrame();
+  const offered = useAppStore('mob', (state) => state.offered);
+  const [cancelling, setCancelling] = useState<MobEvent | null>(null);
+  const wide = width > height;
+
+  return (
+    <>
+      <Takeover label={t('mob.title')} onBack={mob.hide}>
+        <View style={styles.banner}>
+          <Touch aria-label={t('mob.hide')} onPress={mob.hide} style={styles.hide}>
+            <Glyph name="chevron-down" size={30} color="onDanger" />
+          </Touch>
+          <Words
+            kind="title"
+            role="heading"
+            color="onDanger"
+            center
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {t('mob.title')}
+          </Words>
+        </View>
+        <View style={[styles.body, wide && styles.abreast]}>
+          <View style={styles.guide}>
+            <ErrorBoundary fallback={null}>
+              <AlarmStrip />
+            </ErrorBoundary>
+            <PointChoice followedId={event.id} />
+            <View style={styles.dial}>
+              <ErrorBoundary fallback={null}>
+                <MobDial event={event} />
+              </ErrorBoundary>
+            </View>
+            <MobCautions event={event} />
+          </View>
+          <View style={wide && styles.column}>
+            <MobFigures event={event} />
+            <MobSpot event={event} />
+            <CancelHold onHeld={() => setCancelling(event)} />
+          </View>
+        </View>
+      </Takeover>
+      {offered ? (
+        <ConfirmSheet
+          frame={SheetFrame}
+          insistent
+          danger
+          title={t('mob.offer.title')}
+          body={t('mob.offer.body', mobWords(offered))}
+          confirmLabel={t('mob.offer.confirm', mobWords(offered))}
+          cancelLabel={t('mob.offer.drop')}
+          onConfirm={mob.addOffered}
+          onClose={mob.dropOffered}
+        />
+      ) : cancelling ? (
+        <ConfirmSheet
+          frame={SheetFrame}
+          danger
+          title={t('mob.cancel.title', mobWords(cancelling))}
+          body={t('mob.cancel.body', mobWords(cancelling))}
+          confirmLabel={t('mob.cancel.confirm', mobWords(cancelling))}
+          cancelLabel={t('mob.cancel.keep')}
+          onConfirm={() => mob.cancel(cancelling.id)}
+          onClose={() => setCancelling(null)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: target,
+    backgroundColor: colors.danger,
+  },
+  hide: { alignItems: 'center' },
+  title: { flex: 1, fontWeight: '800', letterSpacing: 1, textTransform: 'uppercase' },
+  body: { flex: 1, paddingHorizontal: space.sm },
+  abreast: { flexDirection: 'row', gap: space.sm },
+  guide: { flex: 1, gap: space.xs, paddingVertical: space.sm },
+  dial: { flex: 1 },
+  column: { flex: 1.1, paddingTop: space.sm },
+}));

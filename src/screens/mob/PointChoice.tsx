@@ -1,0 +1,32 @@
+import { ScrollView } from 'react-native';
+
+import { Pills } from '../../components/molecules/Pills';
+import { isActive } from '../../domain/mob';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { mobWords } from './mobWords';
+
+/** Chooses which point the arrow leads to, when there are several. The newest comes first. */
+export function PointChoice({ followedId }: { followedId: string }) {
+  const { mob } = useApp().services;
+  const active = useAppStore('mob', (state) => state.events).filter(isActive);
+  if (active.length < 2) return null;
+  const options = active
+    .reverse()
+    .map((event) => ({ value: event.id, label: mobWords(event).point }));
+  return (
+    <ScrollView
+      horizontal
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ flexGrow: 1, flexDirection: 'column' }}
+    >
+      <Pills
+        label={t('mob.points')}
+        options={options}
+        value={followedId}
+        onChange={mob.followPoint}
+      />
+    </ScrollView>
+  );
+}

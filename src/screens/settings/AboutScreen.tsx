@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { version } from '../../../package.json';
+import { BrandMark } from '../../components/atoms/BrandMark';
+import { Button } from '../../components/atoms/Button';
+import { Words } from '../../components/atoms/Words';
+import { Group } from '../../components/molecules/Group';
+import { GroupRow } from '../../components/molecules/GroupRow';
+import { goBack } from '../../components/organisms/Masthead';
+import { Screen } from '../../components/organisms/Screen';
+import { t } from '../../i18n';
+import { makeStyles, space, useTheme } from '../../theme';
+
+const SECTIONS = [
+  ['safety', ['safety.chart', 'safety.alarm']],
+  ['privacy', ['privacy.phone', 'privacy.mapbox', 'privacy.relay']],
+  ['credits', ['credits.chart', 'credits.weather', 'credits.variation', 'credits.type']],
+] as const;
+
+export function AboutScreen() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const done = <Button grow label={t('common.done')} onPress={() => goBack('/settings')} />;
+  return (
+    <Screen
+      title={t('settings.about.title')}
+      back="/settings"
+      inSettings
+      layout="scroll"
+      dock={done}
+    >
+      <View style={styles.brand}>
+        <BrandMark size={72} color={colors.text} />
+        <Words kind="headline">{t('common.appName')}</Words>
+        <Words kind="caption">{t('settings.about.version', { version })}</Words>
+      </View>
+      {SECTIONS.map(([section, rows]) => (
+        <Group key={section} title={t(`settings.about.${section}.title`)}>
+          {rows.map((row) => (
+            <GroupRow
+              key={row}
+              title={t(`settings.about.${row}.title`)}
+              hint={t(`settings.about.${row}.body`)}
+            />
+          ))}
+        </Group>
+      ))}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  brand: { alignItems: 'center', gap: space.xs, paddingTop: space.lg },
+}));

@@ -1,0 +1,3 @@
+export function AnchorSection() {
+  return null;
+}

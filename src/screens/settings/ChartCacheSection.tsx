@@ -1,0 +1,3 @@
+export function ChartCacheSection() {
+  return null;
+}

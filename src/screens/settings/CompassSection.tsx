@@ -1,0 +1,3 @@
+export function CompassSection() {
+  return null;
+}

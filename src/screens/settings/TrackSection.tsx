@@ -1,0 +1,3 @@
+export function TrackSection() {
+  return null;
+}

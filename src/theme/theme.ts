@@ -1,0 +1,39 @@
+import { PALETTES, type ThemeName } from './palettes';
+import { space } from './tokens';
+
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+export type Build = 'phone' | 'sideways' | 'tablet';
+
+export function buildOf({ width, height }: Frame): Build {
+  if (Math.min(width, height) >= 600) return 'tablet';
+  return width > height ? 'sideways' : 'phone';
+}
+
+export function createTheme(name: ThemeName, build: Build, glove: boolean) {
+  const tablet = build === 'tablet';
+  const sideways = build === 'sideways';
+  const target = glove ? 64 : tablet ? 56 : 44;
+  const mobSize = tablet ? 88 : glove ? 72 : 64;
+  return {
+    name,
+    colors: PALETTES[name],
+    tablet,
+    /** A phone on its side, where height is scarce. */
+    sideways,
+    glove,
+    /** The least width and height of anything that can be pressed. */
+    target,
+    /** Multiplies text and icon sizes. */
+    scale: tablet ? 1.25 : 1,
+    tabBarHeight: sideways ? target : Math.max(target, 52),
+    mobSize,
+    /** The side of the square at a screen's bottom right that belongs to the MOB button. */
+    mobRoom: mobSize + 2 * space.sm,
+  };
+}
+
+export type Theme = ReturnType<typeof createTheme>;

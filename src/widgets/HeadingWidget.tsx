@@ -1,0 +1,50 @@
+import { InstrumentCard } from '../components/molecules/InstrumentCard';
+import { LesserReading, Reading } from '../components/molecules/Reading';
+import { useAppStore } from '../hooks/useAppStore';
+import { useUnits } from '../hooks/useUnits';
+import { t } from '../i18n';
+import { variationText } from '../presentation/quantities';
+
+function Heading() {
+  const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
+  const doubtful = useAppStore('attitude', (attitude) => attitude.interference);
+  const { digits, unit } = useUnits().fromMagnetic(hdgMagDeg);
+  return (
+    <Reading
+      label={t('instruments.heading.label')}
+      unit={unit}
+      digits={digits}
+      chars={4}
+      color={doubtful ? 'warning' : 'text'}
+      testID="heading"
+    />
+  );
+}
+
+function Remark() {
+  const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
+  const trouble = useAppStore('attitude', ({ interference, noCompass }) =>
+    noCompass ? 'noCompass' : interference && 'interference',
+  );
+  return trouble ? (
+    <LesserReading label="" digits={t(`instruments.heading.${trouble}`)} color="warning" />
+  ) : (
+    <LesserReading
+      label={t('instruments.heading.variation')}
+      digits={variationText(variationDeg)}
+    />
+  );
+}
+
+export function HeadingWidget() {
+  return (
+    <InstrumentCard
+      title={t('instruments.heading.title')}
+      icon="compass-outline"
+      testID="tile-heading"
+      lesser={<Remark />}
+    >
+      <Heading />
+    </InstrumentCard>
+  );
+}

@@ -1,0 +1,36 @@
+import { InstrumentCard } from '../components/molecules/InstrumentCard';
+import { LesserReading, Reading } from '../components/molecules/Reading';
+import { useAppStore } from '../hooks/useAppStore';
+import { t } from '../i18n';
+import { clockText, utcClockText } from '../presentation/time';
+
+function Local() {
+  const digits = useAppStore('time', ({ nowMs }) => clockText(nowMs));
+  return (
+    <Reading
+      inline
+      label={t('instruments.time.local')}
+      digits={digits}
+      minHeight={24}
+      testID="time"
+    />
+  );
+}
+
+function Utc() {
+  const digits = useAppStore('time', ({ nowMs }) => utcClockText(nowMs));
+  return <LesserReading label={t('instruments.time.utc')} digits={digits} testID="utc" />;
+}
+
+export function TimeWidget() {
+  return (
+    <InstrumentCard
+      title={t('instruments.time.title')}
+      icon="clock-outline"
+      testID="tile-time"
+      lesser={<Utc />}
+    >
+      <Local />
+    </InstrumentCard>
+  );
+}
