@@ -1,5 +1,22 @@
+import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
+import { bearingSchema } from '../domain/bearing';
+import type { Sight } from '../domain/bearingSight';
 import type { Records } from './records';
 
-export const createBearingsStore = (_records: Records) => createStore(() => ({}));
+const schema = z.object({
+  /** Newest first. */
+  taken: z.array(bearingSchema),
+});
+
+interface BearingsState extends z.infer<typeof schema> {
+  /** What "Take bearing" would save now; null unless the user is aiming and a compass answers. */
+  sight: Sight | null;
+}
+
+export const createBearingsStore = (records: Records) =>
+  records.keep(
+    createStore<BearingsState>(() => ({ taken: [], sight: null })),
+    { key: 'bearings', version: 1, schema },
+  );

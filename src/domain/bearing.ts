@@ -1,0 +1,19 @@
+import * as z from 'zod/mini';
+
+import { NORTH_REFS } from './settings';
+
+/** Keeps the stored list well under the 2 MB that Android can read back as one value. */
+export const MAX_BEARINGS = 2000;
+
+export const bearingSchema = z.object({
+  id: z.string(),
+  takenAt: z.iso.datetime(),
+  bearingDeg: z.number(),
+  reference: z.enum(NORTH_REFS),
+  /** Null if there was no fix: plotted from an old position, the line would mislead. */
+  lat: z.nullable(z.number()),
+  lon: z.nullable(z.number()),
+  label: z.nullable(z.string()),
+});
+
+export type Bearing = z.infer<typeof bearingSchema>;

@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { t } from '../../i18n';
+import type { CompassColors } from '../../theme/compassColors';
+import { BallBody } from './BallBody';
+import { Bezel, HEEL_SCALE_DEG } from './Bezel';
+import { Dome } from './Dome';
+import { BALL_RADIUS, BEZEL_RADIUS } from './sphere';
+import { TurningCard } from './TurningCard';
+
+const PLUMB_WIDTH = 400;
+
+interface Props {
+  size: number;
+  headingDeg: DerivedValue<number>;
+  heelDeg: DerivedValue<number>;
+  /** With no direction to show the ball is blank, so that it cannot be steered by. */
+  blank: boolean;
+  colors: CompassColors;
+}
+
+/** A direct-read ball compass. It moves on the UI thread and renders only when its look changes. */
+export const CompassBall = memo(function CompassBall({
+  size,
+  headingDeg,
+  heelDeg,
+  blank,
+  colors,
+}: Props) {
+  const diameter = (size * BALL_RADIUS) / BEZEL_RADIUS;
+  const level = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heelDeg.get()}deg` }] }));
+  const plumb = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-clamp(heelDeg.get(), -HEEL_SCALE_DEG, HEEL_SCALE_DEG)}deg` }],
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('compass.ball')}
+      style={[styles.housing, { width: size, height: size }]}
+    >
+      <Bezel size={size} colors={colors} />
+      <Animated.View style={level} testID="compass-ball">
+        <BallBody diameter={diameter} colors={colors} />
+        {!blank && <TurningCard diameter={diameter} headingDeg={headingDeg} colors={colors} />}
+      </Animated.View>
+      <Dome size={size} colors={colors} />
+      <Animated.View style={[styles.plumb, plumb]}>
+        <Svg
+          width={(size * PLUMB_WIDTH) / (2 * BEZEL_RADIUS)}
+          height={size}
+          viewBox={`${-PLUMB_WIDTH / 2} ${-BEZEL_RADIUS} ${PLUMB_WIDTH} ${2 * BEZEL_RADIUS}`}
+        >
+          <Path
+            d="M-160,3800H160L0,4330Z"
+            fill={colors.plumb}
+            stroke={colors.shadow}
+            strokeWidth={24}
+          />
+        </Svg>
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  housing: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  plumb: { position: 'absolute' },
+});

@@ -1,0 +1,44 @@
+import type { Step } from './lettering';
+import { engrave, EYE_LAT_DEG, line, onBall, type Figure } from './sphere';
+
+/** The scale crosses the centre, about which the ball rolls, so heel never shifts the reading. */
+export const SCALE_LAT_DEG = { top: EYE_LAT_DEG + 4.5, bottom: EYE_LAT_DEG - 6.5 };
+
+const NUMERALS = { latDeg: 32.2, heightDeg: 8.7 };
+const CARDINALS = { latDeg: 2, heightDeg: 13 };
+const INTERCARDINALS = { latDeg: 2.5, heightDeg: 8, gap: 2.8 };
+const ROSE_SHOULDER_LAT_DEG = 69;
+
+const every = (stepDeg: number, fromDeg = 0): number[] =>
+  Array.from({ length: 360 / stepDeg }, (_, i) => fromDeg + i * stepDeg);
+
+const tick = (cardDeg: number, lengthDeg: number): Figure =>
+  onBall([
+    ['M', cardDeg, SCALE_LAT_DEG.top],
+    ['L', cardDeg, SCALE_LAT_DEG.top - lengthDeg],
+  ]);
+
+/** One side of a point of the rose on the crown. */
+function roseFacet(cardDeg: number, side: 1 | -1): Figure {
+  const tipLatDeg = cardDeg % 90 === 0 ? 42 : 52;
+  const spine = [0, 1, 2, 3, 4].map((i): Step => ['L', cardDeg, 90 - ((90 - tipLatDeg) * i) / 4]);
+  return onBall([
+    ...line(spine),
+    ['L', cardDeg + side * 8, (tipLatDeg + ROSE_SHOULDER_LAT_DEG) / 2],
+    ['L', cardDeg + side * 22.5, ROSE_SHOULDER_LAT_DEG],
+  ]);
+}
+
+/** Everything that turns with the ball, grouped by the pen that draws it. */
+export const CARD = {
+  roseLit: every(45).map((deg) => roseFacet(deg, 1)),
+  roseShaded: every(45).map((deg) => roseFacet(deg, -1)),
+  fives: every(10, 5).map((deg) => tick(deg, 4.8)),
+  tens: every(10).map((deg) => tick(deg, deg % 30 === 0 ? 11 : 7.4)),
+  numerals: every(30).flatMap((deg) => engrave(String(deg).padStart(3, '0'), deg, NUMERALS)),
+  north: engrave('N', 0, CARDINALS),
+  cardinals: ['E', 'S', 'W'].flatMap((name, i) => engrave(name, 90 + 90 * i, CARDINALS)),
+  intercardinals: ['NE', 'SE', 'SW', 'NW'].flatMap((name, i) =>
+    engrave(name, 45 + 90 * i, INTERCARDINALS),
+  ),
+};
