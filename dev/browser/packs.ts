@@ -35,7 +35,7 @@ export function createBrowserPacks(handset: BrowserHandset): PacksPort {
       ),
     async download(cell, { signal }) {
       if (!(await keys(shelf)).includes(GLYPH_PACK)) await save(GLYPH_PACK, signal);
-      return save(cell, signal);
+      return { sizeBytes: await save(cell, signal), fetched: true };
     },
     remove: (cells) => delMany(cells, shelf),
     clearAmbient: () => clear(shelfOf(handset, 'ambient')),

@@ -1,5 +1,6 @@
 import type { Cell } from '../../src/domain/chartCache/cells';
-import type { ChartReach, PacksPort, StoredPack } from '../../src/ports/packs';
+import type { StoredPack } from '../../src/domain/chartCache/ledger';
+import type { ChartReach, PacksPort } from '../../src/ports/packs';
 import { refuseIfFull, type Handset } from './handset';
 
 export function reachOf({ conditions }: Handset): ChartReach {
@@ -37,7 +38,7 @@ export function createMemoryPacks(handset: Handset) {
           stored.set(cell, { cell, sizeBytes: part * server.packBytes, complete: part === 1 });
         onProgress(part);
       }
-      return server.packBytes;
+      return { sizeBytes: server.packBytes, fetched: true };
     },
     remove: async (cells) => cells.forEach((cell) => stored.delete(cell)),
     async clearAmbient() {},

@@ -1,12 +1,13 @@
 import type { Cell } from '../domain/chartCache/cells';
+import type { StoredPack } from '../domain/chartCache/ledger';
 
 /** What the chart's server makes of a request: `refused` and `missing` speak of the access token. */
 export type ChartReach = 'online' | 'offline' | 'refused' | 'missing';
 
-export interface StoredPack {
-  cell: Cell;
+export interface Downloaded {
   sizeBytes: number;
-  complete: boolean;
+  /** False when the map's storage made do with tiles that it already had. */
+  fetched: boolean;
 }
 
 export interface DownloadOptions {
@@ -20,10 +21,10 @@ export interface PacksPort {
   probe(signal: AbortSignal): Promise<ChartReach>;
   list(): Promise<StoredPack[]>;
   /**
-   * Starts a pack, finishes an unfinished one or renews a complete one, and gives its size in bytes.
+   * Starts a pack, finishes an unfinished one or renews a complete one.
    * Rejects on failure or abort, and a complete pack then stays as it was. It may hang for ever.
    */
-  download(cell: Cell, options: DownloadOptions): Promise<number>;
+  download(cell: Cell, options: DownloadOptions): Promise<Downloaded>;
   /** Skips cells that have no pack. */
   remove(cells: Cell[]): Promise<void>;
   /** Empties the map's own cache of recently drawn tiles, which is apart from the packs. */

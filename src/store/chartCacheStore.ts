@@ -1,13 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ViewedArea } from '../domain/chartCache/cells';
+import type { Cell } from '../domain/chartCache/cells';
+import type { Ledger } from '../domain/chartCache/ledger';
 import type { ChartReach } from '../ports/packs';
 import type { Records } from './records';
 
-interface ChartCacheState {
+export interface ChartCacheState extends Ledger {
+  /** Unknown until a chart is first shown. */
   reach: ChartReach | 'unknown';
-  view: ViewedArea | null;
+  saving: { cell: Cell; fraction: number } | null;
+  /** Downloads fail although the server answers. */
+  failing: boolean;
 }
 
+/** The service keeps the ledger's fields in a file. */
 export const createChartCacheStore = (_records: Records) =>
-  createStore<ChartCacheState>(() => ({ reach: 'unknown', view: null }));
+  createStore<ChartCacheState>(() => ({
+    packs: {},
+    viewed: [],
+    pins: [],
+    reach: 'unknown',
+    saving: null,
+    failing: false,
+  }));

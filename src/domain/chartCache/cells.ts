@@ -22,6 +22,9 @@ export const ALL_BANDS = Object.keys(BANDS) as Band[];
 /** One square of a band's grid, by column and row. It is also the name of the square's pack. */
 export type Cell = `${Band}-${number}-${number}`;
 
+/** More than the largest screen can show. */
+const MAX_CELLS_IN_VIEW = 100;
+
 const CELL_PATTERN = new RegExp(`^(${ALL_BANDS.join('|')})-\\d+-\\d+$`);
 
 export const isCell = (name: unknown): name is Cell =>
@@ -52,10 +55,7 @@ export const bandAt = (zoom: number): Band | null =>
 
 function gridUnder(bounds: Bounds, band: Band) {
   const size = 2 ** BANDS[band].gridZoom;
-  const { west, south, east, north } = wrapBounds({
-    ...bounds,
-    east: bounds.east < bounds.west ? bounds.east + 360 : bounds.east,
-  });
+  const { west, south, east, north } = wrapBounds(bounds);
   const from = toMercator({ lat: north, lon: west });
   const to = toMercator({ lat: south, lon: east });
   const rowAt = (y: number) => Math.max(0, Math.min(size - 1, Math.floor(y * size)));
@@ -84,4 +84,23 @@ export function cellsUnder(bounds: Bounds, band: Band): Cell[] {
     }
   }
   return squares.sort((a, b) => a.offCentre - b.offCentre).map(({ cell }) => cell);
+}
+
+/** Those of the given cells that are in the band and that the bounds touch. */
+export function cellsTouching(bounds: Bounds, band: Band, cells: Cell[]): Cell[] {
+  const { size, left, top, columns, rows } = gridUnder(bounds, band);
+  return cells.filter((cell) => {
+    if (bandOf(cell) !== band) return false;
+    const [x, y] = gridTileOf(cell);
+    return (x - left + size) % size < columns && y >= top && y < top + rows;
+  });
+}
+
+/** What a view is drawn from. Sea marks end with the coastal band, so a harbour view needs both. */
+export function cellsOfView(view: ViewedArea): Cell[] {
+  const band = bandAt(view.zoom);
+  // A map that is still being laid out can report bounds that have nothing to do with its zoom.
+  if (!band || !(countCells(view, band) <= MAX_CELLS_IN_VIEW)) return [];
+  const bands: Band[] = band === 'harbour' ? ['coastal', 'harbour'] : [band];
+  return bands.flatMap((each) => cellsUnder(view, each));
 }
