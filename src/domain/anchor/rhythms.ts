@@ -16,3 +16,6 @@ export const RHYTHMS_MS: Record<Sound, readonly number[]> = {
   'link-lost': [600, 130, 200, 130, 600, 340],
   warning: [200, 100, 200, 1500],
 };
+
+/** The name of a sound's file, without `.wav`. Android allows no dash in a resource's name. */
+export const soundFileName = (sound: Sound): string => sound.replace('-', '_');

@@ -8,6 +8,16 @@ const LEAST_STEP_MS = 5000;
 const LEAST_STEP_M = 2;
 const KEPT_FOR_MS = 12 * 3_600_000;
 const MOST_POINTS = 1000;
+const DETAILED_FOR_MS = 15 * 60_000;
+
+const minuteOf = (point?: TrailPoint) => point && Math.floor(point.monoMs / 60_000);
+
+/** Leaves one point a minute in all but the newest part, so that the whole night still shows. */
+const thin = (trail: TrailPoint[], monoMs: number) =>
+  trail.filter(
+    (past, i) =>
+      monoMs - past.monoMs < DETAILED_FOR_MS || minuteOf(past) !== minuteOf(trail[i - 1]),
+  );
 
 /** The swing trail, oldest first. It is the same array if the boat has hardly moved. */
 export function extendTrail(trail: TrailPoint[], { lat, lon, monoMs }: TrailPoint): TrailPoint[] {
@@ -16,10 +26,6 @@ export function extendTrail(trail: TrailPoint[], { lat, lon, monoMs }: TrailPoin
   if (last && (monoMs - last.monoMs < LEAST_STEP_MS || distanceM(last, point) < LEAST_STEP_M)) {
     return trail;
   }
-  // A full trail loses detail from its older half, so that it still shows the whole night.
-  const thinned = trail.length < MOST_POINTS ? 0 : MOST_POINTS / 2;
-  const kept = trail.filter(
-    (past, i) => monoMs - past.monoMs <= KEPT_FOR_MS && (i >= thinned || i % 2 === 0),
-  );
-  return [...kept, point];
+  const kept = trail.filter((past) => monoMs - past.monoMs <= KEPT_FOR_MS);
+  return [...(kept.length < MOST_POINTS ? kept : thin(kept, monoMs)), point];
 }

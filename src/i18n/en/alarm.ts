@@ -12,6 +12,8 @@ export const alarm = {
   distance: '{{distance}} m from the anchor',
   lastDistance: 'Last seen {{distance}} m from the anchor',
   acknowledge: 'Acknowledge',
+  channel: { ongoing: 'On watch', news: 'Warnings' },
+  keptAwake: 'Keeping the alarm ready with the screen off',
   stopped: {
     title: 'Anchor watch has stopped',
     body: 'The phone has closed or frozen Lubberline. Open it to carry on the watch.',

@@ -33,9 +33,10 @@ export function createDeadMan(core: Core): (onWatch: boolean) => void {
       postponedAtMs = null;
       return;
     }
-    const sinceMs = clock.monoMs() - (postponedAtMs ?? -Infinity);
+    // The system schedules by wall time, so a change of the phone's clock counts as time passed.
+    const sinceMs = Math.abs(clock.nowMs() - (postponedAtMs ?? -Infinity));
     if (sinceMs < POSTPONE_EVERY_MS) return;
-    postponedAtMs = clock.monoMs();
+    postponedAtMs = clock.nowMs();
     // It may have gone off meanwhile, and what it says is no longer true.
     if (sinceMs >= AHEAD_MS) tray(cancel);
     tray(postpone);

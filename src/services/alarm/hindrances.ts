@@ -7,7 +7,7 @@ import type { SirenState } from '../../store/alarmStore';
 import type { Grants } from '../../store/permissionsStore';
 import type { Core } from '../core';
 
-const LOW_VOLUME = 0.5;
+export const LOW_VOLUME = 0.5;
 
 const NEEDED = {
   boat: ['preciseLocation', 'backgroundLocation', 'notifications'],

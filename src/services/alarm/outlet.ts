@@ -10,6 +10,7 @@ type Order = () => Promise<void>;
  * seconds at most, one that fails is tried again, and the caller never waits or sees an error.
  */
 export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }: Core) {
+  let newest: Order | null = null;
   let waiting: Order | null = null;
   let current: { order: Order; sinceMs: number; failed: boolean } | null = null;
   let reported = false;
@@ -21,6 +22,8 @@ export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }:
       await order();
       reported = false;
       if (current === attempt) current = null;
+      // It was given up on, and by finishing now may have undone the order that followed it.
+      else if (order !== newest) waiting = newest;
     } catch (error) {
       if (!reported) console.error(error);
       reported = attempt.failed = true;
@@ -38,7 +41,7 @@ export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }:
   onStop(ticker.onTick(advance));
 
   return (order: Order): void => {
-    waiting = order;
+    newest = waiting = order;
     advance();
   };
 }

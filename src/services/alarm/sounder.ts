@@ -1,6 +1,7 @@
 import type { Sound } from '../../domain/anchor/rhythms';
 import type { Notification } from '../../ports/notifications';
 import type { Core } from '../core';
+import { LOW_VOLUME } from './hindrances';
 import { createOutlet } from './outlet';
 
 const NOTIFICATION_ID = 'alarm';
@@ -33,8 +34,9 @@ export function createSounder(core: Core): (noise: Noise | null) => void {
     await alarm.setVolume(1);
   }
 
+  /** Never to a whisper: the phone may refuse to turn it up for the next alarm. */
   async function turnBack(): Promise<void> {
-    if (usersVolume !== null) await alarm.setVolume(usersVolume);
+    if (usersVolume !== null) await alarm.setVolume(Math.max(LOW_VOLUME, usersVolume));
     usersVolume = null;
   }
 

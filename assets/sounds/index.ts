@@ -1,0 +1,9 @@
+import type { Sound } from '../../src/domain/anchor/rhythms';
+
+/** The bundler's handle on each sound. `npm run sounds` writes the files. */
+export const SOUND_ASSETS: Record<Sound, number> = {
+  dragging: require('./dragging.wav'),
+  'no-fix': require('./no_fix.wav'),
+  'link-lost': require('./link_lost.wav'),
+  warning: require('./warning.wav'),
+};

@@ -1,0 +1,52 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+import { SOUND_ASSETS } from '../../assets/sounds';
+import type { Sound } from '../domain/anchor/rhythms';
+import type { AlarmPort } from '../ports/alarm';
+import type { ClockPort } from '../ports/clock';
+
+/** A player that has met an error ignores `play`, so one that stays silent this long is replaced. */
+const GIVE_UP_AFTER_MS = 5000;
+
+/** An omitted field reverts to its default. Only a session that mixes can start in the background. */
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'mixWithOthers',
+} as const;
+
+export function createSiren(clock: ClockPort): AlarmPort['setSound'] {
+  let loaded: { sound: Sound; player: AudioPlayer; heardAtMs: number } | null = null;
+
+  function load(sound: Sound) {
+    const player = createAudioPlayer(SOUND_ASSETS[sound], { keepAudioSessionActive: true });
+    player.loop = true;
+    return { sound, player, heardAtMs: clock.monoMs() };
+  }
+
+  function unload(): void {
+    const player = loaded?.player;
+    loaded = null;
+    player?.pause();
+    player?.remove();
+    player?.release();
+  }
+
+  const play = async () => loaded?.player.play();
+
+  return async (sound) => {
+    if (loaded?.sound === sound && loaded.player.playing) {
+      loaded.heardAtMs = clock.monoMs();
+      return;
+    }
+    if (loaded?.sound !== sound || clock.monoMs() - loaded.heardAtMs >= GIVE_UP_AFTER_MS) unload();
+    if (!sound) return;
+
+    loaded ??= load(sound);
+    // First in whatever mode there is, in case setting ours fails or hangs.
+    play().catch(() => {});
+    // Set each time: on iOS the volume library leaves the session obeying the silent switch.
+    await setAudioModeAsync(AUDIO_MODE);
+    await play();
+  };
+}

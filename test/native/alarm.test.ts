@@ -1,0 +1,102 @@
+import { native, tray } from '@notifee/react-native';
+import { players, playing, setAudioModeAsync } from 'expo-audio';
+import { Platform, Vibration } from 'react-native';
+import { VolumeManager } from 'react-native-volume-manager';
+
+import { createManualClock } from '../../dev/headless/clock';
+import { createNativeAlarm } from '../../src/native/alarm';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
+jest.mock('expo-audio', () => jest.requireActual('./libraries/expoAudio'));
+jest.mock('react-native-volume-manager', () => jest.requireActual('./libraries/volumeManager'));
+
+const onAndroid = Platform.OS === 'android';
+const clock = createManualClock();
+let alarm;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  players.length = 0;
+  alarm = createNativeAlarm(clock);
+});
+
+describe('the siren', () => {
+  test('loops in silent mode and in the background, and sets that mode for each alarm', async () => {
+    for (const sound of ['dragging', 'dragging', 'no-fix']) await alarm.setSound(sound);
+    const mode = {
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'mixWithOthers',
+    };
+    expect(setAudioModeAsync.mock.calls).toEqual([[mode], [mode]]);
+    expect(players).toMatchObject([
+      { playing: false, released: true },
+      { playing: true, loop: true, options: { keepAudioSessionActive: true } },
+    ]);
+    await alarm.setSound(null);
+    expect(playing()).toEqual([]);
+  });
+
+  test('resumes after an interruption, and replaces a player that stays silent', async () => {
+    await alarm.setSound('dragging');
+    const [first] = players;
+    first.pause();
+    await alarm.setSound('dragging');
+    expect(playing()).toEqual([first]);
+
+    first.pause();
+    first.play.mockImplementation(() => {});
+    for (let s = 0; s < 5; s += 1) {
+      clock.advance(1000);
+      await alarm.setSound('dragging');
+    }
+    expect(players).toMatchObject([{ released: true }, { playing: true }]);
+  });
+
+  test('plays although the audio mode is refused', async () => {
+    setAudioModeAsync.mockRejectedValueOnce(new Error('busy'));
+    await expect(alarm.setSound('dragging')).rejects.toThrow('busy');
+    expect(playing()).toHaveLength(1);
+  });
+
+  test('plays while the audio mode hangs, and stays stopped when that answers late', async () => {
+    let answer;
+    setAudioModeAsync.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    const starting = alarm.setSound('dragging');
+    expect(playing()).toHaveLength(1);
+    await alarm.setSound(null);
+    answer();
+    await starting;
+    expect(playing()).toEqual([]);
+  });
+});
+
+test('vibration repeats the rhythm in the form that the platform reads, and is renewed', async () => {
+  const pattern = onAndroid ? [0, 600, 130, 200, 130, 600, 340] : [0, 730, 330, 940];
+  for (let s = 0; s < 5; s += 1) {
+    await alarm.setVibration('link-lost');
+    clock.advance(1000);
+  }
+  expect(Vibration.vibrate.mock.calls).toEqual(Array(2).fill([pattern, true]));
+  Vibration.cancel.mockClear();
+  await alarm.setVibration(null);
+  expect(Vibration.cancel).toHaveBeenCalledTimes(1);
+});
+
+test('volume is the media volume, and iOS keeps its volume display', async () => {
+  await alarm.setVolume(1);
+  expect(VolumeManager.setVolume).toHaveBeenCalledWith(1, { type: 'music', showUI: !onAndroid });
+  expect(await alarm.getVolume()).toBe(1);
+});
+
+test('only Android restricts, and each restriction has its own page', async () => {
+  expect(await alarm.restrictions()).toEqual([]);
+  tray.settings.android.alarm = 0;
+  tray.batteryOptimised = true;
+  const inForce = await alarm.restrictions();
+  expect(inForce).toEqual(onAndroid ? ['exactAlarms', 'batteryOptimisation'] : []);
+
+  for (const restriction of inForce) await alarm.openSettings(restriction);
+  expect(native.openAlarmPermissionSettings).toHaveBeenCalledTimes(Number(onAndroid));
+  expect(native.openBatteryOptimizationSettings).toHaveBeenCalledTimes(Number(onAndroid));
+});

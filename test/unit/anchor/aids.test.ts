@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+import { WaveFile } from 'wavefile';
+
+import { stepRadius, suggestRadius } from '../../../src/domain/anchor/radius';
+import { RHYTHMS_MS, soundFileName } from '../../../src/domain/anchor/rhythms';
+import { extendTrail } from '../../../src/domain/anchor/trail';
+import { destination } from '../../../src/domain/geodesy';
+import { BAY } from '../../support/rig';
+
+test.each([
+  // A 50 m rode in 30 m of water reaches 40 m.
+  [50, 30, 10, 3, 60],
+  [50, 30, 11, null, 65],
+  [50, 30, 10, 15, 80],
+  [300, 5, 100, 200, 500],
+  [10, 10, 10, 3, undefined],
+])(
+  'rode %s, depth %s, boat %s, GPS %s suggest %s m',
+  (rodeM, depthM, boatLengthM, accM, radiusM) => {
+    expect(suggestRadius({ rodeM, depthM, boatLengthM }, accM)?.radiusM).toBe(radiusM);
+  },
+);
+
+test.each([
+  [40, 35, 45],
+  [42, 40, 45],
+  [10, 10, 15],
+  [500, 495, 500],
+])('a radius of %s m steps to %s and %s', (radiusM, down, up) => {
+  expect([stepRadius(radiusM, -1), stepRadius(radiusM, 1)]).toEqual([down, up]);
+});
+
+test('the trail of a restless night stays small and still reaches back to its start', () => {
+  let trail = [];
+  const swing = (fromS, toS) => {
+    for (let s = fromS; s < toS; s += 10) {
+      trail = extendTrail(trail, { ...destination(BAY, s, 30), monoMs: s * 1000 });
+    }
+  };
+  swing(0, 10 * 3600);
+  expect(trail.length).toBeLessThanOrEqual(1000);
+  expect(trail.filter(({ monoMs }) => monoMs < 3_600_000).length).toBeGreaterThan(20);
+  swing(23 * 3600, 23 * 3600 + 1);
+  expect(trail).toHaveLength(1);
+});
+
+test.each(Object.keys(RHYTHMS_MS))('the file of %s is loud, and keeps its rhythm', (sound) => {
+  const wav = new WaveFile(readFileSync(`assets/sounds/${soundFileName(sound)}.wav`));
+  const samples = wav.getSamples();
+  let at = 0;
+  const loud = RHYTHMS_MS[sound].map((ms) => {
+    const part = samples.slice(at, (at += (ms * wav.fmt.sampleRate) / 1000));
+    const rms = Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length);
+    return rms / 2 ** 15 > 0.8;
+  });
+  expect(loud).toEqual(RHYTHMS_MS[sound].map((_, i) => i % 2 === 0));
+  // iOS plays its default in place of a notification sound of 30 s or more.
+  expect(samples.length / wav.fmt.sampleRate).toBeLessThan(30);
+});
