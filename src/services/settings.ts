@@ -9,12 +9,7 @@ export function createSettings({ adapters, stores, follow }: Base) {
     },
 
     start(): void {
-      const dim = () =>
-        adapters.display.setBrightness(
-          stores.device.getState().foreground ? stores.settings.getState().brightness : null,
-        );
-      follow(stores.settings, (settings) => settings.brightness, dim);
-      follow(stores.device, (device) => device.foreground, dim);
+      follow(stores.settings, (settings) => settings.brightness, adapters.display.setBrightness);
     },
   };
 }

@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+
+import { createGroundVector } from '../../src/domain/fix/groundVector';
+import { createJumpFilter } from '../../src/domain/fix/jumpFilter';
+import { createTimeOrder } from '../../src/domain/fix/timeOrder';
+import { destination } from '../../src/domain/geodesy';
+import { BAY, startRig } from '../support/rig';
+
+async function listen(options) {
+  const rig = await startRig(options);
+  const passed = [];
+  const unfiltered = [];
+  rig.services.feed.onFix((fix) => passed.push(fix));
+  rig.services.feed.onUnfilteredFix((fix) => unfiltered.push(fix));
+  const startMs = rig.clock.nowMs();
+  const at = (s, eastM = 0, fields = {}) => ({
+    timeMs: startMs + s * 1000,
+    ...destination(BAY, 90, eastM),
+    accM: 4,
+    sogKn: null,
+    cogDeg: null,
+    ...fields,
+  });
+  const seconds = (fixes = passed) => fixes.map((fix) => (fix.timeMs - startMs) / 1000);
+  const oneByOne = (...fixes) => fixes.forEach((fix) => rig.services.feed.deliver([fix]));
+  return { rig, passed, unfiltered, at, seconds, oneByOne, deliver: rig.services.feed.deliver };
+}
+
+describe('order', () => {
+  test('a batch is sorted, without duplicates, non-finite values or 0°, 0°', async () => {
+    const { at, deliver, seconds } = await listen();
+    deliver([
+      at(3),
+      at(1),
+      at(1),
+      at(2),
+      at(4, 0, { lat: NaN }),
+      at(5, 0, { lat: 0, lon: 0 }),
+      at(NaN),
+      at(6, 0, { lon: Infinity }),
+    ]);
+    expect(seconds()).toEqual([1, 2, 3]);
+  });
+
+  test('three advancing timestamps form a new baseline, even an earlier one; two do not', async () => {
+    const { at, oneByOne, seconds, passed } = await listen();
+    oneByOne(at(100), at(10), at(11), at(101), at(20), at(21), at(22), at(23));
+    expect(seconds()).toEqual([100, 101, 20, 21, 22, 23]);
+    expect(seconds(passed.filter((fix) => fix.newBaseline))).toEqual([20]);
+  });
+
+  test('a batch delivered twice is not a clock that went back', async () => {
+    const { at, deliver, seconds } = await listen();
+    const batch = [1, 2, 3, 4, 5].map((s) => at(s, s));
+    deliver(batch);
+    deliver(batch);
+    expect(seconds()).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  test('no order of times and places gives a negative or infinite figure', () => {
+    const fix = fc.record({
+      s: fc.integer({ min: 0, max: 20 }),
+      eastM: fc.constantFrom(0, 1, 5, 20, 5000),
+    });
+    fc.assert(
+      fc.property(
+        fc.array(fc.array(fix, { maxLength: 4 }), { minLength: 10, maxLength: 30 }),
+        (batches) => {
+          const [order, filter, complete] = [
+            createTimeOrder(),
+            createJumpFilter(),
+            createGroundVector(),
+          ];
+          for (const batch of batches) {
+            const { fixes, rebased } = order(
+              batch.map(({ s, eastM }) => ({
+                timeMs: s * 1000,
+                ...destination(BAY, 90, eastM),
+                accM: null,
+                sogKn: null,
+                cogDeg: null,
+              })),
+            );
+            const passed = fixes.flatMap((each, i) =>
+              filter({ ...each, newBaseline: rebased && i === 0 }),
+            );
+            for (const { sogKn } of passed.map(complete)) {
+              expect(sogKn ?? 0).toBeGreaterThanOrEqual(0);
+              expect(sogKn ?? 0).toBeLessThanOrEqual(50);
+            }
+          }
+        },
+      ),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+});
+
+describe('jumps', () => {
+  test('one over 50 kn is dropped, but the anchor watch still sees it', async () => {
+    const { at, oneByOne, seconds, unfiltered } = await listen();
+    oneByOne(at(1), at(2, 25), at(3, 25 + 27), at(4, 30));
+    expect(seconds()).toEqual([1, 2, 4]);
+    expect(seconds(unfiltered)).toEqual([1, 2, 3, 4]);
+  });
+
+  test('a bad first fix does not lock out the good ones', async () => {
+    const { at, oneByOne, seconds, passed } = await listen();
+    oneByOne(at(1, 90_000), at(2, 0), at(3, 3), at(4, 6));
+    expect(seconds()).toEqual([1, 2, 3, 4]);
+    expect(passed[1]).toMatchObject({ newBaseline: true, sogKn: null });
+  });
+});
+
+describe('speed and course', () => {
+  test('are derived where the receiver gives none', async () => {
+    const { at, oneByOne, passed } = await listen();
+    oneByOne(...[0, 1, 2, 3, 4, 5, 6].map((s) => at(s, s * 3)));
+    expect(passed.at(-1).sogKn).toBeCloseTo(5.83, 2);
+    expect(passed.at(-1).cogDeg).toBeCloseTo(90, 1);
+  });
+
+  test('below 0.5 kn there is no course', async () => {
+    const { at, oneByOne, passed } = await listen();
+    oneByOne(at(0, 0, { sogKn: 0.49, cogDeg: 10 }), at(1, 0, { sogKn: 0.5, cogDeg: 360 }));
+    expect(passed.map((fix) => fix.cogDeg)).toEqual([null, 0]);
+  });
+});
+
+describe('freshness', () => {
+  test('a fix is live for 5 s', async () => {
+    const { rig } = await listen();
+    await rig.sail(1);
+    await rig.wait(5);
+    expect(rig.state('position').live).toBe(true);
+    rig.clock.advance(1);
+    expect(rig.state('position').live).toBe(false);
+  });
+
+  test('a cached first fix and a late batch are not live', async () => {
+    const { rig } = await listen();
+    rig.fix({ timeMs: rig.clock.nowMs() - 600_000 });
+    expect(rig.state('position').live).toBe(false);
+    await rig.sail(5);
+    await rig.wait(30);
+    rig.fix({ timeMs: rig.clock.nowMs() - 20_000 });
+    expect(rig.state('position').live).toBe(false);
+  });
+
+  test.each([3600_000, -3600_000])(
+    'a phone whose clock is %d ms out has live instruments',
+    async (errorMs) => {
+      const { rig } = await listen();
+      for (let i = 0; i < 3; i += 1) {
+        await rig.wait(1);
+        rig.fix({ timeMs: rig.clock.nowMs() - errorMs });
+      }
+      expect(rig.state('position').live).toBe(true);
+      await rig.wait(6);
+      expect(rig.state('position').live).toBe(false);
+    },
+  );
+});
+
+test('GPS runs in the foreground, and in the background only for a duty', async () => {
+  const { rig, passed } = await listen({ grants: { location: 'unasked' } });
+  await rig.sail(1);
+  expect(passed).toHaveLength(0);
+  await rig.services.permissions.remedy('location');
+  await rig.sail(1);
+  await rig.set({ foreground: false });
+  await rig.sail(1);
+  expect(passed).toHaveLength(1);
+
+  await rig.set({ foreground: true });
+  rig.services.mob.press();
+  await rig.set({ foreground: false });
+  await rig.sail(1);
+  expect(passed).toHaveLength(2);
+});
+
+test('a listener that throws does not keep a fix from the others', async () => {
+  const rig = await startRig();
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  rig.services.feed.onUnfilteredFix(() => {
+    throw new Error('broken');
+  });
+  await rig.sail(1);
+  expect(rig.state('position').live).toBe(true);
+  expect(logged).toHaveBeenCalledTimes(1);
+  logged.mockRestore();
+});
