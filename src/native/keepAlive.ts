@@ -14,6 +14,8 @@ export function createNativeKeepAlive(): KeepAlivePort {
   let doubtful = false;
 
   return {
+    needsLocation: Platform.OS === 'ios',
+
     async setRunning(running) {
       if (Platform.OS !== 'android') return;
       const inFront = AppState.currentState === 'active';

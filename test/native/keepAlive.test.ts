@@ -49,5 +49,6 @@ if (Platform.OS === 'android') {
   test('iOS starts no background task, which would expire within a minute', async () => {
     await keepAlive.setRunning(true);
     expect(service.start).not.toHaveBeenCalled();
+    expect(keepAlive.needsLocation).toBe(true);
   });
 }

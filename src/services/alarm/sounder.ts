@@ -27,12 +27,8 @@ export function createSounder(core: Core): (noise: Noise | null) => void {
   let usersVolume: number | null = null;
   let shown: { title: string; atMs: number } | null = null;
 
-  async function turnUp(): Promise<void> {
-    const level = await alarm.getVolume().catch(() => null);
-    if (level === 1 || !sounding) return;
-    usersVolume ??= level;
-    await alarm.setVolume(1);
-  }
+  const noteVolume = async () => void (usersVolume ??= await alarm.getVolume());
+  const turnUp = () => alarm.setVolume(1);
 
   /** Never to a whisper: the phone may refuse to turn it up for the next alarm. */
   async function turnBack(): Promise<void> {
@@ -55,9 +51,10 @@ export function createSounder(core: Core): (noise: Noise | null) => void {
   return (noise) => {
     if (!noise && !sounding) return;
     const sound = noise?.sound ?? null;
-    sounding = noise !== null;
     speaker(() => alarm.setSound(sound));
     motor(() => alarm.setVibration(sound));
+    if (!sounding) knob(noteVolume);
+    sounding = noise !== null;
     knob(noise ? turnUp : turnBack);
     announce(noise?.notification);
   };

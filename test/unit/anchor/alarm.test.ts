@@ -49,7 +49,7 @@ describe('ringing', () => {
       const port = call in rig.adapters.alarm ? rig.adapters.alarm : rig.adapters.notifications;
       const broken = jest.spyOn(port, call).mockImplementation(faults[fault]);
       await rig.lie(5, 10);
-      await rig.lie(30, 3);
+      await rig.lie(30, call === 'getVolume' ? 6 : 3);
       expect(noises(rig)).toEqual(call in ALL ? { ...ALL, [call]: false } : ALL);
 
       broken.mockRestore();
