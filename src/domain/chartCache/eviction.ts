@@ -28,7 +28,10 @@ export function evict({ packs, viewed, pins }: Ledger, limitBytes: number) {
   }
 
   const evicted: Cell[] = savedCells(packs).filter((cell) => !keep.has(cell));
-  const kept = { packs: evicted.length > 0 ? { ...packs } : packs, viewed: viewed.filter((cell) => keep.has(cell)) };
+  const kept = {
+    packs: evicted.length > 0 ? { ...packs } : packs,
+    viewed: viewed.filter((cell) => keep.has(cell)),
+  };
   for (const cell of evicted) delete kept.packs[cell];
   return { kept, evicted };
 }

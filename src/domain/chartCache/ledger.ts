@@ -63,7 +63,10 @@ export function totalsOf(packs: Packs, cells: Iterable<Cell> = savedCells(packs)
 /** Moves cells to the front. Gives the same array if they are there already, in whatever order. */
 export function markViewed(viewed: Cell[], cells: Cell[]): Cell[] {
   const latest = new Set(cells);
-  if (cells.length <= viewed.length && viewed.slice(0, cells.length).every((cell) => latest.has(cell)))
+  if (
+    cells.length <= viewed.length &&
+    viewed.slice(0, cells.length).every((cell) => latest.has(cell))
+  )
     return viewed;
   return cells.concat(viewed.filter((cell) => !latest.has(cell)));
 }

@@ -1,6 +1,14 @@
 import type { Bounds } from '../chart/bounds';
 import { ALL_BANDS, bandOf, cellsUnder, countCells, type Band, type Cell } from './cells';
-import { BYTES_PER_MB, MAX_CELLS, savedCells, totalsOf, type Ledger, type Packs, type Pin } from './ledger';
+import {
+  BYTES_PER_MB,
+  MAX_CELLS,
+  savedCells,
+  totalsOf,
+  type Ledger,
+  type Packs,
+  type Pin,
+} from './ledger';
 
 /** Leaves room for the areas that are merely viewed. */
 const MAX_PINNED_CELLS = MAX_CELLS - 50;
@@ -28,7 +36,8 @@ function expectedBytes(packs: Packs, band: Band): number {
   const alike = saved.filter((cell) => bandOf(cell) === band);
   const sample = alike.length > 0 ? alike : saved;
   const guessedMb = sum(sample.map((cell) => TYPICAL_MB[bandOf(cell)]));
-  const bytesPerGuessedMb = guessedMb > 0 ? totalsOf(packs, sample).sizeBytes / guessedMb : BYTES_PER_MB;
+  const bytesPerGuessedMb =
+    guessedMb > 0 ? totalsOf(packs, sample).sizeBytes / guessedMb : BYTES_PER_MB;
   return TYPICAL_MB[band] * bytesPerGuessedMb;
 }
 

@@ -42,7 +42,9 @@ export function createDownloads(
 
     onProgress(0);
     await locker.tidy();
-    const downloaded = await packs.download(cell, { signal: abort.signal, onProgress }).catch(() => null);
+    const downloaded = await packs
+      .download(cell, { signal: abort.signal, onProgress })
+      .catch(() => null);
     stopListening();
     return downloaded;
   }
@@ -54,7 +56,9 @@ export function createDownloads(
     const fetchedAtMs = old && !fetched ? old.fetchedAtMs : checkedAtMs;
     failed.delete(cell);
     failuresInARow = 0;
-    onEvicted(locker.change({ packs: { ...saved, [cell]: { sizeBytes, fetchedAtMs, checkedAtMs } } }));
+    onEvicted(
+      locker.change({ packs: { ...saved, [cell]: { sizeBytes, fetchedAtMs, checkedAtMs } } }),
+    );
   }
 
   async function noteFailure(cell: Cell): Promise<void> {
@@ -86,7 +90,8 @@ export function createDownloads(
       if (current.dropped) current.abort.abort();
       return;
     }
-    const next = cells.find((cell) => !failed.has(cell)) ?? [...failed].find((cell) => cells.includes(cell));
+    const next =
+      cells.find((cell) => !failed.has(cell)) ?? [...failed].find((cell) => cells.includes(cell));
     const failing = next !== undefined && failuresInARow >= FAILURES_BEFORE_WARNING;
     if (failing !== getState().failing) setState({ failing });
     if (next && !cancelRest) void run(next);
@@ -100,6 +105,13 @@ export function createDownloads(
     proceed();
   }
 
-  return { proceed, hurry, hasBacklog: () => waiting().length > 0,
- stop(): void { cancelRest?.(); current?.abort.abort(); } };
+  return {
+    proceed,
+    hurry,
+    hasBacklog: () => waiting().length > 0,
+    stop(): void {
+      cancelRest?.();
+      current?.abort.abort();
+    },
+  };
 }

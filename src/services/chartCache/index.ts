@@ -1,7 +1,14 @@
 import { v4 as uuid } from 'uuid';
 
 import { wrapBounds, type Bounds } from '../../domain/chart/bounds';
-import { bandAt, boundsOfCell, cellsOfView, cellsTouching, type Cell, type ViewedArea } from '../../domain/chartCache/cells';
+import {
+  bandAt,
+  boundsOfCell,
+  cellsOfView,
+  cellsTouching,
+  type Cell,
+  type ViewedArea,
+} from '../../domain/chartCache/cells';
 import { markViewed, savedCells } from '../../domain/chartCache/ledger';
 import { estimatePin } from '../../domain/chartCache/pins';
 import type { Core } from '../core';
@@ -18,7 +25,13 @@ const TRUST_REACH_MS = { savedView: 120_000, unsavedView: 10_000 };
 
 /** Keeps every viewed area of the chart for offline use. It touches no pack until it has to. */
 export function createChartCache(core: Core) {
-  const { adapters: { clock }, stores, follow, onStop, isStopped } = core;
+  const {
+    adapters: { clock },
+    stores,
+    follow,
+    onStop,
+    isStopped,
+  } = core;
   const { getState } = stores.chartCache;
   const locker = createLocker(core);
   const reach = createReach(core);
@@ -33,11 +46,19 @@ export function createChartCache(core: Core) {
     if (awake) return;
     awake = true;
     void locker.tidy();
-    follow(stores.device, (device) => device.connected, () => {
-      void reach.check();
-      enterView();
-    });
-    follow(stores.device, (device) => device.foreground, (shown) => shown && void reach.check());
+    follow(
+      stores.device,
+      (device) => device.connected,
+      () => {
+        void reach.check();
+        enterView();
+      },
+    );
+    follow(
+      stores.device,
+      (device) => device.foreground,
+      (shown) => shown && void reach.check(),
+    );
     for (const field of ['reach', 'packs', 'viewed', 'pins'] as const)
       follow(stores.chartCache, (cache) => cache[field], downloads.proceed);
   }
@@ -53,7 +74,9 @@ export function createChartCache(core: Core) {
     const reordered = markViewed(viewed, seen);
     if (reordered !== viewed) locker.change({ viewed: reordered });
     if (getState().reach === 'online')
-      void reach.check(TRUST_REACH_MS[cells.every((cell) => packs[cell]) ? 'savedView' : 'unsavedView']);
+      void reach.check(
+        TRUST_REACH_MS[cells.every((cell) => packs[cell]) ? 'savedView' : 'unsavedView'],
+      );
   }
 
   function catchUp(): void {
@@ -87,13 +110,18 @@ export function createChartCache(core: Core) {
 
     /** Where a view can be drawn with no network. */
     savedBounds: (view: ViewedArea): Bounds[] =>
-      cellsTouching(view, bandAt(view.zoom) ?? 'passage', savedCells(getState().packs)).map(boundsOfCell),
+      cellsTouching(view, bandAt(view.zoom) ?? 'passage', savedCells(getState().packs)).map(
+        boundsOfCell,
+      ),
 
     /** Pins an area unless its estimate, which this gives, holds a refusal. */
     keepArea(bounds: Bounds, name: string | null = null) {
       const estimate = estimatePin(getState(), bounds, locker.limitBytes());
       if (!estimate.refusal)
-        refit([{ id: uuid(), name, bounds: wrapBounds(bounds), paused: false }, ...getState().pins]);
+        refit([
+          { id: uuid(), name, bounds: wrapBounds(bounds), paused: false },
+          ...getState().pins,
+        ]);
       return estimate;
     },
     cancelPin: (id: string) => pause(id, true),
@@ -107,7 +135,11 @@ export function createChartCache(core: Core) {
     },
 
     start(): void {
-      onStop(stores.settings.subscribe((now, before) => now.cacheLimitMb !== before.cacheLimitMb && refit()));
+      onStop(
+        stores.settings.subscribe(
+          (now, before) => now.cacheLimitMb !== before.cacheLimitMb && refit(),
+        ),
+      );
       onStop(clock.after(CATCH_UP_AFTER_MS, catchUp));
       onStop(clock.every(CATCH_UP_EVERY_MS, catchUp));
       onStop(reach.stop);

@@ -6,7 +6,13 @@ import { t } from '../../i18n';
 import type { Base } from '../base';
 
 /** The chart locker: keeps the ledger within the limit, and the packs in step with the ledger. */
-export function createLocker({ adapters: { clock, files, packs }, stores, records, notify, isStopped }: Base) {
+export function createLocker({
+  adapters: { clock, files, packs },
+  stores,
+  records,
+  notify,
+  isStopped,
+}: Base) {
   const { getState, setState } = records.keep(stores.chartCache, {
     key: 'charts/ledger.json',
     version: 1,
@@ -34,7 +40,9 @@ export function createLocker({ adapters: { clock, files, packs }, stores, record
   function change(changes: Partial<Ledger> = {}): Cell[] {
     const before = getState();
     const { kept, evicted } = evict({ ...before, ...changes }, limitBytes());
-    const same = kept.viewed.length === before.viewed.length && kept.viewed.every((cell, i) => cell === before.viewed[i]);
+    const same =
+      kept.viewed.length === before.viewed.length &&
+      kept.viewed.every((cell, i) => cell === before.viewed[i]);
     remove(evicted);
     setState({ ...changes, ...kept, viewed: same ? before.viewed : kept.viewed });
     return evicted;
