@@ -16,7 +16,7 @@ const schema = z.object({
   radiusM: radiusSchema,
   /** What the last suggested radius was worked out from. */
   tackle: z.nullable(groundTackleSchema),
-  /** Where the rule had got to, with its deadlines in wall time. Only a restart reads it. */
+  /** Where the rule had got to at most 15 s ago, with its deadlines in wall time. */
   checkpoint: z.nullable(progressSchema),
 });
 

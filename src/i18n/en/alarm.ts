@@ -9,9 +9,13 @@ export const alarm = {
     'no-fix': 'The boat’s phone has had no usable position for a minute.',
   },
   linkLost: 'Nothing has come from the boat for a minute.',
-  distance: '{{distance}} m from the anchor',
-  lastDistance: 'Last seen {{distance}} m from the anchor',
+  distance: '{{distance}} from the anchor',
+  lastDistance: 'Last seen {{distance}} from the anchor',
+  fromAnchor: 'from the anchor',
+  whenLastSeen: 'from the anchor when last seen',
+  radius: 'Radius {{radiusM}} m',
   acknowledge: 'Acknowledge',
+  returns: 'Rings again in 2 minutes if nothing has changed.',
   channel: { ongoing: 'On watch', news: 'Warnings' },
   keptAwake: 'Keeping the alarm ready with the screen off',
   stopped: {
@@ -25,5 +29,7 @@ export const alarm = {
   test: {
     title: 'Sound test',
     body: 'This is how the anchor alarm sounds.',
+    start: 'Test sound',
+    stop: 'Stop test',
   },
 } as const;

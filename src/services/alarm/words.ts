@@ -1,9 +1,10 @@
 import { t } from '../../i18n';
+import { showDistance } from '../../presentation/quantities';
 import type { Ringing } from '../../store/alarmStore';
 
 /** What an alarm says, on its screen and in its notification. */
 export function alarmWords({ source, cause, distM }: Ringing) {
-  const distance = distM === null ? null : Math.round(distM);
+  const distance = distM === null ? null : showDistance(distM).text;
   const wording = cause === 'dragging' ? 'alarm.distance' : 'alarm.lastDistance';
   return {
     title: t(`alarm.title.${cause}`),
