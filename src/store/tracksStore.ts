@@ -1,5 +1,44 @@
+import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
+import type { TrackLine } from '../domain/track/line';
+import { trackSchema, type Track } from '../domain/track/track';
 import type { Records } from './records';
 
-export const createTracksStore = (_records: Records) => createStore(() => ({}));
+const schema = z.object({
+  /** Newest first. A recording's figures are brought up to date here only when it stops. */
+  tracks: z.array(trackSchema),
+});
+
+export interface TracksState extends z.infer<typeof schema> {
+  /** The track being recorded, with its figures as of the newest point. */
+  recording: Track | null;
+  /** Its line. Null for the moment after a restart in which its file is read. */
+  line: TrackLine | null;
+  /** Points are written as they come, and not held back as they are at rest. */
+  underWay: boolean;
+  /** A write has failed, and what it held waits in memory. */
+  unsaved: boolean;
+  /** The GPX export in hand, and how far it has come, from 0 to 1. */
+  exporting: { id: string; share: number } | null;
+}
+
+export const createTracksStore = (records: Records) =>
+  records.keep(
+    createStore<TracksState>(() => ({
+      tracks: [],
+      recording: null,
+      line: null,
+      underWay: false,
+      unsaved: false,
+      exporting: null,
+    })),
+    { key: 'tracks', version: 1, schema },
+  );
+
+export const findTrack = ({ recording, tracks }: TracksState, id: string): Track | undefined =>
+  recording?.id === id ? recording : tracks.find((track) => track.id === id);
+
+/** The track whose figures the Log and Average speed tiles show. */
+export const loggedTrack = ({ recording, tracks }: TracksState): Track | undefined =>
+  recording ?? tracks[0];

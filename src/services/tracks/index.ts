@@ -1,5 +1,72 @@
+import type { TrackDrawing } from '../../domain/track/digest';
+import { hasLine } from '../../domain/track/track';
+import { t } from '../../i18n';
+import { findTrack } from '../../store/tracksStore';
 import type { Core } from '../core';
+import { createGpxExport } from './gpxExport';
+import { createLogbook } from './logbook';
+import { createPointsFiles } from './pointsFiles';
+import { createRecorder } from './recorder';
+import { createShelf } from './shelf';
 
-export function createTracks(_core: Core) {
-  return { start(): void {} };
+const RETRY_EVERY_MS = 10_000;
+
+export function createTracks(core: Core) {
+  const { adapters, stores, notify, onStop } = core;
+  const files = createPointsFiles(core);
+  const shelf = createShelf(core, files);
+  const recorder = createRecorder(core, files, shelf);
+  const gpx = createGpxExport(core, files);
+
+  const find = (id: string) => findTrack(stores.tracks.getState(), id);
+
+  return {
+    startRecording: recorder.begin,
+    stopRecording: recorder.end,
+
+    rename(id: string, name: string): void {
+      const track = find(id);
+      if (!track) return;
+      shelf.put({ ...track, name });
+      if (track.state === 'recording') recorder.rename({ ...track, name });
+      else void shelf.noteName(id);
+    },
+
+    remove(id: string): Promise<void> {
+      if (find(id)?.state === 'recording') recorder.end();
+      if (stores.tracks.getState().exporting?.id === id) gpx.cancel();
+      return shelf.remove(id);
+    },
+
+    /** Reads a track's line and speeds from its file. Rejects if its points are gone. */
+    async draw(id: string): Promise<TrackDrawing> {
+      const book = createLogbook(files, id);
+      await book.load();
+      const drawing = book.digest.drawing();
+      if (!drawing.first && find(id)?.points) throw new Error(`Track ${id} has lost its file`);
+      return drawing;
+    },
+
+    drawRecording: recorder.draw,
+
+    async exportGpx(id: string): Promise<void> {
+      const track = find(id);
+      if (track && hasLine(track)) await gpx.run(track);
+      else notify({ text: t('tracks.gpx.tooShort'), tone: 'warning' });
+    },
+
+    cancelExport: gpx.cancel,
+
+    /** Resolves once the files have been read and written as far as the disk allows. */
+    async settled(): Promise<void> {
+      await shelf.settled();
+      await files.flush();
+    },
+
+    start(): void {
+      recorder.start();
+      void shelf.takeStock();
+      onStop(adapters.clock.every(RETRY_EVERY_MS, () => void files.flush()));
+    },
+  };
 }

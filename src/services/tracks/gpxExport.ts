@@ -1,0 +1,70 @@
+import { fileNameOf } from '../../domain/track/fileName';
+import { createGpxWriter, GPX_MIME_TYPE } from '../../domain/track/gpx';
+import type { Track, Waypoint } from '../../domain/track/track';
+import { t } from '../../i18n';
+import type { Base } from '../base';
+import type { PointsFiles } from './pointsFiles';
+
+const FOLDER = 'exports';
+
+const describe = ({ number, approximate }: Waypoint) => ({
+  name: t('mob.point', { number }),
+  description: t(approximate ? 'tracks.gpx.approximateMob' : 'mob.title'),
+});
+
+export function createGpxExport({ adapters, stores, notify }: Base, pointsFiles: PointsFiles) {
+  const { files, share } = adapters;
+  const { getState, setState } = stores.tracks;
+  let busy = false;
+
+  /** The receiving app may still be reading when the sheet closes, so a file goes only at the next. */
+  async function clearFolder(): Promise<void> {
+    for (const { name } of await files.list(FOLDER)) await files.remove(`${FOLDER}/${name}`);
+  }
+
+  async function write(track: Track, path: string): Promise<void> {
+    const gpx = createGpxWriter(track, { creator: t('common.appName'), describe });
+    await clearFolder();
+    await files.append(path, gpx.head());
+    await pointsFiles.read(track.pointsFile, (entries, readBytes) => {
+      if (!getState().exporting) throw new Error('The export was cancelled');
+      setState({ exporting: { id: track.id, share: Math.min(1, readBytes / track.sizeBytes) } });
+      return files.append(path, gpx.body(entries));
+    });
+    await files.append(path, gpx.foot());
+  }
+
+  function offer(path: string): void {
+    const run = () =>
+      void share
+        .offerFile(path, GPX_MIME_TYPE)
+        .catch(() => notify({ text: t('tracks.trouble.notShared'), tone: 'warning' }));
+    // The system's sheet would cover an emergency that began during a long export.
+    const emergency =
+      stores.mob.getState().showing === 'screen' || stores.alarm.getState().ringing.length > 0;
+    if (stores.device.getState().foreground && !emergency) run();
+    else notify({ text: t('tracks.gpx.ready'), action: { label: t('tracks.share'), run } });
+  }
+
+  return {
+    /** Writes the file, then opens the share sheet with it. */
+    async run(track: Track): Promise<void> {
+      if (busy) return;
+      const path = `${FOLDER}/${fileNameOf(track, 'gpx')}`;
+      busy = true;
+      setState({ exporting: { id: track.id, share: 0 } });
+      try {
+        await write(track, path);
+        if (getState().exporting) offer(path);
+      } catch {
+        if (getState().exporting) notify({ text: t('tracks.gpx.failed'), tone: 'warning' });
+        // Half a file must not keep the space that a recording needs.
+        await Promise.allSettled([clearFolder()]);
+      }
+      busy = false;
+      setState({ exporting: null });
+    },
+
+    cancel: () => setState({ exporting: null }),
+  };
+}

@@ -1,0 +1,92 @@
+import { pointsFileOf, trackIdOf } from '../../domain/track/pointsFile';
+import { TRACKS_FOLDER, type Track } from '../../domain/track/track';
+import { t } from '../../i18n';
+import type { Base } from '../base';
+import { coverFor, createLogbook } from './logbook';
+import type { PointsFiles } from './pointsFiles';
+
+/** The index of tracks, kept in step with the points files, which are the record. */
+export function createShelf({ adapters, stores, notify, isStopped }: Base, files: PointsFiles) {
+  const { getState, setState } = stores.tracks;
+  const deleted = new Set<string>();
+  let chores = Promise.resolve();
+
+  const find = (id: string) => getState().tracks.find((track) => track.id === id);
+
+  /** Work that opens a logbook takes its turn, so that no two write to one file. */
+  function inTurn(failure: 'unreadable' | 'notDeleted', chore: () => Promise<void>): Promise<void> {
+    return (chores = chores
+      .then(() => (isStopped() ? undefined : chore()))
+      .catch(() => notify({ text: t(`tracks.trouble.${failure}`), tone: 'warning' })));
+  }
+
+  /** Replaces the entries that are listed, and puts the others in their place by date. */
+  function put(...entries: Track[]): void {
+    const tracks = [...getState().tracks];
+    for (const entry of entries.filter(({ id }) => !deleted.has(id))) {
+      const listedAt = tracks.findIndex(({ id }) => id === entry.id);
+      const olderAt = tracks.findIndex(
+        ({ startedAt }) => entry.state === 'recording' || startedAt <= entry.startedAt,
+      );
+      if (listedAt >= 0) tracks[listedAt] = entry;
+      else tracks.splice(olderAt < 0 ? tracks.length : olderAt, 0, entry);
+    }
+    if (entries.length > 0) setState({ tracks });
+  }
+
+  /** Reads a track that is not being recorded, and completes its file where that was cut short. */
+  async function mend(id: string): Promise<Track[]> {
+    const book = createLogbook(files, id);
+    await book.load();
+    const { notes } = book.digest;
+    const { first, last } = book.digest.drawing();
+    const listed = find(id);
+    const startedAt = listed?.startedAt ?? notes.startedAt ?? first?.t;
+    if (!startedAt || deleted.has(id)) return [];
+    book.cover({ startedAt, name: listed?.name ?? notes.name ?? coverFor(startedAt).name });
+    book.end(listed?.endedAt ?? (notes.held ?? last)?.t ?? startedAt);
+    return [book.track()];
+  }
+
+  /** Sizes alone tell which files need reading, so an index in good order costs no reads. */
+  async function takeStock(): Promise<void> {
+    const listed = new Map(getState().tracks.map((track) => [track.id, track]));
+    await files.flush();
+    const mended: Track[] = [];
+    let failure: unknown;
+    for (const { name, sizeBytes } of await adapters.files.list(TRACKS_FOLDER)) {
+      const id = trackIdOf(name);
+      const track = id ? listed.get(id) : undefined;
+      const inOrder = track
+        ? track.state === 'recording' || track.sizeBytes === sizeBytes
+        : !id || find(id);
+      if (!id || inOrder || isStopped()) continue;
+      try {
+        mended.push(...(await mend(id)));
+      } catch (error) {
+        failure = error;
+      }
+    }
+    put(...mended.map((track) => ({ ...track, name: find(track.id)?.name ?? track.name })));
+    if (failure) throw failure;
+  }
+
+  return {
+    find,
+    put,
+    inTurn,
+    settled: () => chores,
+    takeStock: () => inTurn('unreadable', takeStock),
+
+    /** Carries a finished track's new name into its file, where a rebuilt index will look. */
+    noteName: (id: string) => inTurn('unreadable', async () => put(...(await mend(id)))),
+
+    remove(id: string): Promise<void> {
+      deleted.add(id);
+      setState(({ tracks }) => ({ tracks: tracks.filter((track) => track.id !== id) }));
+      return inTurn('notDeleted', () => files.remove(pointsFileOf(id)));
+    },
+  };
+}
+
+export type Shelf = ReturnType<typeof createShelf>;
