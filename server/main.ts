@@ -1,14 +1,13 @@
-import { Router } from 'express';
-
 import { createRelay } from './relay';
 import { serve } from './serve';
 import { readSettings, relaySettingsSchema } from './settings';
+import { openForecastSource } from './weather/open';
 
 const log = (line: string) => console.log(`${new Date().toISOString()} ${line}`);
 
 async function main(): Promise<void> {
   const { RELAY_KEY, HOST, PORT, TRUST_PROXY } = readSettings(relaySettingsSchema, process.env);
-  const forecasts = { router: Router(), ageS: () => null, close() {} };
+  const forecasts = openForecastSource(process.env, log);
   const relay = createRelay({ key: RELAY_KEY, trustProxy: TRUST_PROXY, forecasts, log });
   const serving = await serve(relay, HOST, PORT);
   const signalled = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));

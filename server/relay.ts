@@ -1,16 +1,18 @@
-import express, { type ErrorRequestHandler, type RequestHandler, type Router } from 'express';
+import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
 
 import { createCredentials } from './credentials';
 import { createPairings, type Caps, type RelayClock } from './pairings';
 import { createPairRoutes } from './pairRoutes';
 import { refuse } from './refuse';
+import { weatherRoutes } from './weather/routes';
+import { forecastAgeS, type ForecastSource, type Log } from './weather/source';
 
 interface RelayOptions {
   key: string;
   /** How many proxies stand in front. */
   trustProxy?: number;
-  forecasts: { router: Router; ageS(): number | null; close(): void | Promise<void> };
-  log: (line: string) => void;
+  forecasts: ForecastSource;
+  log: Log;
   clock?: RelayClock;
   caps?: Caps;
 }
@@ -56,9 +58,9 @@ export function createRelay(options: RelayOptions) {
     .set('trust proxy', trustProxy)
     .use('/pair', noStore, createPairRoutes(pairings, createCredentials(key)))
     .get('/health', noStore, (_req, res) => {
-      res.json({ status: 'ok', forecastAgeS: forecasts.ageS() });
+      res.json({ status: 'ok', forecastAgeS: forecastAgeS(forecasts, Date.now()) });
     })
-    .use(forecasts.router)
+    .use(weatherRoutes(forecasts, Date.now))
     .use((_req, res) => refuse(res, 404, 'not-found', 'The relay has no such call.'))
     .use(answerError);
 

@@ -1,9 +1,8 @@
-import { Router } from 'express';
-
 import { createManualClock } from '../../dev/headless/clock';
 import { TEST_RELAY_KEY } from '../../dev/relay/testKey';
 import { createRelay } from '../../server/relay';
 import { serve } from '../../server/serve';
+import { openForecastSource } from '../../server/weather/open';
 
 /** A boat's message. Each `seq` has a `sentAt` of its own. */
 export const boatMessage = (seq, fields = {}) => ({
@@ -41,7 +40,7 @@ export async function startTestRelay({ port = 0, ...options } = {}) {
   const logged = [];
   const relay = createRelay({
     key: TEST_RELAY_KEY,
-    forecasts: { router: Router(), ageS: () => null, close() {} },
+    forecasts: openForecastSource({}, () => {}),
     log: (line) => logged.push(line),
     clock,
     ...options,

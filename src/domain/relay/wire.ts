@@ -1,7 +1,12 @@
 import * as z from 'zod/mini';
 
+import { RADIUS_RANGE_M, WATCH_CAUSES, WATCH_STATES } from '../anchor/watch';
+
 /** The boat sends this often, and the relay holds a watcher's request this long. */
 export const RELAY_PERIOD_MS = 10_000;
+
+/** How soon either phone tries again when an alarm may depend on it. */
+export const RELAY_RETRY_MS = 3000;
 
 const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
 const notNegative = z.number().check(z.gte(0));
@@ -12,12 +17,12 @@ export const boatMessageSchema = z.object({
   /** The boat, not the anchor. */
   pos: z.nullable(z.object({ ...place, accM: z.nullable(notNegative) })),
   /** In metres. */
-  radius: between(10, 500),
-  state: z.enum(['idle', 'armed', 'alarm', 'acknowledged']),
+  radius: between(RADIUS_RANGE_M.min, RADIUS_RANGE_M.max),
+  state: z.enum(WATCH_STATES),
   /** By the boat's clock, which may be wrong: it tells messages apart and never gives their age. */
   sentAt: z.union([z.iso.datetime({ offset: true }), notNegative]),
   anchor: z.optional(z.object(place)),
-  cause: z.optional(z.enum(['dragging', 'no-fix'])),
+  cause: z.optional(z.enum(WATCH_CAUSES)),
   fixAgeS: z.optional(notNegative),
   batteryPct: z.optional(between(0, 100)),
   charging: z.optional(z.boolean()),
@@ -58,3 +63,6 @@ export type Ticket = z.infer<typeof ticketSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type BoatReport = z.infer<typeof boatReportSchema>;
 export type Refusal = z.infer<typeof refusalSchema>['error'];
+
+export const batteryOf = ({ batteryPct: pct, charging = false }: BoatMessage) =>
+  pct === undefined ? null : { pct, charging };

@@ -1,0 +1,65 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '../../../components/atoms/Words';
+import { Callout } from '../../../components/molecules/Callout';
+import { formatCode } from '../../../domain/relay/pairCode';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { makeStyles, space, useFrame, useTheme } from '../../../theme';
+import { PairQr } from './PairQr';
+import { usePairingStatus } from './usePairingStatus';
+
+const ASK_EVERY_MS = 2000;
+const TALL_FROM = 760;
+
+/** The code, to read and to scan, and whether anyone has taken it up. */
+export function Invitation({ code }: { code: string }) {
+  const styles = useStyles();
+  const { adapters, services } = useApp();
+  const { sideways } = useTheme();
+  const tall = useFrame().height >= TALL_FROM;
+  const { status, ...callout } = usePairingStatus();
+  const expecting = useAppStore('device', ({ foreground }) => foreground && status === 'waiting');
+
+  useEffect(() => {
+    if (expecting) return adapters.clock.every(ASK_EVERY_MS, services.pairing.askForWatcher);
+  }, [expecting, adapters, services]);
+
+  if (status === 'refused') return <Callout {...callout} />;
+  return (
+    <>
+      <View style={tall ? styles.stacked : styles.beside}>
+        <PairQr code={code} size={tall ? 203 : sideways ? 174 : 145} />
+        <View style={[styles.words, !tall && styles.rest]}>
+          <Words
+            kind="digits"
+            center
+            role="heading"
+            testID="pair-code"
+            aria-label={t('pairing.codeSpelled', { spelled: [...code].join(' ') })}
+            allowFontScaling={false}
+            style={tall || sideways ? styles.largeCode : styles.code}
+          >
+            {formatCode(code)}
+          </Words>
+          <Words kind="caption" center>
+            {t('pairing.howToJoin')}
+          </Words>
+          {sideways && <Callout {...callout} />}
+        </View>
+      </View>
+      {!sideways && <Callout {...callout} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  stacked: { alignItems: 'center', gap: space.sm },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { gap: space.sm },
+  rest: { flex: 1 },
+  code: { fontSize: 30, lineHeight: 40 },
+  largeCode: { fontSize: 44, lineHeight: 58 },
+}));

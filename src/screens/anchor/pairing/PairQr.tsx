@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Touch } from '../../../components/atoms/Touch';
+import { Words } from '../../../components/atoms/Words';
+import { t } from '../../../i18n';
+import { makeStyles, radius, space, useTheme } from '../../../theme';
+
+/** Six characters make a symbol of 21 modules, and a scanner wants four blank ones around it. */
+const QUIET_SHARE = 4 / 21;
+
+/** Black on white in every theme, as cameras need. In Red it waits for a tap, to spare the eyes. */
+export function PairQr({ code, size }: { code: string; size: number }) {
+  const styles = useStyles();
+  const { name } = useTheme();
+  const [revealed, setRevealed] = useState(false);
+
+  if (name === 'red' && !revealed) {
+    return (
+      <Touch
+        onPress={() => setRevealed(true)}
+        style={[styles.frame, styles.cover, { width: size, minHeight: size }]}
+      >
+        <Glyph name="qrcode" size={44} color="primary" />
+        <Words kind="small" center>
+          {t('pairing.showQr')}
+        </Words>
+        <Words kind="caption" center>
+          {t('pairing.qrIsBright')}
+        </Words>
+      </Touch>
+    );
+  }
+  return (
+    <View accessible role="img" aria-label={t('pairing.qr')} style={styles.frame}>
+      <QRCode value={code} size={size} quietZone={size * QUIET_SHARE} ecl="H" />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  cover: { alignItems: 'center', gap: space.xs, padding: space.sm },
+}));

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { Glyph } from '../../../components/atoms/Glyph';
+import { deferred } from '../../../components/deferred';
+import { GroupRow } from '../../../components/molecules/GroupRow';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { usePairingStatus } from './usePairingStatus';
+
+const PairSheet = deferred(async () => (await import('./PairSheet')).PairSheet);
+
+/** A row for a `Group`: whether a watcher is listening, and the way to the code. */
+export function PairWatcher() {
+  const [open, setOpen] = useState(false);
+  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const { title, icon, tone } = usePairingStatus();
+  return (
+    <>
+      <GroupRow
+        icon="qrcode"
+        title={t('pairing.pairWatcher')}
+        hint={paired ? title : t('pairing.invitation')}
+        end={paired && <Glyph name={icon} color={tone} />}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PairSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

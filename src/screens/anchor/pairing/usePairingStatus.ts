@@ -1,0 +1,29 @@
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { durationText } from '../../../presentation/time';
+
+const LOOKS = {
+  waiting: { icon: 'cellphone-link', tone: 'primary' },
+  listening: { icon: 'cellphone-check', tone: 'good' },
+  silent: { icon: 'cellphone-off', tone: 'warning' },
+  unreachable: { icon: 'cloud-off-outline', tone: 'warning' },
+  refused: { icon: 'alert-outline', tone: 'danger' },
+} as const;
+
+/** Whether a watcher would hear this boat's alarm, in words. */
+export function usePairingStatus() {
+  const status = useAppStore('pairing', (pairing) => pairing.status);
+  const seen = useAppStore(
+    'pairing',
+    ({ lastRemoteSeen }) => status === 'silent' && lastRemoteSeen,
+  );
+  const age = useAppStore('time', ({ nowMs }) =>
+    seen ? durationText((nowMs - Date.parse(seen)) / 1000) : '',
+  );
+  return {
+    ...LOOKS[status],
+    status,
+    title: t(`pairing.status.${status}.title`),
+    body: t(`pairing.status.${status}.body`, { age }),
+  };
+}

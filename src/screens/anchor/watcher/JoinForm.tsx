@@ -1,0 +1,102 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { Button } from '../../../components/atoms/Button';
+import { Words } from '../../../components/atoms/Words';
+import { Field } from '../../../components/molecules/Field';
+import { Group } from '../../../components/molecules/Group';
+import { CODE_LENGTH, strayCharacter, tidyCode } from '../../../domain/relay/pairCode';
+import { useApp } from '../../../hooks/useApp';
+import { t } from '../../../i18n';
+import { DIGIT_FONT, makeStyles, space } from '../../../theme';
+import { joinFailureText } from './joinWords';
+import { ScanSheet } from './ScanSheet';
+
+const schema = z.object({
+  code: z.string().check(
+    z.overwrite(tidyCode),
+    z.superRefine((code, context) => {
+      const character = strayCharacter(code);
+      const { length } = code;
+      if (character) context.addIssue(t('pairing.join.stray', { character }));
+      else if (length !== CODE_LENGTH) context.addIssue(t('pairing.join.length', { length }));
+    }),
+  ),
+});
+
+/** Takes the boat's code, typed or scanned. */
+export function JoinForm() {
+  const styles = useStyles();
+  const { services, stores } = useApp();
+  const [scanning, setScanning] = useState(false);
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
+    defaultValues: { code: '' },
+    resolver: standardSchemaResolver(schema),
+  });
+  const join = handleSubmit(async ({ code }) => {
+    const failure = await services.watcher.join(code);
+    if (failure) setError('code', { message: joinFailureText(failure) });
+  });
+
+  function scan(): void {
+    Keyboard.dismiss();
+    setScanning(true);
+    if (stores.permissions.getState().camera === 'unasked')
+      void services.permissions.request('camera');
+  }
+
+  function joinScanned(code: string): void {
+    setScanning(false);
+    setValue('code', code);
+    void join();
+  }
+
+  return (
+    <Group>
+      <View style={styles.form}>
+        <View style={styles.half}>
+          <Words kind="title" role="heading">
+            {t('pairing.join.title')}
+          </Words>
+          <Words color="secondary">{t('pairing.join.body')}</Words>
+          <Button icon="qrcode-scan" label={t('pairing.join.scan')} onPress={scan} />
+        </View>
+        <View style={styles.half}>
+          <Field
+            control={control}
+            name="code"
+            label={t('pairing.code')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="go"
+            onSubmitEditing={() => void join()}
+            style={styles.code}
+          />
+          <Button
+            kind="primary"
+            label={t(formState.isSubmitting ? 'pairing.join.checking' : 'pairing.join.start')}
+            disabled={formState.isSubmitting}
+            onPress={() => void join()}
+          />
+        </View>
+        {scanning && <ScanSheet onCode={joinScanned} onClose={() => setScanning(false)} />}
+      </View>
+    </Group>
+  );
+}
+
+const useStyles = makeStyles(({ scale, sideways }) => ({
+  form: { flexDirection: sideways ? 'row' : 'column', gap: space.lg, padding: space.lg },
+  half: { gap: space.md, justifyContent: 'space-between', ...(sideways && { flex: 1 }) },
+  code: {
+    paddingVertical: space.xs,
+    fontFamily: DIGIT_FONT,
+    fontSize: 30 * scale,
+    letterSpacing: 4,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,40 @@
+import type { ComponentProps } from 'react';
+
+import { Callout } from '../../../components/molecules/Callout';
+import { causeOf, isLate, isLinkLost, type Lookout } from '../../../domain/relay/lookout';
+import type { BoatMessage } from '../../../domain/relay/wire';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+
+function describe(message: BoatMessage): ComponentProps<typeof Callout> {
+  const cause = causeOf(message);
+  if (cause) {
+    const title = t(`alarm.title.${cause}`);
+    return message.state === 'alarm'
+      ? { title, tone: 'danger', icon: 'bell-ring-outline', body: t('pairing.watching.alarm') }
+      : { title, icon: 'bell-sleep-outline', body: t('pairing.watching.acknowledged') };
+  }
+  const state = message.state === 'idle' ? 'idle' : 'armed';
+  return {
+    title: t(`pairing.watching.${state}.title`),
+    body: t(`pairing.watching.${state}.body`),
+    ...(state === 'armed' && { tone: 'good', icon: 'shield-check-outline' }),
+  };
+}
+
+/** The boat's alarm state, unless its last word is too old to go by. */
+export function RemoteState({ lookout }: { lookout: Lookout }) {
+  const lost = useAppStore('time', ({ monoMs }) => isLinkLost(lookout, monoMs));
+  const late = useAppStore('time', ({ monoMs }) => isLate(lookout, monoMs));
+  const connected = useAppStore('device', (device) => device.connected);
+
+  if (!late) return <Callout {...describe(lookout.message)} />;
+  return (
+    <Callout
+      icon="cloud-off-outline"
+      tone={lost ? 'danger' : 'warning'}
+      title={t(lost ? 'alarm.title.link-lost' : 'pairing.watching.waiting')}
+      body={t(`pairing.watching.${connected ? (lost ? 'lost' : 'late') : 'offline'}`)}
+    />
+  );
+}

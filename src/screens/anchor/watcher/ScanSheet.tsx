@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '../../../components/atoms/Words';
+import { Sheet } from '../../../components/dialogs/Sheet';
+import { Callout } from '../../../components/molecules/Callout';
+import { parseCode } from '../../../domain/relay/pairCode';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { makeStyles, radius, useFrame } from '../../../theme';
+
+interface Props {
+  onCode: (code: string) => void;
+  onClose: () => void;
+}
+
+export function ScanSheet({ onCode, onClose }: Props) {
+  const styles = useStyles();
+  const { adapters, services } = useApp();
+  const { Viewfinder } = adapters.scanner;
+  const height = Math.min(360, useFrame().height * 0.5);
+  const grant = useAppStore('permissions', (grants) => grants.camera);
+  const [failed, setFailed] = useState(false);
+  const [sawOther, setSawOther] = useState(false);
+
+  function onScan(text: string): void {
+    const code = parseCode(text);
+    if (!code) return setSawOther(true);
+    adapters.haptics.tap();
+    onCode(code);
+  }
+
+  return (
+    <Sheet title={t('pairing.join.scan')} onClose={onClose}>
+      {grant !== 'granted' ? (
+        <Callout
+          icon="camera-off-outline"
+          title={t('pairing.camera.needed')}
+          body={t('pairing.camera.why')}
+          action={{
+            label: t(grant === 'denied' ? 'pairing.camera.settings' : 'pairing.camera.allow'),
+            onPress: () => void services.permissions.remedy('camera'),
+          }}
+        />
+      ) : failed ? (
+        <Callout
+          icon="camera-off-outline"
+          title={t('pairing.camera.failed')}
+          body={t('pairing.camera.typeInstead')}
+        />
+      ) : (
+        <>
+          <View style={[styles.picture, { height }]}>
+            <Viewfinder onScan={onScan} onFail={() => setFailed(true)} />
+            <View style={styles.sight} />
+          </View>
+          <Words kind="caption" center aria-live="polite" color={sawOther ? 'danger' : 'secondary'}>
+            {t(sawOther ? 'pairing.join.notOurs' : 'pairing.join.aim')}
+          </Words>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.inset,
+    overflow: 'hidden',
+  },
+  sight: {
+    height: '70%',
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderRadius: radius.sheet,
+    borderColor: colors.primary,
+  },
+}));

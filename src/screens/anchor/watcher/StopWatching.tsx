@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/atoms/Button';
+import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
+import { useApp } from '../../../hooks/useApp';
+import { t } from '../../../i18n';
+
+export function StopWatching() {
+  const { watcher } = useApp().services;
+  const [asking, setAsking] = useState(false);
+  const label = t('pairing.leave.label');
+  return (
+    <>
+      <Button
+        grow
+        kind="caution"
+        icon="bell-off-outline"
+        label={label}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          danger
+          title={t('pairing.leave.question')}
+          body={t('pairing.leave.body')}
+          confirmLabel={label}
+          onConfirm={watcher.leave}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
