@@ -38,7 +38,6 @@ function findHeader(lines: string[]): { index: number; delimiter: string; keys: 
       if (!REQUIRED.every((name) => keys.includes(name))) continue;
       const twice = keys.find((key, i) => key && keys.indexOf(key) < i);
       if (twice) throw refusal(index + 1, `the header names "${twice}" twice.`);
-      while (keys.at(-1) === '') keys.pop();
       return { index, delimiter, keys };
     }
   }
@@ -98,7 +97,7 @@ export function readLog(text: string): [LogRow, ...LogRow[]] {
       nextLine += content.split('\n').length;
       if (content.trim() === '' || content.startsWith('#')) return;
       if (errors.length > 0) throw refusal(line, 'a quotation mark is misplaced or not closed.');
-      if (cells.length < keys.length || cells.slice(keys.length).join('').trim() !== '') {
+      if (cells.length !== keys.length) {
         throw refusal(line, `${cells.length} cells, where the header has ${keys.length}.`);
       }
       const row = readRow((column) => cells[places.get(column) ?? -1]?.trim() ?? '', line);

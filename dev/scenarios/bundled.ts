@@ -1,0 +1,13 @@
+import { checkScenario, type Scenario } from '../simulator/scenario';
+
+const files = require.context('.', false, /\.yaml$/);
+
+export const SCENARIO_NAMES = files.keys().map((path) => path.replace(/^\.\/|\.yaml$/g, ''));
+
+/** A scenario by its file's name, in a bundle. */
+export function bundledScenario(name: string): Scenario {
+  if (!SCENARIO_NAMES.includes(name)) {
+    throw new Error(`There is no scenario "${name}". Choose from ${SCENARIO_NAMES.join(', ')}.`);
+  }
+  return checkScenario(name, files(`./${name}.yaml`));
+}
