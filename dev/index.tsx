@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
+
+import { createControls } from './browser/controls';
+import { readSetup } from './browser/setup';
+import { Stage } from './panel/Stage';
+
+function start(log?: string): void {
+  const setup = { log, ...readSetup() };
+  const controls = createControls(setup);
+  window.simulator = controls;
+  registerRootComponent(() => <Stage controls={controls} withPanel={setup.panel !== 'off'} />);
+}
+
+// A phone build embeds these.
+void loadAsync({
+  'JetBrainsMono-Bold': JetBrainsMono_700Bold,
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+});
+
+// Only Metro has a log to offer: the one named on its command line.
+if (__DEV__) void fetch('/simulator/log').then(async (answer) => start(await answer.text()));
+else start();

@@ -1,0 +1,48 @@
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Root } from '../../src/Root';
+import type { Controls } from '../browser/controls';
+import type { Size } from './frames';
+
+const DIMMEST_SHADE = 0.8;
+
+function Cover({ children, onOpen }: { children: ReactNode; onOpen(): void }) {
+  return (
+    <div className="sim-cover">
+      <p>{children}</p>
+      <button onClick={onOpen}>Open Lubberline</button>
+    </div>
+  );
+}
+
+/** The phone's screen: the app, what hides it when it is not in front, and the backlight. */
+export function Glass({ controls, width, height }: { controls: Controls } & Partial<Size>) {
+  const app = useStore(controls.status, (status) => status.app);
+  const launches = useStore(controls.status, (status) => status.launches);
+  const foreground = useStore(controls.handset.conditions, (now) => now.foreground);
+  const brightness = useStore(controls.handset.outputs, (now) => now.brightness);
+  const root = useMemo(
+    () =>
+      app && (
+        <Root key={launches} app={app} frame={width && height ? { width, height } : undefined} />
+      ),
+    [app, launches, width, height],
+  );
+
+  return (
+    <div className="sim-glass" style={{ width, height }}>
+      <div className="sim-app" inert={!foreground}>
+        {root}
+      </div>
+      {launches > 0 && !(app && foreground) && (
+        <Cover onOpen={() => controls.set({ foreground: true, appRunning: true })}>
+          {app ? 'The app is in the background.' : 'The app is not running.'}
+        </Cover>
+      )}
+      {brightness !== null && (
+        <div className="sim-shade" style={{ opacity: (1 - brightness) * DIMMEST_SHADE }} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,60 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, join } from 'node:path';
+
+import { SIZES, type Device, type DeviceOptions } from '../../dev/browser/device';
+import type { OpenDevice } from '../e2e/support';
+
+/** One screen, state or dialog. Each file in states/ exports a list of these as `states`. */
+export interface ScreenState {
+  name: string;
+  options?: DeviceOptions;
+  /** Console messages that reaching it provokes. */
+  expectedMessages?: RegExp[];
+  reach?(device: Device, openDevice: OpenDevice): Promise<unknown>;
+  /** Runs after each change of size or theme, for what takes time to redraw. */
+  settle?(device: Device): Promise<unknown>;
+}
+
+const FOLDER = join(__dirname, 'states');
+const THEMES = ['day', 'night', 'red'];
+const SHOTS_TO_STAND_STILL = 8;
+
+export const allStates = (): ScreenState[] =>
+  readdirSync(FOLDER).flatMap((file) =>
+    createRequire(__filename)(join(FOLDER, file)).states.map((state) => ({
+      ...state,
+      name: `${basename(file, '.ts')}-${state.name}`.replace(/\W+/g, '-'),
+    })),
+  );
+
+/** Every size in every theme. */
+export const LOOKS = Object.keys(SIZES).flatMap((size) => THEMES.map((theme) => ({ size, theme })));
+
+export async function reachState(state: ScreenState, { openDevice, expectedMessages }) {
+  expectedMessages.push(...(state.expectedMessages ?? []));
+  const device: Device = await openDevice(state.options);
+  await device.page.getByRole('button').first().waitFor();
+  await state.reach?.(device, openDevice);
+  return device;
+}
+
+/** Gives a device that is in the state another look, and returns its picture once it stands still. */
+export async function showLook(device: Device, state: ScreenState, { size, ...settings }) {
+  await device.resize(size);
+  await device.changeSettings(settings);
+  await device.page.evaluate(async () => {
+    await document.fonts.ready;
+    // Layout is measured in one frame and applied in the next.
+    for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+  });
+  await state.settle?.(device);
+
+  let picture = await device.page.screenshot();
+  for (let shot = 1; shot < SHOTS_TO_STAND_STILL; shot += 1) {
+    const before = picture;
+    picture = await device.page.screenshot();
+    if (picture.equals(before)) break;
+  }
+  return picture;
+}

@@ -1,0 +1,37 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { test } from '../e2e/support';
+import { allStates, LOOKS, reachState, showLook } from './catalogue';
+
+const FOLDER = resolve(__dirname, '../../build/screenshots');
+const wanted = new RegExp(process.env.STATE ?? '', 'i');
+
+const gloves = process.env.GLOVE ?? 'off';
+const listed = (list, value) =>
+  !list ||
+  list
+    .toLowerCase()
+    .split(/[,\s]+/)
+    .includes(value);
+const looks = LOOKS.filter(
+  ({ size, theme }) => listed(process.env.SIZE, size) && listed(process.env.THEME, theme),
+).flatMap((look) => [
+  ...(listed(gloves, 'off') ? [look] : []),
+  ...(listed(gloves, 'on') ? [{ ...look, gloveMode: true }] : []),
+]);
+if (looks.length === 0) {
+  throw new Error('SIZE takes small,phone,sideways,tablet; THEME day,night,red; GLOVE off,on.');
+}
+
+for (const state of allStates().filter(({ name }) => wanted.test(name))) {
+  test(state.name, async ({ openDevice, expectedMessages }) => {
+    const device = await reachState(state, { openDevice, expectedMessages });
+    const { gloveMode } = await device.state('settings');
+    await mkdir(FOLDER, { recursive: true });
+    for (const look of looks) {
+      const file = `${state.name}.${look.size}.${look.theme}${look.gloveMode ? '.glove' : ''}.png`;
+      await writeFile(resolve(FOLDER, file), await showLook(device, state, { gloveMode, ...look }));
+    }
+  });
+}

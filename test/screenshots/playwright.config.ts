@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import browserTests from '../../playwright.config';
+
+export default defineConfig({
+  ...browserTests,
+  testDir: '.',
+  outputDir: '../../test-results',
+  timeout: 300_000,
+});
