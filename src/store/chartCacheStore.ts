@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Cell } from '../domain/chartCache/cells';
 import type { Ledger } from '../domain/chartCache/ledger';
 import type { ChartReach } from '../ports/packs';
-import type { Records } from './records';
 
 export interface ChartCacheState extends Ledger {
   /** Unknown until a chart is first shown. */
@@ -14,7 +13,7 @@ export interface ChartCacheState extends Ledger {
 }
 
 /** The service keeps the ledger's fields in a file. */
-export const createChartCacheStore = (_records: Records) =>
+export const createChartCacheStore = () =>
   createStore<ChartCacheState>(() => ({
     packs: {},
     viewed: [],

@@ -24,7 +24,7 @@ export const createStores = (records: Records) => ({
   attitude: createAttitudeStore(records),
   bearings: createBearingsStore(records),
   chart: createChartStore(records),
-  chartCache: createChartCacheStore(records),
+  chartCache: createChartCacheStore(),
   device: createDeviceStore(),
   duties: createDutiesStore(),
   mob: createMobStore(records),

@@ -6,7 +6,7 @@ import { showHeel } from '../presentation/quantities';
 
 const COLORS = { port: 'danger', starboard: 'good', level: 'text' } as const;
 
-function Heel() {
+function Heel({ testID }: { testID: string }) {
   const { digits, side } = showHeel(useAppStore('attitude', (attitude) => attitude.heelDeg));
   return (
     <Reading
@@ -14,12 +14,12 @@ function Heel() {
       digits={digits}
       chars={4}
       color={COLORS[side ?? 'level']}
-      testID="heel"
+      testID={testID}
     />
   );
 }
 
-export function HeelWidget() {
+export function HeelWidget({ testID = 'heel' }) {
   const offMount = useAppStore('attitude', (attitude) => attitude.offMount);
   return (
     <InstrumentCard
@@ -27,9 +27,9 @@ export function HeelWidget() {
       icon="angle-acute"
       note={offMount && t('instruments.heel.offMount')}
       warn
-      testID="tile-heel"
+      testID={`tile-${testID}`}
     >
-      <Heel />
+      <Heel testID={testID} />
     </InstrumentCard>
   );
 }

@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -18,6 +19,8 @@ interface Props<Value> {
   inputMode?: 'decimal' | 'numeric';
   onSave: (value: Value) => void;
   onClose: () => void;
+  /** Further controls, under the field. */
+  children?: ReactNode;
 }
 
 /** A form with one field. */
@@ -27,6 +30,7 @@ export function ValueSheet<Value>({
   schema,
   onSave,
   onClose,
+  children,
   ...field
 }: Props<Value>) {
   const { control, handleSubmit, formState } = useForm({
@@ -53,6 +57,7 @@ export function ValueSheet<Value>({
         onSubmitEditing={() => void save()}
         {...field}
       />
+      {children}
     </Sheet>
   );
 }

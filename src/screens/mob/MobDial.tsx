@@ -1,5 +1,145 @@
-import type { MobEvent } from '../../domain/mob';
+import { memo, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle, Path, Text } from 'react-native-svg';
 
-export function MobDial(_props: { event: MobEvent }) {
-  return null;
+import { Glyph } from '../../components/atoms/Glyph';
+import { magneticFromTrue, toRad, turnDeg } from '../../domain/angles';
+import type { MobEvent } from '../../domain/mob';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useMeasured } from '../../hooks/useMeasured';
+import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
+import { t } from '../../i18n';
+import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
+import { useRangeTo } from './useRangeTo';
+
+const VIEW_BOX = '-100 -100 200 200';
+const RIM = 90;
+const LABELS = ['N', '030', '060', 'E', '120', '150', 'S', '210', '240', 'W', '300', '330'];
+
+/** Nearer than this, a bearing is only the receiver's noise. */
+const ALONGSIDE_M = 2;
+
+const point = (deg: number, r: number) =>
+  `${(r * Math.sin(toRad(deg))).toFixed(2)} ${(-r * Math.cos(toRad(deg))).toFixed(2)}`;
+const ticks = (stepDeg: number, length: number) =>
+  Array.from(
+    { length: 360 / stepDeg },
+    (_, i) => `M${point(i * stepDeg, RIM)}L${point(i * stepDeg, RIM - length)}`,
+  ).join('');
+
+const Ring = memo(function Ring({ size }: { size: number }) {
+  const { colors } = useTheme();
+  const small = Math.max(8, (12 * 200) / size);
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Circle r={RIM} fill={colors.surface} stroke={colors.secondary} />
+      <Circle r={62} fill={colors.inset} stroke={colors.border} strokeWidth={0.6} />
+      <Path d={ticks(5, 3.5)} stroke={colors.secondary} strokeWidth={0.6} />
+      <Path d={ticks(30, 8)} stroke={colors.text} strokeWidth={1.5} />
+      {LABELS.map((label, i) => {
+        const cardinal = label.length === 1;
+        const fontSize = cardinal ? Math.max(15, small) : small;
+        if (!cardinal && small > 14) return null;
+        return (
+          <Text
+            key={label}
+            transform={`rotate(${i * 30})`}
+            y={-72 + 0.36 * fontSize}
+            textAnchor="middle"
+            fontFamily={DIGIT_FONT}
+            fontSize={fontSize}
+            fill={cardinal ? colors.text : colors.secondary}
+          >
+            {label}
+          </Text>
+        );
+      })}
+    </Svg>
+  );
+});
+
+const Arrow = memo(function Arrow({ size, color }: { size: number; color: string }) {
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Path
+        d="M0-59L34-8H13V48L0 40L-13 48V-8H-34Z"
+        fill={color}
+        stroke={color}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});
+
+/** The arrow to the point, inside a compass ring. The top of the dial is dead ahead. */
+export function MobDial({ event }: { event: MobEvent }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [box, onLayout] = useMeasured();
+  const size = box ? Math.min(box.width, box.height) : 0;
+  const live = useAppStore('position', (position) => position.live);
+  const northRef = useAppStore('settings', (settings) => settings.headingRef);
+  const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
+  const { headingDeg } = useSmoothHeading('facing', northRef);
+  const headed = useHeadingSource() !== null;
+
+  const range = useRangeTo(event);
+  const towardDeg =
+    range && range.distM >= ALONGSIDE_M
+      ? magneticFromTrue(range.trueDeg, northRef === 'true' ? 0 : (variationDeg ?? 0))
+      : null;
+  const arrowDeg = useSharedValue(towardDeg ?? 0);
+  useEffect(() => {
+    if (towardDeg !== null)
+      arrowDeg.set(withTiming(arrowDeg.get() + turnDeg(arrowDeg.get(), towardDeg)));
+  }, [arrowDeg, towardDeg]);
+
+  const ringTurn = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${headed ? -headingDeg.get() : 0}deg` }],
+  }));
+  const arrowTurn = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${arrowDeg.get() - (headed ? headingDeg.get() : 0)}deg` }],
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('mob.arrow')}
+      onLayout={onLayout}
+      style={styles.centred}
+    >
+      {size > 0 && (
+        <View style={{ width: size, height: size, overflow: 'hidden' }}>
+          <Animated.View style={[StyleSheet.absoluteFill, ringTurn]}>
+            <Ring size={size} />
+          </Animated.View>
+          {towardDeg === null ? (
+            <View style={styles.centred}>
+              <Glyph
+                name={range ? 'lifebuoy' : 'crosshairs-question'}
+                size={size / 3}
+                color="danger"
+              />
+            </View>
+          ) : (
+            <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowTurn]}>
+              <Arrow size={size} color={live ? colors.danger : colors.stale} />
+            </Animated.View>
+          )}
+          {headed && (
+            <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+              <Path d="M-7-100H7L0-86Z" fill={colors.primary} />
+            </Svg>
+          )}
+        </View>
+      )}
+    </View>
+  );
 }
+
+const useStyles = makeStyles(() => ({
+  centred: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,141 @@
+import type { ExpoConfig } from 'expo/config';
+import * as z from 'zod/mini';
+
+import { version } from './package.json';
+
+const operatorSchema = z.object({
+  MAPBOX_TOKEN: z.stringFormat('token', /^pk\.\S+$/, 'a public Mapbox token, which starts "pk."'),
+  SEAMARK_TILESET: z.stringFormat(
+    'tileset',
+    /^[\w-]+\.[\w-]+$/,
+    'the sea-mark tileset, as "account.name"',
+  ),
+  RELAY_URL: z.url({ protocol: /^https$/, error: 'the HTTPS address of the relay' }),
+});
+
+/** A development build may lack any of the three, and may reach its relay over plain HTTP. */
+const developmentSchema = z.partial(
+  z.extend(operatorSchema, {
+    RELAY_URL: z.url({ protocol: /^https?$/, error: 'the address of the relay' }),
+  }),
+);
+
+function readOperatorSettings() {
+  const schema =
+    process.env.LUBBERLINE_BUILD === 'development' ? developmentSchema : operatorSchema;
+  const given = Object.keys(schema.shape).map((name) => [
+    name,
+    process.env[name]?.trim() || undefined,
+  ]);
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (data)
+    return {
+      mapboxToken: data.MAPBOX_TOKEN,
+      seamarkTileset: data.SEAMARK_TILESET,
+      relayUrl: data.RELAY_URL,
+    };
+  const wants = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);
+  throw new Error([...wants, 'See docs/release.md.'].join('\n'));
+}
+
+const APP_ID = 'app.lubberline';
+const DIGIT_FONT =
+  './node_modules/@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf';
+const ALWAYS =
+  'Lubberline keeps the anchor watch, man overboard and your track running with the screen off.';
+const MOTION = 'Lubberline reads the motion sensors for the compass and the angle of heel.';
+const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false };
+
+export default (): ExpoConfig => ({
+  name: 'Lubberline',
+  slug: 'lubberline',
+  scheme: 'lubberline',
+  version,
+  platforms: ['ios', 'android'],
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: '#000000',
+  extra: readOperatorSettings(),
+
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+
+  android: {
+    package: APP_ID,
+    // Tracks would otherwise be copied to the user's cloud account.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#0F172A',
+    },
+    // The location task's jobs are persisted, which crashes without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: '#000000' },
+    ],
+    [
+      'expo-font',
+      {
+        ios: { fonts: [DIGIT_FONT] },
+        android: {
+          fonts: [
+            {
+              fontFamily: 'JetBrainsMono-Bold',
+              fontDefinitions: [{ path: DIGIT_FONT, weight: 400 }],
+            },
+          ],
+        },
+      },
+    ],
+    '@react-native-vector-icons/material-design-icons',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Lubberline uses your position for the instruments, man overboard, tracks and the anchor watch.',
+        locationAlwaysAndWhenInUsePermission: ALWAYS,
+        locationAlwaysPermission: ALWAYS,
+        motionUsagePermission: MOTION,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/images/status-icon.png',
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION }],
+    ['expo-audio', { ...NO_MICROPHONE, enableBackgroundPlayback: true }],
+    [
+      'expo-camera',
+      {
+        ...NO_MICROPHONE,
+        cameraPermission:
+          'Lubberline uses the camera to scan the pairing code on the boat’s phone.',
+      },
+    ],
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    '@rnmapbox/maps',
+    './plugins/withKeepAlive.ts',
+    './plugins/withoutBackgroundFetch.ts',
+    './plugins/withAlarmNotifications.ts',
+  ],
+});

@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+
+import type { Adapters } from '../ports';
+import { createRelayClient } from '../services/relayClient';
+import { createWeatherClient } from '../services/weatherClient';
+import { createNativeAlarm } from './alarm';
+import { createNativeChart } from './chart';
+import { createNativeClock } from './clock';
+import { createNativeDevice } from './device';
+import { createNativeDisplay } from './display';
+import { createFiles } from './files';
+import { createNativeHaptics } from './haptics';
+import { createNativeKeepAlive } from './keepAlive';
+import { createNativeMotion } from './motion';
+import { createNativeNotifications } from './notifications';
+import { createNativePacks } from './packs';
+import { createNativePermissions } from './permissions';
+import { createNativePosition } from './position';
+import { createNativeScanner } from './scanner';
+import { createShare } from './share';
+import { createNativeStorage } from './storage';
+
+/** From app.config.ts, which lets only a development build go without them. */
+type OperatorSettings = Partial<Record<'mapboxToken' | 'seamarkTileset' | 'relayUrl', string>>;
+
+export function createNativeAdapters() {
+  const settings: OperatorSettings = Constants.expoConfig?.extra ?? {};
+  const { mapboxToken = null, seamarkTileset = null, relayUrl = '' } = settings;
+  const clock = createNativeClock();
+  return {
+    alarm: createNativeAlarm(clock),
+    chart: createNativeChart({ mapboxToken, seamarkTileset }),
+    clock,
+    device: createNativeDevice(),
+    display: createNativeDisplay(),
+    files: createFiles(),
+    haptics: createNativeHaptics(),
+    keepAlive: createNativeKeepAlive(),
+    motion: createNativeMotion(),
+    notifications: createNativeNotifications(clock),
+    packs: createNativePacks(mapboxToken, seamarkTileset),
+    permissions: createNativePermissions(),
+    position: createNativePosition(),
+    relay: createRelayClient(relayUrl),
+    scanner: createNativeScanner(),
+    share: createShare(),
+    storage: createNativeStorage(),
+    weather: createWeatherClient(relayUrl),
+  } satisfies Adapters;
+}

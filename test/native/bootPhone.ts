@@ -1,0 +1,52 @@
+/** Boots the real index.ts with only the phone's libraries replaced. Import this before any of them. */
+import '../support/viewLibraries';
+
+import { AppRegistry, AppState } from 'react-native';
+
+jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./libraries/reactNativeFs'));
+jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./libraries/netInfo'));
+jest.mock('expo-audio', () => jest.requireActual('./libraries/expoAudio'));
+jest.mock('expo-battery', () => jest.requireActual('./libraries/expoBattery'));
+jest.mock('expo-brightness', () => jest.requireActual('./libraries/expoBrightness'));
+jest.mock('expo-camera', () => jest.requireActual('./libraries/expoCamera'));
+jest.mock('expo-keep-awake', () => jest.requireActual('./libraries/expoKeepAwake'));
+jest.mock('expo-location', () => jest.requireActual('./libraries/expoLocation'));
+jest.mock('expo-navigation-bar', () => jest.requireActual('./libraries/expoNavigationBar'));
+jest.mock('expo-screen-orientation', () => jest.requireActual('./libraries/expoScreenOrientation'));
+jest.mock('expo-sensors', () => jest.requireActual('./libraries/expoSensors'));
+jest.mock('expo-sharing', () => jest.requireActual('./libraries/expoSharing'));
+jest.mock('expo-task-manager', () => jest.requireActual('./libraries/expoTaskManager'));
+jest.mock('react-native-background-actions', () =>
+  jest.requireActual('./libraries/backgroundActions'),
+);
+jest.mock('react-native-view-shot', () => jest.requireActual('./libraries/viewShot'));
+jest.mock('react-native-volume-manager', () => jest.requireActual('./libraries/volumeManager'));
+
+const listeners = new Set();
+
+/** Moves the app to `active` or `background`. */
+export async function setAppState(state) {
+  AppState.currentState = state;
+  for (const listener of listeners) listener(state);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** Once a test file, on fake timers. Nothing is mounted: render `Phone` for a screen. */
+export async function bootPhone(appState = 'active') {
+  jest.useFakeTimers();
+  AppState.currentState = appState;
+  AppState.addEventListener = (_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  const { app } = jest.requireActual('../../index');
+  await app.ready;
+  await jest.advanceTimersByTimeAsync(0);
+  const [, provideRoot] = register.mock.calls.find(([name]) => name === 'main');
+  return { app, Phone: provideRoot() };
+}

@@ -1,0 +1,111 @@
+import { AppState, Linking, Platform, StatusBar } from 'react-native';
+
+import { createNativeClock } from '../../src/native/clock';
+import { createNativeDevice } from '../../src/native/device';
+import { createNativeDisplay } from '../../src/native/display';
+import { createNativePermissions } from '../../src/native/permissions';
+import { BatteryState, power } from './libraries/expoBattery';
+import { restoreSystemBrightnessAsync, setBrightnessAsync } from './libraries/expoBrightness';
+import { activateKeepAwakeAsync, awakeTags } from './libraries/expoKeepAwake';
+import { receiver } from './libraries/expoLocation';
+import { NavigationBar } from './libraries/expoNavigationBar';
+import NetInfo, { network } from './libraries/netInfo';
+import { tray } from './libraries/notifee';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./libraries/netInfo'));
+jest.mock('expo-battery', () => jest.requireActual('./libraries/expoBattery'));
+jest.mock('expo-brightness', () => jest.requireActual('./libraries/expoBrightness'));
+jest.mock('expo-camera', () => jest.requireActual('./libraries/expoCamera'));
+jest.mock('expo-keep-awake', () => jest.requireActual('./libraries/expoKeepAwake'));
+jest.mock('expo-location', () => jest.requireActual('./libraries/expoLocation'));
+jest.mock('expo-navigation-bar', () => jest.requireActual('./libraries/expoNavigationBar'));
+jest.useFakeTimers();
+
+const android = Platform.OS === 'android';
+const settle = () => jest.advanceTimersByTimeAsync(0);
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+test('the battery is read again without an event, and -1 is unknown', async () => {
+  const seen = [];
+  const stop = createNativeDevice().watchBattery((battery) => seen.push(battery));
+  Object.assign(power, { batteryLevel: 0.19, batteryState: BatteryState.NOT_CHARGING });
+  await jest.advanceTimersByTimeAsync(30_000);
+  power.batteryLevel = -1;
+  await jest.advanceTimersByTimeAsync(30_000);
+  stop();
+  expect(seen).toEqual([{ pct: 86, charging: true }, { pct: 19, charging: false }, null]);
+});
+
+test('NetInfo calls no outside address, and an unknown state is not offline', () => {
+  const seen = [];
+  network.isConnected = null;
+  createNativeDevice().watchNetwork((connected) => seen.push(connected));
+  expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+  expect(seen).toEqual([true]);
+});
+
+test('long work in the background does not wait for a timer', async () => {
+  AppState.currentState = 'background';
+  await expect(createNativeClock().breathe()).resolves.toBeUndefined();
+});
+
+test('the dimmer hands the brightness back', async () => {
+  const { setBrightness } = createNativeDisplay();
+  for (const level of [null, 0.1, null]) {
+    setBrightness(level);
+    await settle();
+  }
+  expect(setBrightnessAsync.mock.calls.flat()).toEqual(android ? [0.1] : [0.1, 0.7]);
+  expect(restoreSystemBrightnessAsync).toHaveBeenCalledTimes(android ? 1 : 0);
+});
+
+test('the screen is kept awake by tag, and a missing activity is no error', async () => {
+  const { keepAwake } = createNativeDisplay();
+  activateKeepAwakeAsync.mockRejectedValueOnce(
+    new Error('The current activity is no longer available'),
+  );
+  keepAwake('gone');
+  keepAwake('mob');
+  keepAwake('instruments')();
+  await settle();
+  expect([...awakeTags]).toEqual(['mob']);
+});
+
+test('Red hides the system bars', () => {
+  const hide = jest.spyOn(StatusBar, 'setHidden');
+  createNativeDisplay().setSystemBars('hidden', '#000000');
+  expect(hide).toHaveBeenCalledWith(true);
+  expect(NavigationBar.setHidden.mock.calls).toEqual(android ? [[true]] : []);
+});
+
+test('an approximate permission is granted but not precise', async () => {
+  const { check } = createNativePermissions();
+  receiver.foreground = {
+    status: 'granted',
+    granted: true,
+    [Platform.OS]: { accuracy: android ? 'coarse' : 'reduced' },
+  };
+  receiver.background = { status: 'undetermined' };
+  receiver.enabled = false;
+  const kinds = ['location', 'preciseLocation', 'backgroundLocation', 'locationServices'];
+  expect(await Promise.all(kinds.map(check))).toEqual(['granted', 'denied', 'unasked', 'denied']);
+});
+
+test('notifications count as refused only once the question has been put', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
+  const { check, request } = createNativePermissions();
+  tray.settings.authorizationStatus = android ? 0 : -1;
+  expect(await check('notifications')).toBe('unasked');
+  tray.settings.authorizationStatus = 0;
+  await request('notifications');
+  expect(await check('notifications')).toBe('denied');
+});
+
+test('location that is switched off leads to the page that switches it on', async () => {
+  await createNativePermissions().openSettings('locationServices');
+  expect(android ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalledTimes(1);
+});

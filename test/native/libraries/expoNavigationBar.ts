@@ -1,0 +1,1 @@
+export const NavigationBar = { setStyle: jest.fn(), setHidden: jest.fn() };

@@ -1,0 +1,9 @@
+export const network = { isConnected: true };
+
+export default {
+  configure: jest.fn(),
+  addEventListener(listener) {
+    listener(network);
+    return () => {};
+  },
+};
