@@ -36,7 +36,7 @@ export function createMemoryPacks(handset: Handset) {
         refuseIfFull(handset);
         if (part === 1 || !stored.get(cell)?.complete)
           stored.set(cell, { cell, sizeBytes: part * server.packBytes, complete: part === 1 });
-        onProgress(part);
+        onProgress();
       }
       return { sizeBytes: server.packBytes, fetched: true };
     },

@@ -16,8 +16,8 @@ export interface PackStatus {
 }
 
 /** The status's own `state` is no guide: it reads "complete" while 0 of 0 resources are in. */
-export const fractionOf = ({ requiredResourceCount, completedResourceCount = 0 }: PackStatus) =>
-  requiredResourceCount ? completedResourceCount / requiredResourceCount : 0;
+export const isWhole = ({ requiredResourceCount = 0, completedResourceCount }: PackStatus) =>
+  requiredResourceCount > 0 && completedResourceCount === requiredResourceCount;
 
 /** North-east, then south-west; a little inside, since a shared edge would bring the neighbours. */
 function insetCorners({ west, south, east, north }: Bounds): [number[], number[]] {
@@ -39,7 +39,7 @@ export async function downloadPack(
   const bounds = insetCorners(boundsOfCell(cell));
   let pack: Awaited<ReturnType<typeof offlineManager.getPack>>;
   let poll: ReturnType<typeof setInterval> | undefined;
-  let fraction = 0;
+  let sizeBytes = 0;
   let fetched = false;
 
   async function readStatus(): Promise<PackStatus> {
@@ -51,8 +51,10 @@ export async function downloadPack(
     return await new Promise((resolve, reject) => {
       function hear(status: PackStatus): void {
         fetched ||= Boolean(status.loadedResourceCount);
-        if (fractionOf(status) > fraction) onProgress((fraction = fractionOf(status)));
-        if (fraction === 1) resolve({ sizeBytes: status.completedResourceSize ?? 0, fetched });
+        const { completedResourceSize = 0 } = status;
+        if (completedResourceSize > sizeBytes) onProgress();
+        sizeBytes = Math.max(sizeBytes, completedResourceSize);
+        if (isWhole(status)) resolve({ sizeBytes, fetched });
       }
       // A pack cannot be deleted before it has been created, so an abort waits for that.
       function heedAbort(): void {

@@ -4,7 +4,7 @@ import { PACK_STYLE } from '../domain/chartCache/packStyle';
 import type { PacksPort } from '../ports/packs';
 import { request } from '../services/http';
 import { loadMapbox, type Mapbox } from './mapbox';
-import { downloadPack, fractionOf, type PackStatus } from './packDownload';
+import { downloadPack, isWhole, type PackStatus } from './packDownload';
 
 /** Above the highest cache limit: the ledger evicts, while a full quota would only fail downloads. */
 const OPEN_QUOTA_BYTES = 20e9;
@@ -79,7 +79,7 @@ export function createNativePacks(
         if (stored.get(cell)?.complete) continue;
         const status = await pack.status().catch((): PackStatus => ({}));
         const sizeBytes = status.completedResourceSize ?? 0;
-        stored.set(cell, { cell, sizeBytes, complete: fractionOf(status) === 1 });
+        stored.set(cell, { cell, sizeBytes, complete: isWhole(status) });
       }
       return [...stored.values()];
     },

@@ -12,7 +12,8 @@ export interface Downloaded {
 
 export interface DownloadOptions {
   signal: AbortSignal;
-  onProgress(fraction: number): void;
+  /** Called whenever more of the pack has arrived. */
+  onProgress(): void;
 }
 
 /** Offline packs, one a cell: base tiles, sea marks and glyphs. The chart draws from them by itself. */

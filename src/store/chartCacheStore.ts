@@ -4,10 +4,11 @@ import type { Cell } from '../domain/chartCache/cells';
 import type { Ledger } from '../domain/chartCache/ledger';
 import type { ChartReach } from '../ports/packs';
 
-export interface ChartCacheState extends Ledger {
+interface ChartCacheState extends Ledger {
   /** Unknown until a chart is first shown. */
   reach: ChartReach | 'unknown';
-  saving: { cell: Cell; fraction: number } | null;
+  /** Cells in view that the limit has no room for. Asking again would download them without end. */
+  crowdedOut: Cell[];
   /** Downloads fail although the server answers. */
   failing: boolean;
 }
@@ -19,6 +20,10 @@ export const createChartCacheStore = () =>
     viewed: [],
     pins: [],
     reach: 'unknown',
-    saving: null,
+    crowdedOut: [],
     failing: false,
   }));
+
+/** Why only saved areas can be drawn, if that is so. */
+export const outOfReach = ({ reach }: ChartCacheState) =>
+  reach === 'online' || reach === 'unknown' ? null : reach;

@@ -19,7 +19,7 @@ const packSchema = z.object({
 
 const pinSchema = z.object({
   id: z.string(),
-  name: z.nullable(z.string()),
+  name: z.string(),
   bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
   paused: z.boolean(),
 });

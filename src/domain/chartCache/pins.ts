@@ -43,8 +43,6 @@ function expectedBytes(packs: Packs, band: Band): number {
 
 export interface PinEstimate {
   sizeBytes: number;
-  /** The part of that which is not on the phone yet. */
-  downloadBytes: number;
   /** `tooWide` at any limit; `tooMany` beside the areas already kept; `overLimit` by size. */
   refusal: 'tooWide' | 'tooMany' | 'overLimit' | null;
 }
@@ -59,17 +57,16 @@ export function estimatePin(
 
   if (!(sum(ALL_BANDS.map((band) => countCells(bounds, band))) <= MAX_PINNED_CELLS)) {
     const sizeBytes = bytesOf((band) => countCells(bounds, band));
-    return { sizeBytes, downloadBytes: sizeBytes, refusal: 'tooWide' };
+    return { sizeBytes, refusal: 'tooWide' };
   }
 
-  const missingBytes = (cells: Cell[]) =>
+  const finalBytes = (cells: Cell[]) =>
+    totalsOf(packs, cells).sizeBytes +
     bytesOf((band) => cells.filter((cell) => !packs[cell] && bandOf(cell) === band).length);
-  const finalBytes = (cells: Cell[]) => totalsOf(packs, cells).sizeBytes + missingBytes(cells);
-  const cells = cellsToKeep(bounds);
-  const sizes = { sizeBytes: finalBytes(cells), downloadBytes: missingBytes(cells) };
+  const sizeBytes = finalBytes(cellsToKeep(bounds));
   const allPinned = [...pinnedCells([...pins, { bounds }])];
-  if (allPinned.length > MAX_PINNED_CELLS) return { ...sizes, refusal: 'tooMany' };
-  return { ...sizes, refusal: finalBytes(allPinned) > limitBytes ? 'overLimit' : null };
+  if (allPinned.length > MAX_PINNED_CELLS) return { sizeBytes, refusal: 'tooMany' };
+  return { sizeBytes, refusal: finalBytes(allPinned) > limitBytes ? 'overLimit' : null };
 }
 
 export function pinProgress(packs: Packs, { bounds }: Pin) {
@@ -77,9 +74,7 @@ export function pinProgress(packs: Packs, { bounds }: Pin) {
   const totals = totalsOf(packs, cells);
   const oldestMs = Math.min(...cells.map((cell) => packs[cell]?.fetchedAtMs ?? -Infinity));
   return {
-    savedCells: totals.cells,
-    allCells: cells.length,
-    complete: totals.cells === cells.length,
+    share: totals.cells / cells.length,
     sizeBytes: totals.sizeBytes,
     /** Of its oldest pack; null unless every pack has a date. */
     fetchedAtMs: Number.isFinite(oldestMs) ? oldestMs : null,

@@ -1,3 +1,59 @@
+import { useState } from 'react';
+
+import { Meter } from '../../components/atoms/Meter';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { Callout } from '../../components/molecules/Callout';
+import { Group } from '../../components/molecules/Group';
+import { GroupRow } from '../../components/molecules/GroupRow';
+import { NumberRow } from '../../components/organisms/NumberRow';
+import { totalsOf } from '../../domain/chartCache/ledger';
+import { SETTING_RANGES } from '../../domain/settings';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { sizeText, totalsText } from '../chart/offline/cacheWords';
+import { KeptAreas } from '../chart/offline/KeptAreas';
+import { useLedger } from '../chart/offline/useLedger';
+
 export function ChartCacheSection() {
-  return null;
+  const { chartCache, settings } = useApp().services;
+  const limitMb = useAppStore('settings', (state) => state.cacheLimitMb);
+  const { packs, limitBytes, keptBytes, full } = useLedger();
+  const { sizeBytes } = totalsOf(packs);
+  const [clearing, setClearing] = useState(false);
+  const usage = t('offline.cache.usage', {
+    size: sizeText(sizeBytes),
+    limit: sizeText(limitBytes),
+  });
+
+  return (
+    <>
+      <Group title={t('offline.cache.title')}>
+        <GroupRow title={totalsText(packs)} hint={t('offline.cache.hint')}>
+          <Meter share={sizeBytes / limitBytes} label={usage} />
+          {full && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
+        </GroupRow>
+        <NumberRow
+          title={t('offline.cache.limit')}
+          hint={t('offline.cache.limitHint')}
+          unit="MB"
+          value={limitMb}
+          range={SETTING_RANGES.cacheLimitMb}
+          onChange={(cacheLimitMb) => settings.change({ cacheLimitMb })}
+        />
+        <GroupRow title={t('offline.cache.clear')} onPress={() => setClearing(true)} />
+      </Group>
+      <KeptAreas />
+      {clearing && (
+        <ConfirmSheet
+          danger
+          title={t('offline.cache.clearTitle')}
+          body={t('offline.cache.clearBody', { size: sizeText(sizeBytes - keptBytes) })}
+          confirmLabel={t('offline.cache.clearConfirm')}
+          onConfirm={() => void chartCache.clear()}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -17,7 +17,6 @@ export function createDownloads(
   { adapters: { clock, packs }, stores, notify, isStopped }: Base,
   locker: Locker,
   reach: Reach,
-  onEvicted: (cells: Cell[]) => void,
 ) {
   const { getState, setState } = stores.chartCache;
   /** Oldest failure first. They wait behind all others, so one bad cell holds nothing up. */
@@ -35,12 +34,8 @@ export function createDownloads(
       if (silentMs >= SILENCE_MS.giveUp) abort.abort();
       else if (silentMs >= SILENCE_MS.askServer) void reach.check();
     });
-    function onProgress(fraction: number): void {
-      heardAtMonoMs = clock.monoMs();
-      setState({ saving: { cell, fraction } });
-    }
+    const onProgress = () => void (heardAtMonoMs = clock.monoMs());
 
-    onProgress(0);
     await locker.tidy();
     const downloaded = await packs
       .download(cell, { signal: abort.signal, onProgress })
@@ -56,9 +51,7 @@ export function createDownloads(
     const fetchedAtMs = old && !fetched ? old.fetchedAtMs : checkedAtMs;
     failed.delete(cell);
     failuresInARow = 0;
-    onEvicted(
-      locker.change({ packs: { ...saved, [cell]: { sizeBytes, fetchedAtMs, checkedAtMs } } }),
-    );
+    locker.change({ packs: { ...saved, [cell]: { sizeBytes, fetchedAtMs, checkedAtMs } } });
   }
 
   async function noteFailure(cell: Cell): Promise<void> {
@@ -95,7 +88,6 @@ export function createDownloads(
     const failing = next !== undefined && failuresInARow >= FAILURES_BEFORE_WARNING;
     if (failing !== getState().failing) setState({ failing });
     if (next && !cancelRest) void run(next);
-    else if (getState().saving) setState({ saving: null });
   }
 
   /** Proceeds without waiting out the rest that follows a failure. */

@@ -1,19 +1,16 @@
-import { v4 as uuid } from 'uuid';
-
-import { wrapBounds, type Bounds } from '../../domain/chart/bounds';
+import type { Bounds } from '../../domain/chart/bounds';
 import {
   bandAt,
   boundsOfCell,
   cellsOfView,
   cellsTouching,
-  type Cell,
   type ViewedArea,
 } from '../../domain/chartCache/cells';
-import { markViewed, savedCells } from '../../domain/chartCache/ledger';
-import { estimatePin } from '../../domain/chartCache/pins';
+import { savedCells } from '../../domain/chartCache/ledger';
 import type { Core } from '../core';
 import { createDownloads } from './downloads';
 import { createLocker } from './locker';
+import { createPinning } from './pinning';
 import { createReach } from './reach';
 
 /** A chart that follows the boat never comes to rest, so its view is sampled rather than awaited. */
@@ -32,12 +29,10 @@ export function createChartCache(core: Core) {
     onStop,
     isStopped,
   } = core;
-  const { getState } = stores.chartCache;
+  const { getState, setState } = stores.chartCache;
   const locker = createLocker(core);
   const reach = createReach(core);
-  /** Evicted while in view. Asking for them again would download and evict them without end. */
-  let crowdedOut: Cell[] = [];
-  const downloads = createDownloads(core, locker, reach, (evicted) => crowdedOut.push(...evicted));
+  const downloads = createDownloads(core, locker, reach);
   let latestView: ViewedArea | null = null;
   let sampling = false;
   let awake = false;
@@ -65,18 +60,11 @@ export function createChartCache(core: Core) {
 
   function enterView(): void {
     if (!latestView || isStopped()) return;
-    const { packs, viewed } = getState();
-    const { connected } = stores.device.getState();
     const cells = cellsOfView(latestView);
-    crowdedOut = crowdedOut.filter((cell) => cells.includes(cell));
-    // With no network, an area without a pack was blank: nobody has seen it.
-    const seen = cells.filter((cell) => packs[cell] || (connected && !crowdedOut.includes(cell)));
-    const reordered = markViewed(viewed, seen);
-    if (reordered !== viewed) locker.change({ viewed: reordered });
+    const saved = cells.every((cell) => getState().packs[cell]);
+    locker.view(cells);
     if (getState().reach === 'online')
-      void reach.check(
-        TRUST_REACH_MS[cells.every((cell) => packs[cell]) ? 'savedView' : 'unsavedView'],
-      );
+      void reach.check(TRUST_REACH_MS[saved ? 'savedView' : 'unsavedView']);
   }
 
   function catchUp(): void {
@@ -87,13 +75,12 @@ export function createChartCache(core: Core) {
 
   /** After a change to the limit or to the kept areas. */
   function refit(pins = getState().pins): void {
-    crowdedOut = locker.change({ pins });
+    setState({ crowdedOut: [] });
+    locker.change({ pins });
+    enterView();
     downloads.hurry();
     catchUp();
   }
-
-  const pause = (id: string, paused: boolean) =>
-    refit(getState().pins.map((pin) => (pin.id === id ? { ...pin, paused } : pin)));
 
   return {
     /** Cheap enough to call on every frame of a moving chart. */
@@ -114,19 +101,7 @@ export function createChartCache(core: Core) {
         boundsOfCell,
       ),
 
-    /** Pins an area unless its estimate, which this gives, holds a refusal. */
-    keepArea(bounds: Bounds, name: string | null = null) {
-      const estimate = estimatePin(getState(), bounds, locker.limitBytes());
-      if (!estimate.refusal)
-        refit([
-          { id: uuid(), name, bounds: wrapBounds(bounds), paused: false },
-          ...getState().pins,
-        ]);
-      return estimate;
-    },
-    cancelPin: (id: string) => pause(id, true),
-    resumePin: (id: string) => pause(id, false),
-    removePin: (id: string) => refit(getState().pins.filter((pin) => pin.id !== id)),
+    ...createPinning(core, locker, refit),
 
     /** Removes all but the kept areas. */
     clear(): Promise<void> {

@@ -1,6 +1,12 @@
 import type { Cell } from '../../domain/chartCache/cells';
 import { evict } from '../../domain/chartCache/eviction';
-import { BYTES_PER_MB, ledgerSchema, reconcile, type Ledger } from '../../domain/chartCache/ledger';
+import {
+  BYTES_PER_MB,
+  ledgerSchema,
+  markViewed,
+  reconcile,
+  type Ledger,
+} from '../../domain/chartCache/ledger';
 import { pinnedCells } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
 import type { Base } from '../base';
@@ -19,6 +25,7 @@ export function createLocker({
     schema: ledgerSchema,
     storage: { get: files.read, set: files.write },
   });
+  let inView: Cell[] = [];
   let inStep = false;
   let chores = Promise.resolve();
 
@@ -36,16 +43,28 @@ export function createLocker({
       .catch(reportFailedRemoval);
   }
 
-  /** Gives the cells that had to go. A pack that a kill leaves behind is simply found again. */
-  function change(changes: Partial<Ledger> = {}): Cell[] {
-    const before = getState();
-    const { kept, evicted } = evict({ ...before, ...changes }, limitBytes());
-    const same =
-      kept.viewed.length === before.viewed.length &&
-      kept.viewed.every((cell, i) => cell === before.viewed[i]);
+  /** Applies a change, then the limit. A pack that a kill leaves behind is simply found again. */
+  function change(changes: Partial<Ledger>): void {
+    const asked = { ...getState(), ...changes };
+    const { kept, evicted } = evict(asked, limitBytes());
+    const lost = inView.filter(
+      (cell) => asked.viewed.includes(cell) && !kept.viewed.includes(cell),
+    );
     remove(evicted);
-    setState({ ...changes, ...kept, viewed: same ? before.viewed : kept.viewed });
-    return evicted;
+    setState({ ...changes, ...kept, crowdedOut: asked.crowdedOut.concat(lost) });
+  }
+
+  /** Makes cells the most recently viewed, and asks for those that have no pack. */
+  function view(cells: Cell[]): void {
+    const { packs: saved, viewed, crowdedOut } = getState();
+    const { connected } = stores.device.getState();
+    inView = cells;
+    if (!crowdedOut.every((cell) => cells.includes(cell)))
+      setState({ crowdedOut: crowdedOut.filter((cell) => cells.includes(cell)) });
+    // With no network, an area without a pack was blank: nobody has seen it.
+    const seen = cells.filter((cell) => saved[cell] || (connected && !crowdedOut.includes(cell)));
+    const reordered = markViewed(viewed, seen);
+    if (reordered !== viewed) change({ viewed: reordered });
   }
 
   async function takeInventory(): Promise<void> {
@@ -65,6 +84,7 @@ export function createLocker({
   return {
     limitBytes,
     change,
+    view,
     tidy,
     async clear(): Promise<void> {
       await tidy();

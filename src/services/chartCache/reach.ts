@@ -17,7 +17,7 @@ export function createReach({ adapters: { clock, packs }, stores, notify, isStop
     if (reach === 'online') toldOfToken = false;
     else if (reach !== 'offline' && !toldOfToken) {
       toldOfToken = true;
-      notify({ text: t(`offline.token.${reach}`), tone: 'warning' });
+      notify({ text: t(`offline.reach.${reach}`), tone: 'warning' });
     }
     const { connected, foreground } = stores.device.getState();
     if (reach !== 'online' && connected && foreground)

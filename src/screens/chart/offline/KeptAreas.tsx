@@ -1,0 +1,23 @@
+import { Group } from '../../../components/molecules/Group';
+import { GroupRow } from '../../../components/molecules/GroupRow';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { KeptAreaRow } from './KeptAreaRow';
+
+export function KeptAreas() {
+  const pins = useAppStore('chartCache', (cache) => cache.pins);
+  return (
+    <Group title={t('offline.pins.title')}>
+      {pins.length === 0 && (
+        <GroupRow
+          icon="pin-outline"
+          title={t('offline.pins.none')}
+          hint={t('offline.pins.noneHint')}
+        />
+      )}
+      {pins.map((pin) => (
+        <KeptAreaRow key={pin.id} pin={pin} />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Words } from '../../../components/atoms/Words';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { outOfReach } from '../../../store/chartCacheStore';
+import { makeStyles, radius, space } from '../../../theme';
+
+/** Shows over a chart while only saved areas can be drawn. */
+export function OfflineBadge() {
+  const styles = useStyles();
+  if (!useAppStore('chartCache', outOfReach)) return null;
+  return (
+    <View role="status" style={styles.badge}>
+      <Glyph name="cloud-off-outline" size={16} color="warning" />
+      <Words kind="small" color="warning" maxFontSizeMultiplier={1.2}>
+        {t('offline.badge')}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  badge: {
+    height: target - space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colors.warning,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));
