@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { TrackLine } from '../domain/track/line';
+import { averageKn } from '../domain/track/totals';
 import { trackSchema, type Track } from '../domain/track/track';
 import type { Records } from './records';
 
@@ -39,6 +40,18 @@ export const createTracksStore = (records: Records) =>
 export const findTrack = ({ recording, tracks }: TracksState, id: string): Track | undefined =>
   recording?.id === id ? recording : tracks.find((track) => track.id === id);
 
-/** The track whose figures the Log and Average speed tiles show. */
-export const loggedTrack = ({ recording, tracks }: TracksState): Track | undefined =>
-  recording ?? tracks[0];
+/** A figure of the recording, or else of the last track. It is unknown while the file is read. */
+const logged =
+  (figure: (track: Track) => number) =>
+  ({ recording, line, tracks }: TracksState): number | null => {
+    const track = recording ?? tracks[0];
+    if (recording && !line) return null;
+    return track ? figure(track) : 0;
+  };
+
+export const loggedNm = logged((track) => track.distanceNm);
+
+export const loggedAverageKn = logged(averageKn);
+
+export const logsLastTrack = ({ recording, tracks }: TracksState): boolean =>
+  !recording && tracks.length > 0;

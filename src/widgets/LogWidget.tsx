@@ -1,14 +1,17 @@
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
+import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
 import { showMiles } from '../presentation/quantities';
+import { loggedNm, logsLastTrack } from '../store/tracksStore';
 
 export function LogWidget() {
-  const { digits, unit } = showMiles(0);
+  const { digits, unit } = showMiles(useAppStore('tracks', loggedNm));
+  const past = useAppStore('tracks', logsLastTrack);
   return (
     <InstrumentCard title={t('instruments.log.title')} icon="counter" testID="tile-log">
       <Reading
-        label={t('instruments.log.label')}
+        label={t(past ? 'tracks.lastTrack' : 'instruments.log.label')}
         unit={unit}
         digits={digits}
         chars={5}

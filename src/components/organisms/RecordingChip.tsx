@@ -1,3 +1,21 @@
+import { router } from 'expo-router';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { showMiles } from '../../presentation/quantities';
+import { loggedNm } from '../../store/tracksStore';
+import { StatusChip } from '../molecules/StatusChip';
+
 export function RecordingChip() {
-  return null;
+  const distance = useAppStore('tracks', (state) => showMiles(loggedNm(state)).text);
+  const unsaved = useAppStore('tracks', (state) => state.unsaved);
+  return (
+    <StatusChip
+      icon={unsaved ? 'alert-outline' : 'record-circle-outline'}
+      tone={unsaved ? 'warning' : 'primary'}
+      text={unsaved ? t('tracks.unsaved.chip') : distance}
+      label={unsaved ? t('tracks.unsaved.title') : t('tracks.recording.chip', { distance })}
+      onPress={() => router.navigate('/tracks')}
+    />
+  );
 }

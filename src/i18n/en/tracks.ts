@@ -21,8 +21,7 @@ export const tracks = {
     poorFix: 'GPS too coarse',
     saved: 'Track saved: {{distance}}',
   },
-  lastTrack: 'Last',
-  lastTrackInFull: 'Last track',
+  lastTrack: 'Last track',
   figures: {
     distance: 'Distance',
     duration: 'Duration',
