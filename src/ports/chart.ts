@@ -45,7 +45,7 @@ export interface SurfaceProps {
   /** For every frame of a move. */
   onMove(camera: Camera, byHand: boolean): void;
   /** The camera is at rest, and all that could be loaded is drawn. */
-  onDrawn(): void;
+  onDrawn?(): void;
   onPress(pixel: Point): void;
   onLongPress(pixel: Point): void;
   /** `Source` elements. */

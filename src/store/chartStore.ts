@@ -1,5 +1,35 @@
+import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
+import { ORIENTATIONS, type Outlook } from '../domain/chart/follow';
+import type { ChartPick } from '../domain/seamarks/pick';
 import type { Records } from './records';
 
-export const createChartStore = (_records: Records) => createStore(() => ({}));
+/** About a mile across a phone, where marks show their names and lights. */
+const PILOTAGE_ZOOM = 13;
+
+const schema = z.object({
+  orientation: z.enum(ORIENTATIONS),
+  zoom: z.number(),
+  pannedTo: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
+  noticeRead: z.boolean(),
+});
+
+interface ChartState extends Outlook {
+  /** The user has read that the chart has no depths. */
+  noticeRead: boolean;
+  pick: ChartPick | null;
+}
+
+export const createChartStore = (records: Records) =>
+  records.keep(
+    createStore<ChartState>(() => ({
+      orientation: 'northUp',
+      zoom: PILOTAGE_ZOOM,
+      pannedTo: null,
+      noticeRead: false,
+      upDeg: 0,
+      pick: null,
+    })),
+    { key: 'chart', version: 1, schema },
+  );

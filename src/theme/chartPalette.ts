@@ -10,6 +10,7 @@ export interface ChartPalette {
   coast: string;
   road: string;
   graticule: string;
+  graticuleName: string;
   landName: string;
   waterName: string;
   /** Outlines and text, and the margin that keeps them clear of what lies behind. */
@@ -37,6 +38,7 @@ const day: ChartPalette = {
   coast: '#6B5F3C',
   road: '#D6C083',
   graticule: '#A9B2BF',
+  graticuleName: '#475569',
   landName: '#594D2B',
   waterName: '#29638A',
   ink: '#0F172A',
@@ -68,6 +70,7 @@ const night: ChartPalette = {
   coast: '#857D58',
   road: '#4B462D',
   graticule: '#475569',
+  graticuleName: '#94A3B8',
   landName: '#B8B08C',
   waterName: '#6F9BC0',
   ink: '#CBD5E1',
@@ -100,6 +103,7 @@ const red: ChartPalette = {
   coast: '#A31212',
   road: '#520505',
   graticule: '#661010',
+  graticuleName: '#F01818',
   landName: '#F01818',
   waterName: '#F01818',
   ink: '#FF3B30',

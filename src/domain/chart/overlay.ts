@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 
-/** From the bottom up. `shading` lies under the coastline and the sea marks, the rest over them. */
+/** From the bottom up. The coastline lies over `shading`, and the sea marks over `track`. */
 export const OVERLAY_LEVELS = ['shading', 'weather', 'track', 'anchor', 'mob', 'boat'] as const;
 
 export type OverlayLevel = (typeof OVERLAY_LEVELS)[number];
@@ -73,4 +73,15 @@ export interface Overlay {
   features: Feature[];
   /** From the bottom up. */
   layers: OverlayLayer[];
+}
+
+/** The types of geometry that a layer draws, with their `Multi` forms. */
+export function shapesOf(layer: OverlayLayer): string[] {
+  const onLine = layer.type === 'label' && layer.alongLine;
+  const shapes = { fill: ['Polygon'], line: ['LineString', 'Polygon'] };
+  const simple =
+    layer.type === 'fill' || layer.type === 'line'
+      ? shapes[layer.type]
+      : [onLine ? 'LineString' : 'Point'];
+  return simple.flatMap((shape) => [shape, `Multi${shape}`]);
 }

@@ -1,8 +1,10 @@
 import type { Body, MarkColour, MarkKind, Seamark, Sign, Topmark } from './seamark';
-import { byTagValue, type Tags } from './tags';
+import { byTagValue, keysFor, wordOf, wordsOf, type Tags } from './tags';
 
 type Appearance = Pick<Seamark, 'symbol'> & Partial<Seamark>;
 type Identity = Pick<Seamark, 'kind' | 'type' | 'category'>;
+
+const keysOf = keysFor('shape', 'colour', 'colour_pattern', 'water_level');
 
 const colourOf = byTagValue<MarkColour>({
   white: ['white'],
@@ -95,20 +97,22 @@ function paint(colours: string[], striped: boolean): Partial<Seamark> {
  */
 function dress(body: Body, identity: Identity, tags: Tags): Appearance {
   const meaning = meaningOf(identity);
-  const mapped = tags.words(`${identity.type}:colour`);
+  const mapped = wordsOf(tags, keysOf(identity.type).colour);
   const colours = mapped.length > 0 ? mapped : ((meaning && STANDARD_COLOURS[meaning]) ?? []);
-  const [pattern] = tags.words(`${identity.type}:colour_pattern`);
+  const [pattern] = wordsOf(tags, keysOf(identity.type).colour_pattern);
   const painted = paint(colours, pattern ? pattern === 'vertical' : identity.kind === 'safeWater');
 
-  const top = tags.word('topmark:shape') ? 'topmark' : 'daymark';
-  const own = topmarkOf(tags.word(`${top}:shape`));
+  const top = wordOf(tags, 'seamark:topmark:shape') ? 'topmark' : 'daymark';
+  const own = topmarkOf(wordOf(tags, keysOf(top).shape));
   const bodySaysIt = meaning === (body === 'cone' ? 'coneUp' : body);
   const alwaysBlack = identity.kind === 'cardinal' || identity.kind === 'isolatedDanger';
   const topmark = alwaysBlack ? (meaning ?? own) : (own ?? (bodySaysIt ? undefined : meaning));
-  const topmarkColour = alwaysBlack ? 'black' : colourOf(tags.words(`${top}:colour`)[0]);
+  const topmarkColour = alwaysBlack ? 'black' : colourOf(wordsOf(tags, keysOf(top).colour)[0]);
   return {
     symbol: body,
-    ...painted,
+    colour: painted.colour,
+    secondColour: painted.secondColour,
+    pattern: painted.pattern,
     topmark,
     topmarkColour: topmark && (topmarkColour ?? painted.colour),
     colours: mapped.join(';') || undefined,
@@ -117,7 +121,7 @@ function dress(body: Body, identity: Identity, tags: Tags): Appearance {
 
 /** A wreck or rock of which nothing more is known is drawn as the dangerous, hidden sort. */
 function signOf({ kind, type, category }: Identity, tags: Tags): Sign {
-  const level = tags.word(`${type}:water_level`) ?? '';
+  const level = wordOf(tags, keysOf(type).water_level) ?? '';
   const shows = ['covers', 'dry', 'always_dry', 'part-submerged'].includes(level);
   switch (kind) {
     case 'light':
@@ -140,6 +144,6 @@ function signOf({ kind, type, category }: Identity, tags: Tags): Sign {
 
 /** How a mark is drawn. */
 export function describeAppearance(identity: Identity, tags: Tags): Appearance {
-  const body = bodyOf(identity.type, tags.word(`${identity.type}:shape`));
+  const body = bodyOf(identity.type, wordOf(tags, keysOf(identity.type).shape));
   return body ? dress(body, identity, tags) : { symbol: signOf(identity, tags) };
 }

@@ -6,9 +6,11 @@ import { boundsOf } from '../chart/bounds';
 import { describeAppearance } from './appearance';
 import { describeLight } from './light';
 import type { MarkKind, Seamark } from './seamark';
-import { byTagValue, readTags, type Tags } from './tags';
+import { byTagValue, keysFor, textOf, wordOf, wordsOf, type Tags } from './tags';
 
 export type SkipReason = 'notAFeature' | 'notASeamark' | 'lineOrZone' | 'badPosition';
+
+const keysOf = keysFor('category', 'information');
 
 const kindOf = byTagValue<MarkKind>({
   lateral: ['buoy_lateral', 'beacon_lateral'],
@@ -37,18 +39,18 @@ function describe(type: string, tags: Tags): Seamark {
   const light = describeLight(tags);
   // A lighthouse is often mapped as a landmark that has a light.
   const kind = kindOf(type) ?? (type === 'landmark' && light.flare ? 'light' : 'other');
-  const identity = { kind, type, category: tags.words(`${type}:category`)[0] };
-  const hasRacon = tags.word('radar_transponder:category') === 'racon';
-  return {
-    ...identity,
-    name: tags.name(),
+  const hasRacon = wordOf(tags, 'seamark:radar_transponder:category') === 'racon';
+  const facts = {
+    kind,
+    type,
+    category: wordsOf(tags, keysOf(type).category)[0],
+    name: textOf(tags, 'seamark:name') ?? textOf(tags, 'name') ?? textOf(tags, 'ref'),
     minZoom: minZoomOf(kind, type, light),
-    ...describeAppearance(identity, tags),
-    ...light,
-    fogSignal: tags.word('fog_signal:category'),
-    racon: hasRacon ? (tags.text('radar_transponder:group') ?? '') : undefined,
-    note: tags.text('information') ?? tags.text(`${type}:information`),
+    fogSignal: wordOf(tags, 'seamark:fog_signal:category'),
+    racon: hasRacon ? (textOf(tags, 'seamark:radar_transponder:group') ?? '') : undefined,
+    note: textOf(tags, 'seamark:information') ?? textOf(tags, keysOf(type).information),
   };
+  return Object.assign(facts, describeAppearance(facts, tags), light);
 }
 
 const position = z.tuple(
@@ -84,8 +86,8 @@ export function seamarkFromOsm(
 ): { feature: Feature<Point, Seamark> } | { skipped: SkipReason; type?: string } {
   if (!isRecord(osm) || osm.type !== 'Feature') return { skipped: 'notAFeature' };
   const properties = isRecord(osm.properties) ? osm.properties : {};
-  const tags = readTags(isRecord(properties.tags) ? properties.tags : properties);
-  const [type] = tags.words('type');
+  const tags = isRecord(properties.tags) ? properties.tags : properties;
+  const [type] = wordsOf(tags, 'seamark:type');
   if (!type) return { skipped: 'notASeamark' };
   if (!isRecord(osm.geometry)) return { skipped: 'badPosition', type };
 

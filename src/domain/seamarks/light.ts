@@ -1,5 +1,19 @@
 import type { Flare, Seamark } from './seamark';
-import { byTagValue, type Tags } from './tags';
+import { byTagValue, keysFor, numberOf, textOf, wordsOf, type Tags } from './tags';
+
+const keysOf = keysFor(
+  'character',
+  'group',
+  'multiple',
+  'colour',
+  'period',
+  'height',
+  'range',
+  'sector_start',
+  'sector_end',
+);
+
+type LightKeys = ReturnType<typeof keysOf>;
 
 /** The abbreviations of the international chart legend, INT 1, section P. */
 const letterOf = byTagValue({
@@ -17,28 +31,28 @@ const LETTER_ORDER = ['W', 'R', 'G', 'Bu', 'Vi', 'Y', 'Or', 'Am'] as const;
 const flareOf = byTagValue<Flare>({ red: ['R'], green: ['G'], yellow: ['W', 'Y', 'Or', 'Am'] });
 
 /** The rhythm with its group, which belongs to the first part: `Q+LFl` and 6 are `Q(6)+LFl`. */
-function rhythmOf(tags: Tags, key: string): string {
-  const character = tags.text(`${key}:character`);
+function rhythmOf(tags: Tags, keys: LightKeys): string {
+  const character = textOf(tags, keys.character);
   if (!character) return '';
-  const group = tags.text(`${key}:group`)?.replace(/[()\s]/g, '');
-  const count = tags.number(`${key}:multiple`) ?? 1;
+  const group = textOf(tags, keys.group)?.replace(/[()\s]/g, '');
+  const count = numberOf(tags, keys.multiple) ?? 1;
   const grouped = group && group !== '1' && !character.includes('(');
   const rhythm = grouped ? character.replace(/(?=\+)|$/, () => `(${group})`) : character;
   return count > 1 ? `${count}${rhythm}` : rhythm;
 }
 
-function readLight(tags: Tags, key: string) {
-  const rhythm = rhythmOf(tags, key);
-  const colours = tags.words(`${key}:colour`);
+function readLight(tags: Tags, keys: LightKeys) {
+  const rhythm = rhythmOf(tags, keys);
+  const colours = wordsOf(tags, keys.colour);
   if (!rhythm && colours.length === 0) return null;
   return {
     rhythm,
     letters: colours.map(letterOf),
-    periodS: tags.number(`${key}:period`),
-    heightM: tags.number(`${key}:height`),
-    rangeNm: tags.number(`${key}:range`),
-    fromDeg: tags.number(`${key}:sector_start`),
-    toDeg: tags.number(`${key}:sector_end`),
+    periodS: numberOf(tags, keys.period),
+    heightM: numberOf(tags, keys.height),
+    rangeNm: numberOf(tags, keys.range),
+    fromDeg: numberOf(tags, keys.sector_start),
+    toDeg: numberOf(tags, keys.sector_end),
   };
 }
 
@@ -46,10 +60,10 @@ type Light = NonNullable<ReturnType<typeof readLight>>;
 
 /** A mark has one plain light, or several that are numbered from 1. */
 function readLights(tags: Tags): Light[] {
-  const plain = readLight(tags, 'light');
+  const plain = readLight(tags, keysOf('light'));
   const lights = plain ? [plain] : [];
   for (let number = 1; ; number += 1) {
-    const light = readLight(tags, `light:${number}`);
+    const light = readLight(tags, keysOf(`light:${number}`));
     if (!light) return lights;
     lights.push(light);
   }

@@ -107,3 +107,6 @@ export type Sign = (typeof SIGNS)[number];
 export type Topmark = (typeof TOPMARKS)[number];
 export type Pattern = (typeof PATTERNS)[number];
 export type Flare = NonNullable<Seamark['flare']>;
+
+export const isBody = (symbol: Seamark['symbol']): symbol is Body =>
+  BODIES.some((body) => body === symbol);

@@ -24,3 +24,12 @@ export const spokes = (count: number) =>
 
 /** One square of the hatching that shows where there is no chart. */
 export const HATCH = { side: 16, stroke: 'M-4 12L12 -4M4 20L20 4', strokeWidth: 1.5 };
+
+/** The ink line around whatever is painted. */
+export const OUTLINE_WIDTH = 1;
+
+/** The radius of the small ring at a mark's foot, which is its charted position. */
+export const POSITION_RING = 1.5;
+
+/** The margin that keeps an overlay's symbol or text clear of what lies behind it. */
+export const HALO_WIDTH = 1.6;

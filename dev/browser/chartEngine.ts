@@ -1,0 +1,33 @@
+import { addProtocol } from 'maplibre-gl';
+
+import { SEAMARK_TILESET } from '../../src/domain/seamarks/tileset';
+import type { ChartEngine } from '../../src/ports/chart';
+import type { BrowserHandset } from './browserHandset';
+import { MapLibreSource } from './chartSource';
+import { MapLibreSurface } from './chartSurface';
+import { loadChartResource } from './packsSource';
+
+const PROTOCOL = 'chart';
+
+const tileset = (name: string, minzoom: number, maxzoom: number) => ({
+  type: 'vector' as const,
+  tiles: [`${PROTOCOL}://${name}/{z}/{x}/{y}.pbf`],
+  minzoom,
+  maxzoom,
+});
+
+export function createMapLibreEngine(handset: BrowserHandset): ChartEngine {
+  addProtocol(PROTOCOL, async ({ url }, { signal }) => ({
+    data: await loadChartResource(handset, url.replace(`${PROTOCOL}://`, ''), signal),
+  }));
+  return {
+    tiles: {
+      base: tileset('base', 0, 16),
+      seamarks: tileset('seamarks', SEAMARK_TILESET.minZoom, SEAMARK_TILESET.maxZoom),
+      glyphs: `${PROTOCOL}://fonts/{fontstack}/{range}.pbf`,
+    },
+    logoHeightPx: 0,
+    Surface: MapLibreSurface,
+    Source: MapLibreSource,
+  };
+}

@@ -1,0 +1,45 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rename, rm, stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+
+import { seamarkFromOsm } from '../../src/domain/seamarks/fromOsm';
+import { createReport, type Report } from './report';
+import { createFeatureSplitter } from './splitFeatures';
+
+async function* toLines(bytes: AsyncIterable<Buffer>, report: Report): AsyncIterable<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const splitter = createFeatureSplitter();
+  for await (const chunk of bytes) {
+    let lines = '';
+    for (const osm of splitter.push(decoder.decode(chunk, { stream: true }))) {
+      const outcome = seamarkFromOsm(osm);
+      report.count(outcome);
+      if ('feature' in outcome) lines += `${JSON.stringify(outcome.feature)}\n`;
+    }
+    yield lines;
+  }
+  splitter.end();
+}
+
+/** Returns the report. An earlier output is replaced only by a complete one that has marks in it. */
+export async function convertSeamarks(input: string, output: string): Promise<string> {
+  const [source, target] = await Promise.all([stat(input), stat(output).catch(() => null)]);
+  if (target && !target.isFile()) throw new Error(`${output} is not a file`);
+  if (target?.ino === source.ino && target.dev === source.dev)
+    throw new Error('the output would overwrite it');
+
+  const report = createReport();
+  const draft = `${output}.${process.pid}.part`;
+  try {
+    await pipeline(
+      createReadStream(input),
+      (bytes) => toLines(bytes, report),
+      createWriteStream(draft),
+    );
+    if (report.isEmpty()) throw new Error(`it holds no sea marks\n${report.text()}`);
+    await rename(draft, output);
+    return report.text();
+  } finally {
+    await rm(draft, { force: true });
+  }
+}

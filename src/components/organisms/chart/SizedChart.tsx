@@ -1,0 +1,121 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  fitCamera,
+  fromScreen,
+  type Camera,
+  type Fit,
+  type Size,
+} from '../../../domain/chart/camera';
+import type { Point } from '../../../domain/chart/mercator';
+import type { Overlay } from '../../../domain/chart/overlay';
+import type { LatLon } from '../../../domain/geodesy';
+import { pickAt, type ChartPick } from '../../../domain/seamarks/pick';
+import { useApp } from '../../../hooks/useApp';
+import { useInView } from '../../../hooks/useInView';
+import type { SurfaceHandle } from '../../../ports/chart';
+import { space, useTheme } from '../../../theme';
+import { ChartMargin, CREDIT_HEIGHT } from './ChartMargin';
+import { EngineOverlay } from './EngineOverlay';
+import { PlottingSheet } from './PlottingSheet';
+import { SheetTouches } from './sheet/SheetTouches';
+import { chartStyle } from './style/chartStyle';
+import { MARK_LAYER_IDS } from './style/seamarkLayers';
+import images from './symbols/images.json';
+import { UnchartedAreas } from './UnchartedAreas';
+import { useChartCamera, type CameraListeners } from './useChartCamera';
+import { useChartEngine } from './useChartEngine';
+import { useChartPalette } from './useChartPalette';
+
+export interface ChartProps extends CameraListeners {
+  /** For screen readers. */
+  label: string;
+  overlays: Overlay[];
+  /** Compared by value: the chart moves when it changes. */
+  camera: Camera | Fit;
+  interactive?: boolean;
+  onPress?(pick: ChartPick): void;
+  onLongPress?(position: LatLon): void;
+  /** The chart is at rest with all that it could load, so it can be captured. */
+  onDrawn?(): void;
+}
+
+export function SizedChart(props: ChartProps & { size: Size }) {
+  const { label, overlays, camera, size, interactive = true, onDrawn } = props;
+  const { chartCache } = useApp().services;
+  const { target } = useTheme();
+  const palette = useChartPalette();
+  const engine = useChartEngine();
+  const style = useMemo(() => engine && chartStyle(engine.tiles, palette), [engine, palette]);
+  const surface = useRef<SurfaceHandle>(null);
+  const [ready, setReady] = useState(false);
+  const onReady = useCallback(() => setReady(true), []);
+
+  const wanted = 'fit' in camera ? fitCamera(camera, size) : camera;
+  const { view, currentView, onMove, moveSheet } = useChartCamera(
+    wanted,
+    size,
+    ready ? surface : null,
+    props,
+  );
+
+  useInView(
+    useCallback(() => {
+      chartCache.noteView({ ...view.bounds, zoom: view.zoom });
+      return () => {};
+    }, [chartCache, view]),
+  );
+
+  const tellDrawn = useEffectEvent(() => onDrawn?.());
+  useEffect(() => {
+    if (engine === null) tellDrawn();
+  }, [engine, view]);
+
+  async function press(pixel: Point): Promise<void> {
+    const touched = fromScreen(currentView(), pixel);
+    const drawn = engine?.tiles.seamarks
+      ? await surface.current?.featuresAt(pixel, target / 4, MARK_LAYER_IDS).catch(() => [])
+      : [];
+    props.onPress?.(pickAt(touched, drawn ?? []));
+  }
+  const presses = {
+    onPress: (pixel: Point) => void press(pixel),
+    onLongPress: (pixel: Point) => props.onLongPress?.(fromScreen(currentView(), pixel)),
+  };
+
+  return (
+    <>
+      <View role="img" aria-label={label} testID="chart" style={StyleSheet.absoluteFill}>
+        {engine && style && (
+          <engine.Surface
+            ref={surface}
+            chartStyle={style}
+            images={images}
+            initialCamera={view}
+            interactive={interactive}
+            logo={{ left: space.sm, bottom: CREDIT_HEIGHT, tint: palette.logoTint }}
+            onReady={onReady}
+            onMove={onMove}
+            onDrawn={onDrawn}
+            {...presses}
+          >
+            <UnchartedAreas Source={engine.Source} view={view} />
+            {overlays.map((overlay) => (
+              <EngineOverlay key={overlay.id} Source={engine.Source} {...overlay} />
+            ))}
+          </engine.Surface>
+        )}
+        {!ready && (
+          <View style={StyleSheet.absoluteFill}>
+            <PlottingSheet overlays={overlays} view={view} palette={palette} hatched />
+            {interactive && (
+              <SheetTouches view={view} onPan={(to) => moveSheet(to, true)} {...presses} />
+            )}
+          </View>
+        )}
+      </View>
+      <ChartMargin view={view} logoHeightPx={engine?.logoHeightPx ?? null} />
+    </>
+  );
+}

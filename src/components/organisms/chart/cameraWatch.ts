@@ -1,0 +1,62 @@
+import { wrap180, wrap360 } from '../../../domain/angles';
+import type { Camera } from '../../../domain/chart/camera';
+import type { ClockPort } from '../../../ports/clock';
+import type { Stop } from '../../../ports/stop';
+
+const REPORT_EVERY_MS = 150;
+
+/** A hand's move, with the glide that follows it, is over once the chart is still for this long. */
+const AT_REST_MS = 250;
+
+interface Listeners {
+  onCamera(camera: Camera, byHand: boolean): void;
+  onHandMove(from: Camera, to: Camera): void;
+}
+
+/** Thins an engine's report of every frame into a few, and tells where a hand's move began and ended. */
+export function watchCamera(clock: ClockPort, first: Camera, listeners: Listeners) {
+  let camera = first;
+  let reported = first;
+  let handFrom: Camera | null = null;
+  let stopPause: Stop | null = null;
+  let stopRest: Stop | null = null;
+
+  function report(): void {
+    stopPause?.();
+    stopPause = null;
+    if (camera === reported) return;
+    stopPause = clock.after(REPORT_EVERY_MS, report);
+    listeners.onCamera((reported = camera), handFrom !== null);
+  }
+
+  function rest(): void {
+    const from = handFrom;
+    report();
+    handFrom = null;
+    if (from) listeners.onHandMove(from, camera);
+  }
+
+  return {
+    camera: () => camera,
+    isInHand: () => handFrom !== null,
+    /** Reports the newest camera without waiting. */
+    report,
+
+    moved({ center, zoom, bearingDeg }: Camera, byHand: boolean): void {
+      if (byHand) handFrom ??= camera;
+      camera = {
+        center: { lat: center.lat, lon: wrap180(center.lon) },
+        zoom,
+        bearingDeg: wrap360(bearingDeg),
+      };
+      if (!stopPause) report();
+      stopRest?.();
+      stopRest = handFrom && clock.after(AT_REST_MS, rest);
+    },
+
+    stop(): void {
+      stopPause?.();
+      stopRest?.();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { useApp } from '../../../hooks/useApp';
+import { t } from '../../../i18n';
+import type { ChartEngine } from '../../../ports/chart';
+
+/** Undefined while the engine loads, and null if there is none. */
+export function useChartEngine(): ChartEngine | null | undefined {
+  const { adapters, services } = useApp();
+  const [engine, setEngine] = useState<ChartEngine | null>();
+  useEffect(() => {
+    adapters.chart.load().then(setEngine, () => {
+      services.notify({ text: t('chart.engineFailed'), tone: 'warning' });
+      setEngine(null);
+    });
+  }, [adapters, services]);
+  return engine;
+}
