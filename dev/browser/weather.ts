@@ -1,6 +1,7 @@
 import type { WeatherPort } from '../../src/ports/weather';
-import { createMemoryWeather } from '../headless/weather';
+import { createWeatherClient } from '../../src/services/weatherClient';
+import { whileConnected } from '../weather/whileConnected';
 import type { BrowserHandset } from './browserHandset';
 
 export const createBrowserWeather = (handset: BrowserHandset): WeatherPort =>
-  createMemoryWeather(handset);
+  whileConnected(handset, createWeatherClient(handset.relayUrl));

@@ -1,5 +1,6 @@
-import { wrap180 } from '../angles';
-import type { Lattice, Places } from './lattice';
+import { wrap180, wrap360 } from '../angles';
+import type { Bounds } from '../chart/bounds';
+import { circlesGlobe, type Lattice, type Places } from './lattice';
 
 /** The nodes that a forecast grid is asked for. */
 export interface Area {
@@ -23,3 +24,47 @@ export const nodesOf = ({ south, west, stepDeg, rows, cols }: Area): Places => (
   lats: Array.from({ length: rows }, (_, row) => south + row * stepDeg),
   lons: Array.from({ length: cols }, (_, col) => wrap180(west + col * stepDeg)),
 });
+
+/** Multiples of the 0.25° of GFS, so that nodes fall on the model's own. */
+const STEPS_DEG = [0.25, 0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 3.75, 4.5, 6, 7.5, 10];
+
+const WORLD: Area = { south: -90, west: -180, stepDeg: 15, rows: 13, cols: 24 };
+
+function areaAround(bounds: Bounds, stepDeg: number, marginCells: number): Area {
+  // Corners snap to cells of a degree or more, so a request tells no more of where the boat is.
+  const cellDeg = stepDeg * Math.ceil(1 / stepDeg);
+  const below = (deg: number) => (Math.floor(deg / cellDeg) - marginCells) * cellDeg;
+  const above = (deg: number) => (Math.floor(deg / cellDeg) + 1 + marginCells) * cellDeg;
+  const south = Math.max(-90, below(bounds.south));
+  const west = below(bounds.west);
+  return {
+    south,
+    west: wrap180(west),
+    stepDeg,
+    rows: (Math.min(90, above(bounds.north)) - south) / stepDeg + 1,
+    cols: Math.min(360, above(bounds.east) - west + stepDeg) / stepDeg,
+  };
+}
+
+/** The finest area that holds some bounds, with room to pan where the cap allows. */
+export function areaFor(bounds: Bounds): Area {
+  for (const stepDeg of STEPS_DEG) {
+    for (const marginCells of [1, 0]) {
+      const area = areaAround(bounds, stepDeg, marginCells);
+      if (area.rows * area.cols <= MAX_AREA_NODES) return area;
+    }
+  }
+  return WORLD;
+}
+
+export function encloses(area: Area, { west, south, east, north }: Bounds): boolean {
+  const eastOffsetDeg = wrap360(west - area.west) + east - west;
+  return (
+    south >= area.south &&
+    north <= area.south + (area.rows - 1) * area.stepDeg &&
+    (circlesGlobe(latticeOf(area)) || eastOffsetDeg <= (area.cols - 1) * area.stepDeg)
+  );
+}
+
+export const areaKey = ({ south, west, stepDeg, rows, cols }: Area): string =>
+  [south, west, stepDeg, rows, cols].join('_');

@@ -63,9 +63,9 @@ export const packFrame = (frame: Frame): Record<Quantity, Packed> =>
     return changes;
   });
 
-export function unpack(step: Record<Quantity, Packed>, quantity: Quantity): Float32Array {
+export function unpack(changes: Packed, quantity: Quantity): Float32Array {
   let last = 0;
-  return Float32Array.from(step[quantity], (change) =>
+  return Float32Array.from(changes, (change) =>
     change === null ? NaN : (last += change) / PARTS[quantity],
   );
 }

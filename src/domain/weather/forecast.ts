@@ -1,0 +1,48 @@
+import type { LatLon } from '../geodesy';
+import { latticeOf } from './area';
+import {
+  betweenSteps,
+  byQuantity,
+  conditionsAt,
+  stepsAround,
+  type Conditions,
+  type Quantity,
+} from './frame';
+import { onePlace, resample, type Places } from './lattice';
+import type { SavedForecast } from './saved';
+import { unpack, type WeatherGrid } from './wire';
+
+/** A grid from the relay, ready to be read at any place and time. */
+export interface AreaForecast extends SavedForecast {
+  steps: WeatherGrid['steps'];
+  timesMs: number[];
+  startMs: number;
+}
+
+export function openForecast({ area, steps }: WeatherGrid, fetchedMs: number): AreaForecast {
+  const timesMs = steps.map(({ validTime }) => Date.parse(validTime));
+  const [startMs, endMs] = [Math.min(...timesMs), Math.max(...timesMs)];
+  return { area, steps, timesMs, startMs, endMs, fetchedMs };
+}
+
+/** NaN where the forecast has no value. */
+export function valuesAt(
+  { area, steps, timesMs }: AreaForecast,
+  quantity: Quantity,
+  places: Places,
+  timeMs: number,
+): Float32Array {
+  const around = stepsAround(timesMs, timeMs);
+  const nodes = around && betweenSteps(around, (i) => unpack(steps[i]?.[quantity] ?? [], quantity));
+  return resample(latticeOf(area), (row, col) => nodes?.[row * area.cols + col] ?? NaN, places);
+}
+
+export function weatherAt(forecast: AreaForecast, at: LatLon, timeMs: number): Conditions | null {
+  const frame = byQuantity((quantity) => valuesAt(forecast, quantity, onePlace(at), timeMs));
+  return conditionsAt(frame, 0);
+}
+
+/** When the model run behind that time began. */
+export function issuedMs({ steps, timesMs }: AreaForecast, timeMs: number): number {
+  return Date.parse(steps[stepsAround(timesMs, timeMs)?.high ?? 0]?.issuedAt ?? '');
+}

@@ -1,0 +1,37 @@
+import type { Bounds } from '../chart/bounds';
+import { areaFor, encloses, type Area } from './area';
+import { HOUR_MS } from './frame';
+
+const FRESH_FOR_MS = 3 * HOUR_MS;
+
+/** Zooming in asks again only once a saved grid is this many times coarser than need be. */
+const COARSE_RATIO = 1.5;
+
+/** What is known of a forecast on the phone without opening it. */
+export interface SavedForecast {
+  area: Area;
+  fetchedMs: number;
+  /** The time of its last step. */
+  endMs: number;
+}
+
+/** One that seems to come from the future has an unknown age, and so has expired. */
+export const isFresh = ({ fetchedMs, endMs }: SavedForecast, nowMs: number): boolean =>
+  nowMs >= fetchedMs && nowMs - fetchedMs < FRESH_FOR_MS && nowMs <= endMs;
+
+/** Whether there is nothing to gain by asking for these bounds. */
+export const suffices = ({ area }: SavedForecast, bounds: Bounds): boolean =>
+  encloses(area, bounds) && area.stepDeg <= areaFor(bounds).stepDeg * COARSE_RATIO;
+
+/** Of those that reach the middle of the bounds: one that fills them, the finest, the newest. */
+export function bestFor(saved: readonly SavedForecast[], bounds: Bounds): SavedForecast | null {
+  const lat = (bounds.south + bounds.north) / 2;
+  const lon = (bounds.west + bounds.east) / 2;
+  const fills = ({ area }: SavedForecast) => Number(encloses(area, bounds));
+  const [best] = saved
+    .filter(({ area }) => encloses(area, { south: lat, north: lat, west: lon, east: lon }))
+    .sort(
+      (a, b) => fills(b) - fills(a) || a.area.stepDeg - b.area.stepDeg || b.fetchedMs - a.fetchedMs,
+    );
+  return best ?? null;
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Words } from '../../../components/atoms/Words';
+import { issuedMs } from '../../../domain/weather/forecast';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { dayTimeText } from '../../../presentation/dates';
+import { forecastAgeText } from '../../../presentation/weather';
+import { makeStyles, space } from '../../../theme';
+import type { WeatherScene } from './features';
+import { useMinuteMs } from './useWeatherScene';
+
+/** The time that the chart shows, and how old the forecast is. */
+export function ForecastHeading({ forecast, timeMs }: WeatherScene) {
+  const styles = useStyles();
+  const nowMs = useMinuteMs();
+  const expired = useAppStore('weather', (weather) => weather.inView.expired);
+  return (
+    <>
+      {expired && (
+        <View style={styles.warning}>
+          <Glyph name="alert-outline" size={16} color="warning" />
+          <Words kind="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.fill}>
+            {t('weather.expired', { age: forecastAgeText(nowMs - forecast.fetchedMs) })}
+          </Words>
+        </View>
+      )}
+      <View style={styles.heading}>
+        <Words kind="digits" testID="forecast-time" maxFontSizeMultiplier={1.3}>
+          {dayTimeText(timeMs)}
+        </Words>
+        <Words kind="caption" maxFontSizeMultiplier={1.3}>
+          {t('weather.issued', { age: forecastAgeText(nowMs - issuedMs(forecast, timeMs)) })}
+        </Words>
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  warning: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  fill: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+}));

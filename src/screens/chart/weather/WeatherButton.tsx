@@ -1,0 +1,29 @@
+import type { GlyphName } from '../../../components/atoms/Glyph';
+import { RoundButton } from '../../../components/atoms/RoundButton';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import type { WeatherChoice } from '../../../store/weatherStore';
+
+const ICONS: Record<WeatherChoice, GlyphName> = {
+  off: 'weather-partly-cloudy',
+  wind: 'weather-windy',
+  waves: 'waves',
+  temperature: 'thermometer',
+  pressure: 'gauge',
+};
+
+/** Opens the layer picker, and wears the icon of the layer that is on. */
+export function WeatherButton() {
+  const { weather } = useApp().services;
+  const layer = useAppStore('weather', (state) => state.layer);
+  return (
+    <RoundButton
+      raised
+      icon={ICONS[layer]}
+      label={t('weather.button')}
+      active={layer !== 'off'}
+      onPress={weather.togglePicker}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '../../../components/atoms/Words';
+import { isobarIntervalHpa } from '../../../domain/weather/isobars';
+import { useUnits } from '../../../hooks/useUnits';
+import { t } from '../../../i18n';
+import { showLevel } from '../../../presentation/weather';
+import { makeStyles, radius, space, useTheme } from '../../../theme';
+import { CHART_PALETTES } from '../../../theme/chartPalette';
+import { WEATHER_SCALES, weatherShade, type ShadedLayer } from '../../../theme/weatherPalette';
+import { showsAnything, type WeatherScene } from './features';
+
+/** Each colour as it looks over water, above the value that it stands for. */
+const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer }) {
+  const styles = useStyles();
+  const theme = useTheme().name;
+  const { speedUnit } = useUnits();
+  const scale = WEATHER_SCALES[layer];
+  const figures = scale.map((value) => showLevel(layer, value, speedUnit).digits);
+  const { unit } = showLevel(layer, 0, speedUnit);
+  const name = t(`weather.layers.${layer}`);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('weather.legend', { layer: name, values: figures.join(', '), unit })}
+      style={styles.row}
+    >
+      <Words kind="small" center maxFontSizeMultiplier={1.2} style={styles.lead}>
+        {unit}
+      </Words>
+      <View style={styles.fill}>
+        <View style={styles.bar}>
+          {scale.map((value) => (
+            <View
+              key={value}
+              style={[styles.fill, { backgroundColor: weatherShade(theme, layer, value) }]}
+            />
+          ))}
+        </View>
+        <View style={styles.figures}>
+          {figures.map((figure) => (
+            <Words
+              key={figure}
+              kind="caption"
+              center
+              allowFontScaling={false}
+              style={styles.figure}
+            >
+              {figure}
+            </Words>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+export function WeatherLegend(scene: WeatherScene) {
+  const styles = useStyles();
+  const { speedUnit } = useUnits();
+  const { layer, canvas } = scene;
+  const lacking = (layer === 'waves' || layer === 'pressure') && !showsAnything(scene);
+  if (!lacking && layer !== 'pressure') return <ColourScale layer={layer} />;
+  const interval = showLevel('pressure', isobarIntervalHpa(canvas.zoom), speedUnit).text;
+  return (
+    <View style={styles.row}>
+      {!lacking && <View style={[styles.lead, styles.isobar]} />}
+      <Words kind="caption" maxFontSizeMultiplier={1.3} style={styles.fill}>
+        {lacking ? t(`weather.lacking.${layer}`) : t('weather.isobars', { interval })}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ name, scale }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 12 + 14 * scale },
+  lead: { minWidth: 44 * scale },
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    height: space.sm,
+    marginVertical: 2,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: CHART_PALETTES[name].water,
+  },
+  figures: { flexDirection: 'row' },
+  figure: { flex: 1, fontSize: 12 * scale, lineHeight: 14 * scale },
+  isobar: { height: 1.5, backgroundColor: CHART_PALETTES[name].ink },
+}));

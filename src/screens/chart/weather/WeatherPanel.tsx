@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Words } from '../../../components/atoms/Words';
+import { Pills } from '../../../components/molecules/Pills';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { WEATHER_CHOICES } from '../../../store/weatherStore';
+import { makeStyles, radius, space, useTheme } from '../../../theme';
+import { showsAnything } from './features';
+import { ForecastHeading } from './ForecastHeading';
+import { ForecastSlider } from './ForecastSlider';
+import { useWeatherScene } from './useWeatherScene';
+import { WeatherLegend } from './WeatherLegend';
+import { WeatherUnavailable } from './WeatherUnavailable';
+
+/** The layer picker; or the chosen layer's time, slider and legend; or why there is no weather. */
+export const WeatherPanel = memo(function WeatherPanel() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { weather } = useApp().services;
+  const layer = useAppStore('weather', (state) => state.layer);
+  const pickerOpen = useAppStore('weather', (state) => state.pickerOpen);
+  const trouble = useAppStore('weather', (state) => state.inView.trouble);
+  const scene = useWeatherScene();
+
+  if (pickerOpen) {
+    return (
+      <View style={[styles.panel, styles.picker]}>
+        <Pills
+          label={t('weather.picker')}
+          options={WEATHER_CHOICES.map((value) => ({ value, label: t(`weather.layers.${value}`) }))}
+          value={layer}
+          onChange={weather.chooseLayer}
+        />
+      </View>
+    );
+  }
+  if (layer === 'off') return null;
+  if (!scene && trouble) return <WeatherUnavailable cause={trouble} />;
+  if (!scene) {
+    return (
+      <View aria-live="polite" style={[styles.panel, styles.loading]}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Words kind="small">{t('weather.loading')}</Words>
+      </View>
+    );
+  }
+  if (!showsAnything({ ...scene, layer: 'wind' })) return <WeatherUnavailable cause="noCoverage" />;
+  return (
+    <View testID="weather-panel" style={styles.panel}>
+      <ForecastHeading {...scene} />
+      <ForecastSlider {...scene} />
+      <WeatherLegend {...scene} />
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  panel: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  picker: { paddingVertical: space.sm },
+  loading: {
+    minHeight: target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+  },
+}));

@@ -1,0 +1,32 @@
+import { Callout } from '../../../components/molecules/Callout';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { forecastAgeText } from '../../../presentation/weather';
+import type { WeatherTrouble } from '../../../store/weatherStore';
+import { useMinuteMs } from './useWeatherScene';
+
+/** Says why there is no weather, and offers an expired forecast or another try where either helps. */
+export function WeatherUnavailable({ cause }: { cause: WeatherTrouble }) {
+  const { weather } = useApp().services;
+  const nowMs = useMinuteMs();
+  const onOffer = useAppStore('weather', ({ inView, acceptsExpired }) =>
+    inView.expired && !acceptsExpired ? inView.forecast : null,
+  );
+  const offer = onOffer && {
+    label: t('weather.offer', { age: forecastAgeText(nowMs - onOffer.fetchedMs) }),
+    onPress: weather.acceptExpired,
+  };
+  const retry =
+    cause === 'unreachable' || cause === 'faulty'
+      ? { label: t('common.tryAgain'), onPress: weather.retry }
+      : undefined;
+  return (
+    <Callout
+      icon="cloud-off-outline"
+      title={t('weather.unavailable')}
+      body={t(`weather.causes.${cause}`)}
+      action={offer ?? retry}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useMemo } from 'react';
+
+import type { Viewport } from '../../../domain/chart/camera';
+import { pointFeature } from '../../../domain/chart/features';
+import type { Overlay, OverlayLayer } from '../../../domain/chart/overlay';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useInView } from '../../../hooks/useInView';
+import { useTheme } from '../../../theme';
+import { CHART_PALETTES, type ChartPalette } from '../../../theme/chartPalette';
+import { markFeatures, shadingFeatures } from './features';
+import { useWeatherScene } from './useWeatherScene';
+
+const SHADING_LAYERS: OverlayLayer[] = [{ type: 'fill', color: { get: 'shade' } }];
+
+function markLayers({ ink: color, halo: haloColor, accent }: ChartPalette): OverlayLayer[] {
+  const figures = { type: 'label', text: { get: 'figure' }, sizePx: 13, color, haloColor } as const;
+  return [
+    { type: 'line', role: 'isobar', color, widthPx: 1.25, opacity: 0.7 },
+    { ...figures, role: 'isobar', alongLine: true },
+    {
+      type: 'symbol',
+      role: 'arrow',
+      symbol: 'arrow',
+      trueDeg: { get: 'downwindDeg' },
+      scale: { get: 'scale' },
+      color,
+      opacity: 0.8,
+    },
+    { ...figures, role: 'arrow', belowPx: 23 },
+    { ...figures, role: 'figure' },
+    { type: 'symbol', role: 'point', symbol: 'crosshair', color: accent, haloColor },
+  ];
+}
+
+/** The chosen weather layer, for a chart that shows this view. */
+export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
+  const { weather } = useApp().services;
+  const theme = useTheme().name;
+  const speedUnit = useAppStore('settings', (settings) => settings.speedUnit);
+  const point = useAppStore('weather', (state) => state.point);
+  const scene = useWeatherScene();
+  const layers = useMemo(() => markLayers(CHART_PALETTES[theme]), [theme]);
+
+  useInView(weather.keepCurrent);
+  useEffect(() => void (viewport && weather.look(viewport)), [weather, viewport]);
+
+  return useMemo((): Overlay[] => {
+    if (!scene) return [];
+    const shading = shadingFeatures(scene, theme);
+    const features = markFeatures(scene, speedUnit);
+    if (point) features.push(pointFeature(point, { role: 'point' }));
+    return [
+      { id: 'weatherShading', level: 'shading', features: shading, layers: SHADING_LAYERS },
+      { id: 'weather', level: 'weather', features, layers },
+    ];
+  }, [scene, theme, speedUnit, point, layers]);
+}

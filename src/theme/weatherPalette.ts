@@ -1,0 +1,42 @@
+import type { ThemeName } from './palettes';
+
+/** The values that a legend names, in knots, metres and °C. Colours blend from one to the next. */
+export const WEATHER_SCALES = {
+  wind: [0, 5, 10, 15, 20, 25, 30, 40, 50],
+  waves: [0, 0.5, 1, 1.5, 2, 3, 4, 6, 9],
+  temperature: [-10, 0, 5, 10, 15, 20, 25, 30, 35],
+};
+
+export type ShadedLayer = keyof typeof WEATHER_SCALES;
+
+// prettier-ignore
+const HUES: Record<ShadedLayer, string[]> = {
+  wind: ['#A5B4FC', '#60A5FA', '#22D3C5', '#4ADE50', '#FDE020', '#FB9A1E', '#EF4423', '#C2188B', '#6D28D9'],
+  waves: ['#D5F5F6', '#67E0F0', '#2BB5F0', '#2F86F0', '#5B5BEA', '#A043E0', '#E0359B', '#EF4423', '#FBB01E'],
+  temperature: ['#9333EA', '#3B5BF0', '#2BA5F0', '#22D3C5', '#5FD84A', '#FDE020', '#FB9A1E', '#EF4423', '#B5125B'],
+};
+
+/** From the foot of a scale to its head. Red has one hue, so there strength tells the value. */
+const OPACITIES: Record<ThemeName, [number, number]> = {
+  day: [0.36, 0.52],
+  night: [0.22, 0.42],
+  red: [0, 0.5],
+};
+
+const RED = '#E60000';
+
+/** The translucent colour that stands for a value. */
+export function weatherShade(theme: ThemeName, layer: ShadedLayer, value: number): string {
+  const scale = WEATHER_SCALES[layer];
+  const stop = scale.slice(1, -1).filter((each) => each <= value).length;
+  const [low = 0, high = 0] = scale.slice(stop);
+  const share = Math.max(0, Math.min(1, (value - low) / (high - low)));
+  const [from = RED, to = RED] = theme === 'red' ? [] : HUES[layer].slice(stop);
+  const channels = [1, 3, 5].map((at) => {
+    const channel = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
+    return Math.round(channel(from) + (channel(to) - channel(from)) * share);
+  });
+  const [faint, strong] = OPACITIES[theme];
+  const opacity = faint + ((strong - faint) * (stop + share)) / (scale.length - 1);
+  return `rgba(${channels.join(', ')}, ${opacity.toFixed(3)})`;
+}
