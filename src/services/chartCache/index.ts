@@ -67,8 +67,9 @@ export function createChartCache(core: Core) {
       void reach.check(TRUST_REACH_MS[saved ? 'savedView' : 'unsavedView']);
   }
 
+  /** Never in the background: loading the map's engine must not put a night's anchor watch at risk. */
   function catchUp(): void {
-    if (!downloads.hasBacklog()) return;
+    if (!stores.device.getState().foreground || !downloads.hasBacklog()) return;
     wake();
     void reach.check().then(downloads.proceed);
   }
@@ -115,7 +116,11 @@ export function createChartCache(core: Core) {
           (now, before) => now.cacheLimitMb !== before.cacheLimitMb && refit(),
         ),
       );
-      onStop(clock.after(CATCH_UP_AFTER_MS, catchUp));
+      onStop(
+        clock.after(CATCH_UP_AFTER_MS, () =>
+          follow(stores.device, (device) => device.foreground, catchUp),
+        ),
+      );
       onStop(clock.every(CATCH_UP_EVERY_MS, catchUp));
       onStop(reach.stop);
       onStop(downloads.stop);

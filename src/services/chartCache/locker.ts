@@ -89,7 +89,8 @@ export function createLocker({
     async clear(): Promise<void> {
       await tidy();
       change({ viewed: [] });
-      await (chores = chores.then(packs.clearAmbient).catch(reportFailedRemoval));
+      chores = chores.then(packs.clearAmbient).catch(reportFailedRemoval);
+      await tidy();
     },
   };
 }

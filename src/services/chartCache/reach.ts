@@ -7,6 +7,7 @@ const RETRY_AFTER_MS = { offline: 10_000, refused: 30_000, missing: 30_000 };
 
 /** Whether the chart's server answers. A connected network proves nothing: a marina's often leads nowhere. */
 export function createReach({ adapters: { clock, packs }, stores, notify, isStopped }: Base) {
+  const device = stores.device.getState;
   let probe: { abort: AbortController; done: Promise<void> } | null = null;
   let answeredAtMonoMs = -Infinity;
   let cancelRetry = () => {};
@@ -19,9 +20,8 @@ export function createReach({ adapters: { clock, packs }, stores, notify, isStop
       toldOfToken = true;
       notify({ text: t(`offline.reach.${reach}`), tone: 'warning' });
     }
-    const { connected, foreground } = stores.device.getState();
-    if (reach !== 'online' && connected && foreground)
-      cancelRetry = clock.after(RETRY_AFTER_MS[reach], () => void check());
+    if (reach !== 'online' && device().connected)
+      cancelRetry = clock.after(RETRY_AFTER_MS[reach], () => device().foreground && void check());
     stores.chartCache.setState({ reach });
   }
 
@@ -43,7 +43,7 @@ export function createReach({ adapters: { clock, packs }, stores, notify, isStop
   /** Resolves once the store has an answer no older than this. */
   async function check(maxAgeMs = 0): Promise<void> {
     if (isStopped() || clock.monoMs() - answeredAtMonoMs < maxAgeMs) return;
-    if (!stores.device.getState().connected) {
+    if (!device().connected) {
       stop();
       return settle('offline');
     }
