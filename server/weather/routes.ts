@@ -75,7 +75,7 @@ export function weatherRoutes(source: ForecastSource, nowMs: () => number): Rout
       res.set('Cache-Control', 'no-store');
       const query = schema.safeParse(req.query);
       if (!query.success)
-        return refuse(res, 400, 'bad-query', query.error.issues[0]?.message ?? '');
+        return refuse(res, 400, 'bad-request', query.error.issues[0]?.message ?? '');
       const body = await source.consult((forecast) => answer(forecast, query.data));
       if (body) res.json(body);
       else refuse(res, 404, 'no-coverage', 'No forecast covers that place and time.');

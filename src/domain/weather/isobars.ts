@@ -44,17 +44,18 @@ export function isobarsOf(pressuresHpa: Float32Array, { lats, lons }: Places, in
   for (let n = Math.ceil(lowest / intervalHpa); n * intervalHpa <= highest; n += 1)
     levels.push(n * intervalHpa);
 
-  const isKnown = (x: number, y: number) =>
-    x >= 0 && x < lons.length && !Number.isNaN(values[y * lons.length + x] ?? NaN);
+  const valueAt = (x: number, y: number) =>
+    x >= 0 && x < lons.length ? (values[y * lons.length + x] ?? NaN) : NaN;
 
   /** d3 closes each ring along the edge of the data. Those stretches are no isobar. */
-  function openRing(ring: Position[]): Position[][] {
+  function openRing(ring: Position[], hpa: number): Position[][] {
     const lines: Position[][] = [[]];
     for (const [atX = 0, atY = 0] of ring) {
       // d3 puts a value in the middle of its pixel.
       const [x, y] = [atX - 0.5, atY - 0.5];
-      if (isKnown(Math.floor(x), Math.floor(y)) && isKnown(Math.ceil(x), Math.ceil(y)))
-        lines.at(-1)?.push([degreesAt(lons, x), degreesAt(lats, y)]);
+      const before = valueAt(Math.floor(x), Math.floor(y)) - hpa;
+      const after = valueAt(Math.ceil(x), Math.ceil(y)) - hpa;
+      if (before * after <= 0) lines.at(-1)?.push([degreesAt(lons, x), degreesAt(lats, y)]);
       else if (lines.at(-1)?.length || lines.length === 1) lines.push([]);
     }
     if (lines.length > 1) lines.at(-1)?.push(...(lines.shift() ?? []).slice(1));
@@ -64,6 +65,9 @@ export function isobarsOf(pressuresHpa: Float32Array, { lats, lons }: Places, in
   return contours()
     .size([lons.length, lats.length])
     .thresholds(levels)(values)
-    .map(({ value, coordinates }) => ({ hpa: value, lines: coordinates.flat().flatMap(openRing) }))
+    .map(({ value, coordinates }) => ({
+      hpa: value,
+      lines: coordinates.flat().flatMap((ring) => openRing(ring, value)),
+    }))
     .filter(({ lines }) => lines.length > 0);
 }

@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+
+import express from 'express';
+
+import { createMadeUpForecast } from '../../../dev/weather/madeUpForecast';
+import { weatherRoutes } from '../../../server/weather/routes';
+import { createWeatherClient } from '../../../src/services/weatherClient';
+
+const AREA = { south: 36, west: -124, stepDeg: 0.25, rows: 3, cols: 3 };
+
+async function askThrough(handler, area = AREA) {
+  const server = express().use('/relay', handler).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const client = createWeatherClient(`http://127.0.0.1:${server.address().port}/relay/`);
+  const answer = await client.grid(area, Date.UTC(2026, 5, 20, 19));
+  server.close().closeAllConnections();
+  return answer;
+}
+
+test('the client brings a grid from the relay, or word that there is none', async () => {
+  const relay = weatherRoutes(createMadeUpForecast(), Date.now);
+  const grid = await askThrough(relay);
+  expect([grid.area, grid.steps[0].validTime]).toEqual([AREA, '2026-06-20T18:00:00.000Z']);
+  expect(await askThrough(relay, { ...AREA, west: 10 })).toBe('noCoverage');
+
+  grid.steps[0].tempC.pop();
+  expect(await askThrough((_req, res) => res.json(grid))).toBe('faulty');
+});
+
+test.each([
+  ['a dropped connection', 'unreachable', (req) => req.socket.destroy()],
+  ['a server error', 'faulty', (_req, res) => res.sendStatus(502)],
+  ["a marina's sign-in page", 'faulty', (_req, res) => res.send('<html>Sign in</html>')],
+])('%s is %s', async (_, refusal, handler) => {
+  expect(await askThrough(handler)).toBe(refusal);
+});
