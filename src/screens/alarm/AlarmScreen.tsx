@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { showDistance } from '../../presentation/quantities';
 import { alarmWords } from '../../services/alarm/words';
 import type { Ringing } from '../../store/alarmStore';
-import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
+import { makeStyles, radius, space, useFrame } from '../../theme';
 
 const INK = { color: 'onDanger', center: true, maxFontSizeMultiplier: 1.3 } as const;
 
@@ -43,7 +43,6 @@ function Distance({ ringing: { cause, distM, radiusM } }: { ringing: Ringing }) 
 /** Covers every tab for as long as an alarm rings. */
 export function AlarmScreen() {
   const styles = useStyles();
-  const { sideways } = useTheme();
   const { alarm } = useApp().services;
   const ringing = useAppStore('alarm', (state) => state.ringing[0]);
   if (!ringing) return null;

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { fromScreen, toScreen, type Viewport } from '../../domain/chart/camera';
+import type { LatLon } from '../../domain/geodesy';
+import { t } from '../../i18n';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+
+/** The knob stands this far above the anchor, so that a finger hides neither it nor the boat. */
+const STEM_PX = space.xl;
+const SYMBOL_HALF_PX = 14;
+
+interface Props {
+  view: Viewport;
+  at: LatLon;
+  /** Null once the drag has ended, or been interrupted. */
+  onDrag: (to: LatLon | null) => void;
+  onDrop: (to: LatLon) => void;
+}
+
+/** A handle on the anchor point. Both the knob and the anchor under it can be dragged. */
+export function AnchorPin({ view, at, onDrag, onDrop }: Props) {
+  const styles = useStyles();
+  const { target } = useTheme();
+  const point = toScreen(view, at);
+  const [from, setFrom] = useState(point);
+
+  const reached = (moved: { translationX: number; translationY: number }) =>
+    fromScreen(view, {
+      x: Math.max(0, Math.min(view.width, from.x + moved.translationX)),
+      y: Math.max(0, Math.min(view.height, from.y + moved.translationY)),
+    });
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(space.xs)
+    .onBegin(() => setFrom(point))
+    .onUpdate((moved) => onDrag(reached(moved)))
+    .onEnd((moved, finished) => finished && onDrop(reached(moved)))
+    .onFinalize(() => onDrag(null));
+
+  return (
+    <GestureHandlerRootView style={styles.layer}>
+      <GestureDetector gesture={pan}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('anchor.pin')}
+          collapsable={false}
+          style={[styles.pin, { left: point.x - target / 2, top: point.y - STEM_PX - target }]}
+        >
+          <View style={styles.knob}>
+            <Glyph name="cursor-move" color="onPrimary" />
+          </View>
+          <View style={styles.stem} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  pin: {
+    position: 'absolute',
+    width: target,
+    height: target + STEM_PX + SYMBOL_HALF_PX,
+    alignItems: 'center',
+    paddingTop: space.sm,
+  },
+  knob: {
+    width: target - space.sm,
+    height: target - space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+  stem: { width: 2, height: STEM_PX - SYMBOL_HALF_PX, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,72 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { Button } from '../../../components/atoms/Button';
+import { Sheet } from '../../../components/dialogs/Sheet';
+import { Field } from '../../../components/molecules/Field';
+import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
+import { trueFromMagnetic } from '../../../domain/angles';
+import { destination, type LatLon } from '../../../domain/geodesy';
+import { useApp } from '../../../hooks/useApp';
+import { t } from '../../../i18n';
+import { showDirection, showDirectionIn } from '../../../presentation/quantities';
+import { typedNumber } from '../../../presentation/typedInput';
+
+const schema = z.object({
+  distM: typedNumber({ min: 0, max: RADIUS_RANGE_M.max }),
+  bearingDeg: typedNumber({ min: 0, max: 360 }),
+});
+
+/** Sets the anchor afterwards, from where the boat lay and how she headed as this was opened. */
+export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => void }) {
+  const { services, stores } = useApp();
+  const [{ hdgMagDeg, variationDeg }] = useState(stores.attitude.getState);
+  // Without variation, a magnetic bearing cannot be put on the chart.
+  const north = variationDeg === null ? 'true' : stores.settings.getState().headingRef;
+  const bow =
+    hdgMagDeg === null || variationDeg === null
+      ? ''
+      : showDirectionIn(hdgMagDeg, 'magnetic', north, variationDeg).digits.replace('°', '');
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { distM: '', bearingDeg: bow },
+    resolver: standardSchemaResolver(schema),
+  });
+
+  const place = handleSubmit(({ distM, bearingDeg }) => {
+    const trueDeg = north === 'true' ? bearingDeg : trueFromMagnetic(bearingDeg, variationDeg ?? 0);
+    services.anchor.placeAnchor(destination(from, trueDeg, distM));
+    onClose();
+  });
+  const submit = () => void place();
+  const actions = (
+    <>
+      <Button grow label={t('common.cancel')} onPress={onClose} />
+      <Button grow kind="primary" label={t('anchor.offset.confirm')} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Sheet title={t('anchor.offset.title')} onClose={onClose} dirty={formState.isDirty} actions={actions}>
+      <Field
+        control={control}
+        name="distM"
+        label={t('anchor.offset.distance')}
+        unit="m"
+        inputMode="decimal"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Field
+        control={control}
+        name="bearingDeg"
+        label={t('anchor.offset.bearing')}
+        unit={`°${showDirection(null, north).unit}`}
+        hint={bow && t('anchor.offset.fromBow')}
+        inputMode="decimal"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/atoms/Button';
+import { RoundButton } from '../../../components/atoms/RoundButton';
+import { Touch } from '../../../components/atoms/Touch';
+import { Words } from '../../../components/atoms/Words';
+import { ValueSheet } from '../../../components/dialogs/ValueSheet';
+import { stepRadius } from '../../../domain/anchor/radius';
+import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { t } from '../../../i18n';
+import { showDistance } from '../../../presentation/quantities';
+import { typedNumber } from '../../../presentation/typedInput';
+import { makeStyles, radius, space } from '../../../theme';
+import { SuggestSheet } from './SuggestSheet';
+
+export function RadiusControl() {
+  const styles = useStyles();
+  const { setRadius } = useApp().services.anchor;
+  const radiusM = useAppStore('anchor', (anchor) => anchor.radiusM);
+  const [sheet, setSheet] = useState<'type' | 'suggest' | null>(null);
+  const close = () => setSheet(null);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.stepper}>
+        <RoundButton
+          icon="minus"
+          label={t('anchor.radius.smaller')}
+          disabled={radiusM <= RADIUS_RANGE_M.min}
+          onPress={() => setRadius(stepRadius(radiusM, -1))}
+        />
+        <Touch
+          aria-label={t('anchor.radius.change', { radiusM })}
+          onPress={() => setSheet('type')}
+          style={styles.value}
+        >
+          <Words kind="label" maxFontSizeMultiplier={1.4}>
+            {t('anchor.radius.title')}
+          </Words>
+          <Words kind="digits" color="primary" maxFontSizeMultiplier={1.4} style={styles.digits}>
+            {showDistance(radiusM).text}
+          </Words>
+        </Touch>
+        <RoundButton
+          icon="plus"
+          label={t('anchor.radius.larger')}
+          disabled={radiusM >= RADIUS_RANGE_M.max}
+          onPress={() => setRadius(stepRadius(radiusM, 1))}
+        />
+      </View>
+      <Button
+        icon="calculator-variant-outline"
+        label={t('anchor.suggest.open')}
+        onPress={() => setSheet('suggest')}
+        style={styles.suggest}
+      />
+      {sheet === 'suggest' && <SuggestSheet onClose={close} />}
+      {sheet === 'type' && (
+        <ValueSheet
+          title={t('anchor.radius.title')}
+          label={t('anchor.radius.title')}
+          unit="m"
+          hint={t('common.input.range', { ...RADIUS_RANGE_M, unit: 'm' })}
+          initial={String(radiusM)}
+          inputMode="numeric"
+          schema={typedNumber(RADIUS_RANGE_M, { whole: true })}
+          onSave={setRadius}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  stepper: {
+    flexGrow: 100,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  value: { flexGrow: 1, alignItems: 'center' },
+  digits: { fontSize: 18 * scale, lineHeight: 24 * scale },
+  suggest: { flexGrow: 1 },
+}));

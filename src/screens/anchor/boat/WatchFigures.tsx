@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+
+import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
+import { Reading } from '../../../components/molecules/Reading';
+import type { AnchorWatch } from '../../../domain/anchor/watch';
+import { GOOD_ACCURACY_M } from '../../../domain/fix/fix';
+import { bearingDeg, distanceM } from '../../../domain/geodesy';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useUnits } from '../../../hooks/useUnits';
+import { t } from '../../../i18n';
+import { showDistance } from '../../../presentation/quantities';
+import { durationText } from '../../../presentation/time';
+import { makeStyles, space } from '../../../theme';
+
+const ICONS = {
+  idle: 'shield-off-outline',
+  armed: 'shield-check-outline',
+  alarm: 'alarm-light-outline',
+  acknowledged: 'bell-sleep-outline',
+} as const;
+
+export function WatchFigures({ watch }: { watch: AnchorWatch }) {
+  const styles = useStyles();
+  const { fromTrue } = useUnits();
+  const { state, armedAt, maxDistM } = watch;
+  const fix = useAppStore('position', (position) => position.fix);
+  const live = useAppStore('position', (position) => position.live);
+  const duration = useAppStore('time', ({ nowMs }) =>
+    armedAt ? durationText((nowMs - Date.parse(armedAt)) / 1000) : '',
+  );
+  const distM = fix && distanceM(fix, watch);
+  const accM = Math.ceil(fix?.accM ?? 0);
+  const figures = [
+    ['distance', showDistance(distM)],
+    ['max', showDistance(armedAt || maxDistM > 0 ? maxDistM : null)],
+    // Within the fix's own error, the anchor could lie in any direction.
+    ['bearing', fromTrue(fix && (distM ?? 0) > accM ? bearingDeg(fix, watch) : null)],
+  ] as const;
+  const accuracy = accM > 0 && t('anchor.status.accuracy', { accuracy: showDistance(accM).text });
+
+  return (
+    <InstrumentCard
+      testID="anchor-figures"
+      title={t(`anchor.status.${state}`, { duration })}
+      icon={ICONS[state]}
+      note={live ? accuracy : t('common.noFix')}
+      warn={!live || accM > GOOD_ACCURACY_M}
+    >
+      <View style={styles.row}>
+        {figures.map(([name, { digits, unit }]) => (
+          <View key={name} style={styles.figure}>
+            <Reading
+              testID={`anchor-${name}`}
+              label={t(`anchor.figures.${name}`)}
+              unit={unit}
+              digits={digits}
+              chars={4}
+              minHeight={40}
+              color={live ? 'text' : 'stale'}
+            />
+          </View>
+        ))}
+      </View>
+    </InstrumentCard>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  row: { flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
+  figure: { flex: 1 },
+}));
