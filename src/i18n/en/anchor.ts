@@ -113,7 +113,15 @@ export const anchor = {
       body: 'The anchor watch only works with the screen on. Keep Lubberline open.',
     },
   },
-  chip: { label: 'Anchor watch: {{status}}', watching: 'Watching' },
+  chip: {
+    label: 'Anchor watch: {{status}}',
+    idle: 'Not armed',
+    armed: 'Armed',
+    watching: 'Watching',
+    dragging: 'Dragging',
+    'no-fix': 'No fix',
+    'link-lost': 'Link lost',
+  },
   settings: {
     title: 'Anchor alarm',
     testHint: 'The real siren at full volume, with vibration and a notification',

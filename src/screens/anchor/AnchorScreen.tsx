@@ -1,12 +1,37 @@
+import { View } from 'react-native';
+
 import { Screen } from '../../components/organisms/Screen';
+import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
+import { makeStyles, space } from '../../theme';
 import { BoatActions } from './boat/BoatActions';
 import { BoatPanel } from './boat/BoatPanel';
+import { RoleChoice } from './RoleChoice';
+import { StopWatching } from './watcher/StopWatching';
+import { WatcherPanel } from './watcher/WatcherPanel';
 
 export function AnchorScreen() {
-  return (
-    <Screen title={t('common.tabs.anchor')} dock={<BoatActions />}>
+  const styles = useStyles();
+  const role = useAppStore('anchor', (anchor) => anchor.role);
+  const watching = useAppStore('watcher', ({ link }) => link !== null);
+  const title = t('common.tabs.anchor');
+
+  return role === 'watcher' || watching ? (
+    <Screen title={title} dock={watching && <StopWatching />}>
+      {!watching && (
+        <View style={styles.role}>
+          <RoleChoice />
+        </View>
+      )}
+      <WatcherPanel />
+    </Screen>
+  ) : (
+    <Screen title={title} dock={<BoatActions />}>
       <BoatPanel />
     </Screen>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  role: { padding: space.sm, paddingBottom: 0 },
+}));

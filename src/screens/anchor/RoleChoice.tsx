@@ -1,9 +1,8 @@
 import { Pills } from '../../components/molecules/Pills';
-import { ROLES } from '../../domain/anchor/watch';
+import { isWatching, ROLES } from '../../domain/anchor/watch';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { isRoleInUse } from '../../services/anchor';
 
 const ICONS = { boat: 'sail-boat', watcher: 'binoculars' } as const;
 
@@ -11,13 +10,19 @@ const ICONS = { boat: 'sail-boat', watcher: 'binoculars' } as const;
 export function RoleChoice() {
   const { anchor } = useApp().services;
   const role = useAppStore('anchor', (state) => state.role);
-  const inUse = useAppStore('duties', isRoleInUse);
-  if (inUse) return null;
+  const armed = useAppStore('anchor', ({ watch }) => isWatching(watch));
+  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const watching = useAppStore('watcher', ({ link }) => link !== null);
+  if (armed || paired || watching) return null;
 
   return (
     <Pills
       label={t('anchor.role.label')}
-      options={ROLES.map((value) => ({ value, label: t(`anchor.role.${value}`), icon: ICONS[value] }))}
+      options={ROLES.map((value) => ({
+        value,
+        label: t(`anchor.role.${value}`),
+        icon: ICONS[value],
+      }))}
       value={role}
       onChange={anchor.setRole}
     />

@@ -13,14 +13,9 @@ import { anchorWatchSchema, isWatching, radiusSchema, type Role } from '../../do
 import { wrap180 } from '../../domain/angles';
 import { GOOD_ACCURACY_M, type FeedFix } from '../../domain/fix/fix';
 import { distanceM, type LatLon } from '../../domain/geodesy';
-import { WATCH_DUTIES, type Duty } from '../../store/dutiesStore';
 import type { Alarm } from '../alarm';
 import type { Core } from '../core';
 import { createKeeper } from './keeper';
-
-/** The phone is armed, paired or watching, and changing its role would end that unasked. */
-export const isRoleInUse = ({ held }: { held: Duty[] }): boolean =>
-  held.some((duty) => WATCH_DUTIES.includes(duty));
 
 /** The boat's own anchor watch. */
 export function createAnchorWatch(core: Core, alarm: Alarm) {
@@ -101,8 +96,10 @@ export function createAnchorWatch(core: Core, alarm: Alarm) {
       setState({ judged: null });
     },
 
+    /** Does nothing while the phone is armed, paired or watching. */
     setRole(role: Role): void {
-      if (!isRoleInUse(stores.duties.getState())) setState({ role });
+      const linked = stores.pairing.getState().pairCode ?? stores.watcher.getState().link;
+      if (!watching() && !linked) setState({ role });
     },
 
     start(): void {

@@ -20,7 +20,7 @@ export function BoatActions() {
   const { anchor, notify } = services;
   const watch = useAppStore('anchor', (state) => state.watch);
   const disabled = useAppStore('permissions', lacksLocation);
-  const paired = useAppStore('duties', ({ held }) => held.includes('pairing'));
+  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
   const distM = useAppStore('position', ({ fix }) => (watch && fix ? distanceM(watch, fix) : 0));
   const hindrances = useHindrances('boat');
   const [asking, setAsking] = useState<'outside' | 'disarm' | null>(null);
@@ -32,7 +32,10 @@ export function BoatActions() {
     adapters.haptics.tap();
     const accM = stores.position.getState().fix?.accM ?? 0;
     if (accM > GOOD_ACCURACY_M) {
-      notify({ text: t('anchor.coarseDrop', { accuracy: showDistance(accM).text }), tone: 'warning' });
+      notify({
+        text: t('anchor.coarseDrop', { accuracy: showDistance(accM).text }),
+        tone: 'warning',
+      });
     }
   }
 
@@ -48,7 +51,12 @@ export function BoatActions() {
       {isWatching(watch) ? (
         <>
           <SoundTestButton grow />
-          <Button grow kind="caution" label={t('anchor.disarm')} onPress={() => setAsking('disarm')} />
+          <Button
+            grow
+            kind="caution"
+            label={t('anchor.disarm')}
+            onPress={() => setAsking('disarm')}
+          />
         </>
       ) : (
         <>
@@ -75,7 +83,10 @@ export function BoatActions() {
       {asking === 'outside' && watch && (
         <ConfirmSheet
           title={t('anchor.outside.title')}
-          body={t('anchor.outside.body', { distance: showDistance(distM).text, radiusM: watch.radiusM })}
+          body={t('anchor.outside.body', {
+            distance: showDistance(distM).text,
+            radiusM: watch.radiusM,
+          })}
           confirmLabel={t('anchor.outside.confirm')}
           onConfirm={arm}
           onClose={() => setAsking(null)}
@@ -93,7 +104,11 @@ export function BoatActions() {
         />
       )}
       {listing && (
-        <ReadinessSheet hindrances={hindrances} intro={t('anchor.hindrances.armed')} onClose={() => setListing(false)} />
+        <ReadinessSheet
+          hindrances={hindrances}
+          intro={t('anchor.hindrances.armed')}
+          onClose={() => setListing(false)}
+        />
       )}
     </>
   );

@@ -13,6 +13,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
 import { useMotion } from '../../../hooks/useMotion';
 import { t } from '../../../i18n';
+import { PairWatcher } from '../pairing/PairWatcher';
 import { Readiness } from '../Readiness';
 import { RoleChoice } from '../RoleChoice';
 import { SwingLayout } from '../SwingLayout';
@@ -63,10 +64,20 @@ export function BoatPanel() {
   const chart = (
     <BoatChart>
       {watch && (
-        <RoundButton raised icon="map-marker-distance" label={t('anchor.offset.title')} onPress={openOffset} />
+        <RoundButton
+          raised
+          icon="map-marker-distance"
+          label={t('anchor.offset.title')}
+          onPress={openOffset}
+        />
       )}
       {watch?.state === 'idle' && (
-        <RoundButton raised icon="map-marker-remove-outline" label={t('anchor.weigh')} onPress={() => weigh(watch)} />
+        <RoundButton
+          raised
+          icon="map-marker-remove-outline"
+          label={t('anchor.weigh')}
+          onPress={() => weigh(watch)}
+        />
       )}
     </BoatChart>
   );
@@ -86,6 +97,9 @@ export function BoatPanel() {
         </Group>
       )}
       <RadiusControl />
+      <Group>
+        <PairWatcher />
+      </Group>
       {offsetFrom && <OffsetSheet from={offsetFrom} onClose={() => setOffsetFrom(null)} />}
     </SwingLayout>
   );
