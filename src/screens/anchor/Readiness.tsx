@@ -80,7 +80,7 @@ export function Readiness({ role }: { role: Role }) {
   const hindrances = useHindrances(role);
   const [open, setOpen] = useState(false);
   const [first, ...others] = hindrances;
-  const title = first && t(`anchor.hindrance.${first}.title`);
+  const title = first ? t(`anchor.hindrance.${first}.title`) : '';
 
   return (
     <>

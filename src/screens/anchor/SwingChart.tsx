@@ -7,7 +7,10 @@ import { boundsAround } from '../../domain/chart/bounds';
 import { MAX_ZOOM, type Viewport } from '../../domain/chart/camera';
 import type { Overlay } from '../../domain/chart/overlay';
 import { distanceM, type LatLon } from '../../domain/geodesy';
-import { useSwingOverlays, type Swing } from '../../hooks/useSwingOverlays';
+import {
+  useSwingOverlays,
+  type Swing,
+} from '../../components/organisms/chart/overlays/useSwingOverlays';
 import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { AnchorPin } from './AnchorPin';
@@ -32,7 +35,15 @@ interface Props extends Swing {
 }
 
 /** The mini chart of either role. It always shows the whole circle and the boat. */
-export function SwingChart({ circle, state, trail, boat, boatOverlays, onMoveAnchor, children }: Props) {
+export function SwingChart({
+  circle,
+  state,
+  trail,
+  boat,
+  boatOverlays,
+  onMoveAnchor,
+  children,
+}: Props) {
   const styles = useStyles();
   const [view, setView] = useState<Viewport | null>(null);
   const [dragged, setDragged] = useState<LatLon | null>(null);

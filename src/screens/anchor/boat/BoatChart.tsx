@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { EmptyState } from '../../../components/molecules/EmptyState';
-import { useBoatOverlay } from '../../../components/organisms/chart/useBoatOverlay';
+import { useBoatOverlay } from '../../../components/organisms/chart/overlays/useBoatOverlay';
 import { isWatching } from '../../../domain/anchor/watch';
 import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
@@ -24,7 +24,13 @@ export function BoatChart({ children }: { children: ReactNode }) {
   const center = proposed ?? watch ?? boat;
 
   if (!center) {
-    return <EmptyState icon="crosshairs-question" title={t('anchor.waiting.title')} body={t('anchor.waiting.body')} />;
+    return (
+      <EmptyState
+        icon="crosshairs-question"
+        title={t('anchor.waiting.title')}
+        body={t('anchor.waiting.body')}
+      />
+    );
   }
   return (
     <>

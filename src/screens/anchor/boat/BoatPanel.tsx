@@ -11,7 +11,6 @@ import type { LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
-import { useMotion } from '../../../hooks/useMotion';
 import { t } from '../../../i18n';
 import { PairWatcher } from '../pairing/PairWatcher';
 import { Readiness } from '../Readiness';
@@ -29,7 +28,6 @@ export function BoatPanel() {
   const watch = useAppStore('anchor', (state) => state.watch);
   const remedy = useLocationRemedy();
   const [offsetFrom, setOffsetFrom] = useState<LatLon | null>(null);
-  useMotion('digits');
 
   function openOffset(): void {
     const { fix, live } = stores.position.getState();

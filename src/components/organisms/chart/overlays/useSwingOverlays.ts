@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { useChartPalette } from '../components/organisms/chart/useChartPalette';
-import { trailBetween, type TrailPoint } from '../domain/anchor/trail';
-import type { SwingCircle, WatchState } from '../domain/anchor/watch';
-import { circleFeature, lineFeature, pointFeature } from '../domain/chart/features';
-import type { Overlay } from '../domain/chart/overlay';
-import type { ChartPalette } from '../theme/chartPalette';
-import { useAppStore } from './useAppStore';
+import { useChartPalette } from '../useChartPalette';
+import { trailBetween, type TrailPoint } from '../../../../domain/anchor/trail';
+import type { SwingCircle, WatchState } from '../../../../domain/anchor/watch';
+import { circleFeature, lineFeature, pointFeature } from '../../../../domain/chart/features';
+import type { Overlay } from '../../../../domain/chart/overlay';
+import type { ChartPalette } from '../../../../theme/chartPalette';
+import { useAppStore } from '../../../../hooks/useAppStore';
 
 const MINUTE_MS = 60_000;
 
@@ -19,7 +19,12 @@ const FADES = [
 ];
 
 function circleOverlay(circle: SwingCircle, state: WatchState, palette: ChartPalette): Overlay {
-  const color = { idle: palette.ink, armed: palette.anchor, alarm: palette.danger, acknowledged: palette.danger }[state];
+  const color = {
+    idle: palette.ink,
+    armed: palette.anchor,
+    alarm: palette.danger,
+    acknowledged: palette.danger,
+  }[state];
   return {
     id: 'swing-circle',
     level: 'anchor',
