@@ -4,6 +4,7 @@ import type { Track, Waypoint } from '../../domain/track/track';
 import { t } from '../../i18n';
 import type { Base } from '../base';
 import type { PointsFiles } from './pointsFiles';
+import type { ShareSheet } from './shareSheet';
 
 const FOLDER = 'exports';
 
@@ -12,8 +13,12 @@ const describe = ({ number, approximate }: Waypoint) => ({
   description: t(approximate ? 'tracks.gpx.approximateMob' : 'mob.title'),
 });
 
-export function createGpxExport({ adapters, stores, notify }: Base, pointsFiles: PointsFiles) {
-  const { files, share } = adapters;
+export function createGpxExport(
+  { adapters, stores, notify }: Base,
+  pointsFiles: PointsFiles,
+  offer: ShareSheet,
+) {
+  const { files } = adapters;
   const { getState, setState } = stores.tracks;
   let busy = false;
 
@@ -34,18 +39,6 @@ export function createGpxExport({ adapters, stores, notify }: Base, pointsFiles:
     await files.append(path, gpx.foot());
   }
 
-  function offer(path: string): void {
-    const run = () =>
-      void share
-        .offerFile(path, GPX_MIME_TYPE)
-        .catch(() => notify({ text: t('tracks.trouble.notShared'), tone: 'warning' }));
-    // The system's sheet would cover an emergency that began during a long export.
-    const emergency =
-      stores.mob.getState().showing === 'screen' || stores.alarm.getState().ringing.length > 0;
-    if (stores.device.getState().foreground && !emergency) run();
-    else notify({ text: t('tracks.gpx.ready'), action: { label: t('tracks.share'), run } });
-  }
-
   return {
     /** Writes the file, then opens the share sheet with it. */
     async run(track: Track): Promise<void> {
@@ -55,7 +48,7 @@ export function createGpxExport({ adapters, stores, notify }: Base, pointsFiles:
       setState({ exporting: { id: track.id, share: 0 } });
       try {
         await write(track, path);
-        if (getState().exporting) offer(path);
+        if (getState().exporting) offer((share) => share.offerFile(path, GPX_MIME_TYPE));
       } catch {
         if (getState().exporting) notify({ text: t('tracks.gpx.failed'), tone: 'warning' });
         // Half a file must not keep the space that a recording needs.

@@ -1,5 +1,6 @@
 import type { TrackDrawing } from '../../domain/track/digest';
-import { hasLine } from '../../domain/track/track';
+import { fileNameOf } from '../../domain/track/fileName';
+import { hasLine, type Track } from '../../domain/track/track';
 import { t } from '../../i18n';
 import { findTrack } from '../../store/tracksStore';
 import type { Core } from '../core';
@@ -7,6 +8,7 @@ import { createGpxExport } from './gpxExport';
 import { createLogbook } from './logbook';
 import { createPointsFiles } from './pointsFiles';
 import { createRecorder } from './recorder';
+import { createShareSheet } from './shareSheet';
 import { createShelf } from './shelf';
 
 const RETRY_EVERY_MS = 10_000;
@@ -16,7 +18,8 @@ export function createTracks(core: Core) {
   const files = createPointsFiles(core);
   const shelf = createShelf(core, files);
   const recorder = createRecorder(core, files, shelf);
-  const gpx = createGpxExport(core, files);
+  const offer = createShareSheet(core);
+  const gpx = createGpxExport(core, files, offer);
 
   const find = (id: string) => findTrack(stores.tracks.getState(), id);
 
@@ -38,16 +41,16 @@ export function createTracks(core: Core) {
       return shelf.remove(id);
     },
 
-    /** Reads a track's line and speeds from its file. Rejects if its points are gone. */
+    /** A track's line and speeds. Rejects if its points cannot be read. */
     async draw(id: string): Promise<TrackDrawing> {
+      const live = recorder.draw(id);
+      if (live) return live;
       const book = createLogbook(files, id);
       await book.load();
       const drawing = book.digest.drawing();
       if (!drawing.first && find(id)?.points) throw new Error(`Track ${id} has lost its file`);
       return drawing;
     },
-
-    drawRecording: recorder.draw,
 
     async exportGpx(id: string): Promise<void> {
       const track = find(id);
@@ -56,6 +59,9 @@ export function createTracks(core: Core) {
     },
 
     cancelExport: gpx.cancel,
+
+    sharePicture: (track: Track, uri: string) =>
+      offer((share) => share.offerPicture(uri, fileNameOf(track, 'png'))),
 
     /** Resolves once the files have been read and written as far as the disk allows. */
     async settled(): Promise<void> {

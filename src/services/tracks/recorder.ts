@@ -140,7 +140,10 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
     end,
 
     /** The recording as far as it has come, without reading its file. */
-    draw: () => (current && !current.backlog ? current.book.digest.drawing() : null),
+    draw: (id: string) =>
+      getState().recording?.id === id && current && !current.backlog
+        ? current.book.digest.drawing()
+        : null,
 
     rename(track: Track): void {
       setState({ recording: track });

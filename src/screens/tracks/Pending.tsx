@@ -1,0 +1,47 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { Words } from '../../components/atoms/Words';
+import { Callout } from '../../components/molecules/Callout';
+import { t } from '../../i18n';
+import { makeStyles, space, useTheme } from '../../theme';
+
+interface Props {
+  work: 'reading' | 'drawing';
+  failed: boolean;
+  retry: () => void;
+}
+
+/** Stands where a map or a picture will be, or tells why it is not. */
+export function Pending({ work, failed, retry }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const busy = t(`tracks.${work}.busy`);
+  return (
+    <View style={styles.middle}>
+      {failed ? (
+        <Callout
+          title={t(`tracks.${work}.failed`)}
+          body={t(`tracks.${work}.cause`)}
+          action={{ label: t('common.tryAgain'), onPress: retry }}
+        />
+      ) : (
+        <>
+          <ActivityIndicator aria-label={busy} size="large" color={colors.primary} />
+          <Words color="secondary" center>
+            {busy}
+          </Words>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  middle: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,88 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { Touch } from '../../components/atoms/Touch';
+import { Words } from '../../components/atoms/Words';
+import { InstrumentCard } from '../../components/molecules/InstrumentCard';
+import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
+import { outlineOf } from '../../domain/track/outline';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useElapsed } from '../../hooks/useElapsed';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { dateTimeText } from '../../presentation/dates';
+import { showMiles } from '../../presentation/quantities';
+import { loggedAverageKn, loggedNm } from '../../store/tracksStore';
+import { makeStyles, space } from '../../theme';
+import { Outline } from './Outline';
+import { ReadingRow } from './ReadingRow';
+import { openTrack } from './TrackRow';
+
+function LiveFigures({ startedAt }: { startedAt: string }) {
+  const distance = showMiles(useAppStore('tracks', loggedNm));
+  const average = useUnits().speed(useAppStore('tracks', loggedAverageKn));
+  const elapsed = useElapsed(startedAt);
+  return (
+    <ReadingRow
+      readings={[
+        { label: t('tracks.figures.distance'), ...distance, testID: 'recording-distance' },
+        { label: t('tracks.figures.duration'), digits: elapsed },
+        { label: t('tracks.figures.avg'), ...average },
+      ]}
+    />
+  );
+}
+
+/** The track being recorded, with its live figures. */
+export function RecordingCard() {
+  const styles = useStyles();
+  const track = useAppStore('tracks', (tracks) => tracks.recording);
+  const line = useAppStore('tracks', (tracks) => tracks.line);
+  const underWay = useAppStore('tracks', (tracks) => tracks.underWay);
+  const trouble = useAppStore('position', ({ fix, live }) => {
+    if (!live) return 'common.noFix';
+    return (fix?.accM ?? 0) > GOOD_ACCURACY_M ? 'tracks.recording.poorFix' : null;
+  });
+  const outline = useMemo(() => (line ? outlineOf(line) : ''), [line]);
+  if (!track) return null;
+
+  return (
+    <Touch testID="recording" onPress={() => openTrack(track.id)}>
+      <InstrumentCard
+        title={t('tracks.recording.title')}
+        icon="record-circle-outline"
+        note={t(trouble ?? (underWay ? 'tracks.recording.underWay' : 'tracks.recording.atRest'))}
+        warn={trouble !== null}
+        style={styles.card}
+      >
+        <View style={styles.heading}>
+          <Outline path={outline} />
+          <View style={styles.words}>
+            <Words kind="strong">{track.name}</Words>
+            <Words kind="caption">{dateTimeText(track.startedAt)}</Words>
+            <Words kind="caption">
+              {line ? t('tracks.points', { count: track.points }) : t('common.loading')}
+            </Words>
+          </View>
+          <Glyph name="chevron-right" color="secondary" />
+        </View>
+        <LiveFigures startedAt={track.startedAt} />
+      </InstrumentCard>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { borderColor: colors.primary },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    marginBottom: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,50 @@
+import { Platform } from 'react-native';
+
+import { Callout } from '../../components/molecules/Callout';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useLocationRemedy } from '../../hooks/useLocationRemedy';
+import { t } from '../../i18n';
+
+/** Whatever stands in the way of a good recording, each with its remedy. */
+export function RecordingCautions({ recording }: { recording: boolean }) {
+  const { remedy } = useApp().services.permissions;
+  const location = useLocationRemedy();
+  const unsaved = useAppStore('tracks', (tracks) => tracks.unsaved);
+  const screenOnOnly = useAppStore('duties', (duties) => duties.screenOnOnly);
+  const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
+  const unasked = useAppStore('permissions', (grants) => grants.notifications === 'unasked');
+
+  return (
+    <>
+      {unsaved && (
+        <Callout tone="danger" title={t('tracks.unsaved.title')} body={t('tracks.unsaved.body')} />
+      )}
+      {location && <Callout icon="map-marker-off-outline" {...location} />}
+      {!location && approximate && (
+        <Callout
+          title={t('permissions.approximate.title')}
+          body={t('tracks.needsPrecise')}
+          action={{
+            label: t('permissions.approximate.action'),
+            onPress: () => void remedy('preciseLocation'),
+          }}
+        />
+      )}
+      {recording && screenOnOnly && <Callout title={t('common.duties.screenOnOnly')} />}
+      {/* iOS has no ongoing notification. */}
+      {recording && unasked && Platform.OS !== 'ios' && (
+        <Callout
+          tone="primary"
+          icon="bell-outline"
+          title={t('tracks.notifications.title')}
+          body={t('tracks.notifications.body')}
+          action={{
+            label: t('tracks.notifications.allow'),
+            onPress: () => void remedy('notifications'),
+          }}
+        />
+      )}
+    </>
+  );
+}

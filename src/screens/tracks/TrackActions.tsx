@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Button } from '../../components/atoms/Button';
+import { Meter } from '../../components/atoms/Meter';
+import { Words } from '../../components/atoms/Words';
+import { hasLine, type Track } from '../../domain/track/track';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { makeStyles, space, useTheme } from '../../theme';
+
+/** Export GPX and Share image, which give way to the progress of an export. */
+export function TrackActions({ track }: { track: Track }) {
+  const styles = useStyles();
+  const { sideways, tablet } = useTheme();
+  const { exportGpx, cancelExport } = useApp().services.tracks;
+  const progress = useAppStore('tracks', ({ exporting }) => exporting?.share);
+  const roomy = sideways || tablet;
+
+  return progress === undefined ? (
+    <>
+      <Button
+        grow
+        icon={roomy ? 'file-export-outline' : undefined}
+        label={t('tracks.gpx.action')}
+        disabled={!hasLine(track)}
+        onPress={() => void exportGpx(track.id)}
+      />
+      <Button
+        grow
+        kind="primary"
+        icon={roomy ? 'image-outline' : undefined}
+        label={t('tracks.picture.action')}
+        disabled={!hasLine(track)}
+        onPress={() => router.navigate(`/tracks/${track.id}/picture`)}
+      />
+    </>
+  ) : (
+    <>
+      <View style={styles.progress}>
+        <Words kind="small">{t('tracks.gpx.progress')}</Words>
+        <Meter share={progress} label={t('tracks.gpx.progress')} />
+      </View>
+      <Button label={t('common.cancel')} onPress={cancelExport} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  progress: { flex: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.xs },
+}));

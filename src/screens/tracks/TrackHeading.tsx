@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { RoundButton } from '../../components/atoms/RoundButton';
+import { Words } from '../../components/atoms/Words';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { ValueSheet } from '../../components/dialogs/ValueSheet';
+import type { Track } from '../../domain/track/track';
+import { useApp } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { dateTimeText } from '../../presentation/dates';
+import { typedText } from '../../presentation/typedInput';
+import { makeStyles, space } from '../../theme';
+import { showAllTracks } from './withTrack';
+
+/** A track's name and date, with Rename and Delete. */
+export function TrackHeading({ track: { id, name, startedAt, state } }: { track: Track }) {
+  const styles = useStyles();
+  const { rename, remove } = useApp().services.tracks;
+  const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
+  const close = () => setSheet(null);
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.words}>
+        <Words kind="title" role="heading">
+          {name}
+        </Words>
+        <Words kind="caption">{dateTimeText(startedAt)}</Words>
+      </View>
+      <RoundButton
+        icon="pencil-outline"
+        label={t('tracks.rename.action')}
+        onPress={() => setSheet('rename')}
+      />
+      <RoundButton
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        onPress={() => setSheet('delete')}
+      />
+      {sheet === 'rename' && (
+        <ValueSheet
+          title={t('tracks.rename.title')}
+          label={t('tracks.rename.label')}
+          initial={name}
+          schema={typedText()}
+          onSave={(typed) => rename(id, typed)}
+          onClose={close}
+        />
+      )}
+      {sheet === 'delete' && (
+        <ConfirmSheet
+          danger
+          title={t('tracks.remove.title')}
+          body={t(`tracks.remove.${state}`, { name })}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            showAllTracks();
+            void remove(id);
+          }}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingHorizontal: space.xs },
+}));

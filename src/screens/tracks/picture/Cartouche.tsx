@@ -1,0 +1,102 @@
+import { StyleSheet, Text, View, type TextProps } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { BrandMark } from '../../../components/atoms/BrandMark';
+import type { SpeedSample } from '../../../domain/track/speeds';
+import { averageKn } from '../../../domain/track/totals';
+import type { Track } from '../../../domain/track/track';
+import { useUnits } from '../../../hooks/useUnits';
+import { t } from '../../../i18n';
+import { dateText } from '../../../presentation/dates';
+import { showMiles } from '../../../presentation/quantities';
+import { durationText } from '../../../presentation/time';
+import { DIGIT_FONT } from '../../../theme';
+import { PICTURE_COLORS } from '../../../theme/pictureColors';
+import { plotSpeeds } from '../speedPlot';
+import { CARD, UNIT } from './measures';
+
+const MARGIN = 18 * UNIT;
+const TRACE = { width: CARD.width - 2 * MARGIN, height: 28 * UNIT };
+const { text, secondary, accent, rule } = PICTURE_COLORS;
+
+/** The picture is the same whatever text size the phone is set to. */
+const Print = (props: TextProps) => <Text allowFontScaling={false} {...props} />;
+
+const sized = (size: number) => ({ fontSize: size * UNIT, lineHeight: size * 1.3 * UNIT });
+
+const nameSize = ({ length }: string) => (length <= 18 ? 22 : length <= 48 ? 17 : 12);
+
+/** Sets the numbers of a text such as "3 h 05 min" large, and its units small. */
+function Statistic({ label, value }: { label: string; value: string }) {
+  return (
+    <View>
+      <Print style={styles.label}>{label}</Print>
+      <View style={styles.value}>
+        {value.split(' ').map((word, i) => (
+          <Print key={i} style={i % 2 === 0 ? styles.digits : styles.unit}>
+            {word}
+          </Print>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The picture's title block: name, date, mark, speed trace and statistics. */
+export function Cartouche({ track, speeds }: { track: Track; speeds: SpeedSample[] }) {
+  const { speed, speedUnit } = useUnits();
+  const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT);
+  const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(dateText));
+  return (
+    <View style={styles.cartouche}>
+      <View style={styles.head}>
+        <View style={styles.title}>
+          <Print style={[styles.name, sized(nameSize(track.name))]}>{track.name}</Print>
+          <Print style={styles.date}>{[...days].join(' – ')}</Print>
+        </View>
+        <View style={styles.brand}>
+          <BrandMark size={28 * UNIT} color={text} />
+          <Print style={styles.brandName}>{t('common.appName')}</Print>
+        </View>
+      </View>
+      <Svg {...TRACE}>
+        <Path d={`M0 ${TRACE.height - UNIT}H${TRACE.width}`} stroke={rule} strokeWidth={UNIT} />
+        <Path d={trace.area} fill={rule} fillOpacity={0.5} />
+        <Path
+          d={trace.line}
+          fill="none"
+          stroke={accent}
+          strokeWidth={UNIT}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View style={styles.statistics}>
+        <Statistic label={t('tracks.figures.distance')} value={showMiles(track.distanceNm).text} />
+        <Statistic label={t('tracks.figures.duration')} value={durationText(track.durationS)} />
+        <Statistic label={t('tracks.figures.average')} value={speed(averageKn(track)).text} />
+        <Statistic label={t('tracks.figures.maximum')} value={speed(track.maxSogKn).text} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cartouche: { gap: 8 * UNIT, paddingHorizontal: MARGIN, paddingVertical: 13 * UNIT },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 * UNIT },
+  title: { flex: 1 },
+  name: { color: text, fontWeight: '800' },
+  date: { ...sized(11), color: secondary },
+  brand: { alignItems: 'center', gap: UNIT },
+  brandName: { ...sized(10), color: text, fontWeight: '700' },
+  statistics: { flexDirection: 'row', justifyContent: 'space-between' },
+  label: {
+    ...sized(8),
+    color: secondary,
+    fontWeight: '600',
+    letterSpacing: 0.8 * UNIT,
+    textTransform: 'uppercase',
+  },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: 2 * UNIT },
+  digits: { ...sized(18), color: text, fontFamily: DIGIT_FONT },
+  unit: { ...sized(9), color: secondary, fontWeight: '600' },
+});

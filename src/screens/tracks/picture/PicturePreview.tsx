@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+
+import { Button } from '../../../components/atoms/Button';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { t } from '../../../i18n';
+import { makeStyles, space, useTheme } from '../../../theme';
+
+/** The PNG itself. In Red it waits for a tap, since its colours would spoil night vision. */
+export function PicturePreview({ uri, name }: { uri: string; name: string }) {
+  const styles = useStyles();
+  const [revealed, setRevealed] = useState(false);
+
+  if (useTheme().name === 'red' && !revealed) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('tracks.picture.hidden')}
+        body={t('tracks.picture.hiddenBody')}
+      >
+        <Button label={t('tracks.picture.reveal')} onPress={() => setRevealed(true)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={styles.mount}>
+      <Image
+        testID="picture"
+        accessible
+        aria-label={t('tracks.picture.preview', { name })}
+        source={{ uri }}
+        resizeMode="contain"
+        style={styles.picture}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  mount: { flex: 1, padding: space.sm, paddingBottom: 0 },
+  picture: { flex: 1 },
+}));

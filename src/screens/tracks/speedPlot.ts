@@ -1,0 +1,49 @@
+import type { Size } from '../../domain/chart/camera';
+import type { SpeedUnit } from '../../domain/settings';
+import type { SpeedSample } from '../../domain/track/speeds';
+import { speedIn } from '../../presentation/quantities';
+
+/** Lays speeds out over time as SVG paths, with a gap between segments. */
+export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, inset: number) {
+  const width = size.width - 2 * inset;
+  const height = size.height - 2 * inset;
+  const floor = inset + height;
+  const spanMs = speeds.at(-1)?.elapsedMs || 1;
+  /** In the unit shown, and even, so that the middle rule is a whole number too. */
+  const top = 2 * Math.ceil(speedIn(Math.max(1, ...speeds.map(({ kn }) => kn)), unit) / 2);
+
+  const shareOf = (sample: SpeedSample) => sample.elapsedMs / spanMs;
+  const place = (sample: SpeedSample) => ({
+    x: inset + width * shareOf(sample),
+    y: floor - (height * speedIn(sample.kn, unit)) / top,
+  });
+
+  let line = '';
+  let area = '';
+  speeds.forEach((sample, i) => {
+    const { x, y } = place(sample);
+    const point = `${x.toFixed(1)} ${y.toFixed(1)}`;
+    const begins = speeds[i - 1]?.segment !== sample.segment;
+    const ends = speeds[i + 1]?.segment !== sample.segment;
+    line += `${begins ? 'M' : 'L'}${point}`;
+    area += `${begins ? `M${x.toFixed(1)} ${floor}` : ''}L${point}${ends ? `V${floor}Z` : ''}`;
+  });
+
+  return {
+    top,
+    line,
+    area,
+    grid: [0, 0.5, 1].map((level) => `M${inset} ${inset + level * height}h${width}`).join(''),
+    place,
+    /** How far along the chart a sample or an x lies, from 0 to 1. */
+    shareOf,
+    shareAt: (x: number) => (x - inset) / width,
+    nearest(share: number): SpeedSample | null {
+      const off = (sample: SpeedSample) => Math.abs(shareOf(sample) - share);
+      return speeds.reduce<SpeedSample | null>(
+        (best, sample) => (best && off(best) <= off(sample) ? best : sample),
+        null,
+      );
+    },
+  };
+}

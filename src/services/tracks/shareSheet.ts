@@ -1,0 +1,22 @@
+import { t } from '../../i18n';
+import type { SharePort } from '../../ports/share';
+import type { Base } from '../base';
+
+type Offer = (share: SharePort) => Promise<void>;
+
+/** Returns a function that opens the system's sheet, or offers to where it would be in the way. */
+export function createShareSheet({ adapters, stores, notify }: Base) {
+  return (offer: Offer): void => {
+    const run = () =>
+      void offer(adapters.share).catch(() =>
+        notify({ text: t('tracks.trouble.notShared'), tone: 'warning' }),
+      );
+    // The sheet would cover an emergency that began during a long export.
+    const emergency =
+      stores.mob.getState().showing === 'screen' || stores.alarm.getState().ringing.length > 0;
+    if (stores.device.getState().foreground && !emergency) run();
+    else notify({ text: t('tracks.ready'), action: { label: t('tracks.share'), run } });
+  };
+}
+
+export type ShareSheet = ReturnType<typeof createShareSheet>;
