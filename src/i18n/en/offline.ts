@@ -8,8 +8,8 @@ export const offline = {
   },
   saveFailed: 'Charts are not being saved. The phone may be full. Lubberline keeps trying.',
   removeFailed: 'Some saved charts could not be removed. Try again later.',
-  tiles: '{{tiles}} tiles · {{size}}',
-  statusLabel: '{{totals}}. {{state}}. Offline charts',
+  tiles: '{{tiles}} tiles',
+  statusLabel: '{{size}} {{tiles}}. {{state}}. Offline charts',
   view: {
     saved: 'This view is saved',
     saving: 'Saving this view',
@@ -57,6 +57,7 @@ export const offline = {
   },
   cache: {
     title: 'Chart cache',
+    totals: '{{tiles}} · {{size}}',
     hint: 'Every area that you view is saved for use offline',
     usage: '{{size}} of {{limit}} used',
     limit: 'Cache limit',

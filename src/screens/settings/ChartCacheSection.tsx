@@ -11,7 +11,7 @@ import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { sizeText, totalsText } from '../chart/offline/cacheWords';
+import { showTotals, sizeText } from '../chart/offline/cacheWords';
 import { KeptAreas } from '../chart/offline/KeptAreas';
 import { useLedger } from '../chart/offline/useLedger';
 
@@ -29,7 +29,10 @@ export function ChartCacheSection() {
   return (
     <>
       <Group title={t('offline.cache.title')}>
-        <GroupRow title={totalsText(packs)} hint={t('offline.cache.hint')}>
+        <GroupRow
+          title={t('offline.cache.totals', showTotals(packs))}
+          hint={t('offline.cache.hint')}
+        >
           <Meter share={sizeBytes / limitBytes} label={usage} />
           {full && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
         </GroupRow>

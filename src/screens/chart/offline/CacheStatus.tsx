@@ -1,17 +1,22 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { StatusChip } from '../../../components/molecules/StatusChip';
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Touch } from '../../../components/atoms/Touch';
+import { Words } from '../../../components/atoms/Words';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { totalsText } from './cacheWords';
+import { makeStyles, radius, space } from '../../../theme';
+import { showTotals } from './cacheWords';
 import { OfflineSheet } from './OfflineSheet';
 import { useViewState, VIEW_LOOKS } from './useViewState';
 
 /** The count and size of the saved tiles, and whether this view is among them. */
 export function CacheStatus({ view }: { view: ViewedArea }) {
+  const styles = useStyles();
   const packs = useAppStore('chartCache', (cache) => cache.packs);
-  const totals = useMemo(() => totalsText(packs), [packs]);
+  const totals = useMemo(() => showTotals(packs), [packs]);
   const state = useViewState(view);
   // The sheet holds on to its view, since the chart behind it may be following the boat.
   const [opened, setOpened] = useState<ViewedArea | null>(null);
@@ -21,13 +26,36 @@ export function CacheStatus({ view }: { view: ViewedArea }) {
   );
   return (
     <>
-      <StatusChip
-        {...VIEW_LOOKS[state]}
-        text={totals}
-        label={t('offline.statusLabel', { totals, state: t(`offline.view.${state}`) })}
+      <Touch
+        aria-label={t('offline.statusLabel', { ...totals, state: t(`offline.view.${state}`) })}
         onPress={() => setOpened(view)}
-      />
+        style={styles.card}
+      >
+        <Glyph name={VIEW_LOOKS[state].icon} color={VIEW_LOOKS[state].tone} />
+        <View>
+          <Words kind="small" maxFontSizeMultiplier={1.2}>
+            {totals.size}
+          </Words>
+          <Words kind="caption" maxFontSizeMultiplier={1.2}>
+            {totals.tiles}
+          </Words>
+        </View>
+      </Touch>
       {sheet}
     </>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+}));

@@ -15,9 +15,9 @@ export function sizeText(bytes: number): string {
   return mb > 10_000 ? `${figure(mb / 1000)} GB` : `${figure(mb && Math.max(0.1, mb))} MB`;
 }
 
-export function totalsText(packs: Packs): string {
+export function showTotals(packs: Packs) {
   const { tiles, sizeBytes } = totalsOf(packs);
-  return t('offline.tiles', { tiles: figure(tiles), size: sizeText(sizeBytes) });
+  return { tiles: t('offline.tiles', { tiles: figure(tiles) }), size: sizeText(sizeBytes) };
 }
 
 export const extentText = ({ west, south, east, north }: Bounds): string =>
