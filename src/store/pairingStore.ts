@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
-import { ticketSchema } from '../domain/relay/wire';
+import { lastAlarmSchema, ticketSchema } from '../domain/relay/wire';
 import type { Records } from './records';
 
 const schema = z.object({
@@ -10,6 +10,7 @@ const schema = z.object({
   secret: z.nullable(z.string()),
   /** Of the last message sent. */
   seq: z.int(),
+  lastAlarm: z.nullable(lastAlarmSchema),
   /** When a watcher last read. */
   lastRemoteSeen: z.nullable(z.iso.datetime()),
   /** When to say that the watch is still not armed, in wall time. */
@@ -31,6 +32,7 @@ export const createPairingStore = (records: Records) =>
       pairCode: null,
       secret: null,
       seq: 0,
+      lastAlarm: null,
       lastRemoteSeen: null,
       remindAtMs: null,
       ending: [],

@@ -35,6 +35,14 @@ const isNewer = (message: BoatMessage, than: BoatMessage) =>
     ? message.sentAt !== than.sentAt
     : message.seq > than.seq;
 
+/** An alarm that began between two messages, even if it has already been acknowledged aboard. */
+function alarmSince(before: BoatMessage, message: BoatMessage) {
+  const { state, lastAlarm } = message;
+  if (lastAlarm && lastAlarm.seq > (before.seq ?? Infinity)) return lastAlarm.cause;
+  const goesOn = before.state === 'alarm' && causeOf(before) === causeOf(message);
+  return state === 'alarm' && !goesOn ? causeOf(message) : null;
+}
+
 /** The relay keeps answering for a dead boat, so what counts is the message's age by its clock. */
 const heard = ({ ageS, watchToken: _token, ...message }: BoatReport, monoMs: number) => ({
   message,
@@ -75,10 +83,8 @@ export function lookoutAfterReport(lookout: Lookout, report: BoatReport, monoMs:
 
   const next = { ...lookout, ...heard(report, monoMs) };
   if (!isLinkLost(next, monoMs)) next.linkQuietUntilMs = null;
-  const cause = causeOf(report);
-  // An alarm that was acknowledged aboard before word of it got through still rings here.
-  const ringsAnew = report.state === 'alarm' && before.state !== 'alarm';
-  if (cause && (ringsAnew || cause !== causeOf(before))) {
+  const cause = alarmSince(before, report);
+  if (cause) {
     next.ringing = cause;
     next.boatQuietUntilMs = null;
   }

@@ -13,6 +13,9 @@ const notNegative = z.number().check(z.gte(0));
 const seq = z.int().check(z.gte(0));
 const place = { lat: between(-90, 90), lon: between(-180, 180) };
 
+/** The latest alarm, by the first message to tell of it. It outlasts its acknowledgement. */
+export const lastAlarmSchema = z.object({ seq, cause: z.enum(WATCH_CAUSES) });
+
 export const boatMessageSchema = z.object({
   /** The boat, not the anchor. */
   pos: z.nullable(z.object({ ...place, accM: z.nullable(notNegative) })),
@@ -27,6 +30,7 @@ export const boatMessageSchema = z.object({
   batteryPct: z.optional(between(0, 100)),
   charging: z.optional(z.boolean()),
   seq: z.optional(seq),
+  lastAlarm: z.optional(lastAlarmSchema),
 });
 
 /** The answer to `POST /pair`. */

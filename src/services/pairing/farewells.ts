@@ -41,7 +41,13 @@ export function createFarewells({ adapters: { clock, relay }, stores, isStopped 
       const { pairCode: code, secret } = getState();
       if (!code || !secret) return;
       begin({ code, secret }, null);
-      setState({ ...toStore(), pairCode: null, secret: null, lastRemoteSeen: null });
+      setState({
+        ...toStore(),
+        pairCode: null,
+        secret: null,
+        lastAlarm: null,
+        lastRemoteSeen: null,
+      });
     },
 
     needsAppAwake: (): boolean => deadlines.size > 0 && clock.monoMs() < awakeUntilMs,

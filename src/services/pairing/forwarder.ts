@@ -15,6 +15,7 @@ const SEQ_SKIPPED_ON_START = 100;
 
 function describeBoat({ stores, adapters: { clock } }: Core): Omit<BoatMessage, 'sentAt' | 'seq'> {
   const { watch, judged, radiusM } = stores.anchor.getState();
+  const { lastAlarm } = stores.pairing.getState();
   const { battery } = stores.device.getState();
   // An alarm shows the fix that raised it. Until then, spikes stay off the watcher's chart.
   const fix = (watch?.cause && judged) || stores.position.getState().fix;
@@ -26,6 +27,7 @@ function describeBoat({ stores, adapters: { clock } }: Core): Omit<BoatMessage, 
     ...(watch?.cause && { cause: watch.cause }),
     ...(fix && { fixAgeS: Math.max(0, Math.round((clock.monoMs() - fix.monoMs) / 1000)) }),
     ...(battery && { batteryPct: Math.floor(battery.pct), charging: battery.charging }),
+    ...(lastAlarm && { lastAlarm }),
   };
 }
 

@@ -51,9 +51,14 @@ export function createPairing(core: Core, alarm: Alarm) {
   }
 
   function onNewState(): void {
-    const watching = isWatching(stores.anchor.getState().watch);
-    if (wasWatching && !watching) unpair();
-    wasWatching = watching;
+    const { watch } = stores.anchor.getState();
+    const { pairCode, seq } = getState();
+    if (wasWatching && !isWatching(watch)) unpair();
+    // An alarm that a restart takes up again is not a new one.
+    if (wasWatching && pairCode && watch?.state === 'alarm' && watch.cause) {
+      setState({ lastAlarm: { seq: seq + 1, cause: watch.cause } });
+    }
+    wasWatching = isWatching(watch);
     forwarder.sendUrgently();
   }
 

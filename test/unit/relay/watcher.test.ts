@@ -33,6 +33,7 @@ describe("the boat's alarm", () => {
     const pair = await startPair();
     await pair.lieAt(60);
     await pair.acknowledge(pair.watcher);
+    await pair.boat.restart();
     expect(pair.boat.outputs.sound).toBe('dragging');
     await expectAfter(pair, 120, 'dragging');
   });
@@ -46,11 +47,12 @@ describe("the boat's alarm", () => {
     expect(watcher.outputs.sound).toBe('dragging');
   });
 
-  test('acknowledged aboard before word got through still rings the watcher', async () => {
+  test('that came and went aboard before word got through still rings the watcher', async () => {
     const { boat, watcher, lieAt, acknowledge, pass } = await startPair();
     await boat.set({ connected: false });
     await lieAt(60);
     await acknowledge(boat);
+    await lieAt(10);
     await boat.set({ connected: true });
     await pass(3);
     expect(watcher.outputs.sound).toBe('dragging');

@@ -1,0 +1,52 @@
+import type { App } from '../../src/createApp';
+import type { LatLon } from '../../src/domain/geodesy';
+import type { Adapters } from '../../src/ports';
+import { createHeadlessAdapters } from '../headless';
+import { createManualClock } from '../headless/clock';
+import { createHandset } from '../headless/handset';
+import { launchApp } from '../headless/launch';
+
+/** A handset with its own clock, on which the whole app can be started and killed. */
+export function createPhone(replaced: Partial<Adapters>) {
+  const clock = createManualClock();
+  const handset = createHandset(clock);
+  const adapters = { ...createHeadlessAdapters(handset), ...replaced };
+  let app: App | null = null;
+
+  return {
+    clock,
+    handset,
+    app: () => app,
+    sound: () => handset.outputs.getState().sound,
+
+    async launch(): Promise<App> {
+      const launchedMs = clock.monoMs();
+      // As on a real phone, monotonic time starts anew with the process.
+      const monoMs = () => clock.monoMs() - launchedMs;
+      const launched = (app = launchApp(handset, { ...adapters, clock: { ...clock, monoMs } }));
+      await launched.ready;
+      return launched;
+    },
+
+    kill(): void {
+      app?.stop();
+      app = null;
+    },
+  };
+}
+
+export type Phone = ReturnType<typeof createPhone>;
+
+/** Arms the boat, pairs the watcher, and turns both screens off. */
+export async function setWatch(boat: Phone, watcher: Phone, anchor: LatLon, radiusM: number) {
+  const [aboard, ashore] = [await boat.launch(), await watcher.launch()];
+  aboard.services.anchor.placeAnchor(anchor);
+  aboard.services.anchor.setRadius(radiusM);
+  aboard.services.anchor.arm();
+  ashore.services.anchor.setRole('watcher');
+  const failure =
+    (await aboard.services.pairing.pair()) ??
+    (await ashore.services.watcher.join(aboard.stores.pairing.getState().pairCode ?? ''));
+  if (failure) throw new Error(`The phones could not pair: ${failure}`);
+  for (const { handset } of [boat, watcher]) handset.conditions.setState({ foreground: false });
+}
