@@ -115,25 +115,30 @@ describe('interference', () => {
 describe('Set level', () => {
   const crooked = { tiltDeg: 60, leanDeg: 7 };
 
-  test('zeroes a crooked mount, survives a restart, and can be reset', async () => {
+  test('zeroes a crooked mount, survives a restart, and has a reset with Undo', async () => {
     const rig = await held();
     await sense(rig, 2, crooked);
-    expect(rig.services.attitude.setLevel()).toBe(true);
+    rig.services.attitude.setLevel();
     await rig.restart();
     rig.services.attitude.hold('digits');
     await sense(rig, 1, { ...crooked, hdgMagDeg: 250, heelDeg: -20 });
     expect(rig.state('attitude')).toMatchObject({ hdgMagDeg: 250, heelDeg: -20 });
 
-    rig.services.attitude.changeMount(null);
+    rig.services.attitude.resetLevel();
     await sense(rig, 3, crooked);
     expect(rig.state('attitude').heelDeg).toBe(7);
+
+    rig.state('notice').waiting.at(-1).action.run();
+    await sense(rig, 3, crooked);
+    expect(rig.state('attitude').heelDeg).toBe(0);
   });
 
   test('is refused while the sensors are silent', async () => {
     const rig = await held();
     await sense(rig, 1, crooked);
     await rig.wait(3);
-    expect(rig.services.attitude.setLevel()).toBe(false);
+    rig.services.attitude.setLevel();
+    expect(rig.notices()).toEqual([expect.stringContaining('was not set')]);
     expect(rig.state('attitude').mount).toBeNull();
   });
 

@@ -1,6 +1,46 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { deferred } from '../../components/deferred';
+import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
+import { useMotion } from '../../hooks/useMotion';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { t } from '../../i18n';
+import { makeStyles, useTheme } from '../../theme';
+import { SteeringMode } from './SteeringMode';
+
+const BearingMode = deferred(async () => (await import('./BearingMode')).BearingMode);
 
 export function CompassScreen() {
-  return <Screen title={t('common.tabs.compass')} />;
+  const styles = useStyles();
+  const { sideways } = useTheme();
+  const [mode, setMode] = useState<'steering' | 'bearing'>('steering');
+  useMotion('smooth');
+  useScreenAwake('compass');
+
+  const toggle = (
+    <Pills
+      label={t('compass.mode.label')}
+      options={[
+        { value: 'steering', label: t('compass.mode.steering'), icon: 'ship-wheel' },
+        { value: 'bearing', label: t('compass.mode.bearing'), icon: 'crosshairs' },
+      ]}
+      value={mode}
+      onChange={setMode}
+    />
+  );
+  const Mode = mode === 'steering' ? SteeringMode : BearingMode;
+  return (
+    <Screen
+      title={t('common.tabs.compass')}
+      dock={!sideways && <View style={styles.docked}>{toggle}</View>}
+    >
+      <Mode foot={sideways && toggle} />
+    </Screen>
+  );
 }
+
+const useStyles = makeStyles(() => ({
+  docked: { flex: 1, maxWidth: 640, justifyContent: 'center' },
+}));

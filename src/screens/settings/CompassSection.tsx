@@ -1,3 +1,58 @@
+import { useState } from 'react';
+
+import { Group } from '../../components/molecules/Group';
+import { GroupRow } from '../../components/molecules/GroupRow';
+import { Pills } from '../../components/molecules/Pills';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { variationText } from '../../presentation/quantities';
+import { LevelRow } from './LevelRow';
+import { VariationSheet } from './VariationSheet';
+
+const SOURCES = ['auto', 'manual'] as const;
+
 export function CompassSection() {
-  return null;
+  const { change } = useApp().services.settings;
+  const manualDeg = useAppStore('settings', (settings) => settings.variationDeg);
+  const earth = useAppStore('attitude', (attitude) => attitude.earth);
+  const [editing, setEditing] = useState(false);
+
+  const modelled = earth
+    ? t(`compass.settings.${earth.expired ? 'expired' : 'modelled'}`, {
+        variation: variationText(earth.variationDeg),
+      })
+    : t('compass.settings.unknown');
+
+  return (
+    <>
+      <Group title={t('common.tabs.compass')}>
+        <GroupRow title={t('compass.settings.variation')} hint={modelled}>
+          <Pills
+            label={t('compass.settings.variation')}
+            options={SOURCES.map((value) => ({ value, label: t(`compass.settings.${value}`) }))}
+            value={manualDeg === null ? 'auto' : 'manual'}
+            onChange={(source) =>
+              source === 'auto' ? change({ variationDeg: null }) : setEditing(true)
+            }
+          />
+        </GroupRow>
+        {manualDeg !== null && (
+          <GroupRow
+            title={t('compass.settings.manualValue')}
+            value={variationText(manualDeg)}
+            onPress={() => setEditing(true)}
+          />
+        )}
+        <LevelRow />
+      </Group>
+      {editing && (
+        <VariationSheet
+          initialDeg={manualDeg ?? earth?.variationDeg ?? null}
+          onSave={(variationDeg) => change({ variationDeg })}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
 }

@@ -5,6 +5,7 @@ import type { AttitudeReading } from '../../domain/attitude/reading';
 import { digitsOf, extendRun, type AttitudeRun } from '../../domain/attitude/run';
 import { hasGravity, type MotionSample } from '../../domain/attitude/sample';
 import { unit } from '../../domain/attitude/vector';
+import { t } from '../../i18n';
 import type { Stop } from '../../ports/stop';
 import { NOTHING_SENSED, type SensedState } from '../../store/attitudeStore';
 import type { Core } from '../core';
@@ -22,7 +23,7 @@ type Pace = keyof typeof PACES;
 
 /** Heading, heel and variation. */
 export function createAttitude(core: Core) {
-  const { adapters, stores, ticker, follow, onStop, isStopped } = core;
+  const { adapters, stores, ticker, follow, notify, onStop, isStopped } = core;
   const { clock } = adapters;
   const { getState, setState } = stores.attitude;
   const readings = createEmitter<AttitudeReading>();
@@ -74,8 +75,15 @@ export function createAttitude(core: Core) {
     sensing = { pace, sinceMs, stop };
   }
 
-  function changeMount(mount: Mount | null): void {
-    setState({ mount, offMount: false });
+  /** With Undo, since a good level cannot be set again until the boat is upright. */
+  function changeMount(mount: Mount | null, text: string): void {
+    const before = getState().mount;
+    setState({ mount });
+    notify({
+      text,
+      tone: 'good',
+      action: { label: t('common.undo'), run: () => setState({ mount: before }) },
+    });
   }
 
   return {
@@ -93,15 +101,14 @@ export function createAttitude(core: Core) {
     /** Every sample's reading, undamped, while something holds the sensors. */
     onAttitude: readings.on,
 
-    /** Records the way the phone lies now as level. False if the sensors are not reading. */
-    setLevel(): boolean {
-      if (!run) return false;
-      changeMount(levelMount(unit(run.damped.gravity), run.screenDeg, clock.nowMs()));
-      return true;
+    /** Records the way the phone lies now as level. */
+    setLevel(): void {
+      if (!run) return notify({ text: t('compass.level.failed'), tone: 'warning' });
+      const mount = levelMount(unit(run.damped.gravity), run.screenDeg, clock.nowMs());
+      changeMount(mount, t('compass.level.wasSet'));
     },
 
-    /** Null forgets the level; an earlier one undoes a change. */
-    changeMount,
+    resetLevel: () => changeMount(null, t('compass.level.wasReset')),
 
     start(): void {
       watchVariation(core);

@@ -15,25 +15,20 @@ const PLUMB_WIDTH = 400;
 
 interface Props {
   size: number;
-  headingDeg: DerivedValue<number>;
-  heelDeg: DerivedValue<number>;
   /** With no direction to show the ball is blank, so that it cannot be steered by. */
-  blank: boolean;
+  headingDeg: DerivedValue<number> | null;
+  heelDeg: DerivedValue<number> | null;
   colors: CompassColors;
 }
 
 /** A direct-read ball compass. It moves on the UI thread and renders only when its look changes. */
-export const CompassBall = memo(function CompassBall({
-  size,
-  headingDeg,
-  heelDeg,
-  blank,
-  colors,
-}: Props) {
+export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg, colors }: Props) {
   const diameter = (size * BALL_RADIUS) / BEZEL_RADIUS;
-  const level = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heelDeg.get()}deg` }] }));
+  const level = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-(heelDeg?.get() ?? 0)}deg` }],
+  }));
   const plumb = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-clamp(heelDeg.get(), -HEEL_SCALE_DEG, HEEL_SCALE_DEG)}deg` }],
+    transform: [{ rotate: `${-clamp(heelDeg?.get() ?? 0, -HEEL_SCALE_DEG, HEEL_SCALE_DEG)}deg` }],
   }));
 
   return (
@@ -46,10 +41,10 @@ export const CompassBall = memo(function CompassBall({
       <Bezel size={size} colors={colors} />
       <Animated.View style={level} testID="compass-ball">
         <BallBody diameter={diameter} colors={colors} />
-        {!blank && <TurningCard diameter={diameter} headingDeg={headingDeg} colors={colors} />}
+        {headingDeg && <TurningCard diameter={diameter} headingDeg={headingDeg} colors={colors} />}
       </Animated.View>
       <Dome size={size} colors={colors} />
-      <Animated.View style={[styles.plumb, plumb]}>
+      <Animated.View style={[styles.plumb, plumb, !heelDeg && styles.unknown]}>
         <Svg
           width={(size * PLUMB_WIDTH) / (2 * BEZEL_RADIUS)}
           height={size}
@@ -70,4 +65,5 @@ export const CompassBall = memo(function CompassBall({
 const styles = StyleSheet.create({
   housing: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   plumb: { position: 'absolute' },
+  unknown: { opacity: 0 },
 });

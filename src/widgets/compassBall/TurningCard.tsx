@@ -49,16 +49,16 @@ export function TurningCard({ diameter, headingDeg, colors }: Props) {
       <Pen {...pen('roseShaded')} fill={colors.roseShaded} />
       <Pen {...pen('fives')} stroke={colors.ticks} strokeWidth={44} />
       <Pen {...pen('tens')} stroke={colors.ticks} strokeWidth={70} />
-      <Pen
-        {...pen('numerals')}
-        {...round}
-        stroke={colors.ink}
-        strokeWidth={90}
-        testID="compass-card"
-      />
+      <Pen {...pen('numerals')} {...round} stroke={colors.ink} strokeWidth={90} />
       <Pen {...pen('intercardinals')} {...round} stroke={colors.faintInk} strokeWidth={80} />
       <Pen {...pen('cardinals')} {...round} stroke={colors.ink} strokeWidth={140} />
-      <Pen {...pen('north')} {...round} stroke={colors.north} strokeWidth={160} />
+      <Pen
+        {...pen('north')}
+        {...round}
+        stroke={colors.north}
+        strokeWidth={160}
+        testID="compass-north"
+      />
     </Svg>
   );
 }

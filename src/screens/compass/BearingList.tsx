@@ -1,0 +1,112 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RoundButton } from '../../components/atoms/RoundButton';
+import { Words } from '../../components/atoms/Words';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import type { Bearing } from '../../domain/bearing';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { makeStyles, radius, space } from '../../theme';
+import { BearingRow } from './BearingRow';
+import { BearingSheet } from './BearingSheet';
+import { BearingCaution } from './Cautions';
+
+/** Fewer are as quickly swiped away. */
+const DELETE_ALL_FROM = 4;
+
+export function BearingList() {
+  const styles = useStyles();
+  const { bearings } = useApp().services;
+  const taken = useAppStore('bearings', (state) => state.taken);
+  const [opened, setOpened] = useState<Bearing | null>(null);
+  const [clearing, setClearing] = useState(false);
+  const list = useRef<FlatList<Bearing>>(null);
+  const seenAt = useRef('');
+
+  // A new bearing is brought into view; deleting or labelling one leaves the list where it is.
+  const newestAt = taken[0]?.takenAt ?? '';
+  useEffect(() => {
+    if (newestAt > seenAt.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    seenAt.current = newestAt;
+  }, [newestAt]);
+
+  const header = (
+    <View style={styles.header}>
+      <BearingCaution />
+      <View style={styles.heading}>
+        <Words kind="label" role="heading" style={styles.title}>
+          {t('compass.bearings.title')}
+        </Words>
+        {taken.length >= DELETE_ALL_FROM && (
+          <RoundButton
+            icon="delete-sweep-outline"
+            label={t('compass.bearings.deleteAll')}
+            onPress={() => setClearing(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+  const empty = (
+    <View style={styles.empty}>
+      <Words kind="strong" center>
+        {t('compass.bearings.empty')}
+      </Words>
+      <Words kind="caption" center>
+        {t('compass.bearings.emptyBody')}
+      </Words>
+    </View>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.list}>
+      <FlatList
+        ref={list}
+        testID="bearings"
+        tabIndex={0}
+        data={taken}
+        keyExtractor={(bearing) => bearing.id}
+        renderItem={({ item }) => (
+          <BearingRow bearing={item} onOpen={setOpened} onDelete={bearings.remove} />
+        )}
+        initialNumToRender={6}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.rows}
+      />
+      {opened && <BearingSheet bearing={opened} onClose={() => setOpened(null)} />}
+      {clearing && (
+        <ConfirmSheet
+          danger
+          title={t('compass.bearings.deleteAllQuestion', { count: taken.length })}
+          body={t('compass.bearings.deleteAllBody')}
+          confirmLabel={t('compass.bearings.deleteAll')}
+          onConfirm={bearings.removeAll}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  list: { flex: 1 },
+  rows: { flexGrow: 1 },
+  header: { gap: space.sm, paddingBottom: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1, paddingHorizontal: space.xs, paddingTop: 2 },
+  empty: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+}));

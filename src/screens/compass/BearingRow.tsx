@@ -1,0 +1,104 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { Touch } from '../../components/atoms/Touch';
+import { Words } from '../../components/atoms/Words';
+import type { Bearing } from '../../domain/bearing';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { dateTimeText } from '../../presentation/dates';
+import { clockText } from '../../presentation/time';
+import { makeStyles, radius, space } from '../../theme';
+import { degreesText, placeText } from './bearingWords';
+
+const SWIPE_TO_DELETE = 96;
+const SLIDE = { mass: 1, stiffness: 500, damping: 35 };
+
+interface Props {
+  bearing: Bearing;
+  onOpen: (bearing: Bearing) => void;
+  onDelete: (id: string) => void;
+}
+
+/** A swipe either way deletes it. A tap opens its label, and a Delete button that needs no swipe. */
+export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }: Props) {
+  const styles = useStyles();
+  const takenMs = Date.parse(bearing.takenAt);
+  const today = useAppStore('time', ({ nowMs }) => isSameDay(takenMs, nowMs));
+  // A mouse that lets go of a dragged row also clicks it.
+  const dragged = useRef(false);
+  const remove = () => onDelete(bearing.id);
+
+  const bin = (flexDirection: 'row' | 'row-reverse') => (
+    <View aria-hidden style={[styles.bin, { flexDirection }]}>
+      <Glyph name="trash-can-outline" size={26} color="onDanger" />
+    </View>
+  );
+
+  return (
+    <Swipeable
+      leftThreshold={SWIPE_TO_DELETE}
+      rightThreshold={SWIPE_TO_DELETE}
+      animationOptions={SLIDE}
+      renderLeftActions={() => bin('row')}
+      renderRightActions={() => bin('row-reverse')}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpen={remove}
+      containerStyle={styles.slot}
+      childrenContainerStyle={styles.card}
+    >
+      <Touch
+        testID="bearing"
+        accessibilityHint={t('compass.bearings.rowHint')}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
+        onPress={() => !dragged.current && onOpen(bearing)}
+        style={styles.row}
+      >
+        <View style={styles.line}>
+          <Words kind="digits" maxFontSizeMultiplier={1.4} style={styles.degrees}>
+            {degreesText(bearing)}
+          </Words>
+          <Words kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
+            {bearing.label ?? t('compass.bearings.addLabel')}
+          </Words>
+          <Glyph name="pencil-outline" size={18} color="secondary" />
+        </View>
+        <View style={styles.details}>
+          <Words kind="caption">{today ? clockText(takenMs) : dateTimeText(takenMs)}</Words>
+          <Words kind="caption">{placeText(bearing)}</Words>
+        </View>
+      </Touch>
+    </Swipeable>
+  );
+});
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  slot: { marginBottom: space.sm, borderRadius: radius.card },
+  card: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  bin: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xl,
+    backgroundColor: colors.danger,
+  },
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  degrees: { fontSize: 24 * scale },
+  label: { flex: 1, textAlign: 'right' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+}));

@@ -1,0 +1,34 @@
+import { Button } from '../../components/atoms/Button';
+import { ValueSheet } from '../../components/dialogs/ValueSheet';
+import type { Bearing } from '../../domain/bearing';
+import { useApp } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { dateTimeText } from '../../presentation/dates';
+import { typedText } from '../../presentation/typedInput';
+import { degreesText, placeText } from './bearingWords';
+
+export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: () => void }) {
+  const { bearings } = useApp().services;
+  const remove = () => {
+    bearings.remove(bearing.id);
+    onClose();
+  };
+  return (
+    <ValueSheet
+      title={t('compass.bearings.edit', { degrees: degreesText(bearing) })}
+      label={t('compass.bearings.label')}
+      hint={`${dateTimeText(bearing.takenAt)}\n${placeText(bearing)}`}
+      initial={bearing.label ?? ''}
+      schema={typedText({ required: false })}
+      onSave={(label) => bearings.setLabel(bearing.id, label)}
+      onClose={onClose}
+    >
+      <Button
+        kind="caution"
+        icon="trash-can-outline"
+        label={t('compass.bearings.delete')}
+        onPress={remove}
+      />
+    </ValueSheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Words } from '../../components/atoms/Words';
+import { InstrumentCard } from '../../components/molecules/InstrumentCard';
+import { Reading } from '../../components/molecules/Reading';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+
+const CUES = {
+  steady: { bars: 3, color: 'good' },
+  wavering: { bars: 2, color: 'warning' },
+  swinging: { bars: 1, color: 'warning' },
+  waiting: { bars: 0, color: 'secondary' },
+} as const;
+
+function Steadiness() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const steadiness = useAppStore('bearings', ({ sight }) => sight?.steadiness ?? 'waiting');
+  const { bars, color } = CUES[steadiness];
+  return (
+    <View style={styles.cue}>
+      {[1, 2, 3].map((bar) => (
+        <View key={bar} style={[styles.bar, bar <= bars && { backgroundColor: colors[color] }]} />
+      ))}
+      <Words
+        kind="small"
+        color={color}
+        maxFontSizeMultiplier={1.4}
+        style={styles.word}
+        testID="steadiness"
+      >
+        {t(`compass.sight.${steadiness}`)}
+      </Words>
+    </View>
+  );
+}
+
+function Sighted({ doubtful }: { doubtful: boolean }) {
+  const { fromMagnetic } = useUnits();
+  const digits = useAppStore('bearings', ({ sight }) => fromMagnetic(sight?.magDeg).digits);
+  return (
+    <Reading
+      label={t('compass.sight.label')}
+      unit={fromMagnetic(null).unit}
+      digits={digits}
+      chars={4}
+      color={doubtful ? 'warning' : 'text'}
+      testID="sight"
+    />
+  );
+}
+
+/** The bearing that a press would save, and how still the phone is being held. */
+export function SightCard({ style }: { style: StyleProp<ViewStyle> }) {
+  const interference = useAppStore('attitude', (attitude) => attitude.interference);
+  return (
+    <InstrumentCard
+      title={t('compass.sight.title')}
+      note={interference && t('instruments.heading.interference')}
+      warn
+      icon="crosshairs"
+      lesser={<Steadiness />}
+      style={style}
+    >
+      <Sighted doubtful={interference} />
+    </InstrumentCard>
+  );
+}
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  cue: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.xs },
+  bar: {
+    width: '15%',
+    height: 10 * scale,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  word: { flex: 1, textAlign: 'right' },
+}));

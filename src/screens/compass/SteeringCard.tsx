@@ -1,0 +1,46 @@
+import { InstrumentCard } from '../../components/molecules/InstrumentCard';
+import { LesserReading, Reading } from '../../components/molecules/Reading';
+import { useAppStore } from '../../hooks/useAppStore';
+import { liveCogDeg } from '../../hooks/useSmoothHeading';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+
+function Direction({ of }: { of: 'heading' | 'cog' }) {
+  const units = useUnits();
+  const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
+  const cogDeg = useAppStore('position', (position) =>
+    of === 'cog' ? liveCogDeg(position) : null,
+  );
+  const doubtful = useAppStore('attitude', ({ interference }) => interference && of === 'heading');
+  const { digits, unit } = of === 'cog' ? units.fromTrue(cogDeg) : units.fromMagnetic(hdgMagDeg);
+  return (
+    <Reading
+      label={t(`instruments.${of}.label`)}
+      unit={unit}
+      digits={digits}
+      chars={4}
+      color={doubtful ? 'warning' : 'text'}
+      testID="compass-heading"
+    />
+  );
+}
+
+function Cog() {
+  const { digits, unit } = useUnits().fromTrue(useAppStore('position', liveCogDeg));
+  return <LesserReading label={t('instruments.cog.label')} unit={unit} digits={digits} />;
+}
+
+/** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
+export function SteeringCard() {
+  const of = useAppStore('attitude', ({ noCompass }) => (noCompass ? 'cog' : 'heading'));
+  return (
+    <InstrumentCard
+      title={t(`instruments.${of}.title`)}
+      icon="compass-outline"
+      lesser={of === 'heading' && <Cog />}
+      testID="tile-compass-heading"
+    >
+      <Direction of={of} />
+    </InstrumentCard>
+  );
+}

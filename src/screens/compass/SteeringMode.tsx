@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useMeasured } from '../../hooks/useMeasured';
+import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
+import { COMPASS_COLORS } from '../../theme/compassColors';
+import { CompassBall } from '../../widgets/compassBall/CompassBall';
+import { HeelWidget } from '../../widgets/HeelWidget';
+import { SteeringCaution } from './Cautions';
+import { SteeringCard } from './SteeringCard';
+
+/** Of the screen's height, when it is upright. */
+const CARDS_SHARE = 0.2;
+
+/** The ball, as large as its place allows. */
+function Binnacle() {
+  const styles = useStyles();
+  const { name } = useTheme();
+  const [box, onLayout] = useMeasured();
+  const headingRef = useAppStore('settings', (settings) => settings.headingRef);
+  const { headingDeg, heelDeg } = useSmoothHeading('bow', headingRef);
+  const source = useHeadingSource();
+  const hasHeel = useAppStore('attitude', (attitude) => attitude.heelDeg !== null);
+  return (
+    <View onLayout={onLayout} style={styles.binnacle}>
+      {box && (
+        <CompassBall
+          size={Math.floor(Math.min(box.width, box.height))}
+          headingDeg={source && headingDeg}
+          heelDeg={hasHeel ? heelDeg : null}
+          colors={COMPASS_COLORS[name]}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SteeringMode({ foot }: { foot: ReactNode }) {
+  const styles = useStyles();
+  const { tablet } = useTheme();
+  const { width, height } = useFrame();
+  const wide = width > height;
+  const stacked = wide && tablet;
+  return (
+    <View style={[styles.mode, wide && styles.row]}>
+      <View style={styles.ball}>
+        <Binnacle />
+      </View>
+      <View style={wide ? styles.beside : styles.below}>
+        <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.stack}>
+          <SteeringCaution />
+          <View
+            style={[
+              styles.stack,
+              !stacked && styles.row,
+              !wide && { minHeight: height * CARDS_SHARE },
+            ]}
+          >
+            <View style={stacked ? styles.grow : styles.wider}>
+              <SteeringCard />
+            </View>
+            <View style={stacked ? styles.grow : styles.narrower}>
+              <HeelWidget testID="compass-heel" />
+            </View>
+          </View>
+        </ScrollView>
+        {foot}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ sideways, tablet }) => ({
+  mode: { flex: 1, gap: space.sm, padding: space.sm, paddingBottom: sideways ? space.sm : 0 },
+  row: { flexDirection: 'row' },
+  ball: { flex: 1 },
+  binnacle: {
+    position: 'absolute',
+    inset: tablet ? space.sm : 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  beside: { flex: tablet ? 0.6 : 1.4, gap: space.sm },
+  below: { maxHeight: '55%' },
+  stack: { flexGrow: 1, gap: space.sm },
+  grow: { flexGrow: 1 },
+  wider: { flex: 3 },
+  narrower: { flex: 2 },
+}));
