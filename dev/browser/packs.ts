@@ -2,6 +2,7 @@ import { clear, delMany, entries, keys, set } from 'idb-keyval';
 
 import { isCell } from '../../src/domain/chartCache/cells';
 import type { PacksPort } from '../../src/ports/packs';
+import { HTTP_TIMEOUT_MS } from '../../src/services/http';
 import { refuseIfFull } from '../headless/handset';
 import { reachOf } from '../headless/packs';
 import type { Bundle } from '../tiles/protocol';
@@ -24,7 +25,8 @@ export function createBrowserPacks(handset: BrowserHandset): PacksPort {
   return {
     async probe(signal) {
       if (reachOf(handset) !== 'online') return reachOf(handset);
-      return askTileServer(handset, 'style', signal).then(
+      const patience = AbortSignal.any([signal, AbortSignal.timeout(HTTP_TIMEOUT_MS)]);
+      return askTileServer(handset, 'style', patience).then(
         () => 'online',
         () => 'offline',
       );

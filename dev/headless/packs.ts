@@ -1,6 +1,7 @@
 import type { Cell } from '../../src/domain/chartCache/cells';
 import type { StoredPack } from '../../src/domain/chartCache/ledger';
 import type { ChartReach, PacksPort } from '../../src/ports/packs';
+import { HTTP_TIMEOUT_MS } from '../../src/services/http';
 import { refuseIfFull, type Handset } from './handset';
 
 export function reachOf({ conditions }: Handset): ChartReach {
@@ -26,7 +27,11 @@ export function createMemoryPacks(handset: Handset) {
     });
 
   const port: PacksPort = {
-    probe: (signal) => answer(0, signal),
+    probe: (signal) =>
+      new Promise((resolve) => {
+        const cancel = handset.clock.after(HTTP_TIMEOUT_MS, () => resolve('offline'));
+        void answer(0, signal).then(resolve).then(cancel);
+      }),
     list: async () => [...stored.values()],
     async download(cell, { signal, onProgress }) {
       server.downloads.push(cell);

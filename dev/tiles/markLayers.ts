@@ -1,22 +1,24 @@
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { Feature, FeatureCollection } from 'geojson';
+import type { Feature } from 'geojson';
 
-import { seamarkFromOsm } from '../../src/domain/seamarks/fromOsm';
+import { convertSeamarks } from '../../scripts/seamarks/convert';
 import { SEAMARK_TILESET } from '../../src/domain/seamarks/tileset';
 
 /** The made-up marks, or the OpenStreetMap extract that `SEAMARKS_FILE` names, converted. */
 export async function loadMarkLayers(): Promise<Record<string, Feature[]>> {
-  const file = process.env.SEAMARKS_FILE || path.join(__dirname, 'marks.geojson');
+  const extract = process.env.SEAMARKS_FILE || path.join(__dirname, 'marks.geojson');
+  const folder = await mkdtemp(path.join(tmpdir(), 'lubberline-marks-'));
+  const converted = path.join(folder, 'marks.ldgeojson');
   try {
-    const extract: FeatureCollection = await new Response(await readFile(file)).json();
-    const marks = extract.features
-      .map(seamarkFromOsm)
-      .flatMap((result) => ('feature' in result ? [result.feature] : []));
-    // As in the converter's output, properties without a value are left out.
-    return { [SEAMARK_TILESET.layer]: JSON.parse(JSON.stringify(marks)) };
+    await convertSeamarks(extract, converted);
+    const lines = (await readFile(converted, 'utf8')).trimEnd().split('\n');
+    return { [SEAMARK_TILESET.layer]: lines.map((line) => JSON.parse(line)) };
   } catch (cause) {
-    throw new Error(`${file} cannot be read as a GeoJSON FeatureCollection: ${cause}`, { cause });
+    throw new Error(`Cannot serve the sea marks of ${extract}. ${cause}`, { cause });
+  } finally {
+    await rm(folder, { recursive: true });
   }
 }

@@ -18,7 +18,7 @@ export interface DownloadOptions {
 
 /** Offline packs, one a cell: base tiles, sea marks and glyphs. The chart draws from them by itself. */
 export interface PacksPort {
-  /** Asks the server, past any cache. An aborted request counts as no answer. Never rejects. */
+  /** Asks the server, past any cache. No answer within `HTTP_TIMEOUT_MS` is `offline`. Never rejects. */
   probe(signal: AbortSignal): Promise<ChartReach>;
   list(): Promise<StoredPack[]>;
   /**

@@ -2,7 +2,6 @@ import { t } from '../../i18n';
 import type { ChartReach } from '../../ports/packs';
 import type { Base } from '../base';
 
-const ANSWER_WITHIN_MS = 8000;
 const RETRY_AFTER_MS = { offline: 10_000, refused: 30_000, missing: 30_000 };
 
 /** Whether the chart's server answers. A connected network proves nothing: a marina's often leads nowhere. */
@@ -32,9 +31,7 @@ export function createReach({ adapters: { clock, packs }, stores, notify, isStop
   }
 
   async function ask(abort: AbortController): Promise<void> {
-    const cancelDeadline = clock.after(ANSWER_WITHIN_MS, () => abort.abort());
     const reach = await packs.probe(abort.signal);
-    cancelDeadline();
     if (probe?.abort !== abort) return;
     probe = null;
     settle(reach);
