@@ -26,7 +26,7 @@ export function createMapLibreEngine(handset: BrowserHandset): ChartEngine {
       seamarks: tileset('seamarks', SEAMARK_TILESET.minZoom, SEAMARK_TILESET.maxZoom),
       glyphs: `${PROTOCOL}://fonts/{fontstack}/{range}.pbf`,
     },
-    logoHeightPx: 0,
+    logoWidthPx: 0,
     Surface: MapLibreSurface,
     Source: MapLibreSource,
   };

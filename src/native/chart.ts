@@ -20,7 +20,7 @@ export const createNativeChart = ({ mapboxToken, seamarkTileset }: MapboxAccount
           seamarks: seamarkTileset ? { type: 'vector', url: `mapbox://${seamarkTileset}` } : null,
           glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
         },
-        logoHeightPx: LOGO.height,
+        logoWidthPx: LOGO.width,
         Surface: createMapboxSurface(mapbox),
         Source: createMapboxSource(mapbox),
       }

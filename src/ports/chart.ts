@@ -65,7 +65,7 @@ export interface SourceProps {
 export interface ChartEngine {
   tiles: ChartTiles;
   /** The room that the provider's own logo takes, if it draws one. */
-  logoHeightPx: number;
+  logoWidthPx: number;
   Surface: ComponentType<SurfaceProps>;
   Source: ComponentType<SourceProps>;
 }

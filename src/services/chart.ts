@@ -1,10 +1,11 @@
 import { clampZoom, type Camera, type Viewport } from '../domain/chart/camera';
 import { courseUpDeg, isPan, WHOLE_OCEAN } from '../domain/chart/follow';
 import type { ChartPick } from '../domain/seamarks/pick';
+import { t } from '../i18n';
 import type { Core } from './core';
 
 /** Where the Chart tab looks, and what the user has picked on it. */
-export function createChart({ stores, follow }: Core) {
+export function createChart({ stores, follow, notify }: Core) {
   const { getState, setState } = stores.chart;
 
   function steer(): void {
@@ -15,10 +16,12 @@ export function createChart({ stores, follow }: Core) {
     if (nextUpDeg !== upDeg) setState({ upDeg: nextUpDeg });
   }
 
-  function hasNowhereToLook(): boolean {
+  function boat() {
     const { fix, lastKnown } = stores.position.getState();
-    return !(getState().pannedTo ?? fix ?? lastKnown);
+    return fix ?? lastKnown;
   }
+
+  const hasNowhereToLook = () => !(getState().pannedTo ?? boat());
 
   return {
     /** The user has finished a pan or a pinch. */
@@ -32,13 +35,13 @@ export function createChart({ stores, follow }: Core) {
       setState(({ zoom }) => ({ zoom: clampZoom(Math.round(zoom + steps)) }));
     },
 
-    followBoat(): void {
-      setState({ pannedTo: null });
+    /** Goes back to the boat, or else leaves the chart where she is now. */
+    toggleFollowing(): void {
+      const here = boat();
+      if (!here) return notify({ text: t('chart.noBoat') });
+      setState({ pannedTo: getState().pannedTo ? null : { lat: here.lat, lon: here.lon } });
       steer();
     },
-
-    /** Leaves the chart where it is, while the boat sails on. */
-    release: ({ center, zoom }: Camera) => setState({ pannedTo: center, zoom }),
 
     toggleOrientation(): void {
       const wasNorthUp = getState().orientation === 'northUp';
@@ -47,7 +50,12 @@ export function createChart({ stores, follow }: Core) {
     },
 
     pick: (pick: ChartPick | null) => setState({ pick }),
-    acceptNotice: () => setState({ noticeRead: true }),
+
+    acceptNotice(): void {
+      setState({ noticeRead: true });
+      notify({ text: t('chart.notice.hint') });
+    },
+
     start: () => follow(stores.position, ({ fix, live }) => live && fix, steer),
   };
 }

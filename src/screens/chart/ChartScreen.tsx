@@ -1,6 +1,64 @@
+import { useState } from 'react';
+
+import { ChartView } from '../../components/organisms/chart/ChartView';
+import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
+import { useMobOverlay } from '../../components/organisms/chart/overlays/useMobOverlay';
 import { Screen } from '../../components/organisms/Screen';
+import { toScreen, type Viewport } from '../../domain/chart/camera';
+import { cameraFor } from '../../domain/chart/follow';
+import type { ChartPick } from '../../domain/seamarks/pick';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { useTrackOverlays } from '../../hooks/useTrackOverlays';
 import { t } from '../../i18n';
+import { ChartFurniture } from './ChartFurniture';
+import { usePickOverlay } from './usePickOverlay';
+import { useWeatherOverlays } from './weather/useWeatherOverlays';
+
+function Plotter() {
+  const { chart, weather } = useApp().services;
+  const [view, setView] = useState<Viewport | null>(null);
+  const [pressedLow, setPressedLow] = useState(false);
+  const outlook = useAppStore('chart', (state) => state);
+  const boat = useAppStore('position', ({ fix, lastKnown }) => fix ?? lastKnown);
+  const overlays = [
+    ...useWeatherOverlays(view),
+    ...useTrackOverlays(),
+    usePickOverlay(),
+    useMobOverlay(),
+    useBoatOverlay(),
+  ];
+
+  /** A mark or a held place gets our card. A tap on anything else asks for the weather there. */
+  function ask(pick: ChartPick, held: boolean): void {
+    const ours = held || pick.mark !== null;
+    if (view) setPressedLow(toScreen(view, pick.position).y > view.height / 2);
+    chart.pick(ours ? pick : null);
+    weather.inspect(ours ? null : pick.position);
+  }
+
+  return (
+    <ChartView
+      label={t('chart.label')}
+      overlays={overlays}
+      camera={cameraFor(outlook, boat, view?.height ?? 0)}
+      offlineBadge={false}
+      onView={(shown) => setView(shown)}
+      onHandMove={chart.noteHandMove}
+      onPress={(pick) => ask(pick, false)}
+      onLongPress={(position) => ask({ position, mark: null }, true)}
+    >
+      <ChartFurniture view={view} pressedLow={pressedLow} />
+    </ChartView>
+  );
+}
 
 export function ChartScreen() {
-  return <Screen title={t('common.tabs.chart')} />;
+  useScreenAwake('chart');
+  return (
+    <Screen title={t('common.tabs.chart')} layout="bleed">
+      <Plotter />
+    </Screen>
+  );
 }

@@ -8,21 +8,27 @@ import { CHART_PALETTES } from '../../../theme/chartPalette';
 
 export const CREDIT_HEIGHT = 18;
 
+/** What a screen leaves free for the credit, the provider's logo and the scale bar. */
+export const MARGIN_HEIGHT = 48;
+
 const LONGEST_BAR_PX = 120;
 
 interface Props {
   view: Viewport;
   /** Null where no provider's chart is shown, so that there is nothing to credit. */
-  logoHeightPx: number | null;
+  logoWidthPx: number | null;
 }
 
-/** The scale bar and the credit, in the bottom left corner. */
-export function ChartMargin({ view, logoHeightPx }: Props) {
+/** The scale bar and the credit, in the bottom left corner. The bar follows any logo. */
+export function ChartMargin({ view, logoWidthPx }: Props) {
   const styles = useStyles();
-  const { length, unit, widthPx } = scaleBarOf(view, Math.min(LONGEST_BAR_PX, view.width / 3));
+  const { length, unit, widthPx } = scaleBarOf(
+    view,
+    Math.min(LONGEST_BAR_PX, (view.width - (logoWidthPx ?? 0)) / 3),
+  );
   return (
     <View style={styles.margin}>
-      <View style={[styles.scale, { marginBottom: space.xs + (logoHeightPx ?? 0) }]}>
+      <View style={[styles.scale, { marginLeft: space.sm + (logoWidthPx ?? 0) }]}>
         <View style={[styles.bar, { width: widthPx }]}>
           <View style={styles.half} />
         </View>
@@ -30,7 +36,7 @@ export function ChartMargin({ view, logoHeightPx }: Props) {
           {length} {unit}
         </Text>
       </View>
-      {logoHeightPx !== null && (
+      {logoWidthPx !== null && (
         <Text allowFontScaling={false} style={[styles.text, styles.credit]}>
           {t('chart.credit')}
         </Text>
@@ -49,7 +55,7 @@ const useStyles = makeStyles(({ name }) => {
       alignItems: 'flex-start',
       pointerEvents: 'none',
     },
-    scale: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: space.sm },
+    scale: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
     bar: { height: 6, borderWidth: 1, borderColor: ink, backgroundColor: halo },
     half: { flex: 1, width: '50%', backgroundColor: ink },
     text: { fontSize: 12, lineHeight: CREDIT_HEIGHT, color: ink, backgroundColor: `${halo}B3` },

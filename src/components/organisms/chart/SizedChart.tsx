@@ -115,7 +115,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
           </View>
         )}
       </View>
-      <ChartMargin view={view} logoHeightPx={engine?.logoHeightPx ?? null} />
+      <ChartMargin view={view} logoWidthPx={engine?.logoWidthPx ?? null} />
     </>
   );
 }

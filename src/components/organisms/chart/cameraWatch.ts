@@ -1,6 +1,5 @@
 import { wrap180, wrap360 } from '../../../domain/angles';
 import type { Camera } from '../../../domain/chart/camera';
-import type { ClockPort } from '../../../ports/clock';
 import type { Stop } from '../../../ports/stop';
 
 const REPORT_EVERY_MS = 150;
@@ -8,13 +7,19 @@ const REPORT_EVERY_MS = 150;
 /** A hand's move, with the glide that follows it, is over once the chart is still for this long. */
 const AT_REST_MS = 250;
 
+/** Gestures and frames run in the screen's own time, like animations, and not on the app's clock. */
+function after(delayMs: number, run: () => void): Stop {
+  const timer = setTimeout(run, delayMs);
+  return () => clearTimeout(timer);
+}
+
 interface Listeners {
   onCamera(camera: Camera, byHand: boolean): void;
   onHandMove(from: Camera, to: Camera): void;
 }
 
 /** Thins an engine's report of every frame into a few, and tells where a hand's move began and ended. */
-export function watchCamera(clock: ClockPort, first: Camera, listeners: Listeners) {
+export function watchCamera(first: Camera, listeners: Listeners) {
   let camera = first;
   let reported = first;
   let handFrom: Camera | null = null;
@@ -25,7 +30,7 @@ export function watchCamera(clock: ClockPort, first: Camera, listeners: Listener
     stopPause?.();
     stopPause = null;
     if (camera === reported) return;
-    stopPause = clock.after(REPORT_EVERY_MS, report);
+    stopPause = after(REPORT_EVERY_MS, report);
     listeners.onCamera((reported = camera), handFrom !== null);
   }
 
@@ -51,7 +56,7 @@ export function watchCamera(clock: ClockPort, first: Camera, listeners: Listener
       };
       if (!stopPause) report();
       stopRest?.();
-      stopRest = handFrom && clock.after(AT_REST_MS, rest);
+      stopRest = handFrom && after(AT_REST_MS, rest);
     },
 
     stop(): void {

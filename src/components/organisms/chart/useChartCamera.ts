@@ -10,7 +10,6 @@ import {
 
 import { viewportOf, type Camera, type Size, type Viewport } from '../../../domain/chart/camera';
 import { glideMs, isSameCamera } from '../../../domain/chart/follow';
-import { useApp } from '../../../hooks/useApp';
 import type { SurfaceHandle } from '../../../ports/chart';
 import { watchCamera } from './cameraWatch';
 
@@ -31,7 +30,6 @@ export function useChartCamera(
   surface: RefObject<SurfaceHandle | null> | null,
   { onView, onHandMove }: CameraListeners,
 ) {
-  const { clock } = useApp().adapters;
   const [first] = useState(wanted);
   const [seen, setSeen] = useState({ camera: first, byHand: false });
   const watch = useRef<ReturnType<typeof watchCamera>>(null);
@@ -40,12 +38,12 @@ export function useChartCamera(
     onHandMove?.(from, viewportOf(to, size)),
   );
   useEffect(() => {
-    watch.current = watchCamera(clock, first, {
+    watch.current = watchCamera(first, {
       onCamera: (camera, byHand) => setSeen({ camera, byHand }),
       onHandMove: (from, to) => tellHandMove(from, to),
     });
     return watch.current.stop;
-  }, [clock, first]);
+  }, [first]);
 
   const onMove = useCallback((to: Camera, byHand: boolean) => watch.current?.moved(to, byHand), []);
   const currentView = () => ({ ...(watch.current?.camera() ?? first), ...size });

@@ -6,11 +6,28 @@ import { isActive, mobPosition } from '../../../../domain/mob';
 import { useAppStore } from '../../../../hooks/useAppStore';
 import { t } from '../../../../i18n';
 import { followedMob } from '../../../../store/mobStore';
+import type { ChartPalette } from '../../../../theme/chartPalette';
 import { useChartPalette } from '../useChartPalette';
+
+/** Draws points that have a `name`, and lines that have a `widthPx`. */
+export const mobLayers = ({ danger: color, halo: haloColor }: ChartPalette): OverlayLayer[] => [
+  { type: 'line', widthPx: { get: 'widthPx' }, dash: [2, 1.2], color },
+  { type: 'dot', radiusPx: 11, color: haloColor },
+  { type: 'symbol', symbol: 'lifebuoy', color, haloColor },
+  {
+    type: 'label',
+    text: { get: 'name' },
+    sizePx: 14,
+    belowPx: 25,
+    always: true,
+    color,
+    haloColor,
+  },
+];
 
 /** Each person in the water, with a line to the boat: a bold one for the person being steered to. */
 export function useMobOverlay(): Overlay {
-  const { danger: color, halo: haloColor } = useChartPalette();
+  const palette = useChartPalette();
   const events = useAppStore('mob', (mob) => mob.events);
   const followed = useAppStore('mob', followedMob);
   const boat = useAppStore('position', ({ fix }) => followed && fix);
@@ -30,22 +47,6 @@ export function useMobOverlay(): Overlay {
       }),
     [events, followed, boat],
   );
-  const layers = useMemo(
-    (): OverlayLayer[] => [
-      { type: 'line', widthPx: { get: 'widthPx' }, dash: [2, 1.2], color },
-      { type: 'dot', radiusPx: 11, color: haloColor },
-      { type: 'symbol', symbol: 'lifebuoy', color, haloColor },
-      {
-        type: 'label',
-        text: { get: 'name' },
-        sizePx: 14,
-        belowPx: 25,
-        always: true,
-        color,
-        haloColor,
-      },
-    ],
-    [color, haloColor],
-  );
+  const layers = useMemo(() => mobLayers(palette), [palette]);
   return { id: 'mob', level: 'mob', features, layers };
 }

@@ -77,6 +77,8 @@ function styleLayer(layer: OverlayLayer, id: string, source: string): LayerSpeci
         type: 'symbol',
         layout: {
           'symbol-placement': layer.alongLine ? 'line' : 'point',
+          'symbol-spacing': 200,
+          'text-max-angle': 60,
           'text-field': ['to-string', value(layer.text)],
           'text-font': PACK_FONTS.bold,
           'text-size': layer.sizePx,

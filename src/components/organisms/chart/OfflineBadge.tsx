@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Words } from '../../../components/atoms/Words';
+import { Glyph } from '../../atoms/Glyph';
+import { Words } from '../../atoms/Words';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { outOfReach } from '../../../store/chartCacheStore';

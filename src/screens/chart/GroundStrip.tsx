@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Words } from '../../components/atoms/Words';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { makeStyles, radius, space } from '../../theme';
+import { ChartFigure } from './ChartFigure';
+
+/** Speed and course over the ground. */
+export const GroundStrip = memo(function GroundStrip() {
+  const styles = useStyles();
+  const { speed, fromTrue } = useUnits();
+  const { fix, live } = useAppStore('position', (position) => position);
+  return (
+    <View style={styles.strip}>
+      <View style={styles.figures}>
+        <ChartFigure
+          label={t('instruments.sog.label')}
+          value={speed(fix?.sogKn)}
+          live={live}
+          testID="chart-sog"
+        />
+        <View style={styles.rule} />
+        <ChartFigure
+          label={t('instruments.cog.label')}
+          value={fromTrue(fix?.cogDeg)}
+          live={live}
+          testID="chart-cog"
+        />
+      </View>
+      {!live && (
+        <Words kind="small" color="warning" center maxFontSizeMultiplier={1.2}>
+          {t('common.noFix')}
+        </Words>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  figures: { flexDirection: 'row', gap: space.sm },
+  rule: { width: 1, backgroundColor: colors.border },
+}));

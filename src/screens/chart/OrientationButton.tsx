@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { Touch } from '../../components/atoms/Touch';
+import { Words } from '../../components/atoms/Words';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { makeStyles, radius } from '../../theme';
+
+/** Its needle points north, and its letters say what is up. */
+export function OrientationButton() {
+  const styles = useStyles();
+  const { chart } = useApp().services;
+  const orientation = useAppStore('chart', (state) => state.orientation);
+  const upDeg = useAppStore('chart', (state) => state.upDeg);
+  return (
+    <Touch
+      aria-label={t(`chart.controls.${orientation}`)}
+      onPress={chart.toggleOrientation}
+      style={styles.button}
+    >
+      <View style={{ transform: [{ rotate: `${-upDeg}deg` }] }}>
+        <Glyph name="navigation" size={18} color="danger" />
+      </View>
+      <Words kind="label" color="text" allowFontScaling={false} style={styles.letters}>
+        {t(`chart.controls.${orientation}Short`)}
+      </Words>
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors, target }) => ({
+  button: {
+    width: target,
+    height: target,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+  letters: { letterSpacing: -0.3, marginTop: -2 },
+}));

@@ -1,0 +1,126 @@
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Glyph } from '../../components/atoms/Glyph';
+import { RoundButton } from '../../components/atoms/RoundButton';
+import { Words } from '../../components/atoms/Words';
+import { SeamarkPicture } from '../../components/organisms/chart/symbols/SeamarkPicture';
+import { useChartPalette } from '../../components/organisms/chart/useChartPalette';
+import { bearingDeg, distanceM } from '../../domain/geodesy';
+import type { ChartPick } from '../../domain/seamarks/pick';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useUnits } from '../../hooks/useUnits';
+import { t } from '../../i18n';
+import { latitudeText, longitudeText, positionText } from '../../presentation/position';
+import { showDistance } from '../../presentation/quantities';
+import { makeStyles, radius, space, useTheme } from '../../theme';
+import { ChartFigure } from './ChartFigure';
+import { detailLines, kindText } from './markWords';
+
+const PICTURE_PX = 44;
+
+/** A tapped sea mark or a held place, with its live range and bearing from the boat. */
+export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
+  const styles = useStyles();
+  const { scale } = useTheme();
+  const palette = useChartPalette();
+  const { chart } = useApp().services;
+  const { fromTrue } = useUnits();
+  const { fix, live } = useAppStore('position', (state) => state);
+  const kind = mark ? kindText(mark) : t('chart.card.place');
+  const details = [
+    ...(mark ? detailLines(mark) : []),
+    ...(mark?.light ? [positionText(position)] : []),
+  ];
+
+  return (
+    <View role="region" aria-label={kind} testID="chart-card" style={styles.card}>
+      <View style={styles.head}>
+        <View aria-hidden style={[styles.picture, { backgroundColor: palette.water }]}>
+          {mark ? (
+            <SeamarkPicture mark={mark} palette={palette} size={PICTURE_PX * scale} />
+          ) : (
+            <Glyph name="crosshairs" />
+          )}
+        </View>
+        <View style={styles.grow}>
+          <Words kind="strong" role="heading" maxFontSizeMultiplier={1.3}>
+            {mark?.name ?? kind}
+          </Words>
+          {mark?.name ? (
+            <Words kind="caption" maxFontSizeMultiplier={1.3}>
+              {kind}
+            </Words>
+          ) : null}
+        </View>
+        <RoundButton icon="close" label={t('common.close')} onPress={() => chart.pick(null)} />
+      </View>
+      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.body}>
+        <View style={styles.figures}>
+          <View style={styles.grow}>
+            <Words kind="label" maxFontSizeMultiplier={1.2}>
+              {t(mark?.light ? 'chart.card.light' : 'chart.card.position')}
+            </Words>
+            <Words
+              kind="digits"
+              maxFontSizeMultiplier={1.2}
+              style={mark?.light ? styles.light : styles.place}
+            >
+              {mark?.light ?? `${latitudeText(position.lat)}\n${longitudeText(position.lon)}`}
+            </Words>
+          </View>
+          <ChartFigure
+            label={t('chart.card.range')}
+            value={showDistance(fix && distanceM(fix, position))}
+            live={live}
+            testID="chart-range"
+          />
+          <ChartFigure
+            label={t('chart.card.bearing')}
+            value={fromTrue(fix && bearingDeg(fix, position))}
+            live={live}
+            testID="chart-bearing"
+          />
+        </View>
+        {!live && (
+          <Words kind="caption" color="warning">
+            {t(fix ? 'chart.card.fromLastFix' : 'chart.card.noBoat')}
+          </Words>
+        )}
+        {details.length > 0 && <Words kind="caption">{details.join('\n')}</Words>}
+      </ScrollView>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, scale, tablet }) => ({
+  card: {
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  picture: {
+    width: PICTURE_PX * scale,
+    height: PICTURE_PX * scale,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+  grow: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  body: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  figures: { flexDirection: 'row', gap: space.md },
+  light: { fontSize: 18 * scale, lineHeight: 22 * scale, marginTop: tablet ? space.md : 6 },
+  place: { fontSize: 13 * scale, lineHeight: 16 * scale },
+}));

@@ -1,0 +1,53 @@
+import { expect, type Device } from '.';
+
+/** The chart's stored record, with its first-use notice read. */
+export const chartRecord = (data = {}) => ({
+  chart: JSON.stringify({
+    version: 1,
+    data: { orientation: 'northUp', zoom: 13, pannedTo: null, noticeRead: true, ...data },
+  }),
+});
+
+const surface = ({ page }: Device) => page.getByTestId('chart-surface').filter({ visible: true });
+
+/** Runs in the page, on the element of the chart on show. Its `map` is MapLibre's. */
+export const onChart = (device: Device, run, arg?) => surface(device).evaluate(run, arg);
+
+/** Waits until the chart is at rest and has drawn all that it can load. */
+export const chartDrawn = (device: Device) =>
+  expect
+    .poll(() =>
+      onChart(device, ({ map }) =>
+        Boolean(map?.getLayer('hatch') && map.loaded() && !map.isMoving()),
+      ),
+    )
+    .toBe(true);
+
+/** The properties of what the layers whose ids start with a prefix have drawn. */
+export const drawnBy = (device: Device, prefix: string) =>
+  onChart(
+    device,
+    ({ map }, start) =>
+      (map?.queryRenderedFeatures() ?? [])
+        .filter(({ layer }) => layer.id.startsWith(start))
+        .map(({ properties }) => properties),
+    prefix,
+  );
+
+/** Where on the page a position is drawn. */
+export const pixelOf = (device: Device, position) =>
+  onChart(
+    device,
+    (element, { lat, lon }) => {
+      const { x, y } = element.map.project([lon, lat]);
+      const { left, top } = element.getBoundingClientRect();
+      return { x: left + x, y: top + y };
+    },
+    position,
+  );
+
+export async function pressAt(device: Device, position, { holdMs = 0 } = {}) {
+  await chartDrawn(device);
+  const { x, y } = await pixelOf(device, position);
+  await device.page.mouse.click(x, y, { delay: holdMs });
+}
