@@ -128,3 +128,6 @@ const red: ChartPalette = {
 };
 
 export const CHART_PALETTES = { day, night, red };
+
+/** A black topmark is solid ink at night too: hollow cones are too small to tell apart. */
+export const topmarkPaints = ({ paints, ink }: ChartPalette) => ({ ...paints, black: ink });

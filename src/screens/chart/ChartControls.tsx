@@ -22,13 +22,6 @@ export const ChartControls = memo(function ChartControls() {
     <View style={styles.controls}>
       <RoundButton
         raised
-        icon={following ? 'crosshairs-gps' : 'crosshairs'}
-        label={t(following ? 'chart.controls.release' : 'chart.controls.follow')}
-        active={following}
-        onPress={chart.toggleFollowing}
-      />
-      <RoundButton
-        raised
         icon="minus"
         label={t('chart.controls.zoomOut')}
         disabled={zoom <= MIN_ZOOM}
@@ -40,6 +33,13 @@ export const ChartControls = memo(function ChartControls() {
         label={t('chart.controls.zoomIn')}
         disabled={zoom >= MAX_ZOOM}
         onPress={() => chart.zoomBy(1)}
+      />
+      <RoundButton
+        raised
+        icon={following ? 'crosshairs-gps' : 'crosshairs'}
+        label={t(following ? 'chart.controls.release' : 'chart.controls.follow')}
+        active={following}
+        onPress={chart.toggleFollowing}
       />
       <OrientationButton />
       <WeatherButton />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
 import { useMobOverlay } from '../../components/organisms/chart/overlays/useMobOverlay';
+import { useAnchorOverlays } from '../../components/organisms/chart/overlays/useSwingOverlays';
 import { Screen } from '../../components/organisms/Screen';
 import { toScreen, type Viewport } from '../../domain/chart/camera';
 import { cameraFor } from '../../domain/chart/follow';
@@ -25,6 +26,7 @@ function Plotter() {
   const overlays = [
     ...useWeatherOverlays(view),
     ...useTrackOverlays(),
+    ...useAnchorOverlays(),
     usePickOverlay(),
     useMobOverlay(),
     useBoatOverlay(),

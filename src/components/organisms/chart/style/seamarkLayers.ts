@@ -7,7 +7,7 @@ import type {
 import { PACK_FONTS } from '../../../../domain/chartCache/packStyle';
 import { BODIES, type Body } from '../../../../domain/seamarks/seamark';
 import { SEAMARK_TILESET } from '../../../../domain/seamarks/tileset';
-import type { ChartPalette } from '../../../../theme/chartPalette';
+import { topmarkPaints, type ChartPalette } from '../../../../theme/chartPalette';
 import { leanDeg, topmarkRise } from '../symbols/bodies';
 import { OUTLINE_WIDTH, POSITION_RING } from '../symbols/drawing';
 import { byZoom, isOneOf, lookUp } from './expressions';
@@ -77,7 +77,7 @@ export function seamarkLayers(palette: ChartPalette): LayerSpecification[] {
       'flare',
       ['has', 'flare'],
       { 'icon-image': 'flare', 'icon-ignore-placement': true },
-      { 'icon-color': lookUp('flare', flares, flares.mixed), ...outlined, 'icon-opacity': 0.85 },
+      { 'icon-color': lookUp('flare', flares, flares.mixed) },
     ),
     part('waterline', hasBody, { 'icon-image': 'waterline' }, { 'icon-color': ink }),
     part(
@@ -101,7 +101,7 @@ export function seamarkLayers(palette: ChartPalette): LayerSpecification[] {
         'icon-offset': perBody((body) => ['literal', [0, -topmarkRise(body)]], ['literal', [0, 0]]),
         'icon-ignore-placement': true,
       },
-      { ...painted('topmarkColour'), ...outlined },
+      { 'icon-color': lookUp('topmarkColour', topmarkPaints(palette), paints.grey), ...outlined },
     ),
     {
       id: 'seamark-position',

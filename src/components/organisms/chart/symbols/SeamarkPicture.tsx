@@ -1,7 +1,7 @@
 import Svg, { G } from 'react-native-svg';
 
 import { isBody, type Body, type Seamark } from '../../../../domain/seamarks/seamark';
-import type { ChartPalette } from '../../../../theme/chartPalette';
+import { topmarkPaints, type ChartPalette } from '../../../../theme/chartPalette';
 import { drawBody, leanDeg, topmarkRise } from './bodies';
 import { disc, OUTLINE_WIDTH, POSITION_RING } from './drawing';
 import { PART_DRAWINGS, SIGN_DRAWINGS, TOPMARK_DRAWINGS } from './drawings';
@@ -27,7 +27,7 @@ export function SeamarkPicture({ mark, palette, size }: Props) {
       {pattern && <Inked drawing={drawBody(body, pattern)} color={paints[secondColour]} />}
       {topmark && (
         <G transform={`rotate(${leanDeg(body)}) translate(0 ${-topmarkRise(body)})`}>
-          <Inked drawing={TOPMARK_DRAWINGS[topmark]} color={paints[topmarkColour]} rim={rim} />
+          <Inked drawing={TOPMARK_DRAWINGS[topmark]} color={topmarkPaints(palette)[topmarkColour]} rim={rim} />
         </G>
       )}
       <Inked drawing={{ fill: disc(0, 0, POSITION_RING) }} color={halo} rim={rim} />
@@ -36,7 +36,7 @@ export function SeamarkPicture({ mark, palette, size }: Props) {
 
   return (
     <Svg width={size} height={size} viewBox={topmark ? '-25 -39 58 58' : '-21 -22 42 42'}>
-      {flare && <Inked drawing={PART_DRAWINGS.flare} color={flares[flare]} rim={rim} />}
+      {flare && <Inked drawing={PART_DRAWINGS.flare} color={flares[flare]} />}
       {isBody(symbol) ? (
         standing(symbol)
       ) : (

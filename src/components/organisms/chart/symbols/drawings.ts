@@ -65,7 +65,7 @@ export const SIGN_DRAWINGS: Record<Sign, Drawing> = {
 /** The parts that buoys, beacons and lights share. */
 export const PART_DRAWINGS = {
   waterline: { stroke: 'M-10.5 0.4h21', strokeWidth: 1.4 },
-  flare: { fill: 'M2 2L16 9.6A4.7 4.7 0 1 1 9.6 16Z' },
+  flare: { fill: 'M2.5 3L15 10.2A4 4 0 1 1 9.6 15.6Z' },
 } satisfies Record<string, Drawing>;
 
 const LIFEBUOY_BANDS = 'M4 -4l3 -3M4 4l3 3M-4 4l-3 3M-4 -4l-3 -3';
