@@ -133,6 +133,16 @@ describe('Set level', () => {
     expect(rig.state('attitude').heelDeg).toBe(0);
   });
 
+  test('is tipped neither by where the phone just was nor by the finger', async () => {
+    const rig = await held();
+    await sense(rig, 2, { heelDeg: -30 });
+    await sense(rig, 1, crooked);
+    await sense(rig, 0.1, { ...crooked, heelDeg: 2 });
+    rig.services.attitude.setLevel();
+    await sense(rig, 3, crooked);
+    expect(rig.state('attitude').heelDeg).toBe(0);
+  });
+
   test('is refused while the sensors are silent', async () => {
     const rig = await held();
     await sense(rig, 1, crooked);

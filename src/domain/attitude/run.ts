@@ -1,15 +1,17 @@
-import { wrap360 } from '../angles';
+import { toRad, wrap360 } from '../angles';
 import type { EarthField } from '../variation';
 import { dampDirection, followedShare } from './damping';
 import { sitsInMount, type Mount } from './frame';
 import { isDisturbed } from './interference';
 import { readAttitude, type AttitudeReading } from './reading';
 import type { MotionSample } from './sample';
-import { between, unit, type Vector } from './vector';
+import { between, dot, unit, type Vector } from './vector';
 
 const DIGITS_DAMPING_MS = 400;
 /** Long enough that the finger on "Set level" does not tip the result. */
 const LEVEL_DAMPING_MS = 700;
+/** A larger change is the phone being moved, and where it was before must not count. */
+const LEVEL_RESTARTS_DEG = 3;
 const INTERFERENCE_LINGERS_MS = 2000;
 
 /** What an unbroken run of samples has shown so far. */
@@ -20,6 +22,11 @@ export interface AttitudeRun {
   damped: { hdgMagDeg: number | null; heelDeg: number; gravity: Vector };
   disturbedMs: number;
   offMount: boolean;
+}
+
+function steadyGravity(before: Vector, gravity: Vector, elapsedMs: number): Vector {
+  const moved = dot(unit(before), unit(gravity)) < Math.cos(toRad(LEVEL_RESTARTS_DEG));
+  return moved ? gravity : between(before, gravity, followedShare(elapsedMs, LEVEL_DAMPING_MS));
 }
 
 export function extendRun(
@@ -41,7 +48,7 @@ export function extendRun(
     damped: {
       hdgMagDeg: dampDirection(before.hdgMagDeg, latest.hdgMagDeg, share),
       heelDeg: before.heelDeg + (latest.heelDeg - before.heelDeg) * share,
-      gravity: between(before.gravity, gravity, followedShare(elapsedMs, LEVEL_DAMPING_MS)),
+      gravity: steadyGravity(before.gravity, gravity, elapsedMs),
     },
     disturbedMs: isDisturbed(sample, earth) ? monoMs : (run?.disturbedMs ?? -Infinity),
     offMount,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { ShortCardContext } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
@@ -39,7 +40,7 @@ function Binnacle() {
 
 export function SteeringMode({ foot }: { foot: ReactNode }) {
   const styles = useStyles();
-  const { tablet } = useTheme();
+  const { tablet, sideways, glove } = useTheme();
   const { width, height } = useFrame();
   const wide = width > height;
   const stacked = wide && tablet;
@@ -58,12 +59,14 @@ export function SteeringMode({ foot }: { foot: ReactNode }) {
               !wide && { minHeight: height * CARDS_SHARE },
             ]}
           >
-            <View style={stacked ? styles.grow : styles.wider}>
-              <SteeringCard />
-            </View>
-            <View style={stacked ? styles.grow : styles.narrower}>
-              <HeelWidget testID="compass-heel" />
-            </View>
+            <ShortCardContext value={sideways && glove}>
+              <View style={stacked ? styles.grow : styles.wider}>
+                <SteeringCard />
+              </View>
+              <View style={stacked ? styles.grow : styles.narrower}>
+                <HeelWidget testID="compass-heel" />
+              </View>
+            </ShortCardContext>
           </View>
         </ScrollView>
         {foot}
