@@ -18,6 +18,8 @@ export function createPhone(replaced: Partial<Adapters>) {
     handset,
     app: () => app,
     sound: () => handset.outputs.getState().sound,
+    fixAt: (place: LatLon) =>
+      handset.gps.emit([{ ...place, timeMs: clock.nowMs(), accM: 4, sogKn: null, cogDeg: null }]),
 
     async launch(): Promise<App> {
       const launchedMs = clock.monoMs();

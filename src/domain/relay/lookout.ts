@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 
 import { RING_AGAIN_AFTER_MS } from '../anchor/rule';
 import { WATCH_CAUSES } from '../anchor/watch';
-import { distanceM } from '../geodesy';
 import { boatMessageSchema, type BoatMessage, type BoatReport } from './wire';
 
 const LINK_LOST_AFTER_MS = 60_000;
@@ -27,6 +26,7 @@ export const lookoutSchema = z.object({
 /** All that a watcher knows of its boat. Its deadlines are on the monotonic clock. */
 export type Lookout = z.infer<typeof lookoutSchema>;
 
+/** Why the boat rings, or rang before it was acknowledged. */
 export const causeOf = ({ state, cause }: BoatMessage) =>
   state === 'alarm' || state === 'acknowledged' ? (cause ?? 'dragging') : null;
 
@@ -57,9 +57,6 @@ export const isLate = (lookout: Lookout, monoMs: number): boolean =>
   silenceMs(lookout, monoMs) >= LATE_AFTER_MS;
 
 export const isLinkLost = ({ linkDueMs }: Lookout, monoMs: number): boolean => monoMs >= linkDueMs;
-
-export const distanceFromAnchorM = ({ pos, anchor }: BoatMessage): number | null =>
-  pos && anchor ? distanceM(anchor, pos) : null;
 
 /** Compares the deadlines with the clock. Calling it more often, or less, changes nothing else. */
 export function lookoutAfterTick(lookout: Lookout, monoMs: number): Lookout {

@@ -67,6 +67,3 @@ export type Ticket = z.infer<typeof ticketSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type BoatReport = z.infer<typeof boatReportSchema>;
 export type Refusal = z.infer<typeof refusalSchema>['error'];
-
-export const batteryOf = ({ batteryPct: pct, charging = false }: BoatMessage) =>
-  pct === undefined ? null : { pct, charging };

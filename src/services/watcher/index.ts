@@ -4,15 +4,15 @@ import { extendTrail } from '../../domain/anchor/trail';
 import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
 import {
   beginLookout,
-  distanceFromAnchorM,
   lookoutAfterAcknowledge,
   lookoutAfterReport,
   lookoutAfterTick,
   withDeadlines,
   type Lookout,
 } from '../../domain/relay/lookout';
+import { batteryOf, distanceFromAnchorM } from '../../domain/relay/message';
 import { parseCode } from '../../domain/relay/pairCode';
-import { batteryOf, type BoatMessage } from '../../domain/relay/wire';
+import type { BoatMessage } from '../../domain/relay/wire';
 import { t } from '../../i18n';
 import type { RelayFailure } from '../../ports/relay';
 import type { WatcherState } from '../../store/watcherStore';

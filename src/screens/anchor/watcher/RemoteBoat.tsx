@@ -1,21 +1,53 @@
-import { ScrollView } from 'react-native';
-
-import type { Lookout } from '../../../domain/relay/lookout';
-import { makeStyles, space } from '../../../theme';
-import { RemoteFigures, RemotePosition } from './RemoteFigures';
+import { Callout } from '../../../components/molecules/Callout';
+import { boatOverlay } from '../../../components/organisms/chart/overlays/boatOverlay';
+import { useChartPalette } from '../../../components/organisms/chart/useChartPalette';
+import { isLate, type Lookout } from '../../../domain/relay/lookout';
+import { hasLiveFix } from '../../../domain/relay/message';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
+import { t } from '../../../i18n';
+import { Readiness } from '../Readiness';
+import { SwingChart } from '../SwingChart';
+import { SwingLayout } from '../SwingLayout';
+import { RemoteFigures } from './RemoteFigures';
 import { RemoteState } from './RemoteState';
 
 export function RemoteBoat({ lookout }: { lookout: Lookout }) {
-  const styles = useStyles();
+  const { message } = lookout;
+  const { pos, anchor = pos, radius, state } = message;
+  const palette = useChartPalette();
+  const location = useLocationRemedy();
+  const trail = useAppStore('watcher', (watcher) => watcher.trail);
+  const needsScreenOn = useAppStore('watcher', (watcher) => watcher.needsScreenOn);
+  const late = useAppStore('time', ({ monoMs }) => isLate(lookout, monoMs));
+  const boat = pos && { position: pos, accM: pos.accM, live: !late && hasLiveFix(message) };
+
+  const top = (
+    <>
+      <RemoteState lookout={lookout} late={late} />
+      {needsScreenOn && (
+        <Callout
+          icon="cellphone-lock"
+          title={t('pairing.screenOn.title')}
+          body={t('pairing.screenOn.body')}
+          action={location?.action}
+        />
+      )}
+      <Readiness role="watcher" />
+    </>
+  );
+  const chart = anchor && (
+    <SwingChart
+      circle={{ lat: anchor.lat, lon: anchor.lon, radiusM: radius }}
+      state={state}
+      trail={trail}
+      boat={pos}
+      boatOverlays={[boatOverlay(boat, palette)]}
+    />
+  );
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
-      <RemoteState lookout={lookout} />
-      <RemoteFigures lookout={lookout} />
-      <RemotePosition message={lookout.message} />
-    </ScrollView>
+    <SwingLayout top={top} chart={chart}>
+      <RemoteFigures lookout={lookout} late={late} />
+    </SwingLayout>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  column: { flexGrow: 1, gap: space.sm, padding: space.sm },
-}));

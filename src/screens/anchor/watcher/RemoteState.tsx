@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { Callout } from '../../../components/molecules/Callout';
-import { causeOf, isLate, isLinkLost, type Lookout } from '../../../domain/relay/lookout';
+import { causeOf, isLinkLost, type Lookout } from '../../../domain/relay/lookout';
 import type { BoatMessage } from '../../../domain/relay/wire';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
@@ -23,9 +23,8 @@ function describe(message: BoatMessage): ComponentProps<typeof Callout> {
 }
 
 /** The boat's alarm state, unless its last word is too old to go by. */
-export function RemoteState({ lookout }: { lookout: Lookout }) {
+export function RemoteState({ lookout, late }: { lookout: Lookout; late: boolean }) {
   const lost = useAppStore('time', ({ monoMs }) => isLinkLost(lookout, monoMs));
-  const late = useAppStore('time', ({ monoMs }) => isLate(lookout, monoMs));
   const connected = useAppStore('device', (device) => device.connected);
 
   if (!late) return <Callout {...describe(lookout.message)} />;

@@ -1,0 +1,136 @@
+import { portsFrom, urlOf } from '../../../dev/serve/addresses';
+import { destination } from '../../../src/domain/geodesy';
+import { createRelayClient } from '../../../src/services/relayClient';
+import { expect } from '../../e2e/support';
+import type { ScreenState } from '../catalogue';
+
+const ANCHOR = { lat: 37.8655, lon: -122.4755 };
+const options = { path: '/anchor', boat: { ...destination(ANCHOR, 250, 420), speedKn: 0 } };
+
+const shown = ({ page }, text) => page.getByText(text).first().waitFor();
+const chooseWatcher = ({ page }) => page.getByRole('radio', { name: 'Watcher' }).click();
+
+async function openPairing(device, text) {
+  await device.press(/^Pair watcher/);
+  await shown(device, text);
+}
+
+/** Pairs the device with a boat played from here, which swings for a while and then says `last`. */
+async function watchBoat(device, last = {}) {
+  const relay = createRelayClient(urlOf(portsFrom(Number(new URL(device.page.url()).port)).relay));
+  const ticket = (await relay.open()).value;
+  const say = (seq, fields = {}) =>
+    relay.send(ticket, {
+      pos: { ...destination(ANCHOR, 20 + 14 * seq, 26 + (seq % 3)), accM: 4 },
+      anchor: ANCHOR,
+      radius: 40,
+      state: last.state === 'idle' ? 'idle' : 'armed',
+      batteryPct: 86,
+      charging: true,
+      sentAt: seq,
+      seq,
+      ...fields,
+    });
+
+  await say(0);
+  await chooseWatcher(device);
+  await device.run(({ app }, code) => app.services.watcher.join(code), ticket.code);
+  for (let seq = 1; seq <= 6; seq += 1) {
+    await say(seq, seq === 6 ? last : {});
+    await expect.poll(async () => (await device.state('watcher')).lookout.message.seq).toBe(seq);
+    await device.advance(5);
+  }
+  return () => relay.end(ticket);
+}
+
+export const states: ScreenState[] = [
+  { name: 'code', options, reach: (device) => openPairing(device, 'The code expires') },
+  {
+    name: 'no code',
+    options: { ...options, set: { connected: false } },
+    reach: (device) => openPairing(device, 'Could not get a code'),
+  },
+  {
+    name: 'code refused',
+    options,
+    async reach(device) {
+      await openPairing(device, 'The code expires');
+      await device.run(({ app }) => app.stores.pairing.setState({ secret: 'under-an-old-key' }));
+      await device.advance(2);
+      await shown(device, 'Get a new code');
+    },
+    expectedMessages: [/status of 401/],
+  },
+  {
+    name: 'unpair',
+    options,
+    async reach(device) {
+      await openPairing(device, 'The code expires');
+      await device.press('Unpair');
+    },
+  },
+  { name: 'join', options, reach: chooseWatcher },
+  {
+    name: 'mistyped',
+    options,
+    async reach(device) {
+      await chooseWatcher(device);
+      await device.page.getByLabel('Pairing code').fill('7KU 2MX');
+      await device.press('Start watching');
+      await shown(device, 'Code not valid');
+    },
+  },
+  ...['granted', 'denied'].map((camera) => ({
+    name: `camera ${camera}`,
+    options: { ...options, grants: { camera } },
+    async reach(device) {
+      await chooseWatcher(device);
+      await device.press('Scan QR code');
+    },
+  })),
+  { name: 'armed', options, reach: (device) => watchBoat(device) },
+  {
+    name: 'not armed',
+    options: { ...options, grants: { location: 'denied' } },
+    async reach(device) {
+      await device.run(({ app }) => void (app.adapters.keepAlive.needsLocation = true));
+      await watchBoat(device, { state: 'idle', pos: null, anchor: undefined });
+    },
+  },
+  {
+    name: 'dragging',
+    options,
+    async reach(device) {
+      const pos = { ...destination(ANCHOR, 100, 54), accM: 4 };
+      await watchBoat(device, { state: 'alarm', cause: 'dragging', pos });
+      await device.press('Acknowledge');
+    },
+  },
+  {
+    name: 'link lost',
+    options,
+    async reach(device) {
+      await watchBoat(device);
+      await device.advance(60);
+      await device.press('Acknowledge');
+    },
+  },
+  {
+    name: 'stop',
+    options,
+    async reach(device) {
+      await watchBoat(device);
+      await device.press('Stop watching');
+    },
+  },
+  {
+    name: 'ended',
+    options,
+    async reach(device) {
+      const disarm = await watchBoat(device);
+      await disarm();
+      await shown(device, 'Enter a new code');
+    },
+    expectedMessages: [/status of 410/],
+  },
+];
