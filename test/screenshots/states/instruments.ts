@@ -1,0 +1,32 @@
+import type { ScreenState } from '../catalogue';
+
+export const states: ScreenState[] = [
+  { name: 'sailing', reach: (device) => device.advance(20) },
+  {
+    name: 'no-fix',
+    async reach(device) {
+      await device.set({ receiver: 'lost', compass: 'disturbed' });
+      await device.advance(8);
+    },
+  },
+  { name: 'fresh-install', options: { grants: { location: 'unasked' } } },
+  { name: 'denied', options: { grants: { location: 'denied' }, set: { compass: 'none' } }, reach: (device) => device.advance(5) },
+  { name: 'approximate', options: { grants: { preciseLocation: 'denied' } } },
+  {
+    name: 'all-running',
+    async reach(device) {
+      await device.page.getByTestId('mob-button').click();
+      await device.press('Back to the app; MOB stays active');
+      await device.advance(20);
+    },
+  },
+  {
+    name: 'toast',
+    async reach(device) {
+      await device.set({ diskFull: true });
+      await device.changeSettings({ speedUnit: 'km/h' });
+      await device.page.getByTestId('toast').waitFor();
+    },
+  },
+  { name: 'light', reach: (device) => device.press('Theme and dimmer') },
+];

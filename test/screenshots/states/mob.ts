@@ -1,0 +1,43 @@
+import { holdUntil } from '../../e2e/support/hold';
+import type { ScreenState } from '../catalogue';
+
+const pressMob = (device) => device.page.getByTestId('mob-button').click();
+
+async function sailAway(device) {
+  await pressMob(device);
+  await device.sail({ distanceM: 120 });
+  await device.steer({ headingDeg: 20 });
+  await device.advance(20);
+}
+
+export const states: ScreenState[] = [
+  { name: 'just-pressed', reach: pressMob },
+  { name: 'active', reach: sailAway },
+  {
+    name: 'second-press',
+    async reach(device) {
+      await sailAway(device);
+      await pressMob(device);
+    },
+  },
+  {
+    name: 'two-points-no-fix',
+    options: { set: { compass: 'none' } },
+    async reach(device) {
+      await sailAway(device);
+      await device.set({ receiver: 'lost' });
+      await device.advance(40);
+      await pressMob(device);
+      await device.press('Add MOB 2');
+    },
+  },
+  { name: 'no-position', options: { set: { receiver: 'lost' } }, reach: pressMob },
+  {
+    name: 'cancelling',
+    async reach(device) {
+      await sailAway(device);
+      await holdUntil(device.page.getByRole('button', { name: 'Cancel MOB' }), device.page.getByRole('dialog'));
+    },
+  },
+  { name: 'refused', options: { grants: { location: 'denied' } }, reach: pressMob },
+];
