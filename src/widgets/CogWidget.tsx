@@ -1,9 +1,13 @@
+import { useContext } from 'react';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
+import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
+import { showDirectionIn } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
+import { TallTilesContext } from './tallTiles';
 
 function Cog() {
   const { digits, unit } = useUnits().fromTrue(useAppStore('position', ({ fix }) => fix?.cogDeg));
@@ -19,12 +23,25 @@ function Cog() {
   );
 }
 
+function OtherNorth() {
+  const ref = useAppStore('settings', ({ headingRef }) =>
+    headingRef === 'true' ? 'magnetic' : 'true',
+  );
+  const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
+  const digits = useAppStore(
+    'position',
+    ({ fix }) => showDirectionIn(fix?.cogDeg, 'true', ref, variationDeg).text,
+  );
+  return <LesserReading label="" digits={digits} />;
+}
+
 export function CogWidget() {
   return (
     <InstrumentCard
       title={t('instruments.cog.title')}
       icon="navigation-variant-outline"
       testID="tile-cog"
+      lesser={useContext(TallTilesContext) && <OtherNorth />}
       {...useFixStatus().card}
     >
       <Cog />

@@ -1,9 +1,12 @@
+import { useContext } from 'react';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
 import { variationText } from '../presentation/quantities';
+import { TallTilesContext } from './tallTiles';
 
 function Heading() {
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
@@ -21,14 +24,9 @@ function Heading() {
   );
 }
 
-function Remark() {
+function Variation() {
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
-  const trouble = useAppStore('attitude', ({ interference, noCompass }) =>
-    noCompass ? 'noCompass' : interference && 'interference',
-  );
-  return trouble ? (
-    <LesserReading label="" digits={t(`instruments.heading.${trouble}`)} color="warning" />
-  ) : (
+  return (
     <LesserReading
       label={t('instruments.heading.variation')}
       digits={variationText(variationDeg)}
@@ -37,12 +35,19 @@ function Remark() {
 }
 
 export function HeadingWidget() {
+  const tall = useContext(TallTilesContext);
+  const trouble = useAppStore('attitude', ({ interference, noCompass }) =>
+    noCompass ? 'noCompass' : interference && 'interference',
+  );
+  const warning = trouble && (
+    <LesserReading label="" digits={t(`instruments.heading.${trouble}`)} color="warning" />
+  );
   return (
     <InstrumentCard
       title={t('instruments.heading.title')}
       icon="compass-outline"
       testID="tile-heading"
-      lesser={<Remark />}
+      lesser={warning || (tall && <Variation />)}
     >
       <Heading />
     </InstrumentCard>

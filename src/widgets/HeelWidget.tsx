@@ -1,8 +1,11 @@
+import { useContext } from 'react';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
+import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
-import { showHeel } from '../presentation/quantities';
+import { showHeel, UNKNOWN } from '../presentation/quantities';
+import { TallTilesContext } from './tallTiles';
 
 const COLORS = { port: 'danger', starboard: 'good', level: 'text' } as const;
 
@@ -19,6 +22,11 @@ function Heel({ testID }: { testID: string }) {
   );
 }
 
+function Side() {
+  const side = useAppStore('attitude', ({ heelDeg }) => showHeel(heelDeg).side);
+  return <LesserReading label="" digits={side ? t(`instruments.heel.toward.${side}`) : UNKNOWN} />;
+}
+
 export function HeelWidget({ testID = 'heel' }) {
   const offMount = useAppStore('attitude', (attitude) => attitude.offMount);
   return (
@@ -28,6 +36,7 @@ export function HeelWidget({ testID = 'heel' }) {
       note={offMount && t('instruments.heel.offMount')}
       warn
       testID={`tile-${testID}`}
+      lesser={useContext(TallTilesContext) && <Side />}
     >
       <Heel testID={testID} />
     </InstrumentCard>

@@ -1,9 +1,13 @@
+import { useContext } from 'react';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
+import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
+import { showSpeed } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
+import { TallTilesContext } from './tallTiles';
 
 function Sog() {
   const { speed, speedUnit } = useUnits();
@@ -21,12 +25,19 @@ function Sog() {
   );
 }
 
+function OtherUnit() {
+  const unit = useUnits().speedUnit === 'kn' ? 'km/h' : 'kn';
+  const digits = useAppStore('position', ({ fix }) => showSpeed(fix?.sogKn, unit).text);
+  return <LesserReading label="" digits={digits} />;
+}
+
 export function SogWidget() {
   return (
     <InstrumentCard
       title={t('instruments.sog.title')}
       icon="speedometer"
       testID="tile-sog"
+      lesser={useContext(TallTilesContext) && <OtherUnit />}
       {...useFixStatus().card}
     >
       <Sog />

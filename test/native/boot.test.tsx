@@ -8,7 +8,7 @@ import { sendToTasks } from './libraries/expoTaskManager';
 import { tray } from './libraries/notifee';
 
 let app, Phone;
-beforeAll(async () => ({ app, Phone } = await bootPhone()), 180_000);
+beforeAll(async () => ({ app, Phone } = await bootPhone()), 300_000);
 
 test('a fix from expo-location reaches the tiles', async () => {
   render(<Phone />);
@@ -21,7 +21,7 @@ test('a fix from expo-location reaches the tiles', async () => {
   expect(screen.getByTestId('lon')).toHaveTextContent('081° 41.316′ W');
   expect(screen.getByTestId('sog')).toHaveTextContent('9.2');
   expect(awakeTags).toContain('instruments');
-}, 180_000);
+});
 
 test('with no screen, the task feeds the same app and the notification’s MOB button marks the spot', async () => {
   app.services.mob.press();

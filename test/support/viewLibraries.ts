@@ -5,3 +5,10 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('../../src/routes', () => ({
   routes: jest.requireActual('expo-router/testing-library').getMockContext('app'),
 }));
+
+// On a phone the build embeds the app's configuration.
+jest.mock('expo-constants', () => {
+  const library = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'lubberline', extra: {} };
+  return { ...library, __esModule: true, default: { ...library.default, expoConfig } };
+});

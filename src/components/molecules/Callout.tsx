@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
@@ -10,7 +11,7 @@ interface Props {
   body?: string;
   tone?: 'primary' | 'good' | 'warning' | 'danger';
   icon?: GlyphName;
-  action?: { label: string; onPress: () => void };
+  action?: ComponentProps<typeof Button>;
 }
 
 /** Something the user should know, outlined, with its remedy if there is one. */

@@ -44,7 +44,7 @@ export function Screen({ layout = 'fixed', dock, children, ...masthead }: Props)
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {docked && <View style={styles.dock}>{dock}</View>}
+        {docked && <View style={[styles.dock, layout === 'scroll' && styles.ruled]}>{dock}</View>}
       </View>
     </View>
   );
@@ -58,10 +58,11 @@ const useStyles = makeStyles(({ colors, mobRoom, sideways }) => ({
     flexGrow: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 760,
+    maxWidth: 800,
     gap: space.md,
     padding: space.sm,
   },
+  ruled: { borderTopWidth: 1, borderColor: colors.border },
   dock: {
     flexDirection: 'row',
     gap: space.sm,

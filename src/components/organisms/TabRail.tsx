@@ -11,7 +11,7 @@ const TABS = [
   { route: 'index', name: 'instruments', icon: 'gauge' },
   { route: 'compass', name: 'compass', icon: 'compass-outline' },
   { route: 'chart', name: 'chart', icon: 'map-outline' },
-  { route: 'tracks', name: 'tracks', icon: 'map-marker-path' },
+  { route: 'tracks', name: 'tracks', icon: 'map-marker-distance' },
   { route: 'anchor', name: 'anchor', icon: 'anchor' },
 ] as const;
 

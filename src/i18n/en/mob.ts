@@ -1,7 +1,7 @@
 export const mob = {
   title: 'Man overboard',
   short: 'MOB',
-  point: 'MOB {{number}}',
+  point: 'MOB\u00A0{{number}}',
   points: 'MOB points',
   open: 'Show the MOB screen',
   hide: 'Back to the app; MOB stays active',

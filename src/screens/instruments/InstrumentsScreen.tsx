@@ -11,10 +11,17 @@ import { useMotion } from '../../hooks/useMotion';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { t } from '../../i18n';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
+import { TallTilesContext } from '../../widgets/tallTiles';
 import { TileGrid } from './TileGrid';
 
-/** The height that the tiles need at the normal text size, with labels over or beside the digits. */
-const NEEDED = { upright: { over: 450, beside: 410 }, wide: { over: 280, beside: 250 } };
+/**
+ * The height that the tiles need at the normal text size: with lesser readings, with labels over
+ * the digits, and with labels beside them.
+ */
+const NEEDED = {
+  upright: { tall: 590, over: 450, beside: 410 },
+  wide: { tall: 400, over: 280, beside: 250 },
+};
 
 export function InstrumentsScreen() {
   const styles = useStyles();
@@ -38,7 +45,11 @@ export function InstrumentsScreen() {
   return (
     <Screen title={t('common.tabs.instruments')} layout={scrolls ? 'scroll' : 'bleed'}>
       {remedy ? (
-        <Callout icon="map-marker-off-outline" {...remedy} />
+        <Callout
+          icon="map-marker-off-outline"
+          {...remedy}
+          action={{ ...remedy.action, kind: 'primary' }}
+        />
       ) : approximate ? (
         <Callout
           title={t('permissions.approximate.title')}
@@ -51,7 +62,9 @@ export function InstrumentsScreen() {
       ) : null}
       <View style={scrolls ? styles.scrolling : styles.fitted}>
         <ShortCardContext value={!scrolls && room < needed.over}>
-          <TileGrid wide={wide} besideMob={!scrolls} />
+          <TallTilesContext value={!scrolls && room >= needed.tall}>
+            <TileGrid wide={wide} besideMob={!scrolls} />
+          </TallTilesContext>
         </ShortCardContext>
       </View>
     </Screen>

@@ -17,9 +17,6 @@ const VIEW_BOX = '-100 -100 200 200';
 const RIM = 90;
 const LABELS = ['N', '030', '060', 'E', '120', '150', 'S', '210', '240', 'W', '300', '330'];
 
-/** Nearer than this, a bearing is only the receiver's noise. */
-const ALONGSIDE_M = 2;
-
 const point = (deg: number, r: number) =>
   `${(r * Math.sin(toRad(deg))).toFixed(2)} ${(-r * Math.cos(toRad(deg))).toFixed(2)}`;
 const ticks = (stepDeg: number, length: number) =>
@@ -87,7 +84,7 @@ export function MobDial({ event }: { event: MobEvent }) {
 
   const range = useRangeTo(event);
   const towardDeg =
-    range && range.distM >= ALONGSIDE_M
+    range?.trueDeg != null
       ? magneticFromTrue(range.trueDeg, northRef === 'true' ? 0 : (variationDeg ?? 0))
       : null;
   const arrowDeg = useSharedValue(towardDeg ?? 0);

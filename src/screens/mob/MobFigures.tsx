@@ -9,22 +9,24 @@ import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { latitudeText, longitudeText } from '../../presentation/position';
 import { showDistance } from '../../presentation/quantities';
-import { makeStyles, radius, space } from '../../theme';
+import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
 import { mobWords } from './mobWords';
 import { useRangeTo } from './useRangeTo';
 
 export function MobFigures({ event }: { event: MobEvent }) {
   const styles = useStyles();
+  const { width, height } = useFrame();
+  const stacked = useTheme().tablet && width > height;
   const range = useRangeTo(event);
   const distance = showDistance(range?.distM);
   const bearing = useUnits().fromTrue(range?.trueDeg);
   const large = {
-    chars: 5,
-    minHeight: 48,
+    chars: 4,
+    minHeight: height / 12,
     color: useAppStore('position', ({ live }) => live) ? 'text' : 'stale',
   } as const;
   return (
-    <View style={styles.figures}>
+    <View style={[styles.figures, stacked && styles.stacked]}>
       <View style={styles.card}>
         <Reading
           label={t('mob.distance')}
@@ -79,6 +81,7 @@ const useStyles = makeStyles(({ colors, mobSize, mobRoom }) => {
   };
   return {
     figures: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+    stacked: { flexDirection: 'column' },
     card: { ...framed, flex: 1, paddingTop: space.xs },
     ruled: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.border },
     spot: {

@@ -2,14 +2,12 @@ import { View } from 'react-native';
 
 import { version } from '../../../package.json';
 import { BrandMark } from '../../components/atoms/BrandMark';
-import { Button } from '../../components/atoms/Button';
 import { Words } from '../../components/atoms/Words';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
-import { goBack } from '../../components/organisms/Masthead';
-import { Screen } from '../../components/organisms/Screen';
 import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
+import { SettingsPage } from './SettingsPage';
 
 const SECTIONS = [
   ['safety', ['safety.chart', 'safety.alarm']],
@@ -20,9 +18,8 @@ const SECTIONS = [
 export function AboutScreen() {
   const styles = useStyles();
   const { colors } = useTheme();
-  const done = <Button grow label={t('common.done')} onPress={() => goBack('/settings')} />;
   return (
-    <Screen
+    <SettingsPage
       title={t('settings.about.title')}
       back="/settings"
       inSettings
@@ -45,7 +42,7 @@ export function AboutScreen() {
           ))}
         </Group>
       ))}
-    </Screen>
+    </SettingsPage>
   );
 }
 

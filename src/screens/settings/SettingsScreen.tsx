@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 
-import { Button } from '../../components/atoms/Button';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
-import { goBack } from '../../components/organisms/Masthead';
-import { Screen } from '../../components/organisms/Screen';
 import { t } from '../../i18n';
 import { AnchorSection } from './AnchorSection';
 import { ChartCacheSection } from './ChartCacheSection';
@@ -12,11 +9,11 @@ import { CompassSection } from './CompassSection';
 import { DisplaySection } from './DisplaySection';
 import { TrackSection } from './TrackSection';
 import { UnitsSection } from './UnitsSection';
+import { SettingsPage } from './SettingsPage';
 
 export function SettingsScreen() {
-  const done = <Button grow label={t('common.done')} onPress={() => goBack('/')} />;
   return (
-    <Screen title={t('settings.title')} back="/" inSettings layout="scroll" dock={done}>
+    <SettingsPage title={t('settings.title')} back="/">
       <DisplaySection />
       <UnitsSection />
       <CompassSection />
@@ -30,6 +27,6 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/settings/about')}
         />
       </Group>
-    </Screen>
+    </SettingsPage>
   );
 }

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
@@ -24,9 +24,10 @@ export function UnitsSection() {
         mode="dropdown"
         selectedValue={speedUnit}
         onValueChange={(value) => change({ speedUnit: value })}
-        dropdownIconColor={colors.text}
-        dropdownIconRippleColor={colors.border}
-        selectionColor={colors.shadow}
+        {...Platform.select({
+          android: { dropdownIconColor: colors.text, dropdownIconRippleColor: colors.border },
+          ios: { selectionColor: colors.shadow },
+        })}
         itemStyle={styles.wheel}
         style={styles.picker}
       >
@@ -72,6 +73,7 @@ const useStyles = makeStyles(({ colors, target, scale }) => ({
     paddingLeft: space.sm,
     borderWidth: 0,
     outlineWidth: 0,
+    fontFamily: 'System',
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: 16 * scale,

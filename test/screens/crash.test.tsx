@@ -1,0 +1,31 @@
+import '../support/viewLibraries';
+
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Root } from '../../src/Root';
+import { startRig } from '../support/rig';
+
+let mockBroken = true;
+jest.mock('../../src/widgets/SogWidget', () => ({
+  SogWidget() {
+    if (mockBroken) throw new Error('a broken instrument');
+    return null;
+  },
+}));
+
+test('a crash in one screen leaves MOB working, and the screen can be tried again', async () => {
+  const rig = await startRig();
+  await rig.sail(1);
+  jest.useFakeTimers();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  render(<Root app={rig.app} />);
+  await screen.findByText('This screen stopped working');
+
+  fireEvent.press(screen.getByTestId('mob-button'));
+  expect(screen.getByTestId('mob-position')).toHaveTextContent(/37° 49.800′ N/);
+
+  mockBroken = false;
+  fireEvent.press(screen.getByLabelText(/^Back to the app/));
+  fireEvent.press(screen.getByText('Try again'));
+  expect(screen.getByTestId('lat')).toHaveTextContent('37° 49.800′ N');
+});
