@@ -57,8 +57,7 @@ async function main(): Promise<void> {
     ['start', '--localhost', '--port', String(ports.app), DEV_ROOT],
     // Without a terminal of its own, Expo offers no phone that this web-only root cannot serve.
     ['ignore', 'pipe', 'inherit'],
-    // Metro cannot serve a lazy bundle from outside its project root, and src/ is outside.
-    { LUBBERLINE_LOG: log, EXPO_NO_METRO_LAZY: '1' },
+    { LUBBERLINE_LOG: log },
   );
   metro.stdout?.pipe(process.stdout);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit'])

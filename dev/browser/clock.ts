@@ -27,10 +27,13 @@ export function createPacedClock(startMs: number, startSpeed: number) {
     return (latestMs = Math.max(latestMs, runningTimers ? timers.monoMs() : pacedMs()));
   }
 
+  // In a hidden tab, a timer that is set by another timer runs only once a minute.
+  const onAlarm = () => (globalThis.document?.hidden ? void nextTask().then(catchUp) : catchUp());
+
   function setAlarm(): void {
     clearTimeout(wake);
     const waitMs = (timers.nextDueMs() - pacedMs()) / pace.speed;
-    if (Number.isFinite(waitMs)) wake = setTimeout(catchUp, Math.ceil(waitMs));
+    if (Number.isFinite(waitMs)) wake = setTimeout(onAlarm, Math.ceil(waitMs));
   }
 
   function setPace(speed: number, fromMs: number): void {

@@ -90,7 +90,11 @@ export function createControls(setup: Setup) {
     for (const [key, text] of Object.entries(setup.records ?? {})) {
       if ((await adapters.storage.get(key)) === null) await adapters.storage.set(key, text);
     }
-    if (setup.log) await loadLog('the log', setup.log);
+    if (setup.log) {
+      // Expo can fetch the reader's code only once the entry point has finished.
+      await clock.breathe();
+      await loadLog('the log', setup.log);
+    }
     const app = await open();
     if (setup.settings) app.services.settings.change(setup.settings);
   }

@@ -98,7 +98,10 @@ export function readLog(text: string): [LogRow, ...LogRow[]] {
       if (content.trim() === '' || content.startsWith('#')) return;
       if (errors.length > 0) throw refusal(line, 'a quotation mark is misplaced or not closed.');
       if (cells.length !== keys.length) {
-        throw refusal(line, `${cells.length} cells, where the header has ${keys.length}.`);
+        throw refusal(
+          line,
+          `the header has ${keys.length} cells, but this row has ${cells.length}.`,
+        );
       }
       const row = readRow((column) => cells[places.get(column) ?? -1]?.trim() ?? '', line);
       if (row) rows.push(row);

@@ -13,7 +13,6 @@ export const runExpo = (args: string[], stdio: StdioOptions, env = {}) =>
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
-      EXPO_NO_DEPENDENCY_VALIDATION: '1',
       // Otherwise Expo downloads its debugger and announces Metro to the local network.
       EXPO_UNSTABLE_HEADLESS: '1',
       ...env,
@@ -25,6 +24,7 @@ export async function exportWeb(root = DEV_ROOT): Promise<string> {
   const exporter = runExpo(
     ['export', '--platform', 'web', '--source-maps=true', root],
     ['ignore', 'ignore', 'inherit'],
+    { NODE_ENV: 'production' },
   );
   const [status] = await once(exporter, 'exit');
   if (status !== 0) throw new Error(`The web export of ${root} failed.`);

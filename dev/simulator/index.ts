@@ -11,7 +11,7 @@ import { playLog } from '../logs/playLog';
 import type { LogRow } from '../logs/readLog';
 import { moveBoat, type Boat } from './boat';
 import { swell } from './noise';
-import { createReceiver, type GroundTrack } from './receiver';
+import { createReceiver, degrade, type GroundTrack } from './receiver';
 import type { Scenario } from './scenario';
 import { createSensors, type Field, type Pose } from './sensors';
 import { FLAT_CALM, type World } from './world';
@@ -114,7 +114,11 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
     const receive = createReceiver(scenario.seed);
     const takeFix = () => report(receive(truth(), world.getState().receiver, clock.nowMs()));
     const { headingDeg } = scenario.boat;
+    const { events = [] } = scenario;
     stopVoyage();
+    const conditionsBefore = Object.entries(conditions.getState()).filter(([key]) =>
+      [scenario.world, ...events].some((changes) => key in changes),
+    );
     elapsedS = 0;
     steppedAtMs = clock.monoMs();
     field = null;
@@ -128,14 +132,18 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
     if (otherwise.boat) place({ heelDeg: 0, ...otherwise.boat });
     takeFix();
 
-    stopVoyage = clock.every(STEP_MS, () => {
+    const stopSteps = clock.every(STEP_MS, () => {
       elapsedS += 1;
       steppedAtMs = clock.monoMs();
       if (elapsedS % FIELD_EVERY_S === 0) field = null;
-      for (const { atS, ...changes } of scenario.events ?? []) if (atS === elapsedS) set(changes);
+      for (const { atS, ...changes } of events) if (atS === elapsedS) set(changes);
       arrive(nextBoat);
       takeFix();
     });
+    stopVoyage = () => {
+      stopSteps();
+      conditions.setState(Object.fromEntries(conditionsBefore));
+    };
   }
 
   /** Plays a log in place of the scenario: its fixes as logged, its heading and heel as vectors. */
@@ -155,7 +163,7 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
         headingDeg: hdgMagDeg === null ? unloggedDeg : trueFromMagnetic(hdgMagDeg, variationDeg),
         heelDeg: heelDeg ?? boat.heelDeg,
       });
-      report(world.getState().receiver === 'lost' ? null : fix);
+      report(degrade(fix, world.getState().receiver));
       onRow?.(index);
     });
   }

@@ -52,3 +52,9 @@ export function createReceiver(seed: number) {
     };
   };
 }
+
+/** A logged fix has its own error, so a fault only withholds it or lowers its claimed accuracy. */
+export function degrade(fix: Fix, quality: World['receiver']): Fix | null {
+  if (quality === 'lost') return null;
+  return quality === 'poor' ? { ...fix, accM: ERRORS.poor.accM } : fix;
+}

@@ -23,10 +23,12 @@ export type Scenario = z.infer<typeof scenarioSchema>;
 export const DEFAULT_SCENARIO = 'bay';
 
 /** Throws a message that names the file and each field at fault. */
-export function checkScenario(name: string, content: unknown): Scenario {
-  const { data, error } = scenarioSchema.safeParse(content, {
-    error: (issue) => z.locales.en().localeError(issue),
-  });
+export function checkScenario(
+  name: string,
+  content: unknown,
+  wording?: z.core.$ZodErrorMap,
+): Scenario {
+  const { data, error } = scenarioSchema.safeParse(content, { error: wording });
   if (error) throw new Error(`${name}.yaml is not a scenario:\n${z.prettifyError(error)}`);
   return data;
 }
