@@ -9,6 +9,9 @@ import type { Mapbox } from './mapbox';
 /** The room for Mapbox's wordmark and, beside it, its attribution button. */
 export const LOGO = { height: 26, wordmarkWidth: 92, width: 132 };
 
+/** Android does not report a zoom by tapping as a gesture, so following the boat would undo it. */
+const GESTURES = { doubleTapToZoomInEnabled: false, doubleTouchToZoomOutEnabled: false };
+
 const stopOf = ({ center, zoom, bearingDeg }: Camera) => ({
   centerCoordinate: [center.lon, center.lat],
   zoomLevel: zoom,
@@ -80,12 +83,15 @@ export function createMapboxSurface(mapbox: Mapbox) {
           zoomEnabled={interactive}
           rotateEnabled={false}
           pitchEnabled={false}
+          gestureSettings={GESTURES}
           scaleBarEnabled={false}
           logoEnabled
           logoPosition={corner}
           attributionEnabled
           attributionPosition={{ ...corner, left: corner.left + LOGO.wordmarkWidth }}
           onDidFinishLoadingStyle={props.onReady}
+          // A style with nothing to download may load before the view's events are registered.
+          onDidFinishLoadingMap={props.onReady}
           onCameraChanged={onCameraChanged}
           onMapIdle={props.onDrawn}
           onPress={(press) => props.onPress(pixelOf(press))}

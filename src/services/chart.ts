@@ -10,8 +10,8 @@ export function createChart({ stores, follow, notify }: Core) {
 
   function steer(): void {
     const { fix, live } = stores.position.getState();
-    const { orientation, pannedTo, upDeg } = getState();
-    if (orientation === 'northUp' || pannedTo || !fix || !live) return;
+    const { orientation, upDeg } = getState();
+    if (orientation === 'northUp' || !fix || !live) return;
     const nextUpDeg = courseUpDeg(upDeg, fix);
     if (nextUpDeg !== upDeg) setState({ upDeg: nextUpDeg });
   }
@@ -56,6 +56,13 @@ export function createChart({ stores, follow, notify }: Core) {
       notify({ text: t('chart.notice.hint') });
     },
 
-    start: () => follow(stores.position, ({ fix, live }) => live && fix, steer),
+    start(): void {
+      // A chart that has been panned away lies still to be read.
+      follow(
+        stores.position,
+        ({ fix, live }) => live && fix,
+        () => getState().pannedTo ?? steer(),
+      );
+    },
   };
 }

@@ -62,9 +62,9 @@ const sameZoomAndBearing = (from: Camera, to: Camera) =>
 export const isSameCamera = (from: Camera, to: Camera): boolean =>
   sameZoomAndBearing(from, to) && shiftPx(from, to) < 0.01;
 
-/** A pan lets go of the boat. A pinch near the middle does not. */
+/** A pan lets go of the boat. A slip of the finger, or a pinch near the middle, does not. */
 export const isPan = (from: Camera, to: Camera & Size): boolean =>
-  sameZoom(from, to) || shiftPx(from, to) > PINCH_DRIFT * Math.min(to.width, to.height);
+  shiftPx(from, to) > (sameZoom(from, to) ? STEP_PX : PINCH_DRIFT * Math.min(to.width, to.height));
 
 /** How long a move takes. A leap to somewhere far off the screen is made at once, like a step. */
 export function glideMs(from: Camera & Size, to: Camera): number {

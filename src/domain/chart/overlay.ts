@@ -85,3 +85,6 @@ export function shapesOf(layer: OverlayLayer): string[] {
       : [onLine ? 'LineString' : 'Point'];
   return simple.flatMap((shape) => [shape, `Multi${shape}`]);
 }
+
+export const draws = (layer: OverlayLayer, { geometry, properties }: Feature): boolean =>
+  (!layer.role || layer.role === properties?.role) && shapesOf(layer).includes(geometry.type);

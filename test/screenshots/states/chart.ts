@@ -36,6 +36,19 @@ export const states: ScreenState[] = [
       await device.sail({ distanceM: 220 });
     },
   }),
+  state('everything', {
+    view: { zoom: 14 },
+    async reach(device) {
+      await device.run(({ app }) => app.services.tracks.startRecording());
+      await device.sail({ distanceM: 200, headingDeg: 20 });
+      await device.run(({ app }) => (app.services.mob.press(), app.services.mob.hide()));
+      await device.sail({ distanceM: 250, headingDeg: 110 });
+      await device.run(({ app }) => app.services.anchor.dropAnchor());
+      await device.run(({ app }) => app.services.weather.chooseLayer('wind'));
+      await device.advance(3);
+      await device.page.getByTestId('weather-panel').waitFor();
+    },
+  }),
   state('no-fix', {
     async reach(device) {
       await device.set({ receiver: 'lost' });

@@ -1,22 +1,44 @@
+import type { Feature } from 'geojson';
 import { memo, useMemo } from 'react';
 
-import type { Overlay } from '../../../domain/chart/overlay';
+import { draws, type Overlay } from '../../../domain/chart/overlay';
 import type { ChartEngine } from '../../../ports/chart';
 import { ceilingId } from './style/chartStyle';
 import { overlayLayers } from './style/overlayLayers';
 
 type Props = Overlay & Pick<ChartEngine, 'Source'>;
 
+const NOTHING: Feature[] = [];
+
 /** Renders, and so reaches the engine, only when its own features or layers change. */
-export const EngineOverlay = memo(function EngineOverlay({
-  Source,
-  id,
-  level,
-  features,
-  layers,
-}: Props) {
-  const sourceId = `overlay-${id}`;
+const OverlaySource = memo(function OverlaySource({ Source, id, level, features, layers }: Props) {
   const data = useMemo(() => ({ type: 'FeatureCollection' as const, features }), [features]);
-  const styled = useMemo(() => overlayLayers(sourceId, layers), [sourceId, layers]);
-  return <Source id={sourceId} data={data} layers={styled} belowLayerId={ceilingId(level)} />;
+  const styled = useMemo(() => overlayLayers(id, layers), [id, layers]);
+  return <Source id={id} data={data} layers={styled} belowLayerId={ceilingId(level)} />;
+});
+
+function OverlayPart({ labels, features, layers, ...source }: Props & { labels: boolean }) {
+  const own = useMemo(
+    () => layers.filter(({ type }) => (type === 'label') === labels),
+    [layers, labels],
+  );
+  const drawn = useMemo(
+    () => features.filter((feature) => own.some((layer) => draws(layer, feature))),
+    [features, own],
+  );
+  if (own.length === 0) return null;
+  return <OverlaySource {...source} layers={own} features={drawn.length > 0 ? drawn : NOTHING} />;
+}
+
+/**
+ * Labels get a source of their own. An engine may hold back all of a source until its glyphs come,
+ * and a MOB marker must show on a phone that has never had them.
+ */
+export const EngineOverlay = memo(function EngineOverlay({ id, ...overlay }: Props) {
+  return (
+    <>
+      <OverlayPart {...overlay} id={`overlay-${id}`} labels={false} />
+      <OverlayPart {...overlay} id={`overlay-${id}-labels`} labels />
+    </>
+  );
 });

@@ -28,6 +28,9 @@ import { useChartCamera, type CameraListeners } from './useChartCamera';
 import { useChartEngine } from './useChartEngine';
 import { useChartPalette } from './useChartPalette';
 
+/** A tap reaches far enough around it to make even this mark as large as any other control. */
+const SMALLEST_MARK_PX = 14;
+
 export interface ChartProps extends CameraListeners {
   /** For screen readers. */
   label: string;
@@ -75,7 +78,9 @@ export function SizedChart(props: ChartProps & { size: Size }) {
   async function press(pixel: Point): Promise<void> {
     const touched = fromScreen(currentView(), pixel);
     const drawn = engine?.tiles.seamarks
-      ? await surface.current?.featuresAt(pixel, target / 4, MARK_LAYER_IDS).catch(() => [])
+      ? await surface.current
+          ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
+          .catch(() => [])
       : [];
     props.onPress?.(pickAt(touched, drawn ?? []));
   }

@@ -45,20 +45,24 @@ export function useChartCamera(
     return watch.current.stop;
   }, [first]);
 
-  const onMove = useCallback((to: Camera, byHand: boolean) => watch.current?.moved(to, byHand), []);
+  // An engine that is still starting reports a camera of its own, at 0°, 0°.
+  const onMove = useCallback(
+    (to: Camera, byHand: boolean) => void (surface && watch.current?.moved(to, byHand)),
+    [surface],
+  );
   const currentView = () => ({ ...(watch.current?.camera() ?? first), ...size });
 
   function moveSheet(to: Camera, byHand: boolean): void {
-    onMove(to, byHand);
+    watch.current?.moved(to, byHand);
     watch.current?.report();
   }
 
   const goToWanted = useEffectEvent(() => {
     const from = currentView();
-    if (watch.current?.isInHand()) return;
-    if (!surface) return moveSheet(wanted, false);
     // Even a move to the same place would end a drag in which the finger has paused.
-    if (!isSameCamera(from, wanted)) surface.current?.moveTo(wanted, glideMs(from, wanted));
+    if (watch.current?.isInHand() || isSameCamera(from, wanted)) return;
+    if (surface) surface.current?.moveTo(wanted, glideMs(from, wanted));
+    else moveSheet(wanted, false);
   });
   const takeOverFromSheet = useEffectEvent(() => surface?.current?.moveTo(currentView(), 0));
   useEffect(() => void takeOverFromSheet(), [surface]);

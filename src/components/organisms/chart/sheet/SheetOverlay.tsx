@@ -6,7 +6,7 @@ import { lonNear } from '../../../../domain/chart/bounds';
 import { project, type Viewport } from '../../../../domain/chart/camera';
 import type { Point } from '../../../../domain/chart/mercator';
 import {
-  shapesOf,
+  draws,
   type Overlay,
   type OverlayLayer,
   type PerFeature,
@@ -106,9 +106,6 @@ function drawFeature(layer: OverlayLayer, { geometry, properties }: Feature, vie
     );
   });
 }
-
-const draws = (layer: OverlayLayer, { geometry, properties }: Feature): boolean =>
-  (!layer.role || layer.role === properties?.role) && shapesOf(layer).includes(geometry.type);
 
 type Props = Pick<Overlay, 'features' | 'layers'> & { view: Viewport };
 

@@ -1,0 +1,110 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { convertSeamarks } from '../../../scripts/seamarks/convert';
+import recipe from '../../../scripts/seamarks/recipe.json';
+import { createFeatureSplitter } from '../../../scripts/seamarks/splitFeatures';
+import { BODIES, seamarkSchema, SIGNS } from '../../../src/domain/seamarks/seamark';
+import { SEAMARK_TILESET } from '../../../src/domain/seamarks/tileset';
+
+const feature = (properties, type = 'Point') => ({
+  type: 'Feature',
+  bbox: [10, 55, 10, 55],
+  geometry: { type, coordinates: [10, 55] },
+  properties,
+});
+const NAME = 'Æbelø "N" }] \\ ⚓';
+const FEATURES = [
+  feature({ 'seamark:type': 'rock', name: NAME }),
+  feature({ amenity: 'pub' }),
+  feature({ 'seamark:type': 'cable_submarine' }, 'LineString'),
+  feature({ 'seamark:type': 'platform' }),
+];
+const collection = { type: 'FeatureCollection', bbox: [0, 0, 20, 60], features: FEATURES, crs: {} };
+const COMPACT = JSON.stringify(collection);
+
+let folder;
+const path = (name) => join(folder, name);
+const written = () =>
+  readFileSync(path('out'), 'utf8')
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line).properties);
+
+function convert(content) {
+  writeFileSync(path('in'), content);
+  return convertSeamarks(path('in'), path('out'));
+}
+
+beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'seamarks-'))));
+afterEach(() => rmSync(folder, { recursive: true }));
+
+test.each([
+  ['on one line', COMPACT],
+  [
+    'as Windows saves it',
+    `\uFEFF${JSON.stringify(collection, null, '\t').replaceAll('\n', '\r\n')}`,
+  ],
+  ['one feature a line', FEATURES.map((it) => `${JSON.stringify(it)}\n\n`).join('')],
+  ['as a GeoJSON text sequence', FEATURES.map((it) => `\x1e${JSON.stringify(it)}\n`).join('')],
+])('an extract %s converts, and the report says what was skipped and why', async (_, text) => {
+  expect((await convert(text)).split('\n').map((line) => line.trim())).toEqual([
+    'Converted: 2',
+    '1  rock',
+    '1  platform (plain symbol)',
+    'Skipped: 2',
+    '1  no seamark:type tag; first at feature 2',
+    '1  cable_submarine: a line or zone, which one symbol would misplace; first at feature 3',
+  ]);
+  expect(written()).toMatchObject([{ name: NAME, symbol: 'rock' }, { symbol: 'plain' }]);
+});
+
+test('it makes no difference where the chunks end', () => {
+  for (let size = 1; size < 40; size += 1) {
+    const { push } = createFeatureSplitter();
+    expect(COMPACT.match(new RegExp(`.{1,${size}}`, 'g')).flatMap(push)).toEqual(FEATURES);
+  }
+});
+
+test.each([
+  [/cut short on line 1/, COMPACT.slice(0, -40)],
+  [/osmium export/, '<?xml version="1.0"?><osm/>'],
+  [/line 3 is not valid JSON/, `{"features": [\n${JSON.stringify(FEATURES[0])},\n{"type": oops}]}`],
+  [/no sea marks[^]*export GeoJSON/, '{"version": 0.6, "elements": [{"type": "node"}]}'],
+  [/no sea marks/, ''],
+  [/utf-8/, Buffer.from(`\uFEFF${COMPACT}`, 'utf16le')],
+])('a bad extract is refused with %s, and the earlier output stays', async (message, content) => {
+  writeFileSync(path('out'), 'earlier');
+  await expect(convert(content)).rejects.toThrow(message);
+  expect(readFileSync(path('out'), 'utf8')).toBe('earlier');
+  expect(readdirSync(folder).sort()).toEqual(['in', 'out']);
+});
+
+test('an endless object is refused, and the input is never overwritten', async () => {
+  await expect(convert(`{"note": "${'x'.repeat(17e6)}`)).rejects.toThrow('over 16 MB');
+  await expect(convertSeamarks(path('in'), path('in'))).rejects.toThrow('would overwrite');
+});
+
+test('the made-up marks cover every symbol', async () => {
+  expect(await convertSeamarks('dev/tiles/marks.geojson', path('out'))).toContain('Skipped: 0');
+  const symbols = written().map((properties) => seamarkSchema.parse(properties).symbol);
+  expect(new Set(symbols)).toEqual(new Set([...BODIES, ...SIGNS]));
+});
+
+test('the recipe makes the layer and zooms that the app reads', () => {
+  const { layer, minZoom, maxZoom } = SEAMARK_TILESET;
+  expect(recipe.layers).toEqual({
+    [layer]: expect.objectContaining({ minzoom: minZoom, maxzoom: maxZoom }),
+  });
+});
+
+test('a published tileset of the first version is still understood in full', () => {
+  const lines = readFileSync('test/fixtures/stored/v1/tilesets/seamarks.ldgeojson', 'utf8');
+  const marks = lines
+    .trimEnd()
+    .split('\n')
+    .map((line) => JSON.parse(line).properties);
+  expect(marks.map((properties) => seamarkSchema.parse(properties))).toEqual(marks);
+  expect(marks).toHaveLength(4);
+});

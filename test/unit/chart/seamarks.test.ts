@@ -1,0 +1,158 @@
+import { pointFeature } from '../../../src/domain/chart/features';
+import { seamarkFromOsm } from '../../../src/domain/seamarks/fromOsm';
+import { pickAt } from '../../../src/domain/seamarks/pick';
+import { detailLines, kindText } from '../../../src/screens/chart/markWords';
+
+/** `own` are the attributes of the mark's type; `others` are any more of its `seamark:` tags. */
+const osm = (
+  type,
+  own = {},
+  others = {},
+  geometry = { type: 'Point', coordinates: [-1.3, 50.77] },
+) => ({
+  type: 'Feature',
+  geometry,
+  properties: Object.fromEntries([
+    ['seamark:type', type],
+    ...Object.entries(own).map(([key, value]) => [`seamark:${type}:${key}`, value]),
+    ...Object.entries(others).map(([key, value]) => [`seamark:${key}`, value]),
+  ]),
+});
+const mark = (...parts) => seamarkFromOsm(osm(...parts)).feature.properties;
+const light = (tags, object = 'light') =>
+  Object.fromEntries(Object.entries(tags).map(([key, value]) => [`${object}:${key}`, value]));
+
+test.each([
+  ['A', 'port', 'red', 'can'],
+  ['A', 'starboard', 'green', 'coneUp'],
+  ['B', 'port', 'green', 'can'],
+  ['B', 'starboard', 'red', 'coneUp'],
+])('in region %s a %s-hand pillar is %s and shows a %s', (_, category, colour, topmark) => {
+  expect(mark('buoy_lateral', { category, colour, shape: 'pillar' })).toMatchObject({
+    symbol: 'pillar',
+    colour,
+    topmark,
+    topmarkColour: colour,
+  });
+});
+
+test('a can needs no topmark, and a lateral colour that is not mapped is never guessed', () => {
+  const can = mark('buoy_lateral', { category: 'port', shape: 'can' });
+  expect(can).toMatchObject({ symbol: 'can', colour: 'grey', topmark: undefined });
+});
+
+test('where the main channel is to starboard, the junction mark is a banded port-hand one', () => {
+  const junction = mark('buoy_lateral', {
+    category: 'preferred_channel_starboard',
+    colour: 'green;red;green',
+  });
+  expect(junction).toMatchObject({
+    colour: 'green',
+    secondColour: 'red',
+    pattern: 'band',
+    topmark: 'can',
+  });
+  expect(kindText(junction)).toBe('Junction buoy, main channel to starboard');
+});
+
+test.each([
+  ['buoy_cardinal', 'north', 'north', 'black yellow foot', 'North cardinal buoy'],
+  ['buoy_cardinal', 'east', 'east', 'black yellow band', 'East cardinal buoy'],
+  ['beacon_cardinal', 'south', 'south', 'yellow black foot', 'South cardinal beacon'],
+  ['buoy_cardinal', 'west', 'west', 'yellow black band', 'West cardinal buoy'],
+  ['beacon_isolated_danger', '', 'twoSpheres', 'black red band', 'Isolated danger beacon'],
+  ['buoy_safe_water', '', 'sphere', 'red white stripe', 'Safe water buoy'],
+])('a bare %s %s has its IALA topmark and colours', (type, category, topmark, paint, words) => {
+  const bare = mark(type, { category });
+  expect(bare.topmark).toBe(topmark);
+  expect(`${bare.colour} ${bare.secondColour} ${bare.pattern}`).toBe(paint);
+  expect(kindText(bare)).toBe(words);
+});
+
+test.each([
+  ['light_major', {}, 'majorLight', 'Major light'],
+  ['light_vessel', {}, 'float', 'Light vessel'],
+  ['wreck', {}, 'dangerousWreck', 'Wreck'],
+  ['wreck', { category: 'non-dangerous' }, 'wreck', 'Wreck'],
+  ['wreck', { category: 'hull_showing' }, 'visibleWreck', 'Wreck, showing at low water'],
+  ['rock', {}, 'rock', 'Rock'],
+  ['rock', { water_level: 'awash' }, 'rockAwash', 'Rock awash'],
+  ['rock', { water_level: 'covers' }, 'dryingRock', 'Rock, showing at low water'],
+  ['mooring', { category: 'buoy' }, 'mooringBuoy', 'Mooring buoy'],
+  ['mooring', { category: 'dolphin' }, 'mooringPost', 'Mooring'],
+  ['anchorage', {}, 'anchorage', 'Anchorage'],
+  ['pilot_boarding', {}, 'plain', 'Pilot boarding'],
+  ['constructor', { category: '__proto__' }, 'plain', 'Constructor'],
+])('%s %j is drawn as %s', (type, own, symbol, words) => {
+  expect(mark(type, own).symbol).toBe(symbol);
+  expect(kindText(mark(type, own))).toBe(words);
+});
+
+test.each([
+  ['Fl(2) R 6s', 'red', { character: 'Fl', group: '2', colour: 'red', period: '6.0' }],
+  ['Fl G 2.5s', 'green', { character: ' Fl ', group: '1', colour: 'Green', period: '2,5 s' }],
+  ['Fl(2+1) G 6s', 'green', { character: 'Fl', group: '(2+1)', colour: 'green', period: 6 }],
+  ['Q(6)+LFl 15s', 'yellow', { character: 'Q+LFl', group: '6', colour: 'white', period: '15' }],
+  ['Mo(A) 8s', 'yellow', { character: 'Mo(A)', group: 'A', colour: 'white', period: '8' }],
+  ['2F R', 'red', { character: 'F', multiple: '2', colour: 'red' }],
+  ['Al.Fl WR 10s', 'mixed', { character: 'Al.Fl', colour: 'red; white', period: '10' }],
+])('the light %s', (character, flare, tags) => {
+  expect(mark('light_minor', {}, light(tags))).toMatchObject({ light: character, flare });
+});
+
+test('the sectors of a light make one character, and the card lists their limits', () => {
+  const sector = (number, colour, start, end, range) =>
+    light(
+      { character: 'Oc', period: 6, colour, sector_start: start, sector_end: end, range },
+      `light:${number}`,
+    );
+  const sectored = mark(
+    'landmark',
+    {},
+    {
+      ...sector(1, 'green', 350, 5.5, 12),
+      ...sector(2, 'white', 5.5, 20, 16),
+      ...sector(3, 'red', 20, 90, 12),
+    },
+  );
+  expect(sectored).toMatchObject({ kind: 'light', light: 'Oc WRG 6s', minZoom: 6 });
+  expect(detailLines(sectored)).toEqual([
+    'Visible 16 nm',
+    'Sectors, true from seaward: G 350°–005.5°, W 005.5°–020°, R 020°–090°',
+  ]);
+});
+
+test('an anchorage mapped as an area becomes its middle, also across 180°', () => {
+  const ring = [
+    [179, -17],
+    [-178, -17],
+    [-178, -16],
+    [179, -17],
+  ];
+  const { feature } = seamarkFromOsm(
+    osm('anchorage', {}, {}, { type: 'MultiPolygon', coordinates: [[ring]] }),
+  );
+  expect(feature.geometry).toEqual({ type: 'Point', coordinates: [-179.5, -16.5] });
+});
+
+test.each([
+  ['notAFeature', null],
+  ['notASeamark', { type: 'Feature', properties: null }],
+  ['lineOrZone', osm('cable_submarine', {}, {}, { type: 'LineString', coordinates: [] })],
+  ['lineOrZone', osm('restricted_area', {}, {}, { type: 'Polygon', coordinates: [] })],
+  ['badPosition', osm('rock', {}, {}, null)],
+  ['badPosition', osm('rock', {}, {}, { type: 'Point', coordinates: [37.8, -122.4] })],
+])('it skips with the reason %s', (skipped, feature) => {
+  expect(seamarkFromOsm(feature)).toMatchObject({ skipped });
+});
+
+test('a finger over two marks picks the nearer, and over none picks the place', () => {
+  const touched = { lat: 50, lon: 179.9999 };
+  const drawn = (name, lon) => pointFeature({ lat: 50, lon }, mark('rock', {}, { name }));
+  const pick = pickAt(touched, [drawn('Far', 179.999), drawn('Near', 180.0001)]);
+  expect(pick).toMatchObject({
+    mark: { name: 'Near' },
+    position: { lon: expect.closeTo(-179.9999, 6) },
+  });
+  expect(pickAt(touched, [pointFeature(touched)])).toEqual({ position: touched, mark: null });
+});
