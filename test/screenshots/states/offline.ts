@@ -1,0 +1,71 @@
+import type { Device } from '../../e2e/support';
+import { chartDrawn, chartRecord } from '../../e2e/support/chart';
+import { cacheStatus, lookAt, stallHarbourPacks, viewSaved } from '../../e2e/support/offline';
+import type { ScreenState } from '../catalogue';
+
+const onChart = (zoom = 12, set = {}) => ({
+  options: { path: '/chart', records: chartRecord({ zoom }), set },
+  async settle(device: Device) {
+    await device.advance(1);
+    await chartDrawn(device);
+  },
+});
+
+async function keepArea(device: Device, until = /Saved today/) {
+  await viewSaved(device);
+  await cacheStatus(device).click();
+  await device.press('Keep this area');
+  await device.page.getByText(until).waitFor();
+}
+
+const inSettings = (name: string, button?: string | RegExp): ScreenState => ({
+  name,
+  options: onChart().options,
+  async reach(device) {
+    await keepArea(device);
+    await device.press('Done');
+    await device.press('Settings');
+    if (button) await device.press(button);
+  },
+  settle: showSection,
+});
+
+const showSection = ({ page }: Device) =>
+  page.getByText('Chart cache', { exact: true }).evaluate((title) => title.scrollIntoView());
+
+export const states: ScreenState[] = [
+  {
+    name: 'partly saved',
+    ...onChart(),
+    async reach(device) {
+      await viewSaved(device);
+      await device.set({ connected: false });
+      await lookAt(device, { lat: 37.81, lon: -122.51 }, 12);
+    },
+  },
+  {
+    name: 'keep this area',
+    ...onChart(),
+    reach: (device) => viewSaved(device).then(() => cacheStatus(device).click()),
+  },
+  {
+    name: 'downloading',
+    ...onChart(),
+    reach: (device) => stallHarbourPacks(device).then(() => keepArea(device, /Downloading: [1-9]/)),
+  },
+  { name: 'too large', ...onChart(5), reach: (device) => cacheStatus(device).click() },
+  {
+    name: 'token refused',
+    ...onChart(12, { chartToken: 'refused' }),
+    async reach(device) {
+      await cacheStatus(device).click();
+      await device.press('Keep this area');
+    },
+  },
+  { name: 'settings empty', options: { path: '/settings' }, settle: showSection },
+  inSettings('settings'),
+  inSettings('limit', /^Cache limit/),
+  inSettings('clear', 'Clear cache'),
+  inSettings('rename', 'Rename Area 1'),
+  inSettings('remove', 'Remove Area 1'),
+];
