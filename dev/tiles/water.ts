@@ -5,9 +5,9 @@ import type { Feature, FeatureCollection, MultiPolygon, Position } from 'geojson
 import clipping, { type Pair, type Polygon } from 'polygon-clipping';
 import { feature } from 'topojson-client';
 
-import { lonNear } from '../../src/domain/chart/bounds';
+import { lonNear, type Bounds } from '../../src/domain/chart/bounds';
 
-const rectangle = (west: number, south: number, east: number, north: number): Polygon => [
+const rectangle = ({ west, south, east, north }: Bounds): Polygon => [
   [
     [west, south],
     [east, south],
@@ -17,9 +17,13 @@ const rectangle = (west: number, south: number, east: number, north: number): Po
 ];
 
 /** It stops short of Antarctica, whose coast rings the pole and so is no polygon on a flat map. */
-const SOUTHERN_LIMIT = -60;
-const OCEANS = rectangle(-180, SOUTHERN_LIMIT, 180, 85);
-const BAY_BOX = rectangle(-122.75, 37.4, -121.95, 38.2);
+const OCEANS = { west: -180, south: -60, east: 180, north: 85 };
+const BAY = { west: -122.75, south: 37.4, east: -121.95, north: 38.2 };
+
+const entersBay = ([coast = []]: Polygon) =>
+  coast.some(
+    ([lon, lat]) => lon > BAY.west && lon < BAY.east && lat > BAY.south && lat < BAY.north,
+  );
 
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
@@ -39,7 +43,7 @@ function worldLand(): Polygon[] {
   return land.features
     .flatMap(({ geometry }) => geometry.coordinates)
     .flatMap(([coast = []]) => {
-      if (coast.every(([, lat = 0]) => lat < SOUTHERN_LIMIT)) return [];
+      if (coast.every(([, lat = 0]) => lat < OCEANS.south)) return [];
       const meets180 = coast.some(([lon = 0]) => Math.abs(lon) > 179);
       return (meets180 ? [-360, 0, 360] : [0]).map((shiftDeg) => [unwrap(coast, shiftDeg)]);
     });
@@ -48,8 +52,10 @@ function worldLand(): Polygon[] {
 /** The sea: a detailed coast round San Francisco Bay, and a rough one for the rest of the world. */
 export function waterFeatures(): Feature[] {
   const bayLand = readJson(path.join(__dirname, '../coast/sf-bay-land.geojson')).coordinates;
-  const beyondBay = clipping.difference(OCEANS, BAY_BOX, worldLand());
-  return [...beyondBay, ...clipping.difference(BAY_BOX, bayLand)].map((coordinates) => ({
+  const roughLand = worldLand().flatMap((land) =>
+    entersBay(land) ? clipping.difference(land, rectangle(BAY)) : [land],
+  );
+  return clipping.difference(rectangle(OCEANS), roughLand, bayLand).map((coordinates) => ({
     type: 'Feature',
     properties: {},
     geometry: { type: 'Polygon', coordinates },

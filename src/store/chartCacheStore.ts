@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Cell } from '../domain/chartCache/cells';
+import type { Cell, ViewedArea } from '../domain/chartCache/cells';
 import type { Ledger } from '../domain/chartCache/ledger';
 import type { ChartReach } from '../ports/packs';
 
@@ -11,6 +11,8 @@ interface ChartCacheState extends Ledger {
   crowdedOut: Cell[];
   /** Downloads fail although the server answers. */
   failing: boolean;
+  /** The view that the user is being offered to keep. It holds still while the chart moves on. */
+  offered: ViewedArea | null;
 }
 
 /** The service keeps the ledger's fields in a file. */
@@ -22,6 +24,7 @@ export const createChartCacheStore = () =>
     reach: 'unknown',
     crowdedOut: [],
     failing: false,
+    offered: null,
   }));
 
 /** Why only saved areas can be drawn, if that is so. */

@@ -3,7 +3,13 @@ import { expect, test, type Device } from './support';
 import { chartDrawn, chartRecord, drawnBy, onChart } from './support/chart';
 import { cacheStatus, lookAt, stallHarbourPacks, viewSaved } from './support/offline';
 
-const ON_CHART = { path: '/chart', calm: true, records: chartRecord({ pannedTo: { lat: 37.83, lon: -122.44 } }) };
+const ON_CHART = {
+  path: '/chart',
+  calm: true,
+  records: chartRecord({ pannedTo: { lat: 37.83, lon: -122.44 } }),
+};
+
+const ALCATRAZ = { lat: 37.8267, lon: -122.4228 };
 
 const badge = ({ page }: Device) => page.getByText('Offline', { exact: true });
 
@@ -23,7 +29,10 @@ async function coldStart(device: Device) {
   await chartDrawn(device);
 }
 
-test('acceptance 9: an area viewed online draws with its sea marks in airplane mode', async ({ openDevice, expectedMessages }) => {
+test('acceptance 9: an area viewed online draws with its sea marks in airplane mode', async ({
+  openDevice,
+  expectedMessages,
+}) => {
   const device = await openDevice(ON_CHART);
   const { mouse } = device.page;
   await chartDrawn(device);
@@ -51,13 +60,20 @@ test('acceptance 9: an area viewed online draws with its sea marks in airplane m
     expect(await drawnBy(device, 'blank')).toEqual([]);
   }
 
+  await lookAt(device, ALCATRAZ, 16);
+  await expect.poll(() => onChart(device, ({ map }) => map.getZoom())).toBe(16);
+  await coldStart(device);
+  await expect.poll(() => drawnBy(device, 'coast')).not.toEqual([]);
+
   await lookAt(device, { lat: 37.68, lon: -122.3 });
   await expect.poll(() => drawnBy(device, 'blank')).not.toEqual([]);
   await expect.poll(() => drawnBy(device, 'water')).toEqual([]);
   await expect(cacheStatus(device)).toHaveAccessibleName(/This view is not saved/);
 });
 
-test('a kept area is cancelled, resumed, outlives Clear cache and draws offline at harbour zoom', async ({ openDevice }) => {
+test('a kept area is cancelled, resumed, outlives Clear cache and draws offline at harbour zoom', async ({
+  openDevice,
+}) => {
   const device = await openDevice(ON_CHART);
   const { page } = device;
   await viewSaved(device);
@@ -78,7 +94,7 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   await device.press('Clear cache');
   await device.press('Clear');
   await device.press('Done');
-  await lookAt(device, { lat: 37.8267, lon: -122.4228 }, 16);
+  await lookAt(device, ALCATRAZ, 16);
   await viewSaved(device);
   expect(await drawnBy(device, 'coast')).not.toEqual([]);
   expect(await drawnBy(device, 'blank')).toEqual([]);
@@ -89,7 +105,10 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   await expect(page.getByText('0 tiles · 0 MB', { exact: true })).toBeVisible();
 });
 
-test('a refused token gives the badge and a toast, and MOB still works', async ({ openDevice, expectedMessages }) => {
+test('a refused token gives the badge and a toast, and MOB still works', async ({
+  openDevice,
+  expectedMessages,
+}) => {
   expectedMessages.push(/Unable to load glyph range/);
   const device = await openDevice({ ...ON_CHART, set: { chartToken: 'refused' } });
   await expect(device.page.getByText(/Mapbox refused/)).toBeVisible();

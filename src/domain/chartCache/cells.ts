@@ -53,6 +53,10 @@ export function tilesPerCell(band: Band): number {
 export const bandAt = (zoom: number): Band | null =>
   ALL_BANDS.findLast((band) => zoom >= BANDS[band].minZoom) ?? null;
 
+/** The least that draws a zoom. Coastal tiles hold every sea mark, and enlarge well for a harbour. */
+export const bandNeededAt = (zoom: number): Band =>
+  zoom >= BANDS.coastal.minZoom ? 'coastal' : 'passage';
+
 function gridUnder(bounds: Bounds, band: Band) {
   const size = 2 ** BANDS[band].gridZoom;
   const { west, south, east, north } = wrapBounds(bounds);

@@ -1,6 +1,6 @@
 import type { Bounds } from '../../domain/chart/bounds';
 import {
-  bandAt,
+  bandNeededAt,
   boundsOfCell,
   cellsOfView,
   cellsTouching,
@@ -98,9 +98,7 @@ export function createChartCache(core: Core) {
 
     /** Where a view can be drawn with no network. */
     savedBounds: (view: ViewedArea): Bounds[] =>
-      cellsTouching(view, bandAt(view.zoom) ?? 'passage', savedCells(getState().packs)).map(
-        boundsOfCell,
-      ),
+      cellsTouching(view, bandNeededAt(view.zoom), savedCells(getState().packs)).map(boundsOfCell),
 
     ...createPinning(core, locker, refit),
 

@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { wrapBounds, type Bounds } from '../../domain/chart/bounds';
+import type { ViewedArea } from '../../domain/chartCache/cells';
 import type { Pin } from '../../domain/chartCache/ledger';
 import { estimatePin, type PinEstimate } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
@@ -9,7 +10,7 @@ import type { Locker } from './locker';
 
 /** What the user can do with kept areas. */
 export function createPinning({ stores }: Base, locker: Locker, setPins: (pins: Pin[]) => void) {
-  const { getState } = stores.chartCache;
+  const { getState, setState } = stores.chartCache;
 
   function freeName(number = 1): string {
     const name = t('offline.pins.name', { number });
@@ -20,6 +21,7 @@ export function createPinning({ stores }: Base, locker: Locker, setPins: (pins: 
     setPins(getState().pins.map((pin) => (pin.id === id ? { ...pin, ...changes } : pin)));
 
   return {
+    offerArea: (offered: ViewedArea | null) => setState({ offered }),
     /** Pins an area unless its estimate, which this gives, holds a refusal. */
     keepArea(bounds: Bounds): PinEstimate {
       const estimate = estimatePin(getState(), bounds, locker.limitBytes());

@@ -1,7 +1,8 @@
 import { expect, type Device } from '.';
 import { chartDrawn } from './chart';
 
-export const cacheStatus = ({ page }: Device) => page.getByRole('button', { name: /Offline charts$/ });
+export const cacheStatus = ({ page }: Device) =>
+  page.getByRole('button', { name: /Offline charts$/ });
 
 /** Lets the app note the chart's view, and waits until that is saved. */
 export async function viewSaved(device: Device) {

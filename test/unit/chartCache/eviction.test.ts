@@ -12,6 +12,7 @@ test('each viewed area is saved once, and counted', async () => {
   expect(rig.server.downloads).toEqual([A, B]);
   expect(totalsOf(rig.state('chartCache').packs)).toEqual({ cells: 2, tiles: 170, sizeBytes: 2e6 });
   expect(rig.services.chartCache.savedBounds(viewOf(B))).toEqual([boundsOfCell(B)]);
+  expect(rig.services.chartCache.savedBounds(viewOf(B, 17))).toEqual([boundsOfCell(B)]);
   expect(rig.services.chartCache.savedBounds(viewOf(C))).toEqual([]);
   expect(rig.services.chartCache.savedBounds(viewOf(B, 8))).toEqual([]);
 });

@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Glyph } from '../../../components/atoms/Glyph';
 import { Touch } from '../../../components/atoms/Touch';
 import { Words } from '../../../components/atoms/Words';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
+import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { makeStyles, radius, space } from '../../../theme';
@@ -15,20 +16,15 @@ import { useViewState, VIEW_LOOKS } from './useViewState';
 /** The count and size of the saved tiles, and whether this view is among them. */
 export function CacheStatus({ view }: { view: ViewedArea }) {
   const styles = useStyles();
+  const { chartCache } = useApp().services;
   const packs = useAppStore('chartCache', (cache) => cache.packs);
   const totals = useMemo(() => showTotals(packs), [packs]);
   const state = useViewState(view);
-  // The sheet holds on to its view, since the chart behind it may be following the boat.
-  const [opened, setOpened] = useState<ViewedArea | null>(null);
-  const sheet = useMemo(
-    () => opened && <OfflineSheet view={opened} onClose={() => setOpened(null)} />,
-    [opened],
-  );
   return (
     <>
       <Touch
         aria-label={t('offline.statusLabel', { ...totals, state: t(`offline.view.${state}`) })}
-        onPress={() => setOpened(view)}
+        onPress={() => chartCache.offerArea(view)}
         style={styles.card}
       >
         <Glyph name={VIEW_LOOKS[state].icon} color={VIEW_LOOKS[state].tone} />
@@ -41,7 +37,7 @@ export function CacheStatus({ view }: { view: ViewedArea }) {
           </Words>
         </View>
       </Touch>
-      {sheet}
+      <OfflineSheet />
     </>
   );
 }

@@ -1,8 +1,10 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
 import { Button } from '../../../components/atoms/Button';
+import { Words } from '../../../components/atoms/Words';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
-import { Group } from '../../../components/molecules/Group';
-import { GroupRow } from '../../../components/molecules/GroupRow';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
 import { cellsToKeep, estimatePin, pinnedCells } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
@@ -14,59 +16,68 @@ import { KeptAreas } from './KeptAreas';
 import { useLedger } from './useLedger';
 import { useViewState, VIEW_LOOKS } from './useViewState';
 
-function ViewNote({ view }: { view: ViewedArea }) {
+/** Says why a view is not saved; or, when `inFull`, how far its being saved goes. */
+function ViewNote({ view, inFull }: { view: ViewedArea; inFull: boolean }) {
   const state = useViewState(view);
-  const body = useAppStore('chartCache', (cache) => {
+  const trouble = useAppStore('chartCache', (cache) => {
     const reach = outOfReach(cache);
     if (reach) return t(`offline.reach.${reach}`);
-    if (state !== 'unsaved') return t('offline.view.savedHint');
+    if (state !== 'unsaved') return null;
     return t(cache.failing ? 'offline.saveFailed' : 'offline.view.noRoom');
   });
+  if (!trouble && !inFull) return null;
+  const body = trouble ?? t('offline.view.savedHint');
   return <Callout {...VIEW_LOOKS[state]} title={t(`offline.view.${state}`)} body={body} />;
 }
 
-/** Says whether the view is saved, offers to keep it, and lists the kept areas. */
-export function OfflineSheet({ view, onClose }: { view: ViewedArea; onClose: () => void }) {
+function AreaOffer({ view }: { view: ViewedArea }) {
   const { chartCache } = useApp().services;
   const { packs, pins, limitBytes } = useLedger();
   const { sizeBytes, refusal } = estimatePin({ packs, pins }, view, limitBytes);
   const pinned = pinnedCells(pins);
   const kept = refusal !== 'tooWide' && cellsToKeep(view).every((cell) => pinned.has(cell));
+  const canKeep = !kept && !refusal;
   const figures = {
     size: sizeText(sizeBytes),
     limit: sizeText(limitBytes),
     extent: extentText(view),
   };
 
-  const action =
-    kept || refusal ? (
-      <Button grow label={t('common.done')} onPress={onClose} />
-    ) : (
-      <Button
-        grow
-        kind="primary"
-        icon="pin-outline"
-        label={t('offline.keep.action')}
-        onPress={() => chartCache.keepArea(view)}
-      />
-    );
+  const onClose = () => chartCache.offerArea(null);
+  const action = !canKeep ? (
+    <Button grow label={t('common.done')} onPress={onClose} />
+  ) : (
+    <Button
+      grow
+      kind="primary"
+      icon="pin-outline"
+      label={t('offline.keep.action')}
+      onPress={() => chartCache.keepArea(view)}
+    />
+  );
 
   return (
     <Sheet title={t('offline.title')} onClose={onClose} actions={action}>
-      {kept ? (
-        <KeptAreas />
-      ) : refusal ? (
+      <ViewNote view={view} inFull={canKeep} />
+      {!kept && refusal && (
         <Callout
           title={t('offline.keep.tooLarge', figures)}
           body={t(`offline.keep.${refusal}`, figures)}
         />
-      ) : (
-        <Group>
-          <GroupRow title={t('offline.keep.estimate', figures)} hint={t('offline.keep.offer')} />
-        </Group>
       )}
-      <ViewNote view={view} />
-      {!kept && pins.length > 0 && <KeptAreas />}
+      {canKeep && (
+        <View>
+          <Words kind="strong">{t('offline.keep.estimate', figures)}</Words>
+          <Words color="secondary">{t('offline.keep.offer')}</Words>
+        </View>
+      )}
+      {pins.length > 0 && <KeptAreas />}
     </Sheet>
   );
 }
+
+/** Offers to keep a view, and lists the kept areas. The cache status opens it. */
+export const OfflineSheet = memo(function OfflineSheet() {
+  const view = useAppStore('chartCache', (cache) => cache.offered);
+  return view && <AreaOffer view={view} />;
+});
