@@ -39,7 +39,8 @@ export function createJudge() {
       demand(ago('boatSiren') <= QUIET_S, 'GPS losses that did not ring');
     }
     if (begun === 'dragging') demand(ago('seenNearOrOutside') <= 10, 'false alarms aboard');
-    if (begun === 'no-fix') demand(ago('longBlind') <= 1, 'false alarms aboard');
+    // With its clock wrong, a phone cannot tell live fixes from cached ones until the third batch.
+    if (begun === 'no-fix') demand(ago('longBlind') <= 11, 'false alarms aboard');
     if (begun === 'warning') demand(ago('linkTrouble') <= 120, 'false alarms aboard');
   }
 
