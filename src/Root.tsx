@@ -12,7 +12,14 @@ import { buildOf, createTheme, type Frame } from './theme/theme';
 
 const SYSTEM_BARS = { day: 'dark', night: 'light', red: 'hidden' } as const;
 
-function Themed({ frame, children }: { frame?: Frame; children: ReactNode }) {
+interface Surroundings {
+  /** The space that the app is given, where that is not the whole window. */
+  frame?: Frame;
+  /** The size of text, where that is not the system's. */
+  fontScale?: number;
+}
+
+function Themed({ frame, fontScale, children }: Surroundings & { children: ReactNode }) {
   const { display } = useApp().adapters;
   const window = useWindowDimensions();
   const { width, height } = frame ?? window;
@@ -20,7 +27,11 @@ function Themed({ frame, children }: { frame?: Frame; children: ReactNode }) {
   const name = useThemeName();
   const build = buildOf(size);
   const glove = useAppStore('settings', (settings) => settings.gloveMode);
-  const theme = useMemo(() => createTheme(name, build, glove), [name, build, glove]);
+  const textSize = fontScale ?? window.fontScale;
+  const theme = useMemo(
+    () => createTheme(name, build, glove, textSize),
+    [name, build, glove, textSize],
+  );
   useEffect(
     () => display.setSystemBars(SYSTEM_BARS[theme.name], theme.colors.background),
     [display, theme],
@@ -32,20 +43,14 @@ function Themed({ frame, children }: { frame?: Frame; children: ReactNode }) {
   );
 }
 
-interface Props {
-  app: App;
-  /** The space that the app is given, where that is not the whole window. */
-  frame?: Frame;
-}
-
 /** The whole user interface. It draws nothing until the stored theme is known. */
-export function Root({ app, frame }: Props) {
+export function Root({ app, ...surroundings }: Surroundings & { app: App }) {
   const [ready, setReady] = useState<App | null>(null);
   useEffect(() => void app.ready.then(() => setReady(app)), [app]);
   if (ready !== app) return null;
   return (
     <AppContext value={app}>
-      <Themed frame={frame}>
+      <Themed {...surroundings}>
         <ExpoRoot context={routes} />
       </Themed>
     </AppContext>

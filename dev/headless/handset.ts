@@ -17,6 +17,8 @@ export interface Conditions {
   diskFull: boolean;
   /** Media volume, from 0 to 1. */
   volume: number;
+  /** The system's text size. */
+  fontScale: number;
   exactAlarms: boolean;
   batteryOptimised: boolean;
   chartToken: 'good' | 'refused' | 'missing';
@@ -45,6 +47,7 @@ const FAIR: Conditions = {
   battery: { pct: 86, charging: true },
   diskFull: false,
   volume: 1,
+  fontScale: 1,
   exactAlarms: true,
   batteryOptimised: false,
   chartToken: 'good',

@@ -13,7 +13,7 @@ export function buildOf({ width, height }: Frame): Build {
   return width > height ? 'sideways' : 'phone';
 }
 
-export function createTheme(name: ThemeName, build: Build, glove: boolean) {
+export function createTheme(name: ThemeName, build: Build, glove: boolean, systemFontScale = 1) {
   const tablet = build === 'tablet';
   const sideways = build === 'sideways';
   const target = glove ? 64 : tablet ? 56 : 44;
@@ -29,6 +29,8 @@ export function createTheme(name: ThemeName, build: Build, glove: boolean) {
     target,
     /** Multiplies text and icon sizes. */
     scale: tablet ? 1.25 : 1,
+    /** The system's text size, from 1 to 2, which `Words` applies on top of `scale`. */
+    fontScale: Math.max(1, Math.min(2, systemFontScale)),
     tabBarHeight: sideways ? target : Math.max(target, 52),
     mobSize,
     /** The side of the square at a screen's bottom right that belongs to the MOB button. */

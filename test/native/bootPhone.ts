@@ -37,7 +37,7 @@ export async function setAppState(state) {
 
 /** Once a test file, on fake timers. Nothing is mounted: render `Phone` for a screen. */
 export async function bootPhone(appState = 'active') {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   AppState.currentState = appState;
   AppState.addEventListener = (_event, listener) => {
     listeners.add(listener);

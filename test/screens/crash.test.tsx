@@ -16,7 +16,7 @@ jest.mock('../../src/widgets/SogWidget', () => ({
 test('a crash in one screen leaves MOB working, and the screen can be tried again', async () => {
   const rig = await startRig();
   await rig.sail(1);
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   jest.spyOn(console, 'error').mockImplementation(() => {});
   render(<Root app={rig.app} />);
   await screen.findByText('This screen stopped working');

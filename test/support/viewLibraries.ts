@@ -9,6 +9,9 @@ jest.mock('../../src/routes', () => ({
 // On a phone the build embeds the app's configuration.
 jest.mock('expo-constants', () => {
   const library = jest.requireActual('expo-constants');
-  const expoConfig = { scheme: 'lubberline', extra: {} };
-  return { ...library, __esModule: true, default: { ...library.default, expoConfig } };
+  const embedded = {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'lubberline', extra: {} },
+  };
+  return { ...library, __esModule: true, default: { ...library.default, ...embedded } };
 });

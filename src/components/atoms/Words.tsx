@@ -1,4 +1,4 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
@@ -10,16 +10,36 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-/** All text in the app. */
-export function Words({ kind = 'body', color, center, style, ...text }: Props) {
+function enlarged(style: StyleProp<TextStyle>, times: number): TextStyle {
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  return { fontSize: fontSize && fontSize * times, lineHeight: lineHeight && lineHeight * times };
+}
+
+/** All text in the app. It grows with the system's text size, but never shrinks with it. */
+export function Words({
+  kind = 'body',
+  color,
+  center,
+  style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  ...text
+}: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const role = color ?? (kind === 'label' || kind === 'caption' ? 'secondary' : 'text');
+  const times = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
   return (
     <Text
-      maxFontSizeMultiplier={2}
       {...text}
-      style={[styles[kind], { color: colors[role] }, center && { textAlign: 'center' }, style]}
+      allowFontScaling={false}
+      style={[
+        styles[kind],
+        { color: colors[role] },
+        center && { textAlign: 'center' },
+        style,
+        times > 1 && enlarged([styles[kind], style], times),
+      ]}
     />
   );
 }

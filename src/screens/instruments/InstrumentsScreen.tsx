@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Callout } from '../../components/molecules/Callout';
@@ -26,9 +26,8 @@ const NEEDED = {
 export function InstrumentsScreen() {
   const styles = useStyles();
   const { permissions } = useApp().services;
-  const { target, tabBarHeight, scale } = useTheme();
+  const { target, tabBarHeight, scale, fontScale } = useTheme();
   const { width, height } = useFrame();
-  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const remedy = useLocationRemedy();
   const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
@@ -39,7 +38,7 @@ export function InstrumentsScreen() {
   const needed = NEEDED[wide ? 'wide' : 'upright'];
   // Upright, the strip of chips may come at any time.
   const bars = insets.top + target * (wide ? 1 : 2) + tabBarHeight + insets.bottom + space.sm;
-  const room = (height - bars) / (scale * Math.max(1, fontScale));
+  const room = (height - bars) / (scale * fontScale);
   const scrolls = room < needed.beside || remedy !== null || approximate;
 
   return (
