@@ -1,4 +1,5 @@
 import type { Forecast, ForecastSource } from '../../server/weather/source';
+import { wrap180 } from '../../src/domain/angles';
 import { byQuantity, hasCoverage, HOUR_MS } from '../../src/domain/weather/frame';
 import { madeUpWeather } from './madeUpWeather';
 
@@ -19,7 +20,9 @@ export function madeUpRun(): Forecast {
       return Array.from({ length: STEPS }, (_, step) => firstMs + step * STEP_MS);
     },
     read({ lats, lons }, timeMs) {
-      const found = lats.flatMap((lat) => lons.map((lon) => madeUpWeather({ lat, lon }, timeMs)));
+      const found = lats.flatMap((lat) =>
+        lons.map((lon) => madeUpWeather({ lat, lon: wrap180(lon) }, timeMs)),
+      );
       const frame = byQuantity((each) => Float32Array.from(found, (here) => here?.[each] ?? NaN));
       return hasCoverage(frame) ? { frame, runMs: runMs ?? newestRunMs(timeMs) } : null;
     },

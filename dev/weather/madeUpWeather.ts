@@ -69,7 +69,7 @@ export function madeUpWeather(
     eastwardKn,
     northwardKn,
     gustKn: 2 + windKn * 1.25,
-    waveM: offshoreDeg < 0 ? null : exposure * (0.9 + 0.2 * cycle(hours, 48) + windKn ** 2 / 190),
+    waveM: offshoreDeg < 0 ? null : exposure * (0.9 + 0.2 * cycle(hours, 48) + windKn ** 1.5 / 48),
     tempC: 39 - 0.58 * lat + 2.5 * afternoon + 0.09 * northwardKn - 3 * goldenGate,
     pressureHpa: here,
   };

@@ -12,7 +12,7 @@ export type ShadedLayer = keyof typeof WEATHER_SCALES;
 // prettier-ignore
 const HUES: Record<ShadedLayer, string[]> = {
   wind: ['#A5B4FC', '#60A5FA', '#22D3C5', '#4ADE50', '#FDE020', '#FB9A1E', '#EF4423', '#C2188B', '#6D28D9'],
-  waves: ['#D5F5F6', '#67E0F0', '#2BB5F0', '#2F86F0', '#5B5BEA', '#A043E0', '#E0359B', '#EF4423', '#FBB01E'],
+  waves: ['#D5F5F6', '#67E0F0', '#2BB5F0', '#2F86F0', '#5B5BEA', '#A043E0', '#E0359B', '#EF4423', '#9F1212'],
   temperature: ['#9333EA', '#3B5BF0', '#2BA5F0', '#22D3C5', '#5FD84A', '#FDE020', '#FB9A1E', '#EF4423', '#B5125B'],
 };
 
@@ -20,23 +20,37 @@ const HUES: Record<ShadedLayer, string[]> = {
 const OPACITIES: Record<ThemeName, [number, number]> = {
   day: [0.36, 0.52],
   night: [0.22, 0.42],
-  red: [0, 0.5],
+  red: [0, 0.42],
 };
 
 const RED = '#E60000';
 
-/** The translucent colour that stands for a value. */
-export function weatherShade(theme: ThemeName, layer: ShadedLayer, value: number): string {
+const LAST_STOP = 8;
+
+/** Where a value lies on its scale: 0 at the first stop or below, 1 at the second, and so on. */
+export function placeOnScale(layer: ShadedLayer, value: number): number {
   const scale = WEATHER_SCALES[layer];
-  const stop = scale.slice(1, -1).filter((each) => each <= value).length;
-  const [low = 0, high = 0] = scale.slice(stop);
-  const share = Math.max(0, Math.min(1, (value - low) / (high - low)));
+  let stop = 0;
+  while (stop < LAST_STOP - 1 && value >= (scale[stop + 1] ?? 0)) stop += 1;
+  const low = scale[stop] ?? 0;
+  return stop + Math.max(0, Math.min(1, (value - low) / ((scale[stop + 1] ?? 0) - low)));
+}
+
+/** The translucent colour of a place on a scale. `strength` multiplies its opacity. */
+export function weatherShade(
+  theme: ThemeName,
+  layer: ShadedLayer,
+  place: number,
+  strength: number,
+) {
+  const stop = Math.min(LAST_STOP - 1, Math.floor(place));
+  const share = Math.min(1, place - stop);
   const [from = RED, to = RED] = theme === 'red' ? [] : HUES[layer].slice(stop);
   const channels = [1, 3, 5].map((at) => {
     const channel = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
     return Math.round(channel(from) + (channel(to) - channel(from)) * share);
   });
   const [faint, strong] = OPACITIES[theme];
-  const opacity = faint + ((strong - faint) * (stop + share)) / (scale.length - 1);
+  const opacity = strength * (faint + ((strong - faint) * (stop + share)) / LAST_STOP);
   return `rgba(${channels.join(', ')}, ${opacity.toFixed(3)})`;
 }

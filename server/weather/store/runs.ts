@@ -59,12 +59,24 @@ function fillGaps(values: Float32Array, from: () => Float32Array): void {
   });
 }
 
-function valuesOf(run: Run, quantity: Quantity, places: Places, timeMs: number): Float32Array {
+const seriesAt = (run: Run, quantity: Quantity, places: Places) =>
+  run.series[quantity].filter(({ lattice }) => reaches(lattice, places));
+
+const timesOf = (series: Series[]) =>
+  [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
+
+function valuesOf(series: Series[], places: Places, timeMs: number): Float32Array {
   const values = unknownAt(places);
-  for (const { timesMs, fields } of run.series[quantity]) {
+  for (const { timesMs, fields } of series) {
     const steps = stepsAround(timesMs, timeMs);
     if (steps) fillGaps(values, () => betweenSteps(steps, (i) => fields[i]?.at(places) ?? values));
   }
+
+  // A run may change its lattice from one step to the next, as when its later days are coarser.
+  const timesMs = series.length > 1 ? timesOf(series) : [];
+  const steps = stepsAround(timesMs, timeMs);
+  if (steps && steps.share > 0)
+    fillGaps(values, () => betweenSteps(steps, (i) => valuesOf(series, places, timesMs[i] ?? NaN)));
   return values;
 }
 
@@ -93,10 +105,8 @@ export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number 
   const runs = sortIntoRuns(fields);
 
   function preferred(places: Places, timeMs: number): Run[] {
-    const serves = (each: Series) =>
-      stepsAround(each.timesMs, timeMs) && reaches(each.lattice, places);
-    const whole = runs.filter(({ series }) =>
-      ESSENTIALS.every((each) => series[each].some(serves)),
+    const whole = runs.filter((run) =>
+      ESSENTIALS.every((each) => stepsAround(timesOf(seriesAt(run, each, places)), timeMs)),
     );
     return [...new Set([...whole, ...runs])];
   }
@@ -104,18 +114,14 @@ export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number 
   return {
     newestRunMs: runs.find(({ series }) => series.eastwardKn.length > 0)?.runMs ?? null,
 
-    stepTimes(places) {
-      const timesMs = runs
-        .flatMap(({ series }) => series.eastwardKn)
-        .flatMap((each) => (reaches(each.lattice, places) ? each.timesMs : []));
-      return [...new Set(timesMs)].sort((a, b) => a - b);
-    },
+    stepTimes: (places) => timesOf(runs.flatMap((run) => seriesAt(run, 'eastwardKn', places))),
 
     read(places, timeMs) {
       const frame = byQuantity(() => unknownAt(places));
       let runMs = Infinity;
       for (const run of preferred(places, timeMs)) {
-        const read = (quantity: Quantity) => valuesOf(run, quantity, places, timeMs);
+        const read = (quantity: Quantity) =>
+          valuesOf(seriesAt(run, quantity, places), places, timeMs);
         if (fillWind(frame, read)) runMs = Math.min(runMs, run.runMs);
         for (const quantity of ['tempC', 'pressureHpa', 'waveM'] as const)
           fillGaps(frame[quantity], () => read(quantity));

@@ -12,7 +12,7 @@ export interface Area {
 }
 
 /** Keeps five days of three-hourly steps under 100 KB on the wire. */
-export const MAX_AREA_NODES = 320;
+export const MAX_AREA_NODES = 300;
 
 export const latticeOf = ({ stepDeg, ...area }: Area): Lattice => ({
   ...area,
@@ -20,15 +20,16 @@ export const latticeOf = ({ stepDeg, ...area }: Area): Lattice => ({
   lonStepDeg: stepDeg,
 });
 
+/** Longitudes run on past 180°. */
 export const nodesOf = ({ south, west, stepDeg, rows, cols }: Area): Places => ({
   lats: Array.from({ length: rows }, (_, row) => south + row * stepDeg),
-  lons: Array.from({ length: cols }, (_, col) => wrap180(west + col * stepDeg)),
+  lons: Array.from({ length: cols }, (_, col) => west + col * stepDeg),
 });
 
 /** Multiples of the 0.25° of GFS, so that nodes fall on the model's own. */
-const STEPS_DEG = [0.25, 0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 3.75, 4.5, 6, 7.5, 10];
+const STEPS_DEG = [0.25, 0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 3.75, 4.5, 6, 7.5, 9, 11.25, 15];
 
-const WORLD: Area = { south: -90, west: -180, stepDeg: 15, rows: 13, cols: 24 };
+const WORLD: Area = { south: -90, west: -180, stepDeg: 18, rows: 11, cols: 20 };
 
 function areaAround(bounds: Bounds, stepDeg: number, marginCells: number): Area {
   // Corners snap to cells of a degree or more, so a request tells no more of where the boat is.

@@ -8,63 +8,67 @@ interface Corner {
   value: number;
 }
 
-/** The part of a polygon on one side of a level: 1 keeps what is above (Sutherland–Hodgman). */
-function cutAt(corners: Corner[], level: number, side: 1 | -1): Corner[] {
-  const kept: Corner[] = [];
-  corners.forEach((from, i) => {
-    const to = corners[(i + 1) % corners.length] ?? from;
-    if ((from.value - level) * side >= 0) kept.push(from);
-    if ((from.value - level) * (to.value - level) >= 0) return;
-    const share = (level - from.value) / (to.value - from.value);
-    const lon = from.lon + (to.lon - from.lon) * share;
-    kept.push({ lon, lat: from.lat + (to.lat - from.lat) * share, value: level });
-  });
-  return kept;
+const isKnown = (corner?: Corner): corner is Corner => !Number.isNaN(corner?.value ?? NaN);
+
+/** The part of a cell that lies in a band, as a closed ring: a walk round the cell's sides. */
+function ringIn(cell: Corner[], band: number): Position[] {
+  const ring: Position[] = [];
+  let from = cell[cell.length - 1];
+  for (const to of cell) {
+    if (!from) break;
+    for (const level of from.value < to.value ? [band, band + 1] : [band + 1, band]) {
+      const share = (level - from.value) / (to.value - from.value);
+      if (share > 0 && share < 1)
+        ring.push([from.lon + (to.lon - from.lon) * share, from.lat + (to.lat - from.lat) * share]);
+    }
+    if (to.value >= band && to.value <= band + 1) ring.push([to.lon, to.lat]);
+    from = to;
+  }
+  if (ring[0]) ring.push(ring[0]);
+  return ring;
 }
 
+/** Both ends of one diagonal lie above both ends of the other, so a level crosses all four sides. */
+const isSaddle = (a: number, b: number, c: number, d: number) =>
+  Math.min(a, c) > Math.max(b, d) || Math.min(b, d) > Math.max(a, c);
+
 /**
- * Splits a field into bands of values, as polygons by band number: band n runs from n intervals to
- * n + 1. Unlike filled contours, which lie on one another, bands can be translucent.
+ * Splits a field into bands, as polygons by band number: band n holds the values from n to n + 1.
+ * Unlike filled contours, which lie on one another, bands can be translucent.
  */
-export function bandsOf(values: Float32Array, { lats, lons }: Places, interval: number) {
+export function bandsOf(values: Float32Array, { lats, lons }: Places) {
   const bands = new Map<number, Position[][][]>();
+  const rows = lats.map((lat, y) =>
+    lons.map((lon, x): Corner => ({ lon, lat, value: values[y * lons.length + x] ?? NaN })),
+  );
 
-  const corner = (y: number, x: number): Corner => ({
-    lon: lons[x] ?? NaN,
-    lat: lats[y] ?? NaN,
-    value: (values[y * lons.length + x] ?? NaN) / interval,
-  });
-  const strip = (y: number, fromX: number, toX: number) => [
-    corner(y, fromX),
-    corner(y + 1, fromX),
-    corner(y + 1, toX),
-    corner(y, toX),
-  ];
-
-  function add(band: number, corners: Corner[]): void {
-    if (corners.length < 3) return;
-    const polygons = bands.get(band) ?? [];
-    polygons.push([corners.concat(corners[0] ?? []).map(({ lon, lat }) => [lon, lat])]);
-    bands.set(band, polygons);
-  }
-
-  for (let y = 0; y < lats.length - 1; y += 1) {
-    /** Neighbouring cells that lie wholly in one band make one polygon. */
-    let run: { band: number; fromX: number } | null = null;
-    for (let x = 0; x < lons.length - 1; x += 1) {
-      const cell = strip(y, x, x + 1).filter(({ value }) => !Number.isNaN(value));
-      const spanned = cell.map(({ value }) => Math.floor(value));
-      const [lowest, highest] = [Math.min(...spanned), Math.max(...spanned)];
-      const plain = cell.length === 4 && lowest === highest;
-      if (plain) run ??= { band: lowest, fromX: x };
-      else {
-        if (run) add(run.band, strip(y, run.fromX, x));
-        run = null;
-        for (let band = lowest; band <= highest; band += 1)
-          add(band, cutAt(cutAt(cell, band, 1), band + 1, -1));
-      }
+  function add(cell: Corner[]): void {
+    const spanned = cell.map(({ value }) => Math.floor(value));
+    for (let band = Math.min(...spanned), last = Math.max(...spanned); band <= last; band += 1) {
+      const ring = ringIn(cell, band);
+      if (ring.length < 4) continue;
+      if (!bands.has(band)) bands.set(band, []);
+      bands.get(band)?.push([ring]);
     }
-    if (run) add(run.band, strip(y, run.fromX, lons.length - 1));
   }
+
+  rows.forEach((upper, y) => {
+    const lower = rows[y + 1] ?? [];
+    const bandAt = (x: number) => {
+      const band = Math.floor(upper[x]?.value ?? NaN);
+      return band === Math.floor(lower[x]?.value ?? NaN) ? band : NaN;
+    };
+    for (let x = 0, toX = 1; toX < lower.length; x = toX, toX += 1) {
+      // Neighbouring cells that lie wholly in one band make one polygon.
+      const band = bandAt(x);
+      if (bandAt(toX) === band) while (bandAt(toX + 1) === band) toX += 1;
+      const cell = [upper[x], lower[x], lower[toX], upper[toX]].filter(isKnown);
+      const [a, b, c, d] = cell;
+      if (a && b && c && d && isSaddle(a.value, b.value, c.value, d.value)) {
+        add([a, b, c]);
+        add([a, c, d]);
+      } else if (c) add(cell);
+    }
+  });
   return bands;
 }

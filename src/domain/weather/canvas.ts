@@ -51,9 +51,9 @@ export function placesOn(canvas: Canvas, spacing: number, inset: number): Places
 }
 
 /** Bounds the work of one redraw, whatever the screen's size. */
-const MESH_NODES = 1300;
+const MESH_NODES = 1000;
 
-/** The finer net of places on which colour fields and isobars are traced. */
+/** The finer net of places on which colour fields are traced. */
 export function meshOn(canvas: Canvas): Places {
   const cells = (canvas.right - canvas.left) * (canvas.bottom - canvas.top);
   return placesOn(canvas, 1 / Math.max(1, Math.round(Math.sqrt(MESH_NODES / cells))), 0);

@@ -5,10 +5,9 @@ import type { Places } from './lattice';
 
 /** From the 4 hPa of a synoptic chart to what still shows the gradient across a bay. */
 const INTERVALS = [
-  { hpa: 0.1, fromZoom: 10 },
-  { hpa: 0.2, fromZoom: 8.5 },
-  { hpa: 0.5, fromZoom: 7 },
-  { hpa: 1, fromZoom: 5.5 },
+  { hpa: 0.2, fromZoom: 8 },
+  { hpa: 0.5, fromZoom: 6.5 },
+  { hpa: 1, fromZoom: 5 },
   { hpa: 2, fromZoom: 3.5 },
 ];
 const SYNOPTIC_HPA = 4;
@@ -59,7 +58,10 @@ export function isobarsOf(pressuresHpa: Float32Array, { lats, lons }: Places, in
       else if (lines.at(-1)?.length || lines.length === 1) lines.push([]);
     }
     if (lines.length > 1) lines.at(-1)?.push(...(lines.shift() ?? []).slice(1));
-    return lines.filter((line) => line.length > 1).map(rounded);
+    return lines
+      .filter((line) => line.length > 1)
+      .map(rounded)
+      .map(rounded);
   }
 
   return contours()
@@ -70,4 +72,29 @@ export function isobarsOf(pressuresHpa: Float32Array, { lats, lons }: Places, in
       lines: coordinates.flat().flatMap((ring) => openRing(ring, value)),
     }))
     .filter(({ lines }) => lines.length > 0);
+}
+
+const NEAR = [-2, -1, 0, 1, 2];
+
+/** Less than this is a ripple in an even field. */
+const CENTRE_DEPTH_HPA = 1;
+
+/** The highs and lows: places that stand above, or below, all within two nodes of them. */
+export function pressureCentres(pressuresHpa: Float32Array, { lats, lons }: Places) {
+  return lats.slice(2, -2).flatMap((lat, y) =>
+    lons.slice(2, -2).flatMap((lon, x) => {
+      const index = (y + 2) * lons.length + x + 2;
+      const hpa = pressuresHpa[index] ?? NaN;
+      const around = NEAR.flatMap((down) =>
+        NEAR.map((across) => pressuresHpa[index + down * lons.length + across] ?? NaN),
+      );
+      const [lowest, highest] = [Math.min(...around), Math.max(...around)];
+      // Of equal neighbours, the first is the centre.
+      const isCentre =
+        (hpa === lowest || hpa === highest) && around.indexOf(hpa) * 2 + 1 === around.length;
+      return isCentre && highest - lowest >= CENTRE_DEPTH_HPA
+        ? [{ lat, lon, hpa, kind: hpa === lowest ? ('low' as const) : ('high' as const) }]
+        : [];
+    }),
+  );
 }

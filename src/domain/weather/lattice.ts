@@ -56,39 +56,42 @@ function colsAround(lattice: Lattice, lon: number): Between | null {
 export const reaches = (lattice: Lattice, { lats, lons }: Places): boolean =>
   lats.some((lat) => rowsAround(lattice, lat)) && lons.some((lon) => colsAround(lattice, lon));
 
+type NodeReader = (row: number, col: number) => number;
+
 /**
- * A lattice's values at other places, by bilinear interpolation; NaN is unknown. A place is known
- * if known nodes carry at least half of its weight, so waves neither spread inland nor fade to a
- * false calm towards the shore.
+ * A place is known if known nodes carry at least half of its weight, so waves neither spread inland
+ * nor fade to a false calm towards the shore.
  */
+function blend(valueAt: NodeReader, row: Between, col: Between): number {
+  let sum = 0;
+  let known = 0;
+  for (let corner = 0; corner < 4; corner += 1) {
+    const north = corner > 1;
+    const east = corner % 2 === 1;
+    const weight = (north ? row.share : 1 - row.share) * (east ? col.share : 1 - col.share);
+    if (weight === 0) continue;
+    const value = valueAt(north ? row.high : row.low, east ? col.high : col.low);
+    if (Number.isNaN(value)) continue;
+    sum += value * weight;
+    known += weight;
+  }
+  return known >= 0.5 ? sum / known : NaN;
+}
+
+/** A lattice's values at other places, by bilinear interpolation; NaN is unknown. */
 export function resample(
   lattice: Lattice,
-  valueAt: (row: number, col: number) => number,
+  valueAt: NodeReader,
   { lats, lons }: Places,
 ): Float32Array {
   const values = new Float32Array(lats.length * lons.length).fill(NaN);
   const columns = lons.map((lon) => colsAround(lattice, lon));
-  let sum = 0;
-  let known = 0;
-
-  function weigh(row: number, col: number, weight: number): void {
-    const value = weight > 0 ? valueAt(row, col) : NaN;
-    if (Number.isNaN(value)) return;
-    sum += value * weight;
-    known += weight;
-  }
-
   lats.forEach((lat, y) => {
     const row = rowsAround(lattice, lat);
-    columns.forEach((col, x) => {
-      if (!row || !col) return;
-      sum = known = 0;
-      weigh(row.low, col.low, (1 - row.share) * (1 - col.share));
-      weigh(row.low, col.high, (1 - row.share) * col.share);
-      weigh(row.high, col.low, row.share * (1 - col.share));
-      weigh(row.high, col.high, row.share * col.share);
-      if (known >= 0.5) values[y * lons.length + x] = sum / known;
-    });
+    for (let x = 0; row && x < columns.length; x += 1) {
+      const col = columns[x];
+      if (col) values[y * columns.length + x] = blend(valueAt, row, col);
+    }
   });
   return values;
 }

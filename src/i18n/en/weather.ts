@@ -16,6 +16,9 @@ export const weather = {
   hours: '{{count}} h',
   legend: '{{layer}} colour scale: {{values}} {{unit}}',
   isobars: 'Isobars every {{interval}}',
+  high: 'H',
+  low: 'L',
+  waveFigure: 'waves {{height}}',
   lacking: {
     waves: 'No wave forecast for these waters',
     pressure: 'No pressure in this forecast',

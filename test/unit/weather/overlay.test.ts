@@ -8,7 +8,7 @@ import { bandsOf } from '../../../src/domain/weather/bands';
 import { canvasFor } from '../../../src/domain/weather/canvas';
 import { openForecast } from '../../../src/domain/weather/forecast';
 import { byQuantity } from '../../../src/domain/weather/frame';
-import { isobarsOf } from '../../../src/domain/weather/isobars';
+import { isobarsOf, pressureCentres } from '../../../src/domain/weather/isobars';
 import { packFrame } from '../../../src/domain/weather/wire';
 import { daysBetween, forecastAgeText, windText } from '../../../src/presentation/weather';
 import {
@@ -56,7 +56,9 @@ test('null waves draw nothing, while a flat sea reads 0.0', () => {
   const inland = sceneOf('waves', BREEZE);
   expect([...markFeatures(inland, 'kn'), ...shadingFeatures(inland, 'day')]).toEqual([]);
   expect(showsAnything(inland)).toBe(false);
-  expect(markFeatures(sceneOf('waves', { waveM: 0 }), 'kn')[0].properties.figure).toBe('0.0');
+  expect(markFeatures(sceneOf('waves', { waveM: 0 }), 'kn')[0].properties.figure).toBe(
+    'waves 0.0 m',
+  );
 });
 
 const cameras = fc.record({
@@ -105,12 +107,22 @@ test('bands cover a slope once, with no gap or overlap, each within its values',
   const slope = fc.integer({ min: -12, max: 12 }).map((quarters) => quarters / 4);
   const tiles = fc.property(slope, slope, (north, east) => {
     const valueAt = (lat, lon) => lat * north + lon * east;
-    const bands = [...bandsOf(fieldOn(valueAt), MESH, 2)];
+    const bands = [...bandsOf(fieldOn(valueAt), MESH)];
     const total = bands.flatMap(([, polygons]) => polygons.map(areaOf)).reduce((a, b) => a + b);
     expect(total).toBeCloseTo(16);
     return bands.every(([band, polygons]) =>
-      polygons.flat(2).every(([lon, lat]) => Math.abs(valueAt(lat, lon) - band * 2 - 1) < 1.001),
+      polygons.flat(2).every(([lon, lat]) => Math.abs(valueAt(lat, lon) - band - 0.5) < 0.501),
     );
+  });
+  fc.assert(tiles, { seed: 6 });
+});
+
+test('bands cover a rough field once too, saddles and all', () => {
+  const rough = fc.array(fc.integer({ min: 0, max: 9999 }), { minLength: 25, maxLength: 25 });
+  const tiles = fc.property(rough, (values) => {
+    const field = Float32Array.from(values, (value, i) => value / 1999 + i / 997);
+    const polygons = [...bandsOf(field, MESH).values()].flat();
+    expect(polygons.reduce((sum, each) => sum + Math.abs(areaOf(each)), 0)).toBeCloseTo(16);
   });
   fc.assert(tiles, { seed: 6 });
 });
@@ -129,9 +141,10 @@ test('isobars lie at their pressure, and stop at the edge of the data', () => {
   }
 });
 
-test('the isobar round a low is closed', () => {
+test('a low is marked, and the isobar round it is closed', () => {
   const low = fieldOn((lat, lon) => 997 + 2 * Math.hypot(lat - 2, lon - 2));
   const [{ lines }] = isobarsOf(low, MESH, 4);
+  expect(pressureCentres(low, MESH)).toEqual([{ lat: 2, lon: 2, hpa: 997, kind: 'low' }]);
   expect(lines).toHaveLength(1);
   expect(lines[0][0]).toEqual(lines[0].at(-1));
 });

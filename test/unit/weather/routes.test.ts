@@ -118,6 +118,12 @@ describe('among several runs', () => {
     expect((await relay.point()).body).toMatchObject({ windKn: 10, waveM: 1 });
   });
 
+  test('one that changes its grid is interpolated across the change', async () => {
+    const lattice = { ...CALIFORNIA, latStepDeg: 2, lonStepDeg: 2 };
+    const relay = serving(runOf(BREEZE), runOf({ ...BREEZE, tempC: 21 }, { lattice, hours: [12] }));
+    expect((await relay.point(35, -125, 8)).body.tempC).toBe(17);
+  });
+
   test('the finer of two grids of one run answers', async () => {
     const lattice = { ...CALIFORNIA, latStepDeg: 0.5, lonStepDeg: 0.5 };
     const relay = serving(runOf(BREEZE), runOf({ ...BREEZE, tempC: 20 }, { lattice }));

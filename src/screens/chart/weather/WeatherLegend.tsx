@@ -11,7 +11,10 @@ import { CHART_PALETTES } from '../../../theme/chartPalette';
 import { WEATHER_SCALES, weatherShade, type ShadedLayer } from '../../../theme/weatherPalette';
 import { showsAnything, type WeatherScene } from './features';
 
-/** Each colour as it looks over water, above the value that it stands for. */
+/** A thin bar needs more colour than a wide field to look the same. */
+const BAR_STRENGTH = 1.7;
+
+/** Each colour above the value that it stands for. */
 const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer }) {
   const styles = useStyles();
   const theme = useTheme().name;
@@ -32,10 +35,13 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
       </Words>
       <View style={styles.fill}>
         <View style={styles.bar}>
-          {scale.map((value) => (
+          {scale.map((value, stop) => (
             <View
               key={value}
-              style={[styles.fill, { backgroundColor: weatherShade(theme, layer, value) }]}
+              style={[
+                styles.fill,
+                { backgroundColor: weatherShade(theme, layer, stop, BAR_STRENGTH) },
+              ]}
             />
           ))}
         </View>

@@ -3,16 +3,18 @@ import type { Feature } from 'geojson';
 import { wrap180, wrap360 } from '../../../domain/angles';
 import { pointFeature } from '../../../domain/chart/features';
 import type { SpeedUnit } from '../../../domain/settings';
+import { nodesOf } from '../../../domain/weather/area';
 import { bandsOf } from '../../../domain/weather/bands';
 import { meshOn, placesOn, type Canvas } from '../../../domain/weather/canvas';
 import { valuesAt, type AreaForecast } from '../../../domain/weather/forecast';
 import { knownAt, windFromDeg } from '../../../domain/weather/frame';
-import { isobarIntervalHpa, isobarsOf } from '../../../domain/weather/isobars';
+import { isobarIntervalHpa, isobarsOf, pressureCentres } from '../../../domain/weather/isobars';
 import type { Places } from '../../../domain/weather/lattice';
+import { t } from '../../../i18n';
 import { CALM_KN, showLevel, showWeather } from '../../../presentation/weather';
 import type { WeatherLayer } from '../../../store/weatherStore';
 import type { ThemeName } from '../../../theme/palettes';
-import { weatherShade } from '../../../theme/weatherPalette';
+import { placeOnScale, weatherShade } from '../../../theme/weatherPalette';
 
 /** One layer of a forecast at one time, over the part of the chart that is in view. */
 export interface WeatherScene {
@@ -23,10 +25,12 @@ export interface WeatherScene {
 }
 
 const QUANTITY_OF = { waves: 'waveM', temperature: 'tempC', pressure: 'pressureHpa' } as const;
-const BAND_WIDTHS = { wind: 1.25, waves: 0.125, temperature: 0.5 };
 
-/** Further out than this, bands are twice as wide and temperatures whole. */
+/** Further out than this, bands are wider and temperatures whole. */
 const COASTAL_ZOOM = 6.5;
+
+/** From here in, the chart is used to find the way, and water must still look like water. */
+const PILOTAGE_ZOOM = 10;
 
 function fieldOf({ layer, forecast, timeMs }: WeatherScene, places: Places) {
   if (layer !== 'wind') return { values: valuesAt(forecast, QUANTITY_OF[layer], places, timeMs) };
@@ -46,40 +50,61 @@ export function shadingFeatures(scene: WeatherScene, theme: ThemeName): Feature[
   const { layer, canvas } = scene;
   if (layer === 'pressure') return [];
   const mesh = meshOn(canvas);
-  const width = BAND_WIDTHS[layer] * (canvas.zoom < COASTAL_ZOOM ? 2 : 1);
-  return Array.from(bandsOf(fieldOf(scene, mesh).values, mesh, width), ([band, coordinates]) => ({
+  const bandsPerStop = canvas.zoom < COASTAL_ZOOM ? 2 : 5;
+  const strength = 1 - 0.2 * Math.max(0, Math.min(3, canvas.zoom + 1 - PILOTAGE_ZOOM));
+  const levels = fieldOf(scene, mesh).values.map(
+    (value) => placeOnScale(layer, value) * bandsPerStop,
+  );
+  return Array.from(bandsOf(levels, mesh), ([band, coordinates]) => ({
     type: 'Feature',
-    properties: { shade: weatherShade(theme, layer, (band + 0.5) * width) },
+    properties: { shade: weatherShade(theme, layer, (band + 0.5) / bandsPerStop, strength) },
     geometry: { type: 'MultiPolygon', coordinates },
   }));
 }
 
+/** Traced on the forecast's own nodes, so that lines and labels hold still as the chart pans. */
 function isobarFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
-  const mesh = meshOn(scene.canvas);
-  const intervalHpa = isobarIntervalHpa(scene.canvas.zoom);
-  return isobarsOf(fieldOf(scene, mesh).values, mesh, intervalHpa).flatMap(({ hpa, lines }) =>
-    lines.map((coordinates) => ({
-      type: 'Feature',
-      properties: { role: 'isobar', figure: showLevel('pressure', hpa, speedUnit).digits },
-      geometry: { type: 'LineString', coordinates },
-    })),
-  );
+  const { area } = scene.forecast;
+  // One more column closes an area that circles the globe.
+  const nodes = nodesOf({ ...area, cols: area.cols + 1 });
+  const { values } = fieldOf(scene, nodes);
+  const isobars = isobarsOf(values, nodes, isobarIntervalHpa(scene.canvas.zoom));
+  return [
+    ...isobars.flatMap(({ hpa, lines }) =>
+      lines.map((coordinates): Feature => ({
+        type: 'Feature',
+        properties: { role: 'isobar', figure: showLevel('pressure', hpa, speedUnit).digits },
+        geometry: { type: 'LineString', coordinates },
+      })),
+    ),
+    ...pressureCentres(values, nodes).map(({ kind, hpa, ...at }) => {
+      const figure = showWeather('pressure', hpa, speedUnit, 0).digits;
+      return pointFeature(at, { role: 'centre', letter: t(`weather.${kind}`), figure });
+    }),
+  ];
 }
 
-/** Wind has an arrow in every cell of the canvas; the others have a figure in every other one. */
+function figureText({ layer, canvas }: WeatherScene, value: number, speedUnit: SpeedUnit): string {
+  const whole = layer === 'wind' || (layer === 'temperature' && canvas.zoom < COASTAL_ZOOM);
+  const { digits, text } = showWeather(layer, value, speedUnit, whole ? 0 : 1);
+  if (layer !== 'waves') return layer === 'temperature' ? `${digits}°` : digits;
+  // On a chart, bare metres would be taken for a sounding.
+  return canvas.zoom < PILOTAGE_ZOOM ? text : t('weather.waveFigure', { height: text });
+}
+
+/** Wind has an arrow in every cell of the canvas; the others have a figure in every fourth. */
 function cellFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
-  const { layer, canvas } = scene;
+  const { canvas } = scene;
   const places = placesOn(canvas, 1, 0.5);
   const { values, fromDeg } = fieldOf(scene, places);
-  const whole = layer === 'wind' || (layer === 'temperature' && canvas.zoom < COASTAL_ZOOM);
   return places.lats.flatMap((lat, y) =>
     places.lons.flatMap((lon, x) => {
       const index = y * places.lons.length + x;
       const value = knownAt(values, index);
-      if (value === null || (!fromDeg && (canvas.left + x + canvas.top + y) % 2 !== 0)) return [];
+      if (value === null || (!fromDeg && (2 * (canvas.left + x) + canvas.top + y) % 4 !== 0))
+        return [];
       const at = { lat, lon: wrap180(lon) };
-      const { digits } = showWeather(layer, value, speedUnit, whole ? 0 : 1);
-      const figure = layer === 'temperature' ? `${digits}°` : digits;
+      const figure = figureText(scene, value, speedUnit);
       if (!fromDeg || value < CALM_KN) return pointFeature(at, { role: 'figure', figure });
       const downwindDeg = wrap360(Math.round(fromDeg(index)) + 180);
       const scale = 0.8 + Math.min(Math.round(value), 40) / 80;
@@ -88,8 +113,9 @@ function cellFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
   );
 }
 
-/** Arrows, figures or isobars. Where pressure is too even for isobars to tell it, figures do. */
+/** Arrows, figures or isobars. Close in, an isobar may be off the screen, so figures join them. */
 export function markFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
-  const isobars = scene.layer === 'pressure' ? isobarFeatures(scene, speedUnit) : [];
-  return isobars.length > 2 ? isobars : [...isobars, ...cellFeatures(scene, speedUnit)];
+  if (scene.layer !== 'pressure') return cellFeatures(scene, speedUnit);
+  const figures = scene.canvas.zoom < PILOTAGE_ZOOM ? [] : cellFeatures(scene, speedUnit);
+  return [...isobarFeatures(scene, speedUnit), ...figures];
 }

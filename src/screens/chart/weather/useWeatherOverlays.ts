@@ -18,6 +18,8 @@ function markLayers({ ink: color, halo: haloColor, accent }: ChartPalette): Over
   return [
     { type: 'line', role: 'isobar', color, widthPx: 1.25, opacity: 0.7 },
     { ...figures, role: 'isobar', alongLine: true },
+    { ...figures, role: 'centre', text: { get: 'letter' }, sizePx: 24, belowPx: -6, always: true },
+    { ...figures, role: 'centre', belowPx: 13, always: true },
     {
       type: 'symbol',
       role: 'arrow',
