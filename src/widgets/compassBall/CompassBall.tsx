@@ -39,7 +39,7 @@ export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg
       style={[styles.housing, { width: size, height: size }]}
     >
       <Bezel size={size} colors={colors} />
-      <Animated.View style={level} testID="compass-ball">
+      <Animated.View style={[styles.ball, level]} testID="compass-ball">
         <BallBody diameter={diameter} colors={colors} />
         {headingDeg && <TurningCard diameter={diameter} headingDeg={headingDeg} colors={colors} />}
       </Animated.View>
@@ -64,6 +64,8 @@ export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg
 
 const styles = StyleSheet.create({
   housing: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  /** Asks for a layer of its own, so that the bezel and the glass are not repainted with it. */
+  ball: { backfaceVisibility: 'hidden' },
   plumb: { position: 'absolute' },
   unknown: { opacity: 0 },
 });
