@@ -59,10 +59,9 @@ export const encodeEntries = (entries: Entry[]): string =>
     .join('')
     .replace(/[\u007f-\uffff]/g, escapeUnit);
 
-function decodeLine(line: string): Entry | null {
+function parseLine(line: string): { version?: unknown } | null {
   try {
-    const value: unknown = JSON.parse(line);
-    return isSoundPoint(value) ? value : noteSchema.parse(value);
+    return line ? (JSON.parse(line) as object | null) : null;
   } catch {
     return null;
   }
@@ -72,12 +71,13 @@ function decodeLine(line: string): Entry | null {
 export function decodeLines(lines: string[]): Entry[] {
   const entries: Entry[] = [];
   for (const line of lines) {
-    const entry = line && decodeLine(line);
-    if (!entry) continue;
-    if ('version' in entry && entry.version !== FILE_VERSION) {
-      throw new Error(`A points file has the unknown version ${entry.version}`);
+    const value = parseLine(line);
+    if (!value) continue;
+    if ((value.version ?? FILE_VERSION) !== FILE_VERSION) {
+      throw new Error(`A points file has the unknown version ${value.version}`);
     }
-    entries.push(entry);
+    const entry = isSoundPoint(value) ? value : noteSchema.safeParse(value).data;
+    if (entry) entries.push(entry);
   }
   return entries;
 }

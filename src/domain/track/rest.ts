@@ -9,8 +9,8 @@ const STRIDE_M = 20;
 /** Faster than a boat keeps up on her anchor, where every sheer ends in a pause. */
 const BRISK_KN = 1.5;
 
-/** Longer than a reflected signal leads a receiver astray. */
-const BRISK_FOR = { ms: 60_000, strides: 3 };
+/** Longer than a reflected signal leads a receiver astray, and farther than one sheer. */
+const BRISK_FOR = { ms: 60_000, strides: 5 };
 
 /** Sharper than a tack. */
 const TURNING_BACK_DEG = 120;

@@ -20,6 +20,6 @@ export function ReadingRow({ readings }: { readings: ComponentProps<typeof Readi
 }
 
 const useStyles = makeStyles(() => ({
-  row: { flexDirection: 'row', gap: space.xs, paddingVertical: space.xs },
+  row: { flexDirection: 'row', gap: space.lg, paddingVertical: space.xs },
   cell: { flex: 1 },
 }));

@@ -24,7 +24,8 @@ export function overlaysOfDrawing(
   return [
     {
       id: 'track',
-      level: 'track',
+      // Here the track is the subject, so it lies over the sea marks.
+      level: 'mob',
       features: [
         ...stretchesOf(line).map((stretch) => lineFeature(stretch)),
         ...end('start', first),
@@ -43,7 +44,7 @@ export function overlaysOfDrawing(
         { type: 'symbol', role: 'mob', symbol: 'lifebuoy', color: danger, scale: 0.75 * scale },
         { ...label, role: 'start', color: ink, belowPx: 17 * scale, always: true },
         { ...label, role: 'end', color: ink, belowPx: -16 * scale, always: true },
-        { ...label, role: 'mob', color: danger, belowPx: 20 * scale },
+        { ...label, role: 'mob', color: danger, belowPx: 20 * scale, always: true },
       ],
     },
   ];

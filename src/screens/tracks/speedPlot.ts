@@ -41,7 +41,7 @@ export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, i
     nearest(share: number): SpeedSample | null {
       const off = (sample: SpeedSample) => Math.abs(shareOf(sample) - share);
       return speeds.reduce<SpeedSample | null>(
-        (best, sample) => (best && off(best) <= off(sample) ? best : sample),
+        (best, sample) => (best && off(best) < off(sample) ? best : sample),
         null,
       );
     },

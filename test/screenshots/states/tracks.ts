@@ -1,30 +1,30 @@
+import { chartDrawn } from '../../e2e/support/chart';
+import { restoreTracks } from '../../e2e/support/tracks';
 import type { ScreenState } from '../catalogue';
 
-const options = { path: '/tracks', startMs: Date.UTC(2026, 5, 20, 21, 5) };
-const LONG_NAME =
-  'Fjörd <&> "⛵" Round the Rock and home again with the whole crew, two reefs and a following sea';
+const options = { path: '/tracks', startMs: Date.UTC(2026, 5, 21, 17, 5) };
+const ROUND = {
+  name: 'Round Alcatraz',
+  startedAt: '2026-06-20T21:05:00.000Z',
+  seconds: 5100,
+  mobAtS: 3300,
+};
+const OTHERS = [
+  { name: 'Beat to the Gate', startedAt: '2026-06-14T18:20:00.000Z', seconds: 1500 },
+  {
+    name: 'Fjörd’s birthday ⛵ with the whole crew, two reefs and a following sea',
+    startedAt: '2026-06-06T23:40:00.000Z',
+    fromS: 1200,
+    seconds: 3600,
+  },
+];
 
-const start = (device) => device.run(({ app }) => app.services.tracks.startRecording());
-const stop = (device) => device.run(({ app }) => app.services.tracks.stopRecording());
-const open = (device) => device.page.getByTestId('track-row').first().click();
-const charted = (device) => device.page.getByTestId('plotting-sheet').waitFor({ state: 'hidden' });
+const start = (device) => device.press('Start');
 
-async function record(device, seconds, name?) {
-  await start(device);
-  await device.advance(seconds * 0.6);
-  await device.run(({ app: { services, stores } }, chosen) => {
-    if (chosen) return services.tracks.rename(stores.tracks.getState().recording.id, chosen);
-    services.mob.press();
-    services.mob.cancel(stores.mob.getState().events[0].id);
-  }, name);
-  await device.advance(seconds * 0.4);
-  await stop(device);
-}
-
-async function detail(device, seconds = 60) {
-  await record(device, seconds);
-  await open(device);
-  await device.page.getByTestId('speed-chart').waitFor();
+async function detail(device, trip = {}) {
+  await restoreTracks(device, { ...ROUND, ...trip });
+  await device.page.getByTestId('track-row').click();
+  await device.page.getByTestId('chart').waitFor();
 }
 
 const fromDetail = (button) => async (device) => {
@@ -33,7 +33,7 @@ const fromDetail = (button) => async (device) => {
 };
 
 async function picture(device) {
-  await detail(device, 2700);
+  await detail(device);
   await device.press('Share image');
   await device.page.getByTestId('picture').waitFor();
 }
@@ -45,11 +45,9 @@ export const states: ScreenState[] = [
     name: 'list',
     options,
     async reach(device) {
-      await record(device, 1500, 'Beat to the Gate');
-      await record(device, 600, LONG_NAME);
-      await record(device, 900);
+      await restoreTracks(device, ROUND, ...OTHERS);
       await start(device);
-      await device.advance(600);
+      await device.advance(150);
     },
   },
   {
@@ -66,30 +64,27 @@ export const states: ScreenState[] = [
     name: 'detail',
     options,
     async reach(device) {
-      await detail(device, 2700);
+      await detail(device);
       await device.page.getByTestId('speed-chart').click();
     },
-    settle: charted,
+    settle: chartDrawn,
   },
   {
     name: 'too short',
     options,
-    async reach(device) {
-      await record(device, 0, 'False start');
-      await open(device);
-    },
-    settle: charted,
+    reach: (device) => detail(device, { name: 'False start', seconds: 3 }),
+    settle: chartDrawn,
   },
   {
     name: 'unreadable',
     options,
     async reach(device) {
-      await record(device, 60);
+      await restoreTracks(device, ROUND);
       await device.run(async ({ app }) => {
         await app.services.tracks.settled();
         await app.adapters.files.remove(app.stores.tracks.getState().tracks[0].pointsFile);
       });
-      await open(device);
+      await device.page.getByTestId('track-row').click();
       await device.page.getByText('cannot be read').waitFor();
     },
   },
@@ -107,5 +102,9 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'picture', options, reach: picture },
-  { name: 'plain picture', options: { ...options, set: { chartToken: 'missing' } }, reach: picture },
+  {
+    name: 'plain picture',
+    options: { ...options, set: { chartToken: 'missing' } },
+    reach: picture,
+  },
 ];

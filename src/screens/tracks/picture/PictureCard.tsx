@@ -27,7 +27,7 @@ export function PictureCard({ ref, track, drawing, onDrawn }: Props) {
   const [size, onLayout] = useMeasured();
   const fit = useMemo(() => boundsOfDrawing(drawing, waypoints), [drawing, waypoints]);
   const overlays = useMemo(
-    () => overlaysOfDrawing(drawing, waypoints, PICTURE_SHEET, UNIT),
+    () => overlaysOfDrawing(drawing, waypoints, PICTURE_SHEET, 0.85 * UNIT),
     [drawing, waypoints],
   );
   return (

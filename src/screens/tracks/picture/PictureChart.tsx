@@ -47,12 +47,13 @@ export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
       overlays={overlays}
       camera={view}
       interactive={false}
+      offlineBadge={false}
       onDrawn={reach === 'unknown' && !saved ? undefined : onDrawn}
     />
   ) : (
     <View onLayout={onDrawn}>
       <PlottingSheet overlays={overlays} view={view} palette={PICTURE_SHEET} />
-      <ChartMargin view={view} logoHeightPx={null} />
+      <ChartMargin view={view} logoWidthPx={null} />
     </View>
   );
 }

@@ -1,0 +1,40 @@
+import { createManualClock } from '../../../dev/headless/clock';
+import { createHandset } from '../../../dev/headless/handset';
+import { readScenario } from '../../../dev/scenarios/fromDisk';
+import { createSimulator } from '../../../dev/simulator';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
+import { createTrackFilter } from '../../../src/domain/track/filter';
+import { encodeEntries, pointsFileOf } from '../../../src/domain/track/pointsFile';
+import type { Device } from '.';
+
+/** Sails a scenario in Node, which is far quicker than sailing it on screen. */
+function pointsFile({ name, startedAt, fromS = 0, seconds, mobAtS = null, scenario = 'bay' }) {
+  const clock = createManualClock(Date.parse(startedAt) - fromS * 1000);
+  const handset = createHandset(clock);
+  const simulator = createSimulator(handset, readScenario(scenario));
+  const filter = createTrackFilter('start');
+  const entries: object[] = [{ version: 1, startedAt, name }];
+  const now = () => new Date(clock.nowMs()).toISOString();
+
+  clock.advance(fromS * 1000);
+  handset.gps.on(([fix]) => entries.push(...filter.take(fix, null, DEFAULT_SETTINGS)));
+  if (mobAtS !== null) {
+    clock.after(mobAtS * 1000, () => {
+      const { lat, lon } = simulator.truth();
+      entries.push({ mob: { id: 'drill', number: 1, at: now(), lat, lon, approximate: false } });
+    });
+  }
+  clock.advance(seconds * 1000);
+  return [pointsFileOf(`${clock.nowMs()}`), encodeEntries([...entries, { endedAt: now() }])];
+}
+
+/** Puts finished tracks on a device as a restored backup does: files that the index then finds. */
+export async function restoreTracks(device: Device, ...trips) {
+  await device.run(
+    ({ app }, files) => Promise.all(files.map((file) => app.adapters.files.write(...file))),
+    trips.map(pointsFile),
+  );
+  await device.restart();
+  await device.tab('Tracks');
+  await device.page.getByTestId('track-row').first().waitFor();
+}

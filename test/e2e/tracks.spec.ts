@@ -1,0 +1,150 @@
+import { readFile } from 'node:fs/promises';
+import { PNG } from 'pngjs';
+
+import { CHART_PALETTES } from '../../src/theme/chartPalette';
+import { PICTURE_COLORS } from '../../src/theme/pictureColors';
+import { expect, test, type Device } from './support';
+import { onChart } from './support/chart';
+import { restoreTracks } from './support/tracks';
+
+const TRIP = { name: 'Round Alcatraz', startedAt: '2026-06-20T21:05:00.000Z', seconds: 5100 };
+
+const storedPoints = (device: Device) =>
+  device.run(async ({ app }) => {
+    await app.services.tracks.settled();
+    const text = await app.adapters.files.read(app.stores.tracks.getState().tracks[0].pointsFile);
+    return text.split('\n').filter((line) => line.startsWith('{"t"')).length;
+  });
+
+/** In a browser, a download stands in for the share sheet. */
+async function shared(device: Device, button: string) {
+  const [file] = await Promise.all([device.page.waitForEvent('download'), device.press(button)]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+async function openTrip(openDevice, options = {}): Promise<Device> {
+  const device = await openDevice({ path: '/tracks', ...options });
+  await restoreTracks(device, { ...TRIP, mobAtS: 3300 });
+  await device.page.getByTestId('track-row').click();
+  return device;
+}
+
+/** The share of pixels of exactly one colour, between two shares of a picture's height. */
+function shareOf({ data, width, height }, color, from, to) {
+  const wanted = parseInt(color.slice(1), 16);
+  const [first, last] = [from, to].map((share) => Math.floor(share * height) * width);
+  let count = 0;
+  for (let i = first; i < last; i += 1) if (data.readUIntBE(4 * i, 3) === wanted) count += 1;
+  return count / (last - first);
+}
+
+test('acceptance 2: a walk of 300 m makes one track, and the Log matches', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ path: '/tracks', scenario: 'walk', boat: { speedKn: 0 } });
+  const { page } = device;
+  await expect(page.getByText('No tracks yet — tap Start to record.')).toBeVisible();
+  await device.press('Start');
+  await device.sail({ distanceM: 300, headingDeg: 97, speedKn: 2.7 });
+  await expect(page.getByRole('button', { name: /^Recording a track: 0\.1\d nm/ })).toBeVisible();
+  await device.press('Stop');
+
+  await expect(page.getByTestId('track-row')).toHaveText([/0\.1[5-8] nm/]);
+  const [, distance] = /(0\.1\d) nm/.exec(await page.getByTestId('track-row').innerText());
+  await device.tab('Instruments');
+  await expect(page.getByTestId('log')).toHaveText(distance);
+  await expect(page.getByTestId('tile-log')).toContainText('Last track');
+  await expect(page.getByTestId('average')).toHaveText(/2\.[678]/);
+});
+
+test('acceptance 3: five minutes at rest add at most three points', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/tracks', scenario: 'at-rest' });
+  await device.press('Start');
+  expect(await storedPoints(device)).toBe(1);
+  await device.advance(300);
+  await expect(device.page.getByTestId('recording')).toContainText('At rest');
+  await device.press('Stop');
+  expect(await storedPoints(device)).toBeLessThanOrEqual(1 + 3);
+});
+
+test('acceptance 4: Export GPX gives GPX 1.1 with every stored point', async ({ openDevice }) => {
+  const name = 'Fjörd <&> "⛵" ../x';
+  const device = await openTrip(openDevice);
+  await device.press('Rename');
+  await device.page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await device.press('Save');
+  const file = await shared(device, 'Export GPX');
+
+  const gpx = await device.page.evaluate((text) => {
+    const root = new DOMParser().parseFromString(text, 'application/xml').documentElement;
+    return {
+      format: [root.namespaceURI, root.getAttribute('version'), root.getAttribute('creator')],
+      parts: [...root.children].map((child) => child.tagName),
+      name: root.querySelector('trk > name').textContent,
+      points: root.querySelectorAll('trk > trkseg > trkpt[lat][lon] > time').length,
+    };
+  }, file.bytes.toString());
+  expect(file.name).toBe('2026-06-20 Fjörd & ⛵ x.gpx');
+  expect(gpx).toEqual({
+    format: ['http://www.topografix.com/GPX/1/1', '1.1', 'Lubberline'],
+    parts: ['metadata', 'wpt', 'trk'],
+    name,
+    points: await storedPoints(device),
+  });
+  expect(gpx.points).toBeGreaterThan(1000);
+});
+
+for (const [title, connected] of [
+  ['acceptance 5: Share image gives a PNG of the track on the chart, with its statistics', true],
+  ['with no chart at hand, the picture shows the track on a graticule', false],
+] as const) {
+  test(title, async ({ openDevice }) => {
+    const device = await openTrip(openDevice, {
+      set: { connected },
+      context: { deviceScaleFactor: 2.625 },
+    });
+    await device.press('Share image');
+    await device.page.getByTestId('picture').waitFor();
+    const file = await shared(device, 'Share');
+    await test.info().attach(file.name, { body: file.bytes, contentType: 'image/png' });
+
+    const png = PNG.sync.read(file.bytes);
+    const { water, land, track } = CHART_PALETTES.day;
+    expect(file.name).toBe('2026-06-20 Round Alcatraz.png');
+    expect(png.width).toBeGreaterThanOrEqual(1080);
+    expect(png.height / png.width).toBeCloseTo(1.25, 2);
+    expect(shareOf(png, water, 0, 0.65)).toBeGreaterThan(0.3);
+    expect(shareOf(png, land, 0, 0.65) > 0.02).toBe(connected);
+    expect(shareOf(png, track, 0, 0.65)).toBeGreaterThan(0.01);
+    expect(shareOf(png, PICTURE_COLORS.panel, 0.7, 1)).toBeGreaterThan(0.6);
+    // The name, then the statistics.
+    expect(shareOf(png, PICTURE_COLORS.text, 0.7, 0.8)).toBeGreaterThan(0.02);
+    expect(shareOf(png, PICTURE_COLORS.text, 0.9, 1)).toBeGreaterThan(0.02);
+  });
+}
+
+test('dragging along the speed chart moves the marker, and Delete asks first', async ({
+  openDevice,
+}) => {
+  const device = await openTrip(openDevice);
+  const { page } = device;
+  const markerLon = () =>
+    onChart(
+      device,
+      ({ map }) => map?.querySourceFeatures('overlay-moment')[0]?.geometry.coordinates[0],
+    );
+  const { x, y, width } = await page.getByTestId('speed-chart').boundingBox();
+
+  await page.mouse.move(x + 0.27 * width, y + 20);
+  await page.mouse.down();
+  await expect.poll(markerLon).toBeLessThan(-122.46);
+  await page.mouse.move(x + 0.72 * width, y + 20, { steps: 3 });
+  await page.mouse.up();
+  await expect.poll(markerLon).toBeGreaterThan(-122.41);
+  await expect(page.getByText(/\d\.\d kn · Sat 15:0\d/)).toBeVisible();
+
+  await device.press('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No tracks yet')).toBeVisible();
+  await expect.poll(() => device.run(({ app }) => app.adapters.files.list('tracks'))).toEqual([]);
+});

@@ -1,0 +1,97 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { readLog } from '../../dev/logs/readLog';
+import { replay } from '../../dev/replay/replay';
+import { M_PER_NM } from '../../src/domain/units';
+import { startRecording } from '../support/tracks';
+import { referencePath } from './data';
+
+const WINDOW_MS = 300_000;
+const STILL = [
+  'still-anchored-havel',
+  'still-harbour-geneva',
+  'still-moored-baltic-10s',
+  'still-receiver-land',
+  'still-receiver-tomales',
+];
+
+const logOf = (name) => readLog(readFileSync(referencePath('logs', `${name}.csv`), 'utf8'));
+const withoutSog = (rows) => rows.map((row) => ({ ...row, sogKn: null, cogDeg: null }));
+const metres = ({ figures }) => figures.distanceNm * M_PER_NM;
+
+/** Validates against the schema, and gives the GPX that GPSBabel writes after reading it. */
+function throughOutsideTools(input) {
+  const run = (tool, ...args) =>
+    execFileSync(tool, args, { input, encoding: 'utf8', stdio: 'pipe', maxBuffer: 1e8 });
+  run('xmllint', '--noout', '--nonet', '--schema', referencePath('gpx/gpx-1.1.xsd'), '-');
+  return run('gpsbabel', '-w', '-t', '-i', 'gpx', '-f', '-', '-o', 'gpx', '-F', '-');
+}
+
+describe.each([
+  ['as logged', (rows) => rows],
+  ['with no speed from the receiver', withoutSog],
+])('%s', (_, vary) => {
+  test.each([
+    ['underway-brittany-passage', 59_194, 0.01],
+    ['underway-baltic-10s', 69_051, 0.01],
+    ['underway-figure8-heel', 1371, 0.01],
+    ['phone-walk-pixel6', 626, 0.03],
+  ])('%s is %i m long, and its export is valid', async (name, lengthM, within) => {
+    const rows = logOf(name);
+    const replayed = await replay(vary(rows));
+    const { points, maxSogKn } = replayed.figures;
+    const loggedMaxKn = rows.reduce((most, { sogKn }) => Math.max(most, sogKn), 0);
+    expect(Math.abs(metres(replayed) / lengthM - 1)).toBeLessThan(within);
+    expect(maxSogKn).toBeGreaterThan(0.9 * loggedMaxKn);
+    expect(maxSogKn).toBeLessThan(loggedMaxKn + 1);
+    expect(throughOutsideTools(await replayed.exportGpx()).match(/<trkpt/g)).toHaveLength(points);
+  });
+
+  test('the stationary logs add up to at most 150 m and one busy five minutes', async () => {
+    let totalM = 0;
+    const pointsByWindow = new Map();
+    for (const name of STILL) {
+      const rows = vary(logOf(name));
+      const replayed = await replay(rows);
+      const gpx = replayed.figures.points > 1 ? await replayed.exportGpx() : '';
+      totalM += metres(replayed);
+      for (const [, time] of gpx.matchAll(/<trkpt.*?<time>(.*?)</g)) {
+        const window = name + Math.floor((Date.parse(time) - rows[0].timeMs) / WINDOW_MS);
+        pointsByWindow.set(window, (pointsByWindow.get(window) ?? 0) + 1);
+      }
+    }
+    expect(totalM).toBeLessThanOrEqual(150);
+    expect([...pointsByWindow.values()].filter((points) => points > 3).length).toBeLessThan(2);
+  });
+
+  test('Start at any moment of a stationary log seldom gives over three more points', async () => {
+    const busy = [];
+    for (const rows of STILL.map(logOf).map(vary)) {
+      for (let fromMs = rows[0].timeMs; fromMs + WINDOW_MS < rows.at(-1).timeMs; fromMs += 30_000) {
+        const part = rows.filter(({ timeMs }) => timeMs >= fromMs && timeMs < fromMs + WINDOW_MS);
+        busy.push((await replay(part)).figures.points > 1 + 3);
+      }
+    }
+    expect(busy.filter(Boolean).length / busy.length).toBeLessThan(0.01);
+  });
+});
+
+test('an export across 180°, with a gap, a MOB point and an awkward name, is valid', async () => {
+  const rig = await startRecording();
+  rig.at = { lat: -16.8, lon: 179.998 };
+  rig.services.tracks.rename(rig.track().id, 'Fjörd <&> "⛵" ../x');
+  await rig.sail(120);
+  rig.services.mob.press();
+  rig.services.mob.hide();
+  await rig.wait(90);
+  await rig.sail(30);
+  const { points } = await rig.stop();
+
+  const readBack = throughOutsideTools(await rig.exportGpx());
+  expect(readBack.match(/<trkpt/g)).toHaveLength(points);
+  expect(readBack.match(/<trkseg/g)).toHaveLength(2);
+  expect(readBack).toMatch(/<wpt lat="-16\.8\d*" lon="-179\.99[^]*<name>MOB 1</);
+  expect(readBack).toMatch(/<trkpt[^>]*lon="179\.99[^]*<trkpt[^>]*lon="-179\.99/);
+  expect(readBack).toContain('<name>Fjörd &lt;&amp;&gt; &quot;⛵&quot; ../x</name>');
+});

@@ -1,0 +1,125 @@
+import { fileNameOf } from '../../../src/domain/track/fileName';
+import { settle } from '../../support/rig';
+import { startRecording } from '../../support/tracks';
+
+const count = (text, part) => text.split(part).length - 1;
+
+async function finished(seconds, { name = 'Race', from = null, cogDeg = 90 } = {}) {
+  const rig = await startRecording();
+  rig.services.settings.change({ trackIntervalS: 1, minMoveM: 1 });
+  rig.services.tracks.rename(rig.track().id, name);
+  rig.at = from ?? rig.at;
+  rig.fix({ sogKn: 6 });
+  await rig.sail(seconds, { cogDeg });
+  await rig.stop();
+  return rig;
+}
+
+test('an export has its waypoints first, every point in UTC, and a trkseg for each segment', async () => {
+  const rig = await startRecording();
+  await rig.sail(11);
+  await rig.wait(90);
+  await rig.sail(6);
+  rig.services.mob.press();
+  rig.services.mob.hide();
+  const gpx = await rig.exportGpx();
+
+  expect(rig.adapters.share.offered).toMatchObject([{ mimeType: 'application/gpx+xml' }]);
+  expect(gpx.match(/<\/?(gpx|metadata|wpt|trk|trkseg)\b|<trkpt/g).join(' ')).toBe(
+    '<gpx <metadata </metadata <wpt </wpt <trk <trkseg <trkpt <trkpt <trkpt </trkseg ' +
+      '<trkseg <trkpt <trkpt </trkseg </trk </gpx',
+  );
+  expect(gpx).toContain('<name>MOB 1</name>');
+  expect(gpx).toContain(
+    '<trkpt lat="37.8300000" lon="-122.4399649"><time>2026-06-20T18:00:01.000Z</time></trkpt>',
+  );
+});
+
+test('a name stays text', async () => {
+  const rig = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\u0007\ud83d' });
+  expect(await rig.exportGpx()).toContain(
+    '<name>Fjörd &lt;&amp;&gt; &quot;⛵&quot; ../x 😀</name>',
+  );
+  expect(rig.adapters.share.offered[0].path).toMatch(/^exports\/2026-06-2. Fjörd & ⛵ x 😀\.gpx$/);
+});
+
+test.each([
+  [{ lat: -16.8, lon: 180 }, 'lat="-16.8000000" lon="-180.0000000"'],
+  [{ lat: -16.8, lon: 179.99999999 }, 'lat="-16.8000000" lon="-180.0000000"'],
+  [{ lat: 1e-7, lon: -1e-9 }, 'lat="0.0000001" lon="0.0000000"'],
+])('%j is written as GPX allows', async (from, written) => {
+  const rig = await finished(3, { from, cogDeg: 270 });
+  expect(await rig.exportGpx()).toContain(written);
+  expect(rig.track().distanceNm).toBeCloseTo(0.005, 4);
+});
+
+test.each([
+  ['../../etc/passwd', ' etc passwd'],
+  ['C:\\logs\\*?|', ' C logs'],
+  ['...', ''],
+  ['St. Malo, 50% #2.', ' St. Malo, 50 2'],
+  ['exe\u202e.txt', ' exe .txt'],
+  ['瀬戸内海', ' 瀬戸内海'],
+  ['😀'.repeat(120), ` ${'😀'.repeat(55)}`],
+])('the name %j makes a safe file name', (name, safe) => {
+  const fileName = fileNameOf({ name, startedAt: new Date(2026, 5, 20, 23).toISOString() }, 'gpx');
+  expect(fileName).toBe(`2026-06-20${safe}.gpx`);
+  expect(new TextEncoder().encode(fileName).length).toBeLessThanOrEqual(255);
+});
+
+test('a track of one point is refused with the reason', async () => {
+  const rig = await finished(0);
+  await rig.services.tracks.exportGpx(rig.track().id);
+  expect(rig.adapters.share.offered).toEqual([]);
+  expect(rig.notices()).toEqual(['A track with fewer than two points cannot be exported.']);
+});
+
+test.each([
+  ['the disk is full', (rig) => rig.set({ diskFull: true })],
+  ['the points are gone', (rig) => rig.adapters.files.remove(rig.track().pointsFile)],
+])('when %s, the user is told and nothing is shared', async (_, spoil) => {
+  const rig = await finished(10);
+  await spoil(rig);
+  await rig.services.tracks.exportGpx(rig.track().id);
+  expect(rig.adapters.share.offered).toEqual([]);
+  expect(rig.notices()).toEqual([expect.stringContaining('Could not export')]);
+  expect(await rig.adapters.files.list('exports')).toEqual([]);
+});
+
+describe('a long export', () => {
+  const midway = (rig, act) => {
+    const stop = rig.app.stores.tracks.subscribe(({ exporting }) => {
+      if (!exporting?.share) return;
+      stop();
+      act();
+    });
+  };
+
+  test('shows its progress, and comes out the same a second time', async () => {
+    const rig = await finished(1000);
+    const shares = new Set();
+    rig.app.stores.tracks.subscribe(({ exporting }) => shares.add(exporting?.share.toFixed(1)));
+    const gpx = await rig.exportGpx();
+    expect([...shares]).toEqual(['0.0', '0.4', '0.9', '1.0', undefined]);
+    expect(count(gpx, '<trkpt')).toBe(1001);
+    expect(await rig.exportGpx()).toBe(gpx);
+  });
+
+  test('can be cancelled', async () => {
+    const rig = await finished(500);
+    midway(rig, rig.services.tracks.cancelExport);
+    await rig.services.tracks.exportGpx(rig.track().id);
+    expect([rig.adapters.share.offered, rig.notices()]).toEqual([[], []]);
+    expect(await rig.adapters.files.list('exports')).toEqual([]);
+  });
+
+  test('does not open the share sheet over a MOB screen', async () => {
+    const rig = await finished(500);
+    midway(rig, rig.services.mob.press);
+    await rig.services.tracks.exportGpx(rig.track().id);
+    expect(rig.adapters.share.offered).toEqual([]);
+    rig.state('notice').waiting[0].action.run();
+    await settle();
+    expect(rig.adapters.share.offered).toHaveLength(1);
+  });
+});
