@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Screen } from '../../components/organisms/Screen';
+import { SoundTestButton } from '../../components/organisms/SoundTestButton';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
@@ -15,9 +16,10 @@ export function AnchorScreen() {
   const role = useAppStore('anchor', (anchor) => anchor.role);
   const watching = useAppStore('watcher', ({ link }) => link !== null);
   const title = t('common.tabs.anchor');
+  const watcherActions = (<><SoundTestButton grow /><StopWatching /></>);
 
   return role === 'watcher' || watching ? (
-    <Screen title={title} dock={watching && <StopWatching />}>
+    <Screen title={title} dock={watching && watcherActions}>
       {!watching && (
         <View style={styles.role}>
           <RoleChoice />

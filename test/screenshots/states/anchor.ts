@@ -1,0 +1,101 @@
+import type { ScreenState } from '../catalogue';
+
+const options = { path: '/anchor', scenario: 'wind-shift' };
+const HINDERED = {
+  ...options,
+  set: { volume: 0.2, exactAlarms: false, batteryOptimised: true },
+  grants: { backgroundLocation: 'denied', notifications: 'denied' },
+};
+
+async function drop(device) {
+  await device.advance(30);
+  await device.press('Drop anchor here');
+}
+
+async function arm(device) {
+  await drop(device);
+  await device.press('Arm');
+}
+
+async function drag(device) {
+  await arm(device);
+  await device.advance(420);
+}
+
+/** A state that follows another by pressing a button. */
+const thenPress = (first, name) => async (device) => {
+  await first(device);
+  await device.press(name);
+};
+
+const dragging = { ...options, scenario: 'slow-drag' };
+
+export const states: ScreenState[] = [
+  { name: 'start', options },
+  { name: 'waiting', options: { ...options, set: { receiver: 'lost' } } },
+  { name: 'denied', options: { ...options, grants: { location: 'denied' } } },
+  {
+    name: 'dropped',
+    options,
+    async reach(device) {
+      await drop(device);
+      await device.advance(90);
+    },
+  },
+  {
+    name: 'armed',
+    options,
+    async reach(device) {
+      await arm(device);
+      await device.advance(900);
+    },
+  },
+  { name: 'offset', options, reach: thenPress(drop, 'Set by distance and bearing') },
+  { name: 'radius', options, reach: thenPress(drop, 'Radius 40 m. Change it') },
+  { name: 'suggest-errors', options, reach: thenPress(thenPress(drop, 'Suggest'), 'Use it') },
+  {
+    name: 'suggest',
+    options,
+    async reach(device) {
+      await device.press('Suggest');
+      await device.page.getByLabel('Rode out').fill('35');
+      await device.page.getByLabel('Depth').fill('6,5');
+      await device.page.getByLabel('Boat length').fill('11');
+    },
+  },
+  {
+    name: 'outside',
+    options: dragging,
+    async reach(device) {
+      await drop(device);
+      await device.advance(420);
+      await device.press('Arm');
+    },
+  },
+  {
+    name: 'move',
+    options,
+    async reach(device) {
+      await arm(device);
+      const chart = device.page.getByTestId('swing-chart');
+      const pin = device.page.getByRole('img', { name: 'Anchor point' });
+      await pin.dragTo(chart, { targetPosition: { x: 120, y: 90 }, steps: 10 });
+    },
+  },
+  { name: 'hindrances', options: HINDERED, reach: arm },
+  { name: 'hindered', options: HINDERED, reach: thenPress(arm, 'Done') },
+  { name: 'disarm', options, reach: thenPress(arm, 'Disarm') },
+  { name: 'alarm-dragging', options: dragging, reach: drag },
+  {
+    name: 'alarm-no-fix',
+    options,
+    async reach(device) {
+      await arm(device);
+      await device.advance(60);
+      await device.set({ receiver: 'lost' });
+      await device.advance(61);
+    },
+  },
+  { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'Man overboard') },
+  { name: 'acknowledged', options: dragging, reach: thenPress(drag, 'Acknowledge') },
+];
