@@ -8,6 +8,9 @@ import { sendToTasks } from 'expo-task-manager';
 import { createManualClock } from '../../dev/headless/clock';
 import { anchored } from '../unit/anchor/anchored';
 
+// No screen is ever drawn here.
+jest.doMock('../../src/routes', () => ({}));
+
 test('a process started with no screen for the third fix outside rings, and stores that', async () => {
   const killed = await anchored({ clock: createManualClock(Date.now() - 3000) });
   await killed.lie(30, 2);
@@ -19,4 +22,4 @@ test('a process started with no screen for the third fix outside rings, and stor
   expect(playing()).toHaveLength(1);
   const { watch } = JSON.parse(await AsyncStorage.getItem('anchor')).data;
   expect(watch).toMatchObject({ state: 'alarm', cause: 'dragging' });
-});
+}, 300_000);

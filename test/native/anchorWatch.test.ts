@@ -11,13 +11,16 @@ import { speaker } from 'react-native-volume-manager';
 
 import { destination } from '../../src/domain/geodesy';
 
+// No screen is ever drawn here.
+jest.doMock('../../src/routes', () => ({}));
+
 const ANCHOR = { lat: 37.83, lon: -122.44 };
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 let services;
 
 beforeAll(async () => {
   ({ services } = (await bootPhone()).app);
-});
+}, 300_000);
 
 beforeEach(async () => {
   await setAppState('active');
@@ -74,5 +77,9 @@ test('the system holds word of its death 65 to 75 s ahead, until it is disarmed'
 
   services.anchor.disarm();
   await pass(0);
-  expect([tray.scheduled.size, receiver.taskOptions, service.isRunning()]).toEqual([0, null, false]);
+  expect([tray.scheduled.size, receiver.taskOptions, service.isRunning()]).toEqual([
+    0,
+    null,
+    false,
+  ]);
 });

@@ -73,6 +73,11 @@ function ring(vigil: Vigil, cause: WatchCause): Vigil {
   return { ...vigil, state: 'alarm', cause, run };
 }
 
+const rearmIfInside = (vigil: Vigil): Vigil =>
+  vigil.state === 'acknowledged' && isSure(vigil.run, 'inside')
+    ? { ...vigil, state: 'armed', cause: null }
+    : vigil;
+
 export const beginVigil = (monoMs: number): Vigil => ({
   state: 'armed',
   cause: null,
@@ -93,9 +98,8 @@ export function afterFix(vigil: Vigil, limits: Limits, fix: FeedFix): Vigil {
   if (vigil.cause !== 'dragging' && isSure(run, 'outside', limits.confirmS * 1000)) {
     return ring(next, 'dragging');
   }
-  return vigil.state === 'acknowledged' && isSure(run, 'inside')
-    ? { ...next, state: 'armed', cause: null }
-    : next;
+  // These may be old fixes in a late batch, so only a tick can tell that GPS is back.
+  return vigil.cause === 'dragging' ? rearmIfInside(next) : next;
 }
 
 /** Compares the deadlines with the clock. Calling it more often, or less, changes nothing else. */
@@ -106,7 +110,7 @@ export function afterTick(vigil: Vigil, monoMs: number): Vigil {
   const hushed = monoMs < vigil.quietUntilMs ? cause : null;
   if (monoMs >= vigil.fixDueMs) return hushed === 'no-fix' ? vigil : ring(vigil, 'no-fix');
   const stillOutside = cause === 'dragging' && run?.side === 'outside';
-  return stillOutside && !hushed ? ring(vigil, 'dragging') : vigil;
+  return stillOutside && !hushed ? ring(vigil, 'dragging') : rearmIfInside(vigil);
 }
 
 export const afterAcknowledge = (vigil: Vigil, monoMs: number): Vigil =>

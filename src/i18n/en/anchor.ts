@@ -20,7 +20,7 @@ export const anchor = {
     acknowledged: 'Alarm acknowledged',
     accuracy: 'GPS ±{{accuracy}}',
   },
-  figures: { distance: 'Distance', max: 'Max', bearing: 'Anchor' },
+  figures: { distance: 'Distance', max: 'Max', bearing: 'Bearing' },
   quiet: {
     dragging: 'Rings again in {{time}} unless the boat is back inside.',
     'no-fix': 'Rings again in {{time}} unless GPS is back.',
@@ -45,7 +45,7 @@ export const anchor = {
   },
   offset: {
     invite: 'Anchor already down?',
-    inviteHint: 'Drag the pin, or set it by distance and bearing',
+    inviteHint: 'Give its distance, or drag the pin',
     title: 'Set by distance and bearing',
     distance: 'Distance to the anchor',
     bearing: 'Bearing to the anchor',

@@ -8,24 +8,34 @@ import type { LatLon } from '../../domain/geodesy';
 import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 
-/** The knob stands this far above the anchor, so that a finger hides neither it nor the boat. */
+/** The knob stands this far from the anchor, so that a finger does not hide it. */
 const STEM_PX = space.xl;
 const SYMBOL_HALF_PX = 14;
 
 interface Props {
   view: Viewport;
   at: LatLon;
+  /** The knob changes sides when it would cover her. */
+  boat: LatLon | null;
   /** Null once the drag has ended, or been interrupted. */
   onDrag: (to: LatLon | null) => void;
   onDrop: (to: LatLon) => void;
 }
 
 /** A handle on the anchor point. Both the knob and the anchor under it can be dragged. */
-export function AnchorPin({ view, at, onDrag, onDrop }: Props) {
+export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
   const styles = useStyles();
   const { target } = useTheme();
   const point = toScreen(view, at);
   const [from, setFrom] = useState(point);
+  const [below, setBelow] = useState(false);
+  const hull = boat ? toScreen(view, boat) : point;
+  const towardKnobPx = below ? hull.y - point.y : point.y - hull.y;
+  if (towardKnobPx > SYMBOL_HALF_PX && Math.abs(hull.x - point.x) < target) setBelow(!below);
+  const place = {
+    left: point.x - target / 2,
+    top: point.y - (below ? SYMBOL_HALF_PX : STEM_PX + target),
+  };
 
   const reached = (moved: { translationX: number; translationY: number }) =>
     fromScreen(view, {
@@ -48,7 +58,7 @@ export function AnchorPin({ view, at, onDrag, onDrop }: Props) {
           role="img"
           aria-label={t('anchor.pin')}
           collapsable={false}
-          style={[styles.pin, { left: point.x - target / 2, top: point.y - STEM_PX - target }]}
+          style={[styles.pin, below && styles.below, place]}
         >
           <View style={styles.knob}>
             <Glyph name="cursor-move" color="onPrimary" />
@@ -69,6 +79,7 @@ const useStyles = makeStyles(({ colors, target }) => ({
     alignItems: 'center',
     paddingTop: space.sm,
   },
+  below: { flexDirection: 'column-reverse', paddingBottom: space.sm },
   knob: {
     width: target - space.sm,
     height: target - space.sm,

@@ -55,12 +55,18 @@ export function SwingChart({
       <ChartView
         label={t('anchor.chart')}
         interactive={false}
-        camera={{ fit, paddingPx: space.xl, maxZoom: MAX_ZOOM }}
+        camera={{ fit, paddingPx: space.lg, maxZoom: MAX_ZOOM }}
         overlays={[...overlays, ...boatOverlays]}
         onView={setView}
       />
       {view && onMoveAnchor && (
-        <AnchorPin view={view} at={dragged ?? circle} onDrag={setDragged} onDrop={onMoveAnchor} />
+        <AnchorPin
+          view={view}
+          at={dragged ?? circle}
+          boat={dragged ? null : boat}
+          onDrag={setDragged}
+          onDrop={onMoveAnchor}
+        />
       )}
       <View style={styles.corner}>{children}</View>
     </View>

@@ -7,8 +7,16 @@ const HINDERED = {
   grants: { backgroundLocation: 'denied', notifications: 'denied' },
 };
 
+/** With the screen off, which saves drawing every second of it. */
+async function pass(device, seconds) {
+  await device.set({ foreground: false });
+  await device.advance(seconds - 4);
+  await device.set({ foreground: true });
+  await device.advance(4);
+}
+
 async function drop(device) {
-  await device.advance(30);
+  await pass(device, 30);
   await device.press('Drop anchor here');
 }
 
@@ -19,7 +27,7 @@ async function arm(device) {
 
 async function drag(device) {
   await arm(device);
-  await device.advance(420);
+  await pass(device, 420);
 }
 
 /** A state that follows another by pressing a button. */
@@ -39,7 +47,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await drop(device);
-      await device.advance(90);
+      await pass(device, 90);
     },
   },
   {
@@ -47,7 +55,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await arm(device);
-      await device.advance(900);
+      await pass(device, 900);
     },
   },
   { name: 'offset', options, reach: thenPress(drop, 'Set by distance and bearing') },
@@ -68,7 +76,7 @@ export const states: ScreenState[] = [
     options: dragging,
     async reach(device) {
       await drop(device);
-      await device.advance(420);
+      await pass(device, 420);
       await device.press('Arm');
     },
   },
@@ -91,9 +99,9 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await arm(device);
-      await device.advance(60);
+      await pass(device, 60);
       await device.set({ receiver: 'lost' });
-      await device.advance(61);
+      await pass(device, 61);
     },
   },
   { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'Man overboard') },

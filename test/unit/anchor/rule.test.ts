@@ -174,6 +174,15 @@ describe('acknowledged', () => {
     expect(rig.outputs.sound).toBe(trouble.cause);
   });
 
+  test('a late batch of old fixes does not cut the quiet after a loss of GPS short', async () => {
+    const rig = await acknowledged(causes[1]);
+    await rig.wait(30);
+    const timesMs = [80, 79, 78].map((agoS) => rig.clock.nowMs() - agoS * 1000);
+    rig.handset.gps.emit(timesMs.map((timeMs) => ({ ...BAY, timeMs, accM: 4 })));
+    await rig.wait(1);
+    expect(rig.watch()).toMatchObject({ state: 'acknowledged', cause: 'no-fix' });
+  });
+
   test('a different cause rings at once', async () => {
     const rig = await acknowledged(causes[1]);
     await rig.lie(30, 3);

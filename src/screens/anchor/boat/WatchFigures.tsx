@@ -47,15 +47,15 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
       warn={!live || accM > GOOD_ACCURACY_M}
     >
       <View style={styles.row}>
-        {figures.map(([name, { digits, unit }]) => (
-          <View key={name} style={styles.figure}>
+        {figures.map(([name, { digits, unit }], i) => (
+          <View key={name} style={[styles.figure, i > 0 && styles.ruled]}>
             <Reading
               testID={`anchor-${name}`}
               label={t(`anchor.figures.${name}`)}
               unit={unit}
               digits={digits}
               chars={4}
-              minHeight={40}
+              minHeight={36}
               color={live ? 'text' : 'stale'}
             />
           </View>
@@ -65,7 +65,8 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
   figure: { flex: 1 },
+  ruled: { paddingLeft: space.sm, borderLeftWidth: 1, borderColor: colors.border },
 }));
