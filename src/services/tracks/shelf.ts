@@ -20,66 +20,58 @@ export function createShelf({ adapters, stores, notify, isStopped }: Base, files
       .catch(() => notify({ text: t(`tracks.trouble.${failure}`), tone: 'warning' })));
   }
 
-  /** Replaces the entries that are listed, and puts the others in their place by date. */
-  function put(...entries: Track[]): void {
+  /** Replaces the entry if it is listed, and otherwise puts it in its place by date. */
+  function put(entry: Track): void {
     const tracks = [...getState().tracks];
-    for (const entry of entries.filter(({ id }) => !deleted.has(id))) {
-      const listedAt = tracks.findIndex(({ id }) => id === entry.id);
-      const olderAt = tracks.findIndex(
-        ({ startedAt }) => entry.state === 'recording' || startedAt <= entry.startedAt,
-      );
-      if (listedAt >= 0) tracks[listedAt] = entry;
-      else tracks.splice(olderAt < 0 ? tracks.length : olderAt, 0, entry);
-    }
-    if (entries.length > 0) setState({ tracks });
+    const listedAt = tracks.findIndex(({ id }) => id === entry.id);
+    const olderAt = tracks.findIndex(
+      ({ startedAt }) => entry.state === 'recording' || startedAt <= entry.startedAt,
+    );
+    if (listedAt >= 0) tracks[listedAt] = entry;
+    else tracks.splice(olderAt < 0 ? tracks.length : olderAt, 0, entry);
+    setState({ tracks });
   }
 
   /** Reads a track that is not being recorded, and completes its file where that was cut short. */
-  async function mend(id: string): Promise<Track[]> {
+  async function mend(id: string): Promise<void> {
     const book = createLogbook(files, id);
     await book.load();
     const { notes } = book.digest;
     const { first, last } = book.digest.drawing();
     const listed = find(id);
     const startedAt = listed?.startedAt ?? notes.startedAt ?? first?.t;
-    if (!startedAt || deleted.has(id)) return [];
+    if (!startedAt || deleted.has(id)) return;
     book.cover({ startedAt, name: listed?.name ?? notes.name ?? coverFor(startedAt).name });
     book.end(listed?.endedAt ?? (notes.held ?? last)?.t ?? startedAt);
-    return [book.track()];
+    put(book.track());
   }
+
+  const mendInTurn = (id: string) => void inTurn('unreadable', () => mend(id));
 
   /** Sizes alone tell which files need reading, so an index in good order costs no reads. */
   async function takeStock(): Promise<void> {
+    const stored = await adapters.files.list(TRACKS_FOLDER);
     const listed = new Map(getState().tracks.map((track) => [track.id, track]));
-    await files.flush();
-    const mended: Track[] = [];
-    let failure: unknown;
-    for (const { name, sizeBytes } of await adapters.files.list(TRACKS_FOLDER)) {
+    for (const { name, sizeBytes } of stored) {
       const id = trackIdOf(name);
-      const track = id ? listed.get(id) : undefined;
-      const inOrder = track
-        ? track.state === 'recording' || track.sizeBytes === sizeBytes
-        : !id || find(id);
-      if (!id || inOrder || isStopped()) continue;
-      try {
-        mended.push(...(await mend(id)));
-      } catch (error) {
-        failure = error;
-      }
+      const track = listed.get(id ?? '');
+      if (id && track?.state !== 'recording' && track?.sizeBytes !== sizeBytes) mendInTurn(id);
     }
-    put(...mended.map((track) => ({ ...track, name: find(track.id)?.name ?? track.name })));
-    if (failure) throw failure;
   }
 
   return {
     find,
     put,
     inTurn,
-    settled: () => chores,
     takeStock: () => inTurn('unreadable', takeStock),
 
+    /** One chore may add others. */
+    async settled(): Promise<void> {
+      for (let awaited; awaited !== chores;) await (awaited = chores);
+    },
+
     /** Carries a finished track's new name into its file, where a rebuilt index will look. */
-    noteName: (id: string) => inTurn('unreadable', async () => put(...(await mend(id)))),
+    noteName: mendInTurn,
 
     remove(id: string): Promise<void> {
       deleted.add(id);
