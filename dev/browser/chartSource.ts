@@ -6,14 +6,14 @@ import type { SourceProps } from '../../src/ports/chart';
 /** The surface's map, once its style has loaded. */
 export const LoadedMap = createContext<Map | null>(null);
 
-export function MapLibreSource({ id, data, layers, belowLayerId }: SourceProps) {
+export function MapLibreSource({ id, data, layers, belowLayerId, tolerancePx }: SourceProps) {
   const map = use(LoadedMap);
 
   useEffect(() => {
     const source = map?.getSource<GeoJSONSource>(id);
     if (source) source.setData(data);
-    else map?.addSource(id, { type: 'geojson', data });
-  }, [map, id, data]);
+    else map?.addSource(id, { type: 'geojson', data, tolerance: tolerancePx });
+  }, [map, id, data, tolerancePx]);
 
   useEffect(() => {
     for (const layer of layers) map?.addLayer(layer as LayerSpecification, belowLayerId);

@@ -21,15 +21,15 @@ const MARGIN = 3;
 const EDGE_ALPHA = 0.75;
 const FIELD_POINTS = 8;
 
-const svg = (viewBox: number[], { fill, stroke, strokeWidth = DEFAULT_STROKE_WIDTH }: Drawing) =>
+const svg = (viewBox: number[], drawing: Drawing, ink: string) =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox.join(' ')}">
-    <path d="${fill ?? ''}" fill-rule="evenodd"/>
-    <path d="${stroke ?? ''}" fill="none" stroke="black" stroke-width="${strokeWidth}"
-      stroke-linecap="round" stroke-linejoin="round"/>
+    <path d="${drawing.fill ?? ''}" fill="${ink}" fill-rule="evenodd"/>
+    <path d="${drawing.stroke ?? ''}" fill="none" stroke="${ink}" stroke-linecap="round"
+      stroke-width="${drawing.strokeWidth ?? DEFAULT_STROKE_WIDTH}" stroke-linejoin="round"/>
   </svg>`;
 
-const open = (viewBox: number[], drawing: Drawing, zoom: number) =>
-  new Resvg(svg(viewBox, drawing), {
+const open = (viewBox: number[], drawing: Drawing, zoom: number, ink = 'black') =>
+  new Resvg(svg(viewBox, drawing, ink), {
     fitTo: { mode: 'zoom', value: zoom },
     font: { loadSystemFonts: false },
   });
@@ -75,8 +75,7 @@ export function renderSymbol(drawing: Drawing): ChartImage {
   return { url: dataUrl(PNG.sync.write(png, packing)), scale: SCALE, sdf: true };
 }
 
-/** A pattern cannot be recoloured, so the hatching is black in every theme. */
-export function renderHatch(): ChartImage {
-  const png = open([0, 0, HATCH.side, HATCH.side], HATCH, SCALE).render().asPng();
+export function renderHatch(ink: string): ChartImage {
+  const png = open([0, 0, HATCH.side, HATCH.side], HATCH, SCALE, ink).render().asPng();
   return { url: dataUrl(png), scale: SCALE, sdf: false };
 }

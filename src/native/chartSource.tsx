@@ -21,7 +21,7 @@ export function createMapboxSource(mapbox: Mapbox) {
     symbol: mapbox.SymbolLayer,
   };
 
-  return function MapboxSource({ id, data, layers, belowLayerId }: SourceProps) {
+  return function MapboxSource({ id, data, layers, belowLayerId, tolerancePx }: SourceProps) {
     const children = useMemo(
       () =>
         layers.map((layer) => {
@@ -40,7 +40,7 @@ export function createMapboxSource(mapbox: Mapbox) {
       [layers, belowLayerId],
     );
     return (
-      <mapbox.ShapeSource id={id} shape={data}>
+      <mapbox.ShapeSource id={id} shape={data} tolerance={tolerancePx}>
         {children}
       </mapbox.ShapeSource>
     );

@@ -59,6 +59,8 @@ export interface SourceProps {
   layers: LayerSpecification[];
   /** A layer of the style, which these go directly under. */
   belowLayerId: string;
+  /** How far the engine may move a line to simplify it. */
+  tolerancePx: number;
 }
 
 /** A renderer of the Mapbox style language. */

@@ -5,8 +5,7 @@ export interface ChartPalette {
   land: string;
   /** Under the hatching, where there is no chart. It is neither the water's colour nor the land's. */
   blank: string;
-  /** How strongly the black hatching shows on it. */
-  hatchOpacity: number;
+  hatch: string;
   coast: string;
   road: string;
   graticule: string;
@@ -34,7 +33,7 @@ const day: ChartPalette = {
   water: '#D9ECF7',
   land: '#F4E4B2',
   blank: '#E8EAED',
-  hatchOpacity: 0.13,
+  hatch: '#C5CAD1',
   coast: '#6B5F3C',
   road: '#D6C083',
   graticule: '#A9B2BF',
@@ -65,8 +64,8 @@ const day: ChartPalette = {
 const night: ChartPalette = {
   water: '#0A1628',
   land: '#33301F',
-  blank: '#23272F',
-  hatchOpacity: 0.5,
+  blank: '#1C2027',
+  hatch: '#363C48',
   coast: '#857D58',
   road: '#4B462D',
   graticule: '#475569',
@@ -98,11 +97,11 @@ const night: ChartPalette = {
 const red: ChartPalette = {
   water: '#000000',
   land: '#330000',
-  blank: '#240000',
-  hatchOpacity: 1,
+  blank: '#140000',
+  hatch: '#5C1010',
   coast: '#A31212',
   road: '#520505',
-  graticule: '#661010',
+  graticule: '#8F1616',
   graticuleName: '#F01818',
   landName: '#F01818',
   waterName: '#F01818',
@@ -131,3 +130,6 @@ export const CHART_PALETTES = { day, night, red };
 
 /** A black topmark is solid ink at night too: hollow cones are too small to tell apart. */
 export const topmarkPaints = ({ paints, ink }: ChartPalette) => ({ ...paints, black: ink });
+
+/** A pattern cannot be recoloured, so each hatching is an image of its own. */
+export const hatchImage = ({ hatch }: ChartPalette): string => `hatch-${hatch.slice(1)}`;

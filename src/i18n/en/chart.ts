@@ -29,7 +29,7 @@ export const chart = {
     noBoat: 'Range and bearing need a GPS fix.',
     lightHeight: 'Height {{metres}} m',
     lightRange: 'Visible {{miles}} nm',
-    sectors: 'Sectors, true from seaward: {{sectors}}',
+    sectors: 'Sectors, true from seaward:\n{{sectors}}',
     fogSignal: 'Fog signal: {{signal}}',
     racon: 'Racon {{letter}}',
   },

@@ -1,16 +1,18 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { Callout } from '../../components/molecules/Callout';
 import { MARGIN_HEIGHT } from '../../components/organisms/chart/ChartMargin';
 import { OfflineBadge } from '../../components/organisms/chart/OfflineBadge';
 import type { Viewport } from '../../domain/chart/camera';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, space, useTheme } from '../../theme';
-import { ChartAdvice } from './ChartAdvice';
 import { ChartControls } from './ChartControls';
 import { GroundStrip } from './GroundStrip';
 import { CacheStatus } from './offline/CacheStatus';
+import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
+import { useChartAdvice } from './useChartAdvice';
 import { WeatherPanel } from './weather/WeatherPanel';
 import { WeatherPointCard } from './weather/WeatherPointCard';
 
@@ -43,42 +45,44 @@ export function ChartFurniture({ view, pressedLow }: Props) {
   const roomForBoth = (view?.height ?? 0) >= TWO_PANELS_PX;
   const asked = pick ? <PickCard {...pick} /> : weatherPicked && <WeatherPointCard />;
   const card = (roomForBoth || !pickerOpen) && asked;
+  const advice = useChartAdvice();
+  const advised = !card && (roomForBoth || !weatherOn) && advice;
   const status = (
     <View style={styles.status}>
       {area && <CacheStatus view={area} />}
       <OfflineBadge />
     </View>
   );
-  const controls = (
-    <View style={styles.controls}>
-      <ChartControls />
-    </View>
-  );
 
   return (
     <View style={styles.furniture}>
-      <View style={[styles.column, wide && styles.left]}>
+      <View style={[styles.column, wide && styles.left, wide && advised && styles.broad]}>
         <View style={styles.top}>
           <GroundStrip />
           {!wide && status}
         </View>
-        {!card && (roomForBoth || !weatherOn) && <ChartAdvice />}
+        {advised && (
+          <ScrollView style={styles.advice}>
+            <Callout {...advised} />
+          </ScrollView>
+        )}
         {pressedLow && card}
-        {wide ? <View style={styles.gap} /> : controls}
+        {wide ? <View style={styles.gap} /> : <ChartControls />}
         {!pressedLow && card}
         {(roomForBoth || !card) && <WeatherPanel />}
       </View>
       {wide && (
         <View style={styles.column}>
           {status}
-          {controls}
+          <ChartControls />
         </View>
       )}
+      <OfflineSheet />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ mobRoom, target, tablet }) => {
+const useStyles = makeStyles(({ mobRoom, sideways, tablet }) => {
   const clear = { gap: space.sm, pointerEvents: 'box-none' } as const;
   return {
     furniture: {
@@ -89,11 +93,12 @@ const useStyles = makeStyles(({ mobRoom, target, tablet }) => {
       paddingTop: space.sm,
       paddingHorizontal: space.sm,
     },
-    column: { ...clear, flex: 1, paddingBottom: mobRoom + space.xs },
+    column: { ...clear, flex: 1, paddingBottom: sideways ? 0 : mobRoom + space.xs },
     left: { flex: 2, maxWidth: tablet ? 440 : 340, paddingBottom: MARGIN_HEIGHT },
-    top: { ...clear, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 0 },
-    status: { ...clear, gap: 0, marginLeft: 'auto', alignItems: 'flex-end' },
-    controls: { ...clear, flex: 1, minHeight: target },
+    top: { ...clear, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+    status: { ...clear, gap: space.xs, marginLeft: 'auto', alignItems: 'flex-end' },
+    broad: { maxWidth: 440 },
+    advice: { flexGrow: 0 },
     gap: { ...clear, flex: 1, marginTop: -space.sm },
   };
 });

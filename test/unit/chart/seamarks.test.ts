@@ -118,7 +118,7 @@ test('the sectors of a light make one character, and the card lists their limits
   expect(sectored).toMatchObject({ kind: 'light', light: 'Oc WRG 6s', minZoom: 6 });
   expect(detailLines(sectored)).toEqual([
     'Visible 16 nm',
-    'Sectors, true from seaward: G 350°–005.5°, W 005.5°–020°, R 020°–090°',
+    'Sectors, true from seaward:\nG 350°–005.5°, W 005.5°–020°, R 020°–090°',
   ]);
 });
 

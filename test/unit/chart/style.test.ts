@@ -10,7 +10,7 @@ import images from '../../../src/components/organisms/chart/symbols/images.json'
 import { OVERLAY_LEVELS } from '../../../src/domain/chart/overlay';
 import { PACK_FONTS } from '../../../src/domain/chartCache/packStyle';
 import { seamarkFromOsm } from '../../../src/domain/seamarks/fromOsm';
-import { CHART_PALETTES } from '../../../src/theme/chartPalette';
+import { CHART_PALETTES, hatchImage } from '../../../src/theme/chartPalette';
 import { drawnParts, TILES } from '../../support/chartStyle';
 
 const color = { get: 'color' };
@@ -93,7 +93,10 @@ test('every kind of buoy and beacon differs from every other by shape alone', ()
 
 test('the bundled images are those of the drawings; if not, run `npm run chart-symbols`', () => {
   const pixels = ({ url }) => PNG.sync.read(Buffer.from(url.split(',')[1], 'base64')).data;
-  expect(Object.keys(images)).toEqual(['hatch', ...Object.keys(CATALOGUE)]);
+  expect(Object.keys(images)).toEqual([
+    ...Object.values(CHART_PALETTES).map(hatchImage),
+    ...Object.keys(CATALOGUE),
+  ]);
   const stale = Object.keys(CATALOGUE).filter((name) => {
     const [bundled, fresh] = [images[name], renderSymbol(CATALOGUE[name])].map(pixels);
     // Processors round an edge sample differently.

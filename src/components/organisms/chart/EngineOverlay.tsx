@@ -8,13 +8,24 @@ import { overlayLayers } from './style/overlayLayers';
 
 type Props = Overlay & Pick<ChartEngine, 'Source'>;
 
+const USUAL_TOLERANCE_PX = 0.375;
 const NOTHING: Feature[] = [];
 
 /** Renders, and so reaches the engine, only when its own features or layers change. */
 const OverlaySource = memo(function OverlaySource({ Source, id, level, features, layers }: Props) {
   const data = useMemo(() => ({ type: 'FeatureCollection' as const, features }), [features]);
   const styled = useMemo(() => overlayLayers(id, layers), [id, layers]);
-  return <Source id={id} data={data} layers={styled} belowLayerId={ceilingId(level)} />;
+  // Simplifying would open cracks between shaded areas that share an edge.
+  const tolerancePx = level === 'shading' ? 0 : USUAL_TOLERANCE_PX;
+  return (
+    <Source
+      id={id}
+      tolerancePx={tolerancePx}
+      data={data}
+      layers={styled}
+      belowLayerId={ceilingId(level)}
+    />
+  );
 });
 
 function OverlayPart({ labels, features, layers, ...source }: Props & { labels: boolean }) {

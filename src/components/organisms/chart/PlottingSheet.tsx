@@ -7,6 +7,9 @@ import { Graticule } from './sheet/Graticule';
 import { SheetOverlay } from './sheet/SheetOverlay';
 import { HATCH } from './symbols/drawing';
 
+/** The share of a chart's height that its screen's readings and badges may cover. */
+const UNDER_READINGS = 0.25;
+
 const hatching = ({ width, height }: Size): string =>
   Array.from(
     { length: Math.ceil((width + height) / HATCH.side) },
@@ -28,14 +31,13 @@ export function PlottingSheet({ overlays, view, palette, hatched }: Props) {
     <Svg width={width} height={height} testID="plotting-sheet">
       <Rect width={width} height={height} fill={palette.blank} />
       {hatched && (
-        <Path
-          d={hatching(view)}
-          stroke="black"
-          strokeWidth={HATCH.strokeWidth}
-          strokeOpacity={palette.hatchOpacity}
-        />
+        <Path d={hatching(view)} stroke={palette.hatch} strokeWidth={HATCH.strokeWidth} />
       )}
-      <Graticule view={view} palette={palette} />
+      <Graticule
+        view={view}
+        palette={palette}
+        namesFromPx={hatched ? height * UNDER_READINGS : 0}
+      />
       {OVERLAY_LEVELS.flatMap((level) => overlays.filter((overlay) => overlay.level === level)).map(
         ({ id, features, layers }) => (
           <SheetOverlay key={id} features={features} layers={layers} view={view} />

@@ -39,6 +39,7 @@ export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & {
         id={UNCHARTED}
         data={{ type: 'FeatureCollection', features: blanks.map((blank) => boundsFeature(blank)) }}
         layers={unchartedLayers(palette)}
+        tolerancePx={0}
         belowLayerId={ceilingId(UNCHARTED)}
       />
     );

@@ -10,7 +10,6 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { makeStyles, radius, space } from '../../../theme';
 import { showTotals } from './cacheWords';
-import { OfflineSheet } from './OfflineSheet';
 import { useViewState, VIEW_LOOKS } from './useViewState';
 
 /** The count and size of the saved tiles, and whether this view is among them. */
@@ -21,24 +20,21 @@ export function CacheStatus({ view }: { view: ViewedArea }) {
   const totals = useMemo(() => showTotals(packs), [packs]);
   const state = useViewState(view);
   return (
-    <>
-      <Touch
-        aria-label={t('offline.statusLabel', { ...totals, state: t(`offline.view.${state}`) })}
-        onPress={() => chartCache.offerArea(view)}
-        style={styles.card}
-      >
-        <Glyph name={VIEW_LOOKS[state].icon} color={VIEW_LOOKS[state].tone} />
-        <View>
-          <Words kind="small" maxFontSizeMultiplier={1.2}>
-            {totals.size}
-          </Words>
-          <Words kind="caption" maxFontSizeMultiplier={1.2}>
-            {totals.tiles}
-          </Words>
-        </View>
-      </Touch>
-      <OfflineSheet />
-    </>
+    <Touch
+      aria-label={t('offline.statusLabel', { ...totals, state: t(`offline.view.${state}`) })}
+      onPress={() => chartCache.offerArea(view)}
+      style={styles.card}
+    >
+      <Glyph name={VIEW_LOOKS[state].icon} color={VIEW_LOOKS[state].tone} />
+      <View>
+        <Words kind="small" maxFontSizeMultiplier={1.2}>
+          {totals.size}
+        </Words>
+        <Words kind="caption" maxFontSizeMultiplier={1.2}>
+          {totals.tiles}
+        </Words>
+      </View>
+    </Touch>
   );
 }
 

@@ -6,6 +6,7 @@ import { project, type Viewport } from '../../../../domain/chart/camera';
 import { graticuleOf } from '../../../../domain/chart/graticule';
 import { latitudeText, longitudeText } from '../../../../presentation/position';
 import type { ChartPalette } from '../../../../theme/chartPalette';
+import { MARGIN_HEIGHT } from '../ChartMargin';
 import { SheetText } from './SheetText';
 
 const LABEL = { size: 12, width: 100, height: 20, gap: 4 };
@@ -13,14 +14,15 @@ const LABEL = { size: 12, width: 100, height: 20, gap: 4 };
 /** `37° 49.500′ N` becomes `37°49.5′N`. */
 const terse = (text: string) => text.replace(/\.?0{1,3}′/, '′').replaceAll(' ', '');
 
-/** Parallels and meridians, named along the right and top edges when north is up. */
-export const Graticule = memo(function Graticule({
-  view,
-  palette,
-}: {
+interface Props {
   view: Viewport;
   palette: ChartPalette;
-}) {
+  /** How far down the names begin. */
+  namesFromPx: number;
+}
+
+/** Parallels and meridians, which are named when north is up. */
+export const Graticule = memo(function Graticule({ view, palette, namesFromPx }: Props) {
   const { west, south, east, north } = view.bounds;
   const { lats, lons } = graticuleOf(view);
   const parallels = lats.map((lat) => {
@@ -29,8 +31,8 @@ export const Graticule = memo(function Graticule({
       from,
       to: project(view, { lat, lon: east }),
       name: latitudeText(lat),
-      place: { x: view.width - LABEL.gap, y: from.y - LABEL.height / 2, anchor: 'end' as const },
-      fits: from.y > 2 * LABEL.height,
+      place: { x: LABEL.gap, y: from.y - LABEL.height / 2 },
+      fits: from.y > namesFromPx + 2 * LABEL.height && from.y < view.height - MARGIN_HEIGHT,
     };
   });
   const meridians = lons.map((lon) => {
@@ -39,7 +41,7 @@ export const Graticule = memo(function Graticule({
       from,
       to: project(view, { lat: south, lon }),
       name: longitudeText(wrap180(lon)),
-      place: { x: from.x + LABEL.gap, y: LABEL.height / 2, anchor: 'start' as const },
+      place: { x: from.x + LABEL.gap, y: namesFromPx + LABEL.height / 2 },
       fits: from.x < view.width - LABEL.width,
     };
   });
@@ -50,6 +52,7 @@ export const Graticule = memo(function Graticule({
       {fits && view.bearingDeg === 0 && (
         <SheetText
           {...place}
+          anchor="start"
           size={LABEL.size}
           color={palette.graticuleName}
           haloColor={palette.blank}

@@ -10,7 +10,7 @@ interface Props {
   x: number;
   y: number;
   size: number;
-  anchor: 'start' | 'middle' | 'end';
+  anchor: 'start' | 'middle';
   color: string;
   haloColor?: string;
   children: string;

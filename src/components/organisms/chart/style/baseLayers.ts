@@ -1,7 +1,7 @@
 import type { ExpressionSpecification, LayerSpecification } from '@mapbox/mapbox-gl-style-spec';
 
 import { PACK_FONTS } from '../../../../domain/chartCache/packStyle';
-import type { ChartPalette } from '../../../../theme/chartPalette';
+import { hatchImage, type ChartPalette } from '../../../../theme/chartPalette';
 import { byZoom, isOneOf } from './expressions';
 
 /** The layer and field names in this file are those of Mapbox Streets v8. */
@@ -24,18 +24,18 @@ export const waterLayer = ({ water }: ChartPalette): LayerSpecification => ({
 export const UNCHARTED = 'uncharted';
 
 /** What the engine still has in its own cache shows faintly through. */
-export const unchartedLayers = ({ blank, hatchOpacity }: ChartPalette): LayerSpecification[] => [
+export const unchartedLayers = (palette: ChartPalette): LayerSpecification[] => [
   {
     id: 'blank',
     type: 'fill',
     source: UNCHARTED,
-    paint: { 'fill-color': blank, 'fill-opacity': 0.85, 'fill-antialias': false },
+    paint: { 'fill-color': palette.blank, 'fill-opacity': 0.85, 'fill-antialias': false },
   },
   {
     id: 'hatch',
     type: 'fill',
     source: UNCHARTED,
-    paint: { 'fill-pattern': 'hatch', 'fill-opacity': hatchOpacity, 'fill-antialias': false },
+    paint: { 'fill-pattern': hatchImage(palette), 'fill-antialias': false },
   },
 ];
 
