@@ -7,7 +7,7 @@ import { refuseIfFull } from '../headless/handset';
 import { reachOf } from '../headless/packs';
 import type { Bundle } from '../tiles/protocol';
 import type { BrowserHandset } from './browserHandset';
-import { askTileServer, GLYPH_PACK, shelfOf } from './packsSource';
+import { askTileServer, GLYPH_PACK, shelfOf } from './packsShelf';
 
 const sizeBytesOf = (bundle: Bundle) => JSON.stringify(bundle).length;
 

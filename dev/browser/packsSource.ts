@@ -1,41 +1,51 @@
-import { createStore, get, set, type UseStore } from 'idb-keyval';
+import { VectorTile } from '@mapbox/vector-tile';
+import { get, set } from 'idb-keyval';
+import Pbf from 'pbf';
 
 import { BANDS, bandAt } from '../../src/domain/chartCache/cells';
-import { reachOf } from '../headless/packs';
-import { TEST_TOKEN, type Bundle } from '../tiles/protocol';
+import type { Bundle } from '../tiles/protocol';
+import { cutTileset } from '../tiles/tileset';
 import type { BrowserHandset } from './browserHandset';
+import { askTileServer, GLYPH_PACK, shelfOf } from './packsShelf';
 
-/** The pack that holds the glyphs for all the others. */
-export const GLYPH_PACK = 'glyphs';
-
-const shelves = new Map<string, UseStore>();
-
-/** This device's packs by name, or by path the loose resources that no pack can hold. */
-export function shelfOf({ deviceId }: BrowserHandset, kind: 'packs' | 'ambient'): UseStore {
-  const name = `lubberline-${deviceId}-chart-${kind}`;
-  const shelf = shelves.get(name) ?? createStore(name, kind);
-  shelves.set(name, shelf);
-  return shelf;
+interface Tile {
+  tileset: string;
+  z: number;
+  x: number;
+  y: number;
 }
 
-/** Rejects, sending nothing, when the handset's conditions put the server out of reach. */
-export async function askTileServer(handset: BrowserHandset, path: string, signal?: AbortSignal) {
-  if (reachOf(handset) !== 'online') throw new Error(`${path} is out of reach`);
-  const response = await fetch(`${handset.tilesUrl}/${path}?access_token=${TEST_TOKEN}`, {
-    cache: 'no-store',
-    signal,
-  });
-  if (!response.ok) throw new Error(`${path} answered ${response.status}`);
-  return response;
+const bytesOf = (base64: string) =>
+  Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer;
+
+const ancestorOf = ({ tileset, z, x, y }: Tile, zoom: number): Tile => ({
+  tileset,
+  z: zoom,
+  x: x >> (z - zoom),
+  y: y >> (z - zoom),
+});
+
+async function packedTile(handset: BrowserHandset, tile: Tile): Promise<ArrayBuffer | undefined> {
+  const band = bandAt(tile.z);
+  if (!band) return;
+  const { x, y } = ancestorOf(tile, BANDS[band].gridZoom);
+  const bundle = await get<Bundle>(`${band}-${x}-${y}`, shelfOf(handset, 'packs'));
+  return bundle && bytesOf(bundle[`${tile.tileset}/${tile.z}/${tile.x}/${tile.y}.pbf`] ?? '');
 }
 
-function packHolding(path: string): string | null {
-  if (path.startsWith('fonts/')) return GLYPH_PACK;
-  const [, z = 0, x = 0, y = 0] = path.split('/').map((part) => parseInt(part, 10));
-  const band = bandAt(z);
-  if (!band) return null;
-  const zoomsAboveGrid = z - BANDS[band].gridZoom;
-  return `${band}-${x >> zoomsAboveGrid}-${y >> zoomsAboveGrid}`;
+/** Mapbox's engine enlarges a saved tile in place of one that it cannot get. MapLibre does not look. */
+async function enlargedTile(handset: BrowserHandset, tile: Tile): Promise<ArrayBuffer | undefined> {
+  if (bandAt(tile.z) !== 'harbour') return;
+  const coastal = ancestorOf(tile, BANDS.coastal.maxZoom);
+  const bytes = await packedTile(handset, coastal);
+  if (!bytes) return;
+  const layers = Object.values(new VectorTile(new Pbf(bytes)).layers).map((layer) => [
+    layer.name,
+    Array.from({ length: layer.length }, (_, i) =>
+      layer.feature(i).toGeoJSON(coastal.x, coastal.y, coastal.z),
+    ),
+  ]);
+  return cutTileset(Object.fromEntries(layers))(tile.z, tile.x, tile.y).slice().buffer;
 }
 
 /**
@@ -47,18 +57,26 @@ export async function loadChartResource(
   path: string,
   signal?: AbortSignal,
 ): Promise<ArrayBuffer> {
-  const pack = packHolding(path);
-  const isCellPack = pack !== null && pack !== GLYPH_PACK;
-  const bundle = pack ? await get<Bundle>(pack, shelfOf(handset, 'packs')) : undefined;
-  const saved = bundle?.[decodeURIComponent(path)];
-  if (saved) return Uint8Array.from(atob(saved), (byte) => byte.charCodeAt(0)).buffer;
-  if (bundle && isCellPack) return new ArrayBuffer(0);
+  const download = async () => (await askTileServer(handset, path, signal)).arrayBuffer();
+  const [tileset = '', ...numbers] = path.split('/');
+  const [z = NaN, x = NaN, y = NaN] = numbers.map((number) => parseInt(number, 10));
+  const tile = { tileset, z, x, y };
+
+  // A tile that belongs in a pack is kept nowhere else, so that a missing pack always shows.
+  if (bandAt(z)) {
+    const enlarge = async (error: unknown) =>
+      (await enlargedTile(handset, tile)) ?? Promise.reject(error);
+    return (await packedTile(handset, tile)) ?? download().catch(enlarge);
+  }
+
+  const glyphs = await get<Bundle>(GLYPH_PACK, shelfOf(handset, 'packs'));
+  const packedRange = glyphs?.[decodeURIComponent(path)];
+  if (packedRange) return bytesOf(packedRange);
 
   const ambient = shelfOf(handset, 'ambient');
   const seen = await get<ArrayBuffer>(path, ambient);
   if (seen) return seen;
-  const bytes = await (await askTileServer(handset, path, signal)).arrayBuffer();
-  // Tiles that belong in a pack are never kept here, so that a missing pack always shows.
-  if (!isCellPack && !handset.conditions.getState().diskFull) await set(path, bytes, ambient);
+  const bytes = await download();
+  if (!handset.conditions.getState().diskFull) await set(path, bytes, ambient);
   return bytes;
 }

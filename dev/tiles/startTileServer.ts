@@ -26,7 +26,7 @@ function bundleCell(cell: Cell, tilesets: Map<string, Tileset>): Bundle {
       for (let i = 0; i < side * side; i += 1) {
         const x = column * side + (i % side);
         const y = row * side + Math.floor(i / side);
-        const tile = cut(z, x, y);
+        const tile = Buffer.from(cut(z, x, y));
         if (tile.length > 0) bundle[`${name}/${z}/${x}/${y}.pbf`] = tile.toString('base64');
       }
     }

@@ -3,7 +3,7 @@ import geojsonvt from 'geojson-vt';
 import { fromGeojsonVt } from 'vt-pbf';
 
 /** Gives a Mapbox Vector Tile, which has no bytes where there is nothing to draw. */
-export type Tileset = (z: number, x: number, y: number) => Buffer;
+export type Tileset = (z: number, x: number, y: number) => Uint8Array;
 
 const MAX_TILE_ZOOM = 16;
 
@@ -21,6 +21,6 @@ export function cutTileset(layers: Record<string, Feature[]>): Tileset {
         ?.features.filter(({ tags }) => z >= (tags?.minZoom ?? 0));
       return features?.length ? [[name, { features }]] : [];
     });
-    return Buffer.from(fromGeojsonVt(Object.fromEntries(drawn), { version: 2 }));
+    return fromGeojsonVt(Object.fromEntries(drawn), { version: 2 });
   };
 }

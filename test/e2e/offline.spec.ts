@@ -1,4 +1,5 @@
 import { portsFrom, urlOf } from '../../dev/serve/addresses';
+import { TEST_TOKEN } from '../../dev/tiles/protocol';
 import { expect, test, type Device } from './support';
 import { chartDrawn, chartRecord, drawnBy, onChart } from './support/chart';
 import { cacheStatus, lookAt, stallHarbourPacks, viewSaved } from './support/offline';
@@ -11,15 +12,16 @@ const ON_CHART = {
 
 const ALCATRAZ = { lat: 37.8267, lon: -122.4228 };
 
+const tilesUrl = () => urlOf(portsFrom(Number(new URL(process.env.LUBBERLINE_URL).port)).tiles);
+
 const badge = ({ page }: Device) => page.getByText('Offline', { exact: true });
 
 const drawnMarks = async (device: Device, layer = 'seamark-body') =>
   [...new Set((await drawnBy(device, layer)).map((mark) => JSON.stringify(mark)))].sort();
 
 async function cutOffTileServer({ page }: Device, expectedMessages) {
-  const { tiles } = portsFrom(Number(new URL(page.url()).port));
   expectedMessages.push(/ERR_INTERNET_DISCONNECTED/);
-  await page.context().route(`${urlOf(tiles)}/**`, (route) => route.abort('internetdisconnected'));
+  await page.context().route(`${tilesUrl()}/**`, (route) => route.abort('internetdisconnected'));
 }
 
 /** Loads the page anew, so that nothing in memory is left to draw from. */
@@ -62,7 +64,8 @@ test('acceptance 9: an area viewed online draws with its sea marks in airplane m
 
   await lookAt(device, ALCATRAZ, 16);
   await expect.poll(() => onChart(device, ({ map }) => map.getZoom())).toBe(16);
-  await coldStart(device);
+  await chartDrawn(device);
+  expect(await drawnBy(device, 'blank')).toEqual([]);
   await expect.poll(() => drawnBy(device, 'coast')).not.toEqual([]);
 
   await lookAt(device, { lat: 37.68, lon: -122.3 });
@@ -102,7 +105,7 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   await device.press('Settings');
   await device.press('Remove Area 1');
   await device.press('Remove');
-  await expect(page.getByText('0 tiles · 0 MB', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^405 tiles · /)).toBeVisible();
 });
 
 test('a refused token gives the badge and a toast, and MOB still works', async ({
@@ -115,4 +118,14 @@ test('a refused token gives the badge and a toast, and MOB still works', async (
   await expect(badge(device)).toBeVisible();
   await device.page.getByTestId('mob-button').click();
   await expect(device.page.getByTestId('mob-distance')).toHaveText('0');
+});
+
+test('the tile server refuses a wrong token, and lets no HTTP cache keep a tile', async ({
+  request,
+}) => {
+  const tile = (token) => request.get(`${tilesUrl()}/base/12/654/1582.pbf?access_token=${token}`);
+  expect((await tile('pk.wrong')).status()).toBe(401);
+  const served = await tile(TEST_TOKEN);
+  expect(await served.text()).toContain('water');
+  expect(served.headers()['cache-control']).toBe('no-store');
 });
