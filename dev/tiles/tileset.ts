@@ -6,6 +6,17 @@ import { fromGeojsonVt } from 'vt-pbf';
 export type Tileset = (z: number, x: number, y: number) => Uint8Array;
 
 const MAX_TILE_ZOOM = 16;
+const EXTENT = 4096;
+const BUFFER = 64;
+
+/** Moves the edge where the sea is cut at 180° out of sight, or it would be drawn as a coast. */
+function hideSeam(feature: geojsonvt.Feature, z: number, column: number) {
+  const [first, last] = [column === 0, column === 2 ** z - 1];
+  if (feature.type !== 3 || !(first || last)) return feature;
+  const hide = (x = 0) => (first && x <= 0 ? -BUFFER : last && x >= EXTENT ? EXTENT + BUFFER : x);
+  const rings = feature.geometry as unknown as number[][][];
+  return { ...feature, geometry: rings.map((ring) => ring.map(([x, y]) => [hide(x), y])) };
+}
 
 /** A feature with a `minZoom` is left out of the tiles below that zoom. */
 export function cutTileset(layers: Record<string, Feature[]>): Tileset {
@@ -18,7 +29,8 @@ export function cutTileset(layers: Record<string, Feature[]>): Tileset {
     const drawn = indexes.flatMap(({ name, index }) => {
       const features = index
         .getTile(z, x, y)
-        ?.features.filter(({ tags }) => z >= (tags?.minZoom ?? 0));
+        ?.features.filter(({ tags }) => z >= (tags?.minZoom ?? 0))
+        .map((feature) => hideSeam(feature, z, x));
       return features?.length ? [[name, { features }]] : [];
     });
     return fromGeojsonVt(Object.fromEntries(drawn), { version: 2 });

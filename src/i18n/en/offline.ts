@@ -15,7 +15,7 @@ export const offline = {
     saving: 'Saving this view',
     unsaved: 'This view is not saved',
     wide: 'Zoom in to save this area',
-    savedHint: 'At this scale, and until the cache needs the room.',
+    savedHint: 'At this scale, while the cache has room.',
     noRoom: 'It does not fit in the cache limit. Raise the limit in Settings.',
   },
   keep: {
@@ -48,6 +48,7 @@ export const offline = {
     age_other: 'Saved {{count}} days ago',
     ageUnknown: 'Age unknown',
     resume: 'Resume',
+    done: '“{{name}}” is saved for use offline',
     rename: 'Rename {{name}}',
     renameTitle: 'Rename area',
     remove: 'Remove',

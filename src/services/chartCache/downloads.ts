@@ -1,5 +1,7 @@
 import { backlog } from '../../domain/chartCache/backlog';
 import type { Cell } from '../../domain/chartCache/cells';
+import type { Packs } from '../../domain/chartCache/ledger';
+import { pinProgress } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
 import type { Downloaded } from '../../ports/packs';
 import type { Stop } from '../../ports/stop';
@@ -52,6 +54,16 @@ export function createDownloads(
     failed.delete(cell);
     failuresInARow = 0;
     locker.change({ packs: { ...saved, [cell]: { sizeBytes, fetchedAtMs, checkedAtMs } } });
+    announceFinishedPins(saved);
+  }
+
+  function announceFinishedPins(before: Packs): void {
+    const { packs: saved, pins, offered } = getState();
+    // While an area is on offer, the list of kept areas is on screen and shows it.
+    for (const pin of offered ? [] : pins) {
+      if (pinProgress(before, pin).share < 1 && pinProgress(saved, pin).share === 1)
+        notify({ text: t('offline.pins.done', { name: pin.name }), tone: 'good' });
+    }
   }
 
   async function noteFailure(cell: Cell): Promise<void> {

@@ -53,7 +53,7 @@ test('cancel stops the download, even over a restart, and resume fetches only th
   await rig.wait(5);
   expect(rig.server.downloads).toEqual([A, 'harbour-654-1582']);
   expect(rig.saved()).toEqual(KEPT);
-  expect(rig.notices()).toEqual([]);
+  expect(rig.notices()).toEqual(['“Area 1” is saved for use offline']);
 });
 
 test('an area kept with no network downloads when there is one', async () => {
