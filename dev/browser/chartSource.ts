@@ -1,6 +1,7 @@
 import type { GeoJSONSource, LayerSpecification, Map } from 'maplibre-gl';
 import { createContext, use, useEffect } from 'react';
 
+import { MAX_ZOOM } from '../../src/domain/chart/camera';
 import type { SourceProps } from '../../src/ports/chart';
 
 /** The surface's map, once its style has loaded. */
@@ -12,7 +13,7 @@ export function MapLibreSource({ id, data, layers, belowLayerId, tolerancePx }: 
   useEffect(() => {
     const source = map?.getSource<GeoJSONSource>(id);
     if (source) source.setData(data);
-    else map?.addSource(id, { type: 'geojson', data, tolerance: tolerancePx });
+    else map?.addSource(id, { type: 'geojson', data, tolerance: tolerancePx, maxzoom: MAX_ZOOM });
   }, [map, id, data, tolerancePx]);
 
   useEffect(() => {

@@ -93,7 +93,8 @@ export function MapLibreSurface(props: SurfaceProps) {
     });
     return () => {
       closed = true;
-      opened?.remove();
+      // The sources clean up after their parent, and need the map to do it.
+      queueMicrotask(() => opened?.remove());
     };
   }, []);
 

@@ -1,6 +1,7 @@
 import type { LayerSpecification } from '@mapbox/mapbox-gl-style-spec';
 import { useMemo, type ElementType } from 'react';
 
+import { MAX_ZOOM } from '../domain/chart/camera';
 import type { SourceProps } from '../ports/chart';
 import type { Mapbox } from './mapbox';
 
@@ -40,7 +41,7 @@ export function createMapboxSource(mapbox: Mapbox) {
       [layers, belowLayerId],
     );
     return (
-      <mapbox.ShapeSource id={id} shape={data} tolerance={tolerancePx}>
+      <mapbox.ShapeSource id={id} shape={data} tolerance={tolerancePx} maxZoomLevel={MAX_ZOOM}>
         {children}
       </mapbox.ShapeSource>
     );

@@ -8,7 +8,9 @@ import { overlayLayers } from './style/overlayLayers';
 
 type Props = Overlay & Pick<ChartEngine, 'Source'>;
 
-const USUAL_TOLERANCE_PX = 0.375;
+/** At the engines' own 0.375, an anchor circle shows corners. */
+const USUAL_TOLERANCE_PX = 0.1;
+
 const NOTHING: Feature[] = [];
 
 /** Renders, and so reaches the engine, only when its own features or layers change. */
