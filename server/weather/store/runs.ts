@@ -62,8 +62,10 @@ function fillGaps(values: Float32Array, from: () => Float32Array): void {
 const seriesAt = (run: Run, quantity: Quantity, places: Places) =>
   run.series[quantity].filter(({ lattice }) => reaches(lattice, places));
 
-const timesOf = (series: Series[]) =>
-  [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
+function timesOf(series: Series[]): number[] {
+  if (series.length < 2) return series[0]?.timesMs ?? [];
+  return [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
+}
 
 function valuesOf(series: Series[], places: Places, timeMs: number): Float32Array {
   const values = unknownAt(places);
@@ -73,9 +75,9 @@ function valuesOf(series: Series[], places: Places, timeMs: number): Float32Arra
   }
 
   // A run may change its lattice from one step to the next, as when its later days are coarser.
-  const timesMs = series.length > 1 ? timesOf(series) : [];
+  const timesMs = timesOf(series);
   const steps = stepsAround(timesMs, timeMs);
-  if (steps && steps.share > 0)
+  if (series.length > 1 && steps && steps.share > 0)
     fillGaps(values, () => betweenSteps(steps, (i) => valuesOf(series, places, timesMs[i] ?? NaN)));
   return values;
 }

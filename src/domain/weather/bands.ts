@@ -10,6 +10,26 @@ interface Corner {
 
 const isKnown = (corner?: Corner): corner is Corner => !Number.isNaN(corner?.value ?? NaN);
 
+/**
+ * Levels cross a cell's side at whole pixels, or near enough, so a piece is empty or a pixel wide. A
+ * chart engine's rounding can turn a thinner one inside out, and it is then drawn as a hole.
+ */
+const SIDE_PARTS = 24;
+
+/** In square degrees, positive when anticlockwise (the shoelace formula). */
+export function ringArea(ring: Position[]): number {
+  const [x0 = 0, y0 = 0] = ring[0] ?? [];
+  let [twice, lastX, lastY] = [0, 0, 0];
+  for (const corner of ring) {
+    const x = (corner[0] ?? 0) - x0;
+    const y = (corner[1] ?? 0) - y0;
+    twice += lastX * y - x * lastY;
+    lastX = x;
+    lastY = y;
+  }
+  return twice / 2;
+}
+
 /** The part of a cell that lies in a band, as a closed ring: a walk round the cell's sides. */
 function ringIn(cell: Corner[], band: number): Position[] {
   const ring: Position[] = [];
@@ -17,8 +37,9 @@ function ringIn(cell: Corner[], band: number): Position[] {
   for (const to of cell) {
     if (!from) break;
     for (const level of from.value < to.value ? [band, band + 1] : [band + 1, band]) {
-      const share = (level - from.value) / (to.value - from.value);
-      if (share > 0 && share < 1)
+      const exact = (level - from.value) / (to.value - from.value);
+      const share = Math.round(exact * SIDE_PARTS) / SIDE_PARTS;
+      if (exact > 0 && exact < 1)
         ring.push([from.lon + (to.lon - from.lon) * share, from.lat + (to.lat - from.lat) * share]);
     }
     if (to.value >= band && to.value <= band + 1) ring.push([to.lon, to.lat]);
@@ -38,6 +59,7 @@ const isSaddle = (a: number, b: number, c: number, d: number) =>
  */
 export function bandsOf(values: Float32Array, { lats, lons }: Places) {
   const bands = new Map<number, Position[][][]>();
+  const emptyArea = (((lons[1] ?? 0) - (lons[0] ?? 0)) / 1000) ** 2;
   const rows = lats.map((lat, y) =>
     lons.map((lon, x): Corner => ({ lon, lat, value: values[y * lons.length + x] ?? NaN })),
   );
@@ -46,7 +68,7 @@ export function bandsOf(values: Float32Array, { lats, lons }: Places) {
     const spanned = cell.map(({ value }) => Math.floor(value));
     for (let band = Math.min(...spanned), last = Math.max(...spanned); band <= last; band += 1) {
       const ring = ringIn(cell, band);
-      if (ring.length < 4) continue;
+      if (ringArea(ring) < emptyArea) continue;
       if (!bands.has(band)) bands.set(band, []);
       bands.get(band)?.push([ring]);
     }

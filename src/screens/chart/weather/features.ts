@@ -29,7 +29,7 @@ const QUANTITY_OF = { waves: 'waveM', temperature: 'tempC', pressure: 'pressureH
 /** Further out than this, bands are wider and temperatures whole. */
 const COASTAL_ZOOM = 6.5;
 
-/** From here in, the chart is used to find the way, and water must still look like water. */
+/** From here in, the chart is used to find the way. */
 const PILOTAGE_ZOOM = 10;
 
 function fieldOf({ layer, forecast, timeMs }: WeatherScene, places: Places) {
@@ -51,7 +51,8 @@ export function shadingFeatures(scene: WeatherScene, theme: ThemeName): Feature[
   if (layer === 'pressure') return [];
   const mesh = meshOn(canvas);
   const bandsPerStop = canvas.zoom < COASTAL_ZOOM ? 2 : 5;
-  const strength = 1 - 0.2 * Math.max(0, Math.min(3, canvas.zoom + 1 - PILOTAGE_ZOOM));
+  // Colour fades on the way in, so that water still looks like water in a harbour.
+  const strength = Math.max(0.4, Math.min(1, 1.5 - canvas.zoom / 10));
   const levels = fieldOf(scene, mesh).values.map(
     (value) => placeOnScale(layer, value) * bandsPerStop,
   );
