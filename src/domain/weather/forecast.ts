@@ -25,6 +25,10 @@ export function openForecast({ area, steps }: WeatherGrid, fetchedMs: number): A
   return { area, steps, timesMs, startMs, endMs, fetchedMs };
 }
 
+/** The nearest time that the forecast reaches. */
+export const timeWithin = ({ startMs, endMs }: AreaForecast, timeMs: number): number =>
+  Math.max(startMs, Math.min(endMs, timeMs));
+
 /** NaN where the forecast has no value. */
 export function valuesAt(
   { area, steps, timesMs }: AreaForecast,

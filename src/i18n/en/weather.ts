@@ -34,7 +34,7 @@ export const weather = {
   offer: 'Show the forecast from {{age}} ago',
   notSaved: 'Could not save the forecast for use offline. The phone may be full.',
   point: {
-    title: 'Weather here',
+    title: '{{subject}} · {{time}}',
     windFrom: 'Wind from {{point}}',
     outside: 'The forecast does not reach this point.',
     calm: 'Calm',

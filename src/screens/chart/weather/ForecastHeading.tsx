@@ -11,6 +11,19 @@ import { makeStyles, space } from '../../../theme';
 import type { WeatherScene } from './features';
 import { useMinuteMs } from './useWeatherScene';
 
+export function ExpiredMark({ fetchedMs }: { fetchedMs: number }) {
+  const styles = useStyles();
+  const nowMs = useMinuteMs();
+  return (
+    <View style={styles.warning}>
+      <Glyph name="alert-outline" size={16} color="warning" />
+      <Words kind="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.fill}>
+        {t('weather.expired', { age: forecastAgeText(nowMs - fetchedMs) })}
+      </Words>
+    </View>
+  );
+}
+
 /** The time that the chart shows, and how old the forecast is. */
 export function ForecastHeading({ forecast, timeMs }: WeatherScene) {
   const styles = useStyles();
@@ -18,14 +31,7 @@ export function ForecastHeading({ forecast, timeMs }: WeatherScene) {
   const expired = useAppStore('weather', (weather) => weather.inView.expired);
   return (
     <>
-      {expired && (
-        <View style={styles.warning}>
-          <Glyph name="alert-outline" size={16} color="warning" />
-          <Words kind="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.fill}>
-            {t('weather.expired', { age: forecastAgeText(nowMs - forecast.fetchedMs) })}
-          </Words>
-        </View>
-      )}
+      {expired && <ExpiredMark {...forecast} />}
       <View style={styles.heading}>
         <Words kind="digits" testID="forecast-time" maxFontSizeMultiplier={1.3}>
           {dayTimeText(timeMs)}

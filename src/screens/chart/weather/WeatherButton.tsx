@@ -5,8 +5,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import type { WeatherChoice } from '../../../store/weatherStore';
 
-const ICONS: Record<WeatherChoice, GlyphName> = {
-  off: 'weather-partly-cloudy',
+export const LAYER_ICONS: Record<WeatherChoice, GlyphName> = {
+  off: 'layers-off-outline',
   wind: 'weather-windy',
   waves: 'waves',
   temperature: 'thermometer',
@@ -20,7 +20,7 @@ export function WeatherButton() {
   return (
     <RoundButton
       raised
-      icon={ICONS[layer]}
+      icon={layer === 'off' ? 'weather-partly-cloudy' : LAYER_ICONS[layer]}
       label={t('weather.button')}
       active={layer !== 'off'}
       onPress={weather.togglePicker}

@@ -12,6 +12,7 @@ import { showsAnything } from './features';
 import { ForecastHeading } from './ForecastHeading';
 import { ForecastSlider } from './ForecastSlider';
 import { useWeatherScene } from './useWeatherScene';
+import { LAYER_ICONS } from './WeatherButton';
 import { WeatherLegend } from './WeatherLegend';
 import { WeatherUnavailable } from './WeatherUnavailable';
 
@@ -30,7 +31,11 @@ export const WeatherPanel = memo(function WeatherPanel() {
       <View style={[styles.panel, styles.picker]}>
         <Pills
           label={t('weather.picker')}
-          options={WEATHER_CHOICES.map((value) => ({ value, label: t(`weather.layers.${value}`) }))}
+          options={WEATHER_CHOICES.map((value) => ({
+            value,
+            label: t(`weather.layers.${value}`),
+            icon: LAYER_ICONS[value],
+          }))}
           value={layer}
           onChange={weather.chooseLayer}
         />

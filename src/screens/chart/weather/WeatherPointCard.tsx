@@ -1,19 +1,22 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { RoundButton } from '../../../components/atoms/RoundButton';
+import { Glyph } from '../../../components/atoms/Glyph';
+import { Touch } from '../../../components/atoms/Touch';
 import { Words } from '../../../components/atoms/Words';
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
 import { Reading } from '../../../components/molecules/Reading';
-import { weatherAt } from '../../../domain/weather/forecast';
+import { timeWithin, weatherAt } from '../../../domain/weather/forecast';
 import type { Conditions } from '../../../domain/weather/frame';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
+import { dayTimeText } from '../../../presentation/dates';
 import { showWeather, windText } from '../../../presentation/weather';
 import { usableForecast } from '../../../store/weatherStore';
 import { makeStyles, space } from '../../../theme';
+import { ExpiredMark } from './ForecastHeading';
 import { useWeatherScene } from './useWeatherScene';
 
 function Readings({ windKn, gustKn, windFromDeg, waveM, tempC, pressureHpa }: Conditions) {
@@ -25,7 +28,7 @@ function Readings({ windKn, gustKn, windFromDeg, waveM, tempC, pressureHpa }: Co
     ['from', fromTrue(windFromDeg)],
     ['waves', showWeather('waves', waveM, speedUnit, 1)],
     ['air', showWeather('temperature', tempC, speedUnit, 1)],
-    ['pressure', showWeather('pressure', pressureHpa, speedUnit, 0)],
+    ['pressure', showWeather('pressure', pressureHpa, speedUnit, 1)],
   ] as const;
   return (
     <View style={styles.readings}>
@@ -51,35 +54,46 @@ export const WeatherPointCard = memo(function WeatherPointCard() {
   const scene = useWeatherScene();
   const point = useAppStore('weather', (state) => state.point);
   const own = useAppStore('weather', (state) => usableForecast(state, 'atPoint'));
+  const expired = useAppStore('weather', (state) => state[own ? 'atPoint' : 'inView'].expired);
   if (!point || !scene) return null;
 
-  const found = weatherAt(own ?? scene.forecast, point, scene.timeMs);
+  const forecast = own ?? scene.forecast;
+  const timeMs = timeWithin(forecast, scene.timeMs);
+  const found = weatherAt(forecast, point, timeMs);
+  const subject = found ? windText(found.windKn, found.windFromDeg) : t('weather.button');
   return (
     <View>
       <InstrumentCard
         testID="weather-point"
         icon="crosshairs"
-        title={found ? windText(found.windKn, found.windFromDeg) : t('weather.point.title')}
+        title={t('weather.point.title', { subject, time: dayTimeText(timeMs) })}
         style={styles.card}
+        lesser={expired && <ExpiredMark {...forecast} />}
       >
         {found ? <Readings {...found} /> : <Words>{t('weather.point.outside')}</Words>}
       </InstrumentCard>
-      <View style={styles.close}>
-        <RoundButton
-          raised
-          icon="close"
-          label={t('weather.point.close')}
-          onPress={() => weather.inspect(null)}
-        />
-      </View>
+      <Touch
+        aria-label={t('weather.point.close')}
+        onPress={() => weather.inspect(null)}
+        style={styles.close}
+      >
+        <Glyph name="close" size={20} color="secondary" />
+      </Touch>
     </View>
   );
 });
 
-const useStyles = makeStyles(({ target, tablet }) => ({
-  // The button ends where the title strip does, and so covers no reading.
-  card: { marginTop: target - (tablet ? 40 : 24) },
-  close: { position: 'absolute', top: 0, right: space.xs },
+const useStyles = makeStyles(({ tablet, target }) => ({
+  card: { minHeight: target },
+  // The whole card closes it: a button of its own would take more of the chart.
+  close: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    paddingTop: tablet ? space.sm : 2,
+    paddingRight: space.sm,
+  },
   readings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, paddingVertical: 2 },
   reading: { width: '33.3%' },
 }));

@@ -30,7 +30,7 @@ const QUANTITY_OF = { waves: 'waveM', temperature: 'tempC', pressure: 'pressureH
 const COASTAL_ZOOM = 6.5;
 
 /** From here in, the chart is used to find the way. */
-const PILOTAGE_ZOOM = 10;
+export const PILOTAGE_ZOOM = 10;
 
 function fieldOf({ layer, forecast, timeMs }: WeatherScene, places: Places) {
   if (layer !== 'wind') return { values: valuesAt(forecast, QUANTITY_OF[layer], places, timeMs) };
@@ -52,7 +52,7 @@ export function shadingFeatures(scene: WeatherScene, theme: ThemeName): Feature[
   const mesh = meshOn(canvas);
   const bandsPerStop = canvas.zoom < COASTAL_ZOOM ? 2 : 5;
   // Colour fades on the way in, so that water still looks like water in a harbour.
-  const strength = Math.max(0.4, Math.min(1, 1.5 - canvas.zoom / 10));
+  const strength = Math.max(0.25, Math.min(1, 1.5 - canvas.zoom / 10));
   const levels = fieldOf(scene, mesh).values.map(
     (value) => placeOnScale(layer, value) * bandsPerStop,
   );

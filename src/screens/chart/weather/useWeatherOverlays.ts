@@ -8,12 +8,15 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useInView } from '../../../hooks/useInView';
 import { useTheme } from '../../../theme';
 import { CHART_PALETTES, type ChartPalette } from '../../../theme/chartPalette';
-import { markFeatures, shadingFeatures } from './features';
+import { markFeatures, PILOTAGE_ZOOM, shadingFeatures } from './features';
 import { useWeatherScene } from './useWeatherScene';
 
 const SHADING_LAYERS: OverlayLayer[] = [{ type: 'fill', color: { get: 'shade' } }];
 
-function markLayers({ ink: color, halo: haloColor, accent }: ChartPalette): OverlayLayer[] {
+/** In pilotage, weather steps back behind the sea marks. */
+function markLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
+  const { halo: haloColor, accent } = palette;
+  const color = pilotage ? palette.waterName : palette.ink;
   const figures = { type: 'label', text: { get: 'figure' }, sizePx: 13, color, haloColor } as const;
   return [
     { type: 'line', role: 'isobar', color, widthPx: 1.25, opacity: 0.7 },
@@ -27,7 +30,7 @@ function markLayers({ ink: color, halo: haloColor, accent }: ChartPalette): Over
       trueDeg: { get: 'downwindDeg' },
       scale: { get: 'scale' },
       color,
-      opacity: 0.8,
+      opacity: pilotage ? 0.65 : 0.8,
     },
     { ...figures, role: 'arrow', belowPx: 23 },
     { ...figures, role: 'figure' },
@@ -42,7 +45,8 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
   const speedUnit = useAppStore('settings', (settings) => settings.speedUnit);
   const point = useAppStore('weather', (state) => state.point);
   const scene = useWeatherScene();
-  const layers = useMemo(() => markLayers(CHART_PALETTES[theme]), [theme]);
+  const pilotage = scene !== null && scene.canvas.zoom >= PILOTAGE_ZOOM;
+  const layers = useMemo(() => markLayers(CHART_PALETTES[theme], pilotage), [theme, pilotage]);
 
   useInView(weather.keepCurrent);
   useEffect(() => void (viewport && weather.look(viewport)), [weather, viewport]);

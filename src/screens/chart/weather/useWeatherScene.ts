@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { timeWithin } from '../../../domain/weather/forecast';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { usableForecast } from '../../../store/weatherStore';
 import type { WeatherScene } from './features';
@@ -18,7 +19,6 @@ export function useWeatherScene(): WeatherScene | null {
   const wantedMs = useAppStore('weather', (weather) => weather.chosenMs) ?? nowMs;
   return useMemo(() => {
     if (layer === 'off' || !forecast || !canvas) return null;
-    const timeMs = Math.max(forecast.startMs, Math.min(forecast.endMs, wantedMs));
-    return { layer, forecast, canvas, timeMs };
+    return { layer, forecast, canvas, timeMs: timeWithin(forecast, wantedMs) };
   }, [layer, forecast, canvas, wantedMs]);
 }
