@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
+import { MARGIN_HEIGHT } from '../../components/organisms/chart/ChartMargin';
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useChartPalette } from '../../components/organisms/chart/useChartPalette';
 import type { Camera } from '../../domain/chart/camera';
@@ -45,7 +46,7 @@ export function TrackMap({ drawing, waypoints, marker }: Props) {
   return (
     <ChartView
       label={t('tracks.map.label')}
-      camera={moved ?? { fit }}
+      camera={moved ?? { fit, paddingPx: MARGIN_HEIGHT * scale }}
       overlays={[...track, { id: 'moment', level: 'boat', features, layers }]}
       onHandMove={(_from, to) => setMoved(to)}
     >

@@ -31,6 +31,7 @@ export function TracksScreen() {
       icon={recording ? 'stop' : 'record-circle-outline'}
       label={t(recording ? 'tracks.stop' : 'tracks.start')}
       disabled={noLocation && !recording}
+      style={styles.action}
       onPress={() => {
         if (recording) services.tracks.stopRecording();
         else services.tracks.startRecording();
@@ -69,7 +70,8 @@ export function TracksScreen() {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
+  action: { borderWidth: 2, borderColor: colors.primary },
   list: {
     flexGrow: 1,
     alignSelf: 'center',
