@@ -7,11 +7,13 @@ export const PICTURE_COLORS = {
   secondary: '#A9C6DF',
   rule: '#2B4A68',
   accent: '#FB923C',
+  water: CHART_PALETTES.day.water,
+  rose: '#C5DFEF',
 };
 
-/** With no chart, the graticule is ruled on open water. */
+/** With no chart, the graticule is ruled over a compass rose on open water. */
 export const PICTURE_SHEET: ChartPalette = {
   ...CHART_PALETTES.day,
-  blank: CHART_PALETTES.day.water,
+  blank: 'transparent',
   graticule: '#A5C6DB',
 };

@@ -17,23 +17,31 @@ export function overlaysOfDrawing(
   { track, ink, danger, halo: haloColor }: ChartPalette,
   scale = 1,
 ): Overlay[] {
-  const label = { type: 'label', text: { get: 'name' }, sizePx: 12 * scale, haloColor } as const;
+  const label = {
+    type: 'label',
+    text: { get: 'name' },
+    sizePx: 12 * scale,
+    always: true,
+    haloColor,
+  } as const;
   const end = (role: 'start' | 'end', point: TrackDrawing['first']) =>
     point ? [pointFeature(point, { role, name: t(`tracks.map.${role}`) })] : [];
 
+  const spots = [
+    ...end('start', first),
+    ...end('end', last === first ? null : last),
+    ...waypoints.map((mob) =>
+      pointFeature(mob, { role: 'mob', name: t('mob.point', { number: mob.number }) }),
+    ),
+  ];
+
+  // Here the track is the subject, so its level is over the sea marks. The names stand apart, so
+  // that the line never waits for a font that is out of reach.
   return [
     {
       id: 'track',
-      // Here the track is the subject, so it lies over the sea marks.
-      level: 'mob',
-      features: [
-        ...stretchesOf(line).map((stretch) => lineFeature(stretch)),
-        ...end('start', first),
-        ...end('end', last === first ? null : last),
-        ...waypoints.map((mob) =>
-          pointFeature(mob, { role: 'mob', name: t('mob.point', { number: mob.number }) }),
-        ),
-      ],
+      level: 'anchor',
+      features: [...stretchesOf(line).map((stretch) => lineFeature(stretch)), ...spots],
       layers: [
         { type: 'line', color: haloColor, widthPx: 5 * scale },
         { type: 'line', color: track, widthPx: 2.5 * scale },
@@ -42,9 +50,16 @@ export function overlaysOfDrawing(
         { type: 'dot', role: 'end', color: ink, radiusPx: 5 * scale, haloColor },
         { type: 'dot', role: 'mob', color: haloColor, radiusPx: 8 * scale },
         { type: 'symbol', role: 'mob', symbol: 'lifebuoy', color: danger, scale: 0.75 * scale },
-        { ...label, role: 'start', color: ink, belowPx: 17 * scale, always: true },
-        { ...label, role: 'end', color: ink, belowPx: -16 * scale, always: true },
-        { ...label, role: 'mob', color: danger, belowPx: 20 * scale, always: true },
+      ],
+    },
+    {
+      id: 'track-names',
+      level: 'mob',
+      features: spots,
+      layers: [
+        { ...label, role: 'start', color: ink, belowPx: 17 * scale },
+        { ...label, role: 'end', color: ink, belowPx: -16 * scale },
+        { ...label, role: 'mob', color: danger, belowPx: 20 * scale },
       ],
     },
   ];

@@ -46,5 +46,5 @@ export function PictureCard({ ref, track, drawing, onDrawn }: Props) {
 
 const styles = StyleSheet.create({
   card: { ...CARD, backgroundColor: PICTURE_COLORS.panel },
-  chart: { flex: 1, overflow: 'hidden' },
+  chart: { flex: 1, overflow: 'hidden', backgroundColor: PICTURE_COLORS.water },
 });

@@ -13,6 +13,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { PICTURE_SHEET } from '../../../theme/pictureColors';
 import { UNIT } from './measures';
+import { Rose } from './Rose';
 
 const WAIT_FOR_CHART_MS = 15_000;
 
@@ -27,7 +28,7 @@ interface Props {
 export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
   const { clock } = useApp().adapters;
   const view = useMemo(
-    () => viewportOf(fitCamera({ fit, paddingPx: 44 * UNIT }, size), size),
+    () => viewportOf(fitCamera({ fit, paddingPx: 52 * UNIT }, size), size),
     [fit, size],
   );
   const reach = useAppStore('chartCache', (cache) => cache.reach);
@@ -52,7 +53,10 @@ export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
     />
   ) : (
     <View onLayout={onDrawn}>
-      <PlottingSheet overlays={overlays} view={view} palette={PICTURE_SHEET} />
+      <Rose {...size} />
+      <View>
+        <PlottingSheet overlays={overlays} view={view} palette={PICTURE_SHEET} />
+      </View>
       <ChartMargin view={view} logoWidthPx={null} />
     </View>
   );
