@@ -22,7 +22,7 @@ export const anchor = {
   },
   figures: { distance: 'Distance', max: 'Max', bearing: 'Bearing' },
   quiet: {
-    dragging: 'Rings again in {{time}} unless the boat is back inside.',
+    dragging: 'Rings again in {{time}} if still outside.',
     'no-fix': 'Rings again in {{time}} unless GPS is back.',
   },
   radius: {

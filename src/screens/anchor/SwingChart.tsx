@@ -15,7 +15,7 @@ import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { AnchorPin } from './AnchorPin';
 
-const WIDEN_BY = 1.5;
+const WIDEN_BY = 1.25;
 
 /** The view widens in steps to hold a boat outside the circle, so it is still between fixes. */
 function reachM(circle: SwingCircle, boat: LatLon | null): number {
