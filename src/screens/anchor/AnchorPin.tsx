@@ -58,7 +58,7 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
           role="img"
           aria-label={t('anchor.pin')}
           collapsable={false}
-          style={[styles.pin, below && styles.below, place]}
+          style={[styles.pin, below ? styles.below : styles.above, place]}
         >
           <View style={styles.knob}>
             <Glyph name="cursor-move" color="onPrimary" />
@@ -70,19 +70,20 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, scale, target }) => ({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   pin: {
     position: 'absolute',
     width: target,
     height: target + STEM_PX + SYMBOL_HALF_PX,
     alignItems: 'center',
-    paddingTop: space.sm,
+    justifyContent: 'flex-end',
   },
-  below: { flexDirection: 'column-reverse', paddingBottom: space.sm },
+  above: { paddingBottom: 2 * SYMBOL_HALF_PX },
+  below: { flexDirection: 'column-reverse', paddingTop: 2 * SYMBOL_HALF_PX },
   knob: {
-    width: target - space.sm,
-    height: target - space.sm,
+    width: 36 * scale,
+    height: 36 * scale,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

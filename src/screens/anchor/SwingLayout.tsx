@@ -23,19 +23,19 @@ export function SwingLayout({ top, chart, children }: Props) {
         <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
           {top}
           {!wide && chart ? <View style={styles.above}>{chart}</View> : null}
-          <View style={[styles.cards, !chart && styles.alone]}>{children}</View>
+          <View style={[styles.cards, (wide || !chart) && styles.alone]}>{children}</View>
         </ScrollView>
       </View>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ tablet, target }) => ({
+const useStyles = makeStyles(({ tablet }) => ({
   layout: { flex: 1, flexDirection: 'row' },
   beside: { flex: tablet ? 1.4 : 0.9, marginTop: space.sm, marginLeft: space.sm },
   rest: { flex: 1 },
   column: { flexGrow: 1, gap: space.sm, padding: space.sm, paddingBottom: 0 },
-  above: { flexGrow: 1, minHeight: 2 * target + 96 },
+  above: { flexGrow: 1, minHeight: 176 },
   cards: { gap: space.sm },
   alone: { flexGrow: 1 },
 }));

@@ -30,6 +30,10 @@ export function BoatActions() {
   function drop(): void {
     if (!anchor.dropAnchor()) return notify({ text: t('anchor.needsFix'), tone: 'warning' });
     adapters.haptics.tap();
+    if (watch) {
+      const action = { label: t('common.undo'), run: () => anchor.placeAnchor(watch) };
+      notify({ text: t('anchor.moved'), action });
+    }
     const accM = stores.position.getState().fix?.accM ?? 0;
     if (accM > GOOD_ACCURACY_M) {
       notify({

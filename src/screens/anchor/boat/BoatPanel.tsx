@@ -6,6 +6,7 @@ import { Callout } from '../../../components/molecules/Callout';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
+import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
 import { isWatching } from '../../../domain/anchor/watch';
 import type { LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
@@ -18,7 +19,6 @@ import { RoleChoice } from '../RoleChoice';
 import { SwingLayout } from '../SwingLayout';
 import { BoatChart } from './BoatChart';
 import { OffsetSheet } from './OffsetSheet';
-import { QuietSpell } from './QuietSpell';
 import { RadiusControl } from './RadiusControl';
 import { WatchFigures } from './WatchFigures';
 
@@ -55,7 +55,14 @@ export function BoatPanel() {
     <>
       <RoleChoice />
       {remedy && <Callout tone="danger" {...remedy} />}
-      {watch?.state === 'acknowledged' && watch.cause && <QuietSpell cause={watch.cause} />}
+      {watch?.state === 'acknowledged' && watch.cause && (
+        <Callout
+          tone="danger"
+          icon={CAUSE_ICONS[watch.cause]}
+          title={t(`alarm.title.${watch.cause}`)}
+          body={t(`anchor.quiet.${watch.cause}`)}
+        />
+      )}
       {isWatching(watch) && <Readiness role="boat" />}
     </>
   );

@@ -9,8 +9,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
 import { showDistance } from '../../../presentation/quantities';
-import { durationText } from '../../../presentation/time';
-import { makeStyles, space } from '../../../theme';
+import { durationText, elapsedText } from '../../../presentation/time';
+import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 
 const ICONS = {
   idle: 'shield-off-outline',
@@ -21,12 +21,17 @@ const ICONS = {
 
 export function WatchFigures({ watch }: { watch: AnchorWatch }) {
   const styles = useStyles();
+  const { width, height } = useFrame();
+  const stacked = useTheme().tablet && width > height;
   const { fromTrue } = useUnits();
   const { state, armedAt, maxDistM } = watch;
   const fix = useAppStore('position', (position) => position.fix);
   const live = useAppStore('position', (position) => position.live);
+  const quietUntilMs = useAppStore('anchor', ({ checkpoint }) => checkpoint?.quietUntilMs ?? 0);
   const duration = useAppStore('time', ({ nowMs }) =>
-    armedAt ? durationText((nowMs - Date.parse(armedAt)) / 1000) : '',
+    state === 'acknowledged'
+      ? elapsedText((quietUntilMs - nowMs) / 1000)
+      : durationText(armedAt ? (nowMs - Date.parse(armedAt)) / 1000 : 0),
   );
   const distM = fix && distanceM(fix, watch);
   const accM = Math.ceil(fix?.accM ?? 0);
@@ -46,13 +51,21 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
       note={live ? accuracy : t('common.noFix')}
       warn={!live || accM > GOOD_ACCURACY_M}
     >
-      <View style={styles.row}>
+      <View style={[styles.figures, !stacked && styles.abreast]}>
         {figures.map(([name, { digits, unit }], i) => (
-          <View key={name} style={[styles.figure, i > 0 && styles.ruled]}>
+          <View
+            key={name}
+            style={
+              stacked
+                ? [styles.tier, i > 0 && styles.ruledAbove]
+                : [styles.figure, i > 0 && styles.ruled]
+            }
+          >
             <Reading
               testID={`anchor-${name}`}
               label={t(`anchor.figures.${name}`)}
               unit={unit}
+              inline={stacked}
               digits={digits}
               chars={4}
               minHeight={36}
@@ -66,7 +79,10 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
+  figures: { flexGrow: 1, gap: space.sm, paddingVertical: 2 },
+  abreast: { flexDirection: 'row' },
+  tier: { flexGrow: 1 },
+  ruledAbove: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
   figure: { flex: 1 },
   ruled: { paddingLeft: space.sm, borderLeftWidth: 1, borderColor: colors.border },
 }));
