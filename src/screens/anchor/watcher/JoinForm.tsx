@@ -11,7 +11,7 @@ import { Group } from '../../../components/molecules/Group';
 import { CODE_LENGTH, strayCharacter, tidyCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import { t } from '../../../i18n';
-import { DIGIT_FONT, makeStyles, space } from '../../../theme';
+import { DIGIT_FONT, makeStyles, space, useTheme } from '../../../theme';
 import { joinFailureText } from './joinWords';
 import { ScanSheet } from './ScanSheet';
 
@@ -30,6 +30,7 @@ const schema = z.object({
 /** Takes the boat's code, typed or scanned. */
 export function JoinForm() {
   const styles = useStyles();
+  const { sideways } = useTheme();
   const { services, stores } = useApp();
   const [scanning, setScanning] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
@@ -54,6 +55,8 @@ export function JoinForm() {
     void join();
   }
 
+  // Upright it comes last, which keeps the field above a small phone's keyboard.
+  const scanButton = <Button icon="qrcode-scan" label={t('pairing.join.scan')} onPress={scan} />;
   return (
     <Group>
       <View style={styles.form}>
@@ -62,7 +65,7 @@ export function JoinForm() {
             {t('pairing.join.title')}
           </Words>
           <Words color="secondary">{t('pairing.join.body')}</Words>
-          <Button icon="qrcode-scan" label={t('pairing.join.scan')} onPress={scan} />
+          {sideways && scanButton}
         </View>
         <View style={styles.half}>
           <Field
@@ -82,6 +85,7 @@ export function JoinForm() {
             disabled={formState.isSubmitting}
             onPress={() => void join()}
           />
+          {!sideways && scanButton}
         </View>
         {scanning && <ScanSheet onCode={joinScanned} onClose={() => setScanning(false)} />}
       </View>
