@@ -8,7 +8,7 @@ import {
   type Refusal,
   type Ticket,
 } from '../src/domain/relay/wire';
-import { drawCode, type Credentials } from './credentials';
+import { drawCode, type Credentials, type Proof } from './credentials';
 import type { Pairings } from './pairings';
 import { refuse } from './refuse';
 
@@ -40,21 +40,21 @@ const declineBadBody: ErrorRequestHandler = (error: { type?: string }, _req, res
 
 const addressOf = (req: Request) => ipKeyGenerator(req.ip ?? '');
 
-type BoatResponse = Response<unknown, { code: string; boatId: string }>;
+/** The code that a request names, and what its credential proves. */
+type Identified<Proven = Proof | null> = Response<unknown, { code: string; proof: Proven }>;
 
 /** Everything under `/pair`. */
 export function createPairRoutes(pairings: Pairings, credentials: Credentials): Router {
-  function identify(req: Request) {
-    const code = parseCode(String(req.params.code)) ?? '';
+  function identify(req: Request, res: Response, next: () => void, named: string): void {
+    const code = parseCode(named) ?? '';
     const bearer = /^Bearer +(\S+)$/i.exec(req.get('Authorization') ?? '')?.[1];
-    return { code, proof: bearer ? credentials.verify(code, bearer) : null };
+    Object.assign(res.locals, { code, proof: bearer ? credentials.verify(code, bearer) : null });
+    next();
   }
 
-  function boatOnly(req: Request, res: Response, next: () => void): void {
-    const { code, proof } = identify(req);
-    if (proof?.role !== 'boat') return decline(res, 'wrong-secret');
-    Object.assign(res.locals, { code, boatId: proof.boatId });
-    next();
+  function boatOnly(_req: Request, res: Identified, next: () => void): void {
+    if (res.locals.proof?.role === 'boat') next();
+    else decline(res, 'wrong-secret');
   }
 
   const guesses = new MemoryStore();
@@ -63,11 +63,11 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     windowMs: 60_000,
     limit: WRONG_CODES_A_MINUTE,
     keyGenerator: addressOf,
-    skip: (req) => identify(req).proof !== null,
+    skip: (_req, res) => Boolean(res.locals.proof),
     handler: (_req, res) => decline(res, 'too-many-tries'),
   });
 
-  const router = Router();
+  const router = Router().param('code', identify);
 
   router.post('/', (_req, res) => {
     let code = drawCode();
@@ -76,19 +76,19 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     res.status(201).json({ code, secret: credentials.newSecret(code) } satisfies Ticket);
   });
 
-  router.put('/:code', boatOnly, json({ limit: MAX_BODY_BYTES }), (req, res: BoatResponse) => {
+  router.put('/:code', boatOnly, json({ limit: MAX_BODY_BYTES }), (req, res: Identified<Proof>) => {
     const message = boatMessageSchema.safeParse(req.body);
     if (!message.success) {
       const fields = message.error.issues.map(({ path }) => path.join('.')).join(', ');
       return decline(res, 'bad-request', fields ? `Missing or not valid: ${fields}.` : undefined);
     }
-    const receipt = pairings.put(res.locals.code, res.locals.boatId, message.data);
+    const receipt = pairings.put(res.locals.code, res.locals.proof.boatId, message.data);
     if (typeof receipt === 'string') decline(res, receipt);
     else res.json(receipt);
   });
 
-  router.get('/:code', limitGuesses, (req, res) => {
-    const { code, proof } = identify(req);
+  router.get('/:code', limitGuesses, (req, res: Identified) => {
+    const { code, proof } = res.locals;
     const { after } = req.query;
     // Forgiven now rather than with the answer, or held requests would count as wrong codes.
     if (!proof && typeof pairings.find(code) !== 'string') void guesses.decrement(addressOf(req));
@@ -103,8 +103,8 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     res.on('close', giveUp);
   });
 
-  router.delete('/:code', boatOnly, (_req, res: BoatResponse) => {
-    pairings.end(res.locals.code, res.locals.boatId);
+  router.delete('/:code', boatOnly, (_req, res: Identified<Proof>) => {
+    pairings.end(res.locals.code, res.locals.proof.boatId);
     res.status(204).end();
   });
 
