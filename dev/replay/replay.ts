@@ -47,6 +47,7 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
   services.tracks.startRecording();
   playLog(rows, clock, (row) => handset.gps.emit([row]));
   clock.advance(endMs - startMs);
+  if (anchor) services.anchor.disarm();
   services.tracks.stopRecording();
   await services.tracks.settled();
 

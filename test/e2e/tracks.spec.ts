@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { CHART_PALETTES } from '../../src/theme/chartPalette';
 import { PICTURE_COLORS } from '../../src/theme/pictureColors';
 import { expect, test, type Device } from './support';
-import { onChart } from './support/chart';
+import { drawnBy, onChart } from './support/chart';
 import { restoreTracks } from './support/tracks';
 
 const TRIP = { name: 'Round Alcatraz', startedAt: '2026-06-20T21:05:00.000Z', seconds: 5100 };
@@ -148,4 +148,26 @@ test('dragging along the speed chart moves the marker, and Delete asks first', a
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('No tracks yet')).toBeVisible();
   await expect.poll(() => device.run(({ app }) => app.adapters.files.list('tracks'))).toEqual([]);
+});
+
+test('a recording follows Settings, shows on the chart, and its chip leads to Stop', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/settings' });
+  const { page } = device;
+  await device.press(/^Track interval/);
+  await page.getByRole('textbox').fill('10');
+  await device.press('Save');
+  await device.tab('Tracks');
+  await device.press('Start');
+  await device.advance(30);
+  await expect(page.getByTestId('recording')).toContainText('4 points');
+
+  await device.tab('Chart');
+  await expect.poll(() => drawnBy(device, 'overlay-track-newer')).not.toEqual([]);
+  await device.press(/^Recording a track/);
+  await page.getByTestId('recording').click();
+  await expect(page.getByTestId('track-distance')).toHaveText('0.05');
+  await device.tab('Instruments');
+  await device.press(/^Recording a track/);
+  await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
+  await expect(page.getByTestId('track-distance')).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
@@ -6,7 +6,14 @@ import { showMiles } from '../../presentation/quantities';
 import { loggedNm } from '../../store/tracksStore';
 import { StatusChip } from '../molecules/StatusChip';
 
+/** Navigating by path would stack a second list on top of a track that is open. */
+const backToList = () => ({
+  type: 'NAVIGATE',
+  payload: { name: 'tracks', params: { screen: 'index', pop: true } },
+});
+
 export function RecordingChip() {
+  const navigation = useNavigation();
   const distance = useAppStore('tracks', (state) => showMiles(loggedNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);
   return (
@@ -15,7 +22,7 @@ export function RecordingChip() {
       tone={unsaved ? 'warning' : 'primary'}
       text={unsaved ? t('tracks.unsaved.chip') : distance}
       label={unsaved ? t('tracks.unsaved.title') : t('tracks.recording.chip', { distance })}
-      onPress={() => router.navigate('/tracks')}
+      onPress={() => navigation.dispatch(backToList())}
     />
   );
 }

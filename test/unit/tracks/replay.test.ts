@@ -39,6 +39,11 @@ test.each([
   expect((await replay(rows, ANCHOR)).figures.alarms).toEqual(alarms);
 });
 
+test('a log that ends in an alarm still exports', async () => {
+  const { figures, exportGpx } = await replay(logOf(120, 6), ANCHOR);
+  expect((await exportGpx()).match(/<trkpt/g)).toHaveLength(figures.points);
+});
+
 test('a row dated years ahead is refused, not waited for', async () => {
   await expect(replay([...logOf(5, 0), rowAt(6e8, 0)])).rejects.toThrow(/2038.*over 62 days/);
 });
