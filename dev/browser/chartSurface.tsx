@@ -4,7 +4,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../src/domain/chart/camera';
 import type { ChartImage, SurfaceProps } from '../../src/ports/chart';
 import { watchPresses } from './chartPresses';
-import { LoadedMap } from './chartSource';
+import { applyPaint, LoadedMap } from './chartSource';
 
 /** Mapbox's engine asks again for a tile that failed. MapLibre has to be told to. */
 const RETRY_TILES_MS = 3000;
@@ -105,10 +105,7 @@ export function MapLibreSurface(props: SurfaceProps) {
   }, [map]);
 
   // One theme's style differs from another's only in paint.
-  useEffect(() => {
-    for (const { id, paint = {} } of chartStyle.layers)
-      for (const [name, value] of Object.entries(paint)) map?.setPaintProperty(id, name, value);
-  }, [map, chartStyle]);
+  useEffect(() => applyPaint(map, chartStyle.layers), [map, chartStyle]);
 
   useImperativeHandle(ref, () => ({
     moveTo: (camera, duration) => void map?.easeTo({ ...optionsOf(camera), duration }),

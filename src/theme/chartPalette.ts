@@ -122,7 +122,7 @@ const red: ChartPalette = {
     orange: '#C81414',
     grey: '#520505',
   },
-  flares: { red: '#C81414', green: '#000000', yellow: '#FF3B30', mixed: '#7F1D1D' },
+  flares: { red: '#C81414', green: '#700F0F', yellow: '#FF3B30', mixed: '#F01818' },
   logoTint: '#F01818',
 };
 

@@ -68,6 +68,18 @@ test('no colour in Red has green or blue above 80', () => {
   expect(glaring).toEqual([]);
 });
 
+test.each(Object.entries(CHART_PALETTES))(
+  'in %s, flares and hatching show against the water',
+  (_, palette) => {
+    const channels = (hex) => [...Buffer.from(hex.slice(1), 'hex')];
+    const apart = (hex) =>
+      Math.max(...channels(hex).map((value, at) => Math.abs(value - channels(palette.water)[at])));
+    expect(
+      [...Object.values(palette.flares), palette.hatch].filter((hex) => apart(hex) < 32),
+    ).toEqual([]);
+  },
+);
+
 test('every kind of buoy and beacon differs from every other by shape alone', () => {
   const kinds = [
     ...['port', 'starboard'].map((category) => ['lateral', category]),

@@ -58,7 +58,7 @@ const useStyles = makeStyles(({ name }) => {
     scale: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
     bar: { height: 6, borderWidth: 1, borderColor: ink, backgroundColor: halo },
     half: { flex: 1, width: '50%', backgroundColor: ink },
-    text: { fontSize: 12, lineHeight: CREDIT_HEIGHT, color: ink, backgroundColor: `${halo}B3` },
+    text: { fontSize: 12, lineHeight: CREDIT_HEIGHT, color: ink, backgroundColor: `${halo}E6` },
     length: { fontWeight: '700', paddingHorizontal: space.xs, borderRadius: space.xs },
     credit: { paddingHorizontal: space.sm, borderTopRightRadius: space.xs },
   };

@@ -38,6 +38,8 @@ export interface ChartProps extends CameraListeners {
   /** Compared by value: the chart moves when it changes. */
   camera: Camera | Fit;
   interactive?: boolean;
+  /** False where they would bury a small picture's subject. It is not to change once shown. */
+  seamarks?: boolean;
   onPress?(pick: ChartPick): void;
   onLongPress?(position: LatLon): void;
   /** The chart is at rest with all that it could load, so it can be captured. */
@@ -45,12 +47,16 @@ export interface ChartProps extends CameraListeners {
 }
 
 export function SizedChart(props: ChartProps & { size: Size }) {
-  const { label, overlays, camera, size, interactive = true, onDrawn } = props;
+  const { label, overlays, camera, size, interactive = true, seamarks = true, onDrawn } = props;
   const { chartCache } = useApp().services;
   const { target } = useTheme();
   const palette = useChartPalette();
   const engine = useChartEngine();
-  const style = useMemo(() => engine && chartStyle(engine.tiles, palette), [engine, palette]);
+  const style = useMemo(
+    () =>
+      engine && chartStyle(seamarks ? engine.tiles : { ...engine.tiles, seamarks: null }, palette),
+    [engine, seamarks, palette],
+  );
   const surface = useRef<SurfaceHandle>(null);
   const [ready, setReady] = useState(false);
   const onReady = useCallback(() => setReady(true), []);
@@ -77,7 +83,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
 
   async function press(pixel: Point): Promise<void> {
     const touched = fromScreen(currentView(), pixel);
-    const drawn = engine?.tiles.seamarks
+    const drawn = style?.sources.seamarks
       ? await surface.current
           ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
           .catch(() => [])
