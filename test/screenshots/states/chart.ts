@@ -30,19 +30,19 @@ export const states: ScreenState[] = [
     reach: (device) => pressAt(device, { lat: 37.836, lon: -122.44 }, { holdMs: 900 }),
   }),
   state('mob', {
-    view: { zoom: 15 },
+    view: { zoom: 16 },
     async reach(device) {
       await device.run(({ app }) => (app.services.mob.press(), app.services.mob.hide()));
-      await device.sail({ distanceM: 220 });
+      await device.sail({ distanceM: 70, speedKn: 7 });
     },
   }),
   state('everything', {
-    view: { zoom: 14 },
+    view: { zoom: 16 },
     async reach(device) {
       await device.run(({ app }) => app.services.tracks.startRecording());
-      await device.sail({ distanceM: 200, headingDeg: 20 });
+      await device.sail({ distanceM: 40, speedKn: 7, headingDeg: 20 });
       await device.run(({ app }) => (app.services.mob.press(), app.services.mob.hide()));
-      await device.sail({ distanceM: 250, headingDeg: 110 });
+      await device.sail({ distanceM: 70, speedKn: 7, headingDeg: 110 });
       await device.run(({ app }) => app.services.anchor.dropAnchor());
       await device.run(({ app }) => app.services.weather.chooseLayer('wind'));
       await device.advance(3);
