@@ -11,7 +11,12 @@ const ASCENT_PX = 25;
 const CURVE_STEPS = [1 / 3, 2 / 3, 1];
 
 /** Barlow stands in for Mapbox's DIN Pro. */
-const FACES = { Bold: '700Bold', Italic: '500Medium_Italic', Medium: '600SemiBold' };
+const PLAIN_FACE = require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf');
+const FACES = {
+  Bold: require.resolve('@expo-google-fonts/barlow/700Bold/Barlow_700Bold.ttf'),
+  Italic: require.resolve('@expo-google-fonts/barlow/500Medium_Italic/Barlow_500Medium_Italic.ttf'),
+  Medium: require.resolve('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf'),
+};
 
 interface Edge {
   x1: number;
@@ -21,8 +26,8 @@ interface Edge {
 }
 
 function openFont(fontstack: string): Font {
-  const face = Object.entries(FACES).find(([word]) => fontstack.includes(word))?.[1] ?? '500Medium';
-  return openSync(require.resolve(`@expo-google-fonts/barlow/${face}/Barlow_${face}.ttf`)) as Font;
+  const face = Object.entries(FACES).find(([word]) => fontstack.includes(word))?.[1] ?? PLAIN_FACE;
+  return openSync(face) as Font;
 }
 
 /** A TrueType outline as straight edges. */
