@@ -69,6 +69,7 @@ export const offline = {
     clearTitle: 'Clear the chart cache?',
     clearBody:
       'This frees {{size}}. Areas that you have viewed will be blank offline. Kept areas stay.',
+    clearLittleBody: 'Only the zoomed-out overview is left to clear. Kept areas stay.',
     clearConfirm: 'Clear',
   },
 } as const;

@@ -51,7 +51,11 @@ export function ChartCacheSection() {
         <ConfirmSheet
           danger
           title={t('offline.cache.clearTitle')}
-          body={t('offline.cache.clearBody', { size: sizeText(sizeBytes - keptBytes) })}
+          body={
+            sizeBytes > keptBytes
+              ? t('offline.cache.clearBody', { size: sizeText(sizeBytes - keptBytes) })
+              : t('offline.cache.clearLittleBody')
+          }
           confirmLabel={t('offline.cache.clearConfirm')}
           onConfirm={() => void chartCache.clear()}
           onClose={() => setClearing(false)}
