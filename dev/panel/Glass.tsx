@@ -21,13 +21,19 @@ export function Glass({ controls, width, height }: { controls: Controls } & Part
   const app = useStore(controls.status, (status) => status.app);
   const launches = useStore(controls.status, (status) => status.launches);
   const foreground = useStore(controls.handset.conditions, (now) => now.foreground);
+  const fontScale = useStore(controls.handset.conditions, (now) => now.fontScale);
   const brightness = useStore(controls.handset.outputs, (now) => now.brightness);
   const root = useMemo(
     () =>
       app && (
-        <Root key={launches} app={app} frame={width && height ? { width, height } : undefined} />
+        <Root
+          key={launches}
+          app={app}
+          fontScale={fontScale}
+          frame={width && height ? { width, height } : undefined}
+        />
       ),
-    [app, launches, width, height],
+    [app, launches, width, height, fontScale],
   );
 
   return (

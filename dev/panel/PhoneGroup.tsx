@@ -13,7 +13,7 @@ export interface PhoneProps {
 
 export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
   const { mount, screenDeg, appRunning } = useStore(controls.world);
-  const foreground = useStore(controls.handset.conditions, (conditions) => conditions.foreground);
+  const { foreground, fontScale } = useStore(controls.handset.conditions);
 
   return (
     <Group title="Phone">
@@ -30,6 +30,12 @@ export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
         value={mount}
         options={{ flat: 'Flat', tilted: 'Tilted', upright: 'Upright', askew: 'Askew' }}
         onChange={(chosen) => controls.set({ mount: chosen })}
+      />
+      <Choice
+        label="Text size"
+        value={fontScale.toFixed(1)}
+        options={{ '1.0': 'Normal', '1.3': 'Large', '2.0': 'Largest' }}
+        onChange={(scale) => controls.set({ fontScale: Number(scale) })}
       />
       <div className="sim-actions">
         {frame && (

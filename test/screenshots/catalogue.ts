@@ -40,8 +40,13 @@ export async function reachState(state: ScreenState, { openDevice, expectedMessa
 }
 
 /** Gives a device that is in the state another look, and returns its picture once it stands still. */
-export async function showLook(device: Device, state: ScreenState, { size, ...settings }) {
+export async function showLook(
+  device: Device,
+  state: ScreenState,
+  { size, fontScale = undefined, ...settings },
+) {
   await device.resize(size);
+  if (fontScale) await device.set({ fontScale });
   await device.changeSettings(settings);
   await device.page.evaluate(async () => {
     await document.fonts.ready;

@@ -7,6 +7,7 @@ import { allStates, LOOKS, reachState, showLook } from './catalogue';
 const FOLDER = resolve(__dirname, '../../build/screenshots');
 const wanted = new RegExp(process.env.STATE ?? '', 'i');
 
+const fontScale = Number(process.env.TEXT ?? 0);
 const gloves = process.env.GLOVE ?? 'off';
 const listed = (list, value) =>
   !list ||
@@ -20,8 +21,10 @@ const looks = LOOKS.filter(
   ...(listed(gloves, 'off') ? [look] : []),
   ...(listed(gloves, 'on') ? [{ ...look, gloveMode: true }] : []),
 ]);
-if (looks.length === 0) {
-  throw new Error('SIZE takes small,phone,sideways,tablet; THEME day,night,red; GLOVE off,on.');
+if (looks.length === 0 || Number.isNaN(fontScale)) {
+  throw new Error(
+    'SIZE takes small,phone,sideways,tablet; THEME day,night,red; GLOVE off,on; TEXT a number such as 1.5.',
+  );
 }
 
 for (const state of allStates().filter(({ name }) => wanted.test(name))) {
@@ -30,8 +33,12 @@ for (const state of allStates().filter(({ name }) => wanted.test(name))) {
     const { gloveMode } = await device.state('settings');
     await mkdir(FOLDER, { recursive: true });
     for (const look of looks) {
-      const file = `${state.name}.${look.size}.${look.theme}${look.gloveMode ? '.glove' : ''}.png`;
-      await writeFile(resolve(FOLDER, file), await showLook(device, state, { gloveMode, ...look }));
+      const extras = [look.gloveMode && 'glove', fontScale && `text${fontScale}`].filter(Boolean);
+      const file = [state.name, look.size, look.theme, ...extras, 'png'].join('.');
+      await writeFile(
+        resolve(FOLDER, file),
+        await showLook(device, state, { gloveMode, fontScale, ...look }),
+      );
     }
   });
 }
