@@ -19,13 +19,7 @@ export function AboutScreen() {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <SettingsPage
-      title={t('settings.about.title')}
-      back="/settings"
-      inSettings
-      layout="scroll"
-      dock={done}
-    >
+    <SettingsPage title={t('settings.about.title')} back="/settings">
       <View style={styles.brand}>
         <BrandMark size={72} color={colors.text} />
         <Words kind="headline">{t('common.appName')}</Words>
