@@ -4,10 +4,11 @@ import {
   BYTES_PER_MB,
   ledgerSchema,
   markViewed,
+  MAX_CELLS,
   reconcile,
   type Ledger,
 } from '../../domain/chartCache/ledger';
-import { pinnedCells } from '../../domain/chartCache/pins';
+import { pinnedBytes, pinnedCells } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
 import type { Base } from '../base';
 
@@ -64,7 +65,11 @@ export function createLocker({
     // With no network, an area without a pack was blank: nobody has seen it.
     const seen = cells.filter((cell) => saved[cell] || (connected && !crowdedOut.includes(cell)));
     const reordered = markViewed(viewed, seen);
-    if (reordered !== viewed) change({ viewed: reordered });
+    if (reordered === viewed) return;
+    // Viewing takes no room by itself, so the limit can wait for the next pack to arrive.
+    const hasRoom = pinnedBytes(getState()) < limitBytes() && reordered.length <= 2 * MAX_CELLS;
+    if (hasRoom) setState({ viewed: reordered });
+    else change({ viewed: reordered });
   }
 
   async function takeInventory(): Promise<void> {
