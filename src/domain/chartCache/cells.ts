@@ -93,6 +93,11 @@ export function cellsUnder(bounds: Bounds, band: Band): Cell[] {
 /** Those of the given cells that are in the band and that the bounds touch. */
 export function cellsTouching(bounds: Bounds, band: Band, cells: Cell[]): Cell[] {
   const { size, left, top, columns, rows } = gridUnder(bounds, band);
+  // A few cells are quicker to name than every given one is to take apart.
+  if (columns * rows < cells.length) {
+    const under = new Set(cellsUnder(bounds, band));
+    return cells.filter((cell) => under.has(cell));
+  }
   return cells.filter((cell) => {
     if (bandOf(cell) !== band) return false;
     const [x, y] = gridTileOf(cell);
