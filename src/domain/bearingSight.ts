@@ -38,9 +38,16 @@ function steadinessOf(glimpses: Glimpse[]): Sight['steadiness'] {
   return scatterDeg <= SCATTER_DEG.wavering ? 'wavering' : 'swinging';
 }
 
-/** The bearing of the last half second, or null if the compass gave nothing in it. */
+/**
+ * The bearing of the last half second of samples, so that a press during a short stall still
+ * counts. Null if the compass has given nothing for a second.
+ */
 export function sightOf(glimpses: Glimpse[], monoMs: number): Sight | null {
-  const averaged = recentGlimpses(glimpses, monoMs, AVERAGED_OVER_MS);
-  if (averaged.length === 0) return null;
-  return { magDeg: meanDeg(averaged), steadiness: steadinessOf(recentGlimpses(glimpses, monoMs)) };
+  const recent = recentGlimpses(glimpses, monoMs);
+  const newest = recent.at(-1);
+  if (!newest) return null;
+  return {
+    magDeg: meanDeg(recentGlimpses(glimpses, newest.monoMs, AVERAGED_OVER_MS)),
+    steadiness: steadinessOf(recent),
+  };
 }

@@ -66,8 +66,10 @@ export function createBearings(
         ticker.onTick(showSight),
         attitude.onAttitude(({ sightMagDeg }) => {
           const monoMs = clock.monoMs();
-          glimpses = recentGlimpses(glimpses, monoMs);
-          if (sightMagDeg !== null) glimpses.push({ monoMs, magDeg: sightMagDeg });
+          glimpses =
+            sightMagDeg === null
+              ? []
+              : [...recentGlimpses(glimpses, monoMs), { monoMs, magDeg: sightMagDeg }];
           showSight();
         }),
       ];

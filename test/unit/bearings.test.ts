@@ -57,6 +57,14 @@ test('it is true if the user reads true and the variation is known', async () =>
   expect(await take(rig, 5)).toMatchObject({ bearingDeg: expect.closeTo(351), reference: 'true' });
 });
 
+test('a press during a short stall of the sensors is not lost', async () => {
+  const rig = await aiming();
+  await sense(rig, 1, { hdgMagDeg: 140 });
+  rig.clock.advance(800);
+  rig.services.bearings.take();
+  expect(taken(rig)).toMatchObject([{ bearingDeg: expect.closeTo(140) }]);
+});
+
 test('with a stale fix it is saved without a position', async () => {
   const rig = await aiming();
   await rig.sail(2);

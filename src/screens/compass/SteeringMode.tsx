@@ -25,7 +25,7 @@ function Binnacle() {
   const source = useHeadingSource();
   const hasHeel = useAppStore('attitude', (attitude) => attitude.heelDeg !== null);
   return (
-    <View onLayout={onLayout} style={styles.binnacle}>
+    <View onLayout={onLayout} style={styles.binnacle} testID="binnacle">
       {box && (
         <CompassBall
           size={Math.floor(Math.min(box.width, box.height))}

@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { toRad } from '../../domain/angles';
 import type { CompassColors } from '../../theme/compassColors';
+import { HousingLayer } from './HousingLayer';
 import { letter } from './lettering';
-import { BEZEL_RADIUS, viewBoxOf } from './sphere';
+import { BEZEL_RADIUS } from './sphere';
 
 export const HEEL_SCALE_DEG = 45;
 
@@ -42,12 +42,7 @@ const HEEL_NUMERALS = HEEL_MARKS.filter((deg) => deg % 10 === 0).map((deg) => ({
 /** The housing, which is fixed to the boat, with a clinometer scale at its foot. */
 export function Bezel({ size, colors }: { size: number; colors: CompassColors }) {
   return (
-    <Svg
-      style={StyleSheet.absoluteFill}
-      width={size}
-      height={size}
-      viewBox={viewBoxOf(BEZEL_RADIUS)}
-    >
+    <HousingLayer size={size}>
       <Defs>
         <LinearGradient id="bezelMetal" x1="0.15" y1="0" x2="0.85" y2="1">
           <Stop offset="0.05" stopColor={colors.metalLit} />
@@ -94,6 +89,6 @@ export function Bezel({ size, colors }: { size: number; colors: CompassColors })
           <Path key={deg} d={path} strokeLinecap="round" transform={`rotate(${-deg})`} />
         ))}
       </G>
-    </Svg>
+    </HousingLayer>
   );
 }

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import Svg, {
+import {
   Circle,
   Defs,
   Ellipse,
@@ -10,7 +9,8 @@ import Svg, {
 } from 'react-native-svg';
 
 import type { CompassColors } from '../../theme/compassColors';
-import { BALL_RADIUS, BEZEL_RADIUS, viewBoxOf } from './sphere';
+import { HousingLayer } from './HousingLayer';
+import { BALL_RADIUS } from './sphere';
 
 const LUBBER_LINE = 'M0,-4170V620';
 const SKY_REFLECTION =
@@ -22,12 +22,7 @@ const DECK_REFLECTION = 'M3935,694A3996,3996 0 0 1 0,3996C1750,3720 3350,2500 39
 export function Dome({ size, colors }: { size: number; colors: CompassColors }) {
   const { shadow, glint, gloss } = colors;
   return (
-    <Svg
-      style={StyleSheet.absoluteFill}
-      width={size}
-      height={size}
-      viewBox={viewBoxOf(BEZEL_RADIUS)}
-    >
+    <HousingLayer size={size}>
       <Defs>
         <RadialGradient id="domeShade">
           <Stop offset="0.3" stopColor={shadow} stopOpacity={0} />
@@ -73,6 +68,6 @@ export function Dome({ size, colors }: { size: number; colors: CompassColors }) 
       />
       <Path d={DECK_REFLECTION} fill="url(#domeDeck)" />
       <Circle r={4090} fill="none" stroke={glint} strokeOpacity={0.16 * gloss} strokeWidth={22} />
-    </Svg>
+    </HousingLayer>
   );
 }
