@@ -10,13 +10,9 @@ const CLOSE_LIST = 0x5d;
 const NEWLINE = 0x0a;
 const SPACE = 0x20;
 
-function lastPlainCharacter(chunk: string, from: number): number {
-  let at = from + 1;
-  for (; at < chunk.length; at += 1) {
-    const sign = chunk.charCodeAt(at);
-    if (sign === QUOTE || sign === BACKSLASH) break;
-  }
-  return at - 1;
+function indexOrEnd(chunk: string, sign: string, from: number): number {
+  const at = chunk.indexOf(sign, from);
+  return at < 0 ? chunk.length : at;
 }
 
 /**
@@ -45,13 +41,17 @@ export function createFeatureSplitter() {
   function push(chunk: string): unknown[] {
     const features: unknown[] = [];
     let start = 0;
+    let nextEscape = -1;
     for (let at = 0; at < chunk.length; at += 1) {
       const sign = chunk.charCodeAt(at);
       if (inText) {
         if (escaped) escaped = false;
         else if (sign === BACKSLASH) escaped = true;
         else if (sign === QUOTE) inText = false;
-        else at = lastPlainCharacter(chunk, at);
+        else {
+          if (nextEscape < at) nextEscape = indexOrEnd(chunk, '\\', at);
+          at = Math.min(nextEscape, indexOrEnd(chunk, '"', at)) - 1;
+        }
       } else if (sign === NEWLINE) {
         line += 1;
       } else if (depth === 0 && sign > SPACE && sign !== OPEN_OBJECT) {

@@ -40,17 +40,31 @@ function describe(type: string, tags: Tags): Seamark {
   // A lighthouse is often mapped as a landmark that has a light.
   const kind = kindOf(type) ?? (type === 'landmark' && light.flare ? 'light' : 'other');
   const hasRacon = wordOf(tags, 'seamark:radar_transponder:category') === 'racon';
-  const facts = {
+  const category = wordsOf(tags, keysOf(type).category)[0];
+  const look = describeAppearance({ kind, type, category }, tags);
+  // Field by field: spreading the parts makes a large extract take several times as long.
+  return {
     kind,
     type,
-    category: wordsOf(tags, keysOf(type).category)[0],
+    category,
     name: textOf(tags, 'seamark:name') ?? textOf(tags, 'name') ?? textOf(tags, 'ref'),
     minZoom: minZoomOf(kind, type, light),
+    symbol: look.symbol,
+    colour: look.colour,
+    secondColour: look.secondColour,
+    pattern: look.pattern,
+    topmark: look.topmark,
+    topmarkColour: look.topmarkColour,
+    colours: look.colours,
+    flare: light.flare,
+    light: light.light,
+    lightHeightM: light.lightHeightM,
+    lightRangeNm: light.lightRangeNm,
+    sectors: light.sectors,
     fogSignal: wordOf(tags, 'seamark:fog_signal:category'),
     racon: hasRacon ? (textOf(tags, 'seamark:radar_transponder:group') ?? '') : undefined,
     note: textOf(tags, 'seamark:information') ?? textOf(tags, keysOf(type).information),
   };
-  return Object.assign(facts, describeAppearance(facts, tags), light);
 }
 
 const position = z.tuple(
@@ -67,7 +81,8 @@ const NESTING = new Map<unknown, number>([
 ]);
 
 function middleOf(coordinates: unknown, nesting: number): number[] | null {
-  const positions = outline.safeParse([coordinates].flat(nesting)).data ?? [];
+  const positions =
+    outline.safeParse(nesting ? [coordinates].flat(nesting) : [coordinates]).data ?? [];
   const bounds = boundsOf(positions.map(([lon, lat]) => ({ lat, lon })));
   return bounds && [wrap180((bounds.west + bounds.east) / 2), (bounds.south + bounds.north) / 2];
 }

@@ -69,8 +69,15 @@ function readLights(tags: Tags): Light[] {
   }
 }
 
-const lettersOf = (lights: Light[]): string =>
-  LETTER_ORDER.filter((letter) => lights.some(({ letters }) => letters.includes(letter))).join('');
+function lettersOf(lights: Light[]): string {
+  let text = '';
+  for (const letter of LETTER_ORDER)
+    if (lights.some(({ letters }) => letters.includes(letter))) text += letter;
+  return text;
+}
+
+const greatest = (lights: Light[], field: 'heightM' | 'rangeNm') =>
+  lights.reduce((most, light) => Math.max(most, light[field] ?? 0), 0) || undefined;
 
 /** Sectors that share a rhythm are one light. As on a chart, white alone goes unwritten. */
 function characterOf(lights: Light[]): string {
@@ -99,13 +106,11 @@ const sectorsOf = (lights: Light[]): string =>
 export function describeLight(tags: Tags): Partial<Seamark> {
   const lights = readLights(tags);
   if (lights.length === 0) return {};
-  const greatest = (field: 'heightM' | 'rangeNm') =>
-    Math.max(...lights.map((light) => light[field] ?? 0)) || undefined;
   return {
     flare: flareOf(lettersOf(lights)) ?? 'mixed',
     light: characterOf(lights) || undefined,
-    lightHeightM: greatest('heightM'),
-    lightRangeNm: greatest('rangeNm'),
+    lightHeightM: greatest(lights, 'heightM'),
+    lightRangeNm: greatest(lights, 'rangeNm'),
     sectors: sectorsOf(lights) || undefined,
   };
 }
