@@ -150,7 +150,9 @@ test('dragging along the speed chart moves the marker, and Delete asks first', a
   await expect.poll(() => device.run(({ app }) => app.adapters.files.list('tracks'))).toEqual([]);
 });
 
-test('a recording follows Settings, shows on the chart, and its chip leads to Stop', async ({ openDevice }) => {
+test('a recording follows Settings, shows on the chart, and its chip leads to Stop', async ({
+  openDevice,
+}) => {
   const device = await openDevice({ path: '/settings' });
   const { page } = device;
   await device.press(/^Track interval/);

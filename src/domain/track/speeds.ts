@@ -50,11 +50,13 @@ interface Slot {
   fastest: SpeedSample;
 }
 
-/** Thins any number of samples to the slowest and the fastest in each of at most 240 slots of time. */
+/** Thins samples to the two ends, and the slowest and fastest in each of at most 240 slots of time. */
 export function createSpeedTrace() {
   let slots: Slot[] = [];
   let slotMs = 1000;
   let slotEndsMs = 0;
+  let first: SpeedSample | null = null;
+  let last: SpeedSample | null = null;
 
   function place(sample: SpeedSample): void {
     const slot = slots[slots.length - 1];
@@ -65,18 +67,20 @@ export function createSpeedTrace() {
     else if (sample.kn <= slot.slowest.kn) slot.slowest = sample;
   }
 
-  const samples = (): SpeedSample[] =>
+  const extremes = (): SpeedSample[] =>
     slots.flatMap(({ slowest, fastest }) => {
       if (slowest === fastest) return slowest;
       return slowest.elapsedMs < fastest.elapsedMs ? [slowest, fastest] : [fastest, slowest];
     });
 
   return {
-    samples,
+    samples: () => (first && last ? [...new Set([first, ...extremes(), last])] : []),
     add(sample: SpeedSample): void {
+      first ??= sample;
+      last = sample;
       place(sample);
       while (slots.length > MOST_SLOTS) {
-        const kept = samples();
+        const kept = extremes();
         slots = [];
         slotMs *= 2;
         kept.forEach(place);

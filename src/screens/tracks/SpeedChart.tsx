@@ -7,7 +7,6 @@ import type { SpeedSample } from '../../domain/track/speeds';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { dayTimeText } from '../../presentation/dates';
 import { makeStyles, space, useTheme } from '../../theme';
 import { plotSpeeds } from './speedPlot';
 
@@ -19,10 +18,11 @@ interface Props {
   chosen: SpeedSample | null;
   /** What is chosen, in words. */
   reading: string;
+  timeText: (timeMs: number) => string;
   onChoose: (sample: SpeedSample | null) => void;
 }
 
-export function SpeedChart({ speeds, chosen, reading, onChoose }: Props) {
+export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { speedUnit } = useUnits();
@@ -94,7 +94,7 @@ export function SpeedChart({ speeds, chosen, reading, onChoose }: Props) {
       <View style={styles.times}>
         {[speeds[0], speeds.at(-1)].map((sample, i) => (
           <Words key={i} kind="caption" maxFontSizeMultiplier={1.4}>
-            {sample && dayTimeText(sample.timeMs)}
+            {sample && timeText(sample.timeMs)}
           </Words>
         ))}
       </View>
@@ -104,7 +104,7 @@ export function SpeedChart({ speeds, chosen, reading, onChoose }: Props) {
 
 const useStyles = makeStyles(({ tablet }) => ({
   chart: { paddingVertical: space.xs },
-  upper: { flexDirection: 'row', height: tablet ? 200 : 96 },
+  upper: { flexDirection: 'row', height: tablet ? 160 : 96 },
   scale: { alignItems: 'flex-end', justifyContent: 'space-between' },
   plot: { flex: 1, pointerEvents: 'box-only' },
   times: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: space.sm },

@@ -1,3 +1,5 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import type { SpeedSample } from '../../domain/track/speeds';
 import { averageKn } from '../../domain/track/totals';
@@ -5,7 +7,7 @@ import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { dayTimeText } from '../../presentation/dates';
+import { dateTimeText, dayTimeText } from '../../presentation/dates';
 import { showMiles } from '../../presentation/quantities';
 import { elapsedText } from '../../presentation/time';
 import { ReadingRow } from './ReadingRow';
@@ -45,11 +47,13 @@ interface SpeedProps {
 
 export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
   const { speed } = useUnits();
+  // In a longer track a weekday may come twice.
+  const timeText = track.durationS > 6 * secondsInDay ? dateTimeText : dayTimeText;
   const charted = speeds && speeds.length > 1;
   const reading = chosen
     ? t('tracks.speedChart.reading', {
         speed: speed(chosen.kn).text,
-        time: dayTimeText(chosen.timeMs),
+        time: timeText(chosen.timeMs),
       })
     : t('tracks.speedChart.hint');
   return (
@@ -59,7 +63,13 @@ export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
       note={charted && reading}
       lesser={
         charted && (
-          <SpeedChart speeds={speeds} chosen={chosen} reading={reading} onChoose={onChoose} />
+          <SpeedChart
+            speeds={speeds}
+            chosen={chosen}
+            reading={reading}
+            timeText={timeText}
+            onChoose={onChoose}
+          />
         )
       }
     >
