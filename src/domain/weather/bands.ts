@@ -16,6 +16,9 @@ const isKnown = (corner?: Corner): corner is Corner => !Number.isNaN(corner?.val
  */
 const SIDE_PARTS = 24;
 
+/** Puts ground that lies exactly on a level into the band above, and not into both. */
+const LIFT = 1e-9;
+
 /** In square degrees, positive when anticlockwise (the shoelace formula). */
 export function ringArea(ring: Position[]): number {
   const [x0 = 0, y0 = 0] = ring[0] ?? [];
@@ -61,7 +64,11 @@ export function bandsOf(values: Float32Array, { lats, lons }: Places) {
   const bands = new Map<number, Position[][][]>();
   const emptyArea = (((lons[1] ?? 0) - (lons[0] ?? 0)) / 1000) ** 2;
   const rows = lats.map((lat, y) =>
-    lons.map((lon, x): Corner => ({ lon, lat, value: values[y * lons.length + x] ?? NaN })),
+    lons.map((lon, x): Corner => ({
+      lon,
+      lat,
+      value: (values[y * lons.length + x] ?? NaN) + LIFT,
+    })),
   );
 
   function add(cell: Corner[]): void {
