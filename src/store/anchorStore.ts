@@ -20,7 +20,7 @@ const schema = z.object({
   checkpoint: z.nullable(progressSchema),
 });
 
-export interface AnchorState extends z.infer<typeof schema> {
+interface AnchorState extends z.infer<typeof schema> {
   /** The newest fix that the running watch could judge, jumps included. */
   judged: FeedFix | null;
   trail: TrailPoint[];

@@ -15,7 +15,7 @@ const NEEDED = {
 } as const satisfies Record<Role, PermissionKind[]>;
 
 /** What a press can put right. */
-export type Curable = (typeof NEEDED.boat)[number] | Restriction | 'volume';
+type Curable = (typeof NEEDED.boat)[number] | Restriction | 'volume';
 
 /** Something that could keep an alarm from being heard. */
 export type Hindrance = Curable | 'screenOnOnly' | 'battery';

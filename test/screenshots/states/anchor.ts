@@ -92,6 +92,12 @@ export const states: ScreenState[] = [
   },
   { name: 'hindrances', options: HINDERED, reach: arm },
   { name: 'hindered', options: HINDERED, reach: thenPress(arm, 'Done') },
+  {
+    name: 'sound-test',
+    options: { path: '/settings' },
+    reach: (device) => device.press('Test sound'),
+    settle: ({ page }) => page.getByText('Confirmation time').scrollIntoViewIfNeeded(),
+  },
   { name: 'disarm', options, reach: thenPress(arm, 'Disarm') },
   { name: 'alarm-dragging', options: dragging, reach: drag },
   {
