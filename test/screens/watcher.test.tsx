@@ -45,7 +45,7 @@ test('scanning asks for the camera, then shows the boat as it was reported', asy
     await pass(11);
   });
   expect(screen.getByTestId('remote-distance')).toHaveTextContent('25');
-  expect(screen.getByTestId('remote-charging')).toHaveTextContent('86');
+  expect(screen.getByTestId('remote-battery')).toHaveTextContent('86');
   expect(screen.getByText('Last update 4 s ago')).toBeOnTheScreen();
 });
 

@@ -46,6 +46,14 @@ async function watchBoat(device, last = {}) {
 export const states: ScreenState[] = [
   { name: 'code', options, reach: (device) => openPairing(device, 'The code expires') },
   {
+    name: 'code revealed full-colour',
+    options: { ...options, settings: { theme: 'red' } },
+    async reach(device) {
+      await openPairing(device, 'It is bright white');
+      await device.press(/^Show QR code/);
+    },
+  },
+  {
     name: 'no code',
     options: { ...options, set: { connected: false } },
     reach: (device) => openPairing(device, 'Could not get a code'),

@@ -6,12 +6,13 @@ import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
 import { Words } from '../../../components/atoms/Words';
+import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
 import { CODE_LENGTH, strayCharacter, tidyCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import { t } from '../../../i18n';
-import { DIGIT_FONT, makeStyles, space, useTheme } from '../../../theme';
+import { DIGIT_FONT, makeStyles, space, useFrame, useTheme } from '../../../theme';
 import { joinFailureText } from './joinWords';
 import { ScanSheet } from './ScanSheet';
 
@@ -26,6 +27,24 @@ const schema = z.object({
     }),
   ),
 });
+
+/** Minimum frame height at which the icon and the code field both fit above an open keyboard. */
+const MIN_HEIGHT_FOR_ICON = 800;
+
+function Introduction() {
+  const title = t('pairing.join.title');
+  const body = t('pairing.join.body');
+  return useFrame().height >= MIN_HEIGHT_FOR_ICON ? (
+    <EmptyState icon="binoculars" title={title} body={body} />
+  ) : (
+    <>
+      <Words kind="title" role="heading">
+        {title}
+      </Words>
+      <Words color="secondary">{body}</Words>
+    </>
+  );
+}
 
 /** Takes the boat's code, typed or scanned. */
 export function JoinForm() {
@@ -61,10 +80,7 @@ export function JoinForm() {
     <Group>
       <View style={styles.form}>
         <View style={styles.half}>
-          <Words kind="title" role="heading">
-            {t('pairing.join.title')}
-          </Words>
-          <Words color="secondary">{t('pairing.join.body')}</Words>
+          <Introduction />
           {sideways && scanButton}
         </View>
         <View style={styles.half}>

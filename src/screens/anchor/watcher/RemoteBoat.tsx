@@ -1,4 +1,5 @@
 import { Callout } from '../../../components/molecules/Callout';
+import { EmptyState } from '../../../components/molecules/EmptyState';
 import { boatOverlay } from '../../../components/organisms/chart/overlays/boatOverlay';
 import { useChartPalette } from '../../../components/organisms/chart/useChartPalette';
 import { isLate, type Lookout } from '../../../domain/relay/lookout';
@@ -36,14 +37,17 @@ export function RemoteBoat({ lookout }: { lookout: Lookout }) {
       <Readiness role="watcher" />
     </>
   );
-  const chart = anchor && (
+  const chart = anchor ? (
     <SwingChart
       circle={{ lat: anchor.lat, lon: anchor.lon, radiusM: radius }}
-      state={state}
+      // A stale 'armed' message uses the neutral 'idle' colour instead of green.
+      state={late && state === 'armed' ? 'idle' : state}
       trail={trail}
       boat={pos}
       boatOverlays={[boatOverlay(boat, palette)]}
     />
+  ) : (
+    <EmptyState icon="crosshairs-question" title={t('pairing.watching.noPosition')} />
   );
   return (
     <SwingLayout top={top} chart={chart}>

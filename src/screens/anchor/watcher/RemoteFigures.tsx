@@ -9,13 +9,16 @@ import { batteryOf, distanceFromAnchorM, hasLiveFix } from '../../../domain/rela
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { positionText } from '../../../presentation/position';
-import { showDistance, shown, UNKNOWN } from '../../../presentation/quantities';
+import { showDistance, shown, UNKNOWN, type Shown } from '../../../presentation/quantities';
 import { durationText } from '../../../presentation/time';
-import { makeStyles, space } from '../../../theme';
+import { makeStyles, space, useFrame, useTheme } from '../../../theme';
+import type { ColorRole } from '../../../theme/palettes';
 
 /** What the boat last said, under how long ago it said it. */
 export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boolean }) {
   const styles = useStyles();
+  const { width, height } = useFrame();
+  const isLandscapeTablet = useTheme().tablet && width > height;
   const { message } = lookout;
   const { pos } = message;
   const age = useAppStore('time', ({ monoMs }) => durationText(silenceMs(lookout, monoMs) / 1000));
@@ -24,25 +27,39 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
     ({ fix }) => fix && pos && showDistance(distanceM(fix, pos)).text,
   );
   const battery = batteryOf(message);
-  const ink = late ? 'stale' : 'text';
-  const figures = [
-    ['distance', showDistance(distanceFromAnchorM(message)), hasLiveFix(message) ? ink : 'stale'],
-    ['radius', showDistance(message.radius), ink],
-    [
-      battery?.charging ? 'charging' : 'battery',
-      shown(battery?.pct, 0, '%'),
-      batteryWorry(battery) > 0 ? 'warning' : ink,
-    ],
-  ] as const;
+  const textColor = late ? 'stale' : 'text';
+  const noFix = !hasLiveFix(message);
+
+  const renderReading = (
+    name: 'distance' | 'radius' | 'battery',
+    value: Shown,
+    color: ColorRole,
+  ) => (
+    <View style={styles.figure}>
+      <Reading
+        digits={value.digits}
+        unit={value.unit}
+        label={t(`pairing.watching.${name}`)}
+        color={color}
+        chars={4}
+        minHeight={40}
+        testID={`remote-${name}`}
+      />
+    </View>
+  );
+  const distance = renderReading(
+    'distance',
+    showDistance(distanceFromAnchorM(message)),
+    noFix ? 'stale' : textColor,
+  );
 
   return (
     <InstrumentCard
       testID="remote-figures"
       title={t('pairing.watching.lastUpdate', { age })}
       icon="sail-boat"
-      note={!hasLiveFix(message) && t('common.noFix')}
-      warn
-      style={styles.card}
+      note={noFix ? t('common.noFix') : battery?.charging && t('pairing.watching.charging')}
+      warn={noFix}
       lesser={
         <>
           <LesserReading
@@ -53,27 +70,22 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
         </>
       }
     >
+      {isLandscapeTablet && <View style={[styles.row, styles.tall]}>{distance}</View>}
       <View style={styles.row}>
-        {figures.map(([name, { digits, unit }, color]) => (
-          <View key={name} style={styles.figure}>
-            <Reading
-              testID={`remote-${name}`}
-              label={t(`pairing.watching.${name}`)}
-              unit={unit}
-              digits={digits}
-              chars={4}
-              minHeight={40}
-              color={color}
-            />
-          </View>
-        ))}
+        {!isLandscapeTablet && distance}
+        {renderReading('radius', showDistance(message.radius), textColor)}
+        {renderReading(
+          'battery',
+          shown(battery?.pct, 0, '%'),
+          batteryWorry(battery) > 0 ? 'warning' : textColor,
+        )}
       </View>
     </InstrumentCard>
   );
 }
 
 const useStyles = makeStyles(() => ({
-  card: { flexGrow: 0 },
+  tall: { minHeight: 200 },
   row: { flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
   figure: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { Callout } from '../../../components/molecules/Callout';
+import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
 import { causeOf, isLinkLost, type Lookout } from '../../../domain/relay/lookout';
 import type { BoatMessage } from '../../../domain/relay/wire';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -30,7 +31,7 @@ export function RemoteState({ lookout, late }: { lookout: Lookout; late: boolean
   if (!late) return <Callout {...describe(lookout.message)} />;
   return (
     <Callout
-      icon="cloud-off-outline"
+      icon={CAUSE_ICONS['link-lost']}
       tone={lost ? 'danger' : 'warning'}
       title={t(lost ? 'alarm.title.link-lost' : 'pairing.watching.waiting')}
       body={t(`pairing.watching.${connected ? (lost ? 'lost' : 'late') : 'offline'}`)}

@@ -11,13 +11,7 @@ export function StopWatching() {
   const label = t('pairing.leave.label');
   return (
     <>
-      <Button
-        grow
-        kind="caution"
-        icon="bell-off-outline"
-        label={label}
-        onPress={() => setAsking(true)}
-      />
+      <Button grow kind="caution" label={label} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           danger
