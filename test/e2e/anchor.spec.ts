@@ -4,15 +4,20 @@ import { expect, test } from './support';
 const AT_REST = { path: '/anchor', calm: true, boat: { speedKn: 0, headingDeg: 60 } };
 
 const watchOf = async (device) => (await device.state('anchor')).watch;
-const inDialog = ({ page }, name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const inDialog = ({ page }, name) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 /** The file that the page's speaker is really playing. */
 const heard = ({ page }) =>
   expect.poll(() =>
-    page.locator('#speaker').evaluate((audio) => (!audio.paused && audio.currentTime > 0 ? audio.src : '')),
+    page
+      .locator('#speaker')
+      .evaluate((audio) => (!audio.paused && audio.currentTime > 0 ? audio.src : '')),
   );
 
-test('acceptance 7: 30 m from a 20 m circle it sounds within 3 fixes, in the background too', async ({ openDevice }) => {
+test('acceptance 7: 30 m from a 20 m circle it sounds within 3 fixes, in the background too', async ({
+  openDevice,
+}) => {
   const device = await openDevice(AT_REST);
   const { page } = device;
   await device.press('Radius 40 m. Change it');
@@ -51,7 +56,9 @@ test('acceptance 7: 30 m from a 20 m circle it sounds within 3 fixes, in the bac
   });
 });
 
-test('the anchor is set afterwards off the bow, and arming outside or disarming asks first', async ({ openDevice }) => {
+test('the anchor is set afterwards off the bow, and arming outside or disarming asks first', async ({
+  openDevice,
+}) => {
   const device = await openDevice(AT_REST);
   const { page } = device;
   await page.getByTestId('swing-chart').waitFor();
@@ -111,7 +118,9 @@ test('dragging the pin sets the anchor, and asks first once armed', async ({ ope
   expect((await watchOf(device)).state).toBe('armed');
 });
 
-test('arming lists what could silence the alarm, with remedies and the sound test', async ({ openDevice }) => {
+test('arming lists what could silence the alarm, with remedies and the sound test', async ({
+  openDevice,
+}) => {
   const device = await openDevice({
     ...AT_REST,
     grants: { backgroundLocation: 'denied', notifications: 'unasked' },

@@ -2,16 +2,34 @@ import { expect, test } from './support';
 import { holdUntil } from './support/hold';
 
 const BOAT = { lat: 37.83, lon: -122.44, headingDeg: 90, speedKn: 9.2, heelDeg: -12 };
-const STEADY = { calm: true, boat: BOAT, startMs: Date.UTC(2026, 5, 20, 18), context: { timezoneId: 'America/Los_Angeles' } };
+const STEADY = {
+  calm: true,
+  boat: BOAT,
+  startMs: Date.UTC(2026, 5, 20, 18),
+  context: { timezoneId: 'America/Los_Angeles' },
+};
 
-test('acceptance 1: a fresh install shows all eight values, and asks for no sign-in', async ({ openDevice }) => {
+test('acceptance 1: a fresh install shows all eight values, and asks for no sign-in', async ({
+  openDevice,
+}) => {
   const device = await openDevice({ ...STEADY, size: 'small', grants: { location: 'unasked' } });
   const { page } = device;
   await device.press('Allow location');
   await expect(page.getByText('Location needed')).toBeHidden();
   await device.advance(5);
 
-  const readings = { lat: '37° 49.800′ N', lon: '122° 26.384′ W', heading: '077°', sog: '9.2', cog: '077°', heel: '-12°', log: '0.00', average: '0.0', time: '11:00:05', utc: '18:00:05' };
+  const readings = {
+    lat: '37° 49.800′ N',
+    lon: '122° 26.384′ W',
+    heading: '077°',
+    sog: '9.2',
+    cog: '077°',
+    heel: '-12°',
+    log: '0.00',
+    average: '0.0',
+    time: '11:00:05',
+    utc: '18:00:05',
+  };
   for (const [id, text] of Object.entries(readings)) {
     await expect(page.getByTestId(id)).toHaveText(text);
     await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.99 });
@@ -37,25 +55,38 @@ test('after 5 s without a fix the GPS tiles turn grey and say "No fix"', async (
   await expect(page.getByTestId('sog')).toHaveCSS('color', 'rgb(15, 23, 42)');
   await device.advance(2);
   await expect(page.getByTestId('sog')).toHaveCSS('color', 'rgb(124, 139, 161)');
-  for (const tile of ['position', 'sog', 'cog']) await expect(page.getByTestId(`tile-${tile}`)).toContainText('No fix');
+  for (const tile of ['position', 'sog', 'cog'])
+    await expect(page.getByTestId(`tile-${tile}`)).toContainText('No fix');
 });
 
 test('holding a tile changes its unit, which survives a restart', async ({ openDevice }) => {
   const device = await openDevice(STEADY);
   const { page } = device;
-  await holdUntil(page.getByRole('button', { name: /^Speed: hold/ }), page.getByText('Speeds are now in km/h'));
-  await holdUntil(page.getByRole('button', { name: /^Course: hold/ }), page.getByText('Directions are now true'));
+  await holdUntil(
+    page.getByRole('button', { name: /^Speed: hold/ }),
+    page.getByText('Speeds are now in km/h'),
+  );
+  await holdUntil(
+    page.getByRole('button', { name: /^Course: hold/ }),
+    page.getByText('Directions are now true'),
+  );
   await device.restart();
   await device.advance(2);
   await expect(page.getByTestId('tile-sog')).toContainText('(km/h)17.0');
   await expect(page.getByTestId('tile-heading')).toContainText('(T)090°');
 });
 
-test('the screen stays awake and the sensors run only while Instruments is in view', async ({ openDevice }) => {
+test('the screen stays awake and the sensors run only while Instruments is in view', async ({
+  openDevice,
+}) => {
   const device = await openDevice(STEADY);
-  await expect.poll(() => device.outputs()).toMatchObject({ awakeTags: ['instruments'], motionIntervalMs: expect.any(Number) });
+  await expect
+    .poll(() => device.outputs())
+    .toMatchObject({ awakeTags: ['instruments'], motionIntervalMs: expect.any(Number) });
   await device.press('Settings');
-  await expect.poll(() => device.outputs()).toMatchObject({ awakeTags: [], motionIntervalMs: null });
+  await expect
+    .poll(() => device.outputs())
+    .toMatchObject({ awakeTags: [], motionIntervalMs: null });
 
   await device.page.getByRole('combobox', { name: 'Speed' }).selectOption('m/s');
   await device.press('Done');
@@ -67,5 +98,7 @@ test('Auto turns Red at night, and the dimmer reaches the display', async ({ ope
   await device.press('Theme and dimmer');
   await device.page.getByRole('radio', { name: 'Auto' }).click();
   await device.press('Let the phone set the brightness');
-  await expect.poll(() => device.outputs()).toMatchObject({ systemBars: 'hidden', brightness: 0.5 });
+  await expect
+    .poll(() => device.outputs())
+    .toMatchObject({ systemBars: 'hidden', brightness: 0.5 });
 });

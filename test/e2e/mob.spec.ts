@@ -11,7 +11,9 @@ const arrowDeg = (page) =>
 const expectArrow = (page, relativeDeg) =>
   expect.poll(async () => Math.abs(turnDeg(relativeDeg, await arrowDeg(page)))).toBeLessThan(15);
 
-test('acceptance 6: 100 m after MOB, the distance is right and the arrow points back', async ({ openDevice }) => {
+test('acceptance 6: 100 m after MOB, the distance is right and the arrow points back', async ({
+  openDevice,
+}) => {
   const device = await openDevice({ boat: { headingDeg: 40, speedKn: 6, heelDeg: 15 } });
   const { page } = device;
   await page.getByTestId('mob-button').click();
@@ -27,14 +29,20 @@ test('acceptance 6: 100 m after MOB, the distance is right and the arrow points 
 });
 
 test('with no compass the arrow follows COG and says so', async ({ openDevice }) => {
-  const device = await openDevice({ calm: true, boat: { headingDeg: 300, speedKn: 6 }, set: { compass: 'none' } });
+  const device = await openDevice({
+    calm: true,
+    boat: { headingDeg: 300, speedKn: 6 },
+    set: { compass: 'none' },
+  });
   await device.page.getByTestId('mob-button').click();
   await device.sail({ distanceM: 100 });
   await expect(device.page.getByText('the arrow follows your course over ground')).toBeVisible();
   await expectArrow(device.page, 180);
 });
 
-test('MOB works over a sheet, survives a restart, and takes a hold and a yes to cancel', async ({ openDevice }) => {
+test('MOB works over a sheet, survives a restart, and takes a hold and a yes to cancel', async ({
+  openDevice,
+}) => {
   const device = await openDevice();
   const { page } = device;
   await device.press('Theme and dimmer');

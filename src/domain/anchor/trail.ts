@@ -31,7 +31,12 @@ export function extendTrail(trail: TrailPoint[], { lat, lon, monoMs }: TrailPoin
 }
 
 /** The part of a trail between two ages, with the point before it so that the parts join up. */
-export function trailBetween(trail: TrailPoint[], monoMs: number, newestMs: number, oldestMs: number) {
+export function trailBetween(
+  trail: TrailPoint[],
+  monoMs: number,
+  newestMs: number,
+  oldestMs: number,
+) {
   const within = (point?: TrailPoint) =>
     point !== undefined && monoMs - point.monoMs >= newestMs && monoMs - point.monoMs < oldestMs;
   return trail.filter((point, i) => within(point) || within(trail[i + 1]));

@@ -16,7 +16,12 @@ export function AnchorScreen() {
   const role = useAppStore('anchor', (anchor) => anchor.role);
   const watching = useAppStore('watcher', ({ link }) => link !== null);
   const title = t('common.tabs.anchor');
-  const watcherActions = (<><SoundTestButton grow /><StopWatching /></>);
+  const watcherActions = (
+    <>
+      <SoundTestButton grow />
+      <StopWatching />
+    </>
+  );
 
   return role === 'watcher' || watching ? (
     <Screen title={title} dock={watching && watcherActions}>

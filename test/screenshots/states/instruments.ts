@@ -10,7 +10,11 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'fresh-install', options: { grants: { location: 'unasked' } } },
-  { name: 'denied', options: { grants: { location: 'denied' }, set: { compass: 'none' } }, reach: (device) => device.advance(5) },
+  {
+    name: 'denied',
+    options: { grants: { location: 'denied' }, set: { compass: 'none' } },
+    reach: (device) => device.advance(5),
+  },
   { name: 'approximate', options: { grants: { preciseLocation: 'denied' } } },
   {
     name: 'all-running',

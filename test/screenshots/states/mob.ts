@@ -36,7 +36,10 @@ export const states: ScreenState[] = [
     name: 'cancelling',
     async reach(device) {
       await sailAway(device);
-      await holdUntil(device.page.getByRole('button', { name: 'Cancel MOB' }), device.page.getByRole('dialog'));
+      await holdUntil(
+        device.page.getByRole('button', { name: 'Cancel MOB' }),
+        device.page.getByRole('dialog'),
+      );
     },
   },
   { name: 'refused', options: { grants: { location: 'denied' } }, reach: pressMob },

@@ -48,7 +48,12 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
   );
 
   return (
-    <Sheet title={t('anchor.offset.title')} onClose={onClose} dirty={formState.isDirty} actions={actions}>
+    <Sheet
+      title={t('anchor.offset.title')}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      actions={actions}
+    >
       <Field
         control={control}
         name="distM"

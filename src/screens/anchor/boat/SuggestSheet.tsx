@@ -60,7 +60,12 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet title={t('anchor.suggest.title')} onClose={onClose} dirty={formState.isDirty} actions={actions}>
+    <Sheet
+      title={t('anchor.suggest.title')}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      actions={actions}
+    >
       <View style={styles.fields}>
         {FIELDS.map((name) => (
           <View key={name} style={styles.field}>

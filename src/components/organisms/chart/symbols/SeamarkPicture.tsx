@@ -27,7 +27,11 @@ export function SeamarkPicture({ mark, palette, size }: Props) {
       {pattern && <Inked drawing={drawBody(body, pattern)} color={paints[secondColour]} />}
       {topmark && (
         <G transform={`rotate(${leanDeg(body)}) translate(0 ${-topmarkRise(body)})`}>
-          <Inked drawing={TOPMARK_DRAWINGS[topmark]} color={topmarkPaints(palette)[topmarkColour]} rim={rim} />
+          <Inked
+            drawing={TOPMARK_DRAWINGS[topmark]}
+            color={topmarkPaints(palette)[topmarkColour]}
+            rim={rim}
+          />
         </G>
       )}
       <Inked drawing={{ fill: disc(0, 0, POSITION_RING) }} color={halo} rim={rim} />
