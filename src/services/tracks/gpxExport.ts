@@ -9,7 +9,8 @@ import type { ShareSheet } from './shareSheet';
 const FOLDER = 'exports';
 
 const describe = ({ number, approximate }: Waypoint) => ({
-  name: t('mob.point', { number }),
+  // The screen's label has a no-break space, which a chart plotter may not display.
+  name: t('mob.point', { number }).replaceAll('\u00A0', ' '),
   description: t(approximate ? 'tracks.gpx.approximateMob' : 'mob.title'),
 });
 
