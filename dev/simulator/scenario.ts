@@ -23,12 +23,11 @@ export type Scenario = z.infer<typeof scenarioSchema>;
 export const DEFAULT_SCENARIO = 'bay';
 
 /** Throws a message that names the file and each field at fault. */
-export function checkScenario(
-  name: string,
-  content: unknown,
-  wording?: z.core.$ZodErrorMap,
-): Scenario {
-  const { data, error } = scenarioSchema.safeParse(content, { error: wording });
+export function checkScenario(name: string, content: unknown): Scenario {
+  const { data, error } = scenarioSchema.safeParse(content, {
+    // zod/mini has no messages of its own. Loading the locales only on failure keeps start-up fast.
+    error: (issue) => z.locales.en().localeError(issue),
+  });
   if (error) throw new Error(`${name}.yaml is not a scenario:\n${z.prettifyError(error)}`);
   return data;
 }
