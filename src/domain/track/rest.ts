@@ -66,6 +66,18 @@ export function createRestWatch<Point extends Fix>(first: Point) {
     brisk = { ms: 0, strides: 0 };
   }
 
+  /**
+   * Near `UNDER_WAY_KN`, position noise puts single legs below it, and they would be excluded from
+   * the moving time. A stride with such a leg is therefore written as one leg.
+   */
+  function mergeSlowLegs(strideEnd: Fix): void {
+    const strideFixes = held.filter((fix) => fix.timeMs > strideStart.timeMs);
+    const hasSlowLeg = strideFixes.some(
+      (fix, index) => madeGoodKn(strideFixes[index - 1] ?? strideStart, fix) < UNDER_WAY_KN,
+    );
+    if (hasSlowLeg) held = held.filter((fix) => fix === strideEnd || !strideFixes.includes(fix));
+  }
+
   function judgeStride(fix: Fix): void {
     const lengthM = distanceM(strideStart, fix);
     const elapsedMs = fix.timeMs - strideStart.timeMs;
@@ -81,7 +93,10 @@ export function createRestWatch<Point extends Fix>(first: Point) {
     runM += lengthM;
     if (isBrisk(strideStart, fix)) brisk = { ms: brisk.ms + elapsedMs, strides: brisk.strides + 1 };
     else if (turnsBack || madeGoodKn(strideStart, fix) < UNDER_WAY_KN) comeToRest();
-    else brisk = { ms: 0, strides: 0 };
+    else {
+      brisk = { ms: 0, strides: 0 };
+      mergeSlowLegs(fix);
+    }
     strideStart = fix;
   }
 
