@@ -16,7 +16,7 @@ export const SIZES = {
   tablet: turnedSideways(FRAMES.tablet),
 };
 
-export type SizeName = keyof typeof SIZES;
+type SizeName = keyof typeof SIZES;
 
 export interface DeviceOptions extends Setup {
   size?: SizeName;

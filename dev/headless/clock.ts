@@ -58,5 +58,3 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
     },
   };
 }
-
-export type ManualClock = ReturnType<typeof createManualClock>;

@@ -26,7 +26,7 @@ export interface Conditions {
 }
 
 /** What the app has made the phone do. */
-export interface Outputs {
+interface Outputs {
   backgroundGps: BackgroundGps;
   keptAlive: boolean;
   motionIntervalMs: number | null;

@@ -83,11 +83,15 @@ test('the screen stays awake and the sensors run only while Instruments is in vi
   await expect
     .poll(() => device.outputs())
     .toMatchObject({ awakeTags: ['instruments'], motionIntervalMs: expect.any(Number) });
-  await device.press('Settings');
+  await device.tab('Tracks');
   await expect
     .poll(() => device.outputs())
     .toMatchObject({ awakeTags: [], motionIntervalMs: null });
+});
 
+test('a speed unit chosen in Settings applies to the SOG tile', async ({ openDevice }) => {
+  const device = await openDevice(STEADY);
+  await device.press('Settings');
   await device.page.getByRole('combobox', { name: 'Speed' }).selectOption('m/s');
   await device.press('Done');
   await expect(device.page.getByTestId('sog')).toHaveText('4.7');

@@ -18,7 +18,7 @@ test('acceptance 6: 100 m after MOB, the distance is right and the arrow points 
   const { page } = device;
   await page.getByTestId('mob-button').click();
   await page.getByRole('img', { name: 'Arrow' }).waitFor();
-  await device.sail({ distanceM: 100 });
+  await device.sail({ distanceM: 100, headingDeg: 40 });
 
   await expect(page.getByTestId('mob-distance')).toHaveText(/^(9\d|10\d|110)$/);
   await expect(page.getByTestId('mob-elapsed')).toHaveText(/^00:3[23]$/);
@@ -35,7 +35,7 @@ test('with no compass the arrow follows COG and says so', async ({ openDevice })
     set: { compass: 'none' },
   });
   await device.page.getByTestId('mob-button').click();
-  await device.sail({ distanceM: 100 });
+  await device.sail({ distanceM: 100, headingDeg: 300 });
   await expect(device.page.getByText('the arrow follows your course over ground')).toBeVisible();
   await expectArrow(device.page, 180);
 });

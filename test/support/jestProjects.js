@@ -9,8 +9,6 @@ const ES_MODULES = [
   'd3-.*',
   'internmap',
   'geojson-vt',
-  'stream-json',
-  'stream-chain',
   'react-error-boundary',
   '@mapbox',
   'pbf',

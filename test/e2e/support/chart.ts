@@ -35,7 +35,7 @@ export const drawnBy = (device: Device, prefix: string) =>
   );
 
 /** Where on the page a position is drawn. */
-export const pixelOf = (device: Device, position) =>
+const pixelOf = (device: Device, position) =>
   onChart(
     device,
     (element, { lat, lon }) => {

@@ -18,7 +18,14 @@ export const states: ScreenState[] = [
   { name: 'approximate', options: { grants: { preciseLocation: 'denied' } } },
   {
     name: 'all-running',
+    options: { scenario: 'at-rest' },
     async reach(device) {
+      await device.tab('Tracks');
+      await device.press('Start');
+      await device.tab('Anchor');
+      await device.press('Drop anchor here');
+      await device.press('Arm');
+      await device.tab('Instruments');
       await device.page.getByTestId('mob-button').click();
       await device.press('Back to the app; MOB stays active');
       await device.advance(20);

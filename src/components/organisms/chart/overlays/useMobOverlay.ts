@@ -10,7 +10,7 @@ import type { ChartPalette } from '../../../../theme/chartPalette';
 import { useChartPalette } from '../useChartPalette';
 
 /** Draws points that have a `name`, and lines that have a `widthPx`. */
-export const mobLayers = ({ danger: color, halo: haloColor }: ChartPalette): OverlayLayer[] => [
+const mobLayers = ({ danger: color, halo: haloColor }: ChartPalette): OverlayLayer[] => [
   { type: 'line', widthPx: { get: 'widthPx' }, dash: [2, 1.2], color },
   { type: 'dot', radiusPx: 11, color: haloColor },
   { type: 'symbol', symbol: 'lifebuoy', color, haloColor },
