@@ -61,7 +61,6 @@ const useStyles = makeStyles(({ scale }) => {
     digits: {
       fontFamily: DIGIT_FONT,
       fontSize: 16 * scale,
-      fontVariant: ['no-contextual'],
       includeFontPadding: false,
     },
   };

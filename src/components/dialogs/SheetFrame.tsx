@@ -109,8 +109,8 @@ const useStyles = makeStyles(({ colors, sideways, tablet, target }) => ({
     paddingRight: space.xs,
   },
   title: { flex: 1, paddingVertical: space.sm },
-  scroll: { flexGrow: 0 },
-  body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.lg },
+  scroll: { flexGrow: 0, marginBottom: space.sm },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.sm },
   question: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   actions: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Glyph } from '../../components/atoms/Glyph';
 import { fromScreen, toScreen, type Viewport } from '../../domain/chart/camera';
@@ -51,27 +51,24 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
     .onFinalize(() => onDrag(null));
 
   return (
-    <GestureHandlerRootView style={styles.layer}>
-      <GestureDetector gesture={pan}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('anchor.pin')}
-          collapsable={false}
-          style={[styles.pin, below ? styles.below : styles.above, place]}
-        >
-          <View style={styles.knob}>
-            <Glyph name="cursor-move" color="onPrimary" />
-          </View>
-          <View style={styles.stem} />
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('anchor.pin')}
+        collapsable={false}
+        style={[styles.pin, below ? styles.below : styles.above, place]}
+      >
+        <View style={styles.knob}>
+          <Glyph name="cursor-move" color="onPrimary" />
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+        <View style={styles.stem} />
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = makeStyles(({ colors, scale, target }) => ({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   pin: {
     position: 'absolute',
     width: target,

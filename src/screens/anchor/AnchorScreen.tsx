@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
 import { Screen } from '../../components/organisms/Screen';
 import { SoundTestButton } from '../../components/organisms/SoundTestButton';
@@ -23,22 +23,33 @@ export function AnchorScreen() {
     </>
   );
 
-  return role === 'watcher' || watching ? (
-    <Screen title={title} dock={watching && watcherActions}>
-      {!watching && (
-        <View style={styles.role}>
-          <RoleChoice />
-        </View>
-      )}
-      <WatcherPanel />
-    </Screen>
-  ) : (
-    <Screen title={title} dock={<BoatActions />}>
-      <BoatPanel />
-    </Screen>
+  if (role === 'boat' && !watching) {
+    return (
+      <Screen title={title} dock={<BoatActions />}>
+        <BoatPanel />
+      </Screen>
+    );
+  }
+  // An edge-to-edge Android window is not resized for the keyboard. On iOS the ScrollView adjusts.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.fill}
+    >
+      <Screen title={title} dock={watching && watcherActions}>
+        {!watching && (
+          <View style={styles.role}>
+            <RoleChoice />
+          </View>
+        )}
+        <WatcherPanel />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles(() => ({
+  fill: { flex: 1 },
   role: { padding: space.sm, paddingBottom: 0 },
 }));

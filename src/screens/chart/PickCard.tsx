@@ -76,6 +76,7 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
             live={live}
             testID="chart-range"
           />
+          <View style={styles.divider} />
           <ChartFigure
             label={t('chart.card.bearing')}
             value={fromTrue(fix && bearingDeg(fix, position))}
@@ -120,7 +121,8 @@ const useStyles = makeStyles(({ colors, scale, tablet }) => ({
   grow: { flex: 1 },
   scroll: { flexGrow: 0 },
   body: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
-  figures: { flexDirection: 'row', gap: space.md },
+  figures: { flexDirection: 'row', gap: space.sm },
+  divider: { width: 1, backgroundColor: colors.border },
   light: { fontSize: 18 * scale, lineHeight: 22 * scale, marginTop: tablet ? space.md : 6 },
   place: { fontSize: 13 * scale, lineHeight: 16 * scale },
 }));

@@ -71,7 +71,7 @@ export function BoatPanel() {
       {watch && (
         <RoundButton
           raised
-          icon="map-marker-distance"
+          icon="math-compass"
           label={t('anchor.offset.title')}
           onPress={openOffset}
         />
@@ -94,7 +94,7 @@ export function BoatPanel() {
       ) : (
         <Group>
           <GroupRow
-            icon="map-marker-distance"
+            icon="math-compass"
             title={t('anchor.offset.invite')}
             hint={t('anchor.offset.inviteHint')}
             onPress={openOffset}
