@@ -1,17 +1,26 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm, stat } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { seamarkFromOsm } from '../../src/domain/seamarks/fromOsm';
 import { createReport, type Report } from './report';
 import { createFeatureSplitter } from './splitFeatures';
 
+function decodeChunk(decoder: TextDecoder, chunk: Buffer): string {
+  try {
+    return decoder.decode(chunk, { stream: true });
+  } catch {
+    throw new Error('it is not UTF-8 text. For OSM PBF, run `osmium export` first');
+  }
+}
+
 async function* toLines(bytes: AsyncIterable<Buffer>, report: Report): AsyncIterable<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const splitter = createFeatureSplitter();
   for await (const chunk of bytes) {
     let lines = '';
-    for (const osm of splitter.push(decoder.decode(chunk, { stream: true }))) {
+    for (const osm of splitter.push(decodeChunk(decoder, chunk))) {
       const outcome = seamarkFromOsm(osm);
       report.count(outcome);
       if ('feature' in outcome) lines += `${JSON.stringify(outcome.feature)}\n`;
@@ -27,6 +36,8 @@ export async function convertSeamarks(input: string, output: string): Promise<st
   if (target && !target.isFile()) throw new Error(`${output} is not a file`);
   if (target?.ino === source.ino && target.dev === source.dev)
     throw new Error('the output would overwrite it');
+  if (!existsSync(dirname(output)))
+    throw new Error(`the output directory ${dirname(output)} does not exist`);
 
   const report = createReport();
   const draft = `${output}.${process.pid}.part`;

@@ -3,6 +3,7 @@ import type { seamarkFromOsm, SkipReason } from '../../src/domain/seamarks/fromO
 const REASONS: Record<SkipReason, string> = {
   notAFeature: 'not a GeoJSON feature (from Overpass, export GeoJSON, not its own JSON)',
   notASeamark: 'no seamark:type tag',
+  closedLine: 'a closed line (osmium also exports it as an area, which is counted separately)',
   lineOrZone: 'a line or zone, which one symbol would misplace',
   badPosition: 'no longitude and latitude in degrees',
 };

@@ -106,7 +106,10 @@ function dress(body: Body, identity: Identity, tags: Tags): Appearance {
   const own = topmarkOf(wordOf(tags, keysOf(top).shape));
   const bodySaysIt = meaning === (body === 'cone' ? 'coneUp' : body);
   const alwaysBlack = identity.kind === 'cardinal' || identity.kind === 'isolatedDanger';
-  const topmark = alwaysBlack ? (meaning ?? own) : (own ?? (bodySaysIt ? undefined : meaning));
+  // The category overrides the tagged shape: Norway tags port-hand beacons with a starboard triangle.
+  const hasStandardShape = alwaysBlack || identity.kind === 'lateral';
+  const taggedTopmark = own && hasStandardShape ? (meaning ?? own) : own;
+  const topmark = taggedTopmark ?? (bodySaysIt ? undefined : meaning);
   const topmarkColour = alwaysBlack ? 'black' : colourOf(wordsOf(tags, keysOf(top).colour)[0]);
   return {
     symbol: body,

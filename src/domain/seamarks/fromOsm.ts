@@ -8,7 +8,8 @@ import { describeLight } from './light';
 import type { MarkKind, Seamark } from './seamark';
 import { byTagValue, keysFor, textOf, wordOf, wordsOf, type Tags } from './tags';
 
-export type SkipReason = 'notAFeature' | 'notASeamark' | 'lineOrZone' | 'badPosition';
+export type SkipReason =
+  'notAFeature' | 'notASeamark' | 'closedLine' | 'lineOrZone' | 'badPosition';
 
 const keysOf = keysFor('category', 'information');
 
@@ -90,6 +91,12 @@ function middleOf(coordinates: unknown, nesting: number): number[] | null {
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
+const isClosedLine = ({ type, coordinates }: Record<string, unknown>): boolean =>
+  type === 'LineString' &&
+  Array.isArray(coordinates) &&
+  coordinates.length >= 4 &&
+  String(coordinates[0]) === String(coordinates.at(-1));
+
 /**
  * Turns one GeoJSON feature with OpenStreetMap's tags into the point that a tile holds.
  *
@@ -105,6 +112,7 @@ export function seamarkFromOsm(
   const [type] = wordsOf(tags, 'seamark:type');
   if (!type) return { skipped: 'notASeamark' };
   if (!isRecord(osm.geometry)) return { skipped: 'badPosition', type };
+  if (isClosedLine(osm.geometry)) return { skipped: 'closedLine', type };
 
   const mark = describe(type, tags);
   const nesting = NESTING.get(osm.geometry.type);

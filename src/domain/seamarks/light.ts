@@ -1,5 +1,5 @@
 import type { Flare, Seamark } from './seamark';
-import { byTagValue, keysFor, numberOf, textOf, wordsOf, type Tags } from './tags';
+import { byTagValue, keysFor, numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
 
 const keysOf = keysFor(
   'character',
@@ -11,6 +11,9 @@ const keysOf = keysFor(
   'range',
   'sector_start',
   'sector_end',
+  'visibility',
+  'category',
+  'exhibition',
 );
 
 type LightKeys = ReturnType<typeof keysOf>;
@@ -41,6 +44,14 @@ function rhythmOf(tags: Tags, keys: LightKeys): string {
   return count > 1 ? `${count}${rhythm}` : rhythm;
 }
 
+/** Values of `category` and `exhibition` for lights that do not identify the mark on a clear night. */
+const AUXILIARY_CATEGORIES = ['floodlight', 'air_obstruction', 'emergency', 'fog_detector'];
+const AUXILIARY_EXHIBITIONS = ['day', 'fog', 'storm'];
+
+const isAuxiliary = (tags: Tags, keys: LightKeys): boolean =>
+  wordsOf(tags, keys.category).some((category) => AUXILIARY_CATEGORIES.includes(category)) ||
+  AUXILIARY_EXHIBITIONS.includes(wordOf(tags, keys.exhibition) ?? '');
+
 function readLight(tags: Tags, keys: LightKeys) {
   const rhythm = rhythmOf(tags, keys);
   const colours = wordsOf(tags, keys.colour);
@@ -53,20 +64,37 @@ function readLight(tags: Tags, keys: LightKeys) {
     rangeNm: numberOf(tags, keys.range),
     fromDeg: numberOf(tags, keys.sector_start),
     toDeg: numberOf(tags, keys.sector_end),
+    obscured: wordOf(tags, keys.visibility) === 'obscured',
+    auxiliary: isAuxiliary(tags, keys),
   };
 }
 
 type Light = NonNullable<ReturnType<typeof readLight>>;
 
-/** A mark has one plain light, or several that are numbered from 1. */
+/** Each N of the `seamark:light:N:*` keys, ascending. The numbering may have gaps. */
+function findLightNumbers(tags: Tags): number[] {
+  const numbers = new Set<number>();
+  for (const key in tags) {
+    const match = /^seamark:light:(\d+):/.exec(key);
+    if (match) numbers.add(Number(match[1]));
+  }
+  return [...numbers].sort((a, b) => a - b);
+}
+
+/** A numbered light without a character inherits the rhythm of the unnumbered light. */
 function readLights(tags: Tags): Light[] {
-  const plain = readLight(tags, keysOf('light'));
-  const lights = plain ? [plain] : [];
-  for (let number = 1; ; number += 1) {
+  const unnumbered = readLight(tags, keysOf('light'));
+  const lights = unnumbered ? [unnumbered] : [];
+  for (const number of findLightNumbers(tags)) {
     const light = readLight(tags, keysOf(`light:${number}`));
-    if (!light) return lights;
+    if (!light) continue;
+    if (unnumbered && !light.rhythm) {
+      light.rhythm = unnumbered.rhythm;
+      light.periodS ??= unnumbered.periodS;
+    }
     lights.push(light);
   }
+  return lights;
 }
 
 function lettersOf(lights: Light[]): string {
@@ -95,17 +123,19 @@ const limit = (trueDeg: number) => `${String(trueDeg).replace(/^\d+/, (n) => n.p
 
 const sectorsOf = (lights: Light[]): string =>
   lights
-    .flatMap(({ letters, fromDeg, toDeg }) =>
+    .flatMap(({ letters, obscured, fromDeg, toDeg }) =>
       fromDeg === undefined || toDeg === undefined
         ? []
-        : `${letters.join('')} ${limit(fromDeg)}–${limit(toDeg)}`.trim(),
+        : `${obscured ? 'Obscd' : letters.join('')} ${limit(fromDeg)}–${limit(toDeg)}`.trim(),
     )
     .join(', ');
 
 /** What a chart says about a mark's light; nothing for an unlit mark. */
 export function describeLight(tags: Tags): Partial<Seamark> {
-  const lights = readLights(tags);
-  if (lights.length === 0) return {};
+  const allLights = readLights(tags);
+  if (allLights.length === 0) return {};
+  const mainLights = allLights.filter((light) => !light.auxiliary);
+  const lights = mainLights.length > 0 ? mainLights : allLights;
   return {
     flare: flareOf(lettersOf(lights)) ?? 'mixed',
     light: characterOf(lights) || undefined,

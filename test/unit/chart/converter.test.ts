@@ -73,7 +73,8 @@ test.each([
   [/line 3 is not valid JSON/, `{"features": [\n${JSON.stringify(FEATURES[0])},\n{"type": oops}]}`],
   [/no sea marks[^]*export GeoJSON/, '{"version": 0.6, "elements": [{"type": "node"}]}'],
   [/no sea marks/, ''],
-  [/utf-8/, Buffer.from(`\uFEFF${COMPACT}`, 'utf16le')],
+  [/UTF-8/, Buffer.from(`\uFEFF${COMPACT}`, 'utf16le')],
+  [/PBF, run `osmium export`/, Buffer.from('\0\0\0\x0d\n\tOSMHeader\x18\x9c', 'latin1')],
 ])('a bad extract is refused with %s, and the earlier output stays', async (message, content) => {
   writeFileSync(path('out'), 'earlier');
   await expect(convert(content)).rejects.toThrow(message);
@@ -84,6 +85,28 @@ test.each([
 test('an endless object is refused, and the input is never overwritten', async () => {
   await expect(convert(`{"note": "${'x'.repeat(17e6)}`)).rejects.toThrow('over 16 MB');
   await expect(convertSeamarks(path('in'), path('in'))).rejects.toThrow('would overwrite');
+});
+
+test('a missing output directory is named', async () => {
+  writeFileSync(path('in'), COMPACT);
+  await expect(convertSeamarks(path('in'), path('missing/out'))).rejects.toThrow(
+    `the output directory ${path('missing')} does not exist`,
+  );
+});
+
+test('the outline that osmium exports beside an area is not reported as a lost mark', async () => {
+  const ring = [
+    [10, 55],
+    [11, 55],
+    [11, 56],
+    [10, 55],
+  ];
+  const features = [
+    { type: 'LineString', coordinates: ring },
+    { type: 'MultiPolygon', coordinates: [[ring]] },
+  ].map((geometry) => ({ ...feature({ 'seamark:type': 'light_major' }), geometry }));
+  expect(await convert(JSON.stringify({ features }))).toContain('light_major: a closed line');
+  expect(written()).toHaveLength(1);
 });
 
 test('the made-up marks cover every symbol', async () => {

@@ -41,6 +41,22 @@ test('a can needs no topmark, and a lateral colour that is not mapped is never g
   expect(can).toMatchObject({ symbol: 'can', colour: 'grey', topmark: undefined });
 });
 
+test.each([
+  ['port', 'triangle, point up', 'can'],
+  ['starboard', 'board', 'coneUp'],
+])('a %s-hand beacon tagged with a %s keeps the shape of its side', (category, shape, topmark) => {
+  expect(mark('beacon_lateral', { category }, { 'topmark:shape': shape }).topmark).toBe(topmark);
+});
+
+test('a can with a mapped topmark shows it', () => {
+  const can = mark(
+    'buoy_lateral',
+    { category: 'port', shape: 'can' },
+    { 'topmark:shape': 'cylinder' },
+  );
+  expect(can.topmark).toBe('can');
+});
+
 test('where the main channel is to starboard, the junction mark is a banded port-hand one', () => {
   const junction = mark('buoy_lateral', {
     category: 'preferred_channel_starboard',
@@ -120,6 +136,55 @@ test('the sectors of a light make one character, and the card lists their limits
     'Visible 16 nm',
     'Sectors, true from seaward:\nG 350°–005.5°, W 005.5°–020°, R 020°–090°',
   ]);
+});
+
+describe('numbered lights', () => {
+  const RED_FLASH = { character: 'Fl', colour: 'red', period: 3 };
+  const FIXED_YELLOW = { character: 'F', colour: 'yellow' };
+  const convertLights = (tagsByObject) =>
+    mark(
+      'light_minor',
+      {},
+      Object.assign(
+        {},
+        ...Object.entries(tagsByObject).map(([object, tags]) => light(tags, object)),
+      ),
+    );
+
+  test.each([{ category: 'floodlight' }, { category: 'air_obstruction' }, { exhibition: 'day' }])(
+    'an auxiliary light with %j changes neither the character nor the flare',
+    (tags) => {
+      expect(
+        convertLights({ 'light:1': RED_FLASH, 'light:2': { ...FIXED_YELLOW, ...tags } }),
+      ).toMatchObject({ light: 'Fl R 3s', flare: 'red' });
+    },
+  );
+
+  test('a mark whose only light is auxiliary is still lit', () => {
+    expect(convertLights({ light: { ...FIXED_YELLOW, category: 'floodlight' } }).light).toBe('F Y');
+  });
+
+  test('a gap in the numbering loses no light', () => {
+    const greenFlash = { ...RED_FLASH, colour: 'green' };
+    expect(convertLights({ 'light:2': RED_FLASH, 'light:10': greenFlash }).light).toBe('Fl RG 3s');
+  });
+
+  test('sectors without a character take that of the unnumbered light', () => {
+    const sectored = convertLights({
+      light: { character: 'Oc', period: 5 },
+      'light:1': { colour: 'green' },
+      'light:2': { colour: 'white' },
+    });
+    expect(sectored.light).toBe('Oc WG 5s');
+  });
+
+  test('an obscured sector is not listed as lit', () => {
+    const sectored = convertLights({
+      'light:1': { ...RED_FLASH, sector_start: 10, sector_end: 90 },
+      'light:2': { ...RED_FLASH, sector_start: 90, sector_end: 120, visibility: 'obscured' },
+    });
+    expect(sectored.sectors).toBe('R 010°–090°, Obscd 090°–120°');
+  });
 });
 
 test('an anchorage mapped as an area becomes its middle, also across 180°', () => {
