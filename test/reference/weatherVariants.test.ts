@@ -91,3 +91,29 @@ describe.each([1, 2])('edition %i', (edition) => {
     expect(body).toMatchObject({ gustKn: 29.16, waveM: null, pressureHpa: null });
   });
 });
+
+/** A constant edition 1 field, identified by its numeric codes instead of a short name. */
+const createCodedField = (value, codes) => ({
+  fields: { msl: () => value },
+  after: { table2Version: 2, level: 0, ...codes },
+});
+
+test.each([
+  ['NCEP', 7, 29.16],
+  ['another centre', 74, null],
+])('edition 1 parameter 180 from %s (%i) gives gustKn %s', async (_, centre, gustKn) => {
+  const codes = { centre, indicatorOfParameter: 180, indicatorOfTypeOfLevel: 1 };
+  const body = await expectPlanes(await served(1, {}, createCodedField(15, codes)));
+  expect(body.gustKn).toBe(gustKn);
+});
+
+test.each([
+  ['mean sea level', 102, 1013],
+  ['0 m above the sea', 103, 1013],
+  ['the surface', 1, null],
+  ['0 m above the ground', 105, null],
+])('plain pressure at %s (%i) gives pressureHpa %s', async (_, levelType, pressureHpa) => {
+  const codes = { centre: 99, indicatorOfParameter: 1, indicatorOfTypeOfLevel: levelType };
+  const body = await expectPlanes(await served(1, {}, createCodedField(101_300, codes)));
+  expect(body.pressureHpa).toBe(pressureHpa);
+});

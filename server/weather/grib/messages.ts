@@ -4,7 +4,7 @@ import { QUANTITIES, type Quantity } from '../../../src/domain/weather/frame';
 import type { Lattice } from '../../../src/domain/weather/lattice';
 import type { FieldLabel } from '../store/field';
 
-const TEXT_KEYS = ['shortName', 'typeOfLevel', 'stepType', 'gridType'] as const;
+const TEXT_KEYS = ['shortName', 'typeOfLevel', 'stepType', 'gridType', 'centre'] as const;
 const NUMBER_KEYS = [
   'count',
   'level',
@@ -23,11 +23,14 @@ const NUMBER_KEYS = [
   'alternativeRowScanning',
 ] as const;
 
-export const MESSAGE_KEYS = [...TEXT_KEYS, ...NUMBER_KEYS];
+const EDITION_1_KEYS = ['table2Version', 'indicatorOfParameter'] as const;
+
+export const MESSAGE_KEYS = [...TEXT_KEYS, ...NUMBER_KEYS, ...EDITION_1_KEYS];
 
 /** A field's description, under ecCodes' own key names. */
 export type Message = Record<(typeof TEXT_KEYS)[number], string> &
-  Record<(typeof NUMBER_KEYS)[number], number>;
+  Record<(typeof NUMBER_KEYS)[number], number> &
+  Record<(typeof EDITION_1_KEYS)[number], number | 'not_found'>;
 
 interface Parameter {
   names: string[];
@@ -54,8 +57,23 @@ const MISSING = 9999;
 export const valueIn = (quantity: Quantity, printed: number): number =>
   printed === MISSING ? NaN : PARAMETERS[quantity].fromSi(printed);
 
+/** ecCodes has no short name for GUST, parameter 180 of NCEP's edition 1 table 2. */
+const isNcepGust = ({ centre, table2Version, indicatorOfParameter }: Message): boolean =>
+  centre === 'kwbc' && table2Version === 2 && indicatorOfParameter === 180;
+
+/** Some models encode sea-level pressure as generic pressure at a sea-level surface. */
+const isPressureAtSeaLevel = ({ shortName, typeOfLevel, level }: Message): boolean =>
+  shortName === 'pres' && ['meanSea', 'heightAboveSea'].includes(typeOfLevel) && level === 0;
+
+function resolveShortName(message: Message): string {
+  if (isNcepGust(message)) return 'gust';
+  return isPressureAtSeaLevel(message) ? 'msl' : message.shortName;
+}
+
 /** Null for another parameter, another height, or a mean or extreme over time. */
-export function quantityOf({ shortName, typeOfLevel, level, stepType }: Message): Quantity | null {
+export function quantityOf(message: Message): Quantity | null {
+  const { typeOfLevel, level, stepType } = message;
+  const shortName = resolveShortName(message);
   const matches = (quantity: Quantity) => {
     const { names, nameAtAnyHeight, heightM } = PARAMETERS[quantity];
     if (stepType !== 'instant' && quantity !== 'gustKn') return false;

@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { reasonOf, type Log } from '../source';
 import type { DecodedFile } from './field';
 import { listForecastFiles, stampOf } from './listing';
+import { hasEssentialFields } from './runs';
 import type { Shelf } from './shelf';
 
 /** Changes go into service together, once the folder has been left alone for this many scans. */
@@ -74,10 +75,14 @@ export function watchForecastFolder(
     const { firstScan, lastScan, failed } = changes;
     if (scans - lastScan < QUIET_SCANS && scans - firstScan < PATIENCE_SCANS) return;
     changes = null;
+    const files = [...decoded.values()].reverse();
+    const isUsable = hasEssentialFields(files.flatMap((file) => file.fields));
     // The only forecast was replaced by a file that cannot be read: the last good one stays.
-    if (failed && decoded.size === 0) return;
-    await shelf.swap([...decoded.values()].reverse());
+    if (failed && !isUsable) return;
+    await shelf.swap(files);
     log(`Forecast files in service: ${decoded.size}.`);
+    if (files.length > 0 && !isUsable)
+      log('Weather answers 404 until the forecast files contain all of 10u, 10v and 2t.');
   }
 
   return {

@@ -26,6 +26,9 @@ interface Run {
 
 const ESSENTIALS = ['eastwardKn', 'northwardKn', 'tempC'] as const;
 
+export const hasEssentialFields = (fields: Field[]): boolean =>
+  ESSENTIALS.every((essential) => fields.some(({ quantity }) => quantity === essential));
+
 const cellSize = ({ lattice }: Field) => lattice.latStepDeg * lattice.lonStepDeg;
 
 /** Newest first. */

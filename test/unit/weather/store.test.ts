@@ -86,6 +86,27 @@ test.each(['old.grb', 'new.grb'])('a damaged %s leaves the last good forecast', 
   expect(store.close).toHaveBeenCalledTimes(1);
 });
 
+test('a damaged replacement leaves the last good forecast when a wave file remains', async () => {
+  const store = await withOldRun();
+  store.decode.mockResolvedValueOnce({ fields: runOf({ waveM: 2 }), close: store.close });
+  store.put('waves.grb', {});
+  await store.scan();
+
+  rmSync(join(folder, 'old.grb'));
+  store.put('new.grb', null);
+  await store.scan(10);
+  expect(await store.tempC()).toBe(10);
+});
+
+test('a forecast without temperature is logged as the cause of 404 responses', async () => {
+  const store = watched();
+  const fields = runOf({ eastwardKn: 10, northwardKn: 0 });
+  store.decode.mockResolvedValue({ fields, close: store.close });
+  store.put('wind.grb', {});
+  await store.scan();
+  expect(store.log).toHaveBeenLastCalledWith(expect.stringMatching(/404.*2t/));
+});
+
 test('a file that failed on a full disk is tried again', async () => {
   const store = watched();
   store.decode.mockRejectedValueOnce(Object.assign(new Error('no space'), { code: 'ENOSPC' }));
