@@ -27,7 +27,9 @@ export const nodesOf = ({ south, west, stepDeg, rows, cols }: Area): Places => (
 });
 
 /** Multiples of the 0.25° of GFS, so that nodes fall on the model's own. */
-const STEPS_DEG = [0.25, 0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 3.75, 4.5, 6, 7.5, 9, 11.25, 15];
+const STEPS_DEG = [
+  0.25, 0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 3.75, 4.5, 6, 7.5, 9, 11.25, 15,
+] as const;
 
 const WORLD: Area = { south: -90, west: -180, stepDeg: 18, rows: 11, cols: 20 };
 
@@ -47,8 +49,19 @@ function areaAround(bounds: Bounds, stepDeg: number, marginCells: number): Area 
   };
 }
 
+/** The center of `bounds`, as bounds of zero size. */
+export function getCenterBounds({ west, south, east, north }: Bounds): Bounds {
+  const lat = (south + north) / 2;
+  const lon = (west + east) / 2;
+  return { south: lat, north: lat, west: lon, east: lon };
+}
+
 /** The finest area that holds some bounds, with room to pan where the cap allows. */
 export function areaFor(bounds: Bounds): Area {
+  // An area sized to small bounds would reveal when the boat is on a cell boundary.
+  const centerArea = areaAround(getCenterBounds(bounds), STEPS_DEG[0], 1);
+  if (encloses(centerArea, bounds)) return centerArea;
+
   for (const stepDeg of STEPS_DEG) {
     for (const marginCells of [1, 0]) {
       const area = areaAround(bounds, stepDeg, marginCells);

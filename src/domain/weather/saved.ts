@@ -1,5 +1,5 @@
 import type { Bounds } from '../chart/bounds';
-import { areaFor, encloses, type Area } from './area';
+import { areaFor, encloses, getCenterBounds, type Area } from './area';
 import { HOUR_MS } from './frame';
 
 const FRESH_FOR_MS = 3 * HOUR_MS;
@@ -25,11 +25,10 @@ export const suffices = ({ area }: SavedForecast, bounds: Bounds): boolean =>
 
 /** Of those that reach the middle of the bounds: one that fills them, the finest, the newest. */
 export function bestFor(saved: readonly SavedForecast[], bounds: Bounds): SavedForecast | null {
-  const lat = (bounds.south + bounds.north) / 2;
-  const lon = (bounds.west + bounds.east) / 2;
+  const center = getCenterBounds(bounds);
   const fills = ({ area }: SavedForecast) => Number(encloses(area, bounds));
   const [best] = saved
-    .filter(({ area }) => encloses(area, { south: lat, north: lat, west: lon, east: lon }))
+    .filter(({ area }) => encloses(area, center))
     .sort(
       (a, b) => fills(b) - fills(a) || a.area.stepDeg - b.area.stepDeg || b.fetchedMs - a.fetchedMs,
     );

@@ -3,9 +3,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { boundsOf, type Bounds } from '../../domain/chart/bounds';
 import type { Viewport } from '../../domain/chart/camera';
 import type { LatLon } from '../../domain/geodesy';
-import { areaFor, type Area } from '../../domain/weather/area';
+import { areaFor, areaKey, type Area } from '../../domain/weather/area';
 import { canvasFor } from '../../domain/weather/canvas';
-import { bestFor, isFresh, suffices } from '../../domain/weather/saved';
+import { bestFor, isFresh, suffices, type SavedForecast } from '../../domain/weather/saved';
 import { t } from '../../i18n';
 import type { Stop } from '../../ports/stop';
 import {
@@ -27,12 +27,23 @@ export function createWeather(core: Core) {
 
   const cache = createForecastCache(adapters.files, review);
   const requests = createRequests(adapters, (forecast) => {
-    if (forecast && !isStopped()) {
+    if (forecast && !isStopped() && !isSuperseded(forecast)) {
       cache.add(forecast).catch(() => notify({ text: t('weather.notSaved'), tone: 'warning' }));
       setState({ acceptsExpired: false });
     }
     review();
   });
+
+  /** Whether a later request for the same area has been answered first. */
+  function isSuperseded({ area, fetchedMs }: SavedForecast): boolean {
+    const nowMs = adapters.clock.nowMs();
+    return (cache.saved() ?? []).some(
+      (saved) =>
+        areaKey(saved.area) === areaKey(area) &&
+        saved.fetchedMs > fetchedMs &&
+        isFresh(saved, nowMs),
+    );
+  }
 
   /** Adds to `needed` the area to ask for, if what is on the phone does not suffice. */
   function outlookFor(bounds: Bounds, last: Outlook, needed: Area[]): Outlook {

@@ -45,6 +45,13 @@ test('a request names whole-degree cells, the same from anywhere in the bay', as
   }
 });
 
+test('a request does not reveal that the boat is at the corner of a cell', async () => {
+  const chart = await charting();
+  await chart.look({ lat: 37.9999, lon: -122.0001 }, 17);
+  const [area] = chart.grid.mock.calls[0];
+  expect(area).toEqual({ south: 36, west: -124, stepDeg: 0.25, rows: 13, cols: 13 });
+});
+
 test('the slider, another layer, a tap and a short pan make no request', async () => {
   const chart = await charting();
   await chart.look();
@@ -144,6 +151,20 @@ test.each(['a forecast', 'a failure'])(
     expect(chart.state('weather').inView).toBe(inView);
   },
 );
+
+test('a slow response does not replace a newer response for the same area', async () => {
+  const chart = await charting();
+  let resolveSlowResponse;
+  chart.grid.mockReturnValueOnce(new Promise((resolve) => (resolveSlowResponse = resolve)));
+  await chart.look(BAY);
+  await chart.look(BOSTON, 12, 0);
+  await chart.look(BAY);
+  const newerFetchedMs = chart.drawn().fetchedMs;
+
+  resolveSlowResponse(await chart.answer(...chart.grid.mock.calls[0]));
+  await chart.wait(2);
+  expect(chart.drawn().fetchedMs).toBe(newerFetchedMs);
+});
 
 test('a tap at ocean zoom is read from the finest grid, and offline a coarse one serves', async () => {
   const chart = await charting();
