@@ -12,6 +12,8 @@ import { pinnedBytes, pinnedCells } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
 import type { Base } from '../base';
 
+const getRequiredCells = ({ viewed, pins }: Ledger) => new Set([...viewed, ...pinnedCells(pins)]);
+
 /** The chart locker: keeps the ledger within the limit, and the packs in step with the ledger. */
 export function createLocker({
   adapters: { clock, files, packs },
@@ -28,6 +30,8 @@ export function createLocker({
   });
   let inView: Cell[] = [];
   let inStep = false;
+  /** Cells whose download a kill interrupted. Their packs use disk space but are not in the ledger. */
+  let partialCells: Cell[] = [];
   let chores = Promise.resolve();
 
   const limitBytes = () => stores.settings.getState().cacheLimitMb * BYTES_PER_MB;
@@ -44,6 +48,13 @@ export function createLocker({
       .catch(reportFailedRemoval);
   }
 
+  function removeUnusedPartialPacks(): void {
+    if (partialCells.length === 0) return;
+    const requiredCells = getRequiredCells(getState());
+    remove(partialCells.filter((cell) => !requiredCells.has(cell)));
+    partialCells = partialCells.filter((cell) => requiredCells.has(cell));
+  }
+
   /** Applies a change, then the limit. A pack that a kill leaves behind is simply found again. */
   function change(changes: Partial<Ledger>): void {
     const asked = { ...getState(), ...changes };
@@ -53,6 +64,7 @@ export function createLocker({
     );
     remove(evicted);
     setState({ ...changes, ...kept, crowdedOut: asked.crowdedOut.concat(lost) });
+    removeUnusedPartialPacks();
   }
 
   /** Makes cells the most recently viewed, and asks for those that have no pack. */
@@ -77,10 +89,9 @@ export function createLocker({
     const stored = await packs.list().catch(() => null);
     if (!stored || isStopped()) return;
     const ledger = getState();
-    const wanted = new Set([...ledger.viewed, ...pinnedCells(ledger.pins)]);
     inStep = true;
-    remove(stored.flatMap(({ cell, complete }) => (complete || wanted.has(cell) ? [] : [cell])));
-    change(reconcile(ledger, wanted, stored, clock.nowMs()));
+    partialCells = stored.filter((pack) => !pack.complete).map((pack) => pack.cell);
+    change(reconcile(ledger, getRequiredCells(ledger), stored, clock.nowMs()));
   }
 
   /** Resolves once the ledger has been checked against the packs, and all removals are done. */

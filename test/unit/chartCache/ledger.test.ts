@@ -34,6 +34,15 @@ test('a kill in mid-download leaves the half pack uncounted, and the next run fi
   expect(rig.saved()).toEqual([A, B]);
 });
 
+test('Clear cache removes the partial pack that a kill left', async () => {
+  const rig = await startChartRig();
+  rig.server.packMs = 10_000;
+  await rig.look(A, A);
+  await rig.restart(30);
+  await rig.services.chartCache.clear();
+  expect([...rig.adapters.packs.stored.keys()]).toEqual([]);
+});
+
 test('a kept area goes on downloading after a kill', async () => {
   const rig = await startChartRig();
   rig.services.chartCache.keepArea(viewOf(A));
