@@ -95,3 +95,16 @@ test('an export across 180°, with a gap, a MOB point and an awkward name, is va
   expect(readBack).toMatch(/<trkpt[^>]*lon="179\.99[^]*<trkpt[^>]*lon="-179\.99/);
   expect(readBack).toContain('<name>Fjörd &lt;&amp;&gt; &quot;⛵&quot; ../x</name>');
 });
+
+test.each([
+  ['control characters', 'a\u0000\u0008\u001b\uffffb', 'ab'],
+  ['lone surrogates', 'a\udc00\ud83db', 'ab'],
+  ['120 emoji', '👩🏽‍✈️'.repeat(120), '👩🏽‍✈️'.repeat(120)],
+  ['right-to-left text', '\u200fرحلة ٣ שייט', '\u200fرحلة ٣ שייט'],
+  ['XML markup', ']]> <!-- &amp;', ']]&gt; &lt;!-- &amp;amp;'],
+])('a name with %s gives a valid export', async (_, name, expectedXml) => {
+  const rig = await startRecording();
+  rig.services.tracks.rename(rig.track().id, name);
+  await rig.sail(11);
+  expect(throughOutsideTools(await rig.exportGpx())).toContain(`<name>${expectedXml}</name>`);
+});

@@ -1,5 +1,6 @@
 import type { LatLon } from '../geodesy';
 import { isPoint, type Entry } from './pointsFile';
+import { removeLoneSurrogates } from './surrogates';
 import { hasLine, roundPosition, type Track, type Waypoint } from './track';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -7,11 +8,13 @@ export const GPX_MIME_TYPE = 'application/gpx+xml';
 const NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
-/** XML 1.0 has no way to write control characters or half of a surrogate pair. */
-const NOT_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+/** XML 1.0 has no way to write control characters. */
+const NOT_XML = /[^\t\n\r\u0020-\ufffd]/g;
 
 const xmlText = (text: string) =>
-  text.replace(NOT_XML, '').replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
+  removeLoneSurrogates(text)
+    .replace(NOT_XML, '')
+    .replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
 
 /** GPX takes no exponent, which a plain number would have within a metre of the equator. */
 const place = ({ lat, lon }: LatLon) => `lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"`;

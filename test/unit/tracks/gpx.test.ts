@@ -36,7 +36,7 @@ test('an export has its waypoints first, every point in UTC, and a trkseg for ea
 });
 
 test('a name stays text', async () => {
-  const rig = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\u0007\ud83d' });
+  const rig = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\udc00\u0007\ud83d' });
   expect(await rig.exportGpx()).toContain(
     '<name>Fjörd &lt;&amp;&gt; &quot;⛵&quot; ../x 😀</name>',
   );
