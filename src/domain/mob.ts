@@ -1,7 +1,10 @@
 import * as z from 'zod/mini';
 
-import { STALE_AFTER_MS } from './fix/fix';
+import { GOOD_ACCURACY_M, STALE_AFTER_MS } from './fix/fix';
 import type { LatLon } from './geodesy';
+
+/** About 6 kn. Converts the time between a fix and the press into a position error. */
+const NOMINAL_SPEED_MPS = 3;
 
 export const mobEventSchema = z.object({
   id: z.string(),
@@ -13,6 +16,9 @@ export const mobEventSchema = z.object({
   lon: z.nullable(z.number()),
   /** When the position was measured, counted from the press: negative before it. */
   fixOffsetMs: z.nullable(z.number()),
+  /** The accuracy that the receiver reported for the position. */
+  accM: z.nullable(z.number()),
+  /** At the press there was no live fix within `GOOD_ACCURACY_M`. */
   approximate: z.boolean(),
   state: z.enum(['active', 'cancelled']),
 });
@@ -22,7 +28,14 @@ export type MobEvent = z.infer<typeof mobEventSchema>;
 /** A position, and when it was measured relative to the press. */
 export interface Sighting extends LatLon {
   offsetMs: number;
+  accM: number | null;
 }
+
+const isCoarse = (accM: number | null): accM is number => accM !== null && accM > GOOD_ACCURACY_M;
+
+/** Accuracy counts only for a coarse fix, so that accurate fixes are compared by time alone. */
+const estimateErrorM = (offsetMs: number, accM: number | null): number =>
+  (Math.abs(offsetMs) / 1000) * NOMINAL_SPEED_MPS + (isCoarse(accM) ? accM : 0);
 
 export const isActive = (event: MobEvent): boolean => event.state === 'active';
 
@@ -42,15 +55,16 @@ export function markMob(
     lat: last?.lat ?? null,
     lon: last?.lon ?? null,
     fixOffsetMs: last?.offsetMs ?? null,
-    approximate: !last || Math.abs(last.offsetMs) > STALE_AFTER_MS,
+    accM: last?.accM ?? null,
+    approximate: !last || Math.abs(last.offsetMs) > STALE_AFTER_MS || isCoarse(last.accM),
     state: 'active',
   };
 }
 
-/** An approximate point takes a later fix if that was measured nearer in time to the press. */
-export function refineMob(event: MobEvent, { lat, lon, offsetMs }: Sighting): MobEvent {
-  const nearer = Math.abs(offsetMs) < Math.abs(event.fixOffsetMs ?? Infinity);
-  return isActive(event) && event.approximate && nearer
-    ? { ...event, lat, lon, fixOffsetMs: offsetMs }
+/** An approximate point takes a later fix if that is nearer in time to the press, or less coarse. */
+export function refineMob(event: MobEvent, { lat, lon, offsetMs, accM }: Sighting): MobEvent {
+  const currentErrorM = estimateErrorM(event.fixOffsetMs ?? Infinity, event.accM);
+  return isActive(event) && event.approximate && estimateErrorM(offsetMs, accM) < currentErrorM
+    ? { ...event, lat, lon, fixOffsetMs: offsetMs, accM }
     : event;
 }

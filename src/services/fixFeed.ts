@@ -37,11 +37,20 @@ export function createFixFeed(base: Base, ticker: Ticker) {
     }
     stores.position.setState({
       fix,
+      fixWallMs: wallMs,
       live,
       lastKnown: noted ? lastKnown : { lat: fix.lat, lon: fix.lon, wallMs },
     });
   }
   filtered.on(show);
+
+  /** The timer in `show` does not count the time that the phone spends in deep sleep. */
+  function expireStaleFix(): void {
+    const { live, fixWallMs } = stores.position.getState();
+    if (live && fixWallMs !== null && clock.nowMs() - fixWallMs > STALE_AFTER_MS) {
+      stores.position.setState({ live: false });
+    }
+  }
 
   function deliver(batch: readonly Fix[]): void {
     if (isStopped()) return;
@@ -82,6 +91,7 @@ export function createFixFeed(base: Base, ticker: Ticker) {
     start(): void {
       follow(stores.device, (device) => device.foreground, watchIfAble);
       follow(stores.permissions, (grants) => grants.location, watchIfAble);
+      onStop(ticker.onTick(expireStaleFix));
       onStop(() => {
         stopWatching?.();
         cancelStale();

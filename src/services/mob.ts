@@ -16,9 +16,13 @@ export function createMob({
   const { getState, setState } = stores.mob;
 
   function lastSighting(): Sighting | null {
-    const { fix, lastKnown } = stores.position.getState();
-    if (fix) return { ...fix, offsetMs: fix.monoMs - clock.monoMs() };
-    return lastKnown && { ...lastKnown, offsetMs: lastKnown.wallMs - clock.nowMs() };
+    const { fix, fixWallMs, lastKnown } = stores.position.getState();
+    if (fix && fixWallMs !== null) {
+      // Use the greater age: the monotonic clock stops in deep sleep, and wall time can be set back.
+      const offsetMs = Math.min(fix.monoMs - clock.monoMs(), fixWallMs - clock.nowMs());
+      return { ...fix, offsetMs };
+    }
+    return lastKnown && { ...lastKnown, accM: null, offsetMs: lastKnown.wallMs - clock.nowMs() };
   }
 
   function refineWith(fix: FeedFix): void {

@@ -12,12 +12,19 @@ const schema = z.object({
 export interface PositionState extends z.infer<typeof schema> {
   /** The newest fix of this run to pass the jump filter. */
   fix: FeedFix | null;
+  /** When `fix` was measured, on the phone's wall clock, which also runs during deep sleep. */
+  fixWallMs: number | null;
   /** That fix is at most 5 s old. */
   live: boolean;
 }
 
 export const createPositionStore = (records: Records) =>
   records.keep(
-    createStore<PositionState>(() => ({ fix: null, live: false, lastKnown: null })),
+    createStore<PositionState>(() => ({
+      fix: null,
+      fixWallMs: null,
+      live: false,
+      lastKnown: null,
+    })),
     { key: 'position', version: 1, schema },
   );

@@ -137,6 +137,16 @@ describe('freshness', () => {
     expect(rig.state('position').live).toBe(false);
   });
 
+  test('a fix from before the phone slept is not live on waking', async () => {
+    const { rig } = await listen();
+    await rig.sail(5);
+    await rig.set({ foreground: false });
+    // The monotonic clock stops during deep sleep.
+    rig.clock.setWall(rig.clock.nowMs() + 7_200_000);
+    await rig.set({ foreground: true });
+    expect(rig.state('position').live).toBe(false);
+  });
+
   test('a cached first fix and a late batch are not live', async () => {
     const { rig } = await listen();
     rig.fix({ timeMs: rig.clock.nowMs() - 600_000 });

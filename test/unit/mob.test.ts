@@ -1,6 +1,6 @@
-import { distanceM } from '../../src/domain/geodesy';
+import { destination, distanceM } from '../../src/domain/geodesy';
 import { followedMob } from '../../src/store/mobStore';
-import { settle, startRig } from '../support/rig';
+import { BAY, settle, startRig } from '../support/rig';
 
 const followed = (rig) => followedMob(rig.state('mob'));
 
@@ -109,4 +109,45 @@ test('with location denied it explains and marks nothing', async () => {
   const rig = await startRig({ grants: { location: 'denied' } });
   rig.services.mob.press();
   expect(rig.state('mob')).toMatchObject({ showing: 'refusal', events: [] });
+});
+
+test('a fix from before the phone slept is approximate, with its real age', async () => {
+  const rig = await underWay();
+  // The monotonic clock stops during deep sleep.
+  rig.clock.setWall(rig.clock.nowMs() + 7_200_000);
+  rig.services.mob.press();
+  expect(followed(rig)).toMatchObject({ approximate: true, fixOffsetMs: -7_200_000 });
+});
+
+describe('a coarse network fix', () => {
+  const COARSE_FIX = { ...destination(BAY, 0, 900), accM: 1400 };
+
+  async function pressOnCoarseFix() {
+    const rig = await startRig();
+    rig.fix(COARSE_FIX);
+    rig.services.mob.press();
+    return rig;
+  }
+
+  test('makes the point approximate', async () => {
+    const rig = await pressOnCoarseFix();
+    expect(followed(rig)).toMatchObject({ ...COARSE_FIX, approximate: true });
+  });
+
+  test('is replaced by the first accurate fix', async () => {
+    const rig = await pressOnCoarseFix();
+    await rig.sail(1);
+    const firstAccuratePosition = rig.at;
+    await rig.sail(10);
+    expect(followed(rig)).toMatchObject({ ...firstAccuratePosition, fixOffsetMs: 1000 });
+  });
+
+  test('does not replace an accurate fix from just before the press', async () => {
+    const rig = await underWay();
+    await rig.wait(40);
+    rig.services.mob.press();
+    await rig.wait(1);
+    rig.fix(COARSE_FIX);
+    expect(followed(rig)).toMatchObject(rig.at);
+  });
 });
