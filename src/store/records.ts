@@ -63,11 +63,14 @@ export function createRecords(
       Object.fromEntries(fields.map((field) => [field, Reflect.get(state, field) as unknown]));
     let saved = pick();
     let unreadable = false;
+    let readSucceeded = false;
     let failing = false;
 
     async function load() {
       try {
-        const text = await storage.get(key);
+        const readText = () => storage.get(key);
+        const text = await readText().catch(readText);
+        readSucceeded = true;
         if (text === null) return;
         const data = decode(text, format);
         store.setState((state) => ({ ...state, ...data }));
@@ -80,7 +83,9 @@ export function createRecords(
 
     async function write() {
       const data = pick();
-      if (!unreadable && shallow(data, saved)) return true;
+      // After an I/O error the record may be valid, so only a change to the store replaces it.
+      const isUndecodable = unreadable && readSucceeded;
+      if (!isUndecodable && shallow(data, saved)) return true;
       try {
         if (unreadable) await setAside(storage, key);
         await storage.set(key, JSON.stringify({ version, data }));

@@ -72,6 +72,24 @@ test('a record that cannot even be fetched is never overwritten', async () => {
   expect(all()).toEqual({ watch: record(75) });
 });
 
+test('a read that fails once loses nothing', async () => {
+  const { store, troubles } = await open({ watch: record(75) }, (storage) => {
+    jest.spyOn(storage, 'get').mockRejectedValueOnce(new Error('locked'));
+  });
+  expect(store.getState().radiusM).toBe(75);
+  expect(troubles).toEqual([]);
+});
+
+test('defaults do not replace a record that was locked at start-up', async () => {
+  let getSpy;
+  const { records, all } = await open({ watch: record(75) }, (storage) => {
+    getSpy = jest.spyOn(storage, 'get').mockRejectedValue(new Error('locked'));
+  });
+  getSpy.mockRestore();
+  await records.flush();
+  expect(all()).toEqual({ watch: record(75) });
+});
+
 test('a failed write is reported once and retried', async () => {
   const { store, records, troubles, handset, all } = await open();
   handset.conditions.setState({ diskFull: true });

@@ -48,6 +48,11 @@ export function createPointsFiles({ adapters: { files, clock }, stores, notify, 
     showTrouble();
   }
 
+  function readPartWithRetry(path: string, offsetBytes: number, lengthBytes: number) {
+    const readPart = () => files.readPart(path, offsetBytes, lengthBytes);
+    return readPart().catch(readPart);
+  }
+
   return {
     /** `atBytes` is the file's length so far, counting what is still to be written. */
     append(path: string, atBytes: number, text: string): void {
@@ -67,7 +72,7 @@ export function createPointsFiles({ adapters: { files, clock }, stores, notify, 
       const { atBytes = Infinity, text = '' } = unwritten.get(path) ?? {};
       const partAt = async (offset: number) =>
         offset < atBytes
-          ? files.readPart(path, offset, Math.min(PART_BYTES, atBytes - offset))
+          ? readPartWithRetry(path, offset, Math.min(PART_BYTES, atBytes - offset))
           : text.slice(offset - atBytes, offset - atBytes + PART_BYTES);
       let sizeBytes = 0;
       let unended = '';

@@ -132,6 +132,14 @@ test('a file from a later release is left alone, and recording goes on in a new 
   await expect(rig.services.tracks.draw(id)).rejects.toThrow('version 2');
 });
 
+test('a read that fails once after a restart does not end the track', async () => {
+  const rig = await sailed();
+  const { id } = rig.track();
+  jest.spyOn(rig.adapters.files, 'readPart').mockRejectedValueOnce(new Error('EIO'));
+  await rig.restart();
+  expect(rig.track()).toMatchObject({ id, state: 'recording', points: 7 });
+});
+
 test('damaged lines cost only themselves', async () => {
   const rig = await sailed();
   const junk = ['\0\0\0', 'null', '7', '[]', '{"t":"noon","lat":1,"lon":2,"sogKn":1}', '{"mob":1}'];
