@@ -4,28 +4,20 @@ import { createHeadlessAdapters } from '../headless';
 import { createManualClock } from '../headless/clock';
 import { createHandset } from '../headless/handset';
 import { launchApp } from '../headless/launch';
-import { playLog } from '../logs/playLog';
 import type { LogRow } from '../logs/readLog';
 
 export interface AnchorCircle extends LatLon {
   radiusM: number;
 }
 
-/** Every second of a log is simulated, so a stray date must not be waited for. */
-const LONGEST_LOG_DAYS = 62;
+/** Longer than every timeout of the recorder and the anchor watch. The rest of a gap is skipped. */
+const MAX_SIMULATED_GAP_MS = 600_000;
 
 const rounded = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
 /** Records a log with the app's own services and default settings, on the log's clock. */
 export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle) {
-  const startMs = rows[0].timeMs;
-  const endMs = rows.reduce((latestMs, row) => Math.max(latestMs, row.timeMs), startMs);
-  if (endMs - startMs > LONGEST_LOG_DAYS * 86_400_000) {
-    const [from, to] = [startMs, endMs].map((timeMs) => new Date(timeMs).toISOString());
-    throw new Error(`The log runs from ${from} to ${to}: over ${LONGEST_LOG_DAYS} days.`);
-  }
-
-  const clock = createManualClock(startMs);
+  const clock = createManualClock(rows[0].timeMs);
   const handset = createHandset(clock);
   const adapters = createHeadlessAdapters(handset);
   const { ready, services, stores } = launchApp(handset, adapters);
@@ -45,8 +37,12 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
   }
 
   services.tracks.startRecording();
-  playLog(rows, clock, (row) => handset.gps.emit([row]));
-  clock.advance(endMs - startMs);
+  for (const row of rows) {
+    const gapMs = row.timeMs - clock.nowMs();
+    if (gapMs > 0) clock.advance(Math.min(gapMs, MAX_SIMULATED_GAP_MS));
+    if (Math.abs(gapMs) > MAX_SIMULATED_GAP_MS) clock.setWall(row.timeMs);
+    handset.gps.emit([row]);
+  }
   if (anchor) services.anchor.disarm();
   services.tracks.stopRecording();
   await services.tracks.settled();

@@ -44,6 +44,11 @@ test('a log that ends in an alarm still exports', async () => {
   expect((await exportGpx()).match(/<trkpt/g)).toHaveLength(figures.points);
 });
 
-test('a row dated years ahead is refused, not waited for', async () => {
-  await expect(replay([...logOf(5, 0), rowAt(6e8, 0)])).rejects.toThrow(/2038.*over 62 days/);
+test.each([
+  { rowIndex: 0, year: 1980 },
+  { rowIndex: 300, year: 2038 },
+])('row $rowIndex dated $year does not affect the other rows', async ({ rowIndex, year }) => {
+  const rows = logOf(600, 6);
+  rows[rowIndex].timeMs = Date.UTC(year, 0);
+  expect((await replay(rows)).figures.distanceNm).toBeCloseTo(1, 1);
 });
