@@ -1,0 +1,48 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { createMemoryFiles } from '../../dev/headless/files';
+import { startRig } from '../support/rig';
+
+const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/stored/v1');
+
+/** The relative path and the text of every file below `subdirectory`. */
+function readFixtures(subdirectory) {
+  const directory = join(FIXTURE_DIRECTORY, subdirectory);
+  return readdirSync(directory, { recursive: true })
+    .filter((path) => statSync(join(directory, path)).isFile())
+    .map((path) => [path, readFileSync(join(directory, path), 'utf8')]);
+}
+
+const records = Object.fromEntries(
+  readFixtures('records').map(([path, text]) => [basename(path, '.json'), text]),
+);
+
+function createFixtureFiles(handset) {
+  const files = createMemoryFiles(handset);
+  for (const [path, text] of readFixtures('files')) void files.write(path, text);
+  return files;
+}
+
+const startOnFixtures = () =>
+  startRig({ records, adapters: (handset) => ({ files: createFixtureFiles(handset) }) });
+
+test('every record key that the app reads has a fixture', async () => {
+  const rig = await startRig();
+  const getSpy = jest.spyOn(rig.adapters.storage, 'get');
+  await rig.restart();
+  expect(new Set(getSpy.mock.calls.flat())).toEqual(new Set(Object.keys(records)));
+});
+
+test('the app starts on all version 1 fixtures together without a warning', async () => {
+  const errorSpy = jest.spyOn(console, 'error');
+  const rig = await startOnFixtures();
+  await rig.services.tracks.settled();
+  expect(rig.notices()).toEqual([]);
+  expect(errorSpy).not.toHaveBeenCalled();
+});
+
+test.each(['settings', 'position', 'mob'])('the version 1 %s record loads in full', async (key) => {
+  const rig = await startOnFixtures();
+  expect(rig.state(key)).toMatchObject(JSON.parse(records[key]).data);
+});
