@@ -1,8 +1,8 @@
 import { GOOD_ACCURACY_M, type FeedFix } from '../fix/fix';
-import { distanceM } from '../geodesy';
+import { distanceM, type LatLon } from '../geodesy';
 import type { Settings } from '../settings';
 import type { Entry, SegmentCause } from './pointsFile';
-import { createRestWatch } from './rest';
+import { createRestWatch, SWING_M } from './rest';
 import { toTrackPoint, type TrackPoint } from './track';
 
 const LONGEST_SILENCE_MS = 60_000;
@@ -19,15 +19,32 @@ export function createTrackFilter(cause: SegmentCause) {
     null;
   let lastFixMs = 0;
   let held: TrackPoint | null = null;
+  /** Where the boat has been stationary since before the current segment. */
+  let restPosition: LatLon | null = null;
+  /** The first point of a segment that began near `restPosition`. Written once the boat moves. */
+  let deferredStart: TrackPoint | null = null;
+
+  // Below deck, fixes may come and go all night; the wander between the gaps is no stretch sailed.
+  const isStationary = () =>
+    segment !== null &&
+    !segment.rest.isUnderWay(lastFixMs) &&
+    segment.rest.heldM() <= GOOD_ACCURACY_M;
 
   function endSegment(nextCause: SegmentCause): Entry[] {
-    // Below deck, fixes may come and go all night; the wander between the gaps is no stretch sailed.
-    const onlyWander =
-      segment && !segment.rest.isUnderWay(lastFixMs) && segment.rest.heldM() <= GOOD_ACCURACY_M;
-    const lastStretch = held && !onlyWander ? [held] : [];
+    restPosition = segment && isStationary() ? (restPosition ?? segment.last) : null;
+    const lastStretch = held && !restPosition ? [held] : [];
     cause = nextCause;
-    segment = held = null;
+    segment = held = deferredStart = null;
     return lastStretch;
+  }
+
+  function writeOrDeferStart(point: TrackPoint): Entry {
+    if (restPosition && isStationary() && distanceM(restPosition, point) <= SWING_M) {
+      deferredStart = point;
+      return { held: point };
+    }
+    restPosition = null;
+    return point;
   }
 
   function admit(fix: FeedFix, hdgDeg: number | null, gates: Gates): Entry[] {
@@ -40,18 +57,25 @@ export function createTrackFilter(cause: SegmentCause) {
     const candidate = { ...fix, point: toTrackPoint(fix, hdgDeg) };
     if (!segment) {
       segment = { last: candidate, rest: createRestWatch(candidate) };
-      return [{ segment: cause }, candidate.point];
+      return [{ segment: cause }, writeOrDeferStart(candidate.point)];
     }
     segment.last = candidate;
     const released = segment.rest.take(candidate).map(({ point }) => point);
     held = released.length > 0 ? null : candidate.point;
-    return held ? [{ held }] : released;
+    const entries: Entry[] = held ? [{ held }] : released;
+    if (deferredStart && (released.length > 0 || !isStationary())) {
+      entries.unshift(deferredStart);
+      deferredStart = restPosition = null;
+    }
+    return entries;
   }
 
   return {
     take(fix: FeedFix, hdgDeg: number | null, gates: Gates): Entry[] {
-      const broken = segment && (fix.newBaseline || fix.timeMs - lastFixMs > LONGEST_SILENCE_MS);
-      const ending = broken ? endSegment(fix.newBaseline ? 'baseline' : 'gap') : [];
+      // The caller may have skipped the fix that carried `newBaseline`, so check the time too.
+      const isNewBaseline = fix.newBaseline || fix.timeMs < lastFixMs;
+      const broken = segment && (isNewBaseline || fix.timeMs - lastFixMs > LONGEST_SILENCE_MS);
+      const ending = broken ? endSegment(isNewBaseline ? 'baseline' : 'gap') : [];
       lastFixMs = fix.timeMs;
       return [...ending, ...admit(fix, hdgDeg, gates)];
     },

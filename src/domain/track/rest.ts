@@ -16,7 +16,7 @@ const BRISK_FOR = { ms: 60_000, strides: 5 };
 const TURNING_BACK_DEG = 120;
 
 /** Wider than a yacht's swinging circle. */
-const SWING_M = 200;
+export const SWING_M = 200;
 const BEYOND_SWING_FOR_MS = 30_000;
 
 const madeGoodKn = (from: Fix, to: Fix) => speedKn(distanceM(from, to), to.timeMs - from.timeMs);

@@ -113,6 +113,45 @@ describe.each([
   });
 });
 
+test("recording continues after the receiver's clock alone goes back to before Start", async () => {
+  const rig = await startRecording();
+  await rig.sail(61);
+  for (let second = 0; second < 65; second += 1) {
+    await rig.sail(1, { timeMs: rig.clock.nowMs() - 3_600_000 });
+  }
+  expect(await rig.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.2, 2) });
+});
+
+test.each([
+  ['gaps in the fixes', (rig) => rig.wait(65)],
+  ['multipath jumps', (rig) => rig.sail(10, { sogKn: 0, ...destination(BAY, 0, 120) })],
+])('%s add no points at rest', async (_, interrupt) => {
+  const rig = await startRecording();
+  for (let cycle = 0; cycle < 5; cycle += 1) {
+    await rig.sail(10, { sogKn: 0 });
+    await interrupt(rig);
+  }
+  expect(rig.track().points).toBe(1);
+});
+
+test('isolated fixes far apart are all kept, even with no speed from the receiver', async () => {
+  const rig = await startRecording();
+  for (const distanceEastM of [0, 300, 600, 900]) {
+    await rig.wait(100);
+    rig.fix({ ...destination(BAY, 90, distanceEastM), sogKn: null });
+  }
+  expect(rig.track().points).toBe(4);
+});
+
+test('a departure after a gap at rest is logged from its first fix', async () => {
+  const rig = await startRecording();
+  await rig.sail(10, { sogKn: 0 });
+  await rig.wait(65);
+  await rig.sail(1, { sogKn: 0 });
+  await rig.sail(180, { sogKn: 1 });
+  expect(await rig.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.05, 4) });
+});
+
 test('lying still, with fixes but no points, does not break the segment', async () => {
   const rig = await startRecording();
   await rig.sail(31);

@@ -55,7 +55,7 @@ describe('nothing is logged', () => {
 
   test('while fixes come and go below deck', () => {
     expect(record(2 * HOUR_S, () => [0, 0], { heard: (s) => s % 600 < 450 })).toMatchObject({
-      segments: 13,
+      points: 1,
       lengthM: 0,
     });
   });
