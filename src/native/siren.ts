@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { SOUND_ASSETS } from '../../assets/sounds';
 import type { Sound } from '../domain/anchor/rhythms';
@@ -37,6 +38,10 @@ export function createSiren(clock: ClockPort): AlarmPort['setSound'] {
   return async (sound) => {
     if (loaded?.sound === sound && loaded.player.playing) {
       loaded.heardAtMs = clock.monoMs();
+      // react-native-volume-manager sets the Ambient session category when its iOS module
+      // initialises, which can be after playback starts. `playing` then stays true while the
+      // silent switch mutes the output.
+      if (Platform.OS === 'ios') await setAudioModeAsync(AUDIO_MODE);
       return;
     }
     if (loaded?.sound !== sound || clock.monoMs() - loaded.heardAtMs >= GIVE_UP_AFTER_MS) unload();
@@ -45,7 +50,6 @@ export function createSiren(clock: ClockPort): AlarmPort['setSound'] {
     loaded ??= load(sound);
     // First in whatever mode there is, in case setting ours fails or hangs.
     play().catch(() => {});
-    // Set each time: on iOS the volume library leaves the session obeying the silent switch.
     await setAudioModeAsync(AUDIO_MODE);
     await play();
   };

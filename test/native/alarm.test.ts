@@ -22,7 +22,7 @@ beforeEach(() => {
 
 describe('the siren', () => {
   test('loops in silent mode and in the background, and sets that mode for each alarm', async () => {
-    for (const sound of ['dragging', 'dragging', 'no-fix']) await alarm.setSound(sound);
+    for (const sound of ['dragging', 'no-fix']) await alarm.setSound(sound);
     const mode = {
       playsInSilentMode: true,
       shouldPlayInBackground: true,
@@ -35,6 +35,19 @@ describe('the siren', () => {
     ]);
     await alarm.setSound(null);
     expect(playing()).toEqual([]);
+  });
+
+  test('keeps its player when the same sound is requested again', async () => {
+    await alarm.setSound('dragging');
+    await alarm.setSound('dragging');
+    expect(players).toMatchObject([{ playing: true }]);
+  });
+
+  test('sets the audio mode again during playback on iOS only', async () => {
+    await alarm.setSound('dragging');
+    setAudioModeAsync.mockClear();
+    await alarm.setSound('dragging');
+    expect(setAudioModeAsync).toHaveBeenCalledTimes(onAndroid ? 0 : 1);
   });
 
   test('resumes after an interruption, and replaces a player that stays silent', async () => {
