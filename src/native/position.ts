@@ -74,9 +74,11 @@ export function createNativePosition() {
       // An Android watcher is kept awake by its own service, and needs no GPS.
       const mode = wanted === 'coarse' && Platform.OS === 'android' ? 'off' : wanted;
       const registered = await Location.hasStartedLocationUpdatesAsync(TASK);
+      // Android rejects startLocationUpdatesAsync in the background; iOS applies the new options.
+      const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';
       if (mode === 'off') {
         if (registered) await Location.stopLocationUpdatesAsync(TASK);
-      } else if (!registered || AppState.currentState !== 'background') {
+      } else if (!registered || canRestart) {
         // "Registered" does not mean "running", so start again whenever the platform allows it.
         await Location.startLocationUpdatesAsync(TASK, taskOptions(mode));
       }

@@ -73,14 +73,30 @@ test('the background task never pauses, defers or filters by distance', async ()
   expect(receiver.taskOptions).toBeNull();
 });
 
-test('a registered task is started again in the foreground and left alone in the background', async () => {
+test('a registered task is started again in the foreground', async () => {
   const position = createNativePosition();
   await position.setBackground('precise');
   await position.setBackground('precise');
-  AppState.currentState = 'background';
-  await position.setBackground('precise');
   expect(startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
 });
+
+if (android) {
+  test('a registered task is not restarted in the background', async () => {
+    const position = createNativePosition();
+    await position.setBackground('precise');
+    AppState.currentState = 'background';
+    await position.setBackground('precise');
+    expect(startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+} else {
+  test('a coarse task switches to precise in the background', async () => {
+    const position = createNativePosition();
+    await position.setBackground('coarse');
+    AppState.currentState = 'background';
+    await position.setBackground('precise');
+    expect(receiver.taskOptions.accuracy).toBe(Accuracy.BestForNavigation);
+  });
+}
 
 test('only an iOS watcher needs GPS to stay awake', async () => {
   await createNativePosition().setBackground('coarse');
