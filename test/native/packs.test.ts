@@ -10,11 +10,7 @@ import {
 
 const mockRequest = jest.fn();
 jest.mock('axios', () => ({ request: mockRequest }));
-jest.mock('@rnmapbox/maps', () => ({
-  ...jest.requireActual('./libraries/mapboxOffline'),
-  setAccessToken: async () => {},
-  setTelemetryEnabled() {},
-}));
+jest.mock('@rnmapbox/maps', () => jest.requireActual('./libraries/mapboxOffline'));
 
 const CELL = 'coastal-327-791';
 const OLD = `${CELL}@1`;

@@ -42,3 +42,5 @@ export const TileStore = {
 };
 
 export const clearData = jest.fn(async () => {});
+export const setAccessToken = async () => {};
+export const setTelemetryEnabled = () => {};
