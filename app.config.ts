@@ -61,6 +61,12 @@ export default (): ExpoConfig => ({
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      // Required by the share sheet's "Save Image" action.
+      NSPhotoLibraryAddUsageDescription:
+        'Lubberline saves the picture of your track to your photos.',
+    },
   },
 
   android: {
@@ -75,7 +81,6 @@ export default (): ExpoConfig => ({
     // The location task's jobs are persisted, which crashes without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
-      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -116,11 +121,12 @@ export default (): ExpoConfig => ({
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
-        androidForegroundServiceIcon: './assets/images/status-icon.png',
       },
     ],
     ['expo-sensors', { motionPermission: MOTION }],
-    ['expo-audio', { ...NO_MICROPHONE, enableBackgroundPlayback: true }],
+    // On Android, `enableBackgroundPlayback` only declares a mediaPlayback service for lock-screen
+    // controls, which the app never starts. `ios.infoPlist` sets the audio background mode instead.
+    ['expo-audio', { ...NO_MICROPHONE, enableBackgroundPlayback: false }],
     [
       'expo-camera',
       {
@@ -131,7 +137,11 @@ export default (): ExpoConfig => ({
     ],
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // An app built with the iOS 27 SDK aborts at launch without the UIScene life cycle.
+        ios: { enableSceneSupport: true },
+      },
     ],
     '@rnmapbox/maps',
     './plugins/withKeepAlive.ts',

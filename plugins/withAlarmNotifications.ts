@@ -25,6 +25,11 @@ const withAndroidResources: ConfigPlugin = (config) =>
       const { projectRoot } = mod.modRequest;
       const res = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
       cpSync(join(projectRoot, 'plugins/res'), res, { recursive: true });
+      // expo-location's foreground service also uses the drawable named `notification_icon`.
+      cpSync(
+        join(projectRoot, 'assets/images/notification-icon.png'),
+        join(res, 'drawable-xxxhdpi/notification_icon.png'),
+      );
       copySounds(projectRoot, join(res, 'raw'));
       return mod;
     },

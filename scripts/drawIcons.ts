@@ -21,7 +21,7 @@ const DRAWINGS: Record<string, Drawing> = {
   'adaptive-icon': { sizePx: 1024, share: 0.62, ink: night.text },
   // Red on black, since the splash screen cannot know that it is night.
   splash: { sizePx: 512, share: 0.9, ink: red.stale },
-  'status-icon': { sizePx: 96, share: 1.1, ink: day.surface, lubber: day.surface },
+  'notification-icon': { sizePx: 96, share: 1.1, ink: day.surface, lubber: day.surface },
 };
 
 for (const [name, { sizePx, share, ink, lubber = MARK.lubberColor, ground }] of Object.entries(

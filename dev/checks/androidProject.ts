@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { DIGIT_FONT } from '../../src/theme/tokens';
+import { findCaptures } from './captures';
+import { REPO } from './expo';
+
+/**
+ * Every permission that the source manifests may declare, with its use. Gradle also merges the
+ * manifests of binary dependencies, which this check cannot read: see docs/release.md.
+ */
+const EXPECTED_PERMISSIONS = {
+  ACCESS_BACKGROUND_LOCATION: 'fixes after the system has restarted the app',
+  ACCESS_COARSE_LOCATION: 'asked for with the precise one',
+  ACCESS_FINE_LOCATION: 'fixes',
+  ACCESS_NETWORK_STATE: 'the Offline badge',
+  ACCESS_WIFI_STATE: 'NetInfo; not blocked, because the closed-source Mapbox SDK may also need it',
+  CAMERA: 'the pairing QR code',
+  FOREGROUND_SERVICE: 'running with the screen off',
+  FOREGROUND_SERVICE_LOCATION: 'fixes with the screen off',
+  FOREGROUND_SERVICE_SPECIAL_USE: 'timers with the screen off',
+  INTERNET: 'the chart and the relay',
+  MODIFY_AUDIO_SETTINGS: 'raising the volume for the siren',
+  POST_NOTIFICATIONS: 'alarms and the MOB button',
+  RECEIVE_BOOT_COMPLETED: 'the location task’s persisted jobs',
+  SCHEDULE_EXACT_ALARM: 'the "watch stopped" notification',
+  VIBRATE: 'alarms and MOB',
+  WAKE_LOCK: 'timers with the screen off',
+};
+
+/** Reads the source manifests that Gradle would merge into the app's. */
+function readLibraryManifests(): string[] {
+  const { packages } = JSON.parse(readFileSync(join(REPO, 'package-lock.json'), 'utf8')) as {
+    packages: object;
+  };
+  return Object.keys(packages)
+    .map((packageDirectory) => join(REPO, packageDirectory, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((file) => readFileSync(file, 'utf8'));
+}
+
+function checkManifest(appManifest: string): void {
+  const allManifests = [appManifest, ...readLibraryManifests()].join('');
+  const declared = findCaptures(allManifests, /<uses-permission[^>]*\.permission\.(\w+)"/g);
+  const removed = findCaptures(appManifest, /\.permission\.(\w+)"[^>]*tools:node="remove"/g);
+  assert.deepEqual(
+    declared.filter((name) => !removed.includes(name)),
+    Object.keys(EXPECTED_PERMISSIONS),
+  );
+
+  assert.deepEqual(findCaptures(allManifests, /foregroundServiceType="(.*?)"/g), [
+    'location',
+    'specialUse',
+  ]);
+  assert.match(allManifests, /LocationTaskService"[^>]*foregroundServiceType="location"/);
+  assert.match(
+    appManifest,
+    /RNBackgroundActionsTask"[^>]*foregroundServiceType="specialUse">\s*<property[^>]*SPECIAL_USE_FGS_SUBTYPE/,
+  );
+  assert.match(appManifest, /android:allowBackup="false"/);
+}
+
+export function checkAndroidProject(androidDirectory: string, soundFiles: string[]): void {
+  const readProjectFile = (path: string) => readFileSync(join(androidDirectory, path), 'utf8');
+  const assertExists = (path: string) =>
+    assert(existsSync(join(androidDirectory, path)), `android/${path} does not exist`);
+
+  checkManifest(readProjectFile('app/src/main/AndroidManifest.xml'));
+
+  // Gradle resolves a relative repository URL against the app module.
+  const [mavenUrl] = findCaptures(
+    readProjectFile('gradle.properties'),
+    /extraMavenRepos=.*"url":"(.*?)"/g,
+  );
+  assertExists(`app/${mavenUrl}/app/notifee/core/maven-metadata.xml`);
+
+  const application = readProjectFile('app/src/main/java/app/lubberline/MainApplication.kt');
+  assert.deepEqual(findCaptures(application, /addCustomFont\(this, "(.*?)"/g), [DIGIT_FONT]);
+
+  const resources = [
+    ...soundFiles.map((name) => `raw/${name}`),
+    'drawable-xxxhdpi/notification_icon.png',
+    'mipmap-anydpi-v26/ic_launcher.xml',
+    'drawable-xxhdpi/splashscreen_logo.png',
+  ];
+  for (const resource of resources) assertExists(`app/src/main/res/${resource}`);
+}

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { findCaptures } from './captures';
+
+/** Each is the middle of an `NS…UsageDescription` key. */
+const EXPECTED_USAGE_KEYS = [
+  'Camera',
+  'LocationAlways',
+  'LocationAlwaysAndWhenInUse',
+  'LocationWhenInUse',
+  'Motion',
+  'PhotoLibraryAdd',
+];
+
+function checkInfoPlist(plist: string): void {
+  const [backgroundModes = ''] = findCaptures(plist, /UIBackgroundModes<\/key>(.*?)<\/array>/gs);
+  assert.deepEqual(findCaptures(backgroundModes, /<string>(\w+)/g), ['audio', 'location']);
+
+  assert.deepEqual(findCaptures(plist, /NS(\w+)UsageDescription/g), EXPECTED_USAGE_KEYS);
+  // The libraries' default descriptions start with "Allow $(PRODUCT_NAME)".
+  assert.deepEqual(
+    findCaptures(plist, /NS(\w+)UsageDescription<\/key>\s*<string>Lubberline /g),
+    EXPECTED_USAGE_KEYS,
+  );
+
+  assert.deepEqual(findCaptures(plist, /<string>(\w+)\.ttf/g), [
+    'JetBrainsMono_700Bold',
+    'MaterialDesignIcons',
+  ]);
+  assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
+}
+
+export function checkIosProject(iosDirectory: string, soundFiles: string[]): void {
+  const readProjectFile = (path: string) => readFileSync(join(iosDirectory, path), 'utf8');
+
+  checkInfoPlist(readProjectFile('Lubberline/Info.plist'));
+
+  const entitlements = readProjectFile('Lubberline/Lubberline.entitlements');
+  assert.deepEqual(findCaptures(entitlements, /<key>(.*)<\/key>/g), [
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
+
+  const appIcon = readProjectFile('Lubberline/Images.xcassets/AppIcon.appiconset/Contents.json');
+  assert.match(appIcon, /"filename"/);
+
+  const xcodeProject = readProjectFile('Lubberline.xcodeproj/project.pbxproj');
+  assert.deepEqual(findCaptures(xcodeProject, /(\w+\.wav) in Resources/g), [...soundFiles].sort());
+}
