@@ -206,5 +206,3 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
     },
   };
 }
-
-export type Simulator = ReturnType<typeof createSimulator>;
