@@ -28,7 +28,7 @@ async function listen(options) {
 
 describe('order', () => {
   test('a batch is sorted, without duplicates, non-finite values or 0°, 0°', async () => {
-    const { at, deliver, seconds } = await listen();
+    const { at, deliver, seconds, unfiltered } = await listen();
     deliver([
       at(3),
       at(1),
@@ -39,7 +39,7 @@ describe('order', () => {
       at(NaN),
       at(6, 0, { lon: Infinity }),
     ]);
-    expect(seconds()).toEqual([1, 2, 3]);
+    expect(seconds(unfiltered)).toEqual([1, 2, 3]);
   });
 
   test('three advancing timestamps form a new baseline, even an earlier one; two do not', async () => {
@@ -104,6 +104,12 @@ describe('jumps', () => {
     expect(seconds(unfiltered)).toEqual([1, 2, 3, 4]);
   });
 
+  test('three jumps that disagree with each other form no baseline', async () => {
+    const { at, oneByOne, seconds } = await listen();
+    oneByOne(at(1), at(2, 500), at(3, -500), at(4, 900), at(5));
+    expect(seconds()).toEqual([1, 5]);
+  });
+
   test('a bad first fix does not lock out the good ones', async () => {
     const { at, oneByOne, seconds, passed } = await listen();
     oneByOne(at(1, 90_000), at(2, 0), at(3, 3), at(4, 6));
@@ -118,6 +124,12 @@ describe('speed and course', () => {
     oneByOne(...[0, 1, 2, 3, 4, 5, 6].map((s) => at(s, s * 3)));
     expect(passed.at(-1).sogKn).toBeCloseTo(5.83, 2);
     expect(passed.at(-1).cogDeg).toBeCloseTo(90, 1);
+  });
+
+  test.each([-1, NaN, 400])('are derived where the receiver reports %p kn', async (sogKn) => {
+    const { at, oneByOne, passed } = await listen();
+    oneByOne(at(0), at(1, 3, { sogKn }));
+    expect(passed[1].sogKn).toBeCloseTo(5.83, 2);
   });
 
   test('below 0.5 kn there is no course', async () => {

@@ -44,6 +44,23 @@ test('a second press captures where it was pressed, however long the answer take
   expect(rig.state('mob').showing).toBe('screen');
 });
 
+test('a newly added point is followed, whichever was selected before', async () => {
+  const rig = await underWay();
+  rig.services.mob.press();
+  rig.services.mob.followPoint(followed(rig).id);
+  rig.services.mob.press();
+  rig.services.mob.addOffered();
+  expect(followed(rig).number).toBe(2);
+});
+
+test('a declined second press adds no point', async () => {
+  const rig = await underWay();
+  rig.services.mob.press();
+  rig.services.mob.press();
+  rig.services.mob.dropOffered();
+  expect(rig.state('mob')).toMatchObject({ events: [{ number: 1 }], offered: null });
+});
+
 test.each([
   { beforeS: 40, afterS: 9, replaced: true },
   { beforeS: 10, afterS: 39, replaced: false },

@@ -106,3 +106,7 @@ test.each(['a', '船', 'é', '⛵', '👩🏽‍✈️', '🇳🇴'])(
     );
   },
 );
+
+test('a blank name is refused', () => {
+  expect(outcome(typedText(), ' \n')).toBe('Enter a name');
+});
