@@ -16,6 +16,7 @@ interface Recording {
   book: Logbook;
   filter: ReturnType<typeof createTrackFilter>;
   sinceMonoMs: number;
+  sinceWallMs: number;
   /** The ids of MOB points that were marked before the track began. */
   earlierMobs: string[];
   /** What the filter has passed while the file is read after a restart. */
@@ -37,6 +38,7 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
       book: createLogbook(files, id),
       filter: createTrackFilter(cause),
       sinceMonoMs: clock.monoMs(),
+      sinceWallMs: clock.nowMs(),
       earlierMobs: events.filter(({ at }) => !startedAt || at < startedAt).map((event) => event.id),
       backlog: cause === 'restart' ? [] : null,
     });
@@ -60,9 +62,15 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
       : trueFromMagnetic(hdgMagDeg, variationDeg);
   }
 
+  function predatesRecording(fix: FeedFix, { sinceMonoMs, sinceWallMs }: Recording): boolean {
+    // The monotonic clock stops in deep sleep, and wall time can be set back.
+    const elapsedMs = Math.max(clock.monoMs() - sinceMonoMs, clock.nowMs() - sinceWallMs);
+    return clock.monoMs() - fix.monoMs > elapsedMs + STALE_AFTER_MS;
+  }
+
   function take(fix: FeedFix): void {
     // A receiver may first repeat where it last was, hours ago, or a batch that is already logged.
-    if (!current || fix.monoMs < current.sinceMonoMs - STALE_AFTER_MS) return;
+    if (!current || predatesRecording(fix, current)) return;
     const { book, filter, backlog } = current;
     const entries = filter.take(fix, trueHeadingAt(fix), stores.settings.getState());
     if (filter.isUnderWay() !== getState().underWay) setState({ underWay: filter.isUnderWay() });

@@ -88,6 +88,22 @@ test('a position that the receiver remembers from yesterday is not the start', a
   expect(await rig.stop()).toMatchObject({ points: 3, segments: 1 });
 });
 
+test('a batch of fixes from a deep sleep just after Start is recorded in full', async () => {
+  const rig = await startRecording();
+  const startMs = rig.clock.nowMs();
+  const batch = Array.from({ length: 121 }, (_, second) => ({
+    timeMs: startMs + second * 1000,
+    ...destination(BAY, 90, 3 * second),
+    accM: 4,
+    sogKn: 5.8,
+    cogDeg: 90,
+  }));
+  // The monotonic clock stops during deep sleep.
+  rig.clock.setWall(startMs + 120_000);
+  rig.handset.gps.emit(batch);
+  expect(rig.track().points).toBe(25);
+});
+
 describe.each([
   ['gap', async (rig) => rig.wait(60)],
   ['restart', async (rig) => rig.restart(10)],
