@@ -54,8 +54,8 @@ export const bandAt = (zoom: number): Band | null =>
   ALL_BANDS.findLast((band) => zoom >= BANDS[band].minZoom) ?? null;
 
 /** The least that draws a zoom. Coastal tiles hold every sea mark, and enlarge well for a harbour. */
-export const bandNeededAt = (zoom: number): Band =>
-  zoom >= BANDS.coastal.minZoom ? 'coastal' : 'passage';
+export const bandNeededAt = (zoom: number): Band | null =>
+  bandAt(Math.min(zoom, BANDS.coastal.maxZoom));
 
 function gridUnder(bounds: Bounds, band: Band) {
   const size = 2 ** BANDS[band].gridZoom;

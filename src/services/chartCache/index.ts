@@ -97,8 +97,10 @@ export function createChartCache(core: Core) {
     },
 
     /** Where a view can be drawn with no network. */
-    savedBounds: (view: ViewedArea): Bounds[] =>
-      cellsTouching(view, bandNeededAt(view.zoom), savedCells(getState().packs)).map(boundsOfCell),
+    savedBounds(view: ViewedArea): Bounds[] {
+      const band = bandNeededAt(view.zoom);
+      return band ? cellsTouching(view, band, savedCells(getState().packs)).map(boundsOfCell) : [];
+    },
 
     ...createPinning(core, locker, refit),
 

@@ -17,6 +17,14 @@ test('each viewed area is saved once, and counted', async () => {
   expect(rig.services.chartCache.savedBounds(viewOf(B, 8))).toEqual([]);
 });
 
+test('a view below zoom 6 is not reported as saved, since no pack holds its tiles', async () => {
+  const rig = await startChartRig();
+  rig.services.chartCache.noteView(viewOf(A, 6));
+  await rig.wait(3);
+  expect(rig.services.chartCache.savedBounds(viewOf(A, 6))).toHaveLength(1);
+  expect(rig.services.chartCache.savedBounds(viewOf(A, 5.9))).toEqual([]);
+});
+
 test('a chart that never comes to rest is saved all the same', async () => {
   const rig = await startChartRig();
   for (let frame = 0; frame < 30; frame += 1) {
