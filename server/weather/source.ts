@@ -1,7 +1,7 @@
 import type { Frame } from '../../src/domain/weather/frame';
 import type { Places } from '../../src/domain/weather/lattice';
 
-export interface Reading {
+interface Reading {
   frame: Frame;
   /** When the model run began; the oldest, if the places' wind comes from several. */
   runMs: number;

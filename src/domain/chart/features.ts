@@ -9,7 +9,7 @@ const CIRCLE_SIDES = 72;
 export type FeatureProperties = { role?: string } & Record<string, string | number | boolean>;
 
 /** GeoJSON positions that run on past 180° instead of jumping back across the world. */
-export function unwrapLine(points: readonly LatLon[]): Position[] {
+function unwrapLine(points: readonly LatLon[]): Position[] {
   let lon = points[0]?.lon ?? 0;
   return points.map((point) => [(lon = lonNear(point.lon, lon)), point.lat]);
 }

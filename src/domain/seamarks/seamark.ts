@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-export const MARK_COLOURS = [
+const MARK_COLOURS = [
   'white',
   'black',
   'red',
@@ -31,7 +31,7 @@ export const SIGNS = [
   'plain',
 ] as const;
 
-export const TOPMARKS = [
+const TOPMARKS = [
   'can',
   'coneUp',
   'coneDown',

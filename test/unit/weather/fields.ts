@@ -1,6 +1,6 @@
 import { resample } from '../../../src/domain/weather/lattice';
 
-export const RUN_MS = Date.UTC(2026, 5, 20);
+const RUN_MS = Date.UTC(2026, 5, 20);
 export const hour = (hours) => RUN_MS + hours * 3_600_000;
 
 export const CALIFORNIA = {
