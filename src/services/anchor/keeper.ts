@@ -15,10 +15,6 @@ import type { Core } from '../core';
  */
 const CHECKPOINT_EVERY_MS = 15_000;
 
-/** Android may start a new process for each fix, so the count outside is stored at once. */
-const outsideCount = (vigil: Vigil | null) =>
-  vigil?.run?.side === 'outside' ? vigil.run.count : 0;
-
 /** Holds the running rule, and keeps the alarm, the store and its record in step with it. */
 export function createKeeper({ adapters: { clock }, stores }: Core, alarm: Alarm) {
   const { getState, setState } = stores.anchor;
@@ -39,12 +35,24 @@ export function createKeeper({ adapters: { clock }, stores }: Core, alarm: Alarm
     });
   }
 
+  /**
+   * Compares wall times, so that changing the phone's clock rewrites the stored deadlines too. The
+   * deadline's lag covers processes that each live for less than `CHECKPOINT_EVERY_MS`.
+   */
+  function isCheckpointStale({ fixDueMs }: Vigil): boolean {
+    const ageMs = Math.abs(clock.nowMs() - storedAtWallMs);
+    const lagMs = storeDeadline(fixDueMs, clock) - (getState().checkpoint?.fixDueMs ?? -Infinity);
+    return ageMs >= CHECKPOINT_EVERY_MS || lagMs > CHECKPOINT_EVERY_MS;
+  }
+
   /** Null ends the watch. */
   function keep(next: Vigil | null, watch: AnchorWatch): void {
+    // Android may start a new process for each fix, so the count of fixes is stored at once.
     const changed =
       next?.state !== vigil?.state ||
       next?.cause !== vigil?.cause ||
-      outsideCount(next) !== outsideCount(vigil);
+      next?.run?.side !== vigil?.run?.side ||
+      next?.run?.count !== vigil?.run?.count;
     vigil = next;
 
     // The noise comes first, so that nothing which follows the store can stand in its way.
@@ -53,8 +61,7 @@ export function createKeeper({ adapters: { clock }, stores }: Core, alarm: Alarm
     } else {
       alarm.clear('boat');
     }
-    // Judged by wall time, so that changing the phone's clock rewrites the stored deadlines too.
-    if (changed || Math.abs(clock.nowMs() - storedAtWallMs) >= CHECKPOINT_EVERY_MS) store(watch);
+    if (changed || (next && isCheckpointStale(next))) store(watch);
   }
 
   return {

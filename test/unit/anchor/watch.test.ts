@@ -100,6 +100,26 @@ describe('over a restart', () => {
     expect(rig.state('alarm').ringing).toMatchObject([{ distM: expect.closeTo(30) }]);
   });
 
+  test('fixes postpone the no-fix deadline although each process lives only 5 s', async () => {
+    const rig = await anchored();
+    for (let restartCount = 0; restartCount < 30; restartCount += 1) {
+      await rig.lie(5, 5);
+      await rig.restart();
+    }
+    expect(rig.watch().state).toBe('armed');
+  });
+
+  test('three fixes inside re-arm an acknowledged watch across processes', async () => {
+    const rig = await anchored();
+    await rig.lie(30, 3);
+    await rig.acknowledge();
+    for (let fixCount = 0; fixCount < 3; fixCount += 1) {
+      await rig.lie(5, 1);
+      await rig.restart();
+    }
+    expect(rig.watch().state).toBe('armed');
+  });
+
   test('the no-fix deadline runs on while the app is down', async () => {
     const rig = await anchored();
     await rig.lie(5, 20);
@@ -156,7 +176,7 @@ test.each([HOUR_MS, -HOUR_MS])('moving the clock by %s ms neither rings nor dela
 
 test('a quiet watch writes its record four times a minute, not on each fix', async () => {
   const rig = await anchored();
-  await rig.lie(5, 1);
+  await rig.lie(5, 3);
   const set = jest.spyOn(rig.adapters.storage, 'set');
   await rig.lie(5, 300);
   await settle();
