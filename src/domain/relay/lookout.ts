@@ -91,9 +91,12 @@ export function lookoutAfterReport(lookout: Lookout, report: BoatReport, monoMs:
 /** Silences the cause that is ringing. Another that holds takes its place at once. */
 export function lookoutAfterAcknowledge(lookout: Lookout, monoMs: number): Lookout {
   if (!lookout.ringing) return lookout;
-  const quiet = lookout.ringing === 'link-lost' ? 'linkQuietUntilMs' : 'boatQuietUntilMs';
-  const hushed = { ...lookout, ringing: null, [quiet]: monoMs + RING_AGAIN_AFTER_MS };
-  return lookoutAfterTick(hushed, monoMs);
+  const next: Lookout = { ...lookout, ringing: null };
+  const quietUntilMs = monoMs + RING_AGAIN_AFTER_MS;
+  if (lookout.ringing !== 'link-lost') next.boatQuietUntilMs = quietUntilMs;
+  // If the link is already restored, its next loss is a new alarm and must not be delayed.
+  else if (isLinkLost(lookout, monoMs)) next.linkQuietUntilMs = quietUntilMs;
+  return lookoutAfterTick(next, monoMs);
 }
 
 /** The same lookout with its deadlines on another clock, to store or resume it. */

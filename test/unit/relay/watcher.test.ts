@@ -148,6 +148,17 @@ describe('"Link lost"', () => {
     await expectAfter(pair, 60, 'link-lost');
   });
 
+  test('acknowledged after the link is restored, does not delay the next one', async () => {
+    const pair = await startPair();
+    await pair.boat.set({ connected: false });
+    await pair.pass(60);
+    await pair.boat.set({ connected: true });
+    await pair.pass(10);
+    await pair.acknowledge(pair.watcher);
+    pair.boat.app.stop();
+    await expectAfter(pair, 60, 'link-lost');
+  });
+
   test('does not come of a 30 s relay restart at the worst moment', async () => {
     const { boat, watcher, relay, pass, lieAt } = await startPair();
     const sounds = [soundsOf(boat), soundsOf(watcher)];
