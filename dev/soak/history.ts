@@ -6,6 +6,8 @@ export interface Heard {
   fixesArrived: boolean;
   boat: string | null;
   watcher: string | null;
+  /** The sound that the boat's crew acknowledged in this second, if any. */
+  acknowledgedAboard: string | null;
 }
 
 export const isSiren = (sound: string | null): boolean => sound !== null && sound !== 'warning';
@@ -21,8 +23,10 @@ export function createHistory() {
     linkTrouble: -Infinity,
     relayDown: -Infinity,
     boatAlive: 0,
+    boatOff: -Infinity,
     boatSiren: -Infinity,
-    dragSiren: -Infinity,
+    dragAcknowledged: -Infinity,
+    noFixAcknowledged: -Infinity,
     linkSiren: -Infinity,
     watcherSiren: -Infinity,
   };
@@ -56,13 +60,15 @@ export function createHistory() {
     mark('linkTrouble', boatOff || watcherOff || troubles.has('noLink') || troubles.has('badLink'));
     mark('relayDown', troubles.has('relayRestart'));
     mark('boatAlive', !boatDead);
+    mark('boatOff', boatOff);
     mark('boatSiren', isSiren(heard.boat));
-    mark('dragSiren', heard.boat === 'dragging');
+    mark('dragAcknowledged', heard.acknowledgedAboard === 'dragging');
+    mark('noFixAcknowledged', heard.acknowledgedAboard === 'no-fix');
     mark('linkSiren', heard.watcher === 'link-lost');
     mark('watcherSiren', isSiren(heard.watcher));
     // Once the boat has been back inside, an earlier acknowledgement excuses nothing.
     const safeS = Math.min(ago('seenNearOrOutside'), ago('blind'), ago('boatSiren'));
-    if (safeS >= 10) last.dragSiren = -Infinity;
+    if (safeS >= 10) last.dragAcknowledged = last.noFixAcknowledged = -Infinity;
 
     return {
       aboard: newSound('boat', heard.boat, boatOff),

@@ -31,12 +31,14 @@ export function createJudge() {
   /** Whoever has just acknowledged "Link lost" is awake, and will be rung again. */
   const knowsLinkIsLost = () => ago('linkSiren') <= QUIET_S && ago('linkTrouble') <= 60;
 
-  function judgeBoat(begun: string | null): void {
+  function judgeBoat(sound: string | null, begun: string | null): void {
     const wellOutsideS = Math.min(ago('within15M'), ago('blind'));
     if (wellOutsideS === 10) tried.drags += 1;
-    if (wellOutsideS >= 10) demand(ago('dragSiren') <= QUIET_S, 'drags that did not ring');
-    if (ago('fixes') === 70 && ago('boatAlive') === 0) {
-      demand(ago('boatSiren') <= QUIET_S, 'GPS losses that did not ring');
+    if (wellOutsideS >= 10) {
+      demand(sound === 'dragging' || ago('dragAcknowledged') <= QUIET_S, 'drags that did not ring');
+    }
+    if (ago('fixes') > 60 && ago('boatOff') > 0) {
+      demand(isSiren(sound) || ago('noFixAcknowledged') <= QUIET_S, 'GPS losses that did not ring');
     }
     if (begun === 'dragging') demand(ago('seenNearOrOutside') <= 10, 'false alarms aboard');
     // With its clock wrong, a phone cannot tell live fixes from cached ones until the third batch.
@@ -52,7 +54,7 @@ export function createJudge() {
     else if (begun) demand(isSiren(begun) && boatRang, 'false alarms on the watcher');
     if (ago('boatAlive') !== 70) return;
     tried.deaths += 1;
-    demand(ago('watcherSiren') < 70 || knowsLinkIsLost(), 'dead boat phones that did not ring');
+    demand(knowsLinkIsLost(), 'dead boat phones that did not ring');
   }
 
   function judgeForwarding(waitedS: number): void {
@@ -71,7 +73,7 @@ export function createJudge() {
     const { aboard, ashore } = record(truth, heard);
     second = truth.second;
     if (ago('relayDown') === 1) tried.relayRestarts += 1;
-    judgeBoat(aboard);
+    judgeBoat(heard.boat, aboard);
     judgeWatcher(ashore);
     if (isSiren(aboard)) {
       tried.alarms += 1;

@@ -22,18 +22,24 @@ const ANCHORAGES = [
   { lat: 78.23, lon: 15.6 },
 ] as const;
 
-/** Returns a function that gives a phone its second: a kill, a start, a change of its clock. */
+/**
+ * Returns a function that simulates one second on a phone: a kill, a start, a change of its clock.
+ * It resolves to the sound that the user acknowledged, or null.
+ */
 function createUsage(phone: Phone, chance: Chance) {
-  return async (off: boolean): Promise<void> => {
+  return async (off: boolean): Promise<string | null> => {
     if (off) phone.kill();
     // Only the wall clock can bridge a restart, so it is not changed while the app is down.
     if (phone.app() && chance.oneIn(900))
       phone.clock.setWall(phone.clock.nowMs() + chance.whole(-DAY_MS, DAY_MS));
-    if (phone.sound() && chance.oneIn(15)) phone.app()?.services.alarm.acknowledge();
+    const acknowledgedSound = phone.sound() && chance.oneIn(15) ? phone.sound() : null;
+    if (acknowledgedSound) phone.app()?.services.alarm.acknowledge();
     phone.clock.advance(1000);
-    if (off || phone.app()) return;
-    await phone.launch();
-    await setImmediate();
+    if (!off && !phone.app()) {
+      await phone.launch();
+      await setImmediate();
+    }
+    return acknowledgedSound;
   };
 }
 
@@ -62,7 +68,7 @@ export async function soakNight(seed: number, tampering: Tampering = {}): Promis
     if (troubles.has('relayRestart')) server.stop();
     else server.start();
     clock.advance(1000);
-    await Promise.all([
+    const [acknowledgedAboard] = await Promise.all([
       handleBoat(truth.boatDead || troubles.has('boatRestart')),
       handleWatcher(troubles.has('watcherRestart')),
     ]);
@@ -73,6 +79,7 @@ export async function soakNight(seed: number, tampering: Tampering = {}): Promis
       fixesArrived: fixes.length > 0,
       boat: boat.sound(),
       watcher: watcher.sound(),
+      acknowledgedAboard,
     });
   }
   return judge.verdict;
