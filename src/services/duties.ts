@@ -1,9 +1,21 @@
 import { t } from '../i18n';
+import type { ClockPort } from '../ports/clock';
 import type { BackgroundGps } from '../ports/position';
-import { DUTIES, WATCH_DUTIES, type Duty } from '../store/dutiesStore';
+import { DUTIES, hasWatchDuty, type Duty } from '../store/dutiesStore';
 import type { Base } from './base';
 
 const NOTIFICATION_ID = 'on-watch';
+const ADAPTER_TIMEOUT_MS = 10_000;
+
+/** Rejects if `call` hangs, so that it cannot block the calls queued behind it. */
+function withTimeout(clock: ClockPort, call: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = clock.after(ADAPTER_TIMEOUT_MS, () =>
+      reject(new Error(`Adapter call timed out after ${ADAPTER_TIMEOUT_MS} ms`)),
+    );
+    call.finally(cancelTimeout).then(resolve, reject);
+  });
+}
 
 function gpsFor(held: Duty[]): BackgroundGps {
   if (held.length === 0) return 'off';
@@ -15,8 +27,10 @@ function gpsFor(held: Duty[]): BackgroundGps {
  * GPS, the clock, and the ongoing notification with its MOB button.
  */
 export function createDuties({ adapters, stores, follow, notify, isStopped }: Base) {
-  const { position, keepAlive, notifications } = adapters;
+  const { clock, position, keepAlive, notifications } = adapters;
   let queue = Promise.resolve();
+  // Separate, because the services can only start in the foreground and must not wait for it.
+  let notificationQueue = Promise.resolve();
 
   const announce = (held: Duty[]) =>
     held.length === 0
@@ -33,10 +47,12 @@ export function createDuties({ adapters, stores, follow, notify, isStopped }: Ba
     const { location } = stores.permissions.getState();
     if (isStopped() || !location) return;
     const { held, screenOnOnly: warned } = stores.duties.getState();
+    notificationQueue = notificationQueue
+      .then(() => withTimeout(clock, announce(held)))
+      .catch(console.error);
     const [gps, timers] = await Promise.allSettled([
-      position.setBackground(location === 'granted' ? gpsFor(held) : 'off'),
-      keepAlive.setRunning(held.some((duty) => WATCH_DUTIES.includes(duty))),
-      announce(held),
+      withTimeout(clock, position.setBackground(location === 'granted' ? gpsFor(held) : 'off')),
+      withTimeout(clock, keepAlive.setRunning(hasWatchDuty(held))),
     ]);
     const screenOnOnly =
       held.length > 0 && (gps.status === 'rejected' || timers.status === 'rejected');

@@ -3,7 +3,9 @@ import type { Base } from './base';
 
 export function createPermissions({ adapters: { permissions }, stores, follow }: Base) {
   async function check(kind: PermissionKind): Promise<void> {
-    const grant = await permissions.check(kind).catch((): Grant => 'denied');
+    // A failed check keeps the last known grant: a false 'denied' would stop background GPS.
+    const getLastGrant = (): Grant => stores.permissions.getState()[kind] ?? 'denied';
+    const grant = await permissions.check(kind).catch(getLastGrant);
     if (grant !== stores.permissions.getState()[kind])
       stores.permissions.setState({ [kind]: grant });
   }

@@ -8,6 +8,9 @@ export type Duty = (typeof DUTIES)[number];
 /** The anchor watch's duties, which have deadlines to keep even when no fix comes. */
 export const WATCH_DUTIES: Duty[] = ['anchor', 'pairing', 'watcher'];
 
+export const hasWatchDuty = (held: Duty[]): boolean =>
+  held.some((duty) => WATCH_DUTIES.includes(duty));
+
 interface DutiesState {
   held: Duty[];
   /** The phone refused to run them in the background. */

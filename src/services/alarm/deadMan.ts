@@ -6,11 +6,20 @@ const NOTIFICATION_ID = 'watch-stopped';
 const AHEAD_MS = 75_000;
 const POSTPONE_EVERY_MS = 10_000;
 
+interface WatchStatus {
+  onWatch: boolean;
+  /**
+   * Whether a notification that has already fired may be removed. A tick is not enough: the
+   * notification itself wakes a suspended app briefly, with its monotonic deadlines still ahead.
+   */
+  canDismiss: boolean;
+}
+
 /**
  * Returns a function to call on every tick. While a watch is kept, it keeps postponing a
  * notification, which the system therefore shows only if the app has died or been frozen.
  */
-export function createDeadMan(core: Core): (onWatch: boolean) => void {
+export function createDeadMan(core: Core): (status: WatchStatus) => void {
   const { clock, notifications } = core.adapters;
   const tray = createOutlet(core);
   const cancel = () => notifications.cancel(NOTIFICATION_ID);
@@ -26,8 +35,9 @@ export function createDeadMan(core: Core): (onWatch: boolean) => void {
       AHEAD_MS,
     );
   let postponedAtMs: number | null = null;
+  let mayHaveFired = false;
 
-  return (onWatch) => {
+  return ({ onWatch, canDismiss }) => {
     if (!onWatch) {
       if (postponedAtMs !== null) tray(cancel);
       postponedAtMs = null;
@@ -35,10 +45,16 @@ export function createDeadMan(core: Core): (onWatch: boolean) => void {
     }
     // The system schedules by wall time, so a change of the phone's clock counts as time passed.
     const sinceMs = Math.abs(clock.nowMs() - (postponedAtMs ?? -Infinity));
-    if (sinceMs < POSTPONE_EVERY_MS) return;
-    postponedAtMs = clock.nowMs();
-    // It may have gone off meanwhile, and what it says is no longer true.
-    if (sinceMs >= AHEAD_MS) tray(cancel);
-    tray(postpone);
+    if (sinceMs >= AHEAD_MS) mayHaveFired = true;
+    const shouldDismiss = mayHaveFired && canDismiss;
+    if (shouldDismiss) {
+      mayHaveFired = false;
+      tray(cancel);
+    }
+    // `cancel` also removes the scheduled notification, so `postpone` must follow it.
+    if (shouldDismiss || sinceMs >= POSTPONE_EVERY_MS) {
+      postponedAtMs = clock.nowMs();
+      tray(postpone);
+    }
   };
 }

@@ -3,12 +3,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { batteryWorry } from '../../domain/anchor/battery';
 import type { Role } from '../../domain/anchor/watch';
 import { t } from '../../i18n';
-import type { Notification } from '../../ports/notifications';
 import type { Stop } from '../../ports/stop';
 import type { Ringing } from '../../store/alarmStore';
+import { hasWatchDuty } from '../../store/dutiesStore';
 import type { Core } from '../core';
 import { createEmitter } from '../emitter';
 import { createDeadMan } from './deadMan';
+import { guardForegroundOnlyWatch, type Warning } from './foregroundOnly';
 import { createRemedies } from './hindrances';
 import { createSounder, type Noise } from './sounder';
 import { alarmWords } from './words';
@@ -22,7 +23,7 @@ export function createAlarm(core: Core) {
   const { clock, notifications } = adapters;
   const { getState, setState } = stores.alarm;
   const sound = createSounder(core);
-  const tendDeadMan = createDeadMan(core);
+  const updateDeadMan = createDeadMan(core);
   const remedies = createRemedies(core);
   const acknowledgements = createEmitter<Role>();
   const onWatch = new Set<Role>();
@@ -49,11 +50,21 @@ export function createAlarm(core: Core) {
     const testing = clock.monoMs() < testUntilMs;
     if (testing !== getState().testing) setState({ testing });
     sound(noise());
-    tendDeadMan(onWatch.size > 0);
+    updateDeadMan({
+      onWatch: onWatch.size > 0,
+      canDismiss: stores.device.getState().foreground || getState().ringing.length > 0,
+    });
+  }
+
+  /** Without a watch duty, Android stops timers in the background and a timed sound never ends. */
+  function stopTimedSoundsInBackground(foreground: boolean): void {
+    if (foreground || hasWatchDuty(stores.duties.getState().held)) return;
+    testUntilMs = warnUntilMs = -Infinity;
+    tend();
   }
 
   /** A few seconds of chime and vibration, with a notification and a toast. */
-  function warn(warning: Pick<Notification, 'id' | 'title' | 'body'>): void {
+  function warn(warning: Warning): void {
     warnUntilMs = clock.monoMs() + WARNING_MS;
     tend();
     notify({ text: warning.title, tone: 'warning' });
@@ -115,6 +126,11 @@ export function createAlarm(core: Core) {
       mindBattery();
     },
 
+    /** Call on each new fix or boat message: it proves that the watch is running. */
+    reportInput(): void {
+      updateDeadMan({ onWatch: onWatch.size > 0, canDismiss: true });
+    },
+
     /** Starts or stops a few seconds of the real siren, vibration and notification. */
     setTesting(on: boolean): void {
       testUntilMs = on ? clock.monoMs() + TEST_MS : -Infinity;
@@ -124,6 +140,8 @@ export function createAlarm(core: Core) {
     start(): void {
       onStop(ticker.onTick(tend));
       follow(stores.device, (device) => device.battery, mindBattery);
+      follow(stores.device, (device) => device.foreground, stopTimedSoundsInBackground);
+      guardForegroundOnlyWatch(core, warn);
     },
   };
 }

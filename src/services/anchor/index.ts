@@ -44,7 +44,10 @@ export function createAnchorWatch(core: Core, alarm: Alarm) {
     const confirmS = stores.settings.getState().anchorConfirmS;
     keeper.advance((vigil, { lat, lon, radiusM }) => {
       const next = afterFix(vigil, { lat, lon, radiusM, confirmS }, fix);
-      if (next !== vigil) setState({ judged: fix });
+      if (next !== vigil) {
+        setState({ judged: fix });
+        alarm.reportInput();
+      }
       return next;
     });
   }

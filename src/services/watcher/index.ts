@@ -12,7 +12,7 @@ import {
 } from '../../domain/relay/lookout';
 import { batteryOf, distanceFromAnchorM } from '../../domain/relay/message';
 import { parseCode } from '../../domain/relay/pairCode';
-import type { BoatMessage } from '../../domain/relay/wire';
+import type { BoatMessage, BoatReport } from '../../domain/relay/wire';
 import { t } from '../../i18n';
 import type { RelayFailure } from '../../ports/relay';
 import type { WatcherState } from '../../store/watcherStore';
@@ -79,6 +79,12 @@ export function createWatcher(core: Core, alarm: Alarm) {
 
   const leave = () => setState({ link: null, lookout: null, checkpoint: null, trail: [] });
 
+  function onReport(report: BoatReport): void {
+    const previousMessage = getState().lookout?.message;
+    advance((lookout, monoMs) => lookoutAfterReport(lookout, report, monoMs));
+    if (getState().lookout?.message !== previousMessage) alarm.reportInput();
+  }
+
   function onEnded(): void {
     setState({ endedAt: new Date(clock.nowMs()).toISOString() });
     leave();
@@ -93,12 +99,7 @@ export function createWatcher(core: Core, alarm: Alarm) {
     if (!link) alarm.clear('watcher');
     alarm.setOnWatch('watcher', link !== null);
     duties.set('watcher', link !== null);
-    pollIfDue =
-      link &&
-      createPoller(core, link, {
-        onReport: (report) => advance((now, monoMs) => lookoutAfterReport(now, report, monoMs)),
-        onEnded,
-      });
+    pollIfDue = link && createPoller(core, link, { onReport, onEnded });
     tend();
   }
 

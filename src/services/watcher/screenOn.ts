@@ -18,7 +18,7 @@ export function keepScreenOnIfNeeded(
       !!adapters.keepAlive.needsLocation &&
       lacksLocation(stores.permissions.getState());
     stores.watcher.setState({ needsScreenOn });
-    if (needsScreenOn || (watching && stores.duties.getState().screenOnOnly)) {
+    if (needsScreenOn) {
       release ??= adapters.display.keepAwake('watcher');
     } else {
       release?.();
@@ -35,6 +35,5 @@ export function keepScreenOnIfNeeded(
   follow(stores.device, (device) => device.foreground, warnOnLeaving);
   follow(stores.watcher, (watcher) => watcher.link, decide);
   follow(stores.permissions, lacksLocation, decide);
-  follow(stores.duties, (duties) => duties.screenOnOnly, decide);
   onStop(() => release?.());
 }
