@@ -120,6 +120,33 @@ describe('a watch that dies', () => {
     expect(rig.titles('alarm')).toEqual(['No GPS fix']);
   });
 
+  test('has its notification postponed every 10 s', async () => {
+    const rig = await anchored();
+    const schedule = jest.spyOn(rig.adapters.notifications, 'schedule');
+    await rig.lie(5, 30);
+    expect(schedule.mock.calls.map(([, delayMs]) => delayMs)).toEqual([75_000, 75_000, 75_000]);
+  });
+
+  test('has its notification rescheduled at once when the clock is set back', async () => {
+    const rig = await anchored();
+    const schedule = jest.spyOn(rig.adapters.notifications, 'schedule');
+    rig.clock.setWall(rig.clock.nowMs() - 3_600_000);
+    await rig.wait(1);
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not announced after Disarm, even if the first cancel rejects', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const rig = await anchored();
+    const cancel = jest.spyOn(rig.adapters.notifications, 'cancel');
+    cancel.mockRejectedValue(new Error('Cancel failed'));
+    rig.services.anchor.disarm();
+    await settle();
+    cancel.mockRestore();
+    await rig.wait(75);
+    expect(rig.titles('alarm')).toEqual([]);
+  });
+
   test('says so too if the app restarts and cannot read the watch', async () => {
     const rig = await anchored();
     rig.adapters.storage.records.set('anchor', '{"version":1,"da');
@@ -140,6 +167,11 @@ test('a battery that is not charging warns once under 20%, 10% and 5%', async ()
   }
   expect(warnedAt).toEqual([19, 9, 4]);
   expect(rig.titles('news')).toEqual(['This phone’s battery is at 4%']);
+});
+
+test('arming with a battery that is already low warns at once', async () => {
+  const rig = await anchored({ conditions: { battery: { pct: 15, charging: false } } });
+  expect(rig.outputs.sound).toBe('warning');
 });
 
 describe('what could stop the alarm being heard', () => {

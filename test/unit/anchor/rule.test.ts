@@ -114,6 +114,12 @@ describe('no fix', () => {
     expect(rig.outputs.sound).toBe('no-fix');
   });
 
+  test('a cached fix from before arming does not bring the deadline forward', () => {
+    const cachedFix = { ...BAY, timeMs: 0, monoMs: -600_000, accM: 4 };
+    const vigil = afterFix(beginVigil(0), { ...BAY, radiusM: 40, confirmS: 0 }, cachedFix);
+    expect(vigil.fixDueMs).toBe(60_000);
+  });
+
   test('a receiver that repeats one fix is giving none', async () => {
     const rig = await anchored();
     await rig.lie(0, 60, { timeMs: rig.clock.nowMs() });

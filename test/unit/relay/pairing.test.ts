@@ -174,6 +174,16 @@ describe('after Disarm', () => {
     expect(trayOf(pair.watcher)).toEqual(['Watch ended']);
   });
 
+  test('a restart after the first successful DELETE keeps the rest of the minute', async () => {
+    const pair = await startPair();
+    const deleteCalls = callsTo(pair, 'end');
+    pair.boat.services.anchor.disarm();
+    await pair.pass(25);
+    await pair.boat.restart();
+    await pair.pass(100);
+    expect(deleteCalls.map(({ atS }) => atS)).toEqual([0, 10, 20, 25, 35, 45, 55, 65]);
+  });
+
   test('a boat with no network stays awake for two minutes, not for good', async () => {
     const { boat, pass } = await startPair();
     await boat.set({ connected: false });

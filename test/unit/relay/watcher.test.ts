@@ -226,6 +226,14 @@ test('Disarm shows "Watch ended" with a notification and no siren, then or later
   expect(await join(code)).toBe('ended');
 });
 
+test('Disarm stops a siren that is ringing on the watcher', async () => {
+  const { boat, watcher, lieAt, pass } = await startPair();
+  await lieAt(60);
+  boat.services.anchor.disarm();
+  await pass(0);
+  expect(watcher.outputs.sound).toBeNull();
+});
+
 test('a code is taken as people type it, and a wrong one is told from a dead network', async () => {
   const { watcher, ticket, join } = await startPair({ joined: false });
   expect(await join('ZZZZZZ')).toBe('unknown-code');

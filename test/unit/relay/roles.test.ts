@@ -1,0 +1,30 @@
+import { startPair } from '../../support/pairedRigs';
+import { startRig } from '../../support/rig';
+
+test('a paired boat cannot become a watcher', async () => {
+  const { boat } = await startPair({ armed: false });
+  boat.services.anchor.setRole('watcher');
+  expect(boat.state('anchor').role).toBe('boat');
+});
+
+test('a watcher that has joined cannot become a boat', async () => {
+  const { watcher } = await startPair();
+  watcher.services.anchor.setRole('boat');
+  expect(watcher.state('anchor').role).toBe('watcher');
+});
+
+test('changing the role cancels a pending request for a code', async () => {
+  const rig = await startRig();
+  const pendingPairing = rig.services.pairing.pair();
+  rig.services.anchor.setRole('watcher');
+  await pendingPairing;
+  expect(rig.state('pairing').pairCode).toBeNull();
+});
+
+test('changing the role cancels a pending join', async () => {
+  const { watcher, join } = await startPair({ joined: false });
+  const pendingJoin = join();
+  watcher.services.anchor.setRole('boat');
+  await pendingJoin;
+  expect(watcher.state('watcher').link).toBeNull();
+});
