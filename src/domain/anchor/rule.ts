@@ -87,11 +87,13 @@ export const beginVigil = (monoMs: number): Vigil => ({
   quietUntilMs: monoMs,
 });
 
-export function afterFix(vigil: Vigil, limits: Limits, fix: FeedFix): Vigil {
+export function afterFix(previous: Vigil, limits: Limits, fix: FeedFix): Vigil {
   const distM = distanceM(limits, fix);
   const side = sideOf(distM, fix.accM, limits.radiusM);
-  if (!side) return vigil;
+  if (!side) return previous;
 
+  // With timers stopped, `fixDueMs` can pass between two fixes without a tick.
+  const vigil = fix.monoMs > previous.fixDueMs ? afterTick(previous, fix.monoMs) : previous;
   const run = extend(vigil.run, side, fix.timeMs);
   const fixDueMs = Math.max(vigil.fixDueMs, fix.monoMs + NO_FIX_AFTER_MS);
   const next = { ...vigil, run, distM, fixDueMs };

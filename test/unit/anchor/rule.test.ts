@@ -120,6 +120,14 @@ describe('no fix', () => {
     expect(vigil.fixDueMs).toBe(60_000);
   });
 
+  test.each([
+    [59_000, 'armed'],
+    [70_000, 'alarm'],
+  ])('with timers stopped, a fix measured after a gap of %s ms leaves it %s', (gapMs, state) => {
+    const fix = { ...BAY, timeMs: gapMs, monoMs: gapMs, accM: 4 };
+    expect(afterFix(beginVigil(0), { ...BAY, radiusM: 40, confirmS: 0 }, fix).state).toBe(state);
+  });
+
   test('a receiver that repeats one fix is giving none', async () => {
     const rig = await anchored();
     await rig.lie(0, 60, { timeMs: rig.clock.nowMs() });
