@@ -7,7 +7,7 @@ type Order = () => Promise<void>;
 /**
  * Carries orders to one thing that makes noise, where only the newest order matters. They go one at
  * a time, so that "stop" cannot overtake "start". An order that hangs holds the next up for three
- * seconds at most, one that fails is tried again, and the caller never waits or sees an error.
+ * seconds at most. One that fails or hangs is retried, and the caller never waits or sees an error.
  */
 export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }: Core) {
   let newest: Order | null = null;
@@ -21,7 +21,7 @@ export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }:
     try {
       await order();
       reported = false;
-      if (current === attempt) current = null;
+      if (current?.order === order) current = null;
       // It was given up on, and by finishing now may have undone the order that followed it.
       else if (order !== newest) waiting = newest;
     } catch (error) {
@@ -35,7 +35,7 @@ export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }:
     if (isStopped()) return;
     const free = !current || clock.monoMs() - current.sinceMs >= PATIENCE_MS;
     if (waiting && (free || current?.failed)) void carryOut(waiting);
-    else if (free && current?.failed) void carryOut(current.order);
+    else if (free && current) void carryOut(current.order);
   }
 
   onStop(ticker.onTick(advance));

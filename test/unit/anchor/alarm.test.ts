@@ -135,11 +135,14 @@ describe('a watch that dies', () => {
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 
-  test('is not announced after Disarm, even if the first cancel rejects', async () => {
+  test.each([
+    ['rejects', () => Promise.reject(new Error('Cancel failed'))],
+    ['hangs', () => new Promise(() => {})],
+  ])('is not announced after Disarm, even if the first cancel %s', async (_name, failCancel) => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const rig = await anchored();
     const cancel = jest.spyOn(rig.adapters.notifications, 'cancel');
-    cancel.mockRejectedValue(new Error('Cancel failed'));
+    cancel.mockImplementation(failCancel);
     rig.services.anchor.disarm();
     await settle();
     cancel.mockRestore();
