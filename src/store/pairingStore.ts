@@ -20,7 +20,7 @@ const schema = z.object({
 });
 
 /** `silent` is a watcher that has stopped reading; `refused` is a code that the relay disowns. */
-export type PairingStatus = 'waiting' | 'listening' | 'silent' | 'unreachable' | 'refused';
+type PairingStatus = 'waiting' | 'listening' | 'silent' | 'unreachable' | 'refused';
 
 interface PairingState extends z.infer<typeof schema> {
   status: PairingStatus;
