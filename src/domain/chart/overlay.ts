@@ -1,7 +1,15 @@
 import type { Feature } from 'geojson';
 
-/** From the bottom up. The coastline lies over `shading`, and the sea marks over `track`. */
-export const OVERLAY_LEVELS = ['shading', 'weather', 'track', 'anchor', 'mob', 'boat'] as const;
+/** From the bottom up. Water lies over `land`, the coastline over `shading`, sea marks over `track`. */
+export const OVERLAY_LEVELS = [
+  'land',
+  'shading',
+  'weather',
+  'track',
+  'anchor',
+  'mob',
+  'boat',
+] as const;
 
 export type OverlayLevel = (typeof OVERLAY_LEVELS)[number];
 

@@ -61,6 +61,11 @@ test('overlays stack in the same order on the chart as on the plotting sheet', (
   expect(ids.filter((id) => ceilings.includes(id))).toEqual(ceilings);
 });
 
+test('the land overlay level is between the background and the water', () => {
+  const ids = chartStyle(TILES, CHART_PALETTES.day).layers.map(({ id }) => id);
+  expect(ids.slice(0, 3)).toEqual(['land', ceilingId('land'), 'water']);
+});
+
 test('no colour in Red has green or blue above 80', () => {
   const colours = JSON.stringify(CHART_PALETTES.red).match(/#\w{6}/g);
   const glaring = colours.filter((hex) => Math.max(...Buffer.from(hex.slice(3), 'hex')) > 80);

@@ -30,6 +30,7 @@ export const chartStyle = (
   layers: [
     // The tiles hold water, and land is whatever they leave bare.
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
+    ceiling('land'),
     waterLayer(palette),
     ceiling(UNCHARTED),
     ceiling('shading'),
