@@ -31,7 +31,8 @@ export interface Sighting extends LatLon {
   accM: number | null;
 }
 
-const isCoarse = (accM: number | null): accM is number => accM !== null && accM > GOOD_ACCURACY_M;
+export const isCoarse = (accM: number | null): accM is number =>
+  accM !== null && accM > GOOD_ACCURACY_M;
 
 /** Accuracy counts only for a coarse fix, so that accurate fixes are compared by time alone. */
 const estimateErrorM = (offsetMs: number, accM: number | null): number =>
