@@ -57,6 +57,6 @@ export async function* readValues(path: string, counts: number[], signal: AbortS
   );
   for await (const line of linesFrom('grib_filter', ['-', path], signal, rules.join('\n'))) {
     const text = line.trim();
-    if (text) yield text.split(' ').map(Number);
+    if (text) yield text.split(' ').map(parseFloat);
   }
 }

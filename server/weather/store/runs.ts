@@ -24,6 +24,17 @@ interface Run {
   series: Record<Quantity, Series[]>;
 }
 
+/** The series of one quantity of one run that reach the requested places, and all their times. */
+interface Selection {
+  series: Series[];
+  timesMs: number[];
+}
+
+interface SelectedRun {
+  runMs: number;
+  selections: Record<Quantity, Selection>;
+}
+
 const ESSENTIALS = ['eastwardKn', 'northwardKn', 'tempC'] as const;
 
 export const hasEssentialFields = (fields: Field[]): boolean =>
@@ -57,31 +68,46 @@ const unknownAt = ({ lats, lons }: Places) => new Float32Array(lats.length * lon
 
 function fillGaps(values: Float32Array, from: () => Float32Array): void {
   if (!values.includes(NaN)) return;
-  from().forEach((value, i) => {
-    if (Number.isNaN(values[i])) values[i] = value;
-  });
+  const fallback = from();
+  for (let i = 0; i < values.length; i += 1)
+    if (Number.isNaN(values[i])) values[i] = fallback[i] ?? NaN;
 }
-
-const seriesAt = (run: Run, quantity: Quantity, places: Places) =>
-  run.series[quantity].filter(({ lattice }) => reaches(lattice, places));
 
 function timesOf(series: Series[]): number[] {
   if (series.length < 2) return series[0]?.timesMs ?? [];
   return [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
 }
 
-function valuesOf(series: Series[], places: Places, timeMs: number): Float32Array {
+const selectSeries = (run: Run, places: Places): SelectedRun => ({
+  runMs: run.runMs,
+  selections: byQuantity((quantity) => {
+    const series = run.series[quantity].filter(({ lattice }) => reaches(lattice, places));
+    return { series, timesMs: timesOf(series) };
+  }),
+});
+
+/** Moves the runs that have wind and temperature at `timeMs` to the front. */
+function sortByPreference(runs: SelectedRun[], timeMs: number): SelectedRun[] {
+  const completeRuns = runs.filter(({ selections }) =>
+    ESSENTIALS.every((quantity) => stepsAround(selections[quantity].timesMs, timeMs)),
+  );
+  return [...new Set([...completeRuns, ...runs])];
+}
+
+function valuesOf(selection: Selection, places: Places, timeMs: number): Float32Array {
   const values = unknownAt(places);
-  for (const { timesMs, fields } of series) {
+  for (const { timesMs, fields } of selection.series) {
     const steps = stepsAround(timesMs, timeMs);
     if (steps) fillGaps(values, () => betweenSteps(steps, (i) => fields[i]?.at(places) ?? values));
   }
 
   // A run may change its lattice from one step to the next, as when its later days are coarser.
-  const timesMs = timesOf(series);
+  const { series, timesMs } = selection;
   const steps = stepsAround(timesMs, timeMs);
   if (series.length > 1 && steps && steps.share > 0)
-    fillGaps(values, () => betweenSteps(steps, (i) => valuesOf(series, places, timesMs[i] ?? NaN)));
+    fillGaps(values, () =>
+      betweenSteps(steps, (i) => valuesOf(selection, places, timesMs[i] ?? NaN)),
+    );
   return values;
 }
 
@@ -108,25 +134,26 @@ function fillWind(frame: Frame, read: (quantity: Quantity) => Float32Array): boo
  */
 export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number | null } {
   const runs = sortIntoRuns(fields);
+  /** A grid request reads the same `Places` object at every step. */
+  const selectionCache = new WeakMap<Places, SelectedRun[]>();
 
-  function preferred(places: Places, timeMs: number): Run[] {
-    const whole = runs.filter((run) =>
-      ESSENTIALS.every((each) => stepsAround(timesOf(seriesAt(run, each, places)), timeMs)),
-    );
-    return [...new Set([...whole, ...runs])];
+  function selectRuns(places: Places): SelectedRun[] {
+    const selected = selectionCache.get(places) ?? runs.map((run) => selectSeries(run, places));
+    selectionCache.set(places, selected);
+    return selected;
   }
 
   return {
     newestRunMs: runs.find(({ series }) => series.eastwardKn.length > 0)?.runMs ?? null,
 
-    stepTimes: (places) => timesOf(runs.flatMap((run) => seriesAt(run, 'eastwardKn', places))),
+    stepTimes: (places) =>
+      timesOf(selectRuns(places).flatMap((run) => run.selections.eastwardKn.series)),
 
     read(places, timeMs) {
       const frame = byQuantity(() => unknownAt(places));
       let runMs = Infinity;
-      for (const run of preferred(places, timeMs)) {
-        const read = (quantity: Quantity) =>
-          valuesOf(seriesAt(run, quantity, places), places, timeMs);
+      for (const run of sortByPreference(selectRuns(places), timeMs)) {
+        const read = (quantity: Quantity) => valuesOf(run.selections[quantity], places, timeMs);
         if (fillWind(frame, read)) runMs = Math.min(runMs, run.runMs);
         for (const quantity of ['tempC', 'pressureHpa', 'waveM'] as const)
           fillGaps(frame[quantity], () => read(quantity));
