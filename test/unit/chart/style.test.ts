@@ -61,6 +61,16 @@ test('overlays stack in the same order on the chart as on the plotting sheet', (
   expect(ids.filter((id) => ceilings.includes(id))).toEqual(ceilings);
 });
 
+test('the base layers use the layer names of Mapbox Streets v8', () => {
+  const { layers } = chartStyle(TILES, CHART_PALETTES.day);
+  const names = layers
+    .filter(({ source }) => source === 'base')
+    .map((layer) => layer['source-layer']);
+  expect(new Set(names)).toEqual(
+    new Set(['water', 'road', 'structure', 'building', 'natural_label', 'place_label']),
+  );
+});
+
 test('the land overlay level is between the background and the water', () => {
   const ids = chartStyle(TILES, CHART_PALETTES.day).layers.map(({ id }) => id);
   expect(ids.slice(0, 3)).toEqual(['land', ceilingId('land'), 'water']);

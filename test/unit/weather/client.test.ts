@@ -27,6 +27,13 @@ test('the client brings a grid from the relay, or word that there is none', asyn
   expect(await askThrough((_req, res) => res.json(grid))).toBe('faulty');
 });
 
+test('the query contains only the area and the time', async () => {
+  const handler = jest.fn((_req, res) => res.sendStatus(404));
+  await askThrough(handler);
+  const [request] = handler.mock.calls[0];
+  expect(Object.keys(request.query)).toEqual(['south', 'west', 'stepDeg', 'rows', 'cols', 'time']);
+});
+
 test.each([
   ['a dropped connection', 'unreachable', (req) => req.socket.destroy()],
   ['a server error', 'faulty', (_req, res) => res.sendStatus(502)],

@@ -2,7 +2,9 @@ import express from 'express';
 import request from 'supertest';
 
 import { createMadeUpForecast } from '../../../dev/weather/madeUpForecast';
+import { gridAnswer } from '../../../server/weather/answers';
 import { weatherRoutes } from '../../../server/weather/routes';
+import { forecastFrom } from '../../../server/weather/store/runs';
 import { createShelf } from '../../../server/weather/store/shelf';
 import { openForecast, weatherAt } from '../../../src/domain/weather/forecast';
 import { weatherGridSchema } from '../../../src/domain/weather/wire';
@@ -148,6 +150,13 @@ describe('GET /weather/grid', () => {
     const found = weatherAt(forecast, sample, hour(48));
     for (const [name, value] of Object.entries(found))
       expect(Math.abs(value - sample[name])).toBeLessThan(name === 'windFromDeg' ? 1 : 0.1);
+  });
+
+  test('yields to the event loop after each step', async () => {
+    const yieldToEventLoop = jest.fn();
+    const forecast = forecastFrom(runOf(BREEZE, { hours: [0, 3, 6] }));
+    await gridAnswer(forecast, AREA, hour(0), yieldToEventLoop);
+    expect(yieldToEventLoop).toHaveBeenCalledTimes(3);
   });
 
   test('is capped, and 404 with no coverage', async () => {
