@@ -1,33 +1,37 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-const waiting: (() => Promise<unknown>)[] = [];
+export type ViewSelector<Props> = (
+  views: typeof import('../deferredViews'),
+) => ComponentType<Props>;
 
-/** Loads the next deferred component ahead of its use, and tells whether there was one. */
-export async function preloadNext(): Promise<boolean> {
-  const load = waiting.shift();
-  // A failure is reported when the component is used, which tries again.
-  await load?.().catch(() => {});
-  return load !== undefined;
+const preloadQueue: (() => Promise<unknown>)[] = [];
+
+/** Loads the next queued component. Returns false when the queue is empty. */
+export async function preloadNextView(): Promise<boolean> {
+  const loadView = preloadQueue.shift();
+  // Ignore a failure here: mounting the component retries the load and reports the error.
+  await loadView?.().catch(() => {});
+  return loadView !== undefined;
 }
 
 /**
- * A component whose code stays out of start-up. Unlike `React.lazy` it renders at once when it has
- * been preloaded, and never waits out the 300 ms for which Suspense holds a fallback.
+ * Wraps a component from `deferredViews` so that start-up does not load it. Unlike `React.lazy`,
+ * it renders synchronously once preloaded and avoids Suspense's 300 ms fallback throttle.
  */
-export function deferred<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
+export function createDeferredView<Props extends object>(
+  selectView: ViewSelector<Props>,
   Placeholder?: ComponentType,
 ): ComponentType<Props> {
-  let loaded: ComponentType<Props> | null = null;
-  const fetchCode = async () => (loaded ??= await load());
-  waiting.push(fetchCode);
+  let loadedView: ComponentType<Props> | null = null;
+  const loadView = async () => (loadedView ??= selectView(await import('../deferredViews')));
+  preloadQueue.push(loadView);
 
   return function Deferred(props: Props) {
-    const [Component, setComponent] = useState(() => loaded);
+    const [Component, setComponent] = useState(() => loadedView);
     const { showBoundary } = useErrorBoundary();
     useEffect(() => {
-      if (!Component) fetchCode().then((found) => setComponent(() => found), showBoundary);
+      if (!Component) loadView().then((view) => setComponent(() => view), showBoundary);
     }, [Component, showBoundary]);
     if (Component) return <Component {...props} />;
     return Placeholder ? <Placeholder /> : null;

@@ -1,20 +1,23 @@
 import { useEffect } from 'react';
 
-import { preloadNext } from '../components/deferred';
+import { preloadNextView } from '../components/deferred';
+import { useStartupComplete } from './useStartupComplete';
 
-const AFTER_START_MS = 1000;
-const BETWEEN_MS = 50;
+const PRELOAD_INTERVAL_MS = 50;
 
-/** Once the first screen is up, loads the rest of the app a piece at a time. */
+/** After start-up, loads the deferred views one per task. */
 export function usePreloading(): void {
+  const isStartupComplete = useStartupComplete();
   useEffect(() => {
-    let mounted = true;
-    let timer = setTimeout(async function step() {
-      if ((await preloadNext()) && mounted) timer = setTimeout(step, BETWEEN_MS);
-    }, AFTER_START_MS);
+    if (!isStartupComplete) return;
+    let isMounted = true;
+    let timer = setTimeout(async function runPreloadStep() {
+      const didLoad = await preloadNextView();
+      if (didLoad && isMounted) timer = setTimeout(runPreloadStep, PRELOAD_INTERVAL_MS);
+    });
     return () => {
-      mounted = false;
+      isMounted = false;
       clearTimeout(timer);
     };
-  }, []);
+  }, [isStartupComplete]);
 }

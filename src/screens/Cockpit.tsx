@@ -3,7 +3,7 @@ import { useReducer, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
-import { deferred } from '../components/deferred';
+import { createDeferredView } from '../components/deferred';
 import { Crashed } from '../components/organisms/asRoute';
 import { MobButton } from '../components/organisms/MobButton';
 import { useAppStore } from '../hooks/useAppStore';
@@ -13,7 +13,7 @@ import { makeStyles } from '../theme';
 import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
 
-const Toasts = deferred(async () => (await import('../components/organisms/Toasts')).Toasts);
+const Toasts = createDeferredView((views) => views.Toasts);
 
 /** Stacks the app's layers: tabs, sheets, an alarm or MOB, the MOB button, and toasts. */
 export function Cockpit({ children }: { children: ReactNode }) {

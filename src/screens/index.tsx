@@ -1,43 +1,40 @@
-import { deferred } from '../components/deferred';
+import { createDeferredView, type ViewSelector } from '../components/deferred';
 import { asRoute } from '../components/organisms/asRoute';
 import { Screen } from '../components/organisms/Screen';
 import { t } from '../i18n';
 import { InstrumentsScreen } from './instruments/InstrumentsScreen';
 
-/** A screen that start-up does without. Its header stands in for it while it loads. */
-const later = (title: string, load: Parameters<typeof deferred<object>>[0]) =>
-  asRoute(deferred(load, () => <Screen title={title} />));
+/** Creates a route that shows only a header with `title` until its screen has loaded. */
+const createDeferredRoute = (title: string, selectView: ViewSelector<object>) =>
+  asRoute(createDeferredView(selectView, () => <Screen title={title} />));
 
 export const InstrumentsRoute = asRoute(InstrumentsScreen);
-export const CompassRoute = later(
+export const CompassRoute = createDeferredRoute(
   t('common.tabs.compass'),
-  async () => (await import('./compass/CompassScreen')).CompassScreen,
+  (views) => views.CompassScreen,
 );
-export const ChartRoute = later(
-  t('common.tabs.chart'),
-  async () => (await import('./chart/ChartScreen')).ChartScreen,
-);
-export const TracksRoute = later(
+export const ChartRoute = createDeferredRoute(t('common.tabs.chart'), (views) => views.ChartScreen);
+export const TracksRoute = createDeferredRoute(
   t('common.tabs.tracks'),
-  async () => (await import('./tracks/TracksScreen')).TracksScreen,
+  (views) => views.TracksScreen,
 );
-export const TrackRoute = later(
+export const TrackRoute = createDeferredRoute(
   t('common.tabs.tracks'),
-  async () => (await import('./tracks/TrackScreen')).TrackScreen,
+  (views) => views.TrackScreen,
 );
-export const PictureRoute = later(
+export const PictureRoute = createDeferredRoute(
   t('common.tabs.tracks'),
-  async () => (await import('./tracks/PictureScreen')).PictureScreen,
+  (views) => views.PictureScreen,
 );
-export const AnchorRoute = later(
+export const AnchorRoute = createDeferredRoute(
   t('common.tabs.anchor'),
-  async () => (await import('./anchor/AnchorScreen')).AnchorScreen,
+  (views) => views.AnchorScreen,
 );
-export const SettingsRoute = later(
+export const SettingsRoute = createDeferredRoute(
   t('settings.title'),
-  async () => (await import('./settings/SettingsScreen')).SettingsScreen,
+  (views) => views.SettingsScreen,
 );
-export const AboutRoute = later(
+export const AboutRoute = createDeferredRoute(
   t('settings.about.title'),
-  async () => (await import('./settings/AboutScreen')).AboutScreen,
+  (views) => views.AboutScreen,
 );

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
-import { deferred } from '../deferred';
+import { createDeferredView } from '../deferred';
 import { Sheet } from '../dialogs/Sheet';
 
-const LightControls = deferred(async () => (await import('./LightControls')).LightControls);
+const LightControls = createDeferredView((views) => views.LightControls);
 
 const ICONS = { day: 'white-balance-sunny', night: 'weather-night', red: 'eye-outline' } as const;
 

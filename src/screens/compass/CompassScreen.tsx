@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { deferred } from '../../components/deferred';
+import { createDeferredView } from '../../components/deferred';
 import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
 import { useMotion } from '../../hooks/useMotion';
@@ -10,7 +10,7 @@ import { t } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import { SteeringMode } from './SteeringMode';
 
-const BearingMode = deferred(async () => (await import('./BearingMode')).BearingMode);
+const BearingMode = createDeferredView((views) => views.BearingMode);
 
 export function CompassScreen() {
   const styles = useStyles();

@@ -1,7 +1,8 @@
 import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { deferred } from '../../components/deferred';
+import { createDeferredView } from '../../components/deferred';
+import { useStartupComplete } from '../../hooks/useStartupComplete';
 import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
@@ -14,7 +15,7 @@ import { SogWidget } from '../../widgets/SogWidget';
 import { TimeWidget } from '../../widgets/TimeWidget';
 import type { UnitHoldProps } from './UnitHold';
 
-const UnitHold = deferred(async () => (await import('./UnitHold')).UnitHold);
+const UnitHold = createDeferredView((views) => views.UnitHold);
 
 type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
 
@@ -54,6 +55,8 @@ interface Props {
 
 export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
   const styles = useStyles();
+  // Mounting UnitHold loads the gesture library, which must not delay the first readings.
+  const isStartupComplete = useStartupComplete();
   return (
     <View style={styles.grid}>
       {(wide ? ABREAST : UPRIGHT).map(({ share, tiles }, i, rows) => (
@@ -70,7 +73,9 @@ export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
             return (
               <View key={tile} style={styles.tile}>
                 <Widget />
-                {changes && <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />}
+                {changes && isStartupComplete && (
+                  <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />
+                )}
               </View>
             );
           })}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Glyph } from '../../components/atoms/Glyph';
 import { Touch } from '../../components/atoms/Touch';
 import { Words } from '../../components/atoms/Words';
-import { deferred } from '../../components/deferred';
+import { createDeferredView } from '../../components/deferred';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
 import { Takeover } from '../../components/organisms/Takeover';
@@ -21,7 +21,7 @@ import { MobFigures, MobSpot } from './MobFigures';
 import { mobWords } from './mobWords';
 import { PointChoice } from './PointChoice';
 
-const MobDial = deferred(async () => (await import('./MobDial')).MobDial);
+const MobDial = createDeferredView((views) => views.MobDial);
 
 export function MobScreen({ event }: { event: MobEvent }) {
   const styles = useStyles();

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Glyph } from '../../../components/atoms/Glyph';
-import { deferred } from '../../../components/deferred';
+import { createDeferredView } from '../../../components/deferred';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { usePairingStatus } from './usePairingStatus';
 
-const PairSheet = deferred(async () => (await import('./PairSheet')).PairSheet);
+const PairSheet = createDeferredView((views) => views.PairSheet);
 
 /** A row for a `Group`: whether a watcher is listening, and the way to the code. */
 export function PairWatcher() {
