@@ -1,10 +1,11 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 
 import { CHART_PALETTES } from '../../src/theme/chartPalette';
 import { PICTURE_COLORS } from '../../src/theme/pictureColors';
 import { expect, test, type Device } from './support';
 import { drawnBy, onChart } from './support/chart';
+import { downloadSharedFile } from './support/download';
 import { restoreTracks } from './support/tracks';
 
 const TRIP = { name: 'Round Alcatraz', startedAt: '2026-06-20T21:05:00.000Z', seconds: 5100 };
@@ -15,12 +16,6 @@ const storedPoints = (device: Device) =>
     const text = await app.adapters.files.read(app.stores.tracks.getState().tracks[0].pointsFile);
     return text.split('\n').filter((line) => line.startsWith('{"t"')).length;
   });
-
-/** In a browser, a download stands in for the share sheet. */
-async function shared(device: Device, button: string) {
-  const [file] = await Promise.all([device.page.waitForEvent('download'), device.press(button)]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
 
 async function openTrip(openDevice, options = {}): Promise<Device> {
   const device = await openDevice({ path: '/tracks', ...options });
@@ -73,7 +68,7 @@ test('acceptance 4: Export GPX gives GPX 1.1 with every stored point', async ({ 
   await device.press('Rename');
   await device.page.getByRole('textbox', { name: 'Name' }).fill(name);
   await device.press('Save');
-  const file = await shared(device, 'Export GPX');
+  const file = await downloadSharedFile(device, 'Export GPX');
 
   const gpx = await device.page.evaluate((text) => {
     const root = new DOMParser().parseFromString(text, 'application/xml').documentElement;
@@ -106,7 +101,7 @@ for (const [title, connected] of [
     });
     await device.press('Share image');
     await device.page.getByTestId('picture').waitFor();
-    const file = await shared(device, 'Share');
+    const file = await downloadSharedFile(device, 'Share');
     await writeFile(test.info().outputPath('picture.png'), file.bytes);
 
     const png = PNG.sync.read(file.bytes);
@@ -172,4 +167,19 @@ test('a recording follows Settings, shows on the chart, and its chip leads to St
   await device.press(/^Recording a track/);
   await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
   await expect(page.getByTestId('track-distance')).toHaveCount(0);
+});
+
+test('stopping a recording that is over an hour old needs confirmation', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/tracks' });
+  const { page } = device;
+  await device.press('Start');
+  await device.restart(3600);
+  await device.tab('Tracks');
+
+  await device.press('Stop');
+  await expect(page.getByRole('dialog', { name: 'Stop recording?' })).toBeVisible();
+  expect((await device.state('tracks')).recording).not.toBeNull();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
+  await expect(page.getByTestId('track-row')).toHaveCount(1);
 });

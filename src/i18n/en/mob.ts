@@ -12,6 +12,7 @@ export const mob = {
   approximate: {
     before: 'Approximate: the fix is from {{age}} before the press',
     after: 'Approximate: the fix is from {{age}} after the press',
+    coarse: 'Approximate: the fix is only good to {{distance}}',
   },
   noPosition: 'No position yet. The time, {{time}}, is recorded; the first fix will mark the spot.',
   noFix: 'No fix: distance and bearing are from your last position',

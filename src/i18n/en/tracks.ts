@@ -1,6 +1,10 @@
 export const tracks = {
   start: 'Start',
   stop: 'Stop',
+  confirmStop: {
+    title: 'Stop recording?',
+    body: 'The track is kept, but cannot be continued. Time at anchor adds nothing to the log, so you can leave it running overnight.',
+  },
   share: 'Share',
   ready: 'Your track is ready to share.',
   track: 'Track',

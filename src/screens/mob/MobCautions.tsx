@@ -1,16 +1,21 @@
 import { Words } from '../../components/atoms/Words';
-import type { MobEvent } from '../../domain/mob';
+import { STALE_AFTER_MS } from '../../domain/fix/fix';
+import { isCoarse, type MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
+import { showDistance } from '../../presentation/quantities';
 import { durationText } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { mobWords } from './mobWords';
 
-function doubtOfSpot(event: MobEvent): string | null {
-  const { fixOffsetMs, approximate } = event;
+function formatFixAgeWarning(event: MobEvent): string | null {
+  const { fixOffsetMs, approximate, accM } = event;
   if (fixOffsetMs === null) return t('mob.noPosition', mobWords(event));
-  const age = durationText(Math.abs(fixOffsetMs) / 1000);
-  return approximate ? t(`mob.approximate.${fixOffsetMs < 0 ? 'before' : 'after'}`, { age }) : null;
+  const ageMs = Math.abs(fixOffsetMs);
+  const isOnlyCoarse = isCoarse(accM) && ageMs <= STALE_AFTER_MS;
+  if (!approximate || isOnlyCoarse) return null;
+  const age = durationText(ageMs / 1000);
+  return t(`mob.approximate.${fixOffsetMs < 0 ? 'before' : 'after'}`, { age });
 }
 
 /** Every reason not to take the arrow at its word. */
@@ -21,7 +26,9 @@ export function MobCautions({ event }: { event: MobEvent }) {
   const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
   const interference = useAppStore('attitude', (attitude) => attitude.interference);
   const cautions = [
-    doubtOfSpot(event),
+    formatFixAgeWarning(event),
+    isCoarse(event.accM) &&
+      t('mob.approximate.coarse', { distance: showDistance(event.accM).text }),
     !live && event.lat !== null && t('mob.noFix'),
     noCompass ? t(hasCourse ? 'mob.byCog' : 'mob.northUp') : interference && t('mob.interference'),
   ].filter(Boolean);

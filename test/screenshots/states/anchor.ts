@@ -1,3 +1,4 @@
+import { advanceInBackground } from '../../e2e/support/background';
 import type { ScreenState } from '../catalogue';
 
 const options = { path: '/anchor', scenario: 'wind-shift' };
@@ -7,16 +8,8 @@ const HINDERED = {
   grants: { backgroundLocation: 'denied', notifications: 'denied' },
 };
 
-/** With the screen off, which saves drawing every second of it. */
-async function pass(device, seconds) {
-  await device.set({ foreground: false });
-  await device.advance(seconds - 4);
-  await device.set({ foreground: true });
-  await device.advance(4);
-}
-
 async function drop(device) {
-  await pass(device, 30);
+  await advanceInBackground(device, 30);
   await device.press('Drop anchor here');
 }
 
@@ -27,7 +20,7 @@ async function arm(device) {
 
 async function drag(device) {
   await arm(device);
-  await pass(device, 420);
+  await advanceInBackground(device, 420);
 }
 
 /** A state that follows another by pressing a button. */
@@ -47,7 +40,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await drop(device);
-      await pass(device, 90);
+      await advanceInBackground(device, 90);
     },
   },
   {
@@ -55,7 +48,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await arm(device);
-      await pass(device, 900);
+      await advanceInBackground(device, 900);
     },
   },
   { name: 'offset', options, reach: thenPress(drop, 'Set by distance and bearing') },
@@ -76,7 +69,7 @@ export const states: ScreenState[] = [
     options: dragging,
     async reach(device) {
       await drop(device);
-      await pass(device, 420);
+      await advanceInBackground(device, 420);
       await device.press('Arm');
     },
   },
@@ -105,9 +98,9 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await arm(device);
-      await pass(device, 60);
+      await advanceInBackground(device, 60);
       await device.set({ receiver: 'lost' });
-      await pass(device, 61);
+      await advanceInBackground(device, 61);
     },
   },
   { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'Man overboard') },

@@ -42,6 +42,16 @@ export const states: ScreenState[] = [
   { name: 'empty', options },
   { name: 'denied', options: { ...options, grants: { location: 'denied' } } },
   {
+    name: 'confirm-stop',
+    options,
+    async reach(device) {
+      await start(device);
+      await device.restart(3600);
+      await device.tab('Tracks');
+      await device.press('Stop');
+    },
+  },
+  {
     name: 'list',
     options,
     async reach(device) {

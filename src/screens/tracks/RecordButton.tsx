@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/atoms/Button';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { lacksLocation } from '../../store/permissionsStore';
+import { makeStyles } from '../../theme';
+
+/** A stopped track cannot be resumed, so stopping a longer recording needs confirmation. */
+const CONFIRM_STOP_AFTER_MS = 60 * 60_000;
+
+export function RecordButton() {
+  const styles = useStyles();
+  const { services, adapters } = useApp();
+  const [isConfirmingStop, setConfirmingStop] = useState(false);
+  const isLocationMissing = useAppStore('permissions', lacksLocation);
+  const startedAt = useAppStore(
+    'tracks',
+    ({ tracks }) => tracks.find(({ state }) => state === 'recording')?.startedAt,
+  );
+  const isRecording = startedAt !== undefined;
+
+  function handlePress(): void {
+    adapters.haptics.tap();
+    if (!isRecording) return services.tracks.startRecording();
+    const elapsedMs = adapters.clock.nowMs() - Date.parse(startedAt);
+    if (elapsedMs >= CONFIRM_STOP_AFTER_MS) setConfirmingStop(true);
+    else services.tracks.stopRecording();
+  }
+
+  return (
+    <>
+      <Button
+        grow
+        kind={isRecording ? 'plain' : 'primary'}
+        icon={isRecording ? 'stop' : 'record-circle-outline'}
+        label={t(isRecording ? 'tracks.stop' : 'tracks.start')}
+        disabled={isLocationMissing && !isRecording}
+        style={styles.button}
+        onPress={handlePress}
+      />
+      {isConfirmingStop && (
+        <ConfirmSheet
+          title={t('tracks.confirmStop.title')}
+          body={t('tracks.confirmStop.body')}
+          confirmLabel={t('tracks.stop')}
+          onConfirm={services.tracks.stopRecording}
+          onClose={() => setConfirmingStop(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: { borderWidth: 2, borderColor: colors.primary },
+}));
