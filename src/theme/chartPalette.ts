@@ -3,6 +3,8 @@ import type { Flare, MarkColour } from '../domain/seamarks/seamark';
 export interface ChartPalette {
   water: string;
   land: string;
+  /** Land under a weather colour field, which hides hue differences but not lightness differences. */
+  shadedLand: string;
   /** Under the hatching, where there is no chart. It is neither the water's colour nor the land's. */
   blank: string;
   hatch: string;
@@ -32,6 +34,7 @@ export interface ChartPalette {
 const day: ChartPalette = {
   water: '#D9ECF7',
   land: '#F4E4B2',
+  shadedLand: '#BFAE7C',
   blank: '#E8EAED',
   hatch: '#C5CAD1',
   coast: '#6B5F3C',
@@ -64,6 +67,7 @@ const day: ChartPalette = {
 const night: ChartPalette = {
   water: '#0A1628',
   land: '#33301F',
+  shadedLand: '#4A452C',
   blank: '#1C2027',
   hatch: '#363C48',
   coast: '#857D58',
@@ -97,6 +101,7 @@ const night: ChartPalette = {
 const red: ChartPalette = {
   water: '#000000',
   land: '#330000',
+  shadedLand: '#470000',
   blank: '#140000',
   hatch: '#5C1010',
   coast: '#A31212',

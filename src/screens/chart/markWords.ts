@@ -26,9 +26,10 @@ export function kindText(mark: Seamark): string {
 /** What else is known of a mark, one line a subject. */
 export function detailLines(mark: Seamark): string[] {
   const { category, colours, lightHeightM, lightRangeNm, sectors, fogSignal, racon, note } = mark;
-  const saidAlready = isNamedByCategory(mark) || mark.symbol === 'mooringBuoy';
+  const isCategoryInKindText =
+    (isNamedByCategory(mark) && isIn(chart.categories, category)) || mark.symbol === 'mooringBuoy';
   const facts = [
-    category && !saidAlready && spoken(category),
+    category && !isCategoryInKindText && spoken(category),
     colours?.replaceAll(';', '-'),
     lightHeightM && t('chart.card.lightHeight', { metres: lightHeightM }),
     lightRangeNm && t('chart.card.lightRange', { miles: lightRangeNm }),

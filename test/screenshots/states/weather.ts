@@ -29,10 +29,10 @@ async function expire(device) {
 
 export const states: ScreenState[] = [
   state('picker', (device) => device.press('Weather')),
-  state('wind', showing('Wind')),
-  state('waves', showing('Waves'), { view: { zoom: 8 } }),
-  state('temperature', showing('Temperature'), { view: { zoom: 8 } }),
-  state('pressure', showing('Pressure'), { view: OCEAN }),
+  ...['Wind', 'Waves', 'Temperature', 'Pressure'].flatMap((layer) => [
+    state(`${layer.toLowerCase()}-harbour`, showing(layer)),
+    state(`${layer.toLowerCase()}-ocean`, showing(layer), { view: OCEAN }),
+  ]),
   state(
     'point',
     showing('Wind', (device) => pressAt(device, { lat: 37.8205, lon: -122.4325 })),

@@ -10,6 +10,9 @@ import { HATCH } from './symbols/drawing';
 /** The share of a chart's height that its screen's readings and badges may cover. */
 const UNDER_READINGS = 0.25;
 
+/** A plotting sheet has no water layer to mask the 'land' level. */
+const SHEET_LEVELS = OVERLAY_LEVELS.filter((level) => level !== 'land');
+
 const hatching = ({ width, height }: Size): string =>
   Array.from(
     { length: Math.ceil((width + height) / HATCH.side) },
@@ -38,7 +41,7 @@ export function PlottingSheet({ overlays, view, palette, hatched }: Props) {
         palette={palette}
         namesFromPx={hatched ? height * UNDER_READINGS : 0}
       />
-      {OVERLAY_LEVELS.flatMap((level) => overlays.filter((overlay) => overlay.level === level)).map(
+      {SHEET_LEVELS.flatMap((level) => overlays.filter((overlay) => overlay.level === level)).map(
         ({ id, features, layers }) => (
           <SheetOverlay key={id} features={features} layers={layers} view={view} />
         ),

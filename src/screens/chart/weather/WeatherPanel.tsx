@@ -24,6 +24,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
   const layer = useAppStore('weather', (state) => state.layer);
   const pickerOpen = useAppStore('weather', (state) => state.pickerOpen);
   const trouble = useAppStore('weather', (state) => state.inView.trouble);
+  const hasChosenTime = useAppStore('weather', (state) => state.chosenMs !== null);
   const scene = useWeatherScene();
 
   if (pickerOpen) {
@@ -52,12 +53,20 @@ export const WeatherPanel = memo(function WeatherPanel() {
       </View>
     );
   }
-  if (!showsAnything({ ...scene, layer: 'wind' })) return <WeatherUnavailable cause="noCoverage" />;
+  const hasCoverage = showsAnything({ ...scene, layer: 'wind' });
+  // With a chosen time the slider must stay, or the user could not return to a covered time.
+  if (!hasCoverage && !hasChosenTime) return <WeatherUnavailable cause="noCoverage" />;
   return (
     <View testID="weather-panel" style={styles.panel}>
       <ForecastHeading {...scene} />
       <ForecastSlider {...scene} />
-      <WeatherLegend {...scene} />
+      {hasCoverage ? (
+        <WeatherLegend {...scene} />
+      ) : (
+        <Words kind="small" color="warning">
+          {t('weather.unavailable')}
+        </Words>
+      )}
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import type { Viewport } from '../../../domain/chart/camera';
-import { pointFeature } from '../../../domain/chart/features';
+import { boundsFeature, pointFeature } from '../../../domain/chart/features';
 import type { Overlay, OverlayLayer } from '../../../domain/chart/overlay';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -12,6 +12,8 @@ import { markFeatures, PILOTAGE_ZOOM, shadingFeatures } from './features';
 import { useWeatherScene } from './useWeatherScene';
 
 const SHADING_LAYERS: OverlayLayer[] = [{ type: 'fill', color: { get: 'shade' } }];
+
+const WORLD_FEATURES = [boundsFeature({ west: -180, south: -85, east: 180, north: 85 })];
 
 /** In pilotage, weather steps back behind the sea marks. */
 function markLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
@@ -48,6 +50,16 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
   const pilotage = scene !== null && scene.canvas.zoom >= PILOTAGE_ZOOM;
   const layers = useMemo(() => markLayers(CHART_PALETTES[theme], pilotage), [theme, pilotage]);
 
+  const landOverlay = useMemo((): Overlay => {
+    const color = CHART_PALETTES[theme].shadedLand;
+    return {
+      id: 'shadedLand',
+      level: 'land',
+      features: WORLD_FEATURES,
+      layers: [{ type: 'fill', color }],
+    };
+  }, [theme]);
+
   useInView(weather.keepCurrent);
   useEffect(() => void (viewport && weather.look(viewport)), [weather, viewport]);
 
@@ -57,8 +69,9 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
     const features = markFeatures(scene, speedUnit);
     if (point) features.push(pointFeature(point, { role: 'point' }));
     return [
+      ...(shading.length > 0 ? [landOverlay] : []),
       { id: 'weatherShading', level: 'shading', features: shading, layers: SHADING_LAYERS },
       { id: 'weather', level: 'weather', features, layers },
     ];
-  }, [scene, theme, speedUnit, point, layers]);
+  }, [scene, theme, speedUnit, point, layers, landOverlay]);
 }

@@ -1,0 +1,53 @@
+import '../support/viewLibraries';
+
+import { act, render, screen } from '@testing-library/react-native';
+
+import { madeUpRun } from '../../dev/weather/madeUpForecast';
+import { gridAnswer } from '../../server/weather/answers';
+import { viewportOf } from '../../src/domain/chart/camera';
+import { HOUR_MS } from '../../src/domain/weather/frame';
+import { AppContext } from '../../src/hooks/useApp';
+import { detailLines } from '../../src/screens/chart/markWords';
+import { WeatherPanel } from '../../src/screens/chart/weather/WeatherPanel';
+import { BAY, settle, startRig } from '../support/rig';
+
+/** Returns a forecast whose values are all missing from `endMs` onward. */
+function createTruncatedForecast(endMs) {
+  const forecast = madeUpRun();
+  return {
+    ...forecast,
+    read(positions, timeMs) {
+      const reading = forecast.read(positions, timeMs);
+      if (timeMs >= endMs) Object.values(reading.frame).forEach((values) => values.fill(NaN));
+      return reading;
+    },
+  };
+}
+
+test('the time controls stay available when the chosen hour has no coverage', async () => {
+  const rig = await startRig();
+  const { weather } = rig.services;
+  const endMs = rig.clock.nowMs() + 24 * HOUR_MS;
+  rig.adapters.weather.grid = (area, fromMs) =>
+    gridAnswer(createTruncatedForecast(endMs), area, fromMs, rig.clock.breathe);
+  weather.chooseLayer('wind');
+  weather.keepCurrent();
+  weather.look(viewportOf({ center: BAY, zoom: 12, bearingDeg: 0 }, { width: 390, height: 700 }));
+  await settle();
+  await rig.wait(1);
+  render(
+    <AppContext value={rig.app}>
+      <WeatherPanel />
+    </AppContext>,
+  );
+
+  act(() => rig.app.stores.weather.setState({ chosenMs: endMs + 6 * HOUR_MS }));
+
+  expect(screen.getByText('Weather not available for this area')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Now' })).toBeOnTheScreen();
+});
+
+test('a lateral mark lists a category that has no translation among its details', () => {
+  const mark = { kind: 'lateral', type: 'buoy_lateral', category: 'channel_left_bank' };
+  expect(detailLines(mark)).toEqual(['Channel left bank']);
+});
