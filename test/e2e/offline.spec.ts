@@ -41,6 +41,7 @@ test('acceptance 9: an area viewed online draws with its sea marks in airplane m
   await mouse.move(260, 400);
   await mouse.down();
   await mouse.move(100, 380, { steps: 4 });
+  // Holding still before the release prevents pan inertia.
   await device.page.waitForTimeout(200);
   await mouse.up();
   await viewSaved(device);

@@ -1,0 +1,18 @@
+import { expect, test } from './support';
+
+test('About states that the chart is not an official one', async ({ openDevice }) => {
+  const device = await openDevice();
+  await device.press('Settings');
+  await device.press('About and privacy');
+  await expect(
+    device.page.getByText(/no depths.*does not replace an official chart/),
+  ).toBeVisible();
+});
+
+test('About states what reaches Mapbox and the relay', async ({ openDevice }) => {
+  const { page } = await openDevice({ path: '/settings/about' });
+  await expect(page.getByText(/chart areas that you view.*Telemetry is off/)).toBeVisible();
+  await expect(
+    page.getByText(/While a watcher is paired.*never your exact position/),
+  ).toBeVisible();
+});
