@@ -51,7 +51,7 @@ export function createLine() {
       : settled.concat([block]);
     bends += block.length - (goesOn ? 1 : 2);
     if (bends <= MOST_BENDS) return;
-    tolerance *= 1.5;
+    tolerance *= 2;
     settled = settled.map((stretch) => thin(stretch, tolerance));
     bends = settled.reduce((sum, stretch) => sum + stretch.length - 2, 0);
   }
