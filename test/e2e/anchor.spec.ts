@@ -140,3 +140,21 @@ test('arming lists what could silence the alarm, with remedies and the sound tes
   await expect(page.getByText('only works with the screen on')).toBeVisible();
   expect((await watchOf(device)).state).toBe('armed');
 });
+
+test('Undo on a drop does not move an anchor point that has since been armed', async ({
+  openDevice,
+}) => {
+  const device = await openDevice(AT_REST);
+  await device.press('Drop anchor here');
+  await device.sail({ distanceM: 10 });
+  await device.press('Drop anchor here');
+  // Read the action from the store, because the toast can time out on a slow machine.
+  const armedWatch = await device.run(({ app }) => {
+    const { action } = app.stores.notice.getState().waiting[0];
+    app.services.anchor.arm();
+    const { watch } = app.stores.anchor.getState();
+    action.run();
+    return watch;
+  });
+  expect(await watchOf(device)).toMatchObject({ lat: armedWatch.lat, lon: armedWatch.lon });
+});

@@ -1,3 +1,4 @@
+import { pairing } from '../../src/i18n/en/pairing';
 import { expect, test } from './support';
 
 const AT_ANCHOR = { path: '/anchor', calm: true, boat: { lat: 37.83, lon: -122.44, speedKn: 0 } };
@@ -73,6 +74,23 @@ test('a wrong code is refused, a scanned one pairs, and Disarm ends the watch qu
     sound: null,
     notifications: [{ title: 'Watch ended' }],
   });
+});
+
+test('joining lists what could silence the watcher’s alarm', async ({ openDevice }) => {
+  const { watcher, code } = await openBoth(openDevice);
+  await watcher.grant({ notifications: 'unasked' });
+  await watcher.advance(2);
+  await watcher.page.getByLabel('Pairing code').fill(code);
+  await watcher.press('Start watching');
+  await expect(watcher.page.getByRole('dialog')).toContainText('Allow notifications');
+});
+
+test('an armed boat warns when its alarm cannot reach the watcher', async ({ openDevice }) => {
+  const { boat } = await openBoth(openDevice);
+  await boat.press('Done');
+  await boat.set({ connected: false });
+  await boat.advance(40);
+  await expect(boat.page.getByText(pairing.status.unreachable.body)).toBeVisible();
 });
 
 /** The browser's camera stand-in sees whatever is pasted. */

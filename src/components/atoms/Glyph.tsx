@@ -1,12 +1,15 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 
 import { useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
+import { GLYPH_MAP } from './glyphMap';
 
-export type GlyphName = MaterialDesignIconsIconName;
+const MaterialDesignIcons = createIconSet(GLYPH_MAP, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type GlyphName = keyof typeof GLYPH_MAP;
 
 interface Props {
   name: GlyphName;

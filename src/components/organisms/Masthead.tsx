@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { WATCH_DUTIES } from '../../store/dutiesStore';
+import { hasWatchDuty } from '../../store/dutiesStore';
 import { makeStyles, space, useFrame } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
 import { Words } from '../atoms/Words';
@@ -36,7 +36,7 @@ export const Masthead = memo(function Masthead({ title, back, inSettings }: Prop
   const chips = held.length > 0 && (
     <View style={styles.chips}>
       {held.includes('mob') && <MobChip />}
-      {held.some((duty) => WATCH_DUTIES.includes(duty)) && <WatchChip />}
+      {hasWatchDuty(held) && <WatchChip />}
       {held.includes('track') && <RecordingChip />}
     </View>
   );

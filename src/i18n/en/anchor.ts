@@ -5,6 +5,7 @@ export const anchor = {
   disarm: 'Disarm',
   weigh: 'Remove the anchor point',
   moved: 'Anchor point moved to the boat',
+  undoArmed: 'The watch is armed. Drag the pin to move the anchor point.',
   weighed: 'Anchor point removed',
   needsFix: 'No fix. Move the phone to where it can see the sky.',
   coarseDrop: 'GPS is only good to {{accuracy}} here. Check the anchor point.',

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { SoundTestButton } from '../../../components/organisms/SoundTestButton';
 import { isWatching } from '../../../domain/anchor/watch';
 import { GOOD_ACCURACY_M } from '../../../domain/fix/fix';
-import { distanceM } from '../../../domain/geodesy';
+import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
@@ -27,11 +27,17 @@ export function BoatActions() {
   const [listing, setListing] = useState(false);
   const outside = watch !== null && distM > watch.radiusM;
 
+  function undoDrop(previousAnchor: LatLon): void {
+    // The toast can outlast Arm, and an armed anchor point moves only after a confirmation.
+    if (isWatching(stores.anchor.getState().watch)) notify({ text: t('anchor.undoArmed') });
+    else anchor.placeAnchor(previousAnchor);
+  }
+
   function drop(): void {
     if (!anchor.dropAnchor()) return notify({ text: t('anchor.needsFix'), tone: 'warning' });
     adapters.haptics.tap();
     if (watch) {
-      const action = { label: t('common.undo'), run: () => anchor.placeAnchor(watch) };
+      const action = { label: t('common.undo'), run: () => undoDrop(watch) };
       notify({ text: t('anchor.moved'), action });
     }
     const accM = stores.position.getState().fix?.accM ?? 0;

@@ -13,6 +13,7 @@ import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
 import { t } from '../../../i18n';
+import { PairingWarning } from '../pairing/PairingWarning';
 import { PairWatcher } from '../pairing/PairWatcher';
 import { Readiness } from '../Readiness';
 import { RoleChoice } from '../RoleChoice';
@@ -64,6 +65,7 @@ export function BoatPanel() {
         />
       )}
       {isWatching(watch) && <Readiness role="boat" />}
+      {isWatching(watch) && <PairingWarning />}
     </>
   );
   const chart = (

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import * as z from 'zod/mini';
 import { Button } from '../../../components/atoms/Button';
 import { Words } from '../../../components/atoms/Words';
 import { Sheet } from '../../../components/dialogs/Sheet';
+import { createFormResolver } from '../../../components/formResolver';
 import { Callout } from '../../../components/molecules/Callout';
 import { Field } from '../../../components/molecules/Field';
 import { suggestRadius, TACKLE_RANGES } from '../../../domain/anchor/radius';
@@ -43,7 +43,7 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
       depthM: String(last?.depthM ?? ''),
       boatLengthM: String(last?.boatLengthM ?? ''),
     },
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const tackle = schema.safeParse(useWatch({ control })).data;
   const suggestion = tackle && suggestRadius(tackle, accM);

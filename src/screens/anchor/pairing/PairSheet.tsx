@@ -49,8 +49,11 @@ export function PairSheet({ onClose }: { onClose: () => void }) {
         title={t('pairing.unpair.question')}
         body={t('pairing.unpair.body')}
         confirmLabel={t('pairing.unpair.label')}
-        onConfirm={pairing.unpair}
-        onClose={onClose}
+        onConfirm={() => {
+          pairing.unpair();
+          onClose();
+        }}
+        onClose={() => setUnpairing(false)}
       />
     );
   }

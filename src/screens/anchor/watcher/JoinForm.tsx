@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -6,6 +5,7 @@ import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
 import { Words } from '../../../components/atoms/Words';
+import { createFormResolver } from '../../../components/formResolver';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
@@ -47,18 +47,19 @@ function Introduction() {
 }
 
 /** Takes the boat's code, typed or scanned. */
-export function JoinForm() {
+export function JoinForm({ onJoined }: { onJoined: () => void }) {
   const styles = useStyles();
   const { sideways } = useTheme();
   const { services, stores } = useApp();
   const [scanning, setScanning] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: { code: '' },
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const join = handleSubmit(async ({ code }) => {
     const failure = await services.watcher.join(code);
     if (failure) setError('code', { message: joinFailureText(failure) });
+    else onJoined();
   });
 
   function scan(): void {

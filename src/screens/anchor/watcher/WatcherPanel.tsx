@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -7,6 +8,8 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { dayTimeText } from '../../../presentation/dates';
 import { makeStyles, space } from '../../../theme';
+import { ReadinessSheet } from '../Readiness';
+import { useHindrances } from '../useHindrances';
 import { JoinForm } from './JoinForm';
 import { RemoteBoat } from './RemoteBoat';
 
@@ -16,8 +19,19 @@ export function WatcherPanel() {
   const { watcher } = useApp().services;
   const lookout = useAppStore('watcher', (state) => state.lookout);
   const endedAt = useAppStore('watcher', (state) => state.endedAt);
+  const hindrances = useHindrances('watcher');
+  const [isChecklistOpen, setChecklistOpen] = useState(false);
 
-  if (lookout) return <RemoteBoat lookout={lookout} />;
+  if (lookout) {
+    return (
+      <>
+        <RemoteBoat lookout={lookout} />
+        {isChecklistOpen && (
+          <ReadinessSheet hindrances={hindrances} onClose={() => setChecklistOpen(false)} />
+        )}
+      </>
+    );
+  }
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -33,7 +47,7 @@ export function WatcherPanel() {
           <Button kind="primary" label={t('pairing.ended.again')} onPress={watcher.dismissEnded} />
         </EmptyState>
       ) : (
-        <JoinForm />
+        <JoinForm onJoined={() => setChecklistOpen(hindrances.length > 0)} />
       )}
     </ScrollView>
   );
