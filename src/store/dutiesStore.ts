@@ -6,7 +6,7 @@ export const DUTIES = ['mob', 'anchor', 'pairing', 'watcher', 'track'] as const;
 export type Duty = (typeof DUTIES)[number];
 
 /** The anchor watch's duties, which have deadlines to keep even when no fix comes. */
-export const WATCH_DUTIES: Duty[] = ['anchor', 'pairing', 'watcher'];
+const WATCH_DUTIES: Duty[] = ['anchor', 'pairing', 'watcher'];
 
 export const hasWatchDuty = (held: Duty[]): boolean =>
   held.some((duty) => WATCH_DUTIES.includes(duty));
