@@ -191,6 +191,15 @@ describe('a restart of the watcher', () => {
     await expectAfter(pair, 60, 'link-lost');
   });
 
+  test('keeps the time left if the clock changed while no message arrived', async () => {
+    const pair = await startPair();
+    pair.boat.app.stop();
+    pair.watcher.clock.setWall(pair.watcher.clock.nowMs() - HOUR_MS);
+    await pair.pass(20);
+    await pair.watcher.restart();
+    await expectAfter(pair, 40, 'link-lost');
+  });
+
   test('keeps a ringing alarm ringing, and an acknowledged one quiet', async () => {
     const pair = await startPair();
     await pair.lieAt(60);
