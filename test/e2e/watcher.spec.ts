@@ -1,5 +1,6 @@
 import { pairing } from '../../src/i18n/en/pairing';
 import { expect, test } from './support';
+import { resumePolling } from './support/watcher';
 
 const AT_ANCHOR = { path: '/anchor', calm: true, boat: { lat: 37.83, lon: -122.44, speedKn: 0 } };
 
@@ -31,13 +32,14 @@ test('acceptance 8: a paired watcher rings for the boat’s alarm, and for "Link
   await expect(boat.page.getByRole('dialog')).toContainText('Watcher is listening');
   expect(await soundOf(watcher)()).toBeNull();
 
-  // The watcher's clock stands still, so it hears of this without waiting for any timer.
   await boat.sail({ distanceM: 60 });
+  await resumePolling(watcher);
   await expect(alarmOn(watcher, 'Anchor dragging')).toBeVisible();
   await expect.poll(soundOf(watcher)).toBe('dragging');
   await watcher.press('Acknowledge');
   expect(await soundOf(boat)()).toBe('dragging');
   await boat.press('Acknowledge');
+  await resumePolling(watcher);
   await expect(watcher.page.getByText('Acknowledged on the boat’s phone.')).toBeVisible();
 
   await boat.set({ connected: false });
@@ -68,6 +70,7 @@ test('a wrong code is refused, a scanned one pairs, and Disarm ends the watch qu
   await boat.press('Done');
   await boat.press('Disarm');
   await boat.page.getByRole('dialog').getByRole('button', { name: 'Disarm' }).click();
+  await resumePolling(watcher);
   await expect(watcher.page.getByRole('heading', { name: 'Watch ended' })).toBeVisible();
   await watcher.advance(80);
   expect(await watcher.outputs()).toMatchObject({

@@ -6,6 +6,7 @@ import { chartDrawn, drawnBy } from './support/chart';
 import { downloadSharedFile } from './support/download';
 import { holdUntil } from './support/hold';
 import { cacheStatus, viewSaved } from './support/offline';
+import { resumePolling } from './support/watcher';
 import { showWeather } from './support/weather';
 
 /** Saturday, 11:00 in San Francisco. */
@@ -123,6 +124,7 @@ async function dragAnchorInRedTheme(boat, watcher) {
 
   await boat.set({ helm: { mode: 'anchor', rodeM: 28, dragKn: 1.5 } });
   await advanceInBackground(boat, 45);
+  await resumePolling(watcher);
   for (const device of [boat, watcher]) {
     await expect(device.page.getByRole('alertdialog', { name: 'Anchor dragging' })).toBeVisible();
     await expect.poll(() => getSound(device)).toBe('dragging');
@@ -134,6 +136,7 @@ async function dragAnchorInRedTheme(boat, watcher) {
 async function disarmWatch(boat, watcher) {
   await boat.press('Disarm');
   await boat.page.getByRole('dialog').getByRole('button', { name: 'Disarm' }).click();
+  await resumePolling(watcher);
   await expect(watcher.page.getByRole('heading', { name: 'Watch ended' })).toBeVisible();
 }
 

@@ -17,13 +17,13 @@ interface Named {
 const Legend = memo(function Legend({ label, unit, gap = ' ' }: Named & { gap?: string }) {
   const styles = useStyles();
   return (
-    <Words kind="label" maxFontSizeMultiplier={1.4}>
+    <Words kind="label" maxFontSizeMultiplier={1.2}>
       {label}
       {unit ? (
         <Words
           kind="label"
           style={styles.unit}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
         >{`${gap}(${unit})`}</Words>
       ) : null}
     </Words>

@@ -85,7 +85,7 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
 }
 
 const useStyles = makeStyles(() => ({
-  tall: { minHeight: 200 },
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
+  tall: { flexGrow: 2 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
   figure: { flex: 1 },
 }));
