@@ -62,4 +62,7 @@ const red: Palette = {
   shadow: '#000000',
 };
 
+/** At this alpha, a white pixel of an emoji has green and blue below 80 on a black background. */
+export const RED_EMOJI_COLOR = '#FF3B304C';
+
 export const PALETTES: Record<ThemeName, Palette> = { day, night, red };

@@ -72,7 +72,7 @@ test('the chart follows the boat, lets go at a pan, turns course-up and marks a 
   await device.press('Follow the boat');
   await expect.poll(() => cameraOf(device)).toMatchObject({ lat: await boatLat() });
 
-  await device.press('North up. Switch to course up');
+  await device.press('N, north up. Switch to course up');
   await expect.poll(() => cameraOf(device)).toMatchObject({ upDeg: 180 });
 
   await device.run(({ app }) => (app.services.mob.press(), app.services.mob.hide()));

@@ -2,6 +2,7 @@ import { StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from
 
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
+import { dimEmoji } from './dimEmoji';
 
 interface Props extends TextProps {
   /** `label` is the small upper-case one; `digits` is the fixed-width face. */
@@ -23,10 +24,11 @@ export function Words({
   style,
   allowFontScaling = true,
   maxFontSizeMultiplier,
+  children,
   ...text
 }: Props) {
   const styles = useStyles();
-  const { colors, fontScale } = useTheme();
+  const { name: themeName, colors, fontScale } = useTheme();
   const role = color ?? (kind === 'label' || kind === 'caption' ? 'secondary' : 'text');
   const times = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
   return (
@@ -40,7 +42,9 @@ export function Words({
         style,
         times > 1 && enlarged([styles[kind], style], times),
       ]}
-    />
+    >
+      {themeName === 'red' && typeof children === 'string' ? dimEmoji(children) : children}
+    </Text>
   );
 }
 

@@ -20,7 +20,7 @@ export function MobButton() {
   const place = { right: insets.right + space.sm, bottom: insets.bottom + tabBarHeight + space.sm };
   return (
     <Touch
-      aria-label={t('mob.title')}
+      aria-label={t('mob.buttonLabel')}
       testID="mob-button"
       onPress={mob.press}
       style={[styles.button, unable && styles.unable, place]}

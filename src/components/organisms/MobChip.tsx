@@ -13,7 +13,7 @@ export function MobChip() {
       icon="lifebuoy"
       tone="danger"
       text={`${t('mob.short')} ${elapsed}`}
-      label={t('mob.open')}
+      label={t('mob.open', { elapsed })}
       onPress={mob.open}
     />
   );

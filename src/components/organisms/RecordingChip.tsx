@@ -16,12 +16,13 @@ export function RecordingChip() {
   const navigation = useNavigation();
   const distance = useAppStore('tracks', (state) => showMiles(loggedNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);
+  const status = unsaved ? t('tracks.unsaved.chip') : distance;
   return (
     <StatusChip
       icon={unsaved ? 'alert-outline' : 'record-circle-outline'}
       tone={unsaved ? 'warning' : 'primary'}
-      text={unsaved ? t('tracks.unsaved.chip') : distance}
-      label={unsaved ? t('tracks.unsaved.title') : t('tracks.recording.chip', { distance })}
+      text={status}
+      label={t('tracks.recording.chip', { status })}
       onPress={() => navigation.dispatch(backToList())}
     />
   );

@@ -1,9 +1,10 @@
 export const mob = {
   title: 'Man overboard',
+  buttonLabel: 'MOB, man overboard',
   short: 'MOB',
   point: 'MOB\u00A0{{number}}',
   points: 'MOB points',
-  open: 'Show the MOB screen',
+  open: 'MOB {{elapsed}}. Show the MOB screen',
   hide: 'Back to the app; MOB stays active',
   distance: 'Distance',
   bearing: 'Bearing',

@@ -20,7 +20,7 @@ export const tracks = {
   },
   recording: {
     title: 'Recording',
-    chip: 'Recording a track: {{distance}}',
+    chip: 'Recording a track: {{status}}',
     underWay: 'Under way',
     atRest: 'At rest',
     poorFix: 'GPS too coarse',

@@ -103,6 +103,6 @@ export const states: ScreenState[] = [
       await advanceInBackground(device, 61);
     },
   },
-  { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'Man overboard') },
+  { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'MOB, man overboard') },
   { name: 'acknowledged', options: dragging, reach: thenPress(drag, 'Acknowledge') },
 ];
