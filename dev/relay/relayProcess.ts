@@ -6,6 +6,8 @@ import { promisify } from 'node:util';
 import { TEST_RELAY_KEY } from './testKey';
 
 const ROOT = resolve(__dirname, '../..');
+/** The same limit as in the `relay` and `relay:start` scripts; docs/relay.md gives the reason. */
+const HEAP_LIMIT_FLAG = '--max-old-space-size=1024';
 
 /** Runs the production build into a folder, and gives the bundle's path. */
 export async function buildRelay(folder: string): Promise<string> {
@@ -17,7 +19,7 @@ export async function buildRelay(folder: string): Promise<string> {
 
 /** Starts a built relay as a process of its own, on a free loopback port unless told one. */
 export async function spawnRelay(bundle: string, settings: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [bundle], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_FLAG, bundle], {
     env: { NODE_ENV: 'production', RELAY_KEY: TEST_RELAY_KEY, PORT: '0', ...settings },
   });
   const exited = once(child, 'close').then(([exitCode]) => exitCode as number | null);
