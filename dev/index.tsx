@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
+import { enableScreens } from 'react-native-screens';
 
 import { createControls } from './browser/controls';
 import { readSetup } from './browser/setup';
@@ -14,6 +15,9 @@ function start(log?: string): void {
   window.simulator = controls;
   registerRootComponent(() => <Stage controls={controls} withPanel={setup.panel !== 'off'} />);
 }
+
+// Detaches inactive tabs, which is the default on a phone.
+enableScreens();
 
 // A phone build embeds these.
 void loadAsync({

@@ -33,6 +33,19 @@ function retryFailedTiles(map: Map): void {
   map.on('remove', () => clearInterval(timer));
 }
 
+/** MapLibre's own tracking also resizes the map when its tab is hidden, and again when it returns. */
+function trackVisibleSize(map: Map): void {
+  const container = map.getContainer();
+  const canvas = map.getCanvas();
+  const observer = new ResizeObserver(() => {
+    const { clientWidth, clientHeight } = container;
+    const hasChanged = clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight;
+    if (clientWidth > 0 && hasChanged) map.resize();
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
+}
+
 function openMap(container: HTMLElement, latest: () => SurfaceProps): Map {
   const { chartStyle, initialCamera } = latest();
   const map = new Map({
@@ -48,6 +61,7 @@ function openMap(container: HTMLElement, latest: () => SurfaceProps): Map {
     boxZoom: false,
     bearingSnap: 0,
     fadeDuration: 0,
+    trackResize: false,
     // Without it, a captured picture of the map is empty.
     canvasContextAttributes: { preserveDrawingBuffer: true },
   });
@@ -65,6 +79,7 @@ function openMap(container: HTMLElement, latest: () => SurfaceProps): Map {
     onLongPress: (pixel) => latest().onLongPress(pixel),
   });
   retryFailedTiles(map);
+  trackVisibleSize(map);
   return map;
 }
 

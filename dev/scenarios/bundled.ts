@@ -9,5 +9,7 @@ export function bundledScenario(name: string): Scenario {
   if (!SCENARIO_NAMES.includes(name)) {
     throw new Error(`There is no scenario "${name}". Choose from ${SCENARIO_NAMES.join(', ')}.`);
   }
-  return checkScenario(name, files(`./${name}.yaml`));
+  const content: unknown = files(`./${name}.yaml`);
+  // Unit tests validate every scenario file, so only a development build, where one is edited, repeats it.
+  return __DEV__ ? checkScenario(name, content) : (content as Scenario);
 }

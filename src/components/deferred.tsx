@@ -1,18 +1,23 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-export type ViewSelector<Props> = (
-  views: typeof import('../deferredViews'),
-) => ComponentType<Props>;
+import { useStartupComplete } from '../hooks/useStartupComplete';
 
-const preloadQueue: (() => Promise<unknown>)[] = [];
+type DeferredViews = typeof import('../deferredViews');
 
-/** Loads the next queued component. Returns false when the queue is empty. */
-export async function preloadNextView(): Promise<boolean> {
-  const loadView = preloadQueue.shift();
-  // Ignore a failure here: mounting the component retries the load and reports the error.
-  await loadView?.().catch(() => {});
-  return loadView !== undefined;
+export type ViewSelector<Props> = (views: DeferredViews) => ComponentType<Props>;
+
+let loadedViews: DeferredViews | null = null;
+
+const loadViews = async () => (loadedViews ??= await import('../deferredViews'));
+
+/** Loads the deferred views after start-up, before their first use. */
+export function usePreloadViews(): void {
+  const isStartupComplete = useStartupComplete();
+  useEffect(() => {
+    // Ignore a failure here: mounting a view retries the load and reports the error.
+    if (isStartupComplete) loadViews().catch(() => {});
+  }, [isStartupComplete]);
 }
 
 /**
@@ -23,15 +28,12 @@ export function createDeferredView<Props extends object>(
   selectView: ViewSelector<Props>,
   Placeholder?: ComponentType,
 ): ComponentType<Props> {
-  let loadedView: ComponentType<Props> | null = null;
-  const loadView = async () => (loadedView ??= selectView(await import('../deferredViews')));
-  preloadQueue.push(loadView);
-
   return function Deferred(props: Props) {
-    const [Component, setComponent] = useState(() => loadedView);
+    const [Component, setComponent] = useState(() => loadedViews && selectView(loadedViews));
     const { showBoundary } = useErrorBoundary();
     useEffect(() => {
-      if (!Component) loadView().then((view) => setComponent(() => view), showBoundary);
+      if (Component) return;
+      loadViews().then((views) => setComponent(() => selectView(views)), showBoundary);
     }, [Component, showBoundary]);
     if (Component) return <Component {...props} />;
     return Placeholder ? <Placeholder /> : null;

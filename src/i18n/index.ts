@@ -18,5 +18,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Looks up the app's words, for screens and services alike. */
-export const { t } = i18n;
+const translate = i18n.t as (key: string, options?: object) => string;
+const textByKey = new Map<string, string>();
+
+/** Translates `key`. Texts without options are cached, because every render looks up dozens. */
+export const t = ((key: string, options?: object) => {
+  if (options) return translate(key, options);
+  if (!textByKey.has(key)) textByKey.set(key, translate(key));
+  return textByKey.get(key);
+}) as typeof i18n.t;

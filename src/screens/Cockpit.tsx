@@ -3,12 +3,11 @@ import { useReducer, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
-import { createDeferredView } from '../components/deferred';
+import { createDeferredView, usePreloadViews } from '../components/deferred';
 import { Crashed } from '../components/organisms/asRoute';
 import { MobButton } from '../components/organisms/MobButton';
 import { useAppStore } from '../hooks/useAppStore';
 import { CoverContext } from '../hooks/useCovering';
-import { usePreloading } from '../hooks/usePreloading';
 import { makeStyles } from '../theme';
 import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
@@ -21,7 +20,7 @@ export function Cockpit({ children }: { children: ReactNode }) {
   const [covers, countCover] = useReducer((count: number, change: number) => count + change, 0);
   const mobOnScreen = useAppStore('mob', (mob) => mob.showing === 'screen');
   const hasNotice = useAppStore('notice', ({ waiting }) => waiting.length > 0);
-  usePreloading();
+  usePreloadViews();
 
   return (
     <View style={styles.cockpit}>

@@ -1,4 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
+import { memo } from 'react';
 
 import { useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** An icon. It is decoration: whatever holds it carries the label. */
-export function Glyph({ name, size = 22, color = 'text' }: Props) {
+export const Glyph = memo(function Glyph({ name, size = 22, color = 'text' }: Props) {
   const { colors, scale } = useTheme();
   return (
     <MaterialDesignIcons
@@ -28,4 +29,4 @@ export function Glyph({ name, size = 22, color = 'text' }: Props) {
       color={colors[color]}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
@@ -17,7 +18,7 @@ function enlarged(style: StyleProp<TextStyle>, times: number): TextStyle {
 }
 
 /** All text in the app. It grows with the system's text size, but never shrinks with it. */
-export function Words({
+export const Words = memo(function Words({
   kind = 'body',
   color,
   center,
@@ -46,7 +47,7 @@ export function Words({
       {themeName === 'red' && typeof children === 'string' ? dimEmoji(children) : children}
     </Text>
   );
-}
+});
 
 const useStyles = makeStyles(({ scale }) => {
   const sized = (size: number, line: number, rest?: TextStyle): TextStyle => ({

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -15,6 +16,36 @@ const TABS = [
   { route: 'anchor', name: 'anchor', icon: 'anchor' },
 ] as const;
 
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  /** The route's key if this tab is selected, otherwise null. */
+  activeRouteKey: string | null;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({ tab, activeRouteKey, navigation }: TabButtonProps) {
+  const styles = useStyles();
+  const isSelected = activeRouteKey !== null;
+  const color = isSelected ? 'primary' : 'secondary';
+
+  function handlePress(): void {
+    // `tabPress` on the selected tab pops its stack to the first screen.
+    if (isSelected)
+      navigation.emit({ type: 'tabPress', target: activeRouteKey, canPreventDefault: true });
+    else navigation.navigate(tab.route);
+  }
+
+  return (
+    <Touch role="tab" aria-selected={isSelected} onPress={handlePress} style={styles.tab}>
+      {isSelected && <View style={styles.mark} />}
+      <Glyph name={tab.icon} color={color} />
+      <Words kind="label" color={color} maxFontSizeMultiplier={1.15} style={styles.name}>
+        {t(`common.tabs.${tab.name}`)}
+      </Words>
+    </Touch>
+  );
+});
+
 /** The bottom tabs, sized for the hand in use. */
 export function TabRail({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -27,24 +58,14 @@ export function TabRail({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {TABS.map(({ route, name, icon }) => {
-        const chosen = current?.name === route;
-        const color = chosen ? 'primary' : 'secondary';
-        // Pressing the open tab returns its stack to the top.
-        const open = () =>
-          chosen
-            ? navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true })
-            : navigation.navigate(route);
-        return (
-          <Touch key={route} role="tab" aria-selected={chosen} onPress={open} style={styles.tab}>
-            {chosen && <View style={styles.mark} />}
-            <Glyph name={icon} color={color} />
-            <Words kind="label" color={color} maxFontSizeMultiplier={1.15} style={styles.name}>
-              {t(`common.tabs.${name}`)}
-            </Words>
-          </Touch>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.route}
+          tab={tab}
+          activeRouteKey={current?.name === tab.route ? current.key : null}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

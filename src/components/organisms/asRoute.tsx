@@ -26,17 +26,19 @@ export function Crashed({ resetErrorBoundary }: FallbackProps) {
 export function asRoute(screen: ComponentType): ComponentType {
   const Content = memo(screen);
   return function Route() {
-    const { device } = useApp().stores;
+    const { device, mob } = useApp().stores;
     const [inView] = useState(() => createStore(() => true as boolean));
     useFocusEffect(
       useCallback(() => {
-        inView.setState(device.getState().foreground);
-        const stop = device.subscribe(({ foreground }) => inView.setState(foreground));
+        const updateInView = () =>
+          inView.setState(device.getState().foreground && mob.getState().showing !== 'screen');
+        updateInView();
+        const subscriptions = [device.subscribe(updateInView), mob.subscribe(updateInView)];
         return () => {
-          stop();
+          subscriptions.forEach((unsubscribe) => unsubscribe());
           inView.setState(false);
         };
-      }, [device, inView]),
+      }, [device, mob, inView]),
     );
     return (
       <InViewContext value={inView}>

@@ -7,7 +7,6 @@ import { Glyph } from '../../components/atoms/Glyph';
 import { magneticFromTrue, toRad, turnDeg } from '../../domain/angles';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useMeasured } from '../../hooks/useMeasured';
 import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
 import { t } from '../../i18n';
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
@@ -71,11 +70,9 @@ const Arrow = memo(function Arrow({ size, color }: { size: number; color: string
 });
 
 /** The arrow to the point, inside a compass ring. The top of the dial is dead ahead. */
-export function MobDial({ event }: { event: MobEvent }) {
+export function MobDial({ event, size }: { event: MobEvent; size: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [box, onLayout] = useMeasured();
-  const size = box ? Math.min(box.width, box.height) : 0;
   const live = useAppStore('position', (position) => position.live);
   const northRef = useAppStore('settings', (settings) => settings.headingRef);
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
@@ -101,38 +98,30 @@ export function MobDial({ event }: { event: MobEvent }) {
   }));
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('mob.arrow')}
-      onLayout={onLayout}
-      style={styles.centred}
-    >
-      {size > 0 && (
-        <View style={{ width: size, height: size, overflow: 'hidden' }}>
-          <Animated.View style={[StyleSheet.absoluteFill, ringTurn]}>
-            <Ring size={size} />
+    <View accessible role="img" aria-label={t('mob.arrow')} style={styles.centred}>
+      <View style={{ width: size, height: size, overflow: 'hidden' }}>
+        <Animated.View style={[StyleSheet.absoluteFill, ringTurn]}>
+          <Ring size={size} />
+        </Animated.View>
+        {towardDeg === null ? (
+          <View style={styles.centred}>
+            <Glyph
+              name={range ? 'lifebuoy' : 'crosshairs-question'}
+              size={size / 3}
+              color="danger"
+            />
+          </View>
+        ) : (
+          <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowTurn]}>
+            <Arrow size={size} color={live ? colors.danger : colors.stale} />
           </Animated.View>
-          {towardDeg === null ? (
-            <View style={styles.centred}>
-              <Glyph
-                name={range ? 'lifebuoy' : 'crosshairs-question'}
-                size={size / 3}
-                color="danger"
-              />
-            </View>
-          ) : (
-            <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowTurn]}>
-              <Arrow size={size} color={live ? colors.danger : colors.stale} />
-            </Animated.View>
-          )}
-          {headed && (
-            <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
-              <Path d="M-7-100H7L0-86Z" fill={colors.primary} />
-            </Svg>
-          )}
-        </View>
-      )}
+        )}
+        {headed && (
+          <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+            <Path d="M-7-100H7L0-86Z" fill={colors.primary} />
+          </Svg>
+        )}
+      </View>
     </View>
   );
 }

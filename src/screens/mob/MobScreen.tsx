@@ -12,6 +12,7 @@ import { Takeover } from '../../components/organisms/Takeover';
 import type { MobEvent } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useMeasured } from '../../hooks/useMeasured';
 import { t } from '../../i18n';
 import { makeStyles, space, useFrame } from '../../theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
@@ -29,6 +30,8 @@ export function MobScreen({ event }: { event: MobEvent }) {
   const { width, height } = useFrame();
   const offered = useAppStore('mob', (state) => state.offered);
   const [cancelling, setCancelling] = useState<MobEvent | null>(null);
+  const [dialBox, onDialLayout] = useMeasured();
+  const dialSize = dialBox ? Math.min(dialBox.width, dialBox.height) : 0;
   const wide = width > height;
 
   return (
@@ -55,9 +58,9 @@ export function MobScreen({ event }: { event: MobEvent }) {
               <AlarmStrip />
             </ErrorBoundary>
             <PointChoice followedId={event.id} />
-            <View style={styles.dial}>
+            <View onLayout={onDialLayout} style={styles.dial}>
               <ErrorBoundary fallback={null}>
-                <MobDial event={event} />
+                {dialSize > 0 && <MobDial event={event} size={dialSize} />}
               </ErrorBoundary>
             </View>
             <MobCautions event={event} />
