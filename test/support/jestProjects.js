@@ -31,7 +31,7 @@ const transpile = (packages, platform) => ({
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {
-        presets: ['expo/internal/babel-preset'],
+        presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'metro', platform },
       },
