@@ -31,16 +31,24 @@ const OverlaySource = memo(function OverlaySource({ Source, id, level, features,
 });
 
 function OverlayPart({ labels, features, layers, ...source }: Props & { labels: boolean }) {
-  const own = useMemo(
+  const partLayers = useMemo(
     () => layers.filter(({ type }) => (type === 'label') === labels),
     [layers, labels],
   );
-  const drawn = useMemo(
-    () => features.filter((feature) => own.some((layer) => draws(layer, feature))),
-    [features, own],
+  const partFeatures = useMemo(
+    () => features.filter((feature) => partLayers.some((layer) => draws(layer, feature))),
+    [features, partLayers],
   );
-  if (own.length === 0) return null;
-  return <OverlaySource {...source} layers={own} features={drawn.length > 0 ? drawn : NOTHING} />;
+  if (partLayers.length === 0) return null;
+  // Remove an empty label source: a tile that was waiting for glyphs could still draw its old label.
+  if (labels && partFeatures.length === 0) return null;
+  return (
+    <OverlaySource
+      {...source}
+      layers={partLayers}
+      features={partFeatures.length > 0 ? partFeatures : NOTHING}
+    />
+  );
 }
 
 /**
