@@ -12,7 +12,7 @@ import { REPO } from './expo';
  */
 const EXPECTED_PERMISSIONS = {
   ACCESS_BACKGROUND_LOCATION: 'fixes after the system has restarted the app',
-  ACCESS_COARSE_LOCATION: 'asked for with the precise one',
+  ACCESS_COARSE_LOCATION: 'must be requested together with ACCESS_FINE_LOCATION',
   ACCESS_FINE_LOCATION: 'fixes',
   ACCESS_NETWORK_STATE: 'the Offline badge',
   ACCESS_WIFI_STATE: 'NetInfo; not blocked, because the closed-source Mapbox SDK may also need it',

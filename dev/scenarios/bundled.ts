@@ -10,6 +10,6 @@ export function bundledScenario(name: string): Scenario {
     throw new Error(`There is no scenario "${name}". Choose from ${SCENARIO_NAMES.join(', ')}.`);
   }
   const content: unknown = files(`./${name}.yaml`);
-  // Unit tests validate every scenario file, so only a development build, where one is edited, repeats it.
+  // Unit tests validate every scenario file. A development build also validates edited ones.
   return __DEV__ ? checkScenario(name, content) : (content as Scenario);
 }

@@ -6,8 +6,8 @@ export interface Heard {
   fixesArrived: boolean;
   boat: string | null;
   watcher: string | null;
-  /** The sound that the boat's crew acknowledged in this second, if any. */
-  acknowledgedAboard: string | null;
+  /** The sound that was acknowledged on the boat's phone in this second, or null. */
+  boatAcknowledgedSound: string | null;
 }
 
 export const isSiren = (sound: string | null): boolean => sound !== null && sound !== 'warning';
@@ -62,8 +62,8 @@ export function createHistory() {
     mark('boatAlive', !boatDead);
     mark('boatOff', boatOff);
     mark('boatSiren', isSiren(heard.boat));
-    mark('dragAcknowledged', heard.acknowledgedAboard === 'dragging');
-    mark('noFixAcknowledged', heard.acknowledgedAboard === 'no-fix');
+    mark('dragAcknowledged', heard.boatAcknowledgedSound === 'dragging');
+    mark('noFixAcknowledged', heard.boatAcknowledgedSound === 'no-fix');
     mark('linkSiren', heard.watcher === 'link-lost');
     mark('watcherSiren', isSiren(heard.watcher));
     // Once the boat has been back inside, an earlier acknowledgement excuses nothing.

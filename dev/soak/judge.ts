@@ -31,7 +31,7 @@ export function createJudge() {
   /** Whoever has just acknowledged "Link lost" is awake, and will be rung again. */
   const knowsLinkIsLost = () => ago('linkSiren') <= QUIET_S && ago('linkTrouble') <= 60;
 
-  function judgeBoat(sound: string | null, begun: string | null): void {
+  function judgeBoat(sound: string | null, startedSound: string | null): void {
     const wellOutsideS = Math.min(ago('within15M'), ago('blind'));
     if (wellOutsideS === 10) tried.drags += 1;
     if (wellOutsideS >= 10) {
@@ -40,10 +40,10 @@ export function createJudge() {
     if (ago('fixes') > 60 && ago('boatOff') > 0) {
       demand(isSiren(sound) || ago('noFixAcknowledged') <= QUIET_S, 'GPS losses that did not ring');
     }
-    if (begun === 'dragging') demand(ago('seenNearOrOutside') <= 10, 'false alarms aboard');
+    if (startedSound === 'dragging') demand(ago('seenNearOrOutside') <= 10, 'false alarms aboard');
     // With its clock wrong, a phone cannot tell live fixes from cached ones until the third batch.
-    if (begun === 'no-fix') demand(ago('longBlind') <= 11, 'false alarms aboard');
-    if (begun === 'warning') demand(ago('linkTrouble') <= 120, 'false alarms aboard');
+    if (startedSound === 'no-fix') demand(ago('longBlind') <= 11, 'false alarms aboard');
+    if (startedSound === 'warning') demand(ago('linkTrouble') <= 120, 'false alarms aboard');
   }
 
   /** A restart of the relay is no excuse for any sound. */

@@ -68,7 +68,7 @@ export async function soakNight(seed: number, tampering: Tampering = {}): Promis
     if (troubles.has('relayRestart')) server.stop();
     else server.start();
     clock.advance(1000);
-    const [acknowledgedAboard] = await Promise.all([
+    const [boatAcknowledgedSound] = await Promise.all([
       handleBoat(truth.boatDead || troubles.has('boatRestart')),
       handleWatcher(troubles.has('watcherRestart')),
     ]);
@@ -79,7 +79,7 @@ export async function soakNight(seed: number, tampering: Tampering = {}): Promis
       fixesArrived: fixes.length > 0,
       boat: boat.sound(),
       watcher: watcher.sound(),
-      acknowledgedAboard,
+      boatAcknowledgedSound,
     });
   }
   return judge.verdict;

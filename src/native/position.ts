@@ -70,9 +70,9 @@ export function createNativePosition() {
         onFixes(toFixes([location]));
       }),
 
-    async setBackground(wanted) {
+    async setBackground(requestedMode) {
       // An Android watcher is kept awake by its own service, and needs no GPS.
-      const mode = wanted === 'coarse' && Platform.OS === 'android' ? 'off' : wanted;
+      const mode = requestedMode === 'coarse' && Platform.OS === 'android' ? 'off' : requestedMode;
       const registered = await Location.hasStartedLocationUpdatesAsync(TASK);
       // Android rejects startLocationUpdatesAsync in the background; iOS applies the new options.
       const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';

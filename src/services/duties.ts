@@ -29,7 +29,8 @@ function gpsFor(held: Duty[]): BackgroundGps {
 export function createDuties({ adapters, stores, follow, notify, isStopped }: Base) {
   const { clock, position, keepAlive, notifications } = adapters;
   let queue = Promise.resolve();
-  // Separate, because the services can only start in the foreground and must not wait for it.
+  // Separate from `queue`: background services can only start while the app is in the foreground,
+  // so a slow notification call must not delay them.
   let notificationQueue = Promise.resolve();
 
   const announce = (held: Duty[]) =>

@@ -15,7 +15,7 @@ export function createMob({
 }: Core) {
   const { getState, setState } = stores.mob;
 
-  function lastSighting(): Sighting | null {
+  function getLastPosition(): Sighting | null {
     const { fix, fixWallMs, lastKnown } = stores.position.getState();
     if (fix && fixWallMs !== null) {
       // Use the greater age: the monotonic clock stops in deep sleep, and wall time can be set back.
@@ -39,7 +39,7 @@ export function createMob({
     /** Captures the position before anything else happens: nothing in here waits. */
     press(): void {
       const { events, offered } = getState();
-      const event = markMob(uuid(), events, clock.nowMs(), lastSighting());
+      const event = markMob(uuid(), events, clock.nowMs(), getLastPosition());
       if (events.some(isActive)) {
         // Of several presses before an answer, the first is nearest to where the person fell.
         setState({ offered: offered ?? event, showing: 'screen' });

@@ -24,7 +24,7 @@ function createFixtureFiles(handset) {
   return files;
 }
 
-const startOnFixtures = () =>
+const startRigWithFixtures = () =>
   startRig({ records, adapters: (handset) => ({ files: createFixtureFiles(handset) }) });
 
 test('every record key that the app reads has a fixture', async () => {
@@ -36,13 +36,13 @@ test('every record key that the app reads has a fixture', async () => {
 
 test('the app starts on all version 1 fixtures together without a warning', async () => {
   const errorSpy = jest.spyOn(console, 'error');
-  const rig = await startOnFixtures();
+  const rig = await startRigWithFixtures();
   await rig.services.tracks.settled();
   expect(rig.notices()).toEqual([]);
   expect(errorSpy).not.toHaveBeenCalled();
 });
 
 test.each(['settings', 'position', 'mob'])('the version 1 %s record loads in full', async (key) => {
-  const rig = await startOnFixtures();
+  const rig = await startRigWithFixtures();
   expect(rig.state(key)).toMatchObject(JSON.parse(records[key]).data);
 });

@@ -10,8 +10,8 @@ import type { Shelf } from './shelf';
 /** Changes go into service together, once the folder has been left alone for this many scans. */
 const QUIET_SCANS = 2;
 
-/** A file that never stops changing holds the others back no longer than this. */
-const PATIENCE_SCANS = 120;
+/** The maximum number of scans by which a continuously changing file delays the swap. */
+const MAX_DELAY_SCANS = 120;
 
 /** For a failure that is not the file's fault, such as a full disk. */
 const RETRY_AFTER_SCANS = 300;
@@ -73,7 +73,7 @@ export function watchForecastFolder(
   async function serveChanges(): Promise<void> {
     if (!changes) return;
     const { firstScan, lastScan, failed } = changes;
-    if (scans - lastScan < QUIET_SCANS && scans - firstScan < PATIENCE_SCANS) return;
+    if (scans - lastScan < QUIET_SCANS && scans - firstScan < MAX_DELAY_SCANS) return;
     changes = null;
     const files = [...decoded.values()].reverse();
     const isUsable = hasEssentialFields(files.flatMap((file) => file.fields));

@@ -24,7 +24,7 @@ interface Run {
   series: Record<Quantity, Series[]>;
 }
 
-/** The series of one quantity of one run that reach the requested places, and all their times. */
+/** The series of one quantity of one run that reach the requested positions, and all their times. */
 interface Selection {
   series: Series[];
   timesMs: number[];
@@ -66,9 +66,9 @@ function sortIntoRuns(fields: Field[]): Run[] {
 
 const unknownAt = ({ lats, lons }: Places) => new Float32Array(lats.length * lons.length).fill(NaN);
 
-function fillGaps(values: Float32Array, from: () => Float32Array): void {
+function fillGaps(values: Float32Array, readFallback: () => Float32Array): void {
   if (!values.includes(NaN)) return;
-  const fallback = from();
+  const fallback = readFallback();
   for (let i = 0; i < values.length; i += 1)
     if (Number.isNaN(values[i])) values[i] = fallback[i] ?? NaN;
 }
@@ -78,10 +78,10 @@ function timesOf(series: Series[]): number[] {
   return [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
 }
 
-const selectSeries = (run: Run, places: Places): SelectedRun => ({
+const selectSeries = (run: Run, positions: Places): SelectedRun => ({
   runMs: run.runMs,
   selections: byQuantity((quantity) => {
-    const series = run.series[quantity].filter(({ lattice }) => reaches(lattice, places));
+    const series = run.series[quantity].filter(({ lattice }) => reaches(lattice, positions));
     return { series, timesMs: timesOf(series) };
   }),
 });
@@ -94,11 +94,12 @@ function sortByPreference(runs: SelectedRun[], timeMs: number): SelectedRun[] {
   return [...new Set([...completeRuns, ...runs])];
 }
 
-function valuesOf(selection: Selection, places: Places, timeMs: number): Float32Array {
-  const values = unknownAt(places);
+function valuesOf(selection: Selection, positions: Places, timeMs: number): Float32Array {
+  const values = unknownAt(positions);
   for (const { timesMs, fields } of selection.series) {
     const steps = stepsAround(timesMs, timeMs);
-    if (steps) fillGaps(values, () => betweenSteps(steps, (i) => fields[i]?.at(places) ?? values));
+    if (steps)
+      fillGaps(values, () => betweenSteps(steps, (i) => fields[i]?.at(positions) ?? values));
   }
 
   // A run may change its lattice from one step to the next, as when its later days are coarser.
@@ -106,7 +107,7 @@ function valuesOf(selection: Selection, places: Places, timeMs: number): Float32
   const steps = stepsAround(timesMs, timeMs);
   if (series.length > 1 && steps && steps.share > 0)
     fillGaps(values, () =>
-      betweenSteps(steps, (i) => valuesOf(selection, places, timesMs[i] ?? NaN)),
+      betweenSteps(steps, (i) => valuesOf(selection, positions, timesMs[i] ?? NaN)),
     );
   return values;
 }
@@ -137,26 +138,28 @@ export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number 
   /** A grid request reads the same `Places` object at every step. */
   const selectionCache = new WeakMap<Places, SelectedRun[]>();
 
-  function selectRuns(places: Places): SelectedRun[] {
-    const selected = selectionCache.get(places) ?? runs.map((run) => selectSeries(run, places));
-    selectionCache.set(places, selected);
+  function selectRuns(positions: Places): SelectedRun[] {
+    const selected =
+      selectionCache.get(positions) ?? runs.map((run) => selectSeries(run, positions));
+    selectionCache.set(positions, selected);
     return selected;
   }
 
   return {
     newestRunMs: runs.find(({ series }) => series.eastwardKn.length > 0)?.runMs ?? null,
 
-    stepTimes: (places) =>
-      timesOf(selectRuns(places).flatMap((run) => run.selections.eastwardKn.series)),
+    stepTimes: (positions) =>
+      timesOf(selectRuns(positions).flatMap((run) => run.selections.eastwardKn.series)),
 
-    read(places, timeMs) {
-      const frame = byQuantity(() => unknownAt(places));
+    read(positions, timeMs) {
+      const frame = byQuantity(() => unknownAt(positions));
       let runMs = Infinity;
-      for (const run of sortByPreference(selectRuns(places), timeMs)) {
-        const read = (quantity: Quantity) => valuesOf(run.selections[quantity], places, timeMs);
-        if (fillWind(frame, read)) runMs = Math.min(runMs, run.runMs);
+      for (const run of sortByPreference(selectRuns(positions), timeMs)) {
+        const readValues = (quantity: Quantity) =>
+          valuesOf(run.selections[quantity], positions, timeMs);
+        if (fillWind(frame, readValues)) runMs = Math.min(runMs, run.runMs);
         for (const quantity of ['tempC', 'pressureHpa', 'waveM'] as const)
-          fillGaps(frame[quantity], () => read(quantity));
+          fillGaps(frame[quantity], () => readValues(quantity));
       }
       return hasCoverage(frame) ? { frame, runMs } : null;
     },

@@ -96,21 +96,27 @@ function paint(colours: string[], striped: boolean): Partial<Seamark> {
  * shape, so that no two kinds differ by colour alone.
  */
 function dress(body: Body, identity: Identity, tags: Tags): Appearance {
-  const meaning = meaningOf(identity);
-  const mapped = wordsOf(tags, keysOf(identity.type).colour);
-  const colours = mapped.length > 0 ? mapped : ((meaning && STANDARD_COLOURS[meaning]) ?? []);
+  const standardTopmark = meaningOf(identity);
+  const taggedColours = wordsOf(tags, keysOf(identity.type).colour);
+  const colours =
+    taggedColours.length > 0
+      ? taggedColours
+      : ((standardTopmark && STANDARD_COLOURS[standardTopmark]) ?? []);
   const [pattern] = wordsOf(tags, keysOf(identity.type).colour_pattern);
   const painted = paint(colours, pattern ? pattern === 'vertical' : identity.kind === 'safeWater');
 
-  const top = wordOf(tags, 'seamark:topmark:shape') ? 'topmark' : 'daymark';
-  const own = topmarkOf(wordOf(tags, keysOf(top).shape));
-  const bodySaysIt = meaning === (body === 'cone' ? 'coneUp' : body);
+  const topmarkPrefix = wordOf(tags, 'seamark:topmark:shape') ? 'topmark' : 'daymark';
+  const taggedTopmark = topmarkOf(wordOf(tags, keysOf(topmarkPrefix).shape));
+  const bodyMatchesTopmark = standardTopmark === (body === 'cone' ? 'coneUp' : body);
   const alwaysBlack = identity.kind === 'cardinal' || identity.kind === 'isolatedDanger';
   // The category overrides the tagged shape: Norway tags port-hand beacons with a starboard triangle.
   const hasStandardShape = alwaysBlack || identity.kind === 'lateral';
-  const taggedTopmark = own && hasStandardShape ? (meaning ?? own) : own;
-  const topmark = taggedTopmark ?? (bodySaysIt ? undefined : meaning);
-  const topmarkColour = alwaysBlack ? 'black' : colourOf(wordsOf(tags, keysOf(top).colour)[0]);
+  const correctedTopmark =
+    taggedTopmark && hasStandardShape ? (standardTopmark ?? taggedTopmark) : taggedTopmark;
+  const topmark = correctedTopmark ?? (bodyMatchesTopmark ? undefined : standardTopmark);
+  const topmarkColour = alwaysBlack
+    ? 'black'
+    : colourOf(wordsOf(tags, keysOf(topmarkPrefix).colour)[0]);
   return {
     symbol: body,
     colour: painted.colour,
@@ -118,7 +124,7 @@ function dress(body: Body, identity: Identity, tags: Tags): Appearance {
     pattern: painted.pattern,
     topmark,
     topmarkColour: topmark && (topmarkColour ?? painted.colour),
-    colours: mapped.join(';') || undefined,
+    colours: taggedColours.join(';') || undefined,
   };
 }
 

@@ -15,12 +15,12 @@ export function fileNameOf(
   { name, startedAt }: Pick<Track, 'name' | 'startedAt'>,
   extension: string,
 ): string {
-  const words = removeLoneSurrogates(name)
+  const safeName = removeLoneSurrogates(name)
     .normalize()
     .replace(UNSAFE, ' ')
     .replace(/\s+/g, ' ')
     .trim();
   const date = formatISO(new Date(startedAt), { representation: 'date' });
-  const stem = `${date} ${[...words].slice(0, MOST_CHARACTERS).join('')}`;
+  const stem = `${date} ${[...safeName].slice(0, MOST_CHARACTERS).join('')}`;
   return `${stem.replace(/[. ]+$/, '')}.${extension}`;
 }

@@ -24,7 +24,7 @@ export function createTrackFilter(cause: SegmentCause) {
   /** The first point of a segment that began near `restPosition`. Written once the boat moves. */
   let deferredStart: TrackPoint | null = null;
 
-  // Below deck, fixes may come and go all night; the wander between the gaps is no stretch sailed.
+  // With intermittent fixes at rest, the position noise between gaps must not add distance.
   const isStationary = () =>
     segment !== null &&
     !segment.rest.isUnderWay(lastFixMs) &&
@@ -32,10 +32,10 @@ export function createTrackFilter(cause: SegmentCause) {
 
   function endSegment(nextCause: SegmentCause): Entry[] {
     restPosition = segment && isStationary() ? (restPosition ?? segment.last) : null;
-    const lastStretch = held && !restPosition ? [held] : [];
+    const finalPoints = held && !restPosition ? [held] : [];
     cause = nextCause;
     segment = held = deferredStart = null;
-    return lastStretch;
+    return finalPoints;
   }
 
   function writeOrDeferStart(point: TrackPoint): Entry {
@@ -74,10 +74,11 @@ export function createTrackFilter(cause: SegmentCause) {
     take(fix: FeedFix, hdgDeg: number | null, gates: Gates): Entry[] {
       // The caller may have skipped the fix that carried `newBaseline`, so check the time too.
       const isNewBaseline = fix.newBaseline || fix.timeMs < lastFixMs;
-      const broken = segment && (isNewBaseline || fix.timeMs - lastFixMs > LONGEST_SILENCE_MS);
-      const ending = broken ? endSegment(isNewBaseline ? 'baseline' : 'gap') : [];
+      const isSegmentEnd =
+        segment && (isNewBaseline || fix.timeMs - lastFixMs > LONGEST_SILENCE_MS);
+      const finalPoints = isSegmentEnd ? endSegment(isNewBaseline ? 'baseline' : 'gap') : [];
       lastFixMs = fix.timeMs;
-      return [...ending, ...admit(fix, hdgDeg, gates)];
+      return [...finalPoints, ...admit(fix, hdgDeg, gates)];
     },
     isUnderWay: () => segment?.rest.isUnderWay(lastFixMs) ?? false,
   };

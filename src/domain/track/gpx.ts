@@ -11,10 +11,10 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 /** XML 1.0 has no way to write control characters. */
 const NOT_XML = /[^\t\n\r\u0020-\ufffd]/g;
 
-const xmlText = (text: string) =>
+const escapeXml = (text: string) =>
   removeLoneSurrogates(text)
     .replace(NOT_XML, '')
-    .replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
+    .replace(/[&<>"]/g, (character) => ENTITIES[character] ?? character);
 
 /** GPX takes no exponent, which a plain number would have within a metre of the equator. */
 const place = ({ lat, lon }: LatLon) => `lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"`;
@@ -33,8 +33,8 @@ export function createGpxWriter(track: Track, { creator, describe }: Wording) {
     const { name, description } = describe(waypoint);
     return `  <wpt ${place(roundPosition(waypoint))}>
     <time>${waypoint.at}</time>
-    <name>${xmlText(name)}</name>
-    <desc>${xmlText(description)}</desc>
+    <name>${escapeXml(name)}</name>
+    <desc>${escapeXml(description)}</desc>
     <sym>Man Overboard</sym>
   </wpt>
 `;
@@ -56,13 +56,13 @@ export function createGpxWriter(track: Track, { creator, describe }: Wording) {
 
   return {
     head: () => `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="${xmlText(creator)}" xmlns="${NAMESPACE}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${NAMESPACE} ${NAMESPACE}/gpx.xsd">
+<gpx version="1.1" creator="${escapeXml(creator)}" xmlns="${NAMESPACE}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${NAMESPACE} ${NAMESPACE}/gpx.xsd">
   <metadata>
-    <name>${xmlText(track.name)}</name>
+    <name>${escapeXml(track.name)}</name>
     <time>${track.startedAt}</time>
   </metadata>
 ${track.waypoints.map(wpt).join('')}  <trk>
-    <name>${xmlText(track.name)}</name>
+    <name>${escapeXml(track.name)}</name>
 `,
     body: (entries: Entry[]) => entries.map(element).join(''),
     foot(): string {

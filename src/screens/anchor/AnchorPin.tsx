@@ -32,7 +32,7 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
   const hull = boat ? toScreen(view, boat) : point;
   const towardKnobPx = below ? hull.y - point.y : point.y - hull.y;
   if (towardKnobPx > SYMBOL_HALF_PX && Math.abs(hull.x - point.x) < target) setBelow(!below);
-  const place = {
+  const positionStyle = {
     left: point.x - target / 2,
     top: point.y - (below ? SYMBOL_HALF_PX : STEM_PX + target),
   };
@@ -57,7 +57,7 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
         role="img"
         aria-label={t('anchor.pin')}
         collapsable={false}
-        style={[styles.pin, below ? styles.below : styles.above, place]}
+        style={[styles.pin, below ? styles.below : styles.above, positionStyle]}
       >
         <View style={styles.knob}>
           <Glyph name="cursor-move" color="onPrimary" />

@@ -44,15 +44,15 @@ export function createDeadMan(core: Core): (status: WatchStatus) => void {
       return;
     }
     // The system schedules by wall time, so a change of the phone's clock counts as time passed.
-    const sinceMs = Math.abs(clock.nowMs() - (postponedAtMs ?? -Infinity));
-    if (sinceMs >= AHEAD_MS) mayHaveFired = true;
+    const elapsedMs = Math.abs(clock.nowMs() - (postponedAtMs ?? -Infinity));
+    if (elapsedMs >= AHEAD_MS) mayHaveFired = true;
     const shouldDismiss = mayHaveFired && canDismiss;
     if (shouldDismiss) {
       mayHaveFired = false;
       tray(cancel);
     }
     // `cancel` also removes the scheduled notification, so `postpone` must follow it.
-    if (shouldDismiss || sinceMs >= POSTPONE_EVERY_MS) {
+    if (shouldDismiss || elapsedMs >= POSTPONE_EVERY_MS) {
       postponedAtMs = clock.nowMs();
       tray(postpone);
     }

@@ -23,7 +23,7 @@ export function createAlarm(core: Core) {
   const { clock, notifications } = adapters;
   const { getState, setState } = stores.alarm;
   const sound = createSounder(core);
-  const updateDeadMan = createDeadMan(core);
+  const updateWatchdog = createDeadMan(core);
   const remedies = createRemedies(core);
   const acknowledgements = createEmitter<Role>();
   const onWatch = new Set<Role>();
@@ -50,7 +50,7 @@ export function createAlarm(core: Core) {
     const testing = clock.monoMs() < testUntilMs;
     if (testing !== getState().testing) setState({ testing });
     sound(noise());
-    updateDeadMan({
+    updateWatchdog({
       onWatch: onWatch.size > 0,
       canDismiss: stores.device.getState().foreground || getState().ringing.length > 0,
     });
@@ -128,7 +128,7 @@ export function createAlarm(core: Core) {
 
     /** Call on each new fix or boat message: it proves that the watch is running. */
     reportInput(): void {
-      updateDeadMan({ onWatch: onWatch.size > 0, canDismiss: true });
+      updateWatchdog({ onWatch: onWatch.size > 0, canDismiss: true });
     },
 
     /** Starts or stops a few seconds of the real siren, vibration and notification. */

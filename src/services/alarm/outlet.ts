@@ -1,6 +1,6 @@
 import type { Core } from '../core';
 
-const PATIENCE_MS = 3000;
+const TIMEOUT_MS = 3000;
 
 type Order = () => Promise<void>;
 
@@ -33,7 +33,7 @@ export function createOutlet({ adapters: { clock }, ticker, onStop, isStopped }:
 
   function advance(): void {
     if (isStopped()) return;
-    const free = !current || clock.monoMs() - current.sinceMs >= PATIENCE_MS;
+    const free = !current || clock.monoMs() - current.sinceMs >= TIMEOUT_MS;
     if (waiting && (free || current?.failed)) void carryOut(waiting);
     else if (free && current) void carryOut(current.order);
   }

@@ -18,7 +18,8 @@ const PACES = {
   digits: { sampleMs: 200, showMs: 500 },
   smooth: { sampleMs: 50, showMs: 250 },
 };
-/** At the `digits` rate, a smaller heading change waits for the next tick and shares its frame. */
+
+/** At the `digits` rate, a smaller heading change is deferred to the next tick to save a render. */
 const IMMEDIATE_TURN_DEG = 3;
 
 const SILENT_AFTER_MS = 2000;

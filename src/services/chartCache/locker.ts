@@ -30,7 +30,7 @@ export function createLocker({
   });
   let inView: Cell[] = [];
   let inStep = false;
-  /** Cells whose download a kill interrupted. Their packs use disk space but are not in the ledger. */
+  /** Cells with an interrupted download. Their packs use disk space but are not in the ledger. */
   let partialCells: Cell[] = [];
   let chores = Promise.resolve();
 

@@ -79,7 +79,7 @@ export function createWatcher(core: Core, alarm: Alarm) {
 
   const leave = () => setState({ link: null, lookout: null, checkpoint: null, trail: [] });
 
-  function onReport(report: BoatReport): void {
+  function handleReport(report: BoatReport): void {
     const previousMessage = getState().lookout?.message;
     advance((lookout, monoMs) => lookoutAfterReport(lookout, report, monoMs));
     if (getState().lookout?.message !== previousMessage) alarm.reportInput();
@@ -99,7 +99,7 @@ export function createWatcher(core: Core, alarm: Alarm) {
     if (!link) alarm.clear('watcher');
     alarm.setOnWatch('watcher', link !== null);
     duties.set('watcher', link !== null);
-    pollIfDue = link && createPoller(core, link, { onReport, onEnded });
+    pollIfDue = link && createPoller(core, link, { onReport: handleReport, onEnded });
     tend();
   }
 

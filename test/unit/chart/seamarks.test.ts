@@ -170,20 +170,20 @@ describe('numbered lights', () => {
   });
 
   test('sectors without a character take that of the unnumbered light', () => {
-    const sectored = convertLights({
+    const sectorLight = convertLights({
       light: { character: 'Oc', period: 5 },
       'light:1': { colour: 'green' },
       'light:2': { colour: 'white' },
     });
-    expect(sectored.light).toBe('Oc WG 5s');
+    expect(sectorLight.light).toBe('Oc WG 5s');
   });
 
   test('an obscured sector is not listed as lit', () => {
-    const sectored = convertLights({
+    const sectorLight = convertLights({
       'light:1': { ...RED_FLASH, sector_start: 10, sector_end: 90 },
       'light:2': { ...RED_FLASH, sector_start: 90, sector_end: 120, visibility: 'obscured' },
     });
-    expect(sectored.sectors).toBe('R 010°–090°, Obscd 090°–120°');
+    expect(sectorLight.sectors).toBe('R 010°–090°, Obscd 090°–120°');
   });
 });
 

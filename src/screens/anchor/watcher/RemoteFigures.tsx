@@ -22,7 +22,7 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
   const { message } = lookout;
   const { pos } = message;
   const age = useAppStore('time', ({ monoMs }) => durationText(silenceMs(lookout, monoMs) / 1000));
-  const away = useAppStore(
+  const distanceToBoat = useAppStore(
     'position',
     ({ fix }) => fix && pos && showDistance(distanceM(fix, pos)).text,
   );
@@ -47,7 +47,7 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
       />
     </View>
   );
-  const distance = renderReading(
+  const distanceReading = renderReading(
     'distance',
     showDistance(distanceFromAnchorM(message)),
     noFix ? 'stale' : textColor,
@@ -66,13 +66,15 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
             label={t('pairing.watching.position')}
             digits={pos ? positionText(pos) : UNKNOWN}
           />
-          {away ? <LesserReading label={t('pairing.watching.fromHere')} digits={away} /> : null}
+          {distanceToBoat ? (
+            <LesserReading label={t('pairing.watching.fromHere')} digits={distanceToBoat} />
+          ) : null}
         </>
       }
     >
-      {isLandscapeTablet && <View style={[styles.row, styles.tall]}>{distance}</View>}
+      {isLandscapeTablet && <View style={[styles.row, styles.tall]}>{distanceReading}</View>}
       <View style={styles.row}>
-        {!isLandscapeTablet && distance}
+        {!isLandscapeTablet && distanceReading}
         {renderReading('radius', showDistance(message.radius), textColor)}
         {renderReading(
           'battery',
