@@ -1,38 +1,42 @@
 import { t } from '../../i18n';
 import type { Notification } from '../../ports/notifications';
 import type { Stop } from '../../ports/stop';
-import { hasWatchDuty } from '../../store/dutiesStore';
 import type { Core } from '../core';
 
 export type Warning = Pick<Notification, 'id' | 'title' | 'body'>;
 
+interface GuardOptions {
+  keepAwakeTag: string;
+  warningBody: string;
+  warn: (warning: Warning) => void;
+}
+
 /**
- * A watch whose background service was refused stops when the screen turns off. This prevents the
- * screen timeout, and calls `warn` if the app leaves the foreground anyway.
+ * Guards a watch that stops when the screen turns off. While enabled, the guard prevents the screen
+ * timeout and calls `warn` if the app leaves the foreground. Returns the function that enables it.
  */
-export function guardForegroundOnlyWatch(
+export function createForegroundGuard(
   { adapters, stores, follow, onStop }: Core,
-  warn: (warning: Warning) => void,
-): void {
+  { keepAwakeTag, warningBody, warn }: GuardOptions,
+): (isEnabled: boolean) => void {
+  /** Non-null while the guard is enabled. */
   let releaseScreen: Stop | null = null;
 
-  function isForegroundOnly(): boolean {
-    const { held, screenOnOnly } = stores.duties.getState();
-    return screenOnOnly && hasWatchDuty(held);
-  }
-
-  function setScreenAwake(awake: boolean): void {
-    releaseScreen?.();
-    releaseScreen = awake ? adapters.display.keepAwake('foreground-only') : null;
+  function setEnabled(isEnabled: boolean): void {
+    if (isEnabled) {
+      releaseScreen ??= adapters.display.keepAwake(keepAwakeTag);
+    } else {
+      releaseScreen?.();
+      releaseScreen = null;
+    }
   }
 
   function warnInBackground(foreground: boolean): void {
-    if (foreground || !isForegroundOnly()) return;
-    const title = t('pairing.screenOn.title');
-    warn({ id: 'screen-on', title, body: t('anchor.hindrance.screenOnOnly.body') });
+    if (foreground || !releaseScreen) return;
+    warn({ id: 'screen-on', title: t('pairing.screenOn.title'), body: warningBody });
   }
 
-  follow(stores.duties, isForegroundOnly, setScreenAwake);
   follow(stores.device, (device) => device.foreground, warnInBackground);
-  onStop(() => setScreenAwake(false));
+  onStop(() => setEnabled(false));
+  return setEnabled;
 }

@@ -9,7 +9,7 @@ import { hasWatchDuty } from '../../store/dutiesStore';
 import type { Core } from '../core';
 import { createEmitter } from '../emitter';
 import { createDeadMan } from './deadMan';
-import { guardForegroundOnlyWatch, type Warning } from './foregroundOnly';
+import { createForegroundGuard, type Warning } from './foregroundOnly';
 import { createRemedies } from './hindrances';
 import { createSounder, type Noise } from './sounder';
 import { alarmWords } from './words';
@@ -141,7 +141,17 @@ export function createAlarm(core: Core) {
       onStop(ticker.onTick(tend));
       follow(stores.device, (device) => device.battery, mindBattery);
       follow(stores.device, (device) => device.foreground, stopTimedSoundsInBackground);
-      guardForegroundOnlyWatch(core, warn);
+
+      const setGuardEnabled = createForegroundGuard(core, {
+        keepAwakeTag: 'foreground-only',
+        warningBody: t('anchor.hindrance.screenOnOnly.body'),
+        warn,
+      });
+      follow(
+        stores.duties,
+        ({ held, screenOnOnly }) => screenOnOnly && hasWatchDuty(held),
+        setGuardEnabled,
+      );
     },
   };
 }

@@ -1,39 +1,28 @@
 import { t } from '../../i18n';
-import type { Stop } from '../../ports/stop';
 import { lacksLocation } from '../../store/permissionsStore';
 import type { Alarm } from '../alarm';
+import { createForegroundGuard } from '../alarm/foregroundOnly';
 import type { Core } from '../core';
 
-/** Keeps a watcher's screen on where it would stop listening without, as on iOS with no location. */
-export function keepScreenOnIfNeeded(
-  { adapters, stores, follow, onStop }: Core,
-  alarm: Alarm,
-): void {
-  let release: Stop | null = null;
+/** Keeps the screen on while a watcher cannot poll in the background: on iOS without location. */
+export function keepScreenOnIfNeeded(core: Core, alarm: Alarm): void {
+  const { adapters, stores, follow } = core;
+  const setGuardEnabled = createForegroundGuard(core, {
+    keepAwakeTag: 'watcher',
+    warningBody: t('pairing.screenOn.body'),
+    warn: alarm.warn,
+  });
 
-  function decide(): void {
+  function updateGuard(): void {
     const watching = stores.watcher.getState().link !== null;
     const needsScreenOn =
       watching &&
       !!adapters.keepAlive.needsLocation &&
       lacksLocation(stores.permissions.getState());
     stores.watcher.setState({ needsScreenOn });
-    if (needsScreenOn) {
-      release ??= adapters.display.keepAwake('watcher');
-    } else {
-      release?.();
-      release = null;
-    }
+    setGuardEnabled(needsScreenOn);
   }
 
-  function warnOnLeaving(foreground: boolean): void {
-    if (foreground || !stores.watcher.getState().needsScreenOn) return;
-    const title = t('pairing.screenOn.title');
-    alarm.warn({ id: 'screen-on', title, body: t('pairing.screenOn.body') });
-  }
-
-  follow(stores.device, (device) => device.foreground, warnOnLeaving);
-  follow(stores.watcher, (watcher) => watcher.link, decide);
-  follow(stores.permissions, lacksLocation, decide);
-  onStop(() => release?.());
+  follow(stores.watcher, (watcher) => watcher.link, updateGuard);
+  follow(stores.permissions, lacksLocation, updateGuard);
 }
