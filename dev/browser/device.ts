@@ -56,12 +56,7 @@ function driveDevice(page: Page) {
       page.evaluate((to) => window.simulator.grant(to), grants),
     steer: (orders: Parameters<Controls['steer']>[0]) =>
       page.evaluate((to) => window.simulator.steer(to), orders),
-    throwFixes: (count: number) => page.evaluate((n) => window.simulator.throwFixes(n), count),
-    playScenario: (name: string) => page.evaluate((it) => window.simulator.playScenario(it), name),
     restart: (downS = 0) => page.evaluate((s) => window.simulator.restart(s), downS),
-    setSpeed: (times: number) => page.evaluate((n) => window.simulator.setSpeed(n), times),
-    pressNotificationMob: () => page.evaluate(() => window.simulator.pressNotificationMob()),
-    truth: () => page.evaluate(() => window.simulator.truth()),
     outputs: () => page.evaluate(() => window.simulator.handset.outputs.getState()),
     resize: (size: SizeName) => page.setViewportSize(SIZES[size]),
     tab: (name: string) => page.getByRole('tab', { name }).click(),

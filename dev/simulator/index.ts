@@ -170,7 +170,7 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
 
   play(first, departure);
   sampleEvery(outputs.getState().motionIntervalMs);
-  const stopFollowing = outputs.subscribe((now, before) => {
+  outputs.subscribe((now, before) => {
     if (now.motionIntervalMs !== before.motionIntervalMs) sampleEvery(now.motionIntervalMs);
   });
 
@@ -198,11 +198,5 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
 
     /** Gives an app that has just started the receiver's latest fix, as a warm receiver does. */
     repeatFix: () => report(lastFix),
-
-    stop(): void {
-      stopFollowing();
-      stopSampling();
-      stopVoyage();
-    },
   };
 }

@@ -2,12 +2,12 @@ import Slider, { type SliderProps } from '@react-native-community/slider';
 
 import { useTheme } from '../../theme';
 
-interface Props extends Omit<SliderProps, 'ref'> {
+interface Props extends Omit<SliderProps, 'ref' | 'style'> {
   label: string;
 }
 
 /** The slider, in the theme's colours. It takes the free width of a row. */
-export function Fader({ label, style, ...slider }: Props) {
+export function Fader({ label, ...slider }: Props) {
   const { colors, target } = useTheme();
   return (
     <Slider
@@ -20,7 +20,7 @@ export function Fader({ label, style, ...slider }: Props) {
       thumbTintColor={colors.primary}
       tapToSeek
       {...slider}
-      style={[{ flex: 1, height: target }, style]}
+      style={{ flex: 1, height: target }}
     />
   );
 }
