@@ -45,6 +45,15 @@ describe('the sensors', () => {
     expect(rig.state('attitude')).toMatchObject({ hdgMagDeg: null, heelDeg: null, noCompass });
   });
 
+  test('stay reported as missing when another screen takes over the hold', async () => {
+    const rig = await held();
+    await rig.wait(3);
+    rig.release();
+    rig.services.attitude.hold('smooth');
+    await rig.wait(1);
+    expect(rig.state('attitude').noCompass).toBe(true);
+  });
+
   test('are not upset by a sample with no gravity', async () => {
     const rig = await held();
     for (const x of [0, NaN, Infinity])

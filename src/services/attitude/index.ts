@@ -71,10 +71,12 @@ export function createAttitude(core: Core) {
     show({ ...NOTHING_SENSED, noCompass });
   }
 
-  /** Digits outlast a release by a moment, so that they do not blink between two screens. */
+  /** Clears the readings only after `SILENT_AFTER_MS`, so that a screen change does not blank them. */
   function forgetIfSilent(): void {
-    const longAgo = (monoMs: number) => clock.monoMs() - monoMs >= SILENT_AFTER_MS;
-    if (!run || longAgo(run.monoMs)) forget(!!sensing && longAgo(sensing.sinceMs));
+    const hasTimedOut = (sinceMs: number) => clock.monoMs() - sinceMs >= SILENT_AFTER_MS;
+    if (run && !hasTimedOut(run.monoMs)) return;
+    // `noCompass` survives a sensor restart, or the MOB arrow would stop following COG meanwhile.
+    forget(getState().noCompass || (sensing !== null && hasTimedOut(sensing.sinceMs)));
   }
 
   function wantedPace(): Pace | undefined {
