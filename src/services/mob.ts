@@ -76,6 +76,10 @@ export function createMob({
         ({ events }) => events.some(isActive),
         (active) => duties.set('mob', active),
       );
+      follow(stores.permissions, lacksLocation, (isLocationMissing) => {
+        if (!isLocationMissing && getState().showing === 'refusal')
+          setState({ showing: 'nothing' });
+      });
       onStop(feed.onFix(refineWith));
     },
   };

@@ -183,3 +183,16 @@ test('stopping a recording that is over an hour old needs confirmation', async (
   await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
   await expect(page.getByTestId('track-row')).toHaveCount(1);
 });
+
+test('a double tap on Start starts one recording', async ({ openDevice }) => {
+  const { page } = await openDevice({ path: '/tracks' });
+  await page.getByRole('button', { name: 'Start' }).dblclick();
+  await expect(page.getByTestId('recording')).toBeVisible();
+  await expect(page.getByTestId('track-row')).toHaveCount(0);
+});
+
+test('the Tracks tab returns to the list from a deep link', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/tracks/unknown' });
+  await device.tab('Tracks');
+  await expect(device.page.getByRole('button', { name: 'Start' })).toBeVisible();
+});

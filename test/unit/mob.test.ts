@@ -128,6 +128,13 @@ test('with location denied it explains and marks nothing', async () => {
   expect(rig.state('mob')).toMatchObject({ showing: 'refusal', events: [] });
 });
 
+test('the refusal closes when location is granted', async () => {
+  const rig = await startRig({ grants: { location: 'denied' } });
+  rig.services.mob.press();
+  await rig.grant({ location: 'granted' });
+  expect(rig.state('mob').showing).toBe('nothing');
+});
+
 test('a fix from before the phone slept is approximate, with its real age', async () => {
   const rig = await underWay();
   // The monotonic clock stops during deep sleep.

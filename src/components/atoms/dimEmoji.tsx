@@ -4,7 +4,8 @@ import { Text } from 'react-native';
 import { RED_EMOJI_COLOR } from '../../theme/palettes';
 
 /** Captures a run of colour emoji, including keycaps and sequences joined by U+200D. */
-const EMOJI_RUN = /((?:(?:\p{Emoji}\uFE0F\u20E3?|\p{Emoji_Presentation})\u200D?)+)/u;
+const EMOJI_RUN =
+  /((?:(?:\p{Emoji}\uFE0F\u20E3?|\p{Emoji_Presentation}|(?![©®™])\p{Extended_Pictographic})\u200D?)+)/u;
 
 /** Makes each emoji in `text` translucent. Emoji ignore a text colour except for its alpha. */
 export function dimEmoji(text: string): ReactNode {

@@ -2,13 +2,13 @@ export const alarm = {
   title: { dragging: 'Anchor dragging', 'no-fix': 'No GPS fix', 'link-lost': 'Link lost' },
   boat: {
     dragging: 'The boat has left its circle.',
-    'no-fix': 'No usable position for a minute. The boat may be dragging unseen.',
+    'no-fix': 'There was no usable position for a minute. The boat may have dragged unseen.',
   },
   watcher: {
     dragging: 'The boat you are watching has left its circle.',
-    'no-fix': 'The boat’s phone has had no usable position for a minute.',
+    'no-fix': 'The boat’s phone had no usable position for a minute.',
   },
-  linkLost: 'Nothing has come from the boat for a minute.',
+  linkLost: 'Nothing came from the boat for a minute.',
   distance: '{{distance}} from the anchor',
   lastDistance: 'Last seen {{distance}} from the anchor',
   fromAnchor: 'from the anchor',

@@ -31,6 +31,8 @@ export const mob = {
   offer: {
     title: 'Add a new MOB point?',
     body: 'Your position at {{time}} is captured. Add it as {{point}} and steer to it?',
+    approximateBody:
+      'There was no good fix at {{time}}, so this point would be approximate. Add it if someone else has gone overboard.',
     confirm: 'Add {{point}}',
     drop: 'Do not add',
   },

@@ -78,7 +78,10 @@ export function MobScreen({ event }: { event: MobEvent }) {
           insistent
           danger
           title={t('mob.offer.title')}
-          body={t('mob.offer.body', mobWords(offered))}
+          body={t(
+            offered.approximate ? 'mob.offer.approximateBody' : 'mob.offer.body',
+            mobWords(offered),
+          )}
           confirmLabel={t('mob.offer.confirm', mobWords(offered))}
           cancelLabel={t('mob.offer.drop')}
           onConfirm={mob.addOffered}

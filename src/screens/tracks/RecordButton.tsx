@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/organisms/DoubleTapGuard';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
@@ -15,6 +16,7 @@ export function RecordButton() {
   const styles = useStyles();
   const { services, adapters } = useApp();
   const [isConfirmingStop, setConfirmingStop] = useState(false);
+  const lastPressMs = useRef(-Infinity);
   const isLocationMissing = useAppStore('permissions', lacksLocation);
   const startedAt = useAppStore(
     'tracks',
@@ -23,6 +25,9 @@ export function RecordButton() {
   const isRecording = startedAt !== undefined;
 
   function handlePress(): void {
+    const pressMs = adapters.clock.monoMs();
+    if (pressMs - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressMs.current = pressMs;
     adapters.haptics.tap();
     if (!isRecording) return services.tracks.startRecording();
     const elapsedMs = adapters.clock.nowMs() - Date.parse(startedAt);
