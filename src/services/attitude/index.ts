@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { turnDeg } from '../../domain/angles';
 import { levelMount, type Mount } from '../../domain/attitude/frame';
 import type { AttitudeReading } from '../../domain/attitude/reading';
 import { digitsOf, extendRun, type AttitudeRun } from '../../domain/attitude/run';
@@ -18,10 +17,6 @@ const PACES = {
   digits: { sampleMs: 200, showMs: 500 },
   smooth: { sampleMs: 50, showMs: 250 },
 };
-
-/** At the `digits` rate, a smaller heading change is deferred to the next tick to save a render. */
-const IMMEDIATE_TURN_DEG = 3;
-
 const SILENT_AFTER_MS = 2000;
 
 type Pace = keyof typeof PACES;
@@ -43,27 +38,14 @@ export function createAttitude(core: Core) {
     setState(sensed);
   }
 
-  function isTurning(hdgMagDeg: number | null): boolean {
-    const displayedDeg = getState().hdgMagDeg;
-    if (hdgMagDeg === null || displayedDeg === null) return hdgMagDeg !== displayedDeg;
-    return Math.abs(turnDeg(displayedDeg, hdgMagDeg)) >= IMMEDIATE_TURN_DEG;
-  }
-
   function take(sample: MotionSample, pace: Pace): void {
     if (!hasGravity(sample)) return;
     const monoMs = clock.monoMs();
-    const isFirstSample = run === null;
+    const due = !run || monoMs - shownMs >= PACES[pace].showMs;
     run = extendRun(run, sample, monoMs, getState());
     const { latest } = run;
-    if (isFirstSample || monoMs - shownMs >= PACES[pace].showMs) {
-      const digits = digitsOf(run);
-      if (isFirstSample || pace === 'smooth' || isTurning(digits.hdgMagDeg)) show(digits);
-    }
+    if (due) show(digitsOf(run));
     readings.emit(latest);
-  }
-
-  function showLatestDigits(): void {
-    if (run && sensing?.pace === 'digits') show(digitsOf(run));
   }
 
   function forget(noCompass: boolean): void {
@@ -141,7 +123,6 @@ export function createAttitude(core: Core) {
         },
       );
       onStop(ticker.onTick(forgetIfSilent));
-      onStop(ticker.onTick(showLatestDigits));
       onStop(runSensorsAsHeld);
     },
   };
