@@ -1,10 +1,10 @@
 import { TabNavigator } from '../src/components/organisms/Navigators';
-import { Cockpit } from '../src/screens/Cockpit';
+import { AppShell } from '../src/screens/AppShell';
 
 export default function Layout() {
   return (
-    <Cockpit>
+    <AppShell>
       <TabNavigator />
-    </Cockpit>
+    </AppShell>
   );
 }

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { WaveFile } from 'wavefile';
 
-import { RHYTHMS_MS, soundFileName, type Sound } from '../src/domain/anchor/rhythms';
+import { ALARM_PATTERNS_MS, soundFileName, type Sound } from '../src/domain/anchor/alarmPatterns';
 
 const RATE_HZ = 16_000;
 const PEAK = 32_000;
@@ -32,7 +32,7 @@ function blast(length: number, fromHz: number, toHz: number): number[] {
 }
 
 for (const { sound, fromHz, toHz, bars } of VOICES) {
-  const bar = RHYTHMS_MS[sound].flatMap((ms, i) => {
+  const bar = ALARM_PATTERNS_MS[sound].flatMap((ms, i) => {
     const length = (ms * RATE_HZ) / 1000;
     return i % 2 === 0 ? blast(length, fromHz, toHz) : Array<number>(length).fill(0);
   });

@@ -5,8 +5,8 @@ import { parseCode } from '../src/domain/relay/pairCode';
 import {
   boatMessageSchema,
   type BoatReport,
-  type Refusal,
-  type Ticket,
+  type RelayErrorCode,
+  type PairingCredentials,
 } from '../src/domain/relay/wire';
 import { drawCode, type Credentials, type Proof } from './credentials';
 import type { Pairings } from './pairings';
@@ -15,7 +15,7 @@ import { refuse } from './refuse';
 const MAX_BODY_BYTES = 2048;
 const WRONG_CODES_A_MINUTE = 20;
 
-const REFUSALS: Record<Refusal, [status: number, message: string]> = {
+const REFUSALS: Record<RelayErrorCode, [status: number, message: string]> = {
   'bad-request': [400, 'Send a JSON object, as application/json.'],
   'wrong-secret': [401, 'This needs the secret of the code, as "Authorization: Bearer <secret>".'],
   'unknown-code': [404, 'Code not valid.'],
@@ -26,7 +26,7 @@ const REFUSALS: Record<Refusal, [status: number, message: string]> = {
   'relay-full': [503, 'The relay has no room for another pairing.'],
 };
 
-function decline(res: Response, refusal: Refusal, detail?: string): void {
+function decline(res: Response, refusal: RelayErrorCode, detail?: string): void {
   const [status, message] = REFUSALS[refusal];
   if (status === 401) res.set('WWW-Authenticate', 'Bearer');
   refuse(res, status, refusal, detail ?? message);
@@ -73,7 +73,9 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     let code = drawCode();
     while (pairings.find(code) !== 'unknown-code') code = drawCode();
     // Nothing is stored until the first PUT, which a proxy may well send to another relay.
-    res.status(201).json({ code, secret: credentials.newSecret(code) } satisfies Ticket);
+    res
+      .status(201)
+      .json({ code, secret: credentials.newSecret(code) } satisfies PairingCredentials);
   });
 
   router.put('/:code', boatOnly, json({ limit: MAX_BODY_BYTES }), (req, res: Identified<Proof>) => {

@@ -1,4 +1,4 @@
-import { RELAY_PERIOD_MS, type BoatMessage, type Receipt } from '../src/domain/relay/wire';
+import { RELAY_PERIOD_MS, type BoatMessage, type PublishResponse } from '../src/domain/relay/wire';
 
 const SILENT_FOR_MS = 24 * 3_600_000;
 const ENDED_FOR_MS = 10 * 60_000;
@@ -86,7 +86,7 @@ export function createPairings(clock: RelayClock, caps: Caps = CAPS) {
       code: string,
       boatId: string,
       message: BoatMessage,
-    ): Receipt | 'relay-full' | 'code-taken' | 'ended' {
+    ): PublishResponse | 'relay-full' | 'code-taken' | 'ended' {
       const pairing = current(code) ?? add(code, boatId, message);
       if (!pairing) return 'relay-full';
       if (pairing.boatId !== boatId) return 'code-taken';

@@ -1,14 +1,15 @@
 import type { Adapters } from './ports';
-import { createAlarm } from './services/alarm';
+import { createAlarmService } from './services/alarm';
+import { createSoundTest } from './services/alarm/soundTest';
 import { createAnchorWatch } from './services/anchor';
 import { createAttitude } from './services/attitude';
-import { createBase } from './services/base';
+import { createServiceContext } from './services/serviceContext';
 import { createBearings } from './services/bearings';
 import { createChart } from './services/chart';
 import { createChartCache } from './services/chartCache';
-import type { Core } from './services/core';
+import type { FeatureContext } from './services/featureContext';
 import { watchDevice } from './services/deviceWatch';
-import { createDuties } from './services/duties';
+import { createBackgroundTasks } from './services/backgroundTasks';
 import { createFixFeed } from './services/fixFeed';
 import { createMob } from './services/mob';
 import { createPairing } from './services/pairing';
@@ -16,6 +17,10 @@ import { createPermissions } from './services/permissions';
 import { createSettings } from './services/settings';
 import { createTicker } from './services/ticker';
 import { createTracks } from './services/tracks';
+import { createBatteryMonitor } from './services/watch/batteryMonitor';
+import { createForegroundGuard } from './services/watch/foregroundGuard';
+import { createReadiness } from './services/watch/readiness';
+import { createReadinessWarnings } from './services/watch/readinessWarnings';
 import { createWatcher } from './services/watcher';
 import { createWeather } from './services/weather';
 
@@ -23,65 +28,72 @@ const RETRY_SAVES_EVERY_MS = 10_000;
 
 /** Builds the stores and services. They run with or without a screen. */
 export function createApp(adapters: Adapters) {
-  const base = createBase(adapters);
-  const ticker = createTicker(base);
-  const permissions = createPermissions(base);
-  const feed = createFixFeed(base, ticker);
-  const duties = createDuties(base);
-  const core: Core = { ...base, ticker, permissions, feed, duties };
+  const serviceContext = createServiceContext(adapters);
+  const ticker = createTicker(serviceContext);
+  const permissions = createPermissions(serviceContext);
+  const feed = createFixFeed(serviceContext, ticker);
+  const backgroundTasks = createBackgroundTasks(serviceContext);
+  const context: FeatureContext = { ...serviceContext, ticker, permissions, feed, backgroundTasks };
 
-  const alarm = createAlarm(core);
-  const attitude = createAttitude(core);
+  const alarm = createAlarmService(context);
+  const attitude = createAttitude(context);
   const features = {
     alarm,
     attitude,
-    mob: createMob(core),
-    anchor: createAnchorWatch(core, alarm),
-    pairing: createPairing(core, alarm),
-    watcher: createWatcher(core, alarm),
-    tracks: createTracks(core),
-    bearings: createBearings(core, attitude),
-    chart: createChart(core),
-    chartCache: createChartCache(core),
-    weather: createWeather(core),
-    settings: createSettings(core),
+    mob: createMob(context),
+    anchor: createAnchorWatch(context, alarm),
+    pairing: createPairing(context, alarm),
+    watcher: createWatcher(context, alarm),
+    soundTest: createSoundTest(context, alarm),
+    readiness: createReadiness(context, alarm),
+    readinessWarnings: createReadinessWarnings(context, alarm),
+    batteryMonitor: createBatteryMonitor(context, alarm),
+    foregroundGuard: createForegroundGuard(context, alarm),
+    tracks: createTracks(context),
+    bearings: createBearings(context, attitude),
+    chart: createChart(context),
+    chartCache: createChartCache(context),
+    weather: createWeather(context),
+    settings: createSettings(context),
   };
 
   /** One service that fails to start must not take the anchor watch with it. */
   async function start(service: { start(): void | Promise<void> }): Promise<void> {
     try {
-      if (!base.isStopped()) await service.start();
+      if (!serviceContext.isStopped()) await service.start();
     } catch (error) {
       console.error(error);
     }
   }
 
   async function boot(): Promise<void> {
-    watchDevice(base);
+    watchDevice(serviceContext);
     permissions.start();
-    await base.records.loaded();
-    base.onStop(adapters.clock.every(RETRY_SAVES_EVERY_MS, () => void base.records.flush()));
+    await serviceContext.persistence.waitUntilLoaded();
+    serviceContext.addCleanup(
+      adapters.clock.every(RETRY_SAVES_EVERY_MS, () => void serviceContext.persistence.flush()),
+    );
     await Promise.all(Object.values(features).map(start));
-    // Last, so that no fix is missed and no restored duty is dropped for a moment.
-    await Promise.all([ticker, feed, duties].map(start));
+    // Last, so that no fix is missed and no restored background task is dropped for a moment.
+    await Promise.all([ticker, feed, backgroundTasks].map(start));
   }
 
   return {
     adapters,
-    stores: base.stores,
+    stores: serviceContext.stores,
     services: {
       ...features,
       feed,
       permissions,
-      notify: base.notify,
-      dismissNotice: base.dismissNotice,
+      notify: serviceContext.notify,
+      dismissNotice: serviceContext.dismissNotice,
     },
     /** Resolves once stored data is loaded and the services run. */
     ready: boot(),
     /** Resolves once every change so far has been written, or has failed to be. */
-    flush: base.records.flush,
+    flush: serviceContext.persistence.flush,
     /** Ends all activity as a kill would: watches and recordings resume in the next app. */
-    stop: base.stop,
+    stop: serviceContext.stop,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Sound } from '../../src/domain/anchor/rhythms';
+import type { Sound } from '../../src/domain/anchor/alarmPatterns';
 
 /** The bundler's handle on each sound. `npm run sounds` writes the files. */
 export const SOUND_ASSETS: Record<Sound, number> = {

@@ -1,20 +1,20 @@
 import { Asset } from 'expo-asset';
 
 import { SOUND_ASSETS } from '../../assets/sounds';
-import type { Sound } from '../../src/domain/anchor/rhythms';
+import type { Sound } from '../../src/domain/anchor/alarmPatterns';
 import type { AlarmPort } from '../../src/ports/alarm';
 import { createMemoryAlarm } from '../headless/alarm';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
-/** Plays whatever the handset is sounding through an `<audio id="speaker">` in the page. */
-export function createBrowserAlarm(handset: BrowserHandset): AlarmPort {
-  const { conditions, outputs } = handset;
+/** Plays whatever the fake device is sounding through an `<audio id="speaker">` in the page. */
+export function createBrowserAlarm(fakeDevice: BrowserFakeDevice): AlarmPort {
+  const { conditions, outputs } = fakeDevice;
   const speaker = document.body.appendChild(
     Object.assign(new Audio(), { id: 'speaker', loop: true }),
   );
   let loaded: Sound | null = null;
 
-  function followHandset(): void {
+  function followFakeDevice(): void {
     const sound = outputs.getState().sound as Sound | null;
     speaker.volume = conditions.getState().volume;
     if (sound && sound !== loaded) speaker.src = Asset.fromModule(SOUND_ASSETS[sound]).uri;
@@ -24,8 +24,8 @@ export function createBrowserAlarm(handset: BrowserHandset): AlarmPort {
     else if (speaker.paused) speaker.play().catch(() => {});
   }
 
-  outputs.subscribe(followHandset);
-  conditions.subscribe(followHandset);
-  document.addEventListener('click', followHandset, { capture: true });
-  return createMemoryAlarm(handset);
+  outputs.subscribe(followFakeDevice);
+  conditions.subscribe(followFakeDevice);
+  document.addEventListener('click', followFakeDevice, { capture: true });
+  return createMemoryAlarm(fakeDevice);
 }

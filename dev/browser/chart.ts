@@ -1,11 +1,11 @@
 import type { ChartPort } from '../../src/ports/chart';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
 /** MapLibre, which reads the same style language as Mapbox and needs no account. */
-export const createBrowserChart = (handset: BrowserHandset): ChartPort => ({
+export const createBrowserChart = (fakeDevice: BrowserFakeDevice): ChartPort => ({
   async load() {
-    if (handset.conditions.getState().chartToken === 'missing') return null;
+    if (fakeDevice.conditions.getState().chartToken === 'missing') return null;
     const { createMapLibreEngine } = await import('./chartEngine');
-    return createMapLibreEngine(handset);
+    return createMapLibreEngine(fakeDevice);
   },
 });

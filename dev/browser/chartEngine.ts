@@ -2,7 +2,7 @@ import { addProtocol } from 'maplibre-gl';
 
 import { SEAMARK_TILESET } from '../../src/domain/seamarks/tileset';
 import type { ChartEngine } from '../../src/ports/chart';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 import { MapLibreSource } from './chartSource';
 import { MapLibreSurface } from './chartSurface';
 import { loadChartResource } from './packsSource';
@@ -16,9 +16,9 @@ const tileset = (name: string, minzoom: number, maxzoom: number) => ({
   maxzoom,
 });
 
-export function createMapLibreEngine(handset: BrowserHandset): ChartEngine {
+export function createMapLibreEngine(fakeDevice: BrowserFakeDevice): ChartEngine {
   addProtocol(PROTOCOL, async ({ url }, { signal }) => ({
-    data: await loadChartResource(handset, url.replace(`${PROTOCOL}://`, ''), signal),
+    data: await loadChartResource(fakeDevice, url.replace(`${PROTOCOL}://`, ''), signal),
   }));
   return {
     tiles: {

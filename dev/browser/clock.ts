@@ -1,5 +1,5 @@
 import type { ClockPort } from '../../src/ports/clock';
-import type { Stop } from '../../src/ports/stop';
+import type { Dispose } from '../../src/ports/dispose';
 import { createManualClock } from '../headless/clock';
 
 /** Timers that are overdue run in bursts, so that the page still answers. */
@@ -64,7 +64,7 @@ export function createPacedClock(startMs: number, startSpeed: number) {
     }
   }
 
-  function at(dueMs: number, run: () => void): Stop {
+  function at(dueMs: number, run: () => void): Dispose {
     const soonest = dueMs < timers.nextDueMs();
     const stop = timers.after(dueMs - timers.monoMs(), run);
     if (soonest && !runningTimers) setAlarm();
@@ -84,11 +84,12 @@ export function createPacedClock(startMs: number, startSpeed: number) {
       });
       return () => stop();
     },
-    breathe: nextTask,
+    yieldToEventLoop: nextTask,
   };
 
   return {
     ...port,
+    onWallJump: timers.onWallJump,
     setSpeed: (speed: number) => setPace(speed, monoMs()),
     setWall: (nowMs: number) => timers.setWall(nowMs - monoMs() + timers.monoMs()),
 

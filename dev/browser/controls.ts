@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { createBrowserAdapters } from '.';
 import type { App } from '../../src/createApp';
-import { createHandset, type Conditions } from '../headless/handset';
+import { createFakeDevice, type Conditions } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 import { bundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
 import { portsFrom, urlOf } from '../serve/addresses';
 import { createSimulator } from '../simulator';
 import { DEFAULT_SCENARIO } from '../simulator/scenario';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 import { createPacedClock } from './clock';
 import type { Setup } from './setup';
 
@@ -29,14 +29,14 @@ export function createControls(setup: Setup) {
   const scenario = SCENARIO_NAMES.includes(asked) ? asked : DEFAULT_SCENARIO;
   const ports = portsFrom(Number(location.port));
   const clock = createPacedClock(setup.startMs ?? Date.now(), speed);
-  const handset: BrowserHandset = {
-    ...createHandset(clock),
+  const fakeDevice: BrowserFakeDevice = {
+    ...createFakeDevice(clock),
     deviceId: setup.device || 'first',
     relayUrl: urlOf(ports.relay),
     tilesUrl: urlOf(ports.tiles),
   };
-  const adapters = createBrowserAdapters(handset);
-  const simulator = createSimulator(handset, bundledScenario(scenario), setup);
+  const adapters = createBrowserAdapters(fakeDevice);
+  const simulator = createSimulator(fakeDevice, bundledScenario(scenario), setup);
   const status = createStore<Status>(() => ({
     app: null,
     launches: 0,
@@ -47,10 +47,10 @@ export function createControls(setup: Setup) {
   }));
 
   const grant = (changes: Partial<Conditions['grants']>) =>
-    handset.conditions.setState(({ grants }) => ({ grants: { ...grants, ...changes } }));
+    fakeDevice.conditions.setState(({ grants }) => ({ grants: { ...grants, ...changes } }));
 
   function launch(): App {
-    const app = launchApp(handset, adapters);
+    const app = launchApp(fakeDevice, adapters);
     status.setState(({ launches }) => ({ app, launches: launches + 1 }));
     void app.ready.then(simulator.repeatFix);
     return app;
@@ -92,7 +92,7 @@ export function createControls(setup: Setup) {
     }
     if (setup.log) {
       // Expo can fetch the reader's code only once the entry point has finished.
-      await clock.breathe();
+      await clock.yieldToEventLoop();
       await loadLog('the log', setup.log);
     }
     const app = await open();
@@ -101,7 +101,7 @@ export function createControls(setup: Setup) {
 
   return {
     ...simulator,
-    handset,
+    fakeDevice,
     status,
     grant,
     open,
@@ -125,7 +125,7 @@ export function createControls(setup: Setup) {
     /** Kills the app and, some seconds later, opens it again. */
     async restart(downS = 0): Promise<void> {
       simulator.set({ appRunning: false });
-      await clock.breathe();
+      await clock.yieldToEventLoop();
       await clock.advance(downS * 1000);
       simulator.set({ foreground: true });
       await open();

@@ -3,7 +3,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { App } from '../../src/createApp';
 import type { Settings } from '../../src/domain/settings';
 import { MPS_PER_KN } from '../../src/domain/units';
-import type { Conditions } from '../headless/handset';
+import type { Conditions } from '../headless/fakeDevice';
 import { FRAMES, turnedSideways } from '../panel/frames';
 import type { Changes, Placement } from '../simulator';
 import type { Controls } from './controls';
@@ -57,7 +57,7 @@ function driveDevice(page: Page) {
     steer: (orders: Parameters<Controls['steer']>[0]) =>
       page.evaluate((to) => window.simulator.steer(to), orders),
     restart: (downS = 0) => page.evaluate((s) => window.simulator.restart(s), downS),
-    outputs: () => page.evaluate(() => window.simulator.handset.outputs.getState()),
+    outputs: () => page.evaluate(() => window.simulator.fakeDevice.outputs.getState()),
     resize: (size: SizeName) => page.setViewportSize(SIZES[size]),
     tab: (name: string) => page.getByRole('tab', { name }).click(),
     press: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),

@@ -5,7 +5,7 @@ import Pbf from 'pbf';
 import { BANDS, bandAt } from '../../src/domain/chartCache/cells';
 import type { Bundle } from '../tiles/protocol';
 import { cutTileset } from '../tiles/tileset';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 import { askTileServer, GLYPH_PACK, shelfOf } from './packsShelf';
 
 interface Tile {
@@ -25,19 +25,25 @@ const ancestorOf = ({ tileset, z, x, y }: Tile, zoom: number): Tile => ({
   y: y >> (z - zoom),
 });
 
-async function packedTile(handset: BrowserHandset, tile: Tile): Promise<ArrayBuffer | undefined> {
+async function packedTile(
+  fakeDevice: BrowserFakeDevice,
+  tile: Tile,
+): Promise<ArrayBuffer | undefined> {
   const band = bandAt(tile.z);
   if (!band) return;
   const { x, y } = ancestorOf(tile, BANDS[band].gridZoom);
-  const bundle = await get<Bundle>(`${band}-${x}-${y}`, shelfOf(handset, 'packs'));
+  const bundle = await get<Bundle>(`${band}-${x}-${y}`, shelfOf(fakeDevice, 'packs'));
   return bundle && bytesOf(bundle[`${tile.tileset}/${tile.z}/${tile.x}/${tile.y}.pbf`] ?? '');
 }
 
 /** Mapbox's engine enlarges a saved tile in place of one that it cannot get. MapLibre does not look. */
-async function enlargedTile(handset: BrowserHandset, tile: Tile): Promise<ArrayBuffer | undefined> {
+async function enlargedTile(
+  fakeDevice: BrowserFakeDevice,
+  tile: Tile,
+): Promise<ArrayBuffer | undefined> {
   if (bandAt(tile.z) !== 'harbour') return;
   const coastal = ancestorOf(tile, BANDS.coastal.maxZoom);
-  const bytes = await packedTile(handset, coastal);
+  const bytes = await packedTile(fakeDevice, coastal);
   if (!bytes) return;
   const layers = Object.values(new VectorTile(new Pbf(bytes)).layers).map((layer) => [
     layer.name,
@@ -53,11 +59,11 @@ async function enlargedTile(handset: BrowserHandset, tile: Tile): Promise<ArrayB
  * in a pack, or else on the network.
  */
 export async function loadChartResource(
-  handset: BrowserHandset,
+  fakeDevice: BrowserFakeDevice,
   path: string,
   signal?: AbortSignal,
 ): Promise<ArrayBuffer> {
-  const download = async () => (await askTileServer(handset, path, signal)).arrayBuffer();
+  const download = async () => (await askTileServer(fakeDevice, path, signal)).arrayBuffer();
   const [tileset = '', ...numbers] = path.split('/');
   const [z = NaN, x = NaN, y = NaN] = numbers.map((number) => parseInt(number, 10));
   const tile = { tileset, z, x, y };
@@ -65,18 +71,18 @@ export async function loadChartResource(
   // A tile that belongs in a pack is kept nowhere else, so that a missing pack always shows.
   if (bandAt(z)) {
     const enlarge = async (error: unknown) =>
-      (await enlargedTile(handset, tile)) ?? Promise.reject(error);
-    return (await packedTile(handset, tile)) ?? download().catch(enlarge);
+      (await enlargedTile(fakeDevice, tile)) ?? Promise.reject(error);
+    return (await packedTile(fakeDevice, tile)) ?? download().catch(enlarge);
   }
 
-  const glyphs = await get<Bundle>(GLYPH_PACK, shelfOf(handset, 'packs'));
+  const glyphs = await get<Bundle>(GLYPH_PACK, shelfOf(fakeDevice, 'packs'));
   const packedRange = glyphs?.[decodeURIComponent(path)];
   if (packedRange) return bytesOf(packedRange);
 
-  const ambient = shelfOf(handset, 'ambient');
+  const ambient = shelfOf(fakeDevice, 'ambient');
   const seen = await get<ArrayBuffer>(path, ambient);
   if (seen) return seen;
   const bytes = await download();
-  if (!handset.conditions.getState().diskFull) await set(path, bytes, ambient);
+  if (!fakeDevice.conditions.getState().diskFull) await set(path, bytes, ambient);
   return bytes;
 }

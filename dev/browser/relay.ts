@@ -1,7 +1,7 @@
 import type { RelayPort } from '../../src/ports/relay';
 import { createRelayClient } from '../../src/services/relayClient';
 import { overNetwork } from '../relay/overNetwork';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
-export const createBrowserRelay = (handset: BrowserHandset): RelayPort =>
-  overNetwork(handset, createRelayClient(handset.relayUrl));
+export const createBrowserRelay = (fakeDevice: BrowserFakeDevice): RelayPort =>
+  overNetwork(fakeDevice, createRelayClient(fakeDevice.relayUrl));

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { ScannerPort, ViewfinderProps } from '../../src/ports/scanner';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
 /** One window cannot see another, so text pasted while it is open counts as a QR code. */
 function Viewfinder({ onScan }: ViewfinderProps) {
@@ -13,4 +13,6 @@ function Viewfinder({ onScan }: ViewfinderProps) {
   return null;
 }
 
-export const createBrowserScanner = (_handset: BrowserHandset): ScannerPort => ({ Viewfinder });
+export const createBrowserScanner = (_fakeDevice: BrowserFakeDevice): ScannerPort => ({
+  Viewfinder,
+});

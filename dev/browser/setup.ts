@@ -1,5 +1,5 @@
 import type { Settings } from '../../src/domain/settings';
-import type { Conditions } from '../headless/handset';
+import type { Conditions } from '../headless/fakeDevice';
 import type { Departure } from '../simulator';
 
 /** How a device starts. The address gives the first three; a test may give any. */

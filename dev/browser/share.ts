@@ -1,5 +1,5 @@
 import type { SharePort } from '../../src/ports/share';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 import { createBrowserFiles } from './files';
 
 function download(href: string, fileName: string): void {
@@ -7,8 +7,8 @@ function download(href: string, fileName: string): void {
 }
 
 /** A download stands in for the share sheet. */
-export function createBrowserShare(handset: BrowserHandset): SharePort {
-  const files = createBrowserFiles(handset);
+export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
+  const files = createBrowserFiles(fakeDevice);
 
   return {
     async offerFile(path, mimeType) {

@@ -1,13 +1,13 @@
 import type { StoragePort } from '../../src/ports/storage';
-import { refuseIfFull } from '../headless/handset';
-import type { BrowserHandset } from './browserHandset';
+import { refuseIfFull } from '../headless/fakeDevice';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
-export function createBrowserStorage(handset: BrowserHandset): StoragePort {
-  const prefix = `lubberline/${encodeURIComponent(handset.deviceId)}/`;
+export function createBrowserStorage(fakeDevice: BrowserFakeDevice): StoragePort {
+  const prefix = `lubberline/${encodeURIComponent(fakeDevice.deviceId)}/`;
   return {
     get: async (key) => localStorage.getItem(prefix + key),
     async set(key, text) {
-      refuseIfFull(handset);
+      refuseIfFull(fakeDevice);
       localStorage.setItem(prefix + key, text);
     },
   };

@@ -1,7 +1,7 @@
 import type { WeatherPort } from '../../src/ports/weather';
 import { createWeatherClient } from '../../src/services/weatherClient';
 import { whileConnected } from '../weather/whileConnected';
-import type { BrowserHandset } from './browserHandset';
+import type { BrowserFakeDevice } from './browserFakeDevice';
 
-export const createBrowserWeather = (handset: BrowserHandset): WeatherPort =>
-  whileConnected(handset, createWeatherClient(handset.relayUrl));
+export const createBrowserWeather = (fakeDevice: BrowserFakeDevice): WeatherPort =>
+  whileConnected(fakeDevice, createWeatherClient(fakeDevice.relayUrl));

@@ -1,7 +1,9 @@
 import type { AlarmPort, Restriction } from '../../src/ports/alarm';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
-export const createMemoryAlarm = ({ conditions, outputs }: Handset): AlarmPort => ({
+const VOLUME_CONDITIONS = { media: 'volume', alarm: 'alarmVolume' } as const;
+
+export const createMemoryAlarm = ({ conditions, outputs }: FakeDevice): AlarmPort => ({
   async setSound(sound) {
     if (sound !== outputs.getState().sound) outputs.setState({ sound });
   },
@@ -9,14 +11,16 @@ export const createMemoryAlarm = ({ conditions, outputs }: Handset): AlarmPort =
     const vibrating = sound !== null;
     if (vibrating !== outputs.getState().vibrating) outputs.setState({ vibrating });
   },
-  getVolume: async () => conditions.getState().volume,
-  setVolume: async (volume) => conditions.setState({ volume }),
-  async restrictions() {
-    const { exactAlarms, batteryOptimised } = conditions.getState();
-    const inForce: Restriction[] = [];
-    if (!exactAlarms) inForce.push('exactAlarms');
-    if (batteryOptimised) inForce.push('batteryOptimisation');
-    return inForce;
+  getVolume: async (stream) => conditions.getState()[VOLUME_CONDITIONS[stream]],
+  setVolume: async (stream, level) => conditions.setState({ [VOLUME_CONDITIONS[stream]]: level }),
+  async getRestrictions() {
+    const { silentSwitch, doNotDisturb, exactAlarms, batteryOptimised } = conditions.getState();
+    const restrictions: Restriction[] = [];
+    if (silentSwitch) restrictions.push('silentSwitch');
+    if (doNotDisturb) restrictions.push('doNotDisturb');
+    if (!exactAlarms) restrictions.push('exactAlarms');
+    if (batteryOptimised) restrictions.push('batteryOptimisation');
+    return restrictions;
   },
   openSettings: async (settingsOpened) => outputs.setState({ settingsOpened }),
 });

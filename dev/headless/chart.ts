@@ -1,5 +1,7 @@
 import type { ChartPort } from '../../src/ports/chart';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
 /** No engine, so a chart shows its overlays on the plotting sheet. */
-export const createMemoryChart = (_handset: Handset): ChartPort => ({ load: async () => null });
+export const createMemoryChart = (_fakeDevice: FakeDevice): ChartPort => ({
+  load: async () => null,
+});

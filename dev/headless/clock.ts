@@ -1,4 +1,5 @@
 import type { ClockPort } from '../../src/ports/clock';
+import { createEmitter } from '../../src/services/emitter';
 
 interface Timer {
   dueMs: number;
@@ -9,6 +10,7 @@ interface Timer {
 /** A clock that moves only when told to. */
 export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
   const timers = new Set<Timer>();
+  const wallJumps = createEmitter(console.error);
   let monoMs = 0;
   let wallOffsetMs = startMs;
 
@@ -31,7 +33,7 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
     monoMs: () => monoMs,
     after: (delayMs, run) => add(delayMs, null, run),
     every: (periodMs, run) => add(periodMs, periodMs, run),
-    breathe: () => Promise.resolve(),
+    yieldToEventLoop: () => Promise.resolve(),
   };
 
   return {
@@ -55,6 +57,15 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
     /** Sets the phone's clock, as a user or a network would. */
     setWall(nowMs: number): void {
       wallOffsetMs = nowMs - monoMs;
+      wallJumps.emit();
     },
+
+    /** Deep sleep: wall time advances while timers and the monotonic clock stand still. */
+    sleep(durationMs: number): void {
+      wallOffsetMs += durationMs;
+      wallJumps.emit();
+    },
+
+    onWallJump: wallJumps.on,
   };
 }

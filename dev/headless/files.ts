@@ -1,5 +1,5 @@
 import type { FileEntry, FilesPort } from '../../src/ports/files';
-import { refuseIfFull, type Handset } from './handset';
+import { refuseIfFull, type FakeDevice } from './fakeDevice';
 
 /** Of files given as path and size, those directly in a folder. */
 export const entriesIn = (folder: string, files: [string, number][]): FileEntry[] =>
@@ -8,11 +8,11 @@ export const entriesIn = (folder: string, files: [string, number][]): FileEntry[
     .map(([path, sizeBytes]) => ({ name: path.slice(folder.length + 1), sizeBytes }))
     .filter(({ name }) => !name.includes('/'));
 
-export function createMemoryFiles(handset: Handset): FilesPort {
+export function createMemoryFiles(fakeDevice: FakeDevice): FilesPort {
   const texts = new Map<string, string>();
 
   async function write(path: string, text: string) {
-    refuseIfFull(handset);
+    refuseIfFull(fakeDevice);
     texts.set(path, text);
   }
 

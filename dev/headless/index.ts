@@ -1,8 +1,9 @@
 import type { Adapters } from '../../src/ports';
+import { createFileLogger } from '../../src/services/diagnostics/fileLogger';
 import { createMemoryAlarm } from './alarm';
 import { createMemoryChart } from './chart';
 import { createMemoryFiles } from './files';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 import { createMemoryNotifications } from './notifications';
 import { createMemoryPacks } from './packs';
 import { createMemoryRelay } from './relay';
@@ -13,17 +14,20 @@ import { createSystemAdapters } from './system';
 import { createMemoryWeather } from './weather';
 
 /** Every port, in memory. Hand the same set to a second app to restart on the same phone. */
-export const createHeadlessAdapters = (handset: Handset) =>
-  ({
-    ...createSystemAdapters(handset),
-    alarm: createMemoryAlarm(handset),
-    chart: createMemoryChart(handset),
-    files: createMemoryFiles(handset),
-    notifications: createMemoryNotifications(handset),
-    packs: createMemoryPacks(handset),
-    relay: createMemoryRelay(handset),
-    scanner: createMemoryScanner(handset),
-    share: createMemoryShare(handset),
-    storage: createMemoryStorage(handset),
-    weather: createMemoryWeather(handset),
-  }) satisfies Adapters;
+export function createHeadlessAdapters(fakeDevice: FakeDevice) {
+  const files = createMemoryFiles(fakeDevice);
+  return {
+    ...createSystemAdapters(fakeDevice),
+    alarm: createMemoryAlarm(fakeDevice),
+    chart: createMemoryChart(fakeDevice),
+    files,
+    logger: createFileLogger(files, fakeDevice.clock),
+    notifications: createMemoryNotifications(fakeDevice),
+    packs: createMemoryPacks(fakeDevice),
+    relay: createMemoryRelay(fakeDevice),
+    scanner: createMemoryScanner(fakeDevice),
+    share: createMemoryShare(fakeDevice),
+    storage: createMemoryStorage(fakeDevice),
+    weather: createMemoryWeather(fakeDevice),
+  } satisfies Adapters;
+}

@@ -1,9 +1,9 @@
 import { createApp, type App } from '../../src/createApp';
 import type { Adapters } from '../../src/ports';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
-/** Starts an app on a handset and gives it its background fixes, as the phone's entry point does. */
-export function launchApp({ gps, conditions, outputs }: Handset, adapters: Adapters): App {
+/** Starts an app on a fake device and gives it its background fixes, as the phone's entry point does. */
+export function launchApp({ gps, conditions, outputs }: FakeDevice, adapters: Adapters): App {
   const app = createApp(adapters);
 
   const stopTask = gps.on((fixes) => {

@@ -1,17 +1,17 @@
 import { createPairings, type RelayClock } from '../../server/pairings';
-import { boatMessageSchema, type Ticket } from '../../src/domain/relay/wire';
-import type { RelayAnswer, RelayFailure, RelayPort } from '../../src/ports/relay';
+import { boatMessageSchema, type PairingCredentials } from '../../src/domain/relay/wire';
+import type { RelayResponse, RelayFailure, RelayPort } from '../../src/ports/relay';
 import { carriedBy, overNetwork, UNREACHABLE } from '../relay/overNetwork';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
 const secretOf = (code: string) => `secret-of-${code}`;
-const isGenuine = ({ code, secret }: Ticket) => secret === secretOf(code);
+const isGenuine = ({ code, secret }: PairingCredentials) => secret === secretOf(code);
 
 const refused = (failure: RelayFailure) => ({ ok: false, failure }) as const;
-const answer = <Value extends object>(outcome: Value | RelayFailure): RelayAnswer<Value> =>
+const answer = <Value extends object>(outcome: Value | RelayFailure): RelayResponse<Value> =>
   typeof outcome === 'string' ? refused(outcome) : { ok: true, value: outcome };
 
-/** A map of code to last message, on a clock that can be moved. Handsets that share one can pair. */
+/** A map of code to last message, on a clock that can be moved. Fake devices that share one can pair. */
 export function createRelayStandIn(clock: RelayClock) {
   let pairings = createPairings(clock);
   let running = true;
@@ -57,5 +57,5 @@ export function createRelayStandIn(clock: RelayClock) {
   };
 }
 
-export const createMemoryRelay = (handset: Handset): RelayPort =>
-  overNetwork(handset, createRelayStandIn(handset.clock));
+export const createMemoryRelay = (fakeDevice: FakeDevice): RelayPort =>
+  overNetwork(fakeDevice, createRelayStandIn(fakeDevice.clock));

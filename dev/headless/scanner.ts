@@ -1,7 +1,7 @@
 import type { ScannerPort, ViewfinderProps } from '../../src/ports/scanner';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
-export function createMemoryScanner(_handset: Handset) {
+export function createMemoryScanner(_fakeDevice: FakeDevice) {
   let viewfinder: ViewfinderProps | null = null;
   const port: ScannerPort = {
     Viewfinder(props) {

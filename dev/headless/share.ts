@@ -1,13 +1,13 @@
 import type { SharePort } from '../../src/ports/share';
-import { refuseIfFull, type Handset } from './handset';
+import { refuseIfFull, type FakeDevice } from './fakeDevice';
 
 /** Notes what the share sheet was opened with. */
-export function createMemoryShare(handset: Handset) {
+export function createMemoryShare(fakeDevice: FakeDevice) {
   const offered: { path: string; mimeType: string }[] = [];
   const port: SharePort = {
     offerFile: async (path, mimeType) => void offered.push({ path, mimeType }),
     async capture() {
-      refuseIfFull(handset);
+      refuseIfFull(fakeDevice);
       return 'memory:capture.png';
     },
     offerPicture: async (_uri, path) => void offered.push({ path, mimeType: 'image/png' }),

@@ -1,12 +1,12 @@
 import type { StoragePort } from '../../src/ports/storage';
-import { refuseIfFull, type Handset } from './handset';
+import { refuseIfFull, type FakeDevice } from './fakeDevice';
 
-export function createMemoryStorage(handset: Handset) {
+export function createMemoryStorage(fakeDevice: FakeDevice) {
   const records = new Map<string, string>();
   const port: StoragePort = {
     get: async (key) => records.get(key) ?? null,
     async set(key, text) {
-      refuseIfFull(handset);
+      refuseIfFull(fakeDevice);
       records.set(key, text);
     },
   };

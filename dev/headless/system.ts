@@ -1,19 +1,19 @@
 import type { Adapters } from '../../src/ports';
-import type { Conditions, Handset } from './handset';
+import type { Conditions, FakeDevice } from './fakeDevice';
 
 type SystemAdapters = Pick<
   Adapters,
   'clock' | 'device' | 'display' | 'haptics' | 'keepAlive' | 'motion' | 'permissions' | 'position'
 >;
 
-/** The stand-ins that only read a handset's conditions or note its outputs. */
+/** The stand-ins that only read a fake device's conditions or note its outputs. */
 export function createSystemAdapters({
   clock,
   conditions,
   outputs,
   gps,
   sensors,
-}: Handset): SystemAdapters {
+}: FakeDevice): SystemAdapters {
   const watch =
     <Key extends keyof Conditions>(key: Key) =>
     (onChange: (value: Conditions[Key]) => void) => {

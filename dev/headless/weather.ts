@@ -2,11 +2,12 @@ import { gridAnswer } from '../../server/weather/answers';
 import type { WeatherPort } from '../../src/ports/weather';
 import { madeUpRun } from '../weather/madeUpForecast';
 import { whileConnected } from '../weather/whileConnected';
-import type { Handset } from './handset';
+import type { FakeDevice } from './fakeDevice';
 
 /** The relay's answers over the made-up forecast, with no HTTP between. */
-export const createMemoryWeather = (handset: Handset): WeatherPort =>
-  whileConnected(handset, {
+export const createMemoryWeather = (fakeDevice: FakeDevice): WeatherPort =>
+  whileConnected(fakeDevice, {
     grid: async (area, fromMs) =>
-      (await gridAnswer(madeUpRun(), area, fromMs, handset.clock.breathe)) ?? 'noCoverage',
+      (await gridAnswer(madeUpRun(), area, fromMs, fakeDevice.clock.yieldToEventLoop)) ??
+      'noCoverage',
   });

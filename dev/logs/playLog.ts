@@ -1,5 +1,5 @@
 import type { ClockPort } from '../../src/ports/clock';
-import type { Stop } from '../../src/ports/stop';
+import type { Dispose } from '../../src/ports/dispose';
 import type { LogRow } from './readLog';
 
 /**
@@ -10,10 +10,10 @@ export function playLog(
   rows: readonly LogRow[],
   clock: ClockPort,
   onRow: (row: LogRow, index: number) => void,
-): Stop {
+): Dispose {
   const logAheadMs = (rows[0]?.timeMs ?? 0) - clock.monoMs();
   let next = 0;
-  let cancel: Stop = () => {};
+  let cancel: Dispose = () => {};
 
   function playDueRows(): void {
     for (let row = rows[next]; row; row = rows[next]) {

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Controls } from '../browser/controls';
-import type { Conditions } from '../headless/handset';
+import type { Conditions } from '../headless/fakeDevice';
 import { Choice, Fault, Group } from './fields';
 
 interface Trouble {
@@ -38,7 +38,7 @@ const TROUBLES: Trouble[] = [
 export function FaultsGroup({ controls }: { controls: Controls }) {
   const receiver = useStore(controls.world, (world) => world.receiver);
   const compass = useStore(controls.world, (world) => world.compass);
-  const conditions = useStore(controls.handset.conditions);
+  const conditions = useStore(controls.fakeDevice.conditions);
 
   return (
     <Group title="Faults">

@@ -20,9 +20,9 @@ function Cover({ children, onOpen }: { children: ReactNode; onOpen(): void }) {
 export function Glass({ controls, width, height }: { controls: Controls } & Partial<Size>) {
   const app = useStore(controls.status, (status) => status.app);
   const launches = useStore(controls.status, (status) => status.launches);
-  const foreground = useStore(controls.handset.conditions, (now) => now.foreground);
-  const fontScale = useStore(controls.handset.conditions, (now) => now.fontScale);
-  const brightness = useStore(controls.handset.outputs, (now) => now.brightness);
+  const foreground = useStore(controls.fakeDevice.conditions, (now) => now.foreground);
+  const fontScale = useStore(controls.fakeDevice.conditions, (now) => now.fontScale);
+  const brightness = useStore(controls.fakeDevice.outputs, (now) => now.brightness);
   const root = useMemo(
     () =>
       app && (

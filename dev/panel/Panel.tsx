@@ -8,7 +8,7 @@ import { VoyageGroup } from './VoyageGroup';
 
 export default function Panel(props: PhoneProps) {
   const { controls } = props;
-  const { deviceId } = controls.handset;
+  const { deviceId } = controls.fakeDevice;
   const other = deviceId === 'second' ? 'first' : 'second';
 
   return (

@@ -14,7 +14,7 @@ const CAPTIONS: Record<PermissionKind, string> = {
 };
 
 export function PermissionsGroup({ controls }: { controls: Controls }) {
-  const grants = useStore(controls.handset.conditions, (conditions) => conditions.grants);
+  const grants = useStore(controls.fakeDevice.conditions, (conditions) => conditions.grants);
   return (
     <Group title="Permissions">
       {PERMISSION_KINDS.map((kind) => (

@@ -13,7 +13,7 @@ export interface PhoneProps {
 
 export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
   const { mount, screenDeg, appRunning } = useStore(controls.world);
-  const { foreground, fontScale } = useStore(controls.handset.conditions);
+  const { foreground, fontScale } = useStore(controls.fakeDevice.conditions);
 
   return (
     <Group title="Phone">

@@ -4,7 +4,7 @@ import type { Controls } from '../browser/controls';
 
 /** What the app has made the phone do, and its notification tray. */
 export function Signals({ controls }: { controls: Controls }) {
-  const outputs = useStore(controls.handset.outputs);
+  const outputs = useStore(controls.fakeDevice.outputs);
   const lamps = [
     {
       label: outputs.sound ? `Sound: ${outputs.sound}` : 'Sound',
@@ -49,7 +49,7 @@ export function Signals({ controls }: { controls: Controls }) {
               <strong>The app opened the phone’s settings</strong>
               It asks about {outputs.settingsOpened}. Change that below.
             </p>
-            <button onClick={() => controls.handset.outputs.setState({ settingsOpened: null })}>
+            <button onClick={() => controls.fakeDevice.outputs.setState({ settingsOpened: null })}>
               OK
             </button>
           </li>

@@ -21,7 +21,7 @@ function Workbench({ controls }: { controls: Controls }) {
   const [frame, setFrame] = useState<FrameName>('phone');
   const [unfolded, setUnfolded] = useState(false);
   const sideways = useStore(controls.world, (world) => world.screenDeg % 180 !== 0);
-  const bars = useStore(controls.handset.outputs, (outputs) => outputs.systemBars);
+  const bars = useStore(controls.fakeDevice.outputs, (outputs) => outputs.systemBars);
   const onDesk = room.width >= DESK.width && room.height >= DESK.height;
   const wanted = sideways ? turnedSideways(FRAMES[frame]) : FRAMES[frame];
   // A frame that does not fit is cut down, not scaled: scaling would put gestures and maps out.

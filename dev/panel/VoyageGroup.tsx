@@ -13,7 +13,10 @@ const SPEEDS = { 0: 'Pause', 1: '1×', 5: '5×', 20: '20×', 100: '100×' };
 function Wheel({ controls }: { controls: Controls }) {
   const helm = useStore(controls.world, (world) => world.helm);
   const [truth, setTruth] = useState(controls.truth);
-  useEffect(() => controls.handset.clock.every(1000, () => setTruth(controls.truth())), [controls]);
+  useEffect(
+    () => controls.fakeDevice.clock.every(1000, () => setTruth(controls.truth())),
+    [controls],
+  );
   const { headingDeg, speedKn } = helm.mode === 'steer' ? helm : truth;
 
   return (

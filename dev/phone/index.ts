@@ -7,7 +7,7 @@ import { DevSettings } from 'react-native';
 import { createNativeAdapters } from '../../src/native';
 import { onMobAction } from '../../src/native/notifications';
 import { Root } from '../../src/Root';
-import { createHandset } from '../headless/handset';
+import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 import { createSystemAdapters } from '../headless/system';
 import { bundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
@@ -15,15 +15,15 @@ import { createSimulator } from '../simulator';
 import { DEFAULT_SCENARIO } from '../simulator/scenario';
 
 const real = createNativeAdapters();
-const handset = createHandset(real.clock);
-const { position, motion } = createSystemAdapters(handset);
-const simulator = createSimulator(handset, bundledScenario(DEFAULT_SCENARIO));
+const fakeDevice = createFakeDevice(real.clock);
+const { position, motion } = createSystemAdapters(fakeDevice);
+const simulator = createSimulator(fakeDevice, bundledScenario(DEFAULT_SCENARIO));
 
 // The real location task still runs, since it keeps the process awake, but its fixes are dropped.
 real.position.defineTask(async () => {});
 real.device.watchForeground((foreground) => simulator.set({ foreground }));
 
-const app = launchApp(handset, {
+const app = launchApp(fakeDevice, {
   ...real,
   motion,
   position: {

@@ -6,7 +6,7 @@ import {
   RELAY_PERIOD_MS,
   type BoatMessage,
   type BoatReport,
-  type Ticket,
+  type PairingCredentials,
 } from '../../src/domain/relay/wire';
 import { HTTP_TIMEOUT_MS } from '../../src/services/http';
 import { createRandom } from '../simulator/noise';
@@ -46,7 +46,7 @@ export async function runFleet(url: string, boats: number, runMs: number) {
     const alarmAtMs = fromMs + random() * runMs;
     const running = () => performance.now() < fromMs + runMs;
     await setTimeout(joinAfterMs);
-    const { code, secret } = await call<Ticket>('POST', '/pair');
+    const { code, secret } = await call<PairingCredentials>('POST', '/pair');
     const anchor = { lat: 120 * random() - 60, lon: 360 * random() - 180 };
     let raisedMs: number | null = null;
     let seq = 0;

@@ -1,12 +1,12 @@
-import type { RelayAnswer, RelayPort } from '../../src/ports/relay';
-import type { Handset } from '../headless/handset';
+import type { RelayResponse, RelayPort } from '../../src/ports/relay';
+import type { FakeDevice } from '../headless/fakeDevice';
 
 export const UNREACHABLE = { ok: false, failure: 'unreachable' } as const;
 
 /** Takes one call to the relay and brings its answer back, or fails to. */
 export type Carrier = <Value>(
-  call: () => Promise<RelayAnswer<Value>>,
-) => Promise<RelayAnswer<Value>>;
+  call: () => Promise<RelayResponse<Value>>,
+) => Promise<RelayResponse<Value>>;
 
 export const carriedBy = (carry: Carrier, relay: RelayPort): RelayPort => ({
   open: () => carry(() => relay.open()),
@@ -15,8 +15,8 @@ export const carriedBy = (carry: Carrier, relay: RelayPort): RelayPort => ({
   end: (ticket) => carry(() => relay.end(ticket)),
 });
 
-/** With the handset's network off, no request leaves and no answer arrives. */
-export const overNetwork = ({ conditions }: Handset, relay: RelayPort): RelayPort =>
+/** With the fake device's network off, no request leaves and no answer arrives. */
+export const overNetwork = ({ conditions }: FakeDevice, relay: RelayPort): RelayPort =>
   carriedBy(async (call) => {
     if (!conditions.getState().connected) return UNREACHABLE;
     const answer = await call();

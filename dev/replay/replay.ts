@@ -2,7 +2,7 @@ import type { LatLon } from '../../src/domain/geodesy';
 import { averageKn } from '../../src/domain/track/totals';
 import { createHeadlessAdapters } from '../headless';
 import { createManualClock } from '../headless/clock';
-import { createHandset } from '../headless/handset';
+import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 import type { LogRow } from '../logs/readLog';
 
@@ -18,9 +18,9 @@ const rounded = (value: number, decimals: number) => Number(value.toFixed(decima
 /** Records a log with the app's own services and default settings, on the log's clock. */
 export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle) {
   const clock = createManualClock(rows[0].timeMs);
-  const handset = createHandset(clock);
-  const adapters = createHeadlessAdapters(handset);
-  const { ready, services, stores } = launchApp(handset, adapters);
+  const fakeDevice = createFakeDevice(clock);
+  const adapters = createHeadlessAdapters(fakeDevice);
+  const { ready, services, stores } = launchApp(fakeDevice, adapters);
   await ready;
   await services.permissions.refresh();
 
@@ -41,7 +41,7 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
     const gapMs = row.timeMs - clock.nowMs();
     if (gapMs > 0) clock.advance(Math.min(gapMs, MAX_SIMULATED_GAP_MS));
     if (Math.abs(gapMs) > MAX_SIMULATED_GAP_MS) clock.setWall(row.timeMs);
-    handset.gps.emit([row]);
+    fakeDevice.gps.emit([row]);
   }
   if (anchor) services.anchor.disarm();
   services.tracks.stopRecording();

@@ -5,8 +5,8 @@ import type { Fix } from '../../src/domain/fix/fix';
 import { bearingDeg, destination, distanceM } from '../../src/domain/geodesy';
 import { speedKn } from '../../src/domain/units';
 import { earthField } from '../../src/domain/variation';
-import type { Stop } from '../../src/ports/stop';
-import type { Conditions, Handset } from '../headless/handset';
+import type { Dispose } from '../../src/ports/dispose';
+import type { Conditions, FakeDevice } from '../headless/fakeDevice';
 import { playLog } from '../logs/playLog';
 import type { LogRow } from '../logs/readLog';
 import { moveBoat, type Boat } from './boat';
@@ -30,9 +30,9 @@ const STEP_MS = 1000;
 const FIELD_EVERY_S = 300;
 const WILD_FIX_M = 400;
 
-/** A boat, and what it does to a handset's receiver and sensors. It runs on the handset's clock. */
-export function createSimulator(handset: Handset, first: Scenario, departure?: Departure) {
-  const { clock, conditions, outputs, gps, sensors } = handset;
+/** A boat, and what it does to a fake device's receiver and sensors. It runs on the fake device's clock. */
+export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departure?: Departure) {
+  const { clock, conditions, outputs, gps, sensors } = fakeDevice;
   const world = createStore<World>(() => ({ ...FLAT_CALM, mount: 'tilted', screenDeg: 0 }));
   const sense = createSensors(first.seed);
   let boat: Boat;
@@ -42,8 +42,8 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
   let elapsedS = 0;
   let steppedAtMs = 0;
   let wildFixes = 0;
-  let stopVoyage: Stop = () => {};
-  let stopSampling: Stop = () => {};
+  let stopVoyage: Dispose = () => {};
+  let stopSampling: Dispose = () => {};
 
   const localField = () => (field ??= earthField(boat, clock.nowMs()));
 
@@ -90,7 +90,7 @@ export function createSimulator(handset: Handset, first: Scenario, departure?: D
     queueMicrotask(sample);
   }
 
-  /** Changes the world or the handset's conditions. */
+  /** Changes the world or the fake device's conditions. */
   function set(changes: Changes): void {
     for (const [key, value] of Object.entries(changes)) {
       if (key in world.getState()) world.setState({ [key]: value });

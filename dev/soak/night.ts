@@ -73,7 +73,7 @@ export async function soakNight(seed: number, tampering: Tampering = {}): Promis
       handleWatcher(troubles.has('watcherRestart')),
     ]);
     const fixes = receive(truth, (stampsByPhoneClock ? boat.clock : clock).nowMs());
-    if (fixes.length > 0) boat.handset.gps.emit(fixes);
+    if (fixes.length > 0) boat.fakeDevice.gps.emit(fixes);
     await setImmediate();
     judge.observe(truth, {
       fixesArrived: fixes.length > 0,

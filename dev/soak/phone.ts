@@ -3,29 +3,31 @@ import type { LatLon } from '../../src/domain/geodesy';
 import type { Adapters } from '../../src/ports';
 import { createHeadlessAdapters } from '../headless';
 import { createManualClock } from '../headless/clock';
-import { createHandset } from '../headless/handset';
+import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 
-/** A handset with its own clock, on which the whole app can be started and killed. */
+/** A fake device with its own clock, on which the whole app can be started and killed. */
 export function createPhone(replaced: Partial<Adapters>) {
   const clock = createManualClock();
-  const handset = createHandset(clock);
-  const adapters = { ...createHeadlessAdapters(handset), ...replaced };
+  const fakeDevice = createFakeDevice(clock);
+  const adapters = { ...createHeadlessAdapters(fakeDevice), ...replaced };
   let app: App | null = null;
 
   return {
     clock,
-    handset,
+    fakeDevice,
     app: () => app,
-    sound: () => handset.outputs.getState().sound,
+    sound: () => fakeDevice.outputs.getState().sound,
     fixAt: (place: LatLon) =>
-      handset.gps.emit([{ ...place, timeMs: clock.nowMs(), accM: 4, sogKn: null, cogDeg: null }]),
+      fakeDevice.gps.emit([
+        { ...place, timeMs: clock.nowMs(), accM: 4, sogKn: null, cogDeg: null },
+      ]),
 
     async launch(): Promise<App> {
       const launchedMs = clock.monoMs();
       // As on a real phone, monotonic time starts anew with the process.
       const monoMs = () => clock.monoMs() - launchedMs;
-      const launched = (app = launchApp(handset, { ...adapters, clock: { ...clock, monoMs } }));
+      const launched = (app = launchApp(fakeDevice, { ...adapters, clock: { ...clock, monoMs } }));
       await launched.ready;
       return launched;
     },
@@ -48,7 +50,8 @@ export async function setWatch(boat: Phone, watcher: Phone, anchor: LatLon, radi
   ashore.services.anchor.setRole('watcher');
   const failure =
     (await aboard.services.pairing.pair()) ??
-    (await ashore.services.watcher.join(aboard.stores.pairing.getState().pairCode ?? ''));
+    (await ashore.services.watcher.startWatching(aboard.stores.pairing.getState().pairCode ?? ''));
   if (failure) throw new Error(`The phones could not pair: ${failure}`);
-  for (const { handset } of [boat, watcher]) handset.conditions.setState({ foreground: false });
+  for (const { fakeDevice } of [boat, watcher])
+    fakeDevice.conditions.setState({ foreground: false });
 }

@@ -1,7 +1,7 @@
 import type { WeatherPort } from '../../src/ports/weather';
-import type { Handset } from '../headless/handset';
+import type { FakeDevice } from '../headless/fakeDevice';
 
-export const whileConnected = ({ conditions }: Handset, weather: WeatherPort): WeatherPort => ({
+export const whileConnected = ({ conditions }: FakeDevice, weather: WeatherPort): WeatherPort => ({
   grid: async (area, fromMs) =>
     conditions.getState().connected ? weather.grid(area, fromMs) : 'unreachable',
 });

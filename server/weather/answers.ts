@@ -52,12 +52,12 @@ function stepsFrom(timesMs: number[], fromMs: number): number[] {
   return gap < 0 ? steps : steps.slice(0, gap);
 }
 
-/** `breathe` runs between steps, so that an alarm never waits for a whole grid. */
+/** `yieldToEventLoop` runs between steps, so that an alarm never waits for a whole grid. */
 export async function gridAnswer(
   forecast: Forecast,
   area: Area,
   fromMs: number,
-  breathe: () => Promise<void>,
+  yieldToEventLoop: () => Promise<void>,
 ): Promise<WeatherGrid | null> {
   const places = nodesOf(area);
   const steps: WeatherGrid['steps'] = [];
@@ -65,7 +65,7 @@ export async function gridAnswer(
     const found = forecast.read(places, timeMs);
     if (found)
       steps.push({ validTime: iso(timeMs), issuedAt: iso(found.runMs), ...packFrame(found.frame) });
-    await breathe();
+    await yieldToEventLoop();
   }
   return steps.length > 0 ? { area, steps } : null;
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { showDirectionIn, showSpeed } from '../presentation/quantities';
+import { formatTrueDirection, formatSpeed } from '../presentation/quantities';
 import { useAppStore } from './useAppStore';
 
 type Maybe = number | null | undefined;
@@ -13,9 +13,9 @@ export function useUnits() {
   return useMemo(
     () => ({
       speedUnit,
-      speed: (kn: Maybe, decimals?: number) => showSpeed(kn, speedUnit, decimals),
-      fromTrue: (deg: Maybe) => showDirectionIn(deg, 'true', headingRef, variationDeg),
-      fromMagnetic: (deg: Maybe) => showDirectionIn(deg, 'magnetic', headingRef, variationDeg),
+      speed: (kn: Maybe, decimals?: number) => formatSpeed(kn, speedUnit, decimals),
+      fromTrue: (deg: Maybe) => formatTrueDirection(deg, 'true', headingRef, variationDeg),
+      fromMagnetic: (deg: Maybe) => formatTrueDirection(deg, 'magnetic', headingRef, variationDeg),
     }),
     [speedUnit, headingRef, variationDeg],
   );

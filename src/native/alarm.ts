@@ -2,7 +2,7 @@ import notifee from '@notifee/react-native';
 import { Platform, Vibration } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
 
-import { RHYTHMS_MS, type Sound } from '../domain/anchor/rhythms';
+import { ALARM_PATTERNS_MS, type Sound } from '../domain/anchor/alarmPatterns';
 import type { AlarmPort, Restriction } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
 import { mayScheduleExactly } from './notifications';
@@ -13,7 +13,7 @@ const RENEW_VIBRATION_MS = 4000;
 
 /** After a first wait, Android takes times on and off; iOS, the times between its fixed buzzes. */
 function vibrationPattern(sound: Sound): number[] {
-  const rhythm = RHYTHMS_MS[sound];
+  const rhythm = ALARM_PATTERNS_MS[sound];
   if (Platform.OS === 'android') return [0, ...rhythm];
   return [0, ...rhythm.flatMap((onMs, i) => (i % 2 === 0 ? onMs + (rhythm[i + 1] ?? 0) : []))];
 }
@@ -31,13 +31,16 @@ export function createNativeAlarm(clock: ClockPort): AlarmPort {
       vibrating = sound && { sound, sinceMs: clock.monoMs() };
     },
 
-    getVolume: async () => (await VolumeManager.getVolume()).volume,
+    getVolume: async (stream) =>
+      stream === 'media' ? (await VolumeManager.getVolume()).volume : null,
 
     // On iOS, `showUI: false` would hide the system's volume display from then on.
-    setVolume: (level) =>
-      VolumeManager.setVolume(level, { type: 'music', showUI: Platform.OS === 'ios' }),
+    async setVolume(stream, level) {
+      if (stream !== 'media') return;
+      await VolumeManager.setVolume(level, { type: 'music', showUI: Platform.OS === 'ios' });
+    },
 
-    async restrictions() {
+    async getRestrictions() {
       const inForce: Restriction[] = [];
       if (!(await mayScheduleExactly())) inForce.push('exactAlarms');
       if (await notifee.isBatteryOptimizationEnabled()) inForce.push('batteryOptimisation');

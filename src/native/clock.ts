@@ -14,7 +14,7 @@ export const createNativeClock = (): ClockPort => ({
     return () => clearInterval(timer);
   },
   // Android may freeze timers in the background, and work that waited for one would never end.
-  breathe: () =>
+  yieldToEventLoop: () =>
     AppState.currentState === 'background'
       ? Promise.resolve()
       : new Promise((resume) => setTimeout(resume)),

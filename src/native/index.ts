@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import type { Adapters } from '../ports';
+import { createFileLogger } from '../services/diagnostics/fileLogger';
 import { createRelayClient } from '../services/relayClient';
 import { createWeatherClient } from '../services/weatherClient';
 import { createNativeAlarm } from './alarm';
@@ -27,15 +28,18 @@ export function createNativeAdapters() {
   const settings: OperatorSettings = Constants.expoConfig?.extra ?? {};
   const { mapboxToken = null, seamarkTileset = null, relayUrl = '' } = settings;
   const clock = createNativeClock();
+  const files = createFiles();
+  const logger = createFileLogger(files, clock);
   return {
     alarm: createNativeAlarm(clock),
     chart: createNativeChart({ mapboxToken, seamarkTileset }),
     clock,
     device: createNativeDevice(),
     display: createNativeDisplay(),
-    files: createFiles(),
+    files,
     haptics: createNativeHaptics(),
     keepAlive: createNativeKeepAlive(),
+    logger,
     motion: createNativeMotion(),
     notifications: createNativeNotifications(clock),
     packs: createNativePacks(mapboxToken, seamarkTileset),

@@ -27,7 +27,7 @@ export function createNativeKeepAlive(): KeepAlivePort {
       doubtful = !inFront;
       await BackgroundService.start(holdOn, {
         taskName: 'AnchorWatch',
-        taskTitle: t('common.duties.anchor'),
+        taskTitle: t('common.backgroundTasks.anchor'),
         taskDesc: t('alarm.keptAwake'),
         taskIcon: { name: NOTIFICATION_ICON, type: 'drawable' },
         foregroundServiceType: ['specialUse'],

@@ -12,7 +12,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import { RHYTHMS_MS, soundFileName } from '../domain/anchor/rhythms';
+import { ALARM_PATTERNS_MS, soundFileName } from '../domain/anchor/alarmPatterns';
 import { t } from '../i18n';
 import type { ClockPort } from '../ports/clock';
 import type { Notification, NotificationsPort } from '../ports/notifications';
@@ -49,7 +49,7 @@ function channelFor({ kind, siren = 'dragging' }: Notification): AndroidChannel 
     importance,
     bypassDnd: true,
     sound: soundFileName(siren),
-    vibrationPattern: [...RHYTHMS_MS[siren]],
+    vibrationPattern: [...ALARM_PATTERNS_MS[siren]],
   };
 }
 
@@ -61,7 +61,9 @@ async function forAndroid(notification: Notification): Promise<NotifeeNotificati
     smallIcon: NOTIFICATION_ICON,
     visibility: AndroidVisibility.PUBLIC,
     pressAction: opensApp('default'),
-    actions: withMob ? [{ title: t('common.duties.mob'), pressAction: opensApp(MOB_ACTION) }] : [],
+    actions: withMob
+      ? [{ title: t('common.backgroundTasks.mob'), pressAction: opensApp(MOB_ACTION) }]
+      : [],
     ...(kind === 'ongoing' && { ongoing: true, autoCancel: false, onlyAlertOnce: true }),
     ...(kind === 'alarm' && { category: AndroidCategory.ALARM, loopSound: true }),
   };
@@ -72,7 +74,7 @@ async function forIos(notification: Notification): Promise<NotifeeNotification> 
   const { id, kind, title, body, withMob, siren = 'dragging' } = notification;
   if (withMob) {
     // Without `foreground`, so that the press counts at once and not after unlocking.
-    const actions = [{ id: MOB_ACTION, title: t('common.duties.mob'), destructive: true }];
+    const actions = [{ id: MOB_ACTION, title: t('common.backgroundTasks.mob'), destructive: true }];
     await notifee.setNotificationCategories([{ id: MOB_ACTION, actions }]);
   }
   const ios = {

@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 import type { Fix } from '../domain/fix/fix';
 import { t } from '../i18n';
 import type { BackgroundGps, PositionPort } from '../ports/position';
-import type { Stop } from '../ports/stop';
+import type { Dispose } from '../ports/dispose';
 import { toFixes } from './locationFix';
 
 const TASK = 'lubberline-position';
@@ -24,13 +24,13 @@ const taskOptions = (mode: BackgroundGps): Location.LocationTaskOptions => ({
   showsBackgroundLocationIndicator: true,
   foregroundService: {
     notificationTitle: t('common.appName'),
-    notificationBody: t('common.duties.gps'),
+    notificationBody: t('common.backgroundTasks.gps'),
     killServiceOnDestroy: false,
   },
 });
 
 /** An error ends the stream for good on iOS, so it is opened again. */
-function watchPosition(onLocation: Location.LocationCallback): Stop {
+function watchPosition(onLocation: Location.LocationCallback): Dispose {
   let subscription: Promise<Location.LocationSubscription | void>;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;

@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { Platform } from 'react-native';
 
 import { SOUND_ASSETS } from '../../assets/sounds';
-import type { Sound } from '../domain/anchor/rhythms';
+import type { Sound } from '../domain/anchor/alarmPatterns';
 import type { AlarmPort } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
 

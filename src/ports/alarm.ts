@@ -1,21 +1,27 @@
-import type { Sound } from '../domain/anchor/rhythms';
+import type { Sound } from '../domain/anchor/alarmPatterns';
 
-/** The phone's own settings that can hold an alarm back. */
-export type Restriction = 'exactAlarms' | 'batteryOptimisation';
+/** A system setting that can delay or mute an alarm. Only iOS reports `silentSwitch`. */
+export type Restriction = 'silentSwitch' | 'doNotDisturb' | 'exactAlarms' | 'batteryOptimisation';
+
+/** The siren plays on `media`. On Android, alarm notifications play on `alarm`. */
+export const VOLUME_STREAMS = ['media', 'alarm'] as const;
+
+export type VolumeStream = (typeof VOLUME_STREAMS)[number];
 
 export interface AlarmPort {
   /**
-   * Loops a sound, in silent mode and in the background too; null stops it. Asking for the present
-   * sound again resumes it if something has interrupted it, and otherwise does nothing.
+   * Loops a sound, in silent mode and in the background too; null stops it. Passing the current
+   * sound again resumes it after an interruption, and otherwise does nothing.
    */
   setSound(sound: Sound | null): Promise<void>;
-  /** The same, for vibration in that sound's rhythm. */
+  /** The same, for vibration in that sound's pattern. */
   setVibration(sound: Sound | null): Promise<void>;
-  /** The system volume at which sounds play, from 0 to 1. */
-  getVolume(): Promise<number>;
-  setVolume(level: number): Promise<void>;
-  /** Those that are in force. */
-  restrictions(): Promise<Restriction[]>;
-  /** Opens the page of the phone's settings where it can be lifted. */
-  openSettings(restriction: Restriction): Promise<void>;
+  /** From 0 to 1, or null if the platform has no such stream. */
+  getVolume(stream: VolumeStream): Promise<number | null>;
+  /** Does nothing if the platform has no such stream. */
+  setVolume(stream: VolumeStream, level: number): Promise<void>;
+  /** The restrictions that currently apply. */
+  getRestrictions(): Promise<Restriction[]>;
+  /** Opens the system settings page for `restriction`. */
+  openSettings(restriction: Exclude<Restriction, 'silentSwitch'>): Promise<void>;
 }

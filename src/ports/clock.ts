@@ -1,15 +1,15 @@
-import type { Stop } from './stop';
+import type { Dispose } from './dispose';
 
 export interface ClockPort {
   /** Wall time in ms since 1970. The user or the network may change it at any moment. */
   nowMs(): number;
   /**
    * Monotonic time in ms. Its origin is arbitrary, so never store it. It does not advance while the
-   * device is suspended, so it understates an interval during which no duty was held.
+   * device is in deep sleep; `elapsedClock` on the service context counts that time too.
    */
   monoMs(): number;
-  after(delayMs: number, run: () => void): Stop;
-  every(periodMs: number, run: () => void): Stop;
+  after(delayMs: number, run: () => void): Dispose;
+  every(periodMs: number, run: () => void): Dispose;
   /** Lets presses, fixes and timers through in the middle of long work. */
-  breathe(): Promise<void>;
+  yieldToEventLoop(): Promise<void>;
 }

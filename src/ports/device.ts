@@ -1,4 +1,4 @@
-import type { Stop } from './stop';
+import type { Dispose } from './dispose';
 
 export interface Battery {
   pct: number;
@@ -7,8 +7,8 @@ export interface Battery {
 
 /** Each watch reports the present value as soon as it is known, then every change. */
 export interface DevicePort {
-  watchForeground(onChange: (foreground: boolean) => void): Stop;
+  watchForeground(onChange: (foreground: boolean) => void): Dispose;
   /** Whether a network is connected. Only a request can tell whether it leads anywhere. */
-  watchNetwork(onChange: (connected: boolean) => void): Stop;
-  watchBattery(onChange: (battery: Battery | null) => void): Stop;
+  watchNetwork(onChange: (connected: boolean) => void): Dispose;
+  watchBattery(onChange: (battery: Battery | null) => void): Dispose;
 }

@@ -6,6 +6,7 @@ import type { DisplayPort } from './display';
 import type { FilesPort } from './files';
 import type { HapticsPort } from './haptics';
 import type { KeepAlivePort } from './keepAlive';
+import type { LoggerPort } from './logger';
 import type { MotionPort } from './motion';
 import type { NotificationsPort } from './notifications';
 import type { PacksPort } from './packs';
@@ -27,6 +28,7 @@ export interface Adapters {
   files: FilesPort;
   haptics: HapticsPort;
   keepAlive: KeepAlivePort;
+  logger: LoggerPort;
   motion: MotionPort;
   notifications: NotificationsPort;
   packs: PacksPort;

@@ -1,4 +1,4 @@
-import type { AlarmCause } from '../domain/anchor/rhythms';
+import type { AlarmCause } from '../domain/anchor/alarmPatterns';
 
 export interface Notification {
   /** Showing or scheduling an id again replaces it. */
@@ -9,6 +9,8 @@ export interface Notification {
   body: string;
   /** The siren of an `alarm`; dragging's if none is given. */
   siren?: AlarmCause;
+  /** Updates the text of a `news` notification with no sound or banner. */
+  isSilent?: boolean;
   /** Adds a MOB button, whose press the entry point hands to the MOB service. */
   withMob?: boolean;
 }

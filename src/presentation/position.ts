@@ -16,8 +16,9 @@ function degreesAndMinutes(
   return `${degrees}° ${minutes}′ ${deg < 0 && steps > 0 ? minus : plus}`;
 }
 
-export const latitudeText = (lat: number | null | undefined) => degreesAndMinutes(lat, 2, 'NS');
+export const formatLatitude = (lat: number | null | undefined) => degreesAndMinutes(lat, 2, 'NS');
 
-export const longitudeText = (lon: number | null | undefined) => degreesAndMinutes(lon, 3, 'EW');
+export const formatLongitude = (lon: number | null | undefined) => degreesAndMinutes(lon, 3, 'EW');
 
-export const positionText = ({ lat, lon }: LatLon) => `${latitudeText(lat)}  ${longitudeText(lon)}`;
+export const formatPosition = ({ lat, lon }: LatLon) =>
+  `${formatLatitude(lat)}  ${formatLongitude(lon)}`;

@@ -7,13 +7,13 @@ export const UNKNOWN = '---';
 type Maybe = number | null | undefined;
 
 /** A value ready to show: its parts for a card, and `text` for a sentence. */
-export interface Shown {
+export interface FormattedValue {
   digits: string;
   unit: string;
   text: string;
 }
 
-export function shown(value: Maybe, decimals: number, unit: string): Shown {
+export function formatValue(value: Maybe, decimals: number, unit: string): FormattedValue {
   if (value == null || !Number.isFinite(value)) return { digits: UNKNOWN, unit, text: UNKNOWN };
   // Parsing it again turns "-0.0" into "0.0".
   const digits = Number(value.toFixed(decimals)).toFixed(decimals);
@@ -22,19 +22,20 @@ export function shown(value: Maybe, decimals: number, unit: string): Shown {
 
 const PER_KNOT: Record<SpeedUnit, number> = { kn: 1, 'km/h': M_PER_NM / 1000, 'm/s': MPS_PER_KN };
 
-export const speedIn = (kn: number, unit: SpeedUnit): number => kn * PER_KNOT[unit];
+export const convertSpeed = (kn: number, unit: SpeedUnit): number => kn * PER_KNOT[unit];
 
-export const showSpeed = (kn: Maybe, unit: SpeedUnit, decimals = 1): Shown =>
-  shown(kn == null ? null : speedIn(kn, unit), decimals, unit);
+export const formatSpeed = (kn: Maybe, unit: SpeedUnit, decimals = 1): FormattedValue =>
+  formatValue(kn == null ? null : convertSpeed(kn, unit), decimals, unit);
 
-export const showMiles = (nm: Maybe): Shown => shown(nm, (nm ?? 0) < 99.995 ? 2 : 1, 'nm');
+export const formatMiles = (nm: Maybe): FormattedValue =>
+  formatValue(nm, (nm ?? 0) < 99.995 ? 2 : 1, 'nm');
 
 /** Metres below one nautical mile, then miles. */
-export const showDistance = (m: Maybe): Shown =>
-  m != null && m >= M_PER_NM ? showMiles(m / M_PER_NM) : shown(m, 0, 'm');
+export const formatDistance = (m: Maybe): FormattedValue =>
+  m != null && m >= M_PER_NM ? formatMiles(m / M_PER_NM) : formatValue(m, 0, 'm');
 
 /** From 000 to 359, with M or T: `045°M`. */
-export function showDirection(deg: Maybe, ref: NorthRef): Shown {
+export function formatDirection(deg: Maybe, ref: NorthRef): FormattedValue {
   const unit = ref === 'true' ? 'T' : 'M';
   if (deg == null) return { digits: UNKNOWN, unit, text: UNKNOWN };
   const digits = `${String(wrap360(Math.round(deg))).padStart(3, '0')}°`;
@@ -42,23 +43,23 @@ export function showDirection(deg: Maybe, ref: NorthRef): Shown {
 }
 
 /** A direction in the wanted reference, or in its own where variation is unknown. */
-export function showDirectionIn(
+export function formatTrueDirection(
   deg: Maybe,
   own: NorthRef,
   wanted: NorthRef,
   variationDeg: number | null,
-): Shown {
-  if (variationDeg === null || own === wanted) return showDirection(deg, own);
+): FormattedValue {
+  if (variationDeg === null || own === wanted) return formatDirection(deg, own);
   const convert = wanted === 'true' ? trueFromMagnetic : magneticFromTrue;
-  return showDirection(deg == null ? null : convert(deg, variationDeg), wanted);
+  return formatDirection(deg == null ? null : convert(deg, variationDeg), wanted);
 }
 
 /** `13.0° E` */
-export const variationText = (deg: Maybe): string =>
+export const formatVariation = (deg: Maybe): string =>
   deg == null ? UNKNOWN : `${Math.abs(deg).toFixed(1)}° ${deg < 0 ? 'W' : 'E'}`;
 
 /** Signed whole degrees, positive to starboard, and the side that is down. */
-export function showHeel(deg: Maybe): {
+export function formatHeel(deg: Maybe): {
   digits: string;
   side: 'port' | 'starboard' | 'level' | null;
 } {

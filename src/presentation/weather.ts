@@ -6,29 +6,35 @@ import type { SpeedUnit } from '../domain/settings';
 import { HOUR_MS } from '../domain/weather/frame';
 import { t } from '../i18n';
 import type { WeatherLayer } from '../store/weatherStore';
-import { shown, showSpeed, type Shown } from './quantities';
-import { durationText } from './time';
+import { formatValue, formatSpeed, type FormattedValue } from './quantities';
+import { formatDuration } from './time';
 
 const UNITS = { waves: 'm', temperature: '°C', pressure: 'hPa' };
 
 /** A value of a layer, which is in knots, metres, °C or hPa. */
-export const showWeather = (
+export const formatWeather = (
   layer: WeatherLayer,
   value: number | null | undefined,
   speedUnit: SpeedUnit,
   decimals: number,
-): Shown =>
-  layer === 'wind' ? showSpeed(value, speedUnit, decimals) : shown(value, decimals, UNITS[layer]);
+): FormattedValue =>
+  layer === 'wind'
+    ? formatSpeed(value, speedUnit, decimals)
+    : formatValue(value, decimals, UNITS[layer]);
 
 /** With a decimal only where it has one: `1012`, `1012.5`. */
-export const showLevel = (layer: WeatherLayer, value: number, speedUnit: SpeedUnit): Shown =>
-  showWeather(layer, value, speedUnit, Math.round(value * 10) % 10 === 0 ? 0 : 1);
+export const formatWeatherLevel = (
+  layer: WeatherLayer,
+  value: number,
+  speedUnit: SpeedUnit,
+): FormattedValue =>
+  formatWeather(layer, value, speedUnit, Math.round(value * 10) % 10 === 0 ? 0 : 1);
 
 /** Below Beaufort force 1 the wind has no direction to speak of. */
 export const CALM_KN = 0.5;
 
 /** `Wind from WSW`, by true north as in any forecast. */
-export function windText(windKn: number, fromTrueDeg: number): string {
+export function formatWind(windKn: number, fromTrueDeg: number): string {
   if (windKn < CALM_KN) return t('weather.point.calm');
   const points = t('weather.compassPoints').split(' ');
   const point =
@@ -37,9 +43,9 @@ export function windText(windKn: number, fromTrueDeg: number): string {
 }
 
 /** Whole hours, since a forecast's minutes do not matter: `5 h`, then `2 d 4 h`. */
-export function forecastAgeText(ageMs: number): string {
+export function formatForecastAge(ageMs: number): string {
   const count = Math.max(0, Math.round(ageMs / HOUR_MS));
-  return count < 48 ? t('weather.hours', { count }) : durationText(ageMs / 1000);
+  return count < 48 ? t('weather.hours', { count }) : formatDuration(ageMs / 1000);
 }
 
 /** The local days between two times, each with the share of the whole that it takes. */

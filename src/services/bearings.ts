@@ -4,14 +4,14 @@ import { trueFromMagnetic } from '../domain/angles';
 import { MAX_BEARINGS, type Bearing } from '../domain/bearing';
 import { recentGlimpses, sightOf, type Glimpse } from '../domain/bearingSight';
 import { t } from '../i18n';
-import type { Stop } from '../ports/stop';
+import type { Dispose } from '../ports/dispose';
 import type { Attitude } from './attitude';
-import type { Core } from './core';
+import type { FeatureContext } from './featureContext';
 
 const SHOW_SIGHT_EVERY_MS = 200;
 
 export function createBearings(
-  { adapters: { clock, haptics }, stores, ticker, notify }: Core,
+  { adapters: { clock, haptics }, stores, ticker, notify }: FeatureContext,
   attitude: Attitude,
 ) {
   const { getState, setState } = stores.bearings;
@@ -60,7 +60,7 @@ export function createBearings(
 
   return {
     /** Runs the compass and keeps the store's `sight` current until released. */
-    aim(): Stop {
+    aim(): Dispose {
       const stops = [
         attitude.hold('smooth'),
         ticker.onTick(showSight),

@@ -2,10 +2,10 @@ import { clampZoom, type Camera, type Viewport } from '../domain/chart/camera';
 import { courseUpDeg, isPan, WHOLE_OCEAN } from '../domain/chart/follow';
 import type { ChartPick } from '../domain/seamarks/pick';
 import { t } from '../i18n';
-import type { Core } from './core';
+import type { FeatureContext } from './featureContext';
 
 /** Where the Chart tab looks, and what the user has picked on it. */
-export function createChart({ stores, follow, notify }: Core) {
+export function createChart({ stores, subscribeToSelector, notify }: FeatureContext) {
   const { getState, setState } = stores.chart;
 
   function steer(): void {
@@ -58,7 +58,7 @@ export function createChart({ stores, follow, notify }: Core) {
 
     start(): void {
       // A chart that has been panned away lies still to be read.
-      follow(
+      subscribeToSelector(
         stores.position,
         ({ fix, live }) => live && fix,
         () => getState().pannedTo ?? steer(),

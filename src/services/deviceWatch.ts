@@ -1,8 +1,8 @@
-import type { Base } from './base';
+import type { ServiceContext } from './serviceContext';
 
 /** Keeps the device store current. */
-export function watchDevice({ adapters: { device }, stores, onStop }: Base): void {
-  onStop(device.watchForeground((foreground) => stores.device.setState({ foreground })));
-  onStop(device.watchNetwork((connected) => stores.device.setState({ connected })));
-  onStop(device.watchBattery((battery) => stores.device.setState({ battery })));
+export function watchDevice({ adapters: { device }, stores, addCleanup }: ServiceContext): void {
+  addCleanup(device.watchForeground((foreground) => stores.device.setState({ foreground })));
+  addCleanup(device.watchNetwork((connected) => stores.device.setState({ connected })));
+  addCleanup(device.watchBattery((battery) => stores.device.setState({ battery })));
 }

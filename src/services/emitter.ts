@@ -1,10 +1,10 @@
-import type { Stop } from '../ports/stop';
+import type { Dispose } from '../ports/dispose';
 
-/** Like any event emitter, except that one listener's failure never keeps an event from the rest. */
-export function createEmitter<Event = void>() {
+/** An event emitter that passes a listener's exception to `onError` and calls the other listeners. */
+export function createEmitter<Event = void>(onError: (error: unknown) => void) {
   const listeners = new Set<(event: Event) => void>();
   return {
-    on(listener: (event: Event) => void): Stop {
+    on(listener: (event: Event) => void): Dispose {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
@@ -13,7 +13,7 @@ export function createEmitter<Event = void>() {
         try {
           listener(event);
         } catch (error) {
-          console.error(error);
+          onError(error);
         }
       }
     },

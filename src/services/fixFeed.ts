@@ -3,25 +3,27 @@ import { createFixAge } from '../domain/fix/fixAge';
 import { createGroundVector } from '../domain/fix/groundVector';
 import { createJumpFilter } from '../domain/fix/jumpFilter';
 import { createTimeOrder } from '../domain/fix/timeOrder';
-import type { Stop } from '../ports/stop';
-import type { Base } from './base';
+import type { Dispose } from '../ports/dispose';
+import type { ServiceContext } from './serviceContext';
 import { createEmitter } from './emitter';
 import type { Ticker } from './ticker';
 
 const NOTE_POSITION_EVERY_MS = 60_000;
 
 /** The one stream of fixes that every feature reads. */
-export function createFixFeed(base: Base, ticker: Ticker) {
-  const { adapters, stores, follow, onStop, isStopped } = base;
+export function createFixFeed(context: ServiceContext, ticker: Ticker) {
+  const { adapters, stores, logger, subscribeToSelector, addCleanup, isStopped } = context;
   const { clock } = adapters;
-  const unfiltered = createEmitter<FeedFix>();
-  const filtered = createEmitter<FeedFix>();
+  const unfiltered = createEmitter<FeedFix>(
+    logger.createErrorHandler('position', 'handle unfiltered fix'),
+  );
+  const filtered = createEmitter<FeedFix>(logger.createErrorHandler('position', 'handle fix'));
   const putInOrder = createTimeOrder();
   const dropJumps = createJumpFilter();
   const withGroundVector = createGroundVector();
   let ageOf = createFixAge();
-  let stopWatching: Stop | null = null;
-  let cancelStale: Stop = () => {};
+  let stopWatching: Dispose | null = null;
+  let cancelStale: Dispose = () => {};
 
   function show(fix: FeedFix): void {
     const ageMs = clock.monoMs() - fix.monoMs;
@@ -89,10 +91,10 @@ export function createFixFeed(base: Base, ticker: Ticker) {
     onFix: filtered.on,
 
     start(): void {
-      follow(stores.device, (device) => device.foreground, watchIfAble);
-      follow(stores.permissions, (grants) => grants.location, watchIfAble);
-      onStop(ticker.onTick(expireStaleFix));
-      onStop(() => {
+      subscribeToSelector(stores.device, (device) => device.foreground, watchIfAble);
+      subscribeToSelector(stores.permissions, (grants) => grants.location, watchIfAble);
+      addCleanup(ticker.onTick(expireStaleFix));
+      addCleanup(() => {
         stopWatching?.();
         cancelStale();
       });

@@ -3,16 +3,16 @@ import { v4 as uuid } from 'uuid';
 import type { FeedFix } from '../domain/fix/fix';
 import { isActive, markMob, refineMob, type MobEvent, type Sighting } from '../domain/mob';
 import { lacksLocation } from '../store/permissionsStore';
-import type { Core } from './core';
+import type { FeatureContext } from './featureContext';
 
 export function createMob({
   adapters: { clock, haptics },
   stores,
   feed,
-  duties,
-  follow,
-  onStop,
-}: Core) {
+  backgroundTasks,
+  subscribeToSelector,
+  addCleanup,
+}: FeatureContext) {
   const { getState, setState } = stores.mob;
 
   function getLastPosition(): Sighting | null {
@@ -71,16 +71,16 @@ export function createMob({
 
     start(): void {
       if (getState().events.some(isActive)) setState({ showing: 'screen' });
-      follow(
+      subscribeToSelector(
         stores.mob,
         ({ events }) => events.some(isActive),
-        (active) => duties.set('mob', active),
+        (active) => backgroundTasks.setActive('mob', active),
       );
-      follow(stores.permissions, lacksLocation, (isLocationMissing) => {
+      subscribeToSelector(stores.permissions, lacksLocation, (isLocationMissing) => {
         if (!isLocationMissing && getState().showing === 'refusal')
           setState({ showing: 'nothing' });
       });
-      onStop(feed.onFix(refineWith));
+      addCleanup(feed.onFix(refineWith));
     },
   };
 }

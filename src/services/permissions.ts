@@ -1,7 +1,11 @@
 import { PERMISSION_KINDS, type Grant, type PermissionKind } from '../ports/permissions';
-import type { Base } from './base';
+import type { ServiceContext } from './serviceContext';
 
-export function createPermissions({ adapters: { permissions }, stores, follow }: Base) {
+export function createPermissions({
+  adapters: { permissions },
+  stores,
+  subscribeToSelector,
+}: ServiceContext) {
   async function check(kind: PermissionKind): Promise<void> {
     // A failed check keeps the last known grant: a false 'denied' would stop background GPS.
     const getLastGrant = (): Grant => stores.permissions.getState()[kind] ?? 'denied';
@@ -33,12 +37,12 @@ export function createPermissions({ adapters: { permissions }, stores, follow }:
 
     start(): void {
       // The user changes these outside the app, and the first sign may be that fixes stop.
-      follow(
+      subscribeToSelector(
         stores.device,
         (device) => device.foreground,
         () => void refresh(),
       );
-      follow(
+      subscribeToSelector(
         stores.position,
         (position) => position.live,
         () => void refresh(),

@@ -3,12 +3,12 @@ import * as z from 'zod/mini';
 
 import {
   boatReportSchema,
-  receiptSchema,
-  refusalSchema,
+  publishResponseSchema,
+  relayErrorSchema,
   RELAY_PERIOD_MS,
-  ticketSchema,
+  pairingCredentialsSchema,
 } from '../domain/relay/wire';
-import type { RelayAnswer, RelayPort } from '../ports/relay';
+import type { RelayResponse, RelayPort } from '../ports/relay';
 import { HTTP_TIMEOUT_MS, request } from './http';
 
 const about = (code: string, credential: string | undefined): AxiosRequestConfig => ({
@@ -21,19 +21,19 @@ export function createRelayClient(baseURL: string): RelayPort {
     config: AxiosRequestConfig,
     success: number,
     schema: z.ZodMiniType<Value>,
-  ): Promise<RelayAnswer<Value>> {
+  ): Promise<RelayResponse<Value>> {
     const response = await request({ baseURL, ...config });
     const parsed = response?.status === success ? schema.safeParse(response.data) : null;
     if (parsed?.success) return { ok: true, value: parsed.data };
     // A refusal is read from the body, so that a proxy's 410 can never end a watch.
-    const refusal = refusalSchema.safeParse(response?.data).data;
+    const refusal = relayErrorSchema.safeParse(response?.data).data;
     return { ok: false, failure: refusal?.error ?? 'unreachable' };
   }
 
   return {
-    open: () => call({ method: 'POST', url: '/pair' }, 201, ticketSchema),
+    open: () => call({ method: 'POST', url: '/pair' }, 201, pairingCredentialsSchema),
     send: ({ code, secret }, data) =>
-      call({ ...about(code, secret), method: 'PUT', data }, 200, receiptSchema),
+      call({ ...about(code, secret), method: 'PUT', data }, 200, publishResponseSchema),
     read(code, { after, watchToken } = {}) {
       const timeout = HTTP_TIMEOUT_MS + (after === undefined ? 0 : RELAY_PERIOD_MS);
       const config = { ...about(code, watchToken), params: { after }, timeout };

@@ -1,7 +1,7 @@
 import { settingsSchema, type Settings } from '../domain/settings';
-import type { Base } from './base';
+import type { ServiceContext } from './serviceContext';
 
-export function createSettings({ adapters, stores, follow }: Base) {
+export function createSettings({ adapters, stores, subscribeToSelector }: ServiceContext) {
   return {
     /** Throws on a value that could not be read back, and changes nothing then. */
     change(changes: Partial<Settings>): void {
@@ -9,7 +9,11 @@ export function createSettings({ adapters, stores, follow }: Base) {
     },
 
     start(): void {
-      follow(stores.settings, (settings) => settings.brightness, adapters.display.setBrightness);
+      subscribeToSelector(
+        stores.settings,
+        (settings) => settings.brightness,
+        adapters.display.setBrightness,
+      );
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Base } from './base';
+import type { ServiceContext } from './serviceContext';
 import { createEmitter } from './emitter';
 
 const SECOND_MS = 1000;
@@ -8,8 +8,15 @@ const SECOND_MS = 1000;
  * coming to the foreground, since timers may have been frozen. Listeners compare deadlines with the
  * clock; they never count beats.
  */
-export function createTicker({ adapters: { clock }, stores, follow, onStop, isStopped }: Base) {
-  const ticks = createEmitter();
+export function createTicker({
+  adapters: { clock },
+  stores,
+  logger,
+  subscribeToSelector,
+  addCleanup,
+  isStopped,
+}: ServiceContext) {
+  const ticks = createEmitter(logger.createErrorHandler('timer', 'handle tick'));
   let cancel = () => {};
 
   function tick(): void {
@@ -28,8 +35,8 @@ export function createTicker({ adapters: { clock }, stores, follow, onStop, isSt
     tick,
     onTick: ticks.on,
     start(): void {
-      follow(stores.device, (device) => device.foreground, beat);
-      onStop(() => cancel());
+      subscribeToSelector(stores.device, (device) => device.foreground, beat);
+      addCleanup(() => cancel());
     },
   };
 }

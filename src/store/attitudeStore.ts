@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { mountSchema } from '../domain/attitude/frame';
 import type { EarthField } from '../domain/variation';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** How the phone sat in the boat at "Set level". */
@@ -38,8 +38,8 @@ export const NOTHING_SENSED: SensedState = {
   offMount: false,
 };
 
-export const createAttitudeStore = (records: Records) =>
-  records.keep(
+export const createAttitudeStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<AttitudeState>(() => ({
       ...NOTHING_SENSED,
       variationDeg: null,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { bearingSchema } from '../domain/bearing';
 import type { Sight } from '../domain/bearingSight';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** Newest first. */
@@ -15,8 +15,8 @@ interface BearingsState extends z.infer<typeof schema> {
   sight: Sight | null;
 }
 
-export const createBearingsStore = (records: Records) =>
-  records.keep(
+export const createBearingsStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<BearingsState>(() => ({ taken: [], sight: null })),
     { key: 'bearings', version: 1, schema },
   );

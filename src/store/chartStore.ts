@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { ORIENTATIONS, type Outlook } from '../domain/chart/follow';
 import type { ChartPick } from '../domain/seamarks/pick';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 /** About a mile across a phone, where marks show their names and lights. */
 const PILOTAGE_ZOOM = 13;
@@ -21,8 +21,8 @@ interface ChartState extends Outlook {
   pick: ChartPick | null;
 }
 
-export const createChartStore = (records: Records) =>
-  records.keep(
+export const createChartStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<ChartState>(() => ({
       orientation: 'northUp',
       zoom: PILOTAGE_ZOOM,

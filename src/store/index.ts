@@ -5,38 +5,42 @@ import { createBearingsStore } from './bearingsStore';
 import { createChartCacheStore } from './chartCacheStore';
 import { createChartStore } from './chartStore';
 import { createDeviceStore } from './deviceStore';
-import { createDutiesStore } from './dutiesStore';
+import { createBackgroundTasksStore } from './backgroundTasksStore';
 import { createMobStore } from './mobStore';
 import { createNoticeStore } from './noticeStore';
 import { createPairingStore } from './pairingStore';
 import { createPermissionsStore } from './permissionsStore';
 import { createPositionStore } from './positionStore';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
+import { createReadinessStore } from './readinessStore';
 import { createSettingsStore } from './settingsStore';
+import { createStorageStore } from './storageStore';
 import { createTimeStore } from './timeStore';
 import { createTracksStore } from './tracksStore';
 import { createWatcherStore } from './watcherStore';
 import { createWeatherStore } from './weatherStore';
 
-export const createStores = (records: Records) => ({
-  alarm: createAlarmStore(records),
-  anchor: createAnchorStore(records),
-  attitude: createAttitudeStore(records),
-  bearings: createBearingsStore(records),
-  chart: createChartStore(records),
+export const createStores = (persistence: Persistence) => ({
+  alarm: createAlarmStore(),
+  anchor: createAnchorStore(persistence),
+  attitude: createAttitudeStore(persistence),
+  bearings: createBearingsStore(persistence),
+  chart: createChartStore(persistence),
   chartCache: createChartCacheStore(),
   device: createDeviceStore(),
-  duties: createDutiesStore(),
-  mob: createMobStore(records),
+  backgroundTasks: createBackgroundTasksStore(),
+  mob: createMobStore(persistence),
   notice: createNoticeStore(),
-  pairing: createPairingStore(records),
+  pairing: createPairingStore(persistence),
   permissions: createPermissionsStore(),
-  position: createPositionStore(records),
-  settings: createSettingsStore(records),
+  position: createPositionStore(persistence),
+  readiness: createReadinessStore(),
+  settings: createSettingsStore(persistence),
+  storage: createStorageStore(),
   time: createTimeStore(),
-  tracks: createTracksStore(records),
-  watcher: createWatcherStore(records),
-  weather: createWeatherStore(records),
+  tracks: createTracksStore(persistence),
+  watcher: createWatcherStore(persistence),
+  weather: createWeatherStore(persistence),
 });
 
 export type Stores = ReturnType<typeof createStores>;

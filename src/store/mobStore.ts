@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import { isActive, mobEventSchema, type MobEvent } from '../domain/mob';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** The points of the latest emergency, oldest first, cancelled ones included. */
@@ -17,8 +17,8 @@ interface MobState extends z.infer<typeof schema> {
   showing: 'nothing' | 'screen' | 'refusal';
 }
 
-export const createMobStore = (records: Records) =>
-  records.keep(
+export const createMobStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<MobState>(() => ({
       events: [],
       offered: null,

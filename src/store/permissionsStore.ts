@@ -10,3 +10,7 @@ export const createPermissionsStore = () => createStore<Grants>(() => ({}));
 /** No fix can come: location is refused, still to be allowed, or switched off on the phone. */
 export const lacksLocation = ({ location, locationServices }: Grants): boolean =>
   location === 'denied' || location === 'unasked' || locationServices === 'denied';
+
+/** False until `kind` has been checked. */
+export const lacksPermission = (grants: Grants, kind: PermissionKind): boolean =>
+  (grants[kind] ?? 'granted') !== 'granted';

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { FeedFix } from '../domain/fix/fix';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** Where the phone last was, noted once a minute and kept over a restart. */
@@ -18,8 +18,8 @@ export interface PositionState extends z.infer<typeof schema> {
   live: boolean;
 }
 
-export const createPositionStore = (records: Records) =>
-  records.keep(
+export const createPositionStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<PositionState>(() => ({
       fix: null,
       fixWallMs: null,

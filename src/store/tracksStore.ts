@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { TrackLine } from '../domain/track/line';
 import { averageKn } from '../domain/track/totals';
 import { trackSchema, type Track } from '../domain/track/track';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** Newest first. A recording's figures are brought up to date here only when it stops. */
@@ -24,8 +24,8 @@ export interface TracksState extends z.infer<typeof schema> {
   exporting: { id: string; share: number } | null;
 }
 
-export const createTracksStore = (records: Records) =>
-  records.keep(
+export const createTracksStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<TracksState>(() => ({
       tracks: [],
       recording: null,

@@ -2,37 +2,62 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { TrailPoint } from '../domain/anchor/trail';
-import { lookoutSchema, type Lookout } from '../domain/relay/lookout';
-import type { Records } from './records';
+import {
+  LINK_TIMEOUT_MS,
+  remoteWatchSchema,
+  type RemoteWatchState,
+} from '../domain/relay/remoteWatch';
+import type { Persistence } from './persistence';
 
 const schema = z.object({
   /** Null unless this phone is watching a boat. */
   link: z.nullable(z.object({ code: z.string(), watchToken: z.string() })),
-  /** The lookout, with its deadlines in wall time. Only a restart reads it. */
-  checkpoint: z.nullable(lookoutSchema),
-  /** When to say that the boat is still not armed, in wall time. */
+  /** `remoteWatch` with its times in wall time. Only a restart reads it. */
+  checkpoint: z.nullable(remoteWatchSchema),
+  /** When to warn that the boat is still not armed, in wall time. */
   remindAtMs: z.nullable(z.number()),
-  /** When the boat ended the last watch, until the user has taken note. */
+  /** When the boat ended the last watch, until the user dismisses that message. */
   endedAt: z.nullable(z.iso.datetime()),
 });
 
+const version1Schema = z.looseObject({
+  checkpoint: z.nullable(z.looseObject({ linkDueMs: z.number(), ringing: z.nullable(z.string()) })),
+});
+
+/** Version 1 held either the boat's alarm or "link-lost" in `ringing`, and had no `messageAtMs`. */
+function migrateFromVersion1(data: unknown): unknown {
+  const record = version1Schema.parse(data);
+  if (!record.checkpoint) return record;
+  const { linkDueMs, ringing } = record.checkpoint;
+  const isLinkAlarmRinging = ringing === 'link-lost';
+  return {
+    ...record,
+    checkpoint: {
+      ...record.checkpoint,
+      messageAtMs: linkDueMs - LINK_TIMEOUT_MS,
+      ringing: isLinkAlarmRinging ? null : ringing,
+      isLinkAlarmRinging,
+    },
+  };
+}
+
 export interface WatcherState extends z.infer<typeof schema> {
-  lookout: Lookout | null;
+  remoteWatch: RemoteWatchState | null;
   trail: TrailPoint[];
-  /** Without location this phone would stop listening with its screen off. */
+  /** Without location this phone would stop polling with its screen off. */
   needsScreenOn: boolean;
 }
 
-export const createWatcherStore = (records: Records) =>
-  records.keep(
+export const createWatcherStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<WatcherState>(() => ({
       link: null,
       checkpoint: null,
       remindAtMs: null,
       endedAt: null,
-      lookout: null,
+      remoteWatch: null,
       trail: [],
       needsScreenOn: false,
     })),
-    { key: 'watcher', version: 1, schema },
+    { key: 'watcher', version: 2, schema, migrations: { 1: migrateFromVersion1 } },
   );

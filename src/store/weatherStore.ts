@@ -5,7 +5,7 @@ import type { LatLon } from '../domain/geodesy';
 import type { Canvas } from '../domain/weather/canvas';
 import type { AreaForecast } from '../domain/weather/forecast';
 import type { WeatherRefusal } from '../ports/weather';
-import type { Records } from './records';
+import type { Persistence } from './persistence';
 
 export const WEATHER_CHOICES = ['off', 'wind', 'waves', 'temperature', 'pressure'] as const;
 
@@ -40,8 +40,8 @@ export interface WeatherState extends z.infer<typeof schema> {
   acceptsExpired: boolean;
 }
 
-export const createWeatherStore = (records: Records) =>
-  records.keep(
+export const createWeatherStore = (persistence: Persistence) =>
+  persistence.persistStore(
     createStore<WeatherState>(() => ({
       layer: 'off',
       pickerOpen: false,

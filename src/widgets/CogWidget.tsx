@@ -5,7 +5,7 @@ import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
-import { showDirectionIn } from '../presentation/quantities';
+import { formatTrueDirection } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
 import { TallTilesContext } from './tallTiles';
 
@@ -30,7 +30,7 @@ function OtherNorth() {
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
   const digits = useAppStore(
     'position',
-    ({ fix }) => showDirectionIn(fix?.cogDeg, 'true', ref, variationDeg).text,
+    ({ fix }) => formatTrueDirection(fix?.cogDeg, 'true', ref, variationDeg).text,
   );
   return <LesserReading label="" digits={digits} />;
 }

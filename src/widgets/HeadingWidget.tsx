@@ -5,7 +5,7 @@ import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
-import { variationText } from '../presentation/quantities';
+import { formatVariation } from '../presentation/quantities';
 import { TallTilesContext } from './tallTiles';
 
 function Heading() {
@@ -29,7 +29,7 @@ function Variation() {
   return (
     <LesserReading
       label={t('instruments.heading.variation')}
-      digits={variationText(variationDeg)}
+      digits={formatVariation(variationDeg)}
     />
   );
 }

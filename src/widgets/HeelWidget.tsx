@@ -4,13 +4,13 @@ import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
-import { showHeel, UNKNOWN } from '../presentation/quantities';
+import { formatHeel, UNKNOWN } from '../presentation/quantities';
 import { TallTilesContext } from './tallTiles';
 
 const COLORS = { port: 'danger', starboard: 'good', level: 'text' } as const;
 
 function Heel({ testID }: { testID: string }) {
-  const { digits, side } = showHeel(useAppStore('attitude', (attitude) => attitude.heelDeg));
+  const { digits, side } = formatHeel(useAppStore('attitude', (attitude) => attitude.heelDeg));
   return (
     <Reading
       label={t(`instruments.heel.${side ?? 'title'}`)}
@@ -23,7 +23,7 @@ function Heel({ testID }: { testID: string }) {
 }
 
 function Side() {
-  const side = useAppStore('attitude', ({ heelDeg }) => showHeel(heelDeg).side);
+  const side = useAppStore('attitude', ({ heelDeg }) => formatHeel(heelDeg).side);
   return <LesserReading label="" digits={side ? t(`instruments.heel.toward.${side}`) : UNKNOWN} />;
 }
 

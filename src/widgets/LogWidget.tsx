@@ -2,11 +2,11 @@ import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
-import { showMiles } from '../presentation/quantities';
+import { formatMiles } from '../presentation/quantities';
 import { loggedNm, logsLastTrack } from '../store/tracksStore';
 
 export function LogWidget() {
-  const { digits, unit } = showMiles(useAppStore('tracks', loggedNm));
+  const { digits, unit } = formatMiles(useAppStore('tracks', loggedNm));
   const past = useAppStore('tracks', logsLastTrack);
   return (
     <InstrumentCard title={t('instruments.log.title')} icon="counter" testID="tile-log">

@@ -4,11 +4,11 @@ import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
-import { latitudeText, longitudeText } from '../presentation/position';
+import { formatLatitude, formatLongitude } from '../presentation/position';
 import { makeStyles, space, useFrame } from '../theme';
 import { useFixStatus } from './useFixStatus';
 
-const TEXT = { lat: latitudeText, lon: longitudeText };
+const TEXT = { lat: formatLatitude, lon: formatLongitude };
 
 function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
   const digits = useAppStore('position', ({ fix }) => TEXT[axis](fix?.[axis]));

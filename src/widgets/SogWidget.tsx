@@ -5,7 +5,7 @@ import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
-import { showSpeed } from '../presentation/quantities';
+import { formatSpeed } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
 import { TallTilesContext } from './tallTiles';
 
@@ -27,7 +27,7 @@ function Sog() {
 
 function OtherUnit() {
   const unit = useUnits().speedUnit === 'kn' ? 'km/h' : 'kn';
-  const digits = useAppStore('position', ({ fix }) => showSpeed(fix?.sogKn, unit).text);
+  const digits = useAppStore('position', ({ fix }) => formatSpeed(fix?.sogKn, unit).text);
   return <LesserReading label="" digits={digits} />;
 }
 

@@ -2,10 +2,10 @@ import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
-import { clockText, utcClockText } from '../presentation/time';
+import { formatClock, formatUtcClock } from '../presentation/time';
 
 function Local() {
-  const digits = useAppStore('time', ({ nowMs }) => clockText(nowMs));
+  const digits = useAppStore('time', ({ nowMs }) => formatClock(nowMs));
   return (
     <Reading
       inline
@@ -18,7 +18,7 @@ function Local() {
 }
 
 function Utc() {
-  const digits = useAppStore('time', ({ nowMs }) => utcClockText(nowMs));
+  const digits = useAppStore('time', ({ nowMs }) => formatUtcClock(nowMs));
   return <LesserReading label={t('instruments.time.utc')} digits={digits} testID="utc" />;
 }
 

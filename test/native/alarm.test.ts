@@ -97,16 +97,16 @@ test('vibration repeats the rhythm in the form that the platform reads, and is r
 });
 
 test('volume is the media volume, and iOS keeps its volume display', async () => {
-  await alarm.setVolume(1);
+  await alarm.setVolume('media', 1);
   expect(VolumeManager.setVolume).toHaveBeenCalledWith(1, { type: 'music', showUI: !onAndroid });
-  expect(await alarm.getVolume()).toBe(1);
+  expect(await alarm.getVolume('media')).toBe(1);
 });
 
 test('only Android restricts, and each restriction has its own page', async () => {
-  expect(await alarm.restrictions()).toEqual([]);
+  expect(await alarm.getRestrictions()).toEqual([]);
   tray.settings.android.alarm = 0;
   tray.batteryOptimised = true;
-  const inForce = await alarm.restrictions();
+  const inForce = await alarm.getRestrictions();
   expect(inForce).toEqual(onAndroid ? ['exactAlarms', 'batteryOptimisation'] : []);
 
   for (const restriction of inForce) await alarm.openSettings(restriction);

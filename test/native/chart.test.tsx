@@ -11,7 +11,7 @@ import { useMobOverlay } from '../../src/components/organisms/chart/overlays/use
 import { pointFeature } from '../../src/domain/chart/features';
 import { AppContext } from '../../src/hooks/useApp';
 import { createNativeChart } from '../../src/native/chart';
-import { BAY, settle, startRig } from '../support/rig';
+import { BAY, settle, startHarness } from '../support/harness';
 
 const { RNMBXModule } = NativeModules;
 // Both phones have this event, but the library's modules for Jest leave it out.
@@ -41,9 +41,9 @@ const source = (id) =>
   screen.UNSAFE_getAllByType(mapbox.ShapeSource).find((it) => it.props.id === id);
 
 async function openChart(account = ACCOUNT, props = {}) {
-  const rig = await startRig({ adapters: () => ({ chart: createNativeChart(account) }) });
-  await rig.sail(3);
-  const wrapper = ({ children }) => <AppContext value={rig.app}>{children}</AppContext>;
+  const harness = await startHarness({ adapters: () => ({ chart: createNativeChart(account) }) });
+  await harness.sail(3);
+  const wrapper = ({ children }) => <AppContext value={harness.app}>{children}</AppContext>;
   render(<Chart {...props} />, { wrapper });
   fireEvent(screen.root, 'layout', LAYOUT);
   await act(settle);
@@ -52,7 +52,7 @@ async function openChart(account = ACCOUNT, props = {}) {
     act(() => mapView().props.onCameraChanged(cameraAt([0, 0], 0)));
     await act(async () => mapView().props.onDidFinishLoadingStyle());
   }
-  return rig;
+  return harness;
 }
 
 test('without a token Mapbox is never touched, and the boat is still plotted', async () => {
@@ -111,14 +111,14 @@ test('the map is flat, credited and capturable, and reads only from Mapbox', asy
 });
 
 test('a boat update sends the boat’s shape and nothing else', async () => {
-  const rig = await openChart();
+  const harness = await openChart();
   const { MapView, Images, ShapeSource, FillLayer, LineLayer, CircleLayer, SymbolLayer } = mapbox;
   const sent = () =>
     [Images, ShapeSource, FillLayer, LineLayer, CircleLayer, SymbolLayer]
       .flatMap((type) => screen.UNSAFE_getAllByType(type))
       .map(({ children: [nativeView] }) => nativeView.props);
   const [before, { styleJSON }] = [sent(), mapView().props];
-  await act(() => rig.sail(1));
+  await act(() => harness.sail(1));
   expect(
     sent()
       .filter((props) => !before.includes(props))
@@ -126,8 +126,8 @@ test('a boat update sends the boat’s shape and nothing else', async () => {
   ).toEqual(['overlay-boat']);
   expect(screen.UNSAFE_getByType(MapView).props.styleJSON).toBe(styleJSON);
   expect(source('overlay-boat').props.shape.features.at(-1).geometry.coordinates).toEqual([
-    rig.at.lon,
-    rig.at.lat,
+    harness.at.lon,
+    harness.at.lat,
   ]);
   expect(source('overlay-boat').findAllByType(SymbolLayer)[0].props).toMatchObject({
     sourceID: 'overlay-boat',
@@ -138,8 +138,8 @@ test('a boat update sends the boat’s shape and nothing else', async () => {
 
 test('a chart that follows the boat and never idles still has its views saved', async () => {
   const onView = jest.fn();
-  const rig = await openChart(ACCOUNT, { onView });
-  const noteView = jest.spyOn(rig.services.chartCache, 'noteView');
+  const harness = await openChart(ACCOUNT, { onView });
+  const noteView = jest.spyOn(harness.services.chartCache, 'noteView');
   expect(onView.mock.calls).toMatchObject([[CAMERA, false]]);
   act(() => mapView().props.onCameraChanged(cameraAt([-179.99, -16.8], 12)));
   await waitFor(() => expect(noteView).toHaveBeenCalled());

@@ -50,7 +50,7 @@ test('NetInfo calls no outside address, and an unknown state is not offline', ()
 
 test('long work in the background does not wait for a timer', async () => {
   AppState.currentState = 'background';
-  await expect(createNativeClock().breathe()).resolves.toBeUndefined();
+  await expect(createNativeClock().yieldToEventLoop()).resolves.toBeUndefined();
 });
 
 test('the dimmer hands the brightness back', async () => {

@@ -5,7 +5,7 @@ import { createManualClock } from '../../dev/headless/clock';
 import { playLog } from '../../dev/logs/playLog';
 import { readLog } from '../../dev/logs/readLog';
 import { distanceM } from '../../src/domain/geodesy';
-import { startRig } from '../support/rig';
+import { startHarness } from '../support/harness';
 import { referencePath } from './data';
 
 const STILL = [
@@ -20,18 +20,18 @@ const rowsOf = (name) => readLog(readFileSync(referencePath('logs', `${name}.csv
 
 /** Every alarm that a log raises on a 40 m circle, each acknowledged within a second. */
 async function alarmsOf(rows, anchor, anchorConfirmS = 0) {
-  const rig = await startRig({ clock: createManualClock(rows[0].timeMs) });
-  const { clock, services } = rig;
+  const harness = await startHarness({ clock: createManualClock(rows[0].timeMs) });
+  const { clock, services } = harness;
   const alarms = [];
   services.settings.change({ anchorConfirmS });
   services.anchor.placeAnchor(anchor);
   services.anchor.arm();
-  playLog(rows, clock, (row) => rig.handset.gps.emit([row]));
+  playLog(rows, clock, (row) => harness.fakeDevice.gps.emit([row]));
 
   while (clock.nowMs() < rows.at(-1).timeMs) {
     clock.advance(1000);
-    const [ringing] = rig.state('alarm').ringing;
-    if (ringing) alarms.push({ cause: ringing.cause, timeMs: clock.nowMs() });
+    const [alert] = harness.state('alarm').activeAlerts;
+    if (alert) alarms.push({ cause: alert.kind, timeMs: clock.nowMs() });
     services.alarm.acknowledge();
   }
   return alarms;

@@ -11,7 +11,7 @@ import { buildRelay, spawnRelay } from '../../dev/relay/relayProcess';
 import { createPhone, setWatch } from '../../dev/soak/phone';
 import { destination } from '../../src/domain/geodesy';
 import { createRelayClient } from '../../src/services/relayClient';
-import { BAY } from '../support/rig';
+import { BAY } from '../support/harness';
 
 const BOATS = 24;
 
@@ -75,7 +75,7 @@ async function until(isSo, distM = 0) {
 async function expectWordGetsThrough(radiusM) {
   for (const { boat } of fleet) boat.app().services.anchor.setRadius(radiusM);
   await until(
-    ({ watcher }) => watcher.app().stores.watcher.getState().lookout.message.radius === radiusM,
+    ({ watcher }) => watcher.app().stores.watcher.getState().remoteWatch.message.radius === radiusM,
   );
   expect(fleet.filter(({ watcher }) => watcher.sound())).toHaveLength(0);
 }

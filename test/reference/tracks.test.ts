@@ -78,17 +78,17 @@ describe.each([
 });
 
 test('an export across 180°, with a gap, a MOB point and an awkward name, is valid', async () => {
-  const rig = await startRecording();
-  rig.at = { lat: -16.8, lon: 179.998 };
-  rig.services.tracks.rename(rig.track().id, 'Fjörd <&> "⛵" ../x');
-  await rig.sail(120);
-  rig.services.mob.press();
-  rig.services.mob.hide();
-  await rig.wait(90);
-  await rig.sail(30);
-  const { points } = await rig.stop();
+  const harness = await startRecording();
+  harness.at = { lat: -16.8, lon: 179.998 };
+  harness.services.tracks.rename(harness.track().id, 'Fjörd <&> "⛵" ../x');
+  await harness.sail(120);
+  harness.services.mob.press();
+  harness.services.mob.hide();
+  await harness.wait(90);
+  await harness.sail(30);
+  const { points } = await harness.stop();
 
-  const readBack = throughOutsideTools(await rig.exportGpx());
+  const readBack = throughOutsideTools(await harness.exportGpx());
   expect(readBack.match(/<trkpt/g)).toHaveLength(points);
   expect(readBack.match(/<trkseg/g)).toHaveLength(2);
   expect(readBack).toMatch(/<wpt lat="-16\.8\d*" lon="-179\.99[^]*<name>MOB 1</);
@@ -103,8 +103,8 @@ test.each([
   ['right-to-left text', '\u200fرحلة ٣ שייט', '\u200fرحلة ٣ שייט'],
   ['XML markup', ']]> <!-- &amp;', ']]&gt; &lt;!-- &amp;amp;'],
 ])('a name with %s gives a valid export', async (_, name, expectedXml) => {
-  const rig = await startRecording();
-  rig.services.tracks.rename(rig.track().id, name);
-  await rig.sail(11);
-  expect(throughOutsideTools(await rig.exportGpx())).toContain(`<name>${expectedXml}</name>`);
+  const harness = await startRecording();
+  harness.services.tracks.rename(harness.track().id, name);
+  await harness.sail(11);
+  expect(throughOutsideTools(await harness.exportGpx())).toContain(`<name>${expectedXml}</name>`);
 });

@@ -9,7 +9,7 @@ import { HOUR_MS } from '../../src/domain/weather/frame';
 import { AppContext } from '../../src/hooks/useApp';
 import { detailLines } from '../../src/screens/chart/markWords';
 import { WeatherPanel } from '../../src/screens/chart/weather/WeatherPanel';
-import { BAY, settle, startRig } from '../support/rig';
+import { BAY, settle, startHarness } from '../support/harness';
 
 /** Returns a forecast whose values are all missing from `endMs` onward. */
 function createTruncatedForecast(endMs) {
@@ -25,23 +25,23 @@ function createTruncatedForecast(endMs) {
 }
 
 test('the time controls stay available when the chosen hour has no coverage', async () => {
-  const rig = await startRig();
-  const { weather } = rig.services;
-  const endMs = rig.clock.nowMs() + 24 * HOUR_MS;
-  rig.adapters.weather.grid = (area, fromMs) =>
-    gridAnswer(createTruncatedForecast(endMs), area, fromMs, rig.clock.breathe);
+  const harness = await startHarness();
+  const { weather } = harness.services;
+  const endMs = harness.clock.nowMs() + 24 * HOUR_MS;
+  harness.adapters.weather.grid = (area, fromMs) =>
+    gridAnswer(createTruncatedForecast(endMs), area, fromMs, harness.clock.yieldToEventLoop);
   weather.chooseLayer('wind');
   weather.keepCurrent();
   weather.look(viewportOf({ center: BAY, zoom: 12, bearingDeg: 0 }, { width: 390, height: 700 }));
   await settle();
-  await rig.wait(1);
+  await harness.wait(1);
   render(
-    <AppContext value={rig.app}>
+    <AppContext value={harness.app}>
       <WeatherPanel />
     </AppContext>,
   );
 
-  act(() => rig.app.stores.weather.setState({ chosenMs: endMs + 6 * HOUR_MS }));
+  act(() => harness.app.stores.weather.setState({ chosenMs: endMs + 6 * HOUR_MS }));
 
   expect(screen.getByText('Weather not available for this area')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Now' })).toBeOnTheScreen();

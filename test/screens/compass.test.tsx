@@ -7,16 +7,16 @@ import { AppContext } from '../../src/hooks/useApp';
 import { BearingMode } from '../../src/screens/compass/BearingMode';
 import { SteeringMode } from '../../src/screens/compass/SteeringMode';
 import { sampleOf } from '../support/motion';
-import { startRig } from '../support/rig';
+import { startHarness } from '../support/harness';
 
 async function show(view) {
-  const rig = await startRig();
+  const harness = await startHarness();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  render(<AppContext value={rig.app}>{view}</AppContext>);
+  render(<AppContext value={harness.app}>{view}</AppContext>);
   return (hdgMagDeg) =>
     act(() => {
-      rig.clock.advance(50);
-      rig.handset.sensors.emit(sampleOf({ hdgMagDeg }));
+      harness.clock.advance(50);
+      harness.fakeDevice.sensors.emit(sampleOf({ hdgMagDeg }));
       jest.advanceTimersByTime(50);
     });
 }

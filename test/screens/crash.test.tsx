@@ -3,7 +3,7 @@ import '../support/viewLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '../../src/Root';
-import { startRig } from '../support/rig';
+import { startHarness } from '../support/harness';
 
 let mockBroken = true;
 jest.mock('../../src/widgets/SogWidget', () => ({
@@ -14,11 +14,11 @@ jest.mock('../../src/widgets/SogWidget', () => ({
 }));
 
 test('a crash in one screen leaves MOB working, and the screen can be tried again', async () => {
-  const rig = await startRig();
-  await rig.sail(1);
+  const harness = await startHarness();
+  await harness.sail(1);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  render(<Root app={rig.app} />);
+  render(<Root app={harness.app} />);
   await screen.findByText('This screen stopped working');
 
   fireEvent.press(screen.getByTestId('mob-button'));

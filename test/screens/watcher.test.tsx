@@ -3,8 +3,8 @@ import '../support/viewLibraries';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '../../src/Root';
-import { startPair } from '../support/pairedRigs';
-import { settle } from '../support/rig';
+import { startPair } from '../support/pairedHarnesses';
+import { settle } from '../support/harness';
 
 const press = (text) =>
   act(async () => {

@@ -1,5 +1,5 @@
 import { boundsOfCell } from '../../src/domain/chartCache/cells';
-import { startRig } from './rig';
+import { startHarness } from './harness';
 
 export const LEDGER_FILE = 'charts/ledger.json';
 
@@ -13,22 +13,22 @@ export function viewOf(cell, zoom = 13) {
 }
 
 /** The app with a chart server whose packs weigh 1 MB and take a second each. */
-export async function startChartRig({ limitMb = 500, ...options } = {}) {
-  const rig = await startRig(options);
-  rig.services.settings.change({ cacheLimitMb: limitMb });
-  const { server, stored } = rig.adapters.packs;
+export async function startChartHarness({ limitMb = 500, ...options } = {}) {
+  const harness = await startHarness(options);
+  harness.services.settings.change({ cacheLimitMb: limitMb });
+  const { server, stored } = harness.adapters.packs;
 
-  return Object.assign(rig, {
+  return Object.assign(harness, {
     server,
     async look(...cells) {
       for (const cell of cells) {
-        rig.services.chartCache.noteView(viewOf(cell));
-        await rig.wait(3);
+        harness.services.chartCache.noteView(viewOf(cell));
+        await harness.wait(3);
       }
     },
     /** The saved cells, having checked that the ledger and the phone agree on them. */
     saved() {
-      const cells = Object.keys(rig.state('chartCache').packs).sort();
+      const cells = Object.keys(harness.state('chartCache').packs).sort();
       const whole = [...stored.values()].filter((pack) => pack.complete);
       expect(whole.map((pack) => pack.cell).sort()).toEqual(cells);
       return cells;

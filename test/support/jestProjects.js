@@ -12,6 +12,8 @@ const ES_MODULES = [
   'react-error-boundary',
   '@mapbox',
   'pbf',
+  'p-queue',
+  'p-timeout',
 ];
 const PHONE_MODULES = [
   '.*react-native.*',

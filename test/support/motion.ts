@@ -1,4 +1,4 @@
-import { settle } from './rig';
+import { settle } from './harness';
 
 const rad = (deg) => (deg * Math.PI) / 180;
 
@@ -39,10 +39,10 @@ export function sampleOf({
 }
 
 /** Seconds of samples, twenty a second, in one pose or in `pose(ms)`. */
-export async function sense(rig, seconds, pose = {}) {
+export async function sense(harness, seconds, pose = {}) {
   for (let ms = 50; ms <= seconds * 1000; ms += 50) {
-    rig.clock.advance(50);
-    rig.handset.sensors.emit(sampleOf(typeof pose === 'function' ? pose(ms) : pose));
+    harness.clock.advance(50);
+    harness.fakeDevice.sensors.emit(sampleOf(typeof pose === 'function' ? pose(ms) : pose));
   }
   await settle();
 }

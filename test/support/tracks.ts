@@ -1,5 +1,5 @@
 import { distanceM } from '../../src/domain/geodesy';
-import { startRig } from './rig';
+import { startHarness } from './harness';
 
 /** A points file as a reader that shares nothing with the app's own sees it. */
 export function inspectFile(text) {
@@ -26,24 +26,24 @@ export function inspectFile(text) {
   };
 }
 
-/** The rig, with Start already pressed. */
+/** The harness, with Start already pressed. */
 export async function startRecording(options?) {
-  const rig = await startRig(options);
-  const track = () => rig.state('tracks').recording ?? rig.state('tracks').tracks[0];
-  rig.services.tracks.startRecording();
-  await rig.services.tracks.settled();
+  const harness = await startHarness(options);
+  const track = () => harness.state('tracks').recording ?? harness.state('tracks').tracks[0];
+  harness.services.tracks.startRecording();
+  await harness.services.tracks.settled();
 
-  return Object.assign(rig, {
+  return Object.assign(harness, {
     track,
-    file: async () => inspectFile(await rig.adapters.files.read(track().pointsFile)),
+    file: async () => inspectFile(await harness.adapters.files.read(track().pointsFile)),
     async stop() {
-      rig.services.tracks.stopRecording();
-      await rig.services.tracks.settled();
+      harness.services.tracks.stopRecording();
+      await harness.services.tracks.settled();
       return track();
     },
     async exportGpx() {
-      await rig.services.tracks.exportGpx(track().id);
-      return rig.adapters.files.read(rig.adapters.share.offered.at(-1).path);
+      await harness.services.tracks.exportGpx(track().id);
+      return harness.adapters.files.read(harness.adapters.share.offered.at(-1).path);
     },
   });
 }

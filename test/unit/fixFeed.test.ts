@@ -4,15 +4,15 @@ import { createGroundVector } from '../../src/domain/fix/groundVector';
 import { createJumpFilter } from '../../src/domain/fix/jumpFilter';
 import { createTimeOrder } from '../../src/domain/fix/timeOrder';
 import { destination } from '../../src/domain/geodesy';
-import { BAY, startRig } from '../support/rig';
+import { BAY, startHarness } from '../support/harness';
 
 async function listen(options) {
-  const rig = await startRig(options);
+  const harness = await startHarness(options);
   const passed = [];
   const unfiltered = [];
-  rig.services.feed.onFix((fix) => passed.push(fix));
-  rig.services.feed.onUnfilteredFix((fix) => unfiltered.push(fix));
-  const startMs = rig.clock.nowMs();
+  harness.services.feed.onFix((fix) => passed.push(fix));
+  harness.services.feed.onUnfilteredFix((fix) => unfiltered.push(fix));
+  const startMs = harness.clock.nowMs();
   const at = (s, eastM = 0, fields = {}) => ({
     timeMs: startMs + s * 1000,
     ...destination(BAY, 90, eastM),
@@ -22,8 +22,16 @@ async function listen(options) {
     ...fields,
   });
   const seconds = (fixes = passed) => fixes.map((fix) => (fix.timeMs - startMs) / 1000);
-  const oneByOne = (...fixes) => fixes.forEach((fix) => rig.services.feed.deliver([fix]));
-  return { rig, passed, unfiltered, at, seconds, oneByOne, deliver: rig.services.feed.deliver };
+  const oneByOne = (...fixes) => fixes.forEach((fix) => harness.services.feed.deliver([fix]));
+  return {
+    harness,
+    passed,
+    unfiltered,
+    at,
+    seconds,
+    oneByOne,
+    deliver: harness.services.feed.deliver,
+  };
 }
 
 describe('order', () => {
@@ -141,74 +149,73 @@ describe('speed and course', () => {
 
 describe('freshness', () => {
   test('a fix is live for 5 s', async () => {
-    const { rig } = await listen();
-    await rig.sail(1);
-    await rig.wait(5);
-    expect(rig.state('position').live).toBe(true);
-    rig.clock.advance(1);
-    expect(rig.state('position').live).toBe(false);
+    const { harness } = await listen();
+    await harness.sail(1);
+    await harness.wait(5);
+    expect(harness.state('position').live).toBe(true);
+    harness.clock.advance(1);
+    expect(harness.state('position').live).toBe(false);
   });
 
   test('a fix from before the phone slept is not live on waking', async () => {
-    const { rig } = await listen();
-    await rig.sail(5);
-    await rig.set({ foreground: false });
+    const { harness } = await listen();
+    await harness.sail(5);
+    await harness.set({ foreground: false });
     // The monotonic clock stops during deep sleep.
-    rig.clock.setWall(rig.clock.nowMs() + 7_200_000);
-    await rig.set({ foreground: true });
-    expect(rig.state('position').live).toBe(false);
+    harness.clock.setWall(harness.clock.nowMs() + 7_200_000);
+    await harness.set({ foreground: true });
+    expect(harness.state('position').live).toBe(false);
   });
 
   test('a cached first fix and a late batch are not live', async () => {
-    const { rig } = await listen();
-    rig.fix({ timeMs: rig.clock.nowMs() - 600_000 });
-    expect(rig.state('position').live).toBe(false);
-    await rig.sail(5);
-    await rig.wait(30);
-    rig.fix({ timeMs: rig.clock.nowMs() - 20_000 });
-    expect(rig.state('position').live).toBe(false);
+    const { harness } = await listen();
+    harness.fix({ timeMs: harness.clock.nowMs() - 600_000 });
+    expect(harness.state('position').live).toBe(false);
+    await harness.sail(5);
+    await harness.wait(30);
+    harness.fix({ timeMs: harness.clock.nowMs() - 20_000 });
+    expect(harness.state('position').live).toBe(false);
   });
 
   test.each([3600_000, -3600_000])(
     'a phone whose clock is %d ms out has live instruments',
     async (errorMs) => {
-      const { rig } = await listen();
+      const { harness } = await listen();
       for (let i = 0; i < 3; i += 1) {
-        await rig.wait(1);
-        rig.fix({ timeMs: rig.clock.nowMs() - errorMs });
+        await harness.wait(1);
+        harness.fix({ timeMs: harness.clock.nowMs() - errorMs });
       }
-      expect(rig.state('position').live).toBe(true);
-      await rig.wait(6);
-      expect(rig.state('position').live).toBe(false);
+      expect(harness.state('position').live).toBe(true);
+      await harness.wait(6);
+      expect(harness.state('position').live).toBe(false);
     },
   );
 });
 
 test('GPS runs in the foreground, and in the background only for a duty', async () => {
-  const { rig, passed } = await listen({ grants: { location: 'unasked' } });
-  await rig.sail(1);
+  const { harness, passed } = await listen({ grants: { location: 'unasked' } });
+  await harness.sail(1);
   expect(passed).toHaveLength(0);
-  await rig.services.permissions.remedy('location');
-  await rig.sail(1);
-  await rig.set({ foreground: false });
-  await rig.sail(1);
+  await harness.services.permissions.remedy('location');
+  await harness.sail(1);
+  await harness.set({ foreground: false });
+  await harness.sail(1);
   expect(passed).toHaveLength(1);
 
-  await rig.set({ foreground: true });
-  rig.services.mob.press();
-  await rig.set({ foreground: false });
-  await rig.sail(1);
+  await harness.set({ foreground: true });
+  harness.services.mob.press();
+  await harness.set({ foreground: false });
+  await harness.sail(1);
   expect(passed).toHaveLength(2);
 });
 
 test('a listener that throws does not keep a fix from the others', async () => {
-  const rig = await startRig();
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  rig.services.feed.onUnfilteredFix(() => {
+  const harness = await startHarness();
+
+  harness.services.feed.onUnfilteredFix(() => {
     throw new Error('broken');
   });
-  await rig.sail(1);
-  expect(rig.state('position').live).toBe(true);
-  expect(logged).toHaveBeenCalledTimes(1);
-  logged.mockRestore();
+  await harness.sail(1);
+  expect(harness.state('position').live).toBe(true);
+  expect(await harness.adapters.logger.readLog()).toContain('broken');
 });

@@ -1,64 +1,64 @@
 import { destination, distanceM } from '../../src/domain/geodesy';
 import { followedMob } from '../../src/store/mobStore';
-import { BAY, settle, startRig } from '../support/rig';
+import { BAY, settle, startHarness } from '../support/harness';
 
-const followed = (rig) => followedMob(rig.state('mob'));
+const followed = (harness) => followedMob(harness.state('mob'));
 
 async function underWay(options) {
-  const rig = await startRig(options);
-  await rig.sail(3);
-  return rig;
+  const harness = await startHarness(options);
+  await harness.sail(3);
+  return harness;
 }
 
 test('a press stores the position before it returns, vibrates and keeps GPS running', async () => {
-  const rig = await underWay();
-  rig.services.mob.press();
-  expect(followed(rig)).toMatchObject({ ...rig.at, approximate: false, number: 1 });
-  expect(rig.state('mob').showing).toBe('screen');
+  const harness = await underWay();
+  harness.services.mob.press();
+  expect(followed(harness)).toMatchObject({ ...harness.at, approximate: false, number: 1 });
+  expect(harness.state('mob').showing).toBe('screen');
   await settle();
-  expect(rig.outputs).toMatchObject({ hapticAlerts: 1, backgroundGps: 'precise' });
-  expect(rig.outputs.notifications).toMatchObject([{ kind: 'ongoing', withMob: true }]);
+  expect(harness.outputs).toMatchObject({ hapticAlerts: 1, backgroundGps: 'precise' });
+  expect(harness.outputs.notifications).toMatchObject([{ kind: 'ongoing', withMob: true }]);
 
-  rig.services.mob.cancel(followed(rig).id);
+  harness.services.mob.cancel(followed(harness).id);
   await settle();
-  expect(rig.outputs).toMatchObject({ backgroundGps: 'off', notifications: [] });
+  expect(harness.outputs).toMatchObject({ backgroundGps: 'off', notifications: [] });
 });
 
 test('a second press captures where it was pressed, however long the answer takes', async () => {
-  const rig = await underWay();
-  rig.services.mob.press();
-  const first = followed(rig);
-  await rig.sail(10);
-  const pressedAt = rig.at;
-  rig.services.mob.press();
-  await rig.sail(20);
-  rig.services.mob.press();
-  expect(followed(rig)).toBe(first);
+  const harness = await underWay();
+  harness.services.mob.press();
+  const first = followed(harness);
+  await harness.sail(10);
+  const pressedAt = harness.at;
+  harness.services.mob.press();
+  await harness.sail(20);
+  harness.services.mob.press();
+  expect(followed(harness)).toBe(first);
 
-  rig.services.mob.addOffered();
-  expect(followed(rig)).toMatchObject({ ...pressedAt, number: 2 });
-  rig.services.mob.followPoint(first.id);
-  expect(followed(rig)).toBe(first);
-  rig.services.mob.cancel(first.id);
-  expect(followed(rig).number).toBe(2);
-  expect(rig.state('mob').showing).toBe('screen');
+  harness.services.mob.addOffered();
+  expect(followed(harness)).toMatchObject({ ...pressedAt, number: 2 });
+  harness.services.mob.followPoint(first.id);
+  expect(followed(harness)).toBe(first);
+  harness.services.mob.cancel(first.id);
+  expect(followed(harness).number).toBe(2);
+  expect(harness.state('mob').showing).toBe('screen');
 });
 
 test('a newly added point is followed, whichever was selected before', async () => {
-  const rig = await underWay();
-  rig.services.mob.press();
-  rig.services.mob.followPoint(followed(rig).id);
-  rig.services.mob.press();
-  rig.services.mob.addOffered();
-  expect(followed(rig).number).toBe(2);
+  const harness = await underWay();
+  harness.services.mob.press();
+  harness.services.mob.followPoint(followed(harness).id);
+  harness.services.mob.press();
+  harness.services.mob.addOffered();
+  expect(followed(harness).number).toBe(2);
 });
 
 test('a declined second press adds no point', async () => {
-  const rig = await underWay();
-  rig.services.mob.press();
-  rig.services.mob.press();
-  rig.services.mob.dropOffered();
-  expect(rig.state('mob')).toMatchObject({ events: [{ number: 1 }], offered: null });
+  const harness = await underWay();
+  harness.services.mob.press();
+  harness.services.mob.press();
+  harness.services.mob.dropOffered();
+  expect(harness.state('mob')).toMatchObject({ events: [{ number: 1 }], offered: null });
 });
 
 test.each([
@@ -67,111 +67,111 @@ test.each([
 ])(
   'a fix $beforeS s before the press against one $afterS s after',
   async ({ beforeS, afterS, replaced }) => {
-    const rig = await underWay();
-    const old = rig.at;
-    await rig.wait(beforeS);
-    rig.services.mob.press();
-    expect(followed(rig)).toMatchObject({
+    const harness = await underWay();
+    const old = harness.at;
+    await harness.wait(beforeS);
+    harness.services.mob.press();
+    expect(followed(harness)).toMatchObject({
       ...old,
       approximate: true,
       fixOffsetMs: -beforeS * 1000,
     });
 
-    await rig.wait(afterS);
-    await rig.sail(1);
-    const next = rig.at;
-    await rig.sail(5);
-    expect(followed(rig)).toMatchObject({ ...(replaced ? next : old), approximate: true });
+    await harness.wait(afterS);
+    await harness.sail(1);
+    const next = harness.at;
+    await harness.sail(5);
+    expect(followed(harness)).toMatchObject({ ...(replaced ? next : old), approximate: true });
   },
 );
 
 test('with no position at all it records the time and takes the first fix', async () => {
-  const rig = await startRig();
-  const at = new Date(rig.clock.nowMs()).toISOString();
-  rig.services.mob.press();
-  expect(followed(rig)).toMatchObject({ at, lat: null, lon: null });
-  await rig.wait(30);
-  await rig.sail(1);
-  const first = rig.at;
-  await rig.sail(5);
-  expect(followed(rig)).toMatchObject({ at, ...first, approximate: true });
+  const harness = await startHarness();
+  const at = new Date(harness.clock.nowMs()).toISOString();
+  harness.services.mob.press();
+  expect(followed(harness)).toMatchObject({ at, lat: null, lon: null });
+  await harness.wait(30);
+  await harness.sail(1);
+  const first = harness.at;
+  await harness.sail(5);
+  expect(followed(harness)).toMatchObject({ at, ...first, approximate: true });
 });
 
 test('straight after a restart it falls back on the last known position', async () => {
-  const rig = await underWay();
-  await rig.restart(20);
-  rig.services.mob.press();
-  expect(followed(rig).approximate).toBe(true);
-  expect(distanceM(followed(rig), rig.at)).toBeLessThan(10);
+  const harness = await underWay();
+  await harness.restart(20);
+  harness.services.mob.press();
+  expect(followed(harness).approximate).toBe(true);
+  expect(distanceM(followed(harness), harness.at)).toBeLessThan(10);
 });
 
 test('it opens on a full disk, is saved once there is room, and survives a restart', async () => {
-  const rig = await underWay();
-  await rig.set({ diskFull: true });
-  rig.services.mob.press();
-  const point = followed(rig);
+  const harness = await underWay();
+  await harness.set({ diskFull: true });
+  harness.services.mob.press();
+  const point = followed(harness);
   await settle();
-  expect(rig.state('mob').showing).toBe('screen');
-  expect(rig.notices()).toEqual([expect.stringContaining('Could not save')]);
+  expect(harness.state('mob').showing).toBe('screen');
+  expect(harness.notices()).toEqual([expect.stringContaining('Could not save')]);
 
-  await rig.set({ diskFull: false });
-  await rig.wait(10);
-  await rig.restart();
-  expect(followed(rig)).toEqual(point);
-  expect(rig.state('mob').showing).toBe('screen');
-  expect(rig.outputs.backgroundGps).toBe('precise');
+  await harness.set({ diskFull: false });
+  await harness.wait(10);
+  await harness.restart();
+  expect(followed(harness)).toEqual(point);
+  expect(harness.state('mob').showing).toBe('screen');
+  expect(harness.outputs.backgroundGps).toBe('precise');
 });
 
 test('with location denied it explains and marks nothing', async () => {
-  const rig = await startRig({ grants: { location: 'denied' } });
-  rig.services.mob.press();
-  expect(rig.state('mob')).toMatchObject({ showing: 'refusal', events: [] });
+  const harness = await startHarness({ grants: { location: 'denied' } });
+  harness.services.mob.press();
+  expect(harness.state('mob')).toMatchObject({ showing: 'refusal', events: [] });
 });
 
 test('the refusal closes when location is granted', async () => {
-  const rig = await startRig({ grants: { location: 'denied' } });
-  rig.services.mob.press();
-  await rig.grant({ location: 'granted' });
-  expect(rig.state('mob').showing).toBe('nothing');
+  const harness = await startHarness({ grants: { location: 'denied' } });
+  harness.services.mob.press();
+  await harness.grant({ location: 'granted' });
+  expect(harness.state('mob').showing).toBe('nothing');
 });
 
 test('a fix from before the phone slept is approximate, with its real age', async () => {
-  const rig = await underWay();
+  const harness = await underWay();
   // The monotonic clock stops during deep sleep.
-  rig.clock.setWall(rig.clock.nowMs() + 7_200_000);
-  rig.services.mob.press();
-  expect(followed(rig)).toMatchObject({ approximate: true, fixOffsetMs: -7_200_000 });
+  harness.clock.setWall(harness.clock.nowMs() + 7_200_000);
+  harness.services.mob.press();
+  expect(followed(harness)).toMatchObject({ approximate: true, fixOffsetMs: -7_200_000 });
 });
 
 describe('a coarse network fix', () => {
   const COARSE_FIX = { ...destination(BAY, 0, 900), accM: 1400 };
 
   async function pressOnCoarseFix() {
-    const rig = await startRig();
-    rig.fix(COARSE_FIX);
-    rig.services.mob.press();
-    return rig;
+    const harness = await startHarness();
+    harness.fix(COARSE_FIX);
+    harness.services.mob.press();
+    return harness;
   }
 
   test('makes the point approximate', async () => {
-    const rig = await pressOnCoarseFix();
-    expect(followed(rig)).toMatchObject({ ...COARSE_FIX, approximate: true });
+    const harness = await pressOnCoarseFix();
+    expect(followed(harness)).toMatchObject({ ...COARSE_FIX, approximate: true });
   });
 
   test('is replaced by the first accurate fix', async () => {
-    const rig = await pressOnCoarseFix();
-    await rig.sail(1);
-    const firstAccuratePosition = rig.at;
-    await rig.sail(10);
-    expect(followed(rig)).toMatchObject({ ...firstAccuratePosition, fixOffsetMs: 1000 });
+    const harness = await pressOnCoarseFix();
+    await harness.sail(1);
+    const firstAccuratePosition = harness.at;
+    await harness.sail(10);
+    expect(followed(harness)).toMatchObject({ ...firstAccuratePosition, fixOffsetMs: 1000 });
   });
 
   test('does not replace an accurate fix from just before the press', async () => {
-    const rig = await underWay();
-    await rig.wait(40);
-    rig.services.mob.press();
-    await rig.wait(1);
-    rig.fix(COARSE_FIX);
-    expect(followed(rig)).toMatchObject(rig.at);
+    const harness = await underWay();
+    await harness.wait(40);
+    harness.services.mob.press();
+    await harness.wait(1);
+    harness.fix(COARSE_FIX);
+    expect(followed(harness)).toMatchObject(harness.at);
   });
 });

@@ -1,34 +1,34 @@
-import { latitudeText, longitudeText } from '../../src/presentation/position';
+import { formatLatitude, formatLongitude } from '../../src/presentation/position';
 import {
-  showDirectionIn,
-  showDistance,
-  showHeel,
-  showSpeed,
+  formatTrueDirection,
+  formatDistance,
+  formatHeel,
+  formatSpeed,
 } from '../../src/presentation/quantities';
-import { durationText, elapsedText } from '../../src/presentation/time';
+import { formatDuration, formatElapsed } from '../../src/presentation/time';
 import { typedNumber, typedText } from '../../src/presentation/typedInput';
 
 test.each([
-  [latitudeText, 41.4807, '41° 28.842′ N'],
-  [latitudeText, 32.9999999, '33° 00.000′ N'],
-  [latitudeText, -8.915, '08° 54.900′ S'],
-  [latitudeText, -0.000001, '00° 00.000′ N'],
-  [longitudeText, -140.1, '140° 06.000′ W'],
-  [longitudeText, 3.0001, '003° 00.006′ E'],
-  [longitudeText, null, '---'],
+  [formatLatitude, 41.4807, '41° 28.842′ N'],
+  [formatLatitude, 32.9999999, '33° 00.000′ N'],
+  [formatLatitude, -8.915, '08° 54.900′ S'],
+  [formatLatitude, -0.000001, '00° 00.000′ N'],
+  [formatLongitude, -140.1, '140° 06.000′ W'],
+  [formatLongitude, 3.0001, '003° 00.006′ E'],
+  [formatLongitude, null, '---'],
 ])('%p of %p is %s', (text, deg, expected) => expect(text(deg)).toBe(expected));
 
 test('a speed is converted once', () => {
-  expect(['kn', 'km/h', 'm/s'].map((unit) => showSpeed(9.2, unit).text)).toEqual([
+  expect(['kn', 'km/h', 'm/s'].map((unit) => formatSpeed(9.2, unit).text)).toEqual([
     '9.2 kn',
     '17.0 km/h',
     '4.7 m/s',
   ]);
-  expect(showSpeed(null, 'kn').digits).toBe('---');
+  expect(formatSpeed(null, 'kn').digits).toBe('---');
 });
 
 test('a distance is in metres below a mile', () => {
-  expect([0, 1851, 1852, 200_000].map((m) => showDistance(m).text)).toEqual([
+  expect([0, 1851, 1852, 200_000].map((m) => formatDistance(m).text)).toEqual([
     '0 m',
     '1851 m',
     '1.00 nm',
@@ -44,11 +44,11 @@ test.each([
   [45, 'magnetic', 'true', null, '045°M'],
   [45, 'true', 'magnetic', null, '045°T'],
 ])('%p° %s, wanted %s with variation %p, reads %s', (deg, own, wanted, variationDeg, text) => {
-  expect(showDirectionIn(deg, own, wanted, variationDeg).text).toBe(text);
+  expect(formatTrueDirection(deg, own, wanted, variationDeg).text).toBe(text);
 });
 
 test('heel has a sign and a side', () => {
-  expect([-12.5, -0.4, 7].map(showHeel)).toEqual([
+  expect([-12.5, -0.4, 7].map(formatHeel)).toEqual([
     { digits: '-13°', side: 'port' },
     { digits: '0°', side: 'level' },
     { digits: '+7°', side: 'starboard' },
@@ -56,8 +56,8 @@ test('heel has a sign and a side', () => {
 });
 
 test('timers and durations', () => {
-  expect([-5, 59.9, 3599, 3600].map(elapsedText)).toEqual(['00:00', '00:59', '59:59', '1:00:00']);
-  expect([59, 60, 3900, 187_200].map(durationText)).toEqual([
+  expect([-5, 59.9, 3599, 3600].map(formatElapsed)).toEqual(['00:00', '00:59', '59:59', '1:00:00']);
+  expect([59, 60, 3900, 187_200].map(formatDuration)).toEqual([
     '59 s',
     '1 min',
     '1 h 05 min',

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { createMemoryFiles } from '../../dev/headless/files';
-import { startRig } from '../support/rig';
+import { startHarness } from '../support/harness';
 
 const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/stored/v1');
 
@@ -18,31 +18,31 @@ const records = Object.fromEntries(
   readFixtures('records').map(([path, text]) => [basename(path, '.json'), text]),
 );
 
-function createFixtureFiles(handset) {
-  const files = createMemoryFiles(handset);
+function createFixtureFiles(fakeDevice) {
+  const files = createMemoryFiles(fakeDevice);
   for (const [path, text] of readFixtures('files')) void files.write(path, text);
   return files;
 }
 
-const startRigWithFixtures = () =>
-  startRig({ records, adapters: (handset) => ({ files: createFixtureFiles(handset) }) });
+const startHarnessWithFixtures = () =>
+  startHarness({ records, adapters: (fakeDevice) => ({ files: createFixtureFiles(fakeDevice) }) });
 
 test('every record key that the app reads has a fixture', async () => {
-  const rig = await startRig();
-  const getSpy = jest.spyOn(rig.adapters.storage, 'get');
-  await rig.restart();
+  const harness = await startHarness();
+  const getSpy = jest.spyOn(harness.adapters.storage, 'get');
+  await harness.restart();
   expect(new Set(getSpy.mock.calls.flat())).toEqual(new Set(Object.keys(records)));
 });
 
 test('the app starts on all version 1 fixtures together without a warning', async () => {
   const errorSpy = jest.spyOn(console, 'error');
-  const rig = await startRigWithFixtures();
-  await rig.services.tracks.settled();
-  expect(rig.notices()).toEqual([]);
+  const harness = await startHarnessWithFixtures();
+  await harness.services.tracks.settled();
+  expect(harness.notices()).toEqual([]);
   expect(errorSpy).not.toHaveBeenCalled();
 });
 
 test.each(['settings', 'position', 'mob'])('the version 1 %s record loads in full', async (key) => {
-  const rig = await startRigWithFixtures();
-  expect(rig.state(key)).toMatchObject(JSON.parse(records[key]).data);
+  const harness = await startHarnessWithFixtures();
+  expect(harness.state(key)).toMatchObject(JSON.parse(records[key]).data);
 });

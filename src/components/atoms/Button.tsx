@@ -1,9 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { makeStyles, radius, space } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 
 const INK = { primary: 'onPrimary', danger: 'onDanger', plain: 'text', caution: 'danger' } as const;
 
@@ -12,7 +12,7 @@ interface Props {
   onPress: () => void;
   /** `caution` is an outlined `danger`, for a step that will still ask. */
   kind?: keyof typeof INK;
-  icon?: GlyphName;
+  icon?: IconName;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
   disabled?: boolean;
@@ -22,9 +22,9 @@ interface Props {
 export function Button({ label, kind = 'plain', icon, grow, style, ...touch }: Props) {
   const styles = useStyles();
   return (
-    <Touch {...touch} style={[styles.button, styles[kind], grow && styles.grow, style]}>
-      {icon && <Glyph name={icon} size={20} color={INK[kind]} />}
-      <Words
+    <AppPressable {...touch} style={[styles.button, styles[kind], grow && styles.grow, style]}>
+      {icon && <AppIcon name={icon} size={20} color={INK[kind]} />}
+      <AppText
         kind="strong"
         color={INK[kind]}
         center
@@ -32,8 +32,8 @@ export function Button({ label, kind = 'plain', icon, grow, style, ...touch }: P
         style={styles.label}
       >
         {label}
-      </Words>
-    </Touch>
+      </AppText>
+    </AppPressable>
   );
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useMeasured } from '../../hooks/useMeasured';
 import { DIGIT_ADVANCE, makeStyles, useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface DigitsProps {
   digits: string;
@@ -25,7 +25,7 @@ export function FittedDigits({ digits, chars = 0, color, minHeight = 28, testID 
   const size = Math.floor(box ? Math.min(box.height, box.width / ems - 0.9) : least);
   return (
     <View onLayout={onLayout} style={[styles.box, { minHeight: least }]}>
-      <Words
+      <AppText
         kind="digits"
         color={color}
         testID={testID}
@@ -36,7 +36,7 @@ export function FittedDigits({ digits, chars = 0, color, minHeight = 28, testID 
         ]}
       >
         {digits}
-      </Words>
+      </AppText>
     </View>
   );
 }

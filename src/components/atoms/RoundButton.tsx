@@ -1,9 +1,9 @@
 import { makeStyles, radius } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Touch } from './Touch';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppPressable } from './AppPressable';
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   label: string;
   onPress: () => void;
   /** With its own ground, to float over a chart. */
@@ -16,13 +16,13 @@ interface Props {
 export function RoundButton({ icon, label, raised, active, ...touch }: Props) {
   const styles = useStyles();
   return (
-    <Touch
+    <AppPressable
       {...touch}
       aria-label={label}
       style={[styles.round, raised && styles.raised, active && styles.active]}
     >
-      <Glyph name={icon} size={24} color={active ? 'onPrimary' : 'text'} />
-    </Touch>
+      <AppIcon name={icon} size={24} color={active ? 'onPrimary' : 'text'} />
+    </AppPressable>
   );
 }
 

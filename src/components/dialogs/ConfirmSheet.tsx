@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
-import { Words } from '../atoms/Words';
+import { AppText } from '../atoms/AppText';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetFrame';
 
@@ -41,7 +41,7 @@ export function ConfirmSheet({
   );
   return (
     <Frame {...sheet} actions={actions}>
-      <Words>{body}</Words>
+      <AppText>{body}</AppText>
     </Frame>
   );
 }

@@ -8,7 +8,7 @@ import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
 import { RoundButton } from '../atoms/RoundButton';
-import { Words } from '../atoms/Words';
+import { AppText } from '../atoms/AppText';
 
 export interface SheetProps {
   title: string;
@@ -47,9 +47,9 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
       >
         <View role="dialog" aria-label={title} style={styles.card}>
           <View style={styles.head}>
-            <Words kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <AppText kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
-            </Words>
+            </AppText>
             {dismiss && <RoundButton icon="close" label={t('common.close')} onPress={dismiss} />}
           </View>
           <ScrollView
@@ -61,9 +61,9 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
             {children}
           </ScrollView>
           {asking && (
-            <Words kind="strong" role="alert" style={styles.question}>
+            <AppText kind="strong" role="alert" style={styles.question}>
               {t('common.discard.question')}
-            </Words>
+            </AppText>
           )}
           {asking ? (
             <View style={styles.actions}>

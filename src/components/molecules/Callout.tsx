@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 interface Props {
   title: string;
   body?: string;
   tone?: 'primary' | 'good' | 'warning' | 'danger';
-  icon?: GlyphName;
+  icon?: IconName;
   action?: ComponentProps<typeof Button>;
 }
 
@@ -21,12 +21,12 @@ export function Callout({ title, body, tone = 'warning', icon = 'alert-outline',
   return (
     <View aria-live="polite" style={[styles.callout, { borderColor: colors[tone] }]}>
       <View style={styles.message}>
-        <Glyph name={icon} color={tone} />
+        <AppIcon name={icon} color={tone} />
         <View style={styles.words}>
-          <Words kind="small" color={tone}>
+          <AppText kind="small" color={tone}>
             {title}
-          </Words>
-          {body ? <Words kind="caption">{body}</Words> : null}
+          </AppText>
+          {body ? <AppText kind="caption">{body}</AppText> : null}
         </View>
       </View>
       {action && <Button {...action} style={styles.action} />}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   body?: string;
   /** What to do next. */
@@ -20,15 +20,15 @@ export function EmptyState({ icon, title, body, children }: Props) {
   return (
     <View style={styles.empty}>
       <View style={styles.badge}>
-        <Glyph name={icon} size={sideways ? 28 : 44} color="primary" />
+        <AppIcon name={icon} size={sideways ? 28 : 44} color="primary" />
       </View>
-      <Words kind="title" role="heading" center>
+      <AppText kind="title" role="heading" center>
         {title}
-      </Words>
+      </AppText>
       {body ? (
-        <Words color="secondary" center style={styles.body}>
+        <AppText color="secondary" center style={styles.body}>
           {body}
-        </Words>
+        </AppText>
       ) : null}
       {children}
     </View>

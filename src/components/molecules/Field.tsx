@@ -3,8 +3,8 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
-import { Glyph } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 interface Props<Typed extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Typed, unknown, Parsed>;
@@ -34,9 +34,9 @@ export function Field<Typed extends FieldValues, Parsed>({
   const caption = unit ? `${label} (${unit})` : label;
   return (
     <View style={styles.field}>
-      <Words kind="small" color="secondary">
+      <AppText kind="small" color="secondary">
         {caption}
-      </Words>
+      </AppText>
       <TextInput
         ref={ref}
         aria-label={caption}
@@ -54,13 +54,13 @@ export function Field<Typed extends FieldValues, Parsed>({
       />
       {error ? (
         <View role="alert" style={styles.error}>
-          <Glyph name="alert-circle-outline" size={16} color="danger" />
-          <Words kind="caption" color="danger" style={styles.message}>
+          <AppIcon name="alert-circle-outline" size={16} color="danger" />
+          <AppText kind="caption" color="danger" style={styles.message}>
             {error.message}
-          </Words>
+          </AppText>
         </View>
       ) : hint ? (
-        <Words kind="caption">{hint}</Words>
+        <AppText kind="caption">{hint}</AppText>
       ) : null}
     </View>
   );

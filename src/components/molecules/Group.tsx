@@ -2,7 +2,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radius, space } from '../../theme';
-import { Words } from '../atoms/Words';
+import { AppText } from '../atoms/AppText';
 
 /** A titled card of rows, with a rule between each two. */
 export function Group({ title, children }: { title?: string; children: ReactNode }) {
@@ -10,9 +10,9 @@ export function Group({ title, children }: { title?: string; children: ReactNode
   return (
     <View style={styles.group}>
       {title ? (
-        <Words kind="label" role="heading" style={styles.title}>
+        <AppText kind="label" role="heading" style={styles.title}>
           {title}
-        </Words>
+        </AppText>
       ) : null}
       <View style={styles.card}>
         {Children.toArray(children)

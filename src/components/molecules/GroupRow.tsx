@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, space } from '../../theme';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Touch } from '../atoms/Touch';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppPressable } from '../atoms/AppPressable';
+import { AppText } from '../atoms/AppText';
 
 interface Props {
   title: string;
   hint?: string;
-  icon?: GlyphName;
+  icon?: IconName;
   value?: string;
   /** Makes the whole row a button, or a switch when `checked` is given. */
   onPress?: () => void;
@@ -24,15 +24,15 @@ export function GroupRow({ title, hint, icon, value, onPress, checked, end, chil
   const styles = useStyles();
   const line = (
     <>
-      {icon && <Glyph name={icon} color="secondary" />}
+      {icon && <AppIcon name={icon} color="secondary" />}
       <View style={styles.words}>
-        <Words>{title}</Words>
-        {hint ? <Words kind="caption">{hint}</Words> : null}
+        <AppText>{title}</AppText>
+        {hint ? <AppText kind="caption">{hint}</AppText> : null}
       </View>
       {value ? (
-        <Words kind="strong" color={onPress ? 'primary' : 'secondary'} style={styles.value}>
+        <AppText kind="strong" color={onPress ? 'primary' : 'secondary'} style={styles.value}>
           {value}
-        </Words>
+        </AppText>
       ) : null}
       {end}
     </>
@@ -40,7 +40,7 @@ export function GroupRow({ title, hint, icon, value, onPress, checked, end, chil
   return (
     <View>
       {onPress ? (
-        <Touch
+        <AppPressable
           role={checked === undefined ? 'button' : 'switch'}
           aria-checked={checked}
           onPress={onPress}
@@ -48,15 +48,15 @@ export function GroupRow({ title, hint, icon, value, onPress, checked, end, chil
         >
           {line}
           {checked === undefined ? (
-            <Glyph name="chevron-right" color="secondary" />
+            <AppIcon name="chevron-right" color="secondary" />
           ) : (
-            <Glyph
+            <AppIcon
               name={checked ? 'toggle-switch' : 'toggle-switch-off-outline'}
               size={48}
               color={checked ? 'primary' : 'secondary'}
             />
           )}
-        </Touch>
+        </AppPressable>
       ) : (
         <View style={styles.line}>{line}</View>
       )}

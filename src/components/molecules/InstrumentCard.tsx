@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, radius, space } from '../../theme';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 interface Props {
   title: string;
-  icon: GlyphName;
+  icon: IconName;
   /** A word at the end of the title strip, such as "No fix". */
   note?: string | false | null;
   /** Shows the note as a warning. */
@@ -35,23 +35,23 @@ export function InstrumentCard({
   return (
     <View testID={testID} style={[styles.card, style]}>
       <View style={styles.strip}>
-        <Glyph
+        <AppIcon
           name={note && warn ? 'alert-outline' : icon}
           size={16}
           color={note && warn ? 'warning' : 'secondary'}
         />
-        <Words kind="small" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText kind="small" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
-        </Words>
+        </AppText>
         {note ? (
-          <Words
+          <AppText
             kind="caption"
             color={warn ? 'warning' : 'secondary'}
             maxFontSizeMultiplier={1.2}
             style={styles.note}
           >
             {note}
-          </Words>
+          </AppText>
         ) : null}
       </View>
       <View style={styles.body}>{children}</View>

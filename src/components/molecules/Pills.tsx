@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import { makeStyles, radius, space } from '../../theme';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Touch } from '../atoms/Touch';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppPressable } from '../atoms/AppPressable';
+import { AppText } from '../atoms/AppText';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string; icon?: GlyphName }[];
+  options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -26,18 +26,18 @@ export function Pills<Value extends string | number>({
         const chosen = option.value === value;
         const ink = chosen ? 'onPrimary' : 'text';
         return (
-          <Touch
+          <AppPressable
             key={option.value}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[styles.pill, chosen && styles.chosen]}
           >
-            {option.icon && <Glyph name={option.icon} size={18} color={ink} />}
-            <Words kind="small" color={ink} maxFontSizeMultiplier={1.5}>
+            {option.icon && <AppIcon name={option.icon} size={18} color={ink} />}
+            <AppText kind="small" color={ink} maxFontSizeMultiplier={1.5}>
               {option.label}
-            </Words>
-          </Touch>
+            </AppText>
+          </AppPressable>
         );
       })}
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
 import { FittedDigits, type DigitsProps } from '../atoms/FittedDigits';
-import { Words } from '../atoms/Words';
+import { AppText } from '../atoms/AppText';
 
 /** True where cards are too short for a label above the digits, so it stands beside them. */
 export const ShortCardContext = createContext(false);
@@ -17,16 +17,16 @@ interface Named {
 const Legend = memo(function Legend({ label, unit, gap = ' ' }: Named & { gap?: string }) {
   const styles = useStyles();
   return (
-    <Words kind="label" maxFontSizeMultiplier={1.2}>
+    <AppText kind="label" maxFontSizeMultiplier={1.2}>
       {label}
       {unit ? (
-        <Words
+        <AppText
           kind="label"
           style={styles.unit}
           maxFontSizeMultiplier={1.2}
-        >{`${gap}(${unit})`}</Words>
+        >{`${gap}(${unit})`}</AppText>
       ) : null}
-    </Words>
+    </AppText>
   );
 });
 
@@ -58,7 +58,7 @@ export function LesserReading({
   return (
     <View style={styles.lesser}>
       <Legend label={label} unit={unit} />
-      <Words
+      <AppText
         kind="digits"
         color="secondary"
         maxFontSizeMultiplier={1.3}
@@ -66,7 +66,7 @@ export function LesserReading({
         {...words}
       >
         {digits}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
-import { Glyph, type GlyphName } from '../atoms/Glyph';
-import { Touch } from '../atoms/Touch';
-import { Words } from '../atoms/Words';
+import { AppIcon, type IconName } from '../atoms/AppIcon';
+import { AppPressable } from '../atoms/AppPressable';
+import { AppText } from '../atoms/AppText';
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   /** About ten characters: three chips share a small phone's width. */
   text: string;
   /** For screen readers. */
@@ -22,16 +22,16 @@ export function StatusChip({ icon, text, label, tone, onPress }: Props) {
   const { colors } = useTheme();
   const ink = tone === 'danger' ? 'onDanger' : tone;
   return (
-    <Touch aria-label={label} onPress={onPress}>
+    <AppPressable aria-label={label} onPress={onPress}>
       <View
         style={[styles.chip, { borderColor: colors[tone] }, tone === 'danger' && styles.filled]}
       >
-        <Glyph name={icon} size={16} color={ink} />
-        <Words kind="small" color={ink} maxFontSizeMultiplier={1.2} style={styles.text}>
+        <AppIcon name={icon} size={16} color={ink} />
+        <AppText kind="small" color={ink} maxFontSizeMultiplier={1.2} style={styles.text}>
           {text}
-        </Words>
+        </AppText>
       </View>
-    </Touch>
+    </AppPressable>
   );
 }
 

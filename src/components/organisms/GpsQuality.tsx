@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { showDistance } from '../../presentation/quantities';
+import { formatDistance } from '../../presentation/quantities';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles, space } from '../../theme';
-import { Glyph } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 export function GpsQuality() {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function GpsQuality() {
   const accM = useAppStore('position', ({ fix }) => (fix?.accM ? Math.ceil(fix.accM) : null));
   const good = live && (accM ?? 0) <= GOOD_ACCURACY_M;
   const color = good ? 'good' : 'warning';
-  const accuracy = accM === null ? t('common.gps.on') : `±${showDistance(accM).text}`;
+  const accuracy = accM === null ? t('common.gps.on') : `±${formatDistance(accM).text}`;
   const quality = live ? accuracy : t(off ? 'common.gps.off' : 'common.noFix');
   return (
     <View
@@ -26,14 +26,14 @@ export function GpsQuality() {
       testID="gps-quality"
       style={styles.quality}
     >
-      <Glyph
+      <AppIcon
         name={good ? 'crosshairs-gps' : live ? 'crosshairs-question' : 'crosshairs-off'}
         size={16}
         color={color}
       />
-      <Words kind="small" color={color} maxFontSizeMultiplier={1.1}>
+      <AppText kind="small" color={color} maxFontSizeMultiplier={1.1}>
         {quality}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -6,9 +6,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { Fader } from '../atoms/Fader';
-import { Glyph } from '../atoms/Glyph';
+import { AppIcon } from '../atoms/AppIcon';
 import { RoundButton } from '../atoms/RoundButton';
-import { Words } from '../atoms/Words';
+import { AppText } from '../atoms/AppText';
 import { Pills } from '../molecules/Pills';
 
 /** The theme and the dimmer. */
@@ -28,9 +28,9 @@ export function LightControls() {
         value={theme}
         onChange={(value) => change({ theme: value })}
       />
-      <Words kind="caption">{t(`settings.themeHint.${theme}`)}</Words>
+      <AppText kind="caption">{t(`settings.themeHint.${theme}`)}</AppText>
       <View style={styles.dimmer}>
-        <Glyph name="brightness-6" color="secondary" />
+        <AppIcon name="brightness-6" color="secondary" />
         <Fader
           label={t('settings.dimmer.title')}
           minimumValue={SETTING_RANGES.brightness.min * 100}
@@ -46,9 +46,9 @@ export function LightControls() {
           onPress={() => change({ brightness: pct === null ? 0.5 : null })}
         />
       </View>
-      <Words kind="caption">
+      <AppText kind="caption">
         {pct === null ? t('settings.dimmer.automatic') : t('settings.dimmer.level', { pct })}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -5,9 +5,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
-import { Glyph } from '../atoms/Glyph';
-import { Touch } from '../atoms/Touch';
-import { Words } from '../atoms/Words';
+import { AppIcon } from '../atoms/AppIcon';
+import { AppPressable } from '../atoms/AppPressable';
+import { AppText } from '../atoms/AppText';
 
 /** Floats in the same place over every screen, sheet and alarm. */
 export function MobButton() {
@@ -19,17 +19,17 @@ export function MobButton() {
   const ink = unable ? 'danger' : 'onDanger';
   const place = { right: insets.right + space.sm, bottom: insets.bottom + tabBarHeight + space.sm };
   return (
-    <Touch
+    <AppPressable
       aria-label={t('mob.buttonLabel')}
       testID="mob-button"
       onPress={mob.press}
       style={[styles.button, unable && styles.unable, place]}
     >
-      <Glyph name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />
-      <Words kind="strong" color={ink} allowFontScaling={false} style={styles.name}>
+      <AppIcon name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />
+      <AppText kind="strong" color={ink} allowFontScaling={false} style={styles.name}>
         {t('mob.short')}
-      </Words>
-    </Touch>
+      </AppText>
+    </AppPressable>
   );
 }
 

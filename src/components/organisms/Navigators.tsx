@@ -2,14 +2,14 @@ import { Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 
 import { useTheme } from '../../theme';
-import { TabRail } from './TabRail';
+import { BottomTabBar } from './BottomTabBar';
 
 export function TabNavigator() {
   const sceneStyle = { backgroundColor: useTheme().colors.background };
   return (
     <Tabs
       backBehavior="history"
-      tabBar={(props) => <TabRail {...props} />}
+      tabBar={(props) => <BottomTabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle }}
     >
       <Tabs.Screen name="index" />

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { showMiles } from '../../presentation/quantities';
+import { formatMiles } from '../../presentation/quantities';
 import { loggedNm } from '../../store/tracksStore';
 import { StatusChip } from '../molecules/StatusChip';
 
@@ -14,7 +14,7 @@ const backToList = () => ({
 
 export function RecordingChip() {
   const navigation = useNavigation();
-  const distance = useAppStore('tracks', (state) => showMiles(loggedNm(state)).text);
+  const distance = useAppStore('tracks', (state) => formatMiles(loggedNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);
   const status = unsaved ? t('tracks.unsaved.chip') : distance;
   return (

@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, space, useTheme } from '../../theme';
-import { Masthead } from './Masthead';
+import { ScreenHeader } from './ScreenHeader';
 
-interface Props extends ComponentProps<typeof Masthead> {
+interface Props extends ComponentProps<typeof ScreenHeader> {
   /**
    * `fixed` and `scroll` keep the content clear of the MOB button. `bleed` gives it the whole area,
    * and it must then leave the bottom right `theme.mobRoom` square free itself.
@@ -24,7 +24,7 @@ export function Screen({ layout = 'fixed', dock, children, ...masthead }: Props)
   const docked = layout !== 'bleed' && (Boolean(dock) || !sideways);
   return (
     <View style={styles.screen}>
-      <Masthead {...masthead} />
+      <ScreenHeader {...masthead} />
       <View
         style={[
           styles.fill,

@@ -5,15 +5,17 @@ import { Button } from '../atoms/Button';
 
 /** Where it shares a row, it leaves out its icon to keep its label on one line. */
 export function SoundTestButton({ grow }: { grow?: boolean }) {
-  const { alarm } = useApp().services;
-  const testing = useAppStore('alarm', (state) => state.testing);
+  const { soundTest } = useApp().services;
+  const testing = useAppStore('alarm', ({ activeAlerts }) =>
+    activeAlerts.some(({ kind }) => kind === 'sound-test'),
+  );
   const icon = testing ? 'stop' : 'volume-high';
   return (
     <Button
       grow={grow}
       icon={grow ? undefined : icon}
       label={t(testing ? 'alarm.test.stop' : 'alarm.test.start')}
-      onPress={() => alarm.setTesting(!testing)}
+      onPress={testing ? soundTest.stopTest : soundTest.startTest}
     />
   );
 }

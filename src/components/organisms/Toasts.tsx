@@ -8,8 +8,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import type { Notice } from '../../store/noticeStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
-import { Glyph } from '../atoms/Glyph';
-import { Words } from '../atoms/Words';
+import { AppIcon } from '../atoms/AppIcon';
+import { AppText } from '../atoms/AppText';
 
 const ICONS = {
   good: 'check-circle-outline',
@@ -27,10 +27,10 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
   };
   return (
     <View role="alert" testID="toast" style={[styles.toast, { borderColor: colors[color] }]}>
-      <Glyph name={ICONS[color]} color={color} />
-      <Words kind="small" style={styles.text}>
+      <AppIcon name={ICONS[color]} color={color} />
+      <AppText kind="small" style={styles.text}>
         {text}
-      </Words>
+      </AppText>
       {action && <Button kind="primary" label={action.label} onPress={act} />}
     </View>
   );

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 import { distanceM } from '../../domain/geodesy';
-import { causeOf, isLinkLost } from '../../domain/relay/lookout';
+import { getBoatAlarmCause, isLinkLost } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { showDistance } from '../../presentation/quantities';
+import { formatDistance } from '../../presentation/quantities';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
 
@@ -12,32 +12,39 @@ const LOOKS = {
   idle: { icon: 'shield-off-outline', tone: 'warning' },
   armed: { icon: 'anchor', tone: 'good' },
   watching: { icon: 'binoculars', tone: 'good' },
+  'not-saved': { icon: 'alert-circle-outline', tone: 'warning' },
   dragging: { icon: CAUSE_ICONS.dragging, tone: 'danger' },
   'no-fix': { icon: CAUSE_ICONS['no-fix'], tone: 'danger' },
   'link-lost': { icon: CAUSE_ICONS['link-lost'], tone: 'danger' },
 } as const;
 
-function useStatus(): keyof typeof LOOKS | null {
+function useWatchStatus(): keyof typeof LOOKS | null {
   const state = useAppStore('anchor', ({ watch }) => watch?.state);
   const cause = useAppStore('anchor', ({ watch }) => watch?.cause);
   const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
-  const lookout = useAppStore('watcher', (watcher) => watcher.lookout);
-  const lost = useAppStore('time', ({ monoMs }) => lookout && isLinkLost(lookout, monoMs));
+  const remoteWatch = useAppStore('watcher', (watcher) => watcher.remoteWatch);
+  const lost = useAppStore('time', ({ monoMs }) => remoteWatch && isLinkLost(remoteWatch, monoMs));
 
   if (lost) return 'link-lost';
-  if (lookout)
-    return causeOf(lookout.message) ?? (lookout.message.state === 'idle' ? 'idle' : 'watching');
+  if (remoteWatch)
+    return (
+      getBoatAlarmCause(remoteWatch.message) ??
+      (remoteWatch.message.state === 'idle' ? 'idle' : 'watching')
+    );
   if (state === 'armed') return state;
   return cause ?? (paired ? 'idle' : null);
 }
 
 /** How the watch stands, in either role. While all is well aboard it gives the distance. */
 export function WatchChip() {
-  const status = useStatus();
+  const watchStatus = useWatchStatus();
+  const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
+  const isHealthy = watchStatus === 'armed' || watchStatus === 'watching';
+  const status = isHealthy && isUnsaved ? 'not-saved' : watchStatus;
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
   const distance = useAppStore('position', ({ fix, live }) =>
     status === 'armed' && watch && fix && live
-      ? ` ${showDistance(distanceM(watch, fix)).text}`
+      ? ` ${formatDistance(distanceM(watch, fix)).text}`
       : '',
   );
   if (!status) return null;

@@ -1,7 +1,7 @@
-import type { AlarmCause } from '../../domain/anchor/rhythms';
-import type { GlyphName } from '../atoms/Glyph';
+import type { AlarmCause } from '../../domain/anchor/alarmPatterns';
+import type { IconName } from '../atoms/AppIcon';
 
-export const CAUSE_ICONS: Record<AlarmCause, GlyphName> = {
+export const CAUSE_ICONS: Record<AlarmCause, IconName> = {
   dragging: 'anchor',
   'no-fix': 'crosshairs-off',
   'link-lost': 'link-variant-off',

@@ -1,6 +1,6 @@
 /**
- * A running deadline is a time on the monotonic clock, so that changing the phone's clock neither
- * hastens nor delays it. That clock starts anew with the process: wall time bridges a restart.
+ * A running deadline is a time on the monotonic clock, so that setting the wall clock back cannot
+ * delay it. That clock restarts with the process and stops in deep sleep; wall time covers both.
  */
 
 interface Clocks {
@@ -8,10 +8,26 @@ interface Clocks {
   monoMs(): number;
 }
 
-/** The wall time at which a running deadline falls due, which is the form to store. */
+/** Converts one deadline. `durationMs` is the furthest that it can lie ahead. */
+export type DeadlineConverter = (dueMs: number, durationMs: number) => number;
+
+/** Converts a monotonic deadline to wall time, which is the form to store. */
 export const storeDeadline = (dueMonoMs: number, clock: Clocks): number =>
   Math.round(clock.nowMs() + dueMonoMs - clock.monoMs());
 
-/** Sets a stored deadline running again. A clock put back cannot leave it over its length away. */
-export const resumeDeadline = (dueWallMs: number, lengthMs: number, clock: Clocks): number =>
-  clock.monoMs() + Math.min(lengthMs, dueWallMs - clock.nowMs());
+/** Converts a stored deadline to monotonic time, at most `durationMs` ahead. */
+export const resumeDeadline = (dueWallMs: number, durationMs: number, clock: Clocks): number =>
+  clock.monoMs() + Math.min(durationMs, dueWallMs - clock.nowMs());
+
+/**
+ * The time left until a deadline after wall time has jumped `sleptMs` ahead of the monotonic clock.
+ * The jump may be a clock change, so it leaves `graceMs` for new input. A deadline that is already
+ * within `graceMs` gets no more, so repeated short wake-ups cannot postpone it.
+ */
+export function getRemainingAfterSleepMs(
+  remainingMs: number,
+  sleptMs: number,
+  graceMs: number,
+): number {
+  return remainingMs > graceMs ? Math.max(remainingMs - sleptMs, graceMs) : remainingMs - sleptMs;
+}

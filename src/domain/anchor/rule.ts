@@ -2,123 +2,154 @@ import * as z from 'zod/mini';
 
 import { GOOD_ACCURACY_M, type FeedFix } from '../fix/fix';
 import { distanceM } from '../geodesy';
+import type { DeadlineConverter } from './deadline';
 import type { SwingCircle, WatchCause, WatchState } from './watch';
 
-export const NO_FIX_AFTER_MS = 60_000;
-export const RING_AGAIN_AFTER_MS = 120_000;
+export const NO_FIX_TIMEOUT_MS = 60_000;
+export const SNOOZE_MS = 120_000;
 
-const FIXES_TO_BELIEVE = 3;
+const REQUIRED_CONSECUTIVE_FIXES = 3;
 /** Fixes closer together than this share one error, so they count as one. */
-const LEAST_SPACING_MS = 800;
+const MIN_FIX_SPACING_MS = 800;
 
 /** Consecutive fixes on one side of the circle. */
 const runSchema = z.object({
   side: z.enum(['inside', 'outside']),
-  /** Stops at three. */
+  /** Capped at `REQUIRED_CONSECUTIVE_FIXES`. */
   count: z.int(),
   lastedMs: z.number(),
   /** The receiver's timestamp of the last fix counted. */
   countedAtMs: z.number(),
 });
 
-export const progressSchema = z.object({
+export const checkpointSchema = z.object({
   run: z.nullable(runSchema),
-  /** From the anchor to the last fix that could be judged. */
+  /** From the anchor to the last usable fix. */
   distM: z.nullable(z.number()),
-  /** Deadline for the next fix that can be judged. */
+  /** Deadline for the next usable fix. */
   fixDueMs: z.number(),
-  /** Deadline of the quiet that an acknowledgement buys. */
+  /** Time until which an acknowledged alarm stays silent. */
   quietUntilMs: z.number(),
 });
 
 type Run = z.infer<typeof runSchema>;
 
-/** All that the rule knows of a running watch. Its deadlines are on the monotonic clock. */
-export interface Vigil extends z.infer<typeof progressSchema> {
+/** The state of a running watch. Its deadlines are on the monotonic clock. */
+export interface AnchorAlarmState extends z.infer<typeof checkpointSchema> {
   state: Exclude<WatchState, 'idle'>;
   cause: WatchCause | null;
 }
 
 export interface Limits extends SwingCircle {
-  /** How long the boat must stay outside, besides three fixes. */
+  /** How long the boat must stay outside, in addition to three fixes. */
   confirmS: number;
 }
 
 /** Null for a coarse fix whose error reaches both sides of the circle. */
-export function sideOf(distM: number, accM: number | null, radiusM: number): Run['side'] | null {
-  const doubtM = accM !== null && accM > GOOD_ACCURACY_M ? accM : 0;
-  if (distM - doubtM > radiusM) return 'outside';
-  return distM + doubtM <= radiusM ? 'inside' : null;
+export function getFixSide(
+  distM: number,
+  accM: number | null,
+  radiusM: number,
+): Run['side'] | null {
+  const uncertaintyM = accM !== null && accM > GOOD_ACCURACY_M ? accM : 0;
+  if (distM - uncertaintyM > radiusM) return 'outside';
+  return distM + uncertaintyM <= radiusM ? 'inside' : null;
 }
 
-function extend(run: Run | null, side: Run['side'], timeMs: number): Run {
+/** How much of the time between two fixes counts toward `confirmMs`. */
+function getConfirmedStepMs(stepMs: number, confirmMs: number): number {
+  // One long step may be a clock change. Two are deep sleep, and together complete `confirmMs`.
+  if (stepMs > NO_FIX_TIMEOUT_MS) return confirmMs / 2;
+  // `stepMs` is negative after the receiver's clock is set back.
+  return Math.max(MIN_FIX_SPACING_MS, stepMs);
+}
+
+function extendRun(run: Run | null, side: Run['side'], timeMs: number, confirmMs: number): Run {
   if (run?.side !== side) return { side, count: 1, lastedMs: 0, countedAtMs: timeMs };
   const stepMs = timeMs - run.countedAtMs;
-  if (Math.abs(stepMs) < LEAST_SPACING_MS) return run;
-  const clockJumped = stepMs < 0 || stepMs > NO_FIX_AFTER_MS;
+  if (Math.abs(stepMs) < MIN_FIX_SPACING_MS) return run;
   return {
     side,
-    count: Math.min(FIXES_TO_BELIEVE, run.count + 1),
-    lastedMs: run.lastedMs + (clockJumped ? LEAST_SPACING_MS : stepMs),
+    count: Math.min(REQUIRED_CONSECUTIVE_FIXES, run.count + 1),
+    lastedMs: run.lastedMs + getConfirmedStepMs(stepMs, confirmMs),
     countedAtMs: timeMs,
   };
 }
 
-const isSure = (run: Run | null, side: Run['side'], forMs = 0) =>
-  run?.side === side && run.count >= FIXES_TO_BELIEVE && run.lastedMs >= forMs;
+const isRunConfirmed = (run: Run | null, side: Run['side'], minDurationMs = 0) =>
+  run?.side === side && run.count >= REQUIRED_CONSECUTIVE_FIXES && run.lastedMs >= minDurationMs;
 
-function ring(vigil: Vigil, cause: WatchCause): Vigil {
-  // Fixes from before a loss of GPS do not vouch for where the boat is after it.
-  const run = vigil.run?.side === 'inside' ? null : vigil.run;
-  return { ...vigil, state: 'alarm', cause, run };
+function raiseAlarm(current: AnchorAlarmState, cause: WatchCause): AnchorAlarmState {
+  // Fixes inside the circle from before a GPS loss must not count toward re-arming after it.
+  const run = current.run?.side === 'inside' ? null : current.run;
+  return { ...current, state: 'alarm', cause, run };
 }
 
-const rearmIfInside = (vigil: Vigil): Vigil =>
-  vigil.state === 'acknowledged' && isSure(vigil.run, 'inside')
-    ? { ...vigil, state: 'armed', cause: null }
-    : vigil;
+const rearmIfInside = (current: AnchorAlarmState): AnchorAlarmState =>
+  current.state === 'acknowledged' && isRunConfirmed(current.run, 'inside')
+    ? { ...current, state: 'armed', cause: null }
+    : current;
 
-export const beginVigil = (monoMs: number): Vigil => ({
+export const createArmedState = (monoMs: number): AnchorAlarmState => ({
   state: 'armed',
   cause: null,
   run: null,
   distM: null,
-  fixDueMs: monoMs + NO_FIX_AFTER_MS,
+  fixDueMs: monoMs + NO_FIX_TIMEOUT_MS,
   quietUntilMs: monoMs,
 });
 
-export function afterFix(previous: Vigil, limits: Limits, fix: FeedFix): Vigil {
+export function applyFix(
+  previous: AnchorAlarmState,
+  limits: Limits,
+  fix: FeedFix,
+): AnchorAlarmState {
   const distM = distanceM(limits, fix);
-  const side = sideOf(distM, fix.accM, limits.radiusM);
+  const side = getFixSide(distM, fix.accM, limits.radiusM);
   if (!side) return previous;
 
   // With timers stopped, `fixDueMs` can pass between two fixes without a tick.
-  const vigil = fix.monoMs > previous.fixDueMs ? afterTick(previous, fix.monoMs) : previous;
-  const run = extend(vigil.run, side, fix.timeMs);
-  const fixDueMs = Math.max(vigil.fixDueMs, fix.monoMs + NO_FIX_AFTER_MS);
-  const next = { ...vigil, run, distM, fixDueMs };
-  if (vigil.cause !== 'dragging' && isSure(run, 'outside', limits.confirmS * 1000)) {
-    return ring(next, 'dragging');
+  const current = fix.monoMs > previous.fixDueMs ? applyTick(previous, fix.monoMs) : previous;
+  const confirmMs = limits.confirmS * 1000;
+  const run = extendRun(current.run, side, fix.timeMs, confirmMs);
+  const fixDueMs = Math.max(current.fixDueMs, fix.monoMs + NO_FIX_TIMEOUT_MS);
+  const next = { ...current, run, distM, fixDueMs };
+  if (current.cause !== 'dragging' && isRunConfirmed(run, 'outside', confirmMs)) {
+    return raiseAlarm(next, 'dragging');
   }
   // These may be old fixes in a late batch, so only a tick can tell that GPS is back.
-  return vigil.cause === 'dragging' ? rearmIfInside(next) : next;
+  return current.cause === 'dragging' ? rearmIfInside(next) : next;
 }
 
-/** Compares the deadlines with the clock. Calling it more often, or less, changes nothing else. */
-export function afterTick(vigil: Vigil, monoMs: number): Vigil {
-  const { state, cause, run } = vigil;
-  if (state === 'alarm') return vigil;
+/** Compares the deadlines with `monoMs`. The result does not depend on how often it is called. */
+export function applyTick(current: AnchorAlarmState, monoMs: number): AnchorAlarmState {
+  const { state, cause, run } = current;
+  if (state === 'alarm') return current;
 
-  const hushed = monoMs < vigil.quietUntilMs ? cause : null;
-  if (monoMs >= vigil.fixDueMs) return hushed === 'no-fix' ? vigil : ring(vigil, 'no-fix');
-  const stillOutside = cause === 'dragging' && run?.side === 'outside';
-  return stillOutside && !hushed ? ring(vigil, 'dragging') : rearmIfInside(vigil);
+  const snoozedCause = monoMs < current.quietUntilMs ? cause : null;
+  if (monoMs >= current.fixDueMs) {
+    return snoozedCause === 'no-fix' ? current : raiseAlarm(current, 'no-fix');
+  }
+  const isStillOutside = cause === 'dragging' && run?.side === 'outside';
+  return isStillOutside && !snoozedCause ? raiseAlarm(current, 'dragging') : rearmIfInside(current);
 }
 
-export const afterAcknowledge = (vigil: Vigil, monoMs: number): Vigil =>
-  vigil.state === 'alarm'
-    ? { ...vigil, state: 'acknowledged', quietUntilMs: monoMs + RING_AGAIN_AFTER_MS }
-    : vigil;
+export const applyAcknowledge = (current: AnchorAlarmState, monoMs: number): AnchorAlarmState =>
+  current.state === 'alarm'
+    ? { ...current, state: 'acknowledged', quietUntilMs: monoMs + SNOOZE_MS }
+    : current;
 
-/** Fixes that were judged against the old circle say nothing about the new one. */
-export const afterNewCircle = (vigil: Vigil): Vigil => ({ ...vigil, run: null });
+/** Discards the run, whose fixes were compared with the old circle. */
+export const applyCircleChange = (current: AnchorAlarmState): AnchorAlarmState => ({
+  ...current,
+  run: null,
+});
+
+export const convertDeadlines = (
+  current: AnchorAlarmState,
+  convert: DeadlineConverter,
+): AnchorAlarmState => ({
+  ...current,
+  fixDueMs: convert(current.fixDueMs, NO_FIX_TIMEOUT_MS),
+  quietUntilMs: convert(current.quietUntilMs, SNOOZE_MS),
+});

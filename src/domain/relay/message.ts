@@ -2,11 +2,11 @@ import { STALE_AFTER_MS } from '../fix/fix';
 import { distanceM } from '../geodesy';
 import type { BoatMessage } from './wire';
 
-export const distanceFromAnchorM = ({ pos, anchor }: BoatMessage): number | null =>
+export const getDistanceFromAnchorM = ({ pos, anchor }: BoatMessage): number | null =>
   pos && anchor ? distanceM(anchor, pos) : null;
 
 export const hasLiveFix = ({ pos, fixAgeS = 0 }: BoatMessage): boolean =>
   pos !== null && fixAgeS * 1000 <= STALE_AFTER_MS;
 
-export const batteryOf = ({ batteryPct: pct, charging = false }: BoatMessage) =>
+export const getBoatBattery = ({ batteryPct: pct, charging = false }: BoatMessage) =>
   pct === undefined ? null : { pct, charging };

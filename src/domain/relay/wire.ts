@@ -34,10 +34,10 @@ export const boatMessageSchema = z.object({
 });
 
 /** The answer to `POST /pair`. */
-export const ticketSchema = z.object({ code: z.string(), secret: z.string() });
+export const pairingCredentialsSchema = z.object({ code: z.string(), secret: z.string() });
 
 /** The answer to `PUT /pair/{code}`. */
-export const receiptSchema = z.object({
+export const publishResponseSchema = z.object({
   watcherAgeS: z.nullable(notNegative),
   seq: z.nullable(seq),
 });
@@ -48,7 +48,7 @@ export const boatReportSchema = z.extend(boatMessageSchema, {
   watchToken: z.string(),
 });
 
-export const refusalSchema = z.object({
+export const relayErrorSchema = z.object({
   error: z.enum([
     'bad-request',
     'wrong-secret',
@@ -63,7 +63,7 @@ export const refusalSchema = z.object({
 });
 
 export type BoatMessage = z.infer<typeof boatMessageSchema>;
-export type Ticket = z.infer<typeof ticketSchema>;
-export type Receipt = z.infer<typeof receiptSchema>;
+export type PairingCredentials = z.infer<typeof pairingCredentialsSchema>;
+export type PublishResponse = z.infer<typeof publishResponseSchema>;
 export type BoatReport = z.infer<typeof boatReportSchema>;
-export type Refusal = z.infer<typeof refusalSchema>['error'];
+export type RelayErrorCode = z.infer<typeof relayErrorSchema>['error'];

@@ -14,6 +14,7 @@ export const alarm = {
   fromAnchor: 'from the anchor',
   whenLastSeen: 'from the anchor when last seen',
   radius: 'Radius {{radiusM}} m',
+  also: 'Also: {{title}}',
   acknowledge: 'Acknowledge',
   returns: 'Rings again in 2 minutes if nothing has changed.',
   channel: { ongoing: 'On watch', news: 'Warnings' },

@@ -70,7 +70,7 @@ export const anchor = {
     paired: 'No alarm will ring if the boat drags, and the watcher’s code expires.',
     keep: 'Keep watch',
   },
-  hindrances: {
+  readiness: {
     title: 'Will you hear the alarm?',
     armed: 'The watch is armed, but this could keep you from hearing it.',
     summary: 'The alarm may not be heard',
@@ -78,7 +78,11 @@ export const anchor = {
     none: 'Nothing on this phone stands in the alarm’s way',
     noneHint: 'Leave it on charge, with no headphones connected.',
   },
-  hindrance: {
+  readinessIssue: {
+    notSaved: {
+      title: 'The anchor watch is not saved',
+      body: 'The phone may be full. Free some space, then check the anchor point and radius. A restart brings back the old ones.',
+    },
     preciseLocation: {
       title: 'Precise location is off',
       body: 'An approximate position cannot show the anchor dragging.',
@@ -94,10 +98,24 @@ export const anchor = {
       body: 'The alarm is sound-only, and nothing tells you if the phone closes the app.',
       remedy: 'Allow notifications',
     },
-    volume: {
+    mediaVolume: {
       title: 'The volume is low',
       body: 'The alarm tries to turn it up, but the phone may refuse.',
       remedy: 'Turn it up',
+    },
+    alarmVolume: {
+      title: 'The alarm volume is low',
+      body: 'If the phone closes the app, the warning will be quiet.',
+      remedy: 'Turn it up',
+    },
+    silentSwitch: {
+      title: 'Silent mode is on',
+      body: 'If the phone closes the app, the warning makes no sound. Turn silent mode off.',
+    },
+    doNotDisturb: {
+      title: 'Do Not Disturb may be on',
+      body: 'It can mute the alarm. Turn it off, or let alarms and media through.',
+      remedy: 'Open Do Not Disturb',
     },
     exactAlarms: {
       title: 'Exact alarms are not allowed',
@@ -110,7 +128,7 @@ export const anchor = {
       remedy: 'Open battery settings',
     },
     battery: { title: 'The battery is low', body: 'Put the phone on charge.' },
-    screenOnOnly: {
+    backgroundRefused: {
       title: 'The phone refused to run it in the background',
       body: 'The anchor watch only works with the screen on. Keep Lubberline open.',
     },
@@ -120,6 +138,7 @@ export const anchor = {
     idle: 'Not armed',
     armed: 'Armed',
     watching: 'Watching',
+    'not-saved': 'Not saved',
     dragging: 'Dragging',
     'no-fix': 'No fix',
     'link-lost': 'Link lost',

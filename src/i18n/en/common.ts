@@ -33,9 +33,9 @@ export const common = {
   },
   storage: {
     saveFailed: 'Could not save. The phone may be full: free some space. Lubberline keeps trying.',
-    setAside: 'Some saved data ({{key}}) could not be read. It has been kept aside.',
+    readFailed: 'Some saved data ({{key}}) could not be read. It has been kept aside.',
   },
-  duties: {
+  backgroundTasks: {
     title: 'Lubberline is on watch',
     track: 'Recording a track',
     mob: 'Man overboard',
@@ -43,6 +43,6 @@ export const common = {
     pairing: 'Sending to a watcher',
     watcher: 'Watching a boat',
     gps: 'Using GPS with the screen off',
-    screenOnOnly: 'Could not start running in the background. Keep Lubberline on screen.',
+    refused: 'Could not start running in the background. Keep Lubberline on screen.',
   },
 } as const;

@@ -1,41 +1,47 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
-import { Takeover } from '../../components/organisms/Takeover';
+import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay';
+import type { AnchorAlarm } from '../../domain/alert';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { showDistance } from '../../presentation/quantities';
-import { alarmWords } from '../../services/alarm/words';
-import type { Ringing } from '../../store/alarmStore';
+import { formatDistance } from '../../presentation/quantities';
+import {
+  getAlarmCause,
+  getAlertDefinition,
+  getAlertText,
+  isAnchorAlarm,
+} from '../../services/alarm/alertTable';
 import { makeStyles, radius, space, useFrame } from '../../theme';
 
 const INK = { color: 'onDanger', center: true, maxFontSizeMultiplier: 1.3 } as const;
 
-function Distance({ ringing: { cause, distM, radiusM } }: { ringing: Ringing }) {
+function Distance({ alarm }: { alarm: AnchorAlarm }) {
+  const { distM, radiusM } = alarm;
   const { width, height } = useFrame();
   const fontSize = Math.round(Math.min(width / 5, height / (width > height ? 6 : 10)));
   if (distM === null) return null;
 
   return (
     <View>
-      <Words
+      <AppText
         {...INK}
         kind="digits"
         testID="alarm-distance"
         allowFontScaling={false}
         style={{ fontSize }}
       >
-        {showDistance(distM).text}
-      </Words>
-      <Words {...INK} kind="strong">
-        {t(cause === 'dragging' ? 'alarm.fromAnchor' : 'alarm.whenLastSeen')}
-      </Words>
-      {radiusM !== null && <Words {...INK}>{t('alarm.radius', { radiusM })}</Words>}
+        {formatDistance(distM).text}
+      </AppText>
+      <AppText {...INK} kind="strong">
+        {t(getAlarmCause(alarm) === 'dragging' ? 'alarm.fromAnchor' : 'alarm.whenLastSeen')}
+      </AppText>
+      {radiusM !== null && <AppText {...INK}>{t('alarm.radius', { radiusM })}</AppText>}
     </View>
   );
 }
@@ -44,40 +50,49 @@ function Distance({ ringing: { cause, distM, radiusM } }: { ringing: Ringing }) 
 export function AlarmScreen() {
   const styles = useStyles();
   const { alarm } = useApp().services;
-  const ringing = useAppStore('alarm', (state) => state.ringing[0]);
-  if (!ringing) return null;
+  const activeAlerts = useAppStore('alarm', (state) => state.activeAlerts);
+  const highestAlarm = activeAlerts.find(isAnchorAlarm);
+  if (!highestAlarm) return null;
 
-  const { title, detail } = alarmWords(ringing);
+  const { title, body } = getAlertText(highestAlarm);
+  const otherTitles = activeAlerts
+    .filter((alert) => alert !== highestAlarm && getAlertDefinition(alert.kind).screen)
+    .map((alert) => getAlertText(alert).title);
   const acknowledge = () => {
     alarm.acknowledge();
     router.navigate('/anchor');
   };
 
   return (
-    <Takeover label={title} ground="danger">
+    <FullScreenOverlay label={title} ground="danger">
       <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.message}>
         <View style={styles.cause}>
-          <Glyph name={CAUSE_ICONS[ringing.cause]} size={72} color="onDanger" />
-          <Words {...INK} kind="headline" role="heading" style={styles.title}>
+          <AppIcon name={CAUSE_ICONS[getAlarmCause(highestAlarm)]} size={72} color="onDanger" />
+          <AppText {...INK} kind="headline" role="heading" style={styles.title}>
             {title}
-          </Words>
-          <Words {...INK} kind="strong">
-            {detail}
-          </Words>
+          </AppText>
+          <AppText {...INK} kind="strong">
+            {body}
+          </AppText>
+          {otherTitles.map((otherTitle) => (
+            <AppText key={otherTitle} {...INK} kind="strong">
+              {t('alarm.also', { title: otherTitle })}
+            </AppText>
+          ))}
         </View>
-        <Distance ringing={ringing} />
+        <Distance alarm={highestAlarm} />
       </ScrollView>
       <View style={styles.action}>
-        <Touch onPress={acknowledge} style={styles.acknowledge}>
-          <Words {...INK} kind="headline" color="danger">
+        <AppPressable onPress={acknowledge} style={styles.acknowledge}>
+          <AppText {...INK} kind="headline" color="danger">
             {t('alarm.acknowledge')}
-          </Words>
-        </Touch>
-        <Words {...INK} kind="caption">
+          </AppText>
+        </AppPressable>
+        <AppText {...INK} kind="caption">
           {t('alarm.returns')}
-        </Words>
+        </AppText>
       </View>
-    </Takeover>
+    </FullScreenOverlay>
   );
 }
 

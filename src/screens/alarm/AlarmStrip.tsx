@@ -1,27 +1,28 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
-import { Glyph } from '../../components/atoms/Glyph';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppText } from '../../components/atoms/AppText';
 import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
+import { getAlarmCause, getAlertText, isAnchorAlarm } from '../../services/alarm/alertTable';
 import { makeStyles, radius, space } from '../../theme';
 
 /** An alarm in one line, for a screen that matters more. */
 export function AlarmStrip() {
   const styles = useStyles();
   const { alarm } = useApp().services;
-  const cause = useAppStore('alarm', ({ ringing }) => ringing[0]?.cause);
-  if (!cause) return null;
+  const alarms = useAppStore('alarm', ({ activeAlerts }) => activeAlerts).filter(isAnchorAlarm);
+  if (!alarms[0]) return null;
 
   return (
     <View role="alert" style={styles.strip}>
-      <Glyph name={CAUSE_ICONS[cause]} color="danger" />
-      <Words kind="small" color="danger" maxFontSizeMultiplier={1.3} style={styles.title}>
-        {t(`alarm.title.${cause}`)}
-      </Words>
+      <AppIcon name={CAUSE_ICONS[getAlarmCause(alarms[0])]} color="danger" />
+      <AppText kind="small" color="danger" maxFontSizeMultiplier={1.3} style={styles.title}>
+        {alarms.map((active) => getAlertText(active).title).join(' · ')}
+      </AppText>
       <Button kind="danger" label={t('alarm.acknowledge')} onPress={alarm.acknowledge} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Glyph } from '../../components/atoms/Glyph';
+import { AppIcon } from '../../components/atoms/AppIcon';
 import { fromScreen, toScreen, type Viewport } from '../../domain/chart/camera';
 import type { LatLon } from '../../domain/geodesy';
 import { t } from '../../i18n';
@@ -60,7 +60,7 @@ export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
         style={[styles.pin, below ? styles.below : styles.above, positionStyle]}
       >
         <View style={styles.knob}>
-          <Glyph name="cursor-move" color="onPrimary" />
+          <AppIcon name="cursor-move" color="onPrimary" />
         </View>
         <View style={styles.stem} />
       </View>

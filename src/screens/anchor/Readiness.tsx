@@ -2,46 +2,50 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
-import { Glyph, type GlyphName } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon, type IconName } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { Callout } from '../../components/molecules/Callout';
 import { SoundTestButton } from '../../components/organisms/SoundTestButton';
-import type { Role } from '../../domain/anchor/watch';
+import type { ReadinessIssue } from '../../domain/anchor/readinessIssues';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
-import type { Hindrance } from '../../services/alarm/hindrances';
+import { hasRemedy } from '../../services/watch/readiness';
 import { makeStyles, radius, space } from '../../theme';
-import { useHindrances } from './useHindrances';
+import { useReadinessIssues } from './useReadinessIssues';
 
-const ICONS: Record<Hindrance, GlyphName> = {
+const ICONS: Record<ReadinessIssue, IconName> = {
   preciseLocation: 'crosshairs-question',
   backgroundLocation: 'cellphone-marker',
-  screenOnOnly: 'cellphone-lock',
+  notSaved: 'alert-circle-outline',
+  backgroundRefused: 'cellphone-lock',
   notifications: 'bell-off-outline',
-  volume: 'volume-low',
+  mediaVolume: 'volume-low',
+  alarmVolume: 'volume-low',
+  silentSwitch: 'bell-off-outline',
+  doNotDisturb: 'power-sleep',
   battery: 'battery-alert-variant-outline',
   exactAlarms: 'alarm-off',
   batteryOptimisation: 'power-sleep',
 };
 
 interface SheetProps {
-  hindrances: Hindrance[];
+  readinessIssues: ReadinessIssue[];
   intro?: string;
   onClose: () => void;
 }
 
 /** Each thing that could keep the alarm from being heard, with its remedy, and the sound test. */
-export function ReadinessSheet({ hindrances, intro, onClose }: SheetProps) {
-  const { alarm } = useApp().services;
-  const remedyFor = (hindrance: Hindrance) =>
-    hindrance === 'battery' || hindrance === 'screenOnOnly'
-      ? undefined
-      : {
-          label: t(`anchor.hindrance.${hindrance}.remedy`),
-          onPress: () => void alarm.remedy(hindrance),
-        };
+export function ReadinessSheet({ readinessIssues, intro, onClose }: SheetProps) {
+  const { readiness } = useApp().services;
+  const getRemedyAction = (issue: ReadinessIssue) =>
+    hasRemedy(issue)
+      ? {
+          label: t(`anchor.readinessIssue.${issue}.remedy`),
+          onPress: () => void readiness.applyRemedy(issue),
+        }
+      : undefined;
   const actions = (
     <>
       <SoundTestButton grow />
@@ -50,24 +54,24 @@ export function ReadinessSheet({ hindrances, intro, onClose }: SheetProps) {
   );
 
   return (
-    <Sheet title={t('anchor.hindrances.title')} onClose={onClose} actions={actions}>
-      {hindrances.length === 0 ? (
+    <Sheet title={t('anchor.readiness.title')} onClose={onClose} actions={actions}>
+      {readinessIssues.length === 0 ? (
         <Callout
           tone="good"
           icon="check-circle-outline"
-          title={t('anchor.hindrances.none')}
-          body={t('anchor.hindrances.noneHint')}
+          title={t('anchor.readiness.none')}
+          body={t('anchor.readiness.noneHint')}
         />
       ) : intro ? (
-        <Words>{intro}</Words>
+        <AppText>{intro}</AppText>
       ) : null}
-      {hindrances.map((hindrance) => (
+      {readinessIssues.map((issue) => (
         <Callout
-          key={hindrance}
-          icon={ICONS[hindrance]}
-          title={t(`anchor.hindrance.${hindrance}.title`)}
-          body={t(`anchor.hindrance.${hindrance}.body`)}
-          action={remedyFor(hindrance)}
+          key={issue}
+          icon={ICONS[issue]}
+          title={t(`anchor.readinessIssue.${issue}.title`)}
+          body={t(`anchor.readinessIssue.${issue}.body`)}
+          action={getRemedyAction(issue)}
         />
       ))}
     </Sheet>
@@ -75,32 +79,34 @@ export function ReadinessSheet({ hindrances, intro, onClose }: SheetProps) {
 }
 
 /** A warning that stays for as long as the alarm might not be heard, and opens the remedies. */
-export function Readiness({ role }: { role: Role }) {
+export function Readiness() {
   const styles = useStyles();
-  const hindrances = useHindrances(role);
-  const [open, setOpen] = useState(false);
-  const [first, ...others] = hindrances;
-  const title = first ? t(`anchor.hindrance.${first}.title`) : '';
+  const readinessIssues = useReadinessIssues();
+  const [isOpen, setOpen] = useState(false);
+  const [first, ...others] = readinessIssues;
+  const title = first ? t(`anchor.readinessIssue.${first}.title`) : '';
 
   return (
     <>
       {first && (
-        <Touch onPress={() => setOpen(true)} style={styles.warning}>
-          <Glyph name="alert-outline" color="warning" />
-          <View style={styles.words}>
-            <Words kind="small" color="warning">
-              {others.length > 0 ? t('anchor.hindrances.summary') : title}
-            </Words>
-            <Words kind="caption">
+        <AppPressable onPress={() => setOpen(true)} style={styles.warning}>
+          <AppIcon name="alert-outline" color="warning" />
+          <View style={styles.text}>
+            <AppText kind="small" color="warning">
+              {others.length > 0 ? t('anchor.readiness.summary') : title}
+            </AppText>
+            <AppText kind="caption">
               {others.length > 0
-                ? t('anchor.hindrances.more', { first: title, count: others.length })
-                : t(`anchor.hindrance.${first}.body`)}
-            </Words>
+                ? t('anchor.readiness.more', { first: title, count: others.length })
+                : t(`anchor.readinessIssue.${first}.body`)}
+            </AppText>
           </View>
-          <Glyph name="chevron-right" color="secondary" />
-        </Touch>
+          <AppIcon name="chevron-right" color="secondary" />
+        </AppPressable>
       )}
-      {open && <ReadinessSheet hindrances={hindrances} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <ReadinessSheet readinessIssues={readinessIssues} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
@@ -117,5 +123,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.warning,
     backgroundColor: colors.surface,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
 }));

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/atoms/Words';
-import type { Shown } from '../../presentation/quantities';
+import { AppText } from '../../components/atoms/AppText';
+import type { FormattedValue } from '../../presentation/quantities';
 import { DIGIT_ADVANCE, makeStyles } from '../../theme';
 
 interface Props {
   label: string;
-  value: Shown;
+  value: FormattedValue;
   live: boolean;
   testID: string;
 }
@@ -16,15 +16,15 @@ export function ChartFigure({ label, value, live, testID }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.figure}>
-      <Words kind="label" maxFontSizeMultiplier={1.2}>
+      <AppText kind="label" maxFontSizeMultiplier={1.2}>
         {label}
-        <Words
+        <AppText
           kind="label"
           maxFontSizeMultiplier={1.2}
           style={styles.unit}
-        >{` (${value.unit})`}</Words>
-      </Words>
-      <Words
+        >{` (${value.unit})`}</AppText>
+      </AppText>
+      <AppText
         kind="digits"
         color={live ? 'text' : 'stale'}
         maxFontSizeMultiplier={1.2}
@@ -32,7 +32,7 @@ export function ChartFigure({ label, value, live, testID }: Props) {
         testID={testID}
       >
         {value.digits}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
@@ -31,9 +31,9 @@ export const GroundStrip = memo(function GroundStrip() {
         />
       </View>
       {!live && (
-        <Words kind="small" color="warning" center maxFontSizeMultiplier={1.2}>
+        <AppText kind="small" color="warning" center maxFontSizeMultiplier={1.2}>
           {t('common.noFix')}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
@@ -15,18 +15,18 @@ export function OrientationButton() {
   const orientation = useAppStore('chart', (state) => state.orientation);
   const upDeg = useAppStore('chart', (state) => state.upDeg);
   return (
-    <Touch
+    <AppPressable
       aria-label={t(`chart.controls.${orientation}`)}
       onPress={chart.toggleOrientation}
       style={styles.button}
     >
       <View style={{ transform: [{ rotate: `${-upDeg}deg` }] }}>
-        <Glyph name="navigation" size={18} color="danger" />
+        <AppIcon name="navigation" size={18} color="danger" />
       </View>
-      <Words kind="label" color="text" allowFontScaling={false} style={styles.letters}>
+      <AppText kind="label" color="text" allowFontScaling={false} style={styles.letters}>
         {t(`chart.controls.${orientation}Short`)}
-      </Words>
-    </Touch>
+      </AppText>
+    </AppPressable>
   );
 }
 

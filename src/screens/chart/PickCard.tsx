@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
+import { AppIcon } from '../../components/atoms/AppIcon';
 import { RoundButton } from '../../components/atoms/RoundButton';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { SeamarkPicture } from '../../components/organisms/chart/symbols/SeamarkPicture';
 import { useChartPalette } from '../../components/organisms/chart/useChartPalette';
 import { bearingDeg, distanceM } from '../../domain/geodesy';
@@ -12,8 +12,8 @@ import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { latitudeText, longitudeText, positionText } from '../../presentation/position';
-import { showDistance } from '../../presentation/quantities';
+import { formatLatitude, formatLongitude, formatPosition } from '../../presentation/position';
+import { formatDistance } from '../../presentation/quantities';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { ChartFigure } from './ChartFigure';
 import { detailLines, kindText } from './markWords';
@@ -31,7 +31,7 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
   const kind = mark ? kindText(mark) : t('chart.card.place');
   const details = [
     ...(mark ? detailLines(mark) : []),
-    ...(mark?.light ? [positionText(position)] : []),
+    ...(mark?.light ? [formatPosition(position)] : []),
   ];
 
   return (
@@ -41,17 +41,17 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
           {mark ? (
             <SeamarkPicture mark={mark} palette={palette} size={PICTURE_PX * scale} />
           ) : (
-            <Glyph name="crosshairs" />
+            <AppIcon name="crosshairs" />
           )}
         </View>
         <View style={styles.grow}>
-          <Words kind="strong" role="heading" maxFontSizeMultiplier={1.3}>
+          <AppText kind="strong" role="heading" maxFontSizeMultiplier={1.3}>
             {mark?.name ?? kind}
-          </Words>
+          </AppText>
           {mark?.name ? (
-            <Words kind="caption" maxFontSizeMultiplier={1.3}>
+            <AppText kind="caption" maxFontSizeMultiplier={1.3}>
               {kind}
-            </Words>
+            </AppText>
           ) : null}
         </View>
         <RoundButton icon="close" label={t('common.close')} onPress={() => chart.pick(null)} />
@@ -59,20 +59,20 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
       <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.body}>
         <View style={styles.figures}>
           <View style={styles.grow}>
-            <Words kind="label" maxFontSizeMultiplier={1.2}>
+            <AppText kind="label" maxFontSizeMultiplier={1.2}>
               {t(mark?.light ? 'chart.card.light' : 'chart.card.position')}
-            </Words>
-            <Words
+            </AppText>
+            <AppText
               kind="digits"
               maxFontSizeMultiplier={1.2}
               style={mark?.light ? styles.light : styles.place}
             >
-              {mark?.light ?? `${latitudeText(position.lat)}\n${longitudeText(position.lon)}`}
-            </Words>
+              {mark?.light ?? `${formatLatitude(position.lat)}\n${formatLongitude(position.lon)}`}
+            </AppText>
           </View>
           <ChartFigure
             label={t('chart.card.range')}
-            value={showDistance(fix && distanceM(fix, position))}
+            value={formatDistance(fix && distanceM(fix, position))}
             live={live}
             testID="chart-range"
           />
@@ -85,11 +85,11 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
           />
         </View>
         {!live && (
-          <Words kind="caption" color="warning">
+          <AppText kind="caption" color="warning">
             {t(fix ? 'chart.card.fromLastFix' : 'chart.card.noBoat')}
-          </Words>
+          </AppText>
         )}
-        {details.length > 0 && <Words kind="caption">{details.join('\n')}</Words>}
+        {details.length > 0 && <AppText kind="caption">{details.join('\n')}</AppText>}
       </ScrollView>
     </View>
   );

@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
@@ -37,9 +37,9 @@ export function BearingList() {
     <View style={styles.header}>
       <BearingCaution />
       <View style={styles.heading}>
-        <Words kind="label" role="heading" style={styles.title}>
+        <AppText kind="label" role="heading" style={styles.title}>
           {t('compass.bearings.title')}
-        </Words>
+        </AppText>
         {taken.length >= DELETE_ALL_FROM && (
           <RoundButton
             icon="delete-sweep-outline"
@@ -52,12 +52,12 @@ export function BearingList() {
   );
   const empty = (
     <View style={styles.empty}>
-      <Words kind="strong" center>
+      <AppText kind="strong" center>
         {t('compass.bearings.empty')}
-      </Words>
-      <Words kind="caption" center>
+      </AppText>
+      <AppText kind="caption" center>
         {t('compass.bearings.emptyBody')}
-      </Words>
+      </AppText>
     </View>
   );
 

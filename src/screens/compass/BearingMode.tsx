@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
@@ -30,7 +30,7 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
       <View style={[styles.panes, wide && styles.row]}>
         <View style={wide ? styles.sightBeside : styles.sightAbove}>
           <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.sight}>
-            <Words kind="caption">{t('compass.sight.hint')}</Words>
+            <AppText kind="caption">{t('compass.sight.hint')}</AppText>
             <SightCard style={!wide && { minHeight: height * CARD_SHARE }} />
             <Button
               kind="primary"

@@ -3,14 +3,14 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import type { Bearing } from '../../domain/bearing';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
-import { clockText } from '../../presentation/time';
+import { formatDateTime } from '../../presentation/dates';
+import { formatClock } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { degreesText, placeText } from './bearingWords';
 
@@ -34,7 +34,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
 
   const bin = (flexDirection: 'row' | 'row-reverse') => (
     <View aria-hidden style={[styles.bin, { flexDirection }]}>
-      <Glyph name="trash-can-outline" size={26} color="onDanger" />
+      <AppIcon name="trash-can-outline" size={26} color="onDanger" />
     </View>
   );
 
@@ -51,7 +51,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
       containerStyle={styles.slot}
       childrenContainerStyle={styles.card}
     >
-      <Touch
+      <AppPressable
         testID="bearing"
         accessibilityHint={t('compass.bearings.rowHint')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
@@ -60,19 +60,19 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
         style={styles.row}
       >
         <View style={styles.line}>
-          <Words kind="digits" maxFontSizeMultiplier={1.4} style={styles.degrees}>
+          <AppText kind="digits" maxFontSizeMultiplier={1.4} style={styles.degrees}>
             {degreesText(bearing)}
-          </Words>
-          <Words kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
+          </AppText>
+          <AppText kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
             {bearing.label ?? t('compass.bearings.addLabel')}
-          </Words>
-          <Glyph name="pencil-outline" size={18} color="secondary" />
+          </AppText>
+          <AppIcon name="pencil-outline" size={18} color="secondary" />
         </View>
         <View style={styles.details}>
-          <Words kind="caption">{today ? clockText(takenMs) : dateTimeText(takenMs)}</Words>
-          <Words kind="caption">{placeText(bearing)}</Words>
+          <AppText kind="caption">{today ? formatClock(takenMs) : formatDateTime(takenMs)}</AppText>
+          <AppText kind="caption">{placeText(bearing)}</AppText>
         </View>
-      </Touch>
+      </AppPressable>
     </Swipeable>
   );
 });

@@ -3,7 +3,7 @@ import { ValueSheet } from '../../components/dialogs/ValueSheet';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
+import { formatDateTime } from '../../presentation/dates';
 import { typedText } from '../../presentation/typedInput';
 import { degreesText, placeText } from './bearingWords';
 
@@ -17,7 +17,7 @@ export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: 
     <ValueSheet
       title={t('compass.bearings.edit', { degrees: degreesText(bearing) })}
       label={t('compass.bearings.label')}
-      hint={`${dateTimeText(bearing.takenAt)}\n${placeText(bearing)}`}
+      hint={`${formatDateTime(bearing.takenAt)}\n${placeText(bearing)}`}
       initial={bearing.label ?? ''}
       schema={typedText({ required: false })}
       onSave={(label) => bearings.setLabel(bearing.id, label)}

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -25,7 +25,7 @@ function Steadiness() {
       {[1, 2, 3].map((bar) => (
         <View key={bar} style={[styles.bar, bar <= bars && { backgroundColor: colors[color] }]} />
       ))}
-      <Words
+      <AppText
         kind="small"
         color={color}
         maxFontSizeMultiplier={1.4}
@@ -33,7 +33,7 @@ function Steadiness() {
         testID="steadiness"
       >
         {t(`compass.sight.${steadiness}`)}
-      </Words>
+      </AppText>
     </View>
   );
 }

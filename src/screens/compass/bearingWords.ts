@@ -1,10 +1,10 @@
 import type { Bearing } from '../../domain/bearing';
 import { t } from '../../i18n';
-import { positionText } from '../../presentation/position';
-import { showDirection } from '../../presentation/quantities';
+import { formatPosition } from '../../presentation/position';
+import { formatDirection } from '../../presentation/quantities';
 
 export const degreesText = ({ bearingDeg, reference }: Bearing): string =>
-  showDirection(bearingDeg, reference).text;
+  formatDirection(bearingDeg, reference).text;
 
 export const placeText = ({ lat, lon }: Bearing): string =>
-  lat === null || lon === null ? t('compass.bearings.noPosition') : positionText({ lat, lon });
+  lat === null || lon === null ? t('compass.bearings.noPosition') : formatPosition({ lat, lon });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Animated, Easing, View } from 'react-native';
 
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
@@ -32,21 +32,21 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
 
   return (
     <View style={styles.row}>
-      <Touch
+      <AppPressable
         onPressIn={begin}
         onPressOut={() => progress.setValue(0)}
         accessibilityActions={[{ name: 'longpress', label: t('mob.cancel.label') }]}
         onAccessibilityAction={finish}
         style={styles.button}
       >
-        <Words kind="strong" maxFontSizeMultiplier={1.3}>
+        <AppText kind="strong" maxFontSizeMultiplier={1.3}>
           {t('mob.cancel.label')}
-        </Words>
-        <Words kind="caption" maxFontSizeMultiplier={1.3}>
+        </AppText>
+        <AppText kind="caption" maxFontSizeMultiplier={1.3}>
           {t('mob.cancel.hint')}
-        </Words>
+        </AppText>
         <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
-      </Touch>
+      </AppPressable>
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { STALE_AFTER_MS } from '../../domain/fix/fix';
 import { isCoarse, type MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { showDistance } from '../../presentation/quantities';
-import { durationText } from '../../presentation/time';
+import { formatDistance } from '../../presentation/quantities';
+import { formatDuration } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { mobWords } from './mobWords';
 
@@ -14,7 +14,7 @@ function formatFixAgeWarning(event: MobEvent): string | null {
   const ageMs = Math.abs(fixOffsetMs);
   const isOnlyCoarse = isCoarse(accM) && ageMs <= STALE_AFTER_MS;
   if (!approximate || isOnlyCoarse) return null;
-  const age = durationText(ageMs / 1000);
+  const age = formatDuration(ageMs / 1000);
   return t(`mob.approximate.${fixOffsetMs < 0 ? 'before' : 'after'}`, { age });
 }
 
@@ -28,13 +28,13 @@ export function MobCautions({ event }: { event: MobEvent }) {
   const cautions = [
     formatFixAgeWarning(event),
     isCoarse(event.accM) &&
-      t('mob.approximate.coarse', { distance: showDistance(event.accM).text }),
+      t('mob.approximate.coarse', { distance: formatDistance(event.accM).text }),
     !live && event.lat !== null && t('mob.noFix'),
     noCompass ? t(hasCourse ? 'mob.byCog' : 'mob.northUp') : interference && t('mob.interference'),
   ].filter(Boolean);
   if (cautions.length === 0) return null;
   return (
-    <Words
+    <AppText
       kind="small"
       color="warning"
       center
@@ -43,7 +43,7 @@ export function MobCautions({ event }: { event: MobEvent }) {
       style={styles.cautions}
     >
       {cautions.join('\n')}
-    </Words>
+    </AppText>
   );
 }
 

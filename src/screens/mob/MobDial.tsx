@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
-import { Glyph } from '../../components/atoms/Glyph';
+import { AppIcon } from '../../components/atoms/AppIcon';
 import { magneticFromTrue, toRad, turnDeg } from '../../domain/angles';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -105,7 +105,7 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
         </Animated.View>
         {towardDeg === null ? (
           <View style={styles.centred}>
-            <Glyph
+            <AppIcon
               name={range ? 'lifebuoy' : 'crosshairs-question'}
               size={size / 3}
               color="danger"

@@ -7,8 +7,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useElapsed } from '../../hooks/useElapsed';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { latitudeText, longitudeText } from '../../presentation/position';
-import { showDistance } from '../../presentation/quantities';
+import { formatLatitude, formatLongitude } from '../../presentation/position';
+import { formatDistance } from '../../presentation/quantities';
 import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
 import { mobWords } from './mobWords';
 import { useRangeTo } from './useRangeTo';
@@ -18,7 +18,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
   const { width, height } = useFrame();
   const stacked = useTheme().tablet && width > height;
   const range = useRangeTo(event);
-  const distance = showDistance(range?.distM);
+  const distance = formatDistance(range?.distM);
   const bearing = useUnits().fromTrue(range?.trueDeg);
   const large = {
     chars: 4,
@@ -65,8 +65,8 @@ export function MobSpot({ event }: { event: MobEvent }) {
   const styles = useStyles();
   return (
     <View testID="mob-position" style={styles.spot}>
-      <FittedDigits digits={latitudeText(event.lat)} chars={14} />
-      <FittedDigits digits={longitudeText(event.lon)} chars={14} />
+      <FittedDigits digits={formatLatitude(event.lat)} chars={14} />
+      <FittedDigits digits={formatLongitude(event.lon)} chars={14} />
     </View>
   );
 }

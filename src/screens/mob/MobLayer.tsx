@@ -1,5 +1,5 @@
 import { Button } from '../../components/atoms/Button';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -22,8 +22,8 @@ function Refusal() {
       onClose={mob.hide}
       actions={<Button grow kind="primary" label={remedy.action.label} onPress={mend} />}
     >
-      <Words kind="strong">{t('mob.refusal.advice')}</Words>
-      <Words color="secondary">{remedy.body}</Words>
+      <AppText kind="strong">{t('mob.refusal.advice')}</AppText>
+      <AppText color="secondary">{remedy.body}</AppText>
     </SheetFrame>
   );
 }

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { createDeferredView } from '../../components/deferred';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
-import { Takeover } from '../../components/organisms/Takeover';
+import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay';
 import type { MobEvent } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -36,12 +36,12 @@ export function MobScreen({ event }: { event: MobEvent }) {
 
   return (
     <>
-      <Takeover label={t('mob.title')} onBack={mob.hide}>
+      <FullScreenOverlay label={t('mob.title')} onBack={mob.hide}>
         <View style={styles.banner}>
-          <Touch aria-label={t('mob.hide')} onPress={mob.hide} style={styles.hide}>
-            <Glyph name="chevron-down" size={30} color="onDanger" />
-          </Touch>
-          <Words
+          <AppPressable aria-label={t('mob.hide')} onPress={mob.hide} style={styles.hide}>
+            <AppIcon name="chevron-down" size={30} color="onDanger" />
+          </AppPressable>
+          <AppText
             kind="title"
             role="heading"
             color="onDanger"
@@ -50,7 +50,7 @@ export function MobScreen({ event }: { event: MobEvent }) {
             style={styles.title}
           >
             {t('mob.title')}
-          </Words>
+          </AppText>
         </View>
         <View style={[styles.body, wide && styles.abreast]}>
           <View style={styles.guide}>
@@ -71,7 +71,7 @@ export function MobScreen({ event }: { event: MobEvent }) {
             <CancelHold onHeld={() => setCancelling(event)} />
           </View>
         </View>
-      </Takeover>
+      </FullScreenOverlay>
       {offered ? (
         <ConfirmSheet
           frame={SheetFrame}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { version } from '../../../package.json';
 import { BrandMark } from '../../components/atoms/BrandMark';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { t } from '../../i18n';
@@ -22,8 +22,8 @@ export function AboutScreen() {
     <SettingsPage title={t('settings.about.title')} back="/settings">
       <View style={styles.brand}>
         <BrandMark size={72} color={colors.text} />
-        <Words kind="headline">{t('common.appName')}</Words>
-        <Words kind="caption">{t('settings.about.version', { version })}</Words>
+        <AppText kind="headline">{t('common.appName')}</AppText>
+        <AppText kind="caption">{t('settings.about.version', { version })}</AppText>
       </View>
       {SECTIONS.map(([section, rows]) => (
         <Group key={section} title={t(`settings.about.${section}.title`)}>

@@ -6,7 +6,7 @@ import { Pills } from '../../components/molecules/Pills';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { variationText } from '../../presentation/quantities';
+import { formatVariation } from '../../presentation/quantities';
 import { LevelRow } from './LevelRow';
 import { VariationSheet } from './VariationSheet';
 
@@ -20,7 +20,7 @@ export function CompassSection() {
 
   const modelled = earth
     ? t(`compass.settings.${earth.expired ? 'expired' : 'modelled'}`, {
-        variation: variationText(earth.variationDeg),
+        variation: formatVariation(earth.variationDeg),
       })
     : t('compass.settings.unknown');
 
@@ -40,7 +40,7 @@ export function CompassSection() {
         {manualDeg !== null && (
           <GroupRow
             title={t('compass.settings.manualValue')}
-            value={variationText(manualDeg)}
+            value={formatVariation(manualDeg)}
             onPress={() => setEditing(true)}
           />
         )}

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMotion } from '../../hooks/useMotion';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
-import { showHeel } from '../../presentation/quantities';
+import { formatDateTime } from '../../presentation/dates';
+import { formatHeel } from '../../presentation/quantities';
 import { makeStyles, space } from '../../theme';
 
 function HeelNow() {
@@ -17,10 +17,10 @@ function HeelNow() {
   useMotion('digits');
   return (
     <View style={styles.heel}>
-      <Words kind="label">{t('instruments.heel.title')}</Words>
-      <Words kind="digits" style={styles.digits} testID="level-heel">
-        {showHeel(heelDeg).digits}
-      </Words>
+      <AppText kind="label">{t('instruments.heel.title')}</AppText>
+      <AppText kind="digits" style={styles.digits} testID="level-heel">
+        {formatHeel(heelDeg).digits}
+      </AppText>
     </View>
   );
 }
@@ -33,7 +33,7 @@ export function LevelRow() {
     <GroupRow
       title={t('compass.level.title')}
       hint={
-        setAt ? t('compass.level.setAt', { when: dateTimeText(setAt) }) : t('compass.level.unset')
+        setAt ? t('compass.level.setAt', { when: formatDateTime(setAt) }) : t('compass.level.unset')
       }
       end={<HeelNow />}
     >
@@ -41,7 +41,7 @@ export function LevelRow() {
         <Button grow icon="spirit-level" label={t('compass.level.set')} onPress={setLevel} />
         {setAt ? <Button grow label={t('compass.level.reset')} onPress={resetLevel} /> : null}
       </View>
-      <Words kind="caption">{t('compass.level.how')}</Words>
+      <AppText kind="caption">{t('compass.level.how')}</AppText>
     </GroupRow>
   );
 }

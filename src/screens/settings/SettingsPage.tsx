@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/atoms/Button';
-import { goBack } from '../../components/organisms/Masthead';
+import { goBack } from '../../components/organisms/ScreenHeader';
 import { Screen } from '../../components/organisms/Screen';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme';

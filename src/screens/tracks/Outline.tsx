@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Glyph } from '../../components/atoms/Glyph';
+import { AppIcon } from '../../components/atoms/AppIcon';
 import { OUTLINE_SIDE } from '../../domain/track/outline';
 import { makeStyles, radius, useTheme } from '../../theme';
 import { CHART_PALETTES } from '../../theme/chartPalette';
@@ -27,7 +27,7 @@ export function Outline({ path }: { path: string }) {
           />
         </Svg>
       ) : (
-        <Glyph name="map-marker-outline" color="secondary" />
+        <AppIcon name="map-marker-outline" color="secondary" />
       )}
     </View>
   );

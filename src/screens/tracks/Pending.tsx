@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { Callout } from '../../components/molecules/Callout';
 import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
@@ -27,9 +27,9 @@ export function Pending({ work, failed, retry }: Props) {
       ) : (
         <>
           <ActivityIndicator aria-label={busy} size="large" color={colors.primary} />
-          <Words color="secondary" center>
+          <AppText color="secondary" center>
             {busy}
-          </Words>
+          </AppText>
         </>
       )}
     </View>

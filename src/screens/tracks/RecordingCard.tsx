@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
 import { outlineOf } from '../../domain/track/outline';
@@ -11,8 +11,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useElapsed } from '../../hooks/useElapsed';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
-import { showMiles } from '../../presentation/quantities';
+import { formatDateTime } from '../../presentation/dates';
+import { formatMiles } from '../../presentation/quantities';
 import { loggedAverageKn, loggedNm } from '../../store/tracksStore';
 import { makeStyles, space } from '../../theme';
 import { Outline } from './Outline';
@@ -20,7 +20,7 @@ import { ReadingRow } from './ReadingRow';
 import { openTrack } from './TrackRow';
 
 function LiveFigures({ startedAt }: { startedAt: string }) {
-  const distance = showMiles(useAppStore('tracks', loggedNm));
+  const distance = formatMiles(useAppStore('tracks', loggedNm));
   const average = useUnits().speed(useAppStore('tracks', loggedAverageKn));
   const elapsed = useElapsed(startedAt);
   return (
@@ -48,7 +48,7 @@ export function RecordingCard() {
   if (!track) return null;
 
   return (
-    <Touch testID="recording" onPress={() => openTrack(track.id)}>
+    <AppPressable testID="recording" onPress={() => openTrack(track.id)}>
       <InstrumentCard
         title={t('tracks.recording.title')}
         icon="record-circle-outline"
@@ -59,17 +59,17 @@ export function RecordingCard() {
         <View style={styles.heading}>
           <Outline path={outline} />
           <View style={styles.words}>
-            <Words kind="strong">{track.name}</Words>
-            <Words kind="caption">{dateTimeText(track.startedAt)}</Words>
-            <Words kind="caption">
+            <AppText kind="strong">{track.name}</AppText>
+            <AppText kind="caption">{formatDateTime(track.startedAt)}</AppText>
+            <AppText kind="caption">
               {line ? t('tracks.points', { count: track.points }) : t('common.loading')}
-            </Words>
+            </AppText>
           </View>
-          <Glyph name="chevron-right" color="secondary" />
+          <AppIcon name="chevron-right" color="secondary" />
         </View>
         <LiveFigures startedAt={track.startedAt} />
       </InstrumentCard>
-    </Touch>
+    </AppPressable>
   );
 }
 

@@ -11,7 +11,7 @@ export function RecordingCautions({ recording }: { recording: boolean }) {
   const { remedy } = useApp().services.permissions;
   const location = useLocationRemedy();
   const unsaved = useAppStore('tracks', (tracks) => tracks.unsaved);
-  const screenOnOnly = useAppStore('duties', (duties) => duties.screenOnOnly);
+  const isBackgroundRefused = useAppStore('backgroundTasks', ({ isRefused }) => isRefused);
   const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
   const unasked = useAppStore('permissions', (grants) => grants.notifications === 'unasked');
 
@@ -31,7 +31,7 @@ export function RecordingCautions({ recording }: { recording: boolean }) {
           }}
         />
       )}
-      {recording && screenOnOnly && <Callout title={t('common.duties.screenOnOnly')} />}
+      {recording && isBackgroundRefused && <Callout title={t('common.backgroundTasks.refused')} />}
       {/* iOS has no ongoing notification. */}
       {recording && unasked && Platform.OS !== 'ios' && (
         <Callout

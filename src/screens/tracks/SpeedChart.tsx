@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import type { SpeedSample } from '../../domain/track/speeds';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useUnits } from '../../hooks/useUnits';
@@ -46,9 +46,9 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
       <View style={styles.upper}>
         <View aria-hidden style={styles.scale}>
           {[plot.top, plot.top / 2, 0].map((speed) => (
-            <Words key={speed} kind="caption" allowFontScaling={false}>
+            <AppText key={speed} kind="caption" allowFontScaling={false}>
               {speed}
-            </Words>
+            </AppText>
           ))}
         </View>
         <View
@@ -93,9 +93,9 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
       </View>
       <View style={styles.times}>
         {[speeds[0], speeds.at(-1)].map((sample, i) => (
-          <Words key={i} kind="caption" maxFontSizeMultiplier={1.4}>
+          <AppText key={i} kind="caption" maxFontSizeMultiplier={1.4}>
             {sample && timeText(sample.timeMs)}
-          </Words>
+          </AppText>
         ))}
       </View>
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { Meter } from '../../components/atoms/Meter';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { hasLine, type Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -39,7 +39,7 @@ export function TrackActions({ track }: { track: Track }) {
   ) : (
     <>
       <View style={styles.progress}>
-        <Words kind="small">{t('tracks.gpx.progress')}</Words>
+        <AppText kind="small">{t('tracks.gpx.progress')}</AppText>
         <Meter share={progress} label={t('tracks.gpx.progress')} />
       </View>
       <Button label={t('common.cancel')} onPress={cancelExport} />

@@ -7,9 +7,9 @@ import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
-import { dateTimeText, dayTimeText } from '../../presentation/dates';
-import { showMiles } from '../../presentation/quantities';
-import { elapsedText } from '../../presentation/time';
+import { formatDateTime, formatDayTime } from '../../presentation/dates';
+import { formatMiles } from '../../presentation/quantities';
+import { formatElapsed } from '../../presentation/time';
 import { ReadingRow } from './ReadingRow';
 import { SpeedChart } from './SpeedChart';
 
@@ -27,11 +27,11 @@ export function PassageCard({ track }: { track: Track }) {
         readings={[
           {
             label: t('tracks.figures.distance'),
-            ...showMiles(track.distanceNm),
+            ...formatMiles(track.distanceNm),
             testID: 'track-distance',
           },
-          { label: t('tracks.figures.duration'), digits: elapsedText(durationS) },
-          { label: t('tracks.figures.moving'), digits: elapsedText(track.movingS) },
+          { label: t('tracks.figures.duration'), digits: formatElapsed(durationS) },
+          { label: t('tracks.figures.moving'), digits: formatElapsed(track.movingS) },
         ]}
       />
     </InstrumentCard>
@@ -48,7 +48,7 @@ interface SpeedProps {
 export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
   const { speed } = useUnits();
   // In a longer track a weekday may come twice.
-  const timeText = track.durationS > 6 * secondsInDay ? dateTimeText : dayTimeText;
+  const timeText = track.durationS > 6 * secondsInDay ? formatDateTime : formatDayTime;
   const charted = speeds && speeds.length > 1;
   const reading = chosen
     ? t('tracks.speedChart.reading', {

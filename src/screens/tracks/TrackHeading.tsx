@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
-import { Words } from '../../components/atoms/Words';
+import { AppText } from '../../components/atoms/AppText';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { ValueSheet } from '../../components/dialogs/ValueSheet';
 import type { Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
+import { formatDateTime } from '../../presentation/dates';
 import { typedText } from '../../presentation/typedInput';
 import { makeStyles, space } from '../../theme';
 import { showAllTracks } from './withTrack';
@@ -23,10 +23,10 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Words kind="title" role="heading">
+        <AppText kind="title" role="heading">
           {name}
-        </Words>
-        <Words kind="caption">{dateTimeText(startedAt)}</Words>
+        </AppText>
+        <AppText kind="caption">{formatDateTime(startedAt)}</AppText>
       </View>
       <RoundButton
         icon="pencil-outline"

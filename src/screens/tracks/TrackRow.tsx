@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '../../components/atoms/Glyph';
-import { Touch } from '../../components/atoms/Touch';
-import { Words } from '../../components/atoms/Words';
+import { AppIcon } from '../../components/atoms/AppIcon';
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { AppText } from '../../components/atoms/AppText';
 import type { Track } from '../../domain/track/track';
 import { t } from '../../i18n';
-import { dateTimeText } from '../../presentation/dates';
-import { showMiles } from '../../presentation/quantities';
-import { durationText } from '../../presentation/time';
+import { formatDateTime } from '../../presentation/dates';
+import { formatMiles } from '../../presentation/quantities';
+import { formatDuration } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { Outline } from './Outline';
 
@@ -18,11 +18,11 @@ export const openTrack = (id: string) => router.navigate(`/tracks/${id}`);
 export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
   const styles = useStyles();
   const { name } = track;
-  const date = dateTimeText(track.startedAt);
-  const distance = showMiles(track.distanceNm).text;
-  const duration = durationText(track.durationS);
+  const date = formatDateTime(track.startedAt);
+  const distance = formatMiles(track.distanceNm).text;
+  const duration = formatDuration(track.durationS);
   return (
-    <Touch
+    <AppPressable
       testID="track-row"
       aria-label={t('tracks.row', { name, date, distance, duration })}
       onPress={() => openTrack(track.id)}
@@ -30,18 +30,18 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
     >
       <Outline path={track.outline} />
       <View style={styles.words}>
-        <Words kind="strong">{name}</Words>
-        <Words kind="caption">{date}</Words>
+        <AppText kind="strong">{name}</AppText>
+        <AppText kind="caption">{date}</AppText>
         <View style={styles.figures}>
-          <Words kind="strong" color="primary">
+          <AppText kind="strong" color="primary">
             {distance}
-          </Words>
-          <Words color="secondary">{duration}</Words>
-          {track.waypoints.length > 0 && <Glyph name="lifebuoy" size={18} color="danger" />}
+          </AppText>
+          <AppText color="secondary">{duration}</AppText>
+          {track.waypoints.length > 0 && <AppIcon name="lifebuoy" size={18} color="danger" />}
         </View>
       </View>
-      <Glyph name="chevron-right" color="secondary" />
-    </Touch>
+      <AppIcon name="chevron-right" color="secondary" />
+    </AppPressable>
   );
 });
 

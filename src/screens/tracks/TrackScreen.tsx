@@ -8,8 +8,8 @@ import { Screen } from '../../components/organisms/Screen';
 import type { SpeedSample } from '../../domain/track/speeds';
 import { hasLine, type Waypoint } from '../../domain/track/track';
 import { t } from '../../i18n';
-import { dayTimeText } from '../../presentation/dates';
-import { positionText } from '../../presentation/position';
+import { formatDayTime } from '../../presentation/dates';
+import { formatPosition } from '../../presentation/position';
 import { makeStyles, radius, space, useFrame } from '../../theme';
 import { Pending } from './Pending';
 import { TrackActions } from './TrackActions';
@@ -25,9 +25,9 @@ const waypointRow = (waypoint: Waypoint) => (
     icon="lifebuoy"
     title={t(waypoint.approximate ? 'tracks.waypoint.approximate' : 'tracks.waypoint.exact', {
       point: t('mob.point', { number: waypoint.number }),
-      time: dayTimeText(waypoint.at),
+      time: formatDayTime(waypoint.at),
     })}
-    hint={positionText(waypoint)}
+    hint={formatPosition(waypoint)}
   />
 );
 

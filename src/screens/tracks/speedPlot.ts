@@ -1,7 +1,7 @@
 import type { Size } from '../../domain/chart/camera';
 import type { SpeedUnit } from '../../domain/settings';
 import type { SpeedSample } from '../../domain/track/speeds';
-import { speedIn } from '../../presentation/quantities';
+import { convertSpeed } from '../../presentation/quantities';
 
 /** Lays speeds out over time as SVG paths, with a gap between segments. */
 export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, inset: number) {
@@ -10,12 +10,12 @@ export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, i
   const floor = inset + height;
   const spanMs = speeds.at(-1)?.elapsedMs || 1;
   /** In the unit shown, and even, so that the middle rule is a whole number too. */
-  const top = 2 * Math.ceil(speedIn(Math.max(1, ...speeds.map(({ kn }) => kn)), unit) / 2);
+  const top = 2 * Math.ceil(convertSpeed(Math.max(1, ...speeds.map(({ kn }) => kn)), unit) / 2);
 
   const shareOf = (sample: SpeedSample) => sample.elapsedMs / spanMs;
   const place = (sample: SpeedSample) => ({
     x: inset + width * shareOf(sample),
-    y: floor - (height * speedIn(sample.kn, unit)) / top,
+    y: floor - (height * convertSpeed(sample.kn, unit)) / top,
   });
 
   let line = '';

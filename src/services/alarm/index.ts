@@ -1,159 +1,97 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { batteryWorry } from '../../domain/anchor/battery';
-import type { Role } from '../../domain/anchor/watch';
-import { t } from '../../i18n';
-import type { Stop } from '../../ports/stop';
-import type { Ringing } from '../../store/alarmStore';
-import { hasWatchDuty } from '../../store/dutiesStore';
-import type { Core } from '../core';
+import type { Alert, AlertKind, AnchorAlarm } from '../../domain/alert';
+import { hasWatchTask } from '../../store/backgroundTasksStore';
 import { createEmitter } from '../emitter';
-import { createDeadMan } from './deadMan';
-import { createForegroundGuard, type Warning } from './foregroundOnly';
-import { createRemedies } from './hindrances';
-import { createSounder, type Noise } from './sounder';
-import { alarmWords } from './words';
+import type { FeatureContext } from '../featureContext';
+import { createAlarmOutputController } from './alarmOutputController';
+import { ALERT_KINDS, getAlertDefinition, isAnchorAlarm } from './alertTable';
+import { startWarningPresenter } from './warningPresenter';
 
-const TEST_MS = 4000;
-const WARNING_MS = 5000;
+const compareByPriority = (first: Alert, second: Alert) =>
+  getAlertDefinition(second.kind).priority - getAlertDefinition(first.kind).priority;
 
-/** Everything that has to be heard, for the boat and the watcher alike. */
-export function createAlarm(core: Core) {
-  const { adapters, stores, ticker, follow, notify, onStop } = core;
-  const { clock, notifications } = adapters;
-  const { getState, setState } = stores.alarm;
-  const sound = createSounder(core);
-  const updateWatchdog = createDeadMan(core);
-  const remedies = createRemedies(core);
-  const acknowledgements = createEmitter<Role>();
-  const onWatch = new Set<Role>();
-  let testUntilMs = -Infinity;
-  let warnUntilMs = -Infinity;
-  let worryWarnedOf = 0;
+/** Holds the active alerts, and presents each as `alertTable` defines for its kind. */
+export function createAlarmService(context: FeatureContext) {
+  const { stores, elapsedClock, logger, ticker, subscribeToSelector, addCleanup } = context;
+  const output = createAlarmOutputController(context);
+  const acknowledgements = createEmitter<AnchorAlarm['kind']>(
+    logger.createErrorHandler('alarm', 'acknowledge alarm'),
+  );
+  /** By kind: the time on `elapsedClock` at which the alert's sound ends. */
+  const soundEndsMs = new Map<AlertKind, number>();
+  const getActiveAlerts = () => stores.alarm.getState().activeAlerts;
+  const findAlert = (kind: AlertKind) => getActiveAlerts().find((alert) => alert.kind === kind);
+  const listOtherAlerts = (kind: AlertKind) =>
+    getActiveAlerts().filter((alert) => alert.kind !== kind);
 
-  function noise(): Noise | null {
-    const { ringing, testing } = getState();
-    if (ringing[0]) {
-      const { cause } = ringing[0];
-      const { title, detail, distance } = alarmWords(ringing[0]);
-      const body = distance ? `${detail} ${distance}.` : detail;
-      return { sound: cause, notification: { title, body, siren: cause } };
-    }
-    if (testing) {
-      const notification = { title: t('alarm.test.title'), body: t('alarm.test.body') };
-      return { sound: 'dragging', notification };
-    }
-    return clock.monoMs() < warnUntilMs ? { sound: 'warning' } : null;
+  function updateOutput(alerts = getActiveAlerts()): void {
+    const isAudible = ({ kind }: Alert) =>
+      elapsedClock.getElapsedMs() < (soundEndsMs.get(kind) ?? -Infinity);
+    output.setAudibleAlert(alerts.find(isAudible) ?? null);
   }
 
-  function tend(): void {
-    const testing = clock.monoMs() < testUntilMs;
-    if (testing !== getState().testing) setState({ testing });
-    sound(noise());
-    updateWatchdog({
-      onWatch: onWatch.size > 0,
-      canDismiss: stores.device.getState().foreground || getState().ringing.length > 0,
-    });
+  function setActiveAlerts(activeAlerts: Alert[]): void {
+    // The sound comes first, so that an exception in a store subscriber cannot prevent it.
+    updateOutput(activeAlerts);
+    stores.alarm.setState({ activeAlerts });
   }
 
-  /** Without a watch duty, Android stops timers in the background and a timed sound never ends. */
+  function startSound(kind: AlertKind): void {
+    const { sound, soundDurationMs } = getAlertDefinition(kind);
+    if (sound) soundEndsMs.set(kind, elapsedClock.getElapsedMs() + soundDurationMs);
+  }
+
+  /** Without a watch task, Android stops timers in the background and a timed sound never ends. */
   function stopTimedSoundsInBackground(foreground: boolean): void {
-    if (foreground || hasWatchDuty(stores.duties.getState().held)) return;
-    testUntilMs = warnUntilMs = -Infinity;
-    tend();
-  }
-
-  /** A few seconds of chime and vibration, with a notification and a toast. */
-  function warn(warning: Warning): void {
-    warnUntilMs = clock.monoMs() + WARNING_MS;
-    tend();
-    notify({ text: warning.title, tone: 'warning' });
-    notifications.show({ ...warning, kind: 'news' }).catch(console.error);
-  }
-
-  function mindBattery(): void {
-    const { battery } = stores.device.getState();
-    const worry = onWatch.size > 0 ? batteryWorry(battery) : 0;
-    if (battery && worry > worryWarnedOf) {
-      const title = t('alarm.battery.title', { pct: Math.floor(battery.pct) });
-      warn({ id: 'battery', title, body: t('alarm.battery.body') });
+    if (foreground || hasWatchTask(stores.backgroundTasks.getState().activeTasks)) return;
+    for (const [kind, endMs] of soundEndsMs) {
+      if (endMs !== Infinity) soundEndsMs.delete(kind);
     }
-    worryWarnedOf = worry;
-  }
-
-  function clear(source: Role): void {
-    const { ringing } = getState();
-    const others = ringing.filter((each) => each.source !== source);
-    if (others.length === ringing.length) return;
-    setState({ ringing: others });
-    tend();
+    updateOutput();
   }
 
   return {
-    ...remedies,
-    warn,
-    clear,
-
-    /** Rings until the source clears it. Raising it again brings its cause and distance up to date. */
-    raise(source: Role, details: Omit<Ringing, 'source'>): void {
-      const { ringing } = getState();
-      const raised = { ...details, source };
-      const before = ringing.find((each) => each.source === source);
-      if (shallow(before, raised)) return;
-      testUntilMs = warnUntilMs = -Infinity;
-      setState({
-        ringing: before
-          ? ringing.map((each) => (each === before ? raised : each))
-          : [...ringing, raised],
-      });
-      tend();
+    /** Activates `alert` until its kind is cleared. Raising it again only updates its fields. */
+    raiseAlert(alert: Alert): void {
+      const previous = findAlert(alert.kind);
+      if (shallow(previous, alert)) return;
+      if (!previous) {
+        startSound(alert.kind);
+        logger.logEvent('alarm', 'alert raised', { kind: alert.kind });
+      }
+      setActiveAlerts([...listOtherAlerts(alert.kind), alert].sort(compareByPriority));
     },
 
-    /** Tells the source of the alarm that is heard, which clears it and decides when it returns. */
+    clearAlert(kind: AlertKind): void {
+      if (!findAlert(kind)) return;
+      soundEndsMs.delete(kind);
+      logger.logEvent('alarm', 'alert cleared', { kind });
+      setActiveAlerts(listOtherAlerts(kind));
+    },
+
+    /** Acknowledges the highest alarm. The service that raised it clears it, and may raise it again. */
     acknowledge(): void {
-      const [heard] = getState().ringing;
-      if (heard) acknowledgements.emit(heard.source);
+      const alarm = getActiveAlerts().find(isAnchorAlarm);
+      if (!alarm) return;
+      logger.logEvent('alarm', 'alarm acknowledged', { kind: alarm.kind });
+      acknowledgements.emit(alarm.kind);
     },
 
-    onAcknowledge: (source: Role, run: () => void): Stop =>
-      acknowledgements.on((acknowledged) => acknowledged === source && run()),
-
-    /** While any source is on watch, this phone's death or low battery makes a noise. */
-    setOnWatch(source: Role, on: boolean): void {
-      if (on) onWatch.add(source);
-      else onWatch.delete(source);
-      tend();
-      mindBattery();
-    },
-
-    /** Call on each new fix or boat message: it proves that the watch is running. */
-    reportInput(): void {
-      updateWatchdog({ onWatch: onWatch.size > 0, canDismiss: true });
-    },
-
-    /** Starts or stops a few seconds of the real siren, vibration and notification. */
-    setTesting(on: boolean): void {
-      testUntilMs = on ? clock.monoMs() + TEST_MS : -Infinity;
-      tend();
-    },
+    onAcknowledge: acknowledgements.on,
+    isSounding: output.isSounding,
 
     start(): void {
-      onStop(ticker.onTick(tend));
-      follow(stores.device, (device) => device.battery, mindBattery);
-      follow(stores.device, (device) => device.foreground, stopTimedSoundsInBackground);
-
-      const setGuardEnabled = createForegroundGuard(core, {
-        keepAwakeTag: 'foreground-only',
-        warningBody: t('anchor.hindrance.screenOnOnly.body'),
-        warn,
-      });
-      follow(
-        stores.duties,
-        ({ held, screenOnOnly }) => screenOnOnly && hasWatchDuty(held),
-        setGuardEnabled,
+      addCleanup(ticker.onTick(() => updateOutput()));
+      subscribeToSelector(
+        stores.device,
+        (device) => device.foreground,
+        stopTimedSoundsInBackground,
       );
+      output.cancelStaleNotification();
+      for (const kind of ALERT_KINDS) startWarningPresenter(context, kind);
     },
   };
 }
 
-export type Alarm = ReturnType<typeof createAlarm>;
+export type AlarmService = ReturnType<typeof createAlarmService>;

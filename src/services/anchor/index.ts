@@ -2,64 +2,65 @@ import { v4 as uuid } from 'uuid';
 
 import type { GroundTackle } from '../../domain/anchor/radius';
 import {
-  afterAcknowledge,
-  afterFix,
-  afterNewCircle,
-  afterTick,
-  beginVigil,
+  applyAcknowledge,
+  applyFix,
+  applyCircleChange,
+  applyTick,
+  createArmedState,
 } from '../../domain/anchor/rule';
 import { extendTrail } from '../../domain/anchor/trail';
 import { anchorWatchSchema, isWatching, radiusSchema, type Role } from '../../domain/anchor/watch';
 import { wrap180 } from '../../domain/angles';
 import { GOOD_ACCURACY_M, type FeedFix } from '../../domain/fix/fix';
 import { distanceM, type LatLon } from '../../domain/geodesy';
-import type { Alarm } from '../alarm';
-import type { Core } from '../core';
-import { createKeeper } from './keeper';
+import type { AlarmService } from '../alarm';
+import type { FeatureContext } from '../featureContext';
+import { createAnchorAlarmController } from './anchorAlarmController';
 
 /** The boat's own anchor watch. */
-export function createAnchorWatch(core: Core, alarm: Alarm) {
-  const { adapters, stores, feed, ticker, duties, follow, onStop } = core;
+export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) {
+  const { adapters, stores, feed, ticker, backgroundTasks, subscribeToSelector, addCleanup } =
+    context;
   const { clock } = adapters;
   const { getState, setState } = stores.anchor;
-  const keeper = createKeeper(core, alarm);
-  const watching = () => isWatching(getState().watch);
+  const controller = createAnchorAlarmController(context, alarm);
+  const isArmed = () => isWatching(getState().watch);
 
   /** Sets the anchor point, or moves it. A running watch carries on around the new point. */
   function placeAnchor({ lat, lon }: LatLon): void {
     const { watch, radiusM } = getState();
-    const before = watch ?? { id: uuid(), radiusM, armedAt: null, state: 'idle', cause: null };
+    const previous = watch ?? { id: uuid(), radiusM, armedAt: null, state: 'idle', cause: null };
     setState({
-      watch: anchorWatchSchema.parse({ ...before, lat, lon: wrap180(lon), maxDistM: 0 }),
+      watch: anchorWatchSchema.parse({ ...previous, lat, lon: wrap180(lon), maxDistM: 0 }),
     });
-    keeper.advance(afterNewCircle);
+    controller.applyTransition(applyCircleChange);
   }
 
   /** Forgets the anchor point. Only disarming ends a watch, so this does nothing during one. */
   function weighAnchor(): void {
-    if (!watching()) setState({ watch: null, trail: [] });
+    if (!isArmed()) setState({ watch: null, trail: [] });
   }
 
-  function judge(fix: FeedFix): void {
+  function evaluateFix(fix: FeedFix): void {
+    const { watch } = getState();
+    if (!watch) return;
+    const { lat, lon, radiusM } = watch;
     const confirmS = stores.settings.getState().anchorConfirmS;
-    keeper.advance((vigil, { lat, lon, radiusM }) => {
-      const next = afterFix(vigil, { lat, lon, radiusM, confirmS }, fix);
-      if (next !== vigil) {
-        setState({ judged: fix });
-        alarm.reportInput();
-      }
+    controller.applyTransition((current) => {
+      const next = applyFix(current, { lat, lon, radiusM, confirmS }, fix);
+      if (next !== current) setState({ evaluatedFix: fix });
       return next;
     });
   }
 
   /** Takes only good fixes that passed the jump filter: one spike would stay there all night. */
-  function plot(fix: FeedFix): void {
-    const { watch, trail: before } = getState();
+  function updateTrail(fix: FeedFix): void {
+    const { watch, trail: previous } = getState();
     if (!watch || (fix.accM ?? 0) > GOOD_ACCURACY_M) return;
     const distM = Math.round(distanceM(watch, fix));
-    if (watching() && distM > watch.maxDistM) setState({ watch: { ...watch, maxDistM: distM } });
-    const trail = watching() || distM <= watch.radiusM ? extendTrail(before, fix) : before;
-    if (trail !== before) setState({ trail });
+    if (isArmed() && distM > watch.maxDistM) setState({ watch: { ...watch, maxDistM: distM } });
+    const trail = isArmed() || distM <= watch.radiusM ? extendTrail(previous, fix) : previous;
+    if (trail !== previous) setState({ trail });
   }
 
   return {
@@ -83,40 +84,37 @@ export function createAnchorWatch(core: Core, alarm: Alarm) {
         tackle,
         watch: watch && { ...watch, radiusM },
       });
-      keeper.advance(afterNewCircle);
+      controller.applyTransition(applyCircleChange);
     },
 
     arm(): void {
       const { watch } = getState();
-      if (!watch || watching()) return;
+      if (!watch || isArmed()) return;
       const armedAt = new Date(clock.nowMs()).toISOString();
-      keeper.keep(beginVigil(clock.monoMs()), { ...watch, armedAt, maxDistM: 0 });
+      setState({ watch: { ...watch, armedAt, maxDistM: 0 } });
+      controller.beginWatch(createArmedState(clock.monoMs()));
     },
 
     disarm(): void {
-      const { watch } = getState();
-      if (watch && watching()) keeper.keep(null, { ...watch, armedAt: null });
-      setState({ judged: null });
+      controller.endWatch();
+      setState({ evaluatedFix: null });
     },
 
-    /** Does nothing while the phone is armed, paired or watching. */
+    /** Does nothing while the phone is armed, paired or isArmed. */
     setRole(role: Role): void {
       const linked = stores.pairing.getState().pairCode ?? stores.watcher.getState().link;
-      if (!watching() && !linked) setState({ role });
+      if (!isArmed() && !linked) setState({ role });
     },
 
-    start(): void {
-      const atPresent = (step: typeof afterTick) => () =>
-        keeper.advance((vigil) => step(vigil, clock.monoMs()));
-      onStop(feed.onUnfilteredFix(judge));
-      onStop(feed.onFix(plot));
-      onStop(ticker.onTick(atPresent(afterTick)));
-      onStop(alarm.onAcknowledge('boat', atPresent(afterAcknowledge)));
-      keeper.resume();
-      follow(stores.anchor, watching, (on) => {
-        duties.set('anchor', on);
-        alarm.setOnWatch('boat', on);
-      });
+    async start(): Promise<void> {
+      addCleanup(feed.onUnfilteredFix(evaluateFix));
+      addCleanup(feed.onFix(updateTrail));
+      addCleanup(ticker.onTick(() => controller.applyTransition(applyTick)));
+      addCleanup(alarm.onAcknowledge(() => controller.applyTransition(applyAcknowledge)));
+      subscribeToSelector(stores.anchor, isArmed, (isActive) =>
+        backgroundTasks.setActive('anchor', isActive),
+      );
+      await controller.resumeStoredWatch();
     },
   };
 }

@@ -6,9 +6,9 @@ import { digitsOf, extendRun, type AttitudeRun } from '../../domain/attitude/run
 import { hasGravity, type MotionSample } from '../../domain/attitude/sample';
 import { unit } from '../../domain/attitude/vector';
 import { t } from '../../i18n';
-import type { Stop } from '../../ports/stop';
+import type { Dispose } from '../../ports/dispose';
 import { NOTHING_SENSED, type SensedState } from '../../store/attitudeStore';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 import { createEmitter } from '../emitter';
 import { watchVariation } from './variationWatch';
 
@@ -22,13 +22,15 @@ const SILENT_AFTER_MS = 2000;
 type Pace = keyof typeof PACES;
 
 /** Heading, heel and variation. */
-export function createAttitude(core: Core) {
-  const { adapters, stores, ticker, follow, notify, onStop, isStopped } = core;
+export function createAttitude(context: FeatureContext) {
+  const { adapters, stores, ticker, subscribeToSelector, notify, addCleanup, isStopped } = context;
   const { clock } = adapters;
   const { getState, setState } = stores.attitude;
-  const readings = createEmitter<AttitudeReading>();
+  const readings = createEmitter<AttitudeReading>(
+    context.logger.createErrorHandler('device', 'handle attitude reading'),
+  );
   const holds = new Set<{ pace: Pace }>();
-  let sensing: { pace: Pace; sinceMs: number; stop: Stop } | null = null;
+  let sensing: { pace: Pace; sinceMs: number; stop: Dispose } | null = null;
   let run: AttitudeRun | null = null;
   let shownMs = -Infinity;
 
@@ -90,7 +92,7 @@ export function createAttitude(core: Core) {
 
   return {
     /** Runs the motion sensors until released: slowly for `digits`, quickly for `smooth` motion. */
-    hold(pace: Pace): Stop {
+    hold(pace: Pace): Dispose {
       const hold = { pace };
       holds.add(hold);
       runSensorsAsHeld();
@@ -113,8 +115,8 @@ export function createAttitude(core: Core) {
     resetLevel: () => changeMount(null, t('compass.level.wasReset')),
 
     start(): void {
-      watchVariation(core);
-      follow(
+      watchVariation(context);
+      subscribeToSelector(
         stores.device,
         (device) => device.foreground,
         (foreground) => {
@@ -122,8 +124,8 @@ export function createAttitude(core: Core) {
           if (!foreground) forget(false);
         },
       );
-      onStop(ticker.onTick(forgetIfSilent));
-      onStop(runSensorsAsHeld);
+      addCleanup(ticker.onTick(forgetIfSilent));
+      addCleanup(runSensorsAsHeld);
     },
   };
 }

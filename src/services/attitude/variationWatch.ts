@@ -1,12 +1,16 @@
 import { distanceM, type LatLon } from '../../domain/geodesy';
 import { earthField } from '../../domain/variation';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 
 const REMODEL_AFTER_M = 5000;
 const REMODEL_AFTER_MS = 24 * 3_600_000;
 
 /** Keeps the modelled field and the variation in force current. It needs no sensor. */
-export function watchVariation({ adapters: { clock }, stores, follow }: Base): void {
+export function watchVariation({
+  adapters: { clock },
+  stores,
+  subscribeToSelector,
+}: ServiceContext): void {
   let modelled: { at: LatLon; wallMs: number } | null = null;
 
   function publish(earth = stores.attitude.getState().earth): void {
@@ -26,8 +30,8 @@ export function watchVariation({ adapters: { clock }, stores, follow }: Base): v
     publish(earthField(at, wallMs));
   }
 
-  follow(stores.position, ({ fix, lastKnown }) => fix ?? lastKnown, remodelIfDue);
-  follow(
+  subscribeToSelector(stores.position, ({ fix, lastKnown }) => fix ?? lastKnown, remodelIfDue);
+  subscribeToSelector(
     stores.settings,
     (settings) => settings.variationDeg,
     () => publish(),

@@ -4,8 +4,8 @@ import type { Packs } from '../../domain/chartCache/ledger';
 import { pinProgress } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
 import type { Downloaded } from '../../ports/packs';
-import type { Stop } from '../../ports/stop';
-import type { Base } from '../base';
+import type { Dispose } from '../../ports/dispose';
+import type { ServiceContext } from '../serviceContext';
 import type { Locker } from './locker';
 import type { Reach } from './reach';
 
@@ -16,7 +16,7 @@ const FAILURES_BEFORE_WARNING = 3;
 
 /** Works through the backlog, one pack at a time. */
 export function createDownloads(
-  { adapters: { clock, packs }, stores, notify, isStopped }: Base,
+  { adapters: { clock, packs }, stores, notify, isStopped }: ServiceContext,
   locker: Locker,
   reach: Reach,
 ) {
@@ -25,7 +25,7 @@ export function createDownloads(
   const failed = new Set<Cell>();
   let failuresInARow = 0;
   let current: { cell: Cell; abort: AbortController; dropped: boolean } | null = null;
-  let cancelRest: Stop | null = null;
+  let cancelRest: Dispose | null = null;
 
   const waiting = () => backlog(getState(), locker.limitBytes(), clock.nowMs());
 

@@ -7,7 +7,7 @@ import {
   type ViewedArea,
 } from '../../domain/chartCache/cells';
 import { savedCells } from '../../domain/chartCache/ledger';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 import { createDownloads } from './downloads';
 import { createLocker } from './locker';
 import { createPinning } from './pinning';
@@ -21,18 +21,18 @@ const CATCH_UP_EVERY_MS = 3_600_000;
 const TRUST_REACH_MS = { savedView: 120_000, unsavedView: 10_000 };
 
 /** Keeps every viewed area of the chart for offline use. It touches no pack until it has to. */
-export function createChartCache(core: Core) {
+export function createChartCache(context: FeatureContext) {
   const {
     adapters: { clock },
     stores,
-    follow,
-    onStop,
+    subscribeToSelector,
+    addCleanup,
     isStopped,
-  } = core;
+  } = context;
   const { getState, setState } = stores.chartCache;
-  const locker = createLocker(core);
-  const reach = createReach(core);
-  const downloads = createDownloads(core, locker, reach);
+  const locker = createLocker(context);
+  const reach = createReach(context);
+  const downloads = createDownloads(context, locker, reach);
   let latestView: ViewedArea | null = null;
   let sampling = false;
   let awake = false;
@@ -41,7 +41,7 @@ export function createChartCache(core: Core) {
     if (awake) return;
     awake = true;
     void locker.tidy();
-    follow(
+    subscribeToSelector(
       stores.device,
       (device) => device.connected,
       () => {
@@ -49,13 +49,13 @@ export function createChartCache(core: Core) {
         enterView();
       },
     );
-    follow(
+    subscribeToSelector(
       stores.device,
       (device) => device.foreground,
       (shown) => shown && void reach.check(),
     );
     for (const field of ['reach', 'packs', 'viewed', 'pins'] as const)
-      follow(stores.chartCache, (cache) => cache[field], downloads.proceed);
+      subscribeToSelector(stores.chartCache, (cache) => cache[field], downloads.proceed);
   }
 
   function enterView(): void {
@@ -102,7 +102,7 @@ export function createChartCache(core: Core) {
       return band ? cellsTouching(view, band, savedCells(getState().packs)).map(boundsOfCell) : [];
     },
 
-    ...createPinning(core, locker, refit),
+    ...createPinning(context, locker, refit),
 
     /** Removes all but the kept areas. */
     clear(): Promise<void> {
@@ -111,19 +111,19 @@ export function createChartCache(core: Core) {
     },
 
     start(): void {
-      onStop(
+      addCleanup(
         stores.settings.subscribe(
           (now, before) => now.cacheLimitMb !== before.cacheLimitMb && refit(),
         ),
       );
-      onStop(
+      addCleanup(
         clock.after(CATCH_UP_AFTER_MS, () =>
-          follow(stores.device, (device) => device.foreground, catchUp),
+          subscribeToSelector(stores.device, (device) => device.foreground, catchUp),
         ),
       );
-      onStop(clock.every(CATCH_UP_EVERY_MS, catchUp));
-      onStop(reach.stop);
-      onStop(downloads.stop);
+      addCleanup(clock.every(CATCH_UP_EVERY_MS, catchUp));
+      addCleanup(reach.stop);
+      addCleanup(downloads.stop);
     },
   };
 }

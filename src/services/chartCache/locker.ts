@@ -10,7 +10,7 @@ import {
 } from '../../domain/chartCache/ledger';
 import { pinnedBytes, pinnedCells } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 
 const getRequiredCells = ({ viewed, pins }: Ledger) => new Set([...viewed, ...pinnedCells(pins)]);
 
@@ -18,11 +18,11 @@ const getRequiredCells = ({ viewed, pins }: Ledger) => new Set([...viewed, ...pi
 export function createLocker({
   adapters: { clock, files, packs },
   stores,
-  records,
+  persistence,
   notify,
   isStopped,
-}: Base) {
-  const { getState, setState } = records.keep(stores.chartCache, {
+}: ServiceContext) {
+  const { getState, setState } = persistence.persistStore(stores.chartCache, {
     key: 'charts/ledger.json',
     version: 1,
     schema: ledgerSchema,

@@ -5,11 +5,15 @@ import type { ViewedArea } from '../../domain/chartCache/cells';
 import type { Pin } from '../../domain/chartCache/ledger';
 import { estimatePin, type PinEstimate } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 import type { Locker } from './locker';
 
 /** What the user can do with kept areas. */
-export function createPinning({ stores }: Base, locker: Locker, setPins: (pins: Pin[]) => void) {
+export function createPinning(
+  { stores }: ServiceContext,
+  locker: Locker,
+  setPins: (pins: Pin[]) => void,
+) {
   const { getState, setState } = stores.chartCache;
 
   function freeName(number = 1): string {

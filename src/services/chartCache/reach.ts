@@ -1,11 +1,16 @@
 import { t } from '../../i18n';
 import type { ChartReach } from '../../ports/packs';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 
 const RETRY_AFTER_MS = { offline: 10_000, refused: 30_000, missing: 30_000 };
 
 /** Whether the chart's server answers. A connected network proves nothing: a marina's often leads nowhere. */
-export function createReach({ adapters: { clock, packs }, stores, notify, isStopped }: Base) {
+export function createReach({
+  adapters: { clock, packs },
+  stores,
+  notify,
+  isStopped,
+}: ServiceContext) {
   const device = stores.device.getState;
   let probe: { abort: AbortController; done: Promise<void> } | null = null;
   let answeredAtMonoMs = -Infinity;

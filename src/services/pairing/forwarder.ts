@@ -2,69 +2,81 @@ import {
   RELAY_PERIOD_MS,
   RELAY_RETRY_MS,
   type BoatMessage,
-  type Receipt,
-  type Ticket,
+  type PublishResponse,
+  type PairingCredentials,
 } from '../../domain/relay/wire';
-import type { RelayAnswer } from '../../ports/relay';
-import type { Core } from '../core';
+import type { RelayResponse } from '../../ports/relay';
+import { MAX_UNSAVED_SEQ_COUNT } from '../../store/pairingStore';
+import type { FeatureContext } from '../featureContext';
 
 /** Ticks come about a second apart; without this a period would often last eleven. */
 const TICK_SLACK_MS = 500;
-/** A kill may come between sending a message and storing its `seq`. */
-const SEQ_SKIPPED_ON_START = 100;
+/** The stored `seq` lags the last one sent. */
+const SEQ_SKIPPED_ON_START = 2 * MAX_UNSAVED_SEQ_COUNT;
 
-function describeBoat({ stores, adapters: { clock } }: Core): Omit<BoatMessage, 'sentAt' | 'seq'> {
-  const { watch, judged, radiusM } = stores.anchor.getState();
+function describeBoat({
+  stores,
+  adapters: { clock },
+}: FeatureContext): Omit<BoatMessage, 'sentAt' | 'seq'> {
+  const { watch, evaluatedFix, radiusM } = stores.anchor.getState();
   const { lastAlarm } = stores.pairing.getState();
   const { battery } = stores.device.getState();
   // An alarm shows the fix that raised it. Until then, spikes stay off the watcher's chart.
-  const fix = (watch?.cause && judged) || stores.position.getState().fix;
+  const { fix: filteredFix, fixWallMs } = stores.position.getState();
+  const fix = (watch?.cause && evaluatedFix) || filteredFix;
+  // Only wall time counts deep sleep, and only monotonic time survives a clock that is set back.
+  const wallAgeMs = fix === filteredFix && fixWallMs !== null ? clock.nowMs() - fixWallMs : 0;
   return {
     pos: fix && { lat: fix.lat, lon: fix.lon, accM: fix.accM },
     radius: watch?.radiusM ?? radiusM,
     state: watch?.state ?? 'idle',
     ...(watch && { anchor: { lat: watch.lat, lon: watch.lon } }),
     ...(watch?.cause && { cause: watch.cause }),
-    ...(fix && { fixAgeS: Math.max(0, Math.round((clock.monoMs() - fix.monoMs) / 1000)) }),
+    ...(fix && { fixAgeS: Math.round(Math.max(0, wallAgeMs, clock.monoMs() - fix.monoMs) / 1000) }),
     ...(battery && { batteryPct: Math.floor(battery.pct), charging: battery.charging }),
     ...(lastAlarm && { lastAlarm }),
   };
 }
 
 /** Sends the boat's state. No message waits for another, and nothing waits for the relay. */
-export function createForwarder(core: Core, onAnswer: (answer: RelayAnswer<Receipt>) => void) {
-  const { clock, relay } = core.adapters;
-  const { getState, setState } = core.stores.pairing;
-  let sentMonoMs = -Infinity;
+export function createForwarder(
+  context: FeatureContext,
+  onResponse: (response: RelayResponse<PublishResponse>) => void,
+) {
+  const { clock, relay } = context.adapters;
+  const { getState, setState } = context.stores.pairing;
+  let sentElapsedMs = -Infinity;
   let sentWallMs = 0;
-  let answeredSeq = 0;
+  let respondedSeq = 0;
   /** The first message with the present state, until the relay has that one or a later one. */
   let urgentSeq: number | null = null;
 
-  function post(ticket: Ticket): Promise<RelayAnswer<Receipt>> {
+  function publishMessage(
+    credentials: PairingCredentials,
+  ): Promise<RelayResponse<PublishResponse>> {
     const seq = getState().seq + 1;
     const nowMs = clock.nowMs();
-    // The relay knows news by its `sentAt`, so two messages in a row must not share one.
-    const crowded = nowMs <= sentWallMs && sentWallMs - nowMs < 1000;
-    sentWallMs = crowded ? sentWallMs + 1 : Math.ceil(nowMs);
-    sentMonoMs = clock.monoMs();
+    // The relay identifies a message by its `sentAt`, so two messages in a row must not share one.
+    const isDuplicateTime = nowMs <= sentWallMs && sentWallMs - nowMs < 1000;
+    sentWallMs = isDuplicateTime ? sentWallMs + 1 : Math.ceil(nowMs);
+    sentElapsedMs = context.elapsedClock.getElapsedMs();
     setState({ seq });
     const sentAt = new Date(sentWallMs).toISOString();
-    return relay.send(ticket, { ...describeBoat(core), sentAt, seq });
+    return relay.send(credentials, { ...describeBoat(context), sentAt, seq });
   }
 
-  async function exchange(): Promise<void> {
+  async function sendAndHandleResponse(): Promise<void> {
     const { pairCode: code, secret } = getState();
     if (!code || !secret) return;
-    const posted = post({ code, secret });
+    const pendingResponse = publishMessage({ code, secret });
     const { seq } = getState();
-    const answer = await posted;
-    if (core.isStopped() || getState().pairCode !== code || seq < answeredSeq) return;
-    answeredSeq = seq;
-    onAnswer(answer);
-    if (!answer.ok) return;
+    const response = await pendingResponse;
+    if (context.isStopped() || getState().pairCode !== code || seq < respondedSeq) return;
+    respondedSeq = seq;
+    onResponse(response);
+    if (!response.ok) return;
 
-    const storedSeq = answer.value.seq ?? seq;
+    const storedSeq = response.value.seq ?? seq;
     if (storedSeq > getState().seq) {
       setState({ seq: storedSeq });
       sendUrgently();
@@ -73,30 +85,31 @@ export function createForwarder(core: Core, onAnswer: (answer: RelayAnswer<Recei
     }
   }
 
-  const send = (): void => void exchange().catch(console.error);
+  const sendMessage = (): void =>
+    void sendAndHandleResponse().catch(context.logger.createErrorHandler('relay', 'send message'));
 
   /** Sends at once, and again every few seconds until the relay has it. */
   function sendUrgently(): void {
     const { pairCode, seq } = getState();
     urgentSeq = pairCode ? seq + 1 : null;
-    send();
+    sendMessage();
   }
 
   return {
-    post,
-    send,
+    publishMessage,
+    sendMessage,
     sendUrgently,
 
     /** For a change that may come many times a second, such as a radius being dragged. */
-    sendOnNextTick: (): void => void (sentMonoMs = -Infinity),
+    sendOnNextTick: (): void => void (sentElapsedMs = -Infinity),
 
-    /** Call it on every tick. */
-    tend(): void {
+    handleTick(): void {
       const periodMs = urgentSeq === null ? RELAY_PERIOD_MS : RELAY_RETRY_MS;
-      if (clock.monoMs() - sentMonoMs >= periodMs - TICK_SLACK_MS) send();
+      if (context.elapsedClock.getElapsedMs() - sentElapsedMs >= periodMs - TICK_SLACK_MS)
+        sendMessage();
     },
 
-    resume(): void {
+    skipUnsavedSeq(): void {
       const { pairCode, seq } = getState();
       if (pairCode) setState({ seq: seq + SEQ_SKIPPED_ON_START });
     },

@@ -1,56 +1,67 @@
 import { isWatching } from '../../domain/anchor/watch';
 import type { RelayFailure } from '../../ports/relay';
-import type { Alarm } from '../alarm';
-import type { Core } from '../core';
-import { createArmReminder } from './armReminder';
-import { createFarewells } from './farewells';
+import type { AlarmService } from '../alarm';
+import type { FeatureContext } from '../featureContext';
+import { createArmReminder } from '../watch/armReminder';
 import { createForwarder } from './forwarder';
-import { createRollCall } from './rollCall';
+import { createUnpairRetryQueue } from './unpairRetryQueue';
+import { createWatcherPresenceMonitor } from './watcherPresenceMonitor';
 
-const CODES_TO_TRY = 3;
+const MAX_CODE_ATTEMPTS = 3;
 
 /** The boat's side of a pairing. It only reads the watch, so it can never hold up its alarm. */
-export function createPairing(core: Core, alarm: Alarm) {
-  const { adapters, stores, ticker, duties, follow, onStop, isStopped } = core;
+export function createPairing(context: FeatureContext, alarm: AlarmService) {
+  const { adapters, stores, ticker, backgroundTasks, subscribeToSelector, addCleanup, isStopped } =
+    context;
   const { getState, setState } = stores.pairing;
-  const rollCall = createRollCall(core, alarm);
-  const forwarder = createForwarder(core, rollCall.note);
-  const farewells = createFarewells(core);
-  const reminder = createArmReminder(core, alarm, 'boat', stores.pairing);
-  let opening: Promise<RelayFailure | null> | null = null;
+  const presenceMonitor = createWatcherPresenceMonitor(context, alarm);
+  const forwarder = createForwarder(context, presenceMonitor.handleResponse);
+  const unpairQueue = createUnpairRetryQueue(context);
+  const reminder = createArmReminder(context, alarm, 'boat', stores.pairing);
+  let pendingRequest: Promise<RelayFailure | null> | null = null;
   let wasWatching = false;
 
-  function tend(): void {
-    const paired = getState().pairCode !== null;
-    forwarder.tend();
-    farewells.tend();
-    rollCall.tend();
-    reminder.tend(paired && !isWatching(stores.anchor.getState().watch));
-    duties.set('pairing', paired || farewells.needsAppAwake());
+  const isPaired = () => getState().pairCode !== null;
+  const updateReminder = () =>
+    reminder.updateReminder(isPaired() && !isWatching(stores.anchor.getState().watch));
+
+  function handleTick(): void {
+    forwarder.handleTick();
+    unpairQueue.handleTick();
+    presenceMonitor.updateWarning();
+    updateReminder();
+    backgroundTasks.setActive('pairing', isPaired() || unpairQueue.needsKeepAlive());
   }
 
-  async function open(triesLeft: number): Promise<RelayFailure | null> {
-    const ticket = await adapters.relay.open();
-    if (!ticket.ok) return ticket.failure;
-    const first = await forwarder.post(ticket.value);
-    if (!first.ok) {
-      const inUse = first.failure === 'code-taken' || first.failure === 'ended';
-      return inUse && triesLeft > 1 ? open(triesLeft - 1) : first.failure;
+  async function requestCode(remainingAttempts: number): Promise<RelayFailure | null> {
+    const credentials = await adapters.relay.open();
+    if (!credentials.ok) return credentials.failure;
+    const firstResponse = await forwarder.publishMessage(credentials.value);
+    if (!firstResponse.ok) {
+      const isCodeInUse =
+        firstResponse.failure === 'code-taken' || firstResponse.failure === 'ended';
+      return isCodeInUse && remainingAttempts > 1
+        ? requestCode(remainingAttempts - 1)
+        : firstResponse.failure;
     }
     if (isStopped() || stores.anchor.getState().role !== 'boat') return null;
-    setState({ pairCode: ticket.value.code, secret: ticket.value.secret, status: 'waiting' });
+    setState({
+      pairCode: credentials.value.code,
+      secret: credentials.value.secret,
+      status: 'waiting',
+    });
     // The state may have changed while the first message was on its way.
     forwarder.sendOnNextTick();
-    tend();
+    handleTick();
     return null;
   }
 
   function unpair(): void {
-    farewells.endPairing();
-    tend();
+    unpairQueue.endPairing();
+    handleTick();
   }
 
-  function onNewState(): void {
+  function handleWatchStateChange(): void {
     const { watch } = stores.anchor.getState();
     const { pairCode, seq } = getState();
     if (wasWatching && !isWatching(watch)) unpair();
@@ -60,32 +71,39 @@ export function createPairing(core: Core, alarm: Alarm) {
     }
     wasWatching = isWatching(watch);
     forwarder.sendUrgently();
+    updateReminder();
   }
 
   return {
-    /** Gets a code, unless there is one. Resolves to what went wrong, or null. */
+    /** Gets a code, unless there is one. Resolves to the failure, or null. */
     async pair(): Promise<RelayFailure | null> {
       if (getState().pairCode) return null;
-      return (opening ??= open(CODES_TO_TRY).finally(() => (opening = null)));
+      return (pendingRequest ??= requestCode(MAX_CODE_ATTEMPTS).finally(
+        () => (pendingRequest = null),
+      ));
     },
 
     /** Expires the code and tells its watchers that the watch has ended. Disarming does this too. */
     unpair,
 
     /** Learns now, rather than with the next message, whether a watcher has joined. */
-    askForWatcher: forwarder.send,
+    askForWatcher: forwarder.sendMessage,
 
     start(): void {
-      forwarder.resume();
-      farewells.resume();
-      follow(
+      forwarder.skipUnsavedSeq();
+      unpairQueue.restoreQueue();
+      subscribeToSelector(
         stores.anchor,
         ({ watch }) => watch && `${watch.lat} ${watch.lon} ${watch.radiusM}`,
         forwarder.sendOnNextTick,
       );
-      follow(stores.anchor, ({ watch }) => watch && `${watch.state} ${watch.cause}`, onNewState);
-      onStop(ticker.onTick(tend));
-      tend();
+      subscribeToSelector(
+        stores.anchor,
+        ({ watch }) => watch && `${watch.state} ${watch.cause}`,
+        handleWatchStateChange,
+      );
+      addCleanup(ticker.onTick(handleTick));
+      handleTick();
     },
   };
 }

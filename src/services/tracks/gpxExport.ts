@@ -2,7 +2,7 @@ import { fileNameOf } from '../../domain/track/fileName';
 import { createGpxWriter, GPX_MIME_TYPE } from '../../domain/track/gpx';
 import type { Track, Waypoint } from '../../domain/track/track';
 import { t } from '../../i18n';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 import type { PointsFiles } from './pointsFiles';
 import type { ShareSheet } from './shareSheet';
 
@@ -15,7 +15,7 @@ const describe = ({ number, approximate }: Waypoint) => ({
 });
 
 export function createGpxExport(
-  { adapters, stores, notify }: Base,
+  { adapters, stores, notify }: ServiceContext,
   pointsFiles: PointsFiles,
   offer: ShareSheet,
 ) {

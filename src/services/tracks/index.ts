@@ -3,7 +3,7 @@ import { fileNameOf } from '../../domain/track/fileName';
 import { hasLine, type Track } from '../../domain/track/track';
 import { t } from '../../i18n';
 import { findTrack } from '../../store/tracksStore';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 import { createGpxExport } from './gpxExport';
 import { createLogbook } from './logbook';
 import { createPointsFiles } from './pointsFiles';
@@ -13,13 +13,13 @@ import { createShelf } from './shelf';
 
 const RETRY_EVERY_MS = 10_000;
 
-export function createTracks(core: Core) {
-  const { adapters, stores, notify, onStop } = core;
-  const files = createPointsFiles(core);
-  const shelf = createShelf(core, files);
-  const recorder = createRecorder(core, files, shelf);
-  const offer = createShareSheet(core);
-  const gpx = createGpxExport(core, files, offer);
+export function createTracks(context: FeatureContext) {
+  const { adapters, stores, notify, addCleanup } = context;
+  const files = createPointsFiles(context);
+  const shelf = createShelf(context, files);
+  const recorder = createRecorder(context, files, shelf);
+  const offer = createShareSheet(context);
+  const gpx = createGpxExport(context, files, offer);
 
   const find = (id: string) => findTrack(stores.tracks.getState(), id);
 
@@ -72,7 +72,7 @@ export function createTracks(core: Core) {
     start(): void {
       recorder.start();
       void shelf.takeStock();
-      onStop(adapters.clock.every(RETRY_EVERY_MS, () => void files.flush()));
+      addCleanup(adapters.clock.every(RETRY_EVERY_MS, () => void files.flush()));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { decodeLines, type Entry } from '../../domain/track/pointsFile';
 import { t } from '../../i18n';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 
 /** About 400 points, which a slow phone digests between two frames. */
 const PART_BYTES = 48_000;
@@ -14,7 +14,12 @@ interface Unwritten {
 }
 
 /** Appends to points files, each byte exactly once however often the disk refuses, and reads them. */
-export function createPointsFiles({ adapters: { files, clock }, stores, notify, isStopped }: Base) {
+export function createPointsFiles({
+  adapters: { files, clock },
+  stores,
+  notify,
+  isStopped,
+}: ServiceContext) {
   const unwritten = new Map<string, Unwritten>();
 
   function showTrouble(): void {
@@ -82,7 +87,7 @@ export function createPointsFiles({ adapters: { files, clock }, stores, notify, 
         unended = lines.pop() ?? '';
         sizeBytes += part.length;
         await onPart(decodeLines(lines), sizeBytes);
-        await clock.breathe();
+        await clock.yieldToEventLoop();
       }
       await onPart(decodeLines([unended]), sizeBytes);
       return { sizeBytes, torn: unended !== '' };

@@ -7,7 +7,7 @@ import { createTrackFilter } from '../../domain/track/filter';
 import { isPoint, type Entry, type SegmentCause } from '../../domain/track/pointsFile';
 import { waypointSchema, type Track } from '../../domain/track/track';
 import { lacksLocation } from '../../store/permissionsStore';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 import { coverFor, createLogbook, type Logbook } from './logbook';
 import type { PointsFiles } from './pointsFiles';
 import type { Shelf } from './shelf';
@@ -23,8 +23,8 @@ interface Recording {
   backlog: Entry[] | null;
 }
 
-export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
-  const { adapters, stores, feed, duties, follow, onStop } = core;
+export function createRecorder(context: FeatureContext, files: PointsFiles, shelf: Shelf) {
+  const { adapters, stores, feed, backgroundTasks, subscribeToSelector, addCleanup } = context;
   const { clock } = adapters;
   const { getState, setState } = stores.tracks;
   let current: Recording | null = null;
@@ -33,7 +33,7 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
 
   function open(id: string, cause: SegmentCause, startedAt?: string): Recording {
     const { events } = stores.mob.getState();
-    duties.set('track', true);
+    backgroundTasks.setActive('track', true);
     return (current = {
       book: createLogbook(files, id),
       filter: createTrackFilter(cause),
@@ -48,7 +48,7 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
     current = null;
     shelf.put(track);
     setState({ recording: null, line: null, underWay: false });
-    duties.set('track', false);
+    backgroundTasks.setActive('track', false);
   }
 
   const show = ({ book }: Recording) =>
@@ -165,8 +165,8 @@ export function createRecorder(core: Core, files: PointsFiles, shelf: Shelf) {
         setState({ recording: unfinished });
         void shelf.inTurn('unreadable', () => resume(recording, unfinished.id));
       }
-      onStop(feed.onFix(take));
-      follow(
+      addCleanup(feed.onFix(take));
+      subscribeToSelector(
         stores.mob,
         ({ events }) => events,
         () => amend(noteMobs),

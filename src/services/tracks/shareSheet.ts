@@ -1,11 +1,12 @@
 import { t } from '../../i18n';
 import type { SharePort } from '../../ports/share';
-import type { Base } from '../base';
+import { isAnchorAlarm } from '../alarm/alertTable';
+import type { ServiceContext } from '../serviceContext';
 
 type Offer = (share: SharePort) => Promise<void>;
 
 /** Returns a function that opens the system's sheet, or offers to where it would be in the way. */
-export function createShareSheet({ adapters, stores, notify }: Base) {
+export function createShareSheet({ adapters, stores, notify }: ServiceContext) {
   return (offer: Offer): void => {
     const run = () =>
       void offer(adapters.share).catch(() =>
@@ -13,7 +14,8 @@ export function createShareSheet({ adapters, stores, notify }: Base) {
       );
     // The sheet would cover an emergency that began during a long export.
     const emergency =
-      stores.mob.getState().showing === 'screen' || stores.alarm.getState().ringing.length > 0;
+      stores.mob.getState().showing === 'screen' ||
+      stores.alarm.getState().activeAlerts.some(isAnchorAlarm);
     if (stores.device.getState().foreground && !emergency) run();
     else notify({ text: t('tracks.ready'), action: { label: t('tracks.share'), run } });
   };

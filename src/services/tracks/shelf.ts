@@ -1,12 +1,15 @@
 import { pointsFileOf, trackIdOf } from '../../domain/track/pointsFile';
 import { TRACKS_FOLDER, type Track } from '../../domain/track/track';
 import { t } from '../../i18n';
-import type { Base } from '../base';
+import type { ServiceContext } from '../serviceContext';
 import { coverFor, createLogbook } from './logbook';
 import type { PointsFiles } from './pointsFiles';
 
 /** The index of tracks, kept in step with the points files, which are the record. */
-export function createShelf({ adapters, stores, notify, isStopped }: Base, files: PointsFiles) {
+export function createShelf(
+  { adapters, stores, notify, isStopped }: ServiceContext,
+  files: PointsFiles,
+) {
   const { getState, setState } = stores.tracks;
   const deleted = new Set<string>();
   let chores = Promise.resolve();

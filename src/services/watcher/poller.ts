@@ -1,49 +1,64 @@
 import { RELAY_PERIOD_MS, RELAY_RETRY_MS, type BoatReport } from '../../domain/relay/wire';
 import type { ReadOptions } from '../../ports/relay';
 import type { WatcherState } from '../../store/watcherStore';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 
-/** A held request that the network has lost would take 18 s to time out: too long to be deaf. */
-const ASK_AGAIN_AFTER_MS = RELAY_PERIOD_MS + 1500;
+/** A held request that the network has lost would take 18 s to time out, so it is replaced sooner. */
+const HELD_REQUEST_TIMEOUT_MS = RELAY_PERIOD_MS + 1500;
 
-interface Listener {
+interface PollListener {
   onReport(report: BoatReport): void;
   onEnded(): void;
 }
 
 /**
- * Returns a function to call on every tick. It keeps a request waiting at the relay for as long as
- * this link is the store's. Every failure but the end of the watch is just silence.
+ * Returns a function to call on every tick. It keeps a request pending at the relay while `link` is
+ * the store's current link. Any failure other than `ended` counts as no message.
  */
 export function createPoller(
-  { adapters: { clock, relay }, stores, isStopped }: Core,
+  { adapters: { clock, relay }, stores, elapsedClock, logger, isStopped }: FeatureContext,
   link: NonNullable<WatcherState['link']>,
-  { onReport, onEnded }: Listener,
+  { onReport, onEnded }: PollListener,
 ): () => void {
-  /** Of the message that the relay has, which after its restart may be older than the newest. */
+  /** `sentAt` of the relay's message, which after a relay restart may be older than the newest. */
   let after: ReadOptions['after'];
   let dueMs = -Infinity;
-  let requests = 0;
+  let requestCount = 0;
+  let sleptMsAtLastRequest = elapsedClock.getSleptMs();
 
-  async function poll(): Promise<void> {
-    const request = (requests += 1);
-    const asked = { after, atMs: clock.monoMs() };
-    dueMs = asked.atMs + ASK_AGAIN_AFTER_MS;
-    const answer = await relay.read(link.code, { after, watchToken: link.watchToken });
+  async function pollRelay(): Promise<void> {
+    requestCount += 1;
+    const request = {
+      number: requestCount,
+      after,
+      sentAtMs: clock.monoMs(),
+      sleptMs: elapsedClock.getSleptMs(),
+    };
+    sleptMsAtLastRequest = request.sleptMs;
+    dueMs = request.sentAtMs + HELD_REQUEST_TIMEOUT_MS;
+    const response = await relay.read(link.code, { after, watchToken: link.watchToken });
     if (isStopped() || stores.watcher.getState().link !== link) return;
-    if (!answer.ok && answer.failure === 'ended') return onEnded();
+    if (!response.ok && response.failure === 'ended') return onEnded();
 
-    if (request === requests) {
-      if (answer.ok) after = answer.value.sentAt;
-      // Only news earns an immediate request, so a relay that cannot hold one is not hammered.
-      dueMs = after === asked.after ? asked.atMs + RELAY_RETRY_MS : -Infinity;
+    // A response that waited through deep sleep understates `ageS`, so it is requested again.
+    if (elapsedClock.getSleptMs() > request.sleptMs) return pollIfDue();
+
+    if (request.number === requestCount) {
+      if (response.ok) after = response.value.sentAt;
+      // Only a new message is followed at once, in case the relay does not hold requests.
+      dueMs = after === request.after ? request.sentAtMs + RELAY_RETRY_MS : -Infinity;
     }
-    if (answer.ok) onReport(answer.value);
+    if (response.ok) onReport(response.value);
     pollIfDue();
   }
 
   function pollIfDue(): void {
-    if (clock.monoMs() >= dueMs) poll().catch(console.error);
+    const hasSlept = elapsedClock.getSleptMs() > sleptMsAtLastRequest;
+    // The app may be awake only briefly, so the relay must not hold this request.
+    if (hasSlept) after = undefined;
+    if (hasSlept || clock.monoMs() >= dueMs) {
+      pollRelay().catch(logger.createErrorHandler('relay', 'poll relay'));
+    }
   }
 
   return pollIfDue;

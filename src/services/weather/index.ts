@@ -7,7 +7,7 @@ import { areaFor, areaKey, type Area } from '../../domain/weather/area';
 import { canvasFor } from '../../domain/weather/canvas';
 import { bestFor, isFresh, suffices, type SavedForecast } from '../../domain/weather/saved';
 import { t } from '../../i18n';
-import type { Stop } from '../../ports/stop';
+import type { Dispose } from '../../ports/dispose';
 import {
   NO_OUTLOOK,
   usableForecast,
@@ -15,12 +15,12 @@ import {
   type WeatherChoice,
   type WeatherState,
 } from '../../store/weatherStore';
-import type { Core } from '../core';
+import type { FeatureContext } from '../featureContext';
 import { createForecastCache } from './cache';
 import { createRequests } from './requests';
 
-export function createWeather(core: Core) {
-  const { adapters, stores, ticker, notify, follow, onStop, isStopped } = core;
+export function createWeather(context: FeatureContext) {
+  const { adapters, stores, ticker, notify, subscribeToSelector, addCleanup, isStopped } = context;
   const { getState, setState } = stores.weather;
   let viewBounds: Bounds | null = null;
   let onShow = false;
@@ -91,7 +91,7 @@ export function createWeather(core: Core) {
 
   return {
     /** For as long as the chart is on show. Out of sight, weather uses no data. */
-    keepCurrent(): Stop {
+    keepCurrent(): Dispose {
       onShow = true;
       review();
       return () => void (onShow = false);
@@ -126,9 +126,9 @@ export function createWeather(core: Core) {
     },
 
     start(): void {
-      follow(stores.device, ({ connected }) => connected, review);
-      onStop(ticker.onTick(review));
-      onStop(() => requests.need([]));
+      subscribeToSelector(stores.device, ({ connected }) => connected, review);
+      addCleanup(ticker.onTick(review));
+      addCleanup(() => requests.need([]));
     },
   };
 }

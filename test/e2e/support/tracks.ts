@@ -1,5 +1,5 @@
 import { createManualClock } from '../../../dev/headless/clock';
-import { createHandset } from '../../../dev/headless/handset';
+import { createFakeDevice } from '../../../dev/headless/fakeDevice';
 import { readScenario } from '../../../dev/scenarios/fromDisk';
 import { createSimulator } from '../../../dev/simulator';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
@@ -10,14 +10,14 @@ import type { Device } from '.';
 /** Sails a scenario in Node, which is far quicker than sailing it on screen. */
 function pointsFile({ name, startedAt, fromS = 0, seconds, mobAtS = null, scenario = 'bay' }) {
   const clock = createManualClock(Date.parse(startedAt) - fromS * 1000);
-  const handset = createHandset(clock);
-  const simulator = createSimulator(handset, readScenario(scenario));
+  const fakeDevice = createFakeDevice(clock);
+  const simulator = createSimulator(fakeDevice, readScenario(scenario));
   const filter = createTrackFilter('start');
   const entries: object[] = [{ version: 1, startedAt, name }];
   const now = () => new Date(clock.nowMs()).toISOString();
 
   clock.advance(fromS * 1000);
-  handset.gps.on(([fix]) => entries.push(...filter.take(fix, null, DEFAULT_SETTINGS)));
+  fakeDevice.gps.on(([fix]) => entries.push(...filter.take(fix, null, DEFAULT_SETTINGS)));
   if (mobAtS !== null) {
     clock.after(mobAtS * 1000, () => {
       const { lat, lon } = simulator.truth();

@@ -34,10 +34,12 @@ async function watchBoat(device, last = {}) {
 
   await say(0);
   await chooseWatcher(device);
-  await device.run(({ app }, code) => app.services.watcher.join(code), ticket.code);
+  await device.run(({ app }, code) => app.services.watcher.startWatching(code), ticket.code);
   for (let seq = 1; seq <= 6; seq += 1) {
     await say(seq, seq === 6 ? last : {});
-    await expect.poll(async () => (await device.state('watcher')).lookout.message.seq).toBe(seq);
+    await expect
+      .poll(async () => (await device.state('watcher')).remoteWatch.message.seq)
+      .toBe(seq);
     await device.advance(5);
   }
   return () => relay.end(ticket);

@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 
 import { stepRadius, suggestRadius } from '../../../src/domain/anchor/radius';
-import { RHYTHMS_MS, soundFileName } from '../../../src/domain/anchor/rhythms';
+import { ALARM_PATTERNS_MS, soundFileName } from '../../../src/domain/anchor/alarmPatterns';
 import { extendTrail } from '../../../src/domain/anchor/trail';
 import { destination } from '../../../src/domain/geodesy';
-import { BAY } from '../../support/rig';
+import { BAY } from '../../support/harness';
 
 test.each([
   // A 50 m rode in 30 m of water reaches 40 m.
@@ -44,16 +44,19 @@ test('the trail of a restless night stays small and still reaches back to its st
   expect(trail).toHaveLength(1);
 });
 
-test.each(Object.keys(RHYTHMS_MS))('the file of %s is loud, and keeps its rhythm', (sound) => {
-  const wav = new WaveFile(readFileSync(`assets/sounds/${soundFileName(sound)}.wav`));
-  const samples = wav.getSamples();
-  let at = 0;
-  const loud = RHYTHMS_MS[sound].map((ms) => {
-    const part = samples.slice(at, (at += (ms * wav.fmt.sampleRate) / 1000));
-    const rms = Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length);
-    return rms / 2 ** 15 > 0.8;
-  });
-  expect(loud).toEqual(RHYTHMS_MS[sound].map((_, i) => i % 2 === 0));
-  // iOS plays its default in place of a notification sound of 30 s or more.
-  expect(samples.length / wav.fmt.sampleRate).toBeLessThan(30);
-});
+test.each(Object.keys(ALARM_PATTERNS_MS))(
+  'the file of %s is loud, and keeps its rhythm',
+  (sound) => {
+    const wav = new WaveFile(readFileSync(`assets/sounds/${soundFileName(sound)}.wav`));
+    const samples = wav.getSamples();
+    let at = 0;
+    const loud = ALARM_PATTERNS_MS[sound].map((ms) => {
+      const part = samples.slice(at, (at += (ms * wav.fmt.sampleRate) / 1000));
+      const rms = Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length);
+      return rms / 2 ** 15 > 0.8;
+    });
+    expect(loud).toEqual(ALARM_PATTERNS_MS[sound].map((_, i) => i % 2 === 0));
+    // iOS plays its default in place of a notification sound of 30 s or more.
+    expect(samples.length / wav.fmt.sampleRate).toBeLessThan(30);
+  },
+);

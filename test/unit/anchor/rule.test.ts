@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { afterFix, afterTick, beginVigil, sideOf } from '../../../src/domain/anchor/rule';
+import { applyFix, applyTick, createArmedState, getFixSide } from '../../../src/domain/anchor/rule';
 import { destination } from '../../../src/domain/geodesy';
-import { BAY, settle } from '../../support/rig';
+import { BAY, settle } from '../../support/harness';
 import { anchored } from './anchored';
 
 const DRAGGING = { state: 'alarm', cause: 'dragging' };
@@ -10,18 +10,18 @@ const NO_FIX = { state: 'alarm', cause: 'no-fix' };
 
 /** The state after each `[timeMs, distM, accM]`. */
 function statesAfter(fixes, { anchor = BAY, confirmS = 0 } = {}) {
-  let vigil = beginVigil(0);
+  let alarmState = createArmedState(0);
   return fixes.map(([timeMs, distM, accM = 4]) => {
     const fix = { ...destination(anchor, 90, distM), timeMs, monoMs: 0, accM };
-    vigil = afterTick(afterFix(vigil, { ...anchor, radiusM: 40, confirmS }, fix), 0);
-    return vigil.state;
+    alarmState = applyTick(applyFix(alarmState, { ...anchor, radiusM: 40, confirmS }, fix), 0);
+    return alarmState.state;
   });
 }
 
 const ringsAt = (...args) => statesAfter(...args).indexOf('alarm');
 const eachSecond = (...distances) => distances.map((distM, i) => [i * 1000, distM]);
 
-describe('judging fixes', () => {
+describe('evaluating fixes', () => {
   test.each([
     [40, 30, 'inside'],
     [40.1, 30, 'outside'],
@@ -32,7 +32,7 @@ describe('judging fixes', () => {
     [72, 31, 'outside'],
     [0, 2000, null],
   ])('%s m off, accurate to %s m, is %s of a 40 m circle', (distM, accM, side) => {
-    expect(sideOf(distM, accM, 40)).toBe(side);
+    expect(getFixSide(distM, accM, 40)).toBe(side);
   });
 
   test('it rings at the first three consecutive fixes outside, and at nothing less', () => {
@@ -50,7 +50,7 @@ describe('judging fixes', () => {
     expect(fiveASecond[ringsAt(fiveASecond)][0]).toBe(1600);
   });
 
-  test('a doubtful fix neither adds to the count nor starts it again', () => {
+  test('a coarse fix neither adds to the count nor starts it again', () => {
     const fixes = eachSecond(60, 60, 60, 60);
     fixes[2].push(100);
     expect(ringsAt(fixes)).toBe(3);
@@ -72,52 +72,56 @@ describe('judging fixes', () => {
   });
 
   test('the confirmation time comes from Settings', async () => {
-    const rig = await anchored();
-    rig.app.stores.settings.setState({ anchorConfirmS: 10 });
-    await rig.lie(30, 10);
-    expect(rig.watch().state).toBe('armed');
-    await rig.lie(30, 1);
-    expect(rig.watch()).toMatchObject(DRAGGING);
+    const harness = await anchored();
+    harness.app.stores.settings.setState({ anchorConfirmS: 10 });
+    await harness.lie(30, 10);
+    expect(harness.watch().state).toBe('armed');
+    await harness.lie(30, 1);
+    expect(harness.watch()).toMatchObject(DRAGGING);
   });
 
   test('it hears of jumps that the instruments drop', async () => {
-    const rig = await anchored();
-    for (const distM of [500, 1500, 2500]) await rig.lie(distM, 1);
-    expect(rig.watch()).toMatchObject({ ...DRAGGING, maxDistM: 0 });
-    expect(rig.state('anchor').judged).toMatchObject(rig.at);
+    const harness = await anchored();
+    for (const distM of [500, 1500, 2500]) await harness.lie(distM, 1);
+    expect(harness.watch()).toMatchObject({ ...DRAGGING, maxDistM: 0 });
+    expect(harness.state('anchor').evaluatedFix).toMatchObject(harness.at);
   });
 
   test('an excursion inside one late batch rings', async () => {
-    const rig = await anchored();
-    await rig.wait(30);
+    const harness = await anchored();
+    await harness.wait(30);
     const batch = [5, 25, 26, 25, 5].map((distM, i) => ({
       ...destination(BAY, 0, distM),
-      timeMs: rig.clock.nowMs() - 20_000 + i * 1000,
+      timeMs: harness.clock.nowMs() - 20_000 + i * 1000,
       accM: 4,
     }));
-    rig.handset.gps.emit(batch.reverse());
+    harness.fakeDevice.gps.emit(batch.reverse());
     await settle();
-    expect(rig.outputs.sound).toBe('dragging');
+    expect(harness.outputs.sound).toBe('dragging');
   });
 });
 
 describe('no fix', () => {
   test.each([
-    ['no fixes', (rig, seconds) => rig.wait(seconds)],
-    ['only doubtful fixes', (rig, seconds) => rig.lie(0, seconds, { accM: 65 })],
+    ['no fixes', (harness, seconds) => harness.wait(seconds)],
+    ['only coarse fixes', (harness, seconds) => harness.lie(0, seconds, { accM: 65 })],
   ])('it rings after 60 s of %s', async (_, pass) => {
-    const rig = await anchored();
-    await pass(rig, 59);
-    expect(rig.watch().state).toBe('armed');
-    await pass(rig, 1);
-    expect(rig.watch()).toMatchObject(NO_FIX);
-    expect(rig.outputs.sound).toBe('no-fix');
+    const harness = await anchored();
+    await pass(harness, 59);
+    expect(harness.watch().state).toBe('armed');
+    await pass(harness, 1);
+    expect(harness.watch()).toMatchObject(NO_FIX);
+    expect(harness.outputs.sound).toBe('no-fix');
   });
 
   test('a cached fix from before arming does not bring the deadline forward', () => {
     const cachedFix = { ...BAY, timeMs: 0, monoMs: -600_000, accM: 4 };
-    const vigil = afterFix(beginVigil(0), { ...BAY, radiusM: 40, confirmS: 0 }, cachedFix);
-    expect(vigil.fixDueMs).toBe(60_000);
+    const alarmState = applyFix(
+      createArmedState(0),
+      { ...BAY, radiusM: 40, confirmS: 0 },
+      cachedFix,
+    );
+    expect(alarmState.fixDueMs).toBe(60_000);
   });
 
   test.each([
@@ -125,93 +129,95 @@ describe('no fix', () => {
     [70_000, 'alarm'],
   ])('with timers stopped, a fix measured after a gap of %s ms leaves it %s', (gapMs, state) => {
     const fix = { ...BAY, timeMs: gapMs, monoMs: gapMs, accM: 4 };
-    expect(afterFix(beginVigil(0), { ...BAY, radiusM: 40, confirmS: 0 }, fix).state).toBe(state);
+    expect(applyFix(createArmedState(0), { ...BAY, radiusM: 40, confirmS: 0 }, fix).state).toBe(
+      state,
+    );
   });
 
   test('a receiver that repeats one fix is giving none', async () => {
-    const rig = await anchored();
-    await rig.lie(0, 60, { timeMs: rig.clock.nowMs() });
-    expect(rig.watch()).toMatchObject(NO_FIX);
+    const harness = await anchored();
+    await harness.lie(0, 60, { timeMs: harness.clock.nowMs() });
+    expect(harness.watch()).toMatchObject(NO_FIX);
   });
 });
 
 describe('ringing', () => {
   test('neither coming back inside nor losing GPS hides that the boat dragged', async () => {
-    const rig = await anchored();
-    await rig.lie(30, 3);
-    await rig.lie(5, 200);
-    await rig.wait(70);
-    expect(rig.watch()).toMatchObject(DRAGGING);
-    expect(rig.outputs.sound).toBe('dragging');
+    const harness = await anchored();
+    await harness.lie(30, 3);
+    await harness.lie(5, 200);
+    await harness.wait(70);
+    expect(harness.watch()).toMatchObject(DRAGGING);
+    expect(harness.outputs.sound).toBe('dragging');
   });
 
   test('returning fixes do not silence it, and turn it to dragging if they are outside', async () => {
-    const rig = await anchored();
-    await rig.wait(60);
-    await rig.lie(5, 10);
-    expect(rig.outputs.sound).toBe('no-fix');
-    await rig.lie(30, 3);
-    expect(rig.outputs.sound).toBe('dragging');
+    const harness = await anchored();
+    await harness.wait(60);
+    await harness.lie(5, 10);
+    expect(harness.outputs.sound).toBe('no-fix');
+    await harness.lie(30, 3);
+    expect(harness.outputs.sound).toBe('dragging');
   });
 });
 
 describe('acknowledged', () => {
   const causes = [
-    { ...DRAGGING, go: (rig, seconds) => rig.lie(30, seconds) },
-    { ...NO_FIX, go: (rig, seconds) => rig.wait(seconds) },
+    { ...DRAGGING, go: (harness, seconds) => harness.lie(30, seconds) },
+    { ...NO_FIX, go: (harness, seconds) => harness.wait(seconds) },
   ];
 
   async function acknowledged({ go }) {
-    const rig = await anchored();
-    await rig.lie(5, 5);
-    await go(rig, 60);
-    await rig.acknowledge();
-    expect(rig.watch().state).toBe('acknowledged');
-    return rig;
+    const harness = await anchored();
+    await harness.lie(5, 5);
+    await go(harness, 60);
+    await harness.acknowledge();
+    expect(harness.watch().state).toBe('acknowledged');
+    return harness;
   }
 
-  test.each(causes)('$cause rings again after 2 minutes while it holds', async (trouble) => {
-    const rig = await acknowledged(trouble);
-    await trouble.go(rig, 119);
-    expect(rig.outputs.sound).toBeNull();
-    await trouble.go(rig, 1);
-    expect(rig.outputs.sound).toBe(trouble.cause);
+  test.each(causes)('$cause rings again after 2 minutes while it holds', async (fault) => {
+    const harness = await acknowledged(fault);
+    await fault.go(harness, 119);
+    expect(harness.outputs.sound).toBeNull();
+    await fault.go(harness, 1);
+    expect(harness.outputs.sound).toBe(fault.cause);
   });
 
-  test.each(causes)('$cause ends with three fixes inside, and can ring anew', async (trouble) => {
-    const rig = await acknowledged(trouble);
-    await rig.lie(5, 2);
-    expect(rig.watch().state).toBe('acknowledged');
-    await rig.lie(5, 1);
-    expect(rig.watch()).toMatchObject({ state: 'armed', cause: null });
-    await trouble.go(rig, 60);
-    expect(rig.outputs.sound).toBe(trouble.cause);
+  test.each(causes)('$cause ends with three fixes inside, and can ring anew', async (fault) => {
+    const harness = await acknowledged(fault);
+    await harness.lie(5, 2);
+    expect(harness.watch().state).toBe('acknowledged');
+    await harness.lie(5, 1);
+    expect(harness.watch()).toMatchObject({ state: 'armed', cause: null });
+    await fault.go(harness, 60);
+    expect(harness.outputs.sound).toBe(fault.cause);
   });
 
   test('a late batch of old fixes does not cut the quiet after a loss of GPS short', async () => {
-    const rig = await acknowledged(causes[1]);
-    await rig.wait(30);
-    const timesMs = [80, 79, 78].map((agoS) => rig.clock.nowMs() - agoS * 1000);
-    rig.handset.gps.emit(timesMs.map((timeMs) => ({ ...BAY, timeMs, accM: 4 })));
-    await rig.wait(1);
-    expect(rig.watch()).toMatchObject({ state: 'acknowledged', cause: 'no-fix' });
+    const harness = await acknowledged(causes[1]);
+    await harness.wait(30);
+    const timesMs = [80, 79, 78].map((agoS) => harness.clock.nowMs() - agoS * 1000);
+    harness.fakeDevice.gps.emit(timesMs.map((timeMs) => ({ ...BAY, timeMs, accM: 4 })));
+    await harness.wait(1);
+    expect(harness.watch()).toMatchObject({ state: 'acknowledged', cause: 'no-fix' });
   });
 
   test('a different cause rings at once', async () => {
-    const rig = await acknowledged(causes[1]);
-    await rig.lie(30, 3);
-    expect(rig.watch()).toMatchObject(DRAGGING);
-    await rig.acknowledge();
-    await rig.wait(60);
-    expect(rig.watch()).toMatchObject(NO_FIX);
-    await rig.acknowledge();
-    await rig.wait(100);
-    expect(rig.outputs.sound).toBeNull();
+    const harness = await acknowledged(causes[1]);
+    await harness.lie(30, 3);
+    expect(harness.watch()).toMatchObject(DRAGGING);
+    await harness.acknowledge();
+    await harness.wait(60);
+    expect(harness.watch()).toMatchObject(NO_FIX);
+    await harness.acknowledge();
+    await harness.wait(100);
+    expect(harness.outputs.sound).toBeNull();
   });
 
   test('a boat that hovers on the edge, never three fixes inside, rings again', async () => {
-    const rig = await acknowledged(causes[0]);
-    for (let s = 0; s < 122; s += 1) await rig.lie(s % 2 ? 19 : 21, 1);
-    expect(rig.watch()).toMatchObject(DRAGGING);
+    const harness = await acknowledged(causes[0]);
+    for (let s = 0; s < 122; s += 1) await harness.lie(s % 2 ? 19 : 21, 1);
+    expect(harness.watch()).toMatchObject(DRAGGING);
   });
 });

@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { watchCamera } from '../../../src/components/organisms/chart/cameraWatch';
 import { fromScreen, toScreen, viewportOf } from '../../../src/domain/chart/camera';
 import { cameraFor, glideMs } from '../../../src/domain/chart/follow';
-import { BAY, startRig } from '../../support/rig';
+import { BAY, startHarness } from '../../support/harness';
 
 const SIZE = { width: 390, height: 700 };
 
-const viewOf = (rig) =>
-  viewportOf(cameraFor(rig.state('chart'), rig.state('position').fix, SIZE.height), SIZE);
+const viewOf = (harness) =>
+  viewportOf(cameraFor(harness.state('chart'), harness.state('position').fix, SIZE.height), SIZE);
 
 const moved = (from, { rightPx = 0, zoomBy = 0 }) => ({
   ...from,
@@ -16,84 +16,87 @@ const moved = (from, { rightPx = 0, zoomBy = 0 }) => ({
   zoom: from.zoom + zoomBy,
 });
 
-const moveByHand = (rig, move) =>
-  rig.services.chart.noteHandMove(viewOf(rig), moved(viewOf(rig), move));
+const moveByHand = (harness, move) =>
+  harness.services.chart.noteHandMove(viewOf(harness), moved(viewOf(harness), move));
 
 async function underWay() {
-  const rig = await startRig();
-  await rig.sail(3);
-  return rig;
+  const harness = await startHarness();
+  await harness.sail(3);
+  return harness;
 }
 
 test('the chart follows the boat until it is panned, and again on request', async () => {
-  const rig = await underWay();
-  expect(viewOf(rig).center).toEqual(rig.at);
-  moveByHand(rig, { rightPx: 8 });
-  expect(viewOf(rig).center).toEqual(rig.at);
-  moveByHand(rig, { rightPx: 30 });
-  const left = viewOf(rig).center;
-  await rig.sail(10);
-  expect(viewOf(rig).center).toEqual(left);
-  rig.services.chart.toggleFollowing();
-  expect(viewOf(rig).center).toEqual(rig.at);
+  const harness = await underWay();
+  expect(viewOf(harness).center).toEqual(harness.at);
+  moveByHand(harness, { rightPx: 8 });
+  expect(viewOf(harness).center).toEqual(harness.at);
+  moveByHand(harness, { rightPx: 30 });
+  const left = viewOf(harness).center;
+  await harness.sail(10);
+  expect(viewOf(harness).center).toEqual(left);
+  harness.services.chart.toggleFollowing();
+  expect(viewOf(harness).center).toEqual(harness.at);
 });
 
 test('a pinch on the boat and the zoom buttons keep following; a pinch elsewhere does not', async () => {
-  const rig = await underWay();
-  moveByHand(rig, { rightPx: 20, zoomBy: 1.25 });
-  expect(viewOf(rig)).toMatchObject({ center: rig.at, zoom: 14.25 });
-  rig.services.chart.zoomBy(1);
-  expect(viewOf(rig)).toMatchObject({ center: rig.at, zoom: 15 });
-  moveByHand(rig, { rightPx: 120, zoomBy: 1 });
-  expect(viewOf(rig).center).not.toEqual(rig.at);
+  const harness = await underWay();
+  moveByHand(harness, { rightPx: 20, zoomBy: 1.25 });
+  expect(viewOf(harness)).toMatchObject({ center: harness.at, zoom: 14.25 });
+  harness.services.chart.zoomBy(1);
+  expect(viewOf(harness)).toMatchObject({ center: harness.at, zoom: 15 });
+  moveByHand(harness, { rightPx: 120, zoomBy: 1 });
+  expect(viewOf(harness).center).not.toEqual(harness.at);
 });
 
 test('course-up turns with the course, ignores yawing, and holds still below half a knot', async () => {
-  const rig = await underWay();
-  rig.services.chart.toggleOrientation();
-  expect(viewOf(rig).bearingDeg).toBe(90);
-  expect(toScreen(viewOf(rig), rig.at)).toEqual({ x: expect.closeTo(195), y: expect.closeTo(434) });
-  await rig.sail(3, { cogDeg: 96 });
-  expect(viewOf(rig).bearingDeg).toBe(90);
-  await rig.sail(3, { cogDeg: 358 });
-  await rig.sail(3, { cogDeg: 3 });
-  expect(viewOf(rig).bearingDeg).toBe(358);
-  await rig.sail(20, { sogKn: 0.3, cogDeg: 200 });
-  expect(viewOf(rig).bearingDeg).toBe(358);
-  rig.services.chart.toggleOrientation();
-  expect(viewOf(rig).bearingDeg).toBe(0);
+  const harness = await underWay();
+  harness.services.chart.toggleOrientation();
+  expect(viewOf(harness).bearingDeg).toBe(90);
+  expect(toScreen(viewOf(harness), harness.at)).toEqual({
+    x: expect.closeTo(195),
+    y: expect.closeTo(434),
+  });
+  await harness.sail(3, { cogDeg: 96 });
+  expect(viewOf(harness).bearingDeg).toBe(90);
+  await harness.sail(3, { cogDeg: 358 });
+  await harness.sail(3, { cogDeg: 3 });
+  expect(viewOf(harness).bearingDeg).toBe(358);
+  await harness.sail(20, { sogKn: 0.3, cogDeg: 200 });
+  expect(viewOf(harness).bearingDeg).toBe(358);
+  harness.services.chart.toggleOrientation();
+  expect(viewOf(harness).bearingDeg).toBe(0);
 });
 
 test('a panned chart turns once when course-up is chosen, and then lies still to be read', async () => {
-  const rig = await underWay();
-  moveByHand(rig, { rightPx: 100 });
-  rig.services.chart.toggleOrientation();
-  await rig.sail(3, { cogDeg: 180 });
-  expect(viewOf(rig).bearingDeg).toBe(90);
+  const harness = await underWay();
+  moveByHand(harness, { rightPx: 100 });
+  harness.services.chart.toggleOrientation();
+  await harness.sail(3, { cogDeg: 180 });
+  expect(viewOf(harness).bearingDeg).toBe(90);
 });
 
 test('with no position it shows the ocean and says why, then goes to the first fix', async () => {
-  const rig = await startRig();
-  expect(viewOf(rig).zoom).toBe(2);
-  rig.services.chart.toggleFollowing();
-  expect(rig.notices()).toEqual(['There is no position to follow yet.']);
-  await rig.sail(1);
-  expect(viewOf(rig)).toMatchObject({ center: rig.at, zoom: 13 });
+  const harness = await startHarness();
+  expect(viewOf(harness).zoom).toBe(2);
+  harness.services.chart.toggleFollowing();
+  expect(harness.notices()).toEqual(['There is no position to follow yet.']);
+  await harness.sail(1);
+  expect(viewOf(harness)).toMatchObject({ center: harness.at, zoom: 13 });
 });
 
 test('the view and the first-use notice are stored as the frozen sample is, and open again', async () => {
   const sample = readFileSync('test/fixtures/stored/v1/records/chart.json', 'utf8');
-  const rig = await startRig();
-  rig.fix();
-  const { chart } = rig.services;
+  const harness = await startHarness();
+  harness.fix();
+  const { chart } = harness.services;
   chart.toggleOrientation();
   chart.zoomBy(2);
   chart.toggleFollowing();
   chart.acceptNotice();
-  await rig.app.flush();
-  expect(await rig.adapters.storage.get('chart')).toBe(sample);
+  await harness.app.flush();
+  expect(await harness.adapters.storage.get('chart')).toBe(sample);
 
-  const later = await startRig({ records: { chart: sample } });
+  const later = await startHarness({ records: { chart: sample } });
   expect(later.state('chart')).toMatchObject(JSON.parse(sample).data);
 });
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { soundsOf, startPair, trayOf } from '../../support/pairedRigs';
+import { soundsOf, startPair, trayOf } from '../../support/pairedHarnesses';
 import { boatMessage } from '../../support/relay';
-import { startRig } from '../../support/rig';
+import { startHarness } from '../../support/harness';
 
 const refused = (failure) => ({ ok: false, failure });
 
@@ -18,18 +18,18 @@ function callsTo({ relay, boat: { clock } }, method) {
 
 describe('getting a code', () => {
   test('shows none until the relay has taken a first message', async () => {
-    const rig = await startRig();
-    jest.spyOn(rig.adapters.relay, 'send').mockResolvedValueOnce(refused('unreachable'));
-    expect(await rig.services.pairing.pair()).toBe('unreachable');
-    expect(rig.state('pairing').pairCode).toBeNull();
+    const harness = await startHarness();
+    jest.spyOn(harness.adapters.relay, 'send').mockResolvedValueOnce(refused('unreachable'));
+    expect(await harness.services.pairing.pair()).toBe('unreachable');
+    expect(harness.state('pairing').pairCode).toBeNull();
   });
 
   test('draws again if another boat holds it, and asking twice gives one code', async () => {
-    const rig = await startRig();
-    const { pair } = rig.services.pairing;
-    jest.spyOn(rig.adapters.relay, 'send').mockResolvedValueOnce(refused('code-taken'));
+    const harness = await startHarness();
+    const { pair } = harness.services.pairing;
+    jest.spyOn(harness.adapters.relay, 'send').mockResolvedValueOnce(refused('code-taken'));
     expect([...(await Promise.all([pair(), pair()])), await pair()]).toEqual([null, null, null]);
-    expect(rig.state('pairing').pairCode).toBe('TW0002');
+    expect(harness.state('pairing').pairCode).toBe('TW0002');
   });
 });
 
@@ -56,7 +56,7 @@ test('a new anchor point and radius reach the watcher under the same code', asyn
   boat.services.anchor.placeAnchor(anchor);
   boat.services.anchor.setRadius(75);
   await pass(1);
-  expect(watcher.state('watcher').lookout.message).toMatchObject({
+  expect(watcher.state('watcher').remoteWatch.message).toMatchObject({
     anchor: { lat: anchor.lat },
     radius: 75,
   });
@@ -97,7 +97,10 @@ describe('seq', () => {
     const { relay, watcher, ticket, lieAt } = await startPair();
     await relay.send(ticket(), boatMessage(5000));
     await lieAt(60);
-    expect(watcher.state('watcher').lookout.message).toMatchObject({ seq: 5001, state: 'alarm' });
+    expect(watcher.state('watcher').remoteWatch.message).toMatchObject({
+      seq: 5001,
+      state: 'alarm',
+    });
   });
 });
 
@@ -200,15 +203,23 @@ describe('records stored by version 1', () => {
     records: { [key]: readFileSync(`test/fixtures/stored/v1/records/${key}.json`, 'utf8') },
   });
 
-  test('resume the boat’s pairing, and its farewell to the one before', async () => {
-    const { relay } = (await startRig(stored('pairing'))).adapters;
+  test('resume the boat’s pairing, and the DELETE of the one before', async () => {
+    const { relay } = (await startHarness(stored('pairing'))).adapters;
     expect((await relay.read('7KQ2MX')).value.seq).toBeGreaterThan(412);
     expect((await relay.read('D4RT0N')).failure).toBe('ended');
   });
 
+  test('resume a watcher that rings "Link lost"', async () => {
+    const record = JSON.parse(stored('watcher').records.watcher);
+    record.data.checkpoint.ringing = 'link-lost';
+    record.data.checkpoint.message.state = 'armed';
+    const harness = await startHarness({ records: { watcher: JSON.stringify(record) } });
+    expect(harness.outputs.sound).toBe('link-lost');
+  });
+
   test('resume a ringing watcher', async () => {
-    const rig = await startRig(stored('watcher'));
-    expect(rig.state('watcher').link.code).toBe('7KQ2MX');
-    expect(rig.outputs.sound).toBe('dragging');
+    const harness = await startHarness(stored('watcher'));
+    expect(harness.state('watcher').link.code).toBe('7KQ2MX');
+    expect(harness.outputs.sound).toBe('dragging');
   });
 });

@@ -1,4 +1,4 @@
-import { startPair } from '../../support/pairedRigs';
+import { startPair } from '../../support/pairedHarnesses';
 
 test('a poll carries the watch token, which exempts it from the rate limit', async () => {
   const { relay, watcher, pass } = await startPair();

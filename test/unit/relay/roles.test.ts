@@ -1,5 +1,5 @@
-import { startPair } from '../../support/pairedRigs';
-import { startRig } from '../../support/rig';
+import { startPair } from '../../support/pairedHarnesses';
+import { startHarness } from '../../support/harness';
 
 test('a paired boat cannot become a watcher', async () => {
   const { boat } = await startPair({ armed: false });
@@ -14,11 +14,11 @@ test('a watcher that has joined cannot become a boat', async () => {
 });
 
 test('changing the role cancels a pending request for a code', async () => {
-  const rig = await startRig();
-  const pendingPairing = rig.services.pairing.pair();
-  rig.services.anchor.setRole('watcher');
+  const harness = await startHarness();
+  const pendingPairing = harness.services.pairing.pair();
+  harness.services.anchor.setRole('watcher');
   await pendingPairing;
-  expect(rig.state('pairing').pairCode).toBeNull();
+  expect(harness.state('pairing').pairCode).toBeNull();
 });
 
 test('changing the role cancels a pending join', async () => {

@@ -1,6 +1,6 @@
 import { createMemoryAlarm } from '../../../dev/headless/alarm';
 import { createManualClock } from '../../../dev/headless/clock';
-import { createHandset } from '../../../dev/headless/handset';
+import { createFakeDevice } from '../../../dev/headless/fakeDevice';
 import { soakNight } from '../../../dev/soak/night';
 
 const SEEDS = [1, 2, 3, 4, 5];
@@ -18,7 +18,7 @@ test.each([
   ['boat', 'drags that did not ring'],
   ['watcher', 'alarms that reached the watcher late'],
 ])('the judge notices a %s whose siren cannot be heard', async (phone, fault) => {
-  const alarm = createMemoryAlarm(createHandset(createManualClock()));
+  const alarm = createMemoryAlarm(createFakeDevice(createManualClock()));
   const { faults } = await soakNight(1, { [phone]: { alarm } });
   expect(faults).toContainEqual(expect.objectContaining({ fault }));
 });

@@ -1,4 +1,4 @@
-import { soundsOf, startPair, trayOf } from '../../support/pairedRigs';
+import { soundsOf, startPair, trayOf } from '../../support/pairedHarnesses';
 import { boatMessage } from '../../support/relay';
 
 const HOUR_MS = 3_600_000;
@@ -18,7 +18,7 @@ describe("the boat's alarm", () => {
     await watcher.set({ foreground: false });
     await lieAt(60);
     expect(watcher.outputs).toMatchObject({ sound: 'dragging', vibrating: true, keptAlive: true });
-    expect(watcher.state('alarm').ringing[0].distM).toBeCloseTo(60);
+    expect(watcher.state('alarm').activeAlerts[0].distM).toBeCloseTo(60);
     expect(trayOf(watcher)).toContain('Anchor dragging');
   });
 
@@ -43,7 +43,7 @@ describe("the boat's alarm", () => {
     await lieAt(60);
     await acknowledge(boat);
     await lieAt(10);
-    expect(watcher.state('watcher').lookout.message.state).toBe('armed');
+    expect(watcher.state('watcher').remoteWatch.message.state).toBe('armed');
     expect(watcher.outputs.sound).toBe('dragging');
   });
 
@@ -113,7 +113,7 @@ describe('"Link lost"', () => {
 
   test('is not put off by an old message that reaches a restarted relay', async () => {
     const pair = await startPair();
-    const { message } = pair.watcher.state('watcher').lookout;
+    const { message } = pair.watcher.state('watcher').remoteWatch;
     pair.boat.app.stop();
     pair.relay.stop();
     await pair.pass(30);
@@ -124,14 +124,19 @@ describe('"Link lost"', () => {
     expect(reads.mock.calls.length).toBeLessThan(6);
   });
 
-  test.each([HOUR_MS, -HOUR_MS])('takes no notice of clocks moved by %d ms', async (shiftMs) => {
+  test.each([HOUR_MS, -HOUR_MS])('does not ring when the clocks move by %d ms', async (shiftMs) => {
     const pair = await startPair();
     const sounds = soundsOf(pair.watcher);
     pair.boat.clock.setWall(pair.boat.clock.nowMs() - shiftMs);
+    pair.watcher.clock.setWall(pair.watcher.clock.nowMs() + shiftMs);
     await pair.pass(90);
     expect(sounds).toEqual([]);
+  });
+
+  test('is not delayed by a clock that is set back', async () => {
+    const pair = await startPair();
     pair.boat.app.stop();
-    pair.watcher.clock.setWall(pair.watcher.clock.nowMs() + shiftMs);
+    pair.watcher.clock.setWall(pair.watcher.clock.nowMs() - HOUR_MS);
     await expectAfter(pair, 60, 'link-lost');
   });
 
@@ -181,6 +186,25 @@ describe('a restart of the watcher', () => {
     await pair.watcher.restart(15);
     expect(pair.watcher.state('anchor').role).toBe('watcher');
     await expectAfter(pair, 25, 'link-lost');
+  });
+
+  test('after 80 s asks the relay before it rings', async () => {
+    const { watcher, pass } = await startPair();
+    const sounds = soundsOf(watcher);
+    watcher.app.stop();
+    await pass(80);
+    await watcher.restart();
+    await pass(30);
+    expect(sounds).toEqual([]);
+  });
+
+  test('after 80 s rings at once if the relay has nothing newer', async () => {
+    const { boat, watcher, pass } = await startPair();
+    boat.app.stop();
+    watcher.app.stop();
+    await pass(80);
+    await watcher.restart();
+    expect(watcher.outputs.sound).toBe('link-lost');
   });
 
   test('with the clock put back waits no longer than the minute', async () => {
@@ -281,9 +305,9 @@ test('where only location keeps it awake, a watcher without it holds the screen 
   const { watcher } = await startPair({ watcher: { adapters: () => ({ keepAlive }) } });
   expect(watcher.outputs).toMatchObject({ awakeTags: [], backgroundGps: 'coarse' });
   await watcher.grant({ location: 'denied' });
-  expect(watcher.outputs).toMatchObject({ awakeTags: ['watcher'], sound: null });
+  expect(watcher.outputs).toMatchObject({ awakeTags: ['foreground-only'], sound: null });
   await watcher.set({ foreground: false });
   expect(trayOf(watcher)).toContain('Keep Lubberline on screen');
-  watcher.services.watcher.leave();
+  watcher.services.watcher.stopWatching();
   expect(watcher.outputs.awakeTags).toEqual([]);
 });

@@ -98,14 +98,14 @@ test('GPS loss coarsens the fixes, stops them and brings them back', () => {
 });
 
 test('the boat phone runs low and dies, and the next scenario revives it', () => {
-  const { run, handset, simulator } = startVoyage('dead-phone');
+  const { run, fakeDevice, simulator } = startVoyage('dead-phone');
   run(299);
-  expect(handset.conditions.getState().battery).toEqual({ pct: 14, charging: false });
+  expect(fakeDevice.conditions.getState().battery).toEqual({ pct: 14, charging: false });
   expect(simulator.world.getState().appRunning).toBe(true);
   run(1);
   expect(simulator.world.getState().appRunning).toBe(false);
 
   simulator.play(readScenario('bay'));
   expect(simulator.world.getState().appRunning).toBe(true);
-  expect(handset.conditions.getState().battery.charging).toBe(true);
+  expect(fakeDevice.conditions.getState().battery.charging).toBe(true);
 });

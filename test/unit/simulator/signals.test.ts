@@ -1,26 +1,26 @@
 import { readScenario } from '../../../dev/scenarios/fromDisk';
 import { createSimulator } from '../../../dev/simulator';
 import { distanceM } from '../../../src/domain/geodesy';
-import { startRig } from '../../support/rig';
+import { startHarness } from '../../support/harness';
 import { startVoyage } from './voyage';
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 function samplesOfASecond(departure, motionIntervalMs = 200) {
-  const { handset, run } = startVoyage('at-rest', departure);
+  const { fakeDevice, run } = startVoyage('at-rest', departure);
   const samples = [];
-  handset.sensors.on((sample) => samples.push(sample));
-  handset.outputs.setState({ motionIntervalMs });
+  fakeDevice.sensors.on((sample) => samples.push(sample));
+  fakeDevice.outputs.setState({ motionIntervalMs });
   run(1);
   return samples;
 }
 
 async function attitudeInApp(departure) {
-  const rig = await startRig();
-  createSimulator(rig.handset, readScenario('at-rest'), departure);
-  rig.services.attitude.hold('digits');
-  await rig.wait(5);
-  return rig.state('attitude');
+  const harness = await startHarness();
+  createSimulator(harness.fakeDevice, readScenario('at-rest'), departure);
+  harness.services.attitude.hold('digits');
+  await harness.wait(5);
+  return harness.state('attitude');
 }
 
 describe('the receiver', () => {

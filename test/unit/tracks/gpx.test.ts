@@ -1,30 +1,30 @@
 import { fileNameOf } from '../../../src/domain/track/fileName';
-import { settle } from '../../support/rig';
+import { settle } from '../../support/harness';
 import { startRecording } from '../../support/tracks';
 
 const count = (text, part) => text.split(part).length - 1;
 
 async function finished(seconds, { name = 'Race', from = null, cogDeg = 90 } = {}) {
-  const rig = await startRecording();
-  rig.services.settings.change({ trackIntervalS: 1, minMoveM: 1 });
-  rig.services.tracks.rename(rig.track().id, name);
-  rig.at = from ?? rig.at;
-  rig.fix({ sogKn: 6 });
-  await rig.sail(seconds, { cogDeg });
-  await rig.stop();
-  return rig;
+  const harness = await startRecording();
+  harness.services.settings.change({ trackIntervalS: 1, minMoveM: 1 });
+  harness.services.tracks.rename(harness.track().id, name);
+  harness.at = from ?? harness.at;
+  harness.fix({ sogKn: 6 });
+  await harness.sail(seconds, { cogDeg });
+  await harness.stop();
+  return harness;
 }
 
 test('an export has its waypoints first, every point in UTC, and a trkseg for each segment', async () => {
-  const rig = await startRecording();
-  await rig.sail(11);
-  await rig.wait(90);
-  await rig.sail(6);
-  rig.services.mob.press();
-  rig.services.mob.hide();
-  const gpx = await rig.exportGpx();
+  const harness = await startRecording();
+  await harness.sail(11);
+  await harness.wait(90);
+  await harness.sail(6);
+  harness.services.mob.press();
+  harness.services.mob.hide();
+  const gpx = await harness.exportGpx();
 
-  expect(rig.adapters.share.offered).toMatchObject([{ mimeType: 'application/gpx+xml' }]);
+  expect(harness.adapters.share.offered).toMatchObject([{ mimeType: 'application/gpx+xml' }]);
   expect(gpx.match(/<\/?(gpx|metadata|wpt|trk|trkseg)\b|<trkpt/g).join(' ')).toBe(
     '<gpx <metadata </metadata <wpt </wpt <trk <trkseg <trkpt <trkpt <trkpt </trkseg ' +
       '<trkseg <trkpt <trkpt </trkseg </trk </gpx',
@@ -36,11 +36,13 @@ test('an export has its waypoints first, every point in UTC, and a trkseg for ea
 });
 
 test('a name stays text', async () => {
-  const rig = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\udc00\u0007\ud83d' });
-  expect(await rig.exportGpx()).toContain(
+  const harness = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\udc00\u0007\ud83d' });
+  expect(await harness.exportGpx()).toContain(
     '<name>Fjörd &lt;&amp;&gt; &quot;⛵&quot; ../x 😀</name>',
   );
-  expect(rig.adapters.share.offered[0].path).toMatch(/^exports\/2026-06-2. Fjörd & ⛵ x 😀\.gpx$/);
+  expect(harness.adapters.share.offered[0].path).toMatch(
+    /^exports\/2026-06-2. Fjörd & ⛵ x 😀\.gpx$/,
+  );
 });
 
 test.each([
@@ -48,9 +50,9 @@ test.each([
   [{ lat: -16.8, lon: 179.99999999 }, 'lat="-16.8000000" lon="-180.0000000"'],
   [{ lat: 1e-7, lon: -1e-9 }, 'lat="0.0000001" lon="0.0000000"'],
 ])('%j is written as GPX allows', async (from, written) => {
-  const rig = await finished(3, { from, cogDeg: 270 });
-  expect(await rig.exportGpx()).toContain(written);
-  expect(rig.track().distanceNm).toBeCloseTo(0.005, 4);
+  const harness = await finished(3, { from, cogDeg: 270 });
+  expect(await harness.exportGpx()).toContain(written);
+  expect(harness.track().distanceNm).toBeCloseTo(0.005, 4);
 });
 
 test.each([
@@ -68,27 +70,27 @@ test.each([
 });
 
 test('a track of one point is refused with the reason', async () => {
-  const rig = await finished(0);
-  await rig.services.tracks.exportGpx(rig.track().id);
-  expect(rig.adapters.share.offered).toEqual([]);
-  expect(rig.notices()).toEqual(['A track with fewer than two points cannot be exported.']);
+  const harness = await finished(0);
+  await harness.services.tracks.exportGpx(harness.track().id);
+  expect(harness.adapters.share.offered).toEqual([]);
+  expect(harness.notices()).toEqual(['A track with fewer than two points cannot be exported.']);
 });
 
 test.each([
-  ['the disk is full', (rig) => rig.set({ diskFull: true })],
-  ['the points are gone', (rig) => rig.adapters.files.remove(rig.track().pointsFile)],
+  ['the disk is full', (harness) => harness.set({ diskFull: true })],
+  ['the points are gone', (harness) => harness.adapters.files.remove(harness.track().pointsFile)],
 ])('when %s, the user is told and nothing is shared', async (_, spoil) => {
-  const rig = await finished(10);
-  await spoil(rig);
-  await rig.services.tracks.exportGpx(rig.track().id);
-  expect(rig.adapters.share.offered).toEqual([]);
-  expect(rig.notices()).toEqual([expect.stringContaining('Could not export')]);
-  expect(await rig.adapters.files.list('exports')).toEqual([]);
+  const harness = await finished(10);
+  await spoil(harness);
+  await harness.services.tracks.exportGpx(harness.track().id);
+  expect(harness.adapters.share.offered).toEqual([]);
+  expect(harness.notices()).toEqual([expect.stringContaining('Could not export')]);
+  expect(await harness.adapters.files.list('exports')).toEqual([]);
 });
 
 describe('a long export', () => {
-  const midway = (rig, act) => {
-    const stop = rig.app.stores.tracks.subscribe(({ exporting }) => {
+  const midway = (harness, act) => {
+    const stop = harness.app.stores.tracks.subscribe(({ exporting }) => {
       if (!exporting?.share) return;
       stop();
       act();
@@ -96,30 +98,30 @@ describe('a long export', () => {
   };
 
   test('shows its progress, and comes out the same a second time', async () => {
-    const rig = await finished(1000);
+    const harness = await finished(1000);
     const shares = new Set();
-    rig.app.stores.tracks.subscribe(({ exporting }) => shares.add(exporting?.share.toFixed(1)));
-    const gpx = await rig.exportGpx();
+    harness.app.stores.tracks.subscribe(({ exporting }) => shares.add(exporting?.share.toFixed(1)));
+    const gpx = await harness.exportGpx();
     expect([...shares]).toEqual(['0.0', '0.4', '0.9', '1.0', undefined]);
     expect(count(gpx, '<trkpt')).toBe(1001);
-    expect(await rig.exportGpx()).toBe(gpx);
+    expect(await harness.exportGpx()).toBe(gpx);
   });
 
   test('can be cancelled', async () => {
-    const rig = await finished(500);
-    midway(rig, rig.services.tracks.cancelExport);
-    await rig.services.tracks.exportGpx(rig.track().id);
-    expect([rig.adapters.share.offered, rig.notices()]).toEqual([[], []]);
-    expect(await rig.adapters.files.list('exports')).toEqual([]);
+    const harness = await finished(500);
+    midway(harness, harness.services.tracks.cancelExport);
+    await harness.services.tracks.exportGpx(harness.track().id);
+    expect([harness.adapters.share.offered, harness.notices()]).toEqual([[], []]);
+    expect(await harness.adapters.files.list('exports')).toEqual([]);
   });
 
   test('does not open the share sheet over a MOB screen', async () => {
-    const rig = await finished(500);
-    midway(rig, rig.services.mob.press);
-    await rig.services.tracks.exportGpx(rig.track().id);
-    expect(rig.adapters.share.offered).toEqual([]);
-    rig.state('notice').waiting[0].action.run();
+    const harness = await finished(500);
+    midway(harness, harness.services.mob.press);
+    await harness.services.tracks.exportGpx(harness.track().id);
+    expect(harness.adapters.share.offered).toEqual([]);
+    harness.state('notice').waiting[0].action.run();
     await settle();
-    expect(rig.adapters.share.offered).toHaveLength(1);
+    expect(harness.adapters.share.offered).toHaveLength(1);
   });
 });

@@ -1,11 +1,11 @@
 import { createHeadlessAdapters } from '../../../dev/headless';
 import { createManualClock } from '../../../dev/headless/clock';
-import { createHandset } from '../../../dev/headless/handset';
+import { createFakeDevice } from '../../../dev/headless/fakeDevice';
 import { launchApp } from '../../../dev/headless/launch';
 import { createRandom } from '../../../dev/simulator/noise';
 import { destination } from '../../../src/domain/geodesy';
 import { M_PER_NM, MPS_PER_KN } from '../../../src/domain/units';
-import { BAY, settle } from '../../support/rig';
+import { BAY, settle } from '../../support/harness';
 import { inspectFile } from '../../support/tracks';
 
 const KILLS = 1000;
@@ -14,8 +14,8 @@ test('1,000 kills and a filling disk lose no written point, and totals agree wit
   const random = createRandom(4);
   const upTo = (count) => Math.floor(random() * count);
   const clock = createManualClock();
-  const handset = createHandset(clock);
-  const phone = createHeadlessAdapters(handset);
+  const fakeDevice = createFakeDevice(clock);
+  const phone = createHeadlessAdapters(fakeDevice);
   const written = new Map();
   const met = { killedMidWrite: 0, cutShortByFullDisk: 0, madeGood: 0 };
   let at = BAY;
@@ -47,7 +47,7 @@ test('1,000 kills and a filling disk lose no written point, and totals agree wit
       { ...phone.files, append },
       { ...phone.storage, set },
     ];
-    return Object.assign(life, { app: launchApp(handset, { ...phone, files, storage }) });
+    return Object.assign(life, { app: launchApp(fakeDevice, { ...phone, files, storage }) });
   }
 
   async function expectNothingLost() {
@@ -83,7 +83,7 @@ test('1,000 kills and a filling disk lose no written point, and totals agree wit
       const { unsaved } = life.app.stores.tracks.getState();
       clock.advance(1000);
       at = destination(at, cogDeg, sogKn * MPS_PER_KN);
-      handset.gps.emit([{ timeMs: clock.nowMs(), ...at, accM: 4, sogKn, cogDeg }]);
+      fakeDevice.gps.emit([{ timeMs: clock.nowMs(), ...at, accM: 4, sogKn, cogDeg }]);
       await settle();
       if (!life.dead && unsaved && !life.app.stores.tracks.getState().unsaved) {
         met.madeGood += 1;

@@ -1,24 +1,24 @@
 import { destination, distanceM } from '../../../src/domain/geodesy';
 import { M_PER_NM } from '../../../src/domain/units';
 import { loggedAverageKn, loggedNm, logsLastTrack } from '../../../src/store/tracksStore';
-import { BAY, settle, startRig } from '../../support/rig';
+import { BAY, settle, startHarness } from '../../support/harness';
 import { startRecording } from '../../support/tracks';
 
 const causes = ({ lines }) => lines.flatMap((line) => line.segment ?? []);
 
 test('each point is in the file as soon as it is accepted, with the screen off too', async () => {
-  const rig = await startRecording();
-  await rig.sail(6);
-  expect(rig.outputs).toMatchObject({
+  const harness = await startRecording();
+  await harness.sail(6);
+  expect(harness.outputs).toMatchObject({
     backgroundGps: 'precise',
     notifications: [{ withMob: true }],
   });
-  await rig.set({ foreground: false });
+  await harness.set({ foreground: false });
   for (const count of [3, 4, 5]) {
-    await rig.sail(5);
-    expect((await rig.file()).points).toHaveLength(count);
+    await harness.sail(5);
+    expect((await harness.file()).points).toHaveLength(count);
   }
-  expect((await rig.file()).points[0]).toEqual({
+  expect((await harness.file()).points[0]).toEqual({
     t: '2026-06-20T18:00:01.000Z',
     lat: 37.83,
     lon: -122.4399649,
@@ -28,17 +28,17 @@ test('each point is in the file as soon as it is accepted, with the screen off t
     accM: 4,
   });
 
-  expect(await rig.stop()).toMatchObject({ state: 'done', durationS: 21, movingS: 20 });
+  expect(await harness.stop()).toMatchObject({ state: 'done', durationS: 21, movingS: 20 });
   await settle();
-  expect(rig.outputs).toMatchObject({ backgroundGps: 'off', notifications: [] });
+  expect(harness.outputs).toMatchObject({ backgroundGps: 'off', notifications: [] });
 });
 
 test('a point carries the true heading', async () => {
-  const rig = await startRecording();
-  rig.services.settings.change({ variationDeg: 13 });
-  rig.app.stores.attitude.setState({ hdgMagDeg: 350 });
-  rig.fix();
-  expect((await rig.file()).points).toMatchObject([{ hdgDeg: 3 }]);
+  const harness = await startRecording();
+  harness.services.settings.change({ variationDeg: 13 });
+  harness.app.stores.attitude.setState({ hdgMagDeg: 350 });
+  harness.fix();
+  expect((await harness.file()).points).toMatchObject([{ hdgDeg: 3 }]);
 });
 
 test.each([
@@ -50,47 +50,47 @@ test.each([
   [{}, { accM: null }, 25],
   [{}, { accM: 31 }, 0],
 ])('two minutes at 6 kn with %j and %j give %i points', async (settings, fix, points) => {
-  const rig = await startRecording();
-  rig.services.settings.change(settings);
-  await rig.sail(121, fix);
-  expect((await rig.stop()).points).toBe(points);
+  const harness = await startRecording();
+  harness.services.settings.change(settings);
+  await harness.sail(121, fix);
+  expect((await harness.stop()).points).toBe(points);
 });
 
 test('the tiles show zero, then the recording, then the last track', async () => {
-  const rig = await startRig();
+  const harness = await startHarness();
   const tiles = () =>
-    [loggedNm, loggedAverageKn, logsLastTrack].map((of) => of(rig.state('tracks')));
+    [loggedNm, loggedAverageKn, logsLastTrack].map((of) => of(harness.state('tracks')));
   const figures = [expect.closeTo(0.1, 3), expect.closeTo(6, 2)];
   expect(tiles()).toEqual([0, 0, false]);
-  await rig.sail(3);
-  rig.services.tracks.startRecording();
-  await rig.sail(60);
+  await harness.sail(3);
+  harness.services.tracks.startRecording();
+  await harness.sail(60);
   expect(tiles()).toEqual([...figures, false]);
-  rig.services.tracks.stopRecording();
-  await rig.sail(60);
-  await rig.restart();
+  harness.services.tracks.stopRecording();
+  await harness.sail(60);
+  await harness.restart();
   expect(tiles()).toEqual([...figures, true]);
 });
 
 test('Start does nothing without location, or a second time', async () => {
-  const rig = await startRecording({ grants: { location: 'denied' } });
-  expect(rig.state('tracks').tracks).toEqual([]);
-  await rig.grant({ location: 'granted' });
-  rig.services.tracks.startRecording();
-  rig.services.tracks.startRecording();
-  expect(rig.state('tracks').tracks).toHaveLength(1);
+  const harness = await startRecording({ grants: { location: 'denied' } });
+  expect(harness.state('tracks').tracks).toEqual([]);
+  await harness.grant({ location: 'granted' });
+  harness.services.tracks.startRecording();
+  harness.services.tracks.startRecording();
+  expect(harness.state('tracks').tracks).toHaveLength(1);
 });
 
 test('a position that the receiver remembers from yesterday is not the start', async () => {
-  const rig = await startRecording();
-  rig.fix({ lat: 38, timeMs: rig.clock.nowMs() - 86_400_000 });
-  await rig.sail(11);
-  expect(await rig.stop()).toMatchObject({ points: 3, segments: 1 });
+  const harness = await startRecording();
+  harness.fix({ lat: 38, timeMs: harness.clock.nowMs() - 86_400_000 });
+  await harness.sail(11);
+  expect(await harness.stop()).toMatchObject({ points: 3, segments: 1 });
 });
 
 test('a batch of fixes from a deep sleep just after Start is recorded in full', async () => {
-  const rig = await startRecording();
-  const startMs = rig.clock.nowMs();
+  const harness = await startRecording();
+  const startMs = harness.clock.nowMs();
   const batch = Array.from({ length: 121 }, (_, second) => ({
     timeMs: startMs + second * 1000,
     ...destination(BAY, 90, 3 * second),
@@ -99,93 +99,93 @@ test('a batch of fixes from a deep sleep just after Start is recorded in full', 
     cogDeg: 90,
   }));
   // The monotonic clock stops during deep sleep.
-  rig.clock.setWall(startMs + 120_000);
-  rig.handset.gps.emit(batch);
-  expect(rig.track().points).toBe(25);
+  harness.clock.setWall(startMs + 120_000);
+  harness.fakeDevice.gps.emit(batch);
+  expect(harness.track().points).toBe(25);
 });
 
 describe.each([
-  ['gap', async (rig) => rig.wait(60)],
-  ['restart', async (rig) => rig.restart(10)],
+  ['gap', async (harness) => harness.wait(60)],
+  ['restart', async (harness) => harness.restart(10)],
   ['baseline', async () => {}],
-  ['baseline', async (rig) => rig.clock.setWall(rig.clock.nowMs() - 3_600_000)],
+  ['baseline', async (harness) => harness.clock.setWall(harness.clock.nowMs() - 3_600_000)],
 ])('after a %s', (cause, interrupt) => {
   test.each([6, 1])('at %i kn, all is logged up to it and nothing across it', async (sogKn) => {
-    const rig = await startRecording();
-    await rig.sail(101, { sogKn });
-    const lastSeen = rig.at;
-    await interrupt(rig);
-    rig.at = destination(rig.at, 0, 1000);
-    await rig.sail(101, { sogKn });
+    const harness = await startRecording();
+    await harness.sail(101, { sogKn });
+    const lastSeen = harness.at;
+    await interrupt(harness);
+    harness.at = destination(harness.at, 0, 1000);
+    await harness.sail(101, { sogKn });
 
-    const track = await rig.stop();
-    const file = await rig.file();
+    const track = await harness.stop();
+    const file = await harness.file();
     expect(causes(file)).toEqual(['start', cause]);
     expect(distanceM(file.segments[0].at(-1), lastSeen)).toBeLessThan(0.1);
-    expect(distanceM(file.segments[1].at(-1), rig.at)).toBeLessThan(0.1);
+    expect(distanceM(file.segments[1].at(-1), harness.at)).toBeLessThan(0.1);
     expect(track.distanceNm).toBeCloseTo((sogKn * 200) / 3600, 4);
     expect(track.durationS).toBeGreaterThanOrEqual(200);
-    expect((await rig.services.tracks.draw(track.id)).line.settled).toHaveLength(1);
+    expect((await harness.services.tracks.draw(track.id)).line.settled).toHaveLength(1);
   });
 });
 
 test("recording continues after the receiver's clock alone goes back to before Start", async () => {
-  const rig = await startRecording();
-  await rig.sail(61);
+  const harness = await startRecording();
+  await harness.sail(61);
   for (let second = 0; second < 65; second += 1) {
-    await rig.sail(1, { timeMs: rig.clock.nowMs() - 3_600_000 });
+    await harness.sail(1, { timeMs: harness.clock.nowMs() - 3_600_000 });
   }
-  expect(await rig.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.2, 2) });
+  expect(await harness.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.2, 2) });
 });
 
 test.each([
-  ['gaps in the fixes', (rig) => rig.wait(65)],
-  ['multipath jumps', (rig) => rig.sail(10, { sogKn: 0, ...destination(BAY, 0, 120) })],
+  ['gaps in the fixes', (harness) => harness.wait(65)],
+  ['multipath jumps', (harness) => harness.sail(10, { sogKn: 0, ...destination(BAY, 0, 120) })],
 ])('%s add no points at rest', async (_, interrupt) => {
-  const rig = await startRecording();
+  const harness = await startRecording();
   for (let cycle = 0; cycle < 5; cycle += 1) {
-    await rig.sail(10, { sogKn: 0 });
-    await interrupt(rig);
+    await harness.sail(10, { sogKn: 0 });
+    await interrupt(harness);
   }
-  expect(rig.track().points).toBe(1);
+  expect(harness.track().points).toBe(1);
 });
 
 test('isolated fixes far apart are all kept, even with no speed from the receiver', async () => {
-  const rig = await startRecording();
+  const harness = await startRecording();
   for (const distanceEastM of [0, 300, 600, 900]) {
-    await rig.wait(100);
-    rig.fix({ ...destination(BAY, 90, distanceEastM), sogKn: null });
+    await harness.wait(100);
+    harness.fix({ ...destination(BAY, 90, distanceEastM), sogKn: null });
   }
-  expect(rig.track().points).toBe(4);
+  expect(harness.track().points).toBe(4);
 });
 
 test('a departure after a gap at rest is logged from its first fix', async () => {
-  const rig = await startRecording();
-  await rig.sail(10, { sogKn: 0 });
-  await rig.wait(65);
-  await rig.sail(1, { sogKn: 0 });
-  await rig.sail(180, { sogKn: 1 });
-  expect(await rig.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.05, 4) });
+  const harness = await startRecording();
+  await harness.sail(10, { sogKn: 0 });
+  await harness.wait(65);
+  await harness.sail(1, { sogKn: 0 });
+  await harness.sail(180, { sogKn: 1 });
+  expect(await harness.stop()).toMatchObject({ segments: 2, distanceNm: expect.closeTo(0.05, 4) });
 });
 
 test('lying still, with fixes but no points, does not break the segment', async () => {
-  const rig = await startRecording();
-  await rig.sail(31);
-  await rig.sail(300, { sogKn: 0 });
-  expect(rig.state('tracks').underWay).toBe(false);
-  await rig.sail(90);
-  expect(rig.state('tracks').underWay).toBe(true);
-  expect(await rig.stop()).toMatchObject({ segments: 1, distanceNm: expect.closeTo(0.2, 1) });
+  const harness = await startRecording();
+  await harness.sail(31);
+  await harness.sail(300, { sogKn: 0 });
+  expect(harness.state('tracks').underWay).toBe(false);
+  await harness.sail(90);
+  expect(harness.state('tracks').underWay).toBe(true);
+  expect(await harness.stop()).toMatchObject({ segments: 1, distanceNm: expect.closeTo(0.2, 1) });
 });
 
 test('a jump of over 50 kn adds nothing', async () => {
-  const rig = await startRecording();
-  await rig.sail(30);
-  await rig.sail(2, { lat: 37.9 });
-  await rig.sail(31);
-  const { segments, distanceNm } = await rig.stop();
+  const harness = await startRecording();
+  await harness.sail(30);
+  await harness.sail(2, { lat: 37.9 });
+  await harness.sail(31);
+  const { segments, distanceNm } = await harness.stop();
   expect(segments).toBe(1);
-  expect(distanceNm * M_PER_NM).toBeCloseTo(distanceM(BAY, rig.at) - 3.09, 1);
+  expect(distanceNm * M_PER_NM).toBeCloseTo(distanceM(BAY, harness.at) - 3.09, 1);
 });
 
 describe('a MOB point', () => {
@@ -195,33 +195,33 @@ describe('a MOB point', () => {
   };
 
   test('stays a waypoint after it is cancelled, and after the next emergency', async () => {
-    const rig = await startRecording();
-    await rig.sail(10);
-    const first = rig.at;
-    pressAndCancel(rig);
-    await rig.restart();
-    await rig.sail(10);
-    pressAndCancel(rig);
-    expect((await rig.stop()).waypoints).toMatchObject([first, rig.at]);
-    expect((await rig.file()).lines.filter((line) => line.mob)).toHaveLength(2);
+    const harness = await startRecording();
+    await harness.sail(10);
+    const first = harness.at;
+    pressAndCancel(harness);
+    await harness.restart();
+    await harness.sail(10);
+    pressAndCancel(harness);
+    expect((await harness.stop()).waypoints).toMatchObject([first, harness.at]);
+    expect((await harness.file()).lines.filter((line) => line.mob)).toHaveLength(2);
   });
 
   test.each([0, 5])('takes a position that comes later, after %i fixes', async (fixes) => {
-    const rig = await startRecording();
-    await rig.sail(fixes);
-    await rig.wait(30);
-    rig.services.mob.press();
-    await rig.sail(1);
-    expect((await rig.stop()).waypoints).toMatchObject([{ ...rig.at, approximate: true }]);
+    const harness = await startRecording();
+    await harness.sail(fixes);
+    await harness.wait(30);
+    harness.services.mob.press();
+    await harness.sail(1);
+    expect((await harness.stop()).waypoints).toMatchObject([{ ...harness.at, approximate: true }]);
   });
 
   test('from before Start is no part of the track', async () => {
-    const rig = await startRig();
-    await rig.sail(5);
-    pressAndCancel(rig);
-    await rig.sail(5);
-    rig.services.tracks.startRecording();
-    await rig.restart();
-    expect(rig.state('tracks').recording.waypoints).toEqual([]);
+    const harness = await startHarness();
+    await harness.sail(5);
+    pressAndCancel(harness);
+    await harness.sail(5);
+    harness.services.tracks.startRecording();
+    await harness.restart();
+    expect(harness.state('tracks').recording.waypoints).toEqual([]);
   });
 });

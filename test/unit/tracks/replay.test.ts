@@ -1,7 +1,7 @@
 import { replay } from '../../../dev/replay/replay';
 import { destination } from '../../../src/domain/geodesy';
 import { MPS_PER_KN } from '../../../src/domain/units';
-import { BAY } from '../../support/rig';
+import { BAY } from '../../support/harness';
 
 const START_MS = Date.UTC(2019, 8, 13, 17);
 const ANCHOR = { ...BAY, radiusM: 20 };

@@ -10,7 +10,7 @@ import { openForecast } from '../../../src/domain/weather/forecast';
 import { byQuantity } from '../../../src/domain/weather/frame';
 import { isobarsOf, pressureCentres } from '../../../src/domain/weather/isobars';
 import { packFrame } from '../../../src/domain/weather/wire';
-import { daysBetween, forecastAgeText, windText } from '../../../src/presentation/weather';
+import { daysBetween, formatForecastAge, formatWind } from '../../../src/presentation/weather';
 import {
   markFeatures,
   shadingFeatures,
@@ -149,9 +149,9 @@ test('a low is marked, and the isobar round it is closed', () => {
 });
 
 test('words: where the wind comes from, ages, and local days', () => {
-  const winds = [270, 355, 12].map((deg) => windText(10, deg));
+  const winds = [270, 355, 12].map((deg) => formatWind(10, deg));
   expect(winds).toEqual(['Wind from W', 'Wind from N', 'Wind from NNE']);
-  expect([5, 52].map((hours) => forecastAgeText(hours * 3_600_000))).toEqual(['5 h', '2 d 4 h']);
+  expect([5, 52].map((hours) => formatForecastAge(hours * 3_600_000))).toEqual(['5 h', '2 d 4 h']);
   expect(daysBetween(+new Date(2026, 5, 20, 18), +new Date(2026, 5, 21, 18))).toEqual([
     { name: 'Sat', share: 0.25 },
     { name: 'Sun', share: 0.75 },

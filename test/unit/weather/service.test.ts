@@ -5,33 +5,33 @@ import { viewportOf } from '../../../src/domain/chart/camera';
 import { weatherAt } from '../../../src/domain/weather/forecast';
 import { HOUR_MS } from '../../../src/domain/weather/frame';
 import { usableForecast } from '../../../src/store/weatherStore';
-import { BAY, settle, startRig } from '../../support/rig';
+import { BAY, settle, startHarness } from '../../support/harness';
 
 const BOSTON = { lat: 42.3, lon: -70.6 };
 const SOLENT = { lat: 50.8, lon: -1.3 };
 
 /** The app with its chart on show, the wind layer on, and a spy on the weather port. */
 async function charting(options) {
-  const rig = await startRig(options);
-  const chart = Object.assign(rig, {
-    answer: rig.adapters.weather.grid,
-    grid: jest.spyOn(rig.adapters.weather, 'grid'),
-    drawn: () => usableForecast(rig.state('weather'), 'inView'),
-    trouble: () => rig.state('weather').inView.trouble,
-    files: () => rig.adapters.files.list('weather'),
+  const harness = await startHarness(options);
+  const chart = Object.assign(harness, {
+    answer: harness.adapters.weather.grid,
+    grid: jest.spyOn(harness.adapters.weather, 'grid'),
+    drawn: () => usableForecast(harness.state('weather'), 'inView'),
+    trouble: () => harness.state('weather').inView.trouble,
+    files: () => harness.adapters.files.list('weather'),
     async look(center = BAY, zoom = 12, waitS = 1) {
       const view = viewportOf({ center, zoom, bearingDeg: 0 }, { width: 390, height: 700 });
-      chart.leave = rig.services.weather.keepCurrent();
-      rig.services.weather.look(view);
+      chart.leave = harness.services.weather.keepCurrent();
+      harness.services.weather.look(view);
       await settle();
-      await rig.wait(waitS);
+      await harness.wait(waitS);
     },
     async jump(byMs) {
-      rig.clock.setWall(rig.clock.nowMs() + byMs);
-      await rig.wait(2);
+      harness.clock.setWall(harness.clock.nowMs() + byMs);
+      await harness.wait(2);
     },
   });
-  if (!options?.records) rig.services.weather.chooseLayer('wind');
+  if (!options?.records) harness.services.weather.chooseLayer('wind');
   return chart;
 }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Glyph } from '../../atoms/Glyph';
-import { Words } from '../../atoms/Words';
+import { AppIcon } from '../../atoms/AppIcon';
+import { AppText } from '../../atoms/AppText';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import { outOfReach } from '../../../store/chartCacheStore';
@@ -13,10 +13,10 @@ export function OfflineBadge() {
   if (!useAppStore('chartCache', outOfReach)) return null;
   return (
     <View role="status" style={styles.badge}>
-      <Glyph name="cloud-off-outline" size={16} color="warning" />
-      <Words kind="small" color="warning" maxFontSizeMultiplier={1.2}>
+      <AppIcon name="cloud-off-outline" size={16} color="warning" />
+      <AppText kind="small" color="warning" maxFontSizeMultiplier={1.2}>
         {t('offline.badge')}
-      </Words>
+      </AppText>
     </View>
   );
 }

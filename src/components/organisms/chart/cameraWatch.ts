@@ -1,6 +1,6 @@
 import { wrap180, wrap360 } from '../../../domain/angles';
 import type { Camera } from '../../../domain/chart/camera';
-import type { Stop } from '../../../ports/stop';
+import type { Dispose } from '../../../ports/dispose';
 
 const REPORT_EVERY_MS = 150;
 
@@ -8,7 +8,7 @@ const REPORT_EVERY_MS = 150;
 const AT_REST_MS = 250;
 
 /** Gestures and frames run in the screen's own time, like animations, and not on the app's clock. */
-function after(delayMs: number, run: () => void): Stop {
+function after(delayMs: number, run: () => void): Dispose {
   const timer = setTimeout(run, delayMs);
   return () => clearTimeout(timer);
 }
@@ -23,8 +23,8 @@ export function watchCamera(first: Camera, listeners: Listeners) {
   let camera = first;
   let reported = first;
   let handFrom: Camera | null = null;
-  let stopPause: Stop | null = null;
-  let stopRest: Stop | null = null;
+  let stopPause: Dispose | null = null;
+  let stopRest: Dispose | null = null;
 
   function report(): void {
     stopPause?.();

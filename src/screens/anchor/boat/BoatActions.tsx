@@ -9,10 +9,10 @@ import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { showDistance } from '../../../presentation/quantities';
+import { formatDistance } from '../../../presentation/quantities';
 import { lacksLocation } from '../../../store/permissionsStore';
 import { ReadinessSheet } from '../Readiness';
-import { useHindrances } from '../useHindrances';
+import { useReadinessIssues } from '../useReadinessIssues';
 
 /** Drop, Arm and Disarm, with the questions that they raise. */
 export function BoatActions() {
@@ -22,7 +22,7 @@ export function BoatActions() {
   const disabled = useAppStore('permissions', lacksLocation);
   const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
   const distM = useAppStore('position', ({ fix }) => (watch && fix ? distanceM(watch, fix) : 0));
-  const hindrances = useHindrances('boat');
+  const readinessIssues = useReadinessIssues();
   const [asking, setAsking] = useState<'outside' | 'disarm' | null>(null);
   const [listing, setListing] = useState(false);
   const outside = watch !== null && distM > watch.radiusM;
@@ -43,7 +43,7 @@ export function BoatActions() {
     const accM = stores.position.getState().fix?.accM ?? 0;
     if (accM > GOOD_ACCURACY_M) {
       notify({
-        text: t('anchor.coarseDrop', { accuracy: showDistance(accM).text }),
+        text: t('anchor.coarseDrop', { accuracy: formatDistance(accM).text }),
         tone: 'warning',
       });
     }
@@ -53,7 +53,7 @@ export function BoatActions() {
   function arm(): void {
     anchor.arm();
     adapters.haptics.tap();
-    setListing(hindrances.length > 0);
+    setListing(readinessIssues.length > 0);
   }
 
   return (
@@ -94,7 +94,7 @@ export function BoatActions() {
         <ConfirmSheet
           title={t('anchor.outside.title')}
           body={t('anchor.outside.body', {
-            distance: showDistance(distM).text,
+            distance: formatDistance(distM).text,
             radiusM: watch.radiusM,
           })}
           confirmLabel={t('anchor.outside.confirm')}
@@ -115,8 +115,8 @@ export function BoatActions() {
       )}
       {listing && (
         <ReadinessSheet
-          hindrances={hindrances}
-          intro={t('anchor.hindrances.armed')}
+          readinessIssues={readinessIssues}
+          intro={t('anchor.readiness.armed')}
           onClose={() => setListing(false)}
         />
       )}

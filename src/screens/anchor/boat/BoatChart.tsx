@@ -8,7 +8,7 @@ import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { showDistance } from '../../../presentation/quantities';
+import { formatDistance } from '../../../presentation/quantities';
 import { SwingChart } from '../SwingChart';
 
 /** Until an anchor is set, the circle goes along with the boat to show the room she would need. */
@@ -47,7 +47,9 @@ export function BoatChart({ children }: { children: ReactNode }) {
       {proposed && watch && (
         <ConfirmSheet
           title={t('anchor.move.title')}
-          body={t('anchor.move.body', { distance: showDistance(distanceM(watch, proposed)).text })}
+          body={t('anchor.move.body', {
+            distance: formatDistance(distanceM(watch, proposed)).text,
+          })}
           confirmLabel={t('anchor.move.confirm')}
           onConfirm={() => placeAnchor(proposed)}
           onClose={() => setProposed(null)}

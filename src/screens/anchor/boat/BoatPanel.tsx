@@ -64,7 +64,7 @@ export function BoatPanel() {
           body={t(`anchor.quiet.${watch.cause}`)}
         />
       )}
-      {isWatching(watch) && <Readiness role="boat" />}
+      {isWatching(watch) && <Readiness />}
       {isWatching(watch) && <PairingWarning />}
     </>
   );

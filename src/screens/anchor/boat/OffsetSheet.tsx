@@ -11,7 +11,7 @@ import { trueFromMagnetic } from '../../../domain/angles';
 import { destination, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { t } from '../../../i18n';
-import { showDirection, showDirectionIn } from '../../../presentation/quantities';
+import { formatDirection, formatTrueDirection } from '../../../presentation/quantities';
 import { typedNumber } from '../../../presentation/typedInput';
 
 const schema = z.object({
@@ -28,7 +28,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
   const bow =
     hdgMagDeg === null || variationDeg === null
       ? ''
-      : showDirectionIn(hdgMagDeg, 'magnetic', north, variationDeg).digits.replace('°', '');
+      : formatTrueDirection(hdgMagDeg, 'magnetic', north, variationDeg).digits.replace('°', '');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { distM: '', bearingDeg: bow },
     resolver: createFormResolver(schema),
@@ -67,7 +67,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
         control={control}
         name="bearingDeg"
         label={t('anchor.offset.bearing')}
-        unit={`°${showDirection(null, north).unit}`}
+        unit={`°${formatDirection(null, north).unit}`}
         hint={bow && t('anchor.offset.fromBow')}
         inputMode="decimal"
         onSubmitEditing={submit}

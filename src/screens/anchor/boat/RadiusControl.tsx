@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { RoundButton } from '../../../components/atoms/RoundButton';
-import { Touch } from '../../../components/atoms/Touch';
-import { Words } from '../../../components/atoms/Words';
+import { AppPressable } from '../../../components/atoms/AppPressable';
+import { AppText } from '../../../components/atoms/AppText';
 import { ValueSheet } from '../../../components/dialogs/ValueSheet';
 import { stepRadius } from '../../../domain/anchor/radius';
 import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { showDistance } from '../../../presentation/quantities';
+import { formatDistance } from '../../../presentation/quantities';
 import { typedNumber } from '../../../presentation/typedInput';
 import { makeStyles, radius, space } from '../../../theme';
 import { SuggestSheet } from './SuggestSheet';
@@ -32,18 +32,18 @@ export function RadiusControl() {
           disabled={radiusM <= RADIUS_RANGE_M.min}
           onPress={() => setRadius(stepRadius(radiusM, -1))}
         />
-        <Touch
+        <AppPressable
           aria-label={t('anchor.radius.change', { radiusM })}
           onPress={() => setSheet('type')}
           style={styles.value}
         >
-          <Words kind="label" maxFontSizeMultiplier={1.4}>
+          <AppText kind="label" maxFontSizeMultiplier={1.4}>
             {t('anchor.radius.title')}
-          </Words>
-          <Words kind="digits" color="primary" maxFontSizeMultiplier={1.4} style={styles.digits}>
-            {showDistance(radiusM).text}
-          </Words>
-        </Touch>
+          </AppText>
+          <AppText kind="digits" color="primary" maxFontSizeMultiplier={1.4} style={styles.digits}>
+            {formatDistance(radiusM).text}
+          </AppText>
+        </AppPressable>
         <RoundButton
           icon="plus"
           label={t('anchor.radius.larger')}

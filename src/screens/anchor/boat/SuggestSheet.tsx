@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { createFormResolver } from '../../../components/formResolver';
 import { Callout } from '../../../components/molecules/Callout';
@@ -12,7 +12,7 @@ import { Field } from '../../../components/molecules/Field';
 import { suggestRadius, TACKLE_RANGES } from '../../../domain/anchor/radius';
 import { useApp } from '../../../hooks/useApp';
 import { t } from '../../../i18n';
-import { showDistance } from '../../../presentation/quantities';
+import { formatDistance } from '../../../presentation/quantities';
 import { typedNumber } from '../../../presentation/typedInput';
 import { makeStyles, space } from '../../../theme';
 
@@ -85,13 +85,13 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
           icon="radius-outline"
           title={t('anchor.suggest.result', suggestion)}
           body={t('anchor.suggest.sum', {
-            reach: showDistance(suggestion.reachM).text,
-            boat: showDistance(tackle.boatLengthM).text,
-            gps: showDistance(suggestion.gpsM).text,
+            reach: formatDistance(suggestion.reachM).text,
+            boat: formatDistance(tackle.boatLengthM).text,
+            gps: formatDistance(suggestion.gpsM).text,
           })}
         />
       ) : (
-        <Words kind="caption">{t('anchor.suggest.hint')}</Words>
+        <AppText kind="caption">{t('anchor.suggest.hint')}</AppText>
       )}
     </Sheet>
   );

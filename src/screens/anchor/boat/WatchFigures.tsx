@@ -8,8 +8,8 @@ import { bearingDeg, distanceM } from '../../../domain/geodesy';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
-import { showDistance } from '../../../presentation/quantities';
-import { durationText, elapsedText } from '../../../presentation/time';
+import { formatDistance } from '../../../presentation/quantities';
+import { formatDuration, formatElapsed } from '../../../presentation/time';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 
 const ICONS = {
@@ -30,18 +30,18 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
   const quietUntilMs = useAppStore('anchor', ({ checkpoint }) => checkpoint?.quietUntilMs ?? 0);
   const duration = useAppStore('time', ({ nowMs }) =>
     state === 'acknowledged'
-      ? elapsedText((quietUntilMs - nowMs) / 1000)
-      : durationText(armedAt ? (nowMs - Date.parse(armedAt)) / 1000 : 0),
+      ? formatElapsed((quietUntilMs - nowMs) / 1000)
+      : formatDuration(armedAt ? (nowMs - Date.parse(armedAt)) / 1000 : 0),
   );
   const distM = fix && distanceM(fix, watch);
   const accM = Math.ceil(fix?.accM ?? 0);
   const figures = [
-    ['distance', showDistance(distM)],
-    ['max', showDistance(armedAt || maxDistM > 0 ? maxDistM : null)],
+    ['distance', formatDistance(distM)],
+    ['max', formatDistance(armedAt || maxDistM > 0 ? maxDistM : null)],
     // Within the fix's own error, the anchor could lie in any direction.
     ['bearing', fromTrue(fix && (distM ?? 0) > accM ? bearingDeg(fix, watch) : null)],
   ] as const;
-  const accuracy = accM > 0 && t('anchor.status.accuracy', { accuracy: showDistance(accM).text });
+  const accuracy = accM > 0 && t('anchor.status.accuracy', { accuracy: formatDistance(accM).text });
 
   return (
     <InstrumentCard

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { Callout } from '../../../components/molecules/Callout';
 import { formatCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
@@ -33,7 +33,7 @@ export function Invitation({ code }: { code: string }) {
       <View style={tall ? styles.stacked : styles.beside}>
         <PairQr code={code} size={tall ? 203 : sideways ? 174 : 145} />
         <View style={[styles.words, !tall && styles.rest]}>
-          <Words
+          <AppText
             kind="digits"
             center
             role="heading"
@@ -43,10 +43,10 @@ export function Invitation({ code }: { code: string }) {
             style={tall || sideways ? styles.largeCode : styles.code}
           >
             {formatCode(code)}
-          </Words>
-          <Words kind="caption" center>
+          </AppText>
+          <AppText kind="caption" center>
             {t('pairing.howToJoin')}
-          </Words>
+          </AppText>
           {sideways && <Callout {...callout} />}
         </View>
       </View>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Touch } from '../../../components/atoms/Touch';
-import { Words } from '../../../components/atoms/Words';
+import { AppIcon } from '../../../components/atoms/AppIcon';
+import { AppPressable } from '../../../components/atoms/AppPressable';
+import { AppText } from '../../../components/atoms/AppText';
 import { t } from '../../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 
@@ -19,18 +19,18 @@ export function PairQr({ code, size }: { code: string; size: number }) {
 
   if (name === 'red' && !revealed) {
     return (
-      <Touch
+      <AppPressable
         onPress={() => setRevealed(true)}
         style={[styles.frame, styles.cover, { width: size, minHeight: size }]}
       >
-        <Glyph name="qrcode" size={44} color="primary" />
-        <Words kind="small" center>
+        <AppIcon name="qrcode" size={44} color="primary" />
+        <AppText kind="small" center>
           {t('pairing.showQr')}
-        </Words>
-        <Words kind="caption" center>
+        </AppText>
+        <AppText kind="caption" center>
           {t('pairing.qrIsBright')}
-        </Words>
-      </Touch>
+        </AppText>
+      </AppPressable>
     );
   }
   return (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
@@ -71,9 +71,9 @@ export function PairSheet({ onClose }: { onClose: () => void }) {
               size="large"
               color={colors.primary}
             />
-            <Words color="secondary" center>
+            <AppText color="secondary" center>
               {t('pairing.gettingCode')}
-            </Words>
+            </AppText>
           </>
         )}
       </Sheet>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Glyph } from '../../../components/atoms/Glyph';
+import { AppIcon } from '../../../components/atoms/AppIcon';
 import { createDeferredView } from '../../../components/deferred';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -20,7 +20,7 @@ export function PairWatcher() {
         icon="qrcode"
         title={t('pairing.pairWatcher')}
         hint={paired ? title : t('pairing.invitation')}
-        end={paired && <Glyph name={icon} color={tone} />}
+        end={paired && <AppIcon name={icon} color={tone} />}
         onPress={() => setOpen(true)}
       />
       {open && <PairSheet onClose={() => setOpen(false)} />}

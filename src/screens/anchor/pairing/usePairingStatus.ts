@@ -1,6 +1,6 @@
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { durationText } from '../../../presentation/time';
+import { formatDuration } from '../../../presentation/time';
 
 const LOOKS = {
   waiting: { icon: 'cellphone-link', tone: 'primary' },
@@ -18,7 +18,7 @@ export function usePairingStatus() {
     ({ lastRemoteSeen }) => status === 'silent' && lastRemoteSeen,
   );
   const age = useAppStore('time', ({ nowMs }) =>
-    seen ? durationText((nowMs - Date.parse(seen)) / 1000) : '',
+    seen ? formatDuration((nowMs - Date.parse(seen)) / 1000) : '',
   );
   return {
     ...LOOKS[status],

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { createFormResolver } from '../../../components/formResolver';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
@@ -38,10 +38,10 @@ function Introduction() {
     <EmptyState icon="binoculars" title={title} body={body} />
   ) : (
     <>
-      <Words kind="title" role="heading">
+      <AppText kind="title" role="heading">
         {title}
-      </Words>
-      <Words color="secondary">{body}</Words>
+      </AppText>
+      <AppText color="secondary">{body}</AppText>
     </>
   );
 }
@@ -57,7 +57,7 @@ export function JoinForm({ onJoined }: { onJoined: () => void }) {
     resolver: createFormResolver(schema),
   });
   const join = handleSubmit(async ({ code }) => {
-    const failure = await services.watcher.join(code);
+    const failure = await services.watcher.startWatching(code);
     if (failure) setError('code', { message: joinFailureText(failure) });
     else onJoined();
   });

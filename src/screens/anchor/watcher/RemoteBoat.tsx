@@ -2,7 +2,7 @@ import { Callout } from '../../../components/molecules/Callout';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { boatOverlay } from '../../../components/organisms/chart/overlays/boatOverlay';
 import { useChartPalette } from '../../../components/organisms/chart/useChartPalette';
-import { isLate, type Lookout } from '../../../domain/relay/lookout';
+import { isLate, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
 import { hasLiveFix } from '../../../domain/relay/message';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
@@ -13,19 +13,19 @@ import { SwingLayout } from '../SwingLayout';
 import { RemoteFigures } from './RemoteFigures';
 import { RemoteState } from './RemoteState';
 
-export function RemoteBoat({ lookout }: { lookout: Lookout }) {
-  const { message } = lookout;
+export function RemoteBoat({ remoteWatch }: { remoteWatch: RemoteWatchState }) {
+  const { message } = remoteWatch;
   const { pos, anchor = pos, radius, state } = message;
   const palette = useChartPalette();
   const location = useLocationRemedy();
   const trail = useAppStore('watcher', (watcher) => watcher.trail);
   const needsScreenOn = useAppStore('watcher', (watcher) => watcher.needsScreenOn);
-  const late = useAppStore('time', ({ monoMs }) => isLate(lookout, monoMs));
+  const late = useAppStore('time', ({ monoMs }) => isLate(remoteWatch, monoMs));
   const boat = pos && { position: pos, accM: pos.accM, live: !late && hasLiveFix(message) };
 
   const top = (
     <>
-      <RemoteState lookout={lookout} late={late} />
+      <RemoteState remoteWatch={remoteWatch} late={late} />
       {needsScreenOn && (
         <Callout
           icon="cellphone-lock"
@@ -34,7 +34,7 @@ export function RemoteBoat({ lookout }: { lookout: Lookout }) {
           action={location?.action}
         />
       )}
-      <Readiness role="watcher" />
+      <Readiness />
     </>
   );
   const chart = anchor ? (
@@ -51,7 +51,7 @@ export function RemoteBoat({ lookout }: { lookout: Lookout }) {
   );
   return (
     <SwingLayout top={top} chart={chart}>
-      <RemoteFigures lookout={lookout} late={late} />
+      <RemoteFigures remoteWatch={remoteWatch} late={late} />
     </SwingLayout>
   );
 }

@@ -2,37 +2,50 @@ import { View } from 'react-native';
 
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../../../components/molecules/Reading';
-import { batteryWorry } from '../../../domain/anchor/battery';
+import { getLowBatteryLevel } from '../../../domain/anchor/battery';
 import { distanceM } from '../../../domain/geodesy';
-import { silenceMs, type Lookout } from '../../../domain/relay/lookout';
-import { batteryOf, distanceFromAnchorM, hasLiveFix } from '../../../domain/relay/message';
+import { getMessageAgeMs, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
+import { getBoatBattery, getDistanceFromAnchorM, hasLiveFix } from '../../../domain/relay/message';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { positionText } from '../../../presentation/position';
-import { showDistance, shown, UNKNOWN, type Shown } from '../../../presentation/quantities';
-import { durationText } from '../../../presentation/time';
+import { formatPosition } from '../../../presentation/position';
+import {
+  formatDistance,
+  formatValue,
+  UNKNOWN,
+  type FormattedValue,
+} from '../../../presentation/quantities';
+import { formatDuration } from '../../../presentation/time';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 import type { ColorRole } from '../../../theme/palettes';
 
 /** What the boat last said, under how long ago it said it. */
-export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boolean }) {
+export function RemoteFigures({
+  remoteWatch,
+  late,
+}: {
+  remoteWatch: RemoteWatchState;
+  late: boolean;
+}) {
   const styles = useStyles();
   const { width, height } = useFrame();
   const isLandscapeTablet = useTheme().tablet && width > height;
-  const { message } = lookout;
+  const { message } = remoteWatch;
   const { pos } = message;
-  const age = useAppStore('time', ({ monoMs }) => durationText(silenceMs(lookout, monoMs) / 1000));
+  const age = useAppStore('time', ({ monoMs }) =>
+    formatDuration(getMessageAgeMs(remoteWatch, monoMs) / 1000),
+  );
   const distanceToBoat = useAppStore(
     'position',
-    ({ fix }) => fix && pos && showDistance(distanceM(fix, pos)).text,
+    ({ fix }) => fix && pos && formatDistance(distanceM(fix, pos)).text,
   );
-  const battery = batteryOf(message);
+  const battery = getBoatBattery(message);
   const textColor = late ? 'stale' : 'text';
   const noFix = !hasLiveFix(message);
 
   const renderReading = (
     name: 'distance' | 'radius' | 'battery',
-    value: Shown,
+    value: FormattedValue,
     color: ColorRole,
   ) => (
     <View style={styles.figure}>
@@ -49,7 +62,7 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
   );
   const distanceReading = renderReading(
     'distance',
-    showDistance(distanceFromAnchorM(message)),
+    formatDistance(getDistanceFromAnchorM(message)),
     noFix ? 'stale' : textColor,
   );
 
@@ -64,7 +77,7 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
         <>
           <LesserReading
             label={t('pairing.watching.position')}
-            digits={pos ? positionText(pos) : UNKNOWN}
+            digits={pos ? formatPosition(pos) : UNKNOWN}
           />
           {distanceToBoat ? (
             <LesserReading label={t('pairing.watching.fromHere')} digits={distanceToBoat} />
@@ -75,11 +88,11 @@ export function RemoteFigures({ lookout, late }: { lookout: Lookout; late: boole
       {isLandscapeTablet && <View style={[styles.row, styles.tall]}>{distanceReading}</View>}
       <View style={styles.row}>
         {!isLandscapeTablet && distanceReading}
-        {renderReading('radius', showDistance(message.radius), textColor)}
+        {renderReading('radius', formatDistance(message.radius), textColor)}
         {renderReading(
           'battery',
-          shown(battery?.pct, 0, '%'),
-          batteryWorry(battery) > 0 ? 'warning' : textColor,
+          formatValue(battery?.pct, 0, '%'),
+          getLowBatteryLevel(battery) > 0 ? 'warning' : textColor,
         )}
       </View>
     </InstrumentCard>

@@ -2,13 +2,17 @@ import type { ComponentProps } from 'react';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
-import { causeOf, isLinkLost, type Lookout } from '../../../domain/relay/lookout';
+import {
+  getBoatAlarmCause,
+  isLinkLost,
+  type RemoteWatchState,
+} from '../../../domain/relay/remoteWatch';
 import type { BoatMessage } from '../../../domain/relay/wire';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 
 function describe(message: BoatMessage): ComponentProps<typeof Callout> {
-  const cause = causeOf(message);
+  const cause = getBoatAlarmCause(message);
   if (cause) {
     const title = t(`alarm.title.${cause}`);
     return message.state === 'alarm'
@@ -24,11 +28,17 @@ function describe(message: BoatMessage): ComponentProps<typeof Callout> {
 }
 
 /** The boat's alarm state, unless its last word is too old to go by. */
-export function RemoteState({ lookout, late }: { lookout: Lookout; late: boolean }) {
-  const lost = useAppStore('time', ({ monoMs }) => isLinkLost(lookout, monoMs));
+export function RemoteState({
+  remoteWatch,
+  late,
+}: {
+  remoteWatch: RemoteWatchState;
+  late: boolean;
+}) {
+  const lost = useAppStore('time', ({ monoMs }) => isLinkLost(remoteWatch, monoMs));
   const connected = useAppStore('device', (device) => device.connected);
 
-  if (!late) return <Callout {...describe(lookout.message)} />;
+  if (!late) return <Callout {...describe(remoteWatch.message)} />;
   return (
     <Callout
       icon={CAUSE_ICONS['link-lost']}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
 import { parseCode } from '../../../domain/relay/pairCode';
@@ -55,9 +55,14 @@ export function ScanSheet({ onCode, onClose }: Props) {
             <Viewfinder onScan={onScan} onFail={() => setFailed(true)} />
             <View style={styles.sight} />
           </View>
-          <Words kind="caption" center aria-live="polite" color={sawOther ? 'danger' : 'secondary'}>
+          <AppText
+            kind="caption"
+            center
+            aria-live="polite"
+            color={sawOther ? 'danger' : 'secondary'}
+          >
             {t(sawOther ? 'pairing.join.notOurs' : 'pairing.join.aim')}
-          </Words>
+          </AppText>
         </>
       )}
     </Sheet>

@@ -18,7 +18,7 @@ export function StopWatching() {
           title={t('pairing.leave.question')}
           body={t('pairing.leave.body')}
           confirmLabel={label}
-          onConfirm={watcher.leave}
+          onConfirm={watcher.stopWatching}
           onClose={() => setAsking(false)}
         />
       )}

@@ -6,10 +6,10 @@ import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { dayTimeText } from '../../../presentation/dates';
+import { formatDayTime } from '../../../presentation/dates';
 import { makeStyles, space } from '../../../theme';
 import { ReadinessSheet } from '../Readiness';
-import { useHindrances } from '../useHindrances';
+import { useReadinessIssues } from '../useReadinessIssues';
 import { JoinForm } from './JoinForm';
 import { RemoteBoat } from './RemoteBoat';
 
@@ -17,17 +17,20 @@ import { RemoteBoat } from './RemoteBoat';
 export function WatcherPanel() {
   const styles = useStyles();
   const { watcher } = useApp().services;
-  const lookout = useAppStore('watcher', (state) => state.lookout);
+  const remoteWatch = useAppStore('watcher', (state) => state.remoteWatch);
   const endedAt = useAppStore('watcher', (state) => state.endedAt);
-  const hindrances = useHindrances('watcher');
+  const readinessIssues = useReadinessIssues();
   const [isChecklistOpen, setChecklistOpen] = useState(false);
 
-  if (lookout) {
+  if (remoteWatch) {
     return (
       <>
-        <RemoteBoat lookout={lookout} />
+        <RemoteBoat remoteWatch={remoteWatch} />
         {isChecklistOpen && (
-          <ReadinessSheet hindrances={hindrances} onClose={() => setChecklistOpen(false)} />
+          <ReadinessSheet
+            readinessIssues={readinessIssues}
+            onClose={() => setChecklistOpen(false)}
+          />
         )}
       </>
     );
@@ -42,12 +45,12 @@ export function WatcherPanel() {
         <EmptyState
           icon="bell-off-outline"
           title={t('pairing.ended.title')}
-          body={t('pairing.ended.at', { time: dayTimeText(endedAt) })}
+          body={t('pairing.ended.at', { time: formatDayTime(endedAt) })}
         >
           <Button kind="primary" label={t('pairing.ended.again')} onPress={watcher.dismissEnded} />
         </EmptyState>
       ) : (
-        <JoinForm onJoined={() => setChecklistOpen(hindrances.length > 0)} />
+        <JoinForm onJoined={() => setChecklistOpen(readinessIssues.length > 0)} />
       )}
     </ScrollView>
   );

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Touch } from '../../../components/atoms/Touch';
-import { Words } from '../../../components/atoms/Words';
+import { AppIcon } from '../../../components/atoms/AppIcon';
+import { AppPressable } from '../../../components/atoms/AppPressable';
+import { AppText } from '../../../components/atoms/AppText';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
 import { pinProgress } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
@@ -27,21 +27,21 @@ export function CacheStatus({ view }: { view: ViewedArea }) {
   // A tick would send a skipper to sea with a kept area half downloaded.
   const { icon, tone } = VIEW_LOOKS[keeping && state === 'saved' ? 'saving' : state];
   return (
-    <Touch
+    <AppPressable
       aria-label={t('offline.statusLabel', { ...totals, state: t(`offline.view.${state}`) })}
       onPress={() => chartCache.offerArea(view)}
       style={styles.card}
     >
-      <Glyph name={icon} color={tone} />
+      <AppIcon name={icon} color={tone} />
       <View>
-        <Words kind="small" maxFontSizeMultiplier={1.2}>
+        <AppText kind="small" maxFontSizeMultiplier={1.2}>
           {totals.size}
-        </Words>
-        <Words kind="caption" maxFontSizeMultiplier={1.2}>
+        </AppText>
+        <AppText kind="caption" maxFontSizeMultiplier={1.2}>
           {totals.tiles}
-        </Words>
+        </AppText>
       </View>
-    </Touch>
+    </AppPressable>
   );
 }
 

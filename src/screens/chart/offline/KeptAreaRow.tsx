@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Meter } from '../../../components/atoms/Meter';
 import { RoundButton } from '../../../components/atoms/RoundButton';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { ValueSheet } from '../../../components/dialogs/ValueSheet';
 import { GroupRow } from '../../../components/molecules/GroupRow';
@@ -70,9 +70,9 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
         end={complete && tools}
       >
         {complete ? (
-          <Words kind="caption" style={styles.place}>
+          <AppText kind="caption" style={styles.place}>
             {`${extentText(bounds)} · ${middleText(bounds)}`}
-          </Words>
+          </AppText>
         ) : (
           <>
             <Meter share={progress.share} label={t('offline.pins.progressLabel', { name })} />

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
@@ -67,8 +67,8 @@ function AreaOffer({ view }: { view: ViewedArea }) {
       )}
       {canKeep && (
         <View>
-          <Words kind="strong">{t('offline.keep.estimate', figures)}</Words>
-          <Words color="secondary">{t('offline.keep.offer')}</Words>
+          <AppText kind="strong">{t('offline.keep.estimate', figures)}</AppText>
+          <AppText color="secondary">{t('offline.keep.offer')}</AppText>
         </View>
       )}
       {pins.length > 0 && <KeptAreas />}

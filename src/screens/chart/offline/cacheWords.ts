@@ -2,7 +2,7 @@ import type { Bounds } from '../../../domain/chart/bounds';
 import { BYTES_PER_MB, totalsOf, type Packs } from '../../../domain/chartCache/ledger';
 import { toRad, wrap180 } from '../../../domain/angles';
 import { t } from '../../../i18n';
-import { positionText } from '../../../presentation/position';
+import { formatPosition } from '../../../presentation/position';
 
 const NM_PER_DEG = 60;
 
@@ -27,4 +27,4 @@ export const extentText = ({ west, south, east, north }: Bounds): string =>
   });
 
 export const middleText = ({ west, south, east, north }: Bounds): string =>
-  positionText({ lat: (south + north) / 2, lon: wrap180((west + east) / 2) });
+  formatPosition({ lat: (south + north) / 2, lon: wrap180((west + east) / 2) });

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Words } from '../../../components/atoms/Words';
+import { AppIcon } from '../../../components/atoms/AppIcon';
+import { AppText } from '../../../components/atoms/AppText';
 import { issuedMs } from '../../../domain/weather/forecast';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { dayTimeText } from '../../../presentation/dates';
-import { forecastAgeText } from '../../../presentation/weather';
+import { formatDayTime } from '../../../presentation/dates';
+import { formatForecastAge } from '../../../presentation/weather';
 import { makeStyles, space } from '../../../theme';
 import type { WeatherScene } from './features';
 import { useMinuteMs } from './useWeatherScene';
@@ -16,10 +16,10 @@ export function ExpiredMark({ fetchedMs }: { fetchedMs: number }) {
   const nowMs = useMinuteMs();
   return (
     <View style={styles.warning}>
-      <Glyph name="alert-outline" size={16} color="warning" />
-      <Words kind="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.fill}>
-        {t('weather.expired', { age: forecastAgeText(nowMs - fetchedMs) })}
-      </Words>
+      <AppIcon name="alert-outline" size={16} color="warning" />
+      <AppText kind="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.fill}>
+        {t('weather.expired', { age: formatForecastAge(nowMs - fetchedMs) })}
+      </AppText>
     </View>
   );
 }
@@ -33,12 +33,12 @@ export function ForecastHeading({ forecast, timeMs }: WeatherScene) {
     <>
       {expired && <ExpiredMark {...forecast} />}
       <View style={styles.heading}>
-        <Words kind="digits" testID="forecast-time" maxFontSizeMultiplier={1.3}>
-          {dayTimeText(timeMs)}
-        </Words>
-        <Words kind="caption" maxFontSizeMultiplier={1.3}>
-          {t('weather.issued', { age: forecastAgeText(nowMs - issuedMs(forecast, timeMs)) })}
-        </Words>
+        <AppText kind="digits" testID="forecast-time" maxFontSizeMultiplier={1.3}>
+          {formatDayTime(timeMs)}
+        </AppText>
+        <AppText kind="caption" maxFontSizeMultiplier={1.3}>
+          {t('weather.issued', { age: formatForecastAge(nowMs - issuedMs(forecast, timeMs)) })}
+        </AppText>
       </View>
     </>
   );

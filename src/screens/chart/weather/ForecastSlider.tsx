@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { Fader } from '../../../components/atoms/Fader';
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { HOUR_MS } from '../../../domain/weather/frame';
 import { useApp } from '../../../hooks/useApp';
 import { useMeasured } from '../../../hooks/useMeasured';
 import { t } from '../../../i18n';
-import { dayTimeText } from '../../../presentation/dates';
+import { formatDayTime } from '../../../presentation/dates';
 import { daysBetween } from '../../../presentation/weather';
 import { makeStyles, space, useTheme } from '../../../theme';
 import type { WeatherScene } from './features';
@@ -26,9 +26,9 @@ const DayScale = memo(function DayScale({ fromMs, toMs }: { fromMs: number; toMs
       {daysBetween(fromMs, toMs).map(({ name, share }, i) => (
         <View key={i} style={[{ flex: share }, i > 0 && styles.midnight]}>
           {size && size.width * share >= DAY_NAME_PX * scale && (
-            <Words kind="caption" center allowFontScaling={false} style={styles.dayName}>
+            <AppText kind="caption" center allowFontScaling={false} style={styles.dayName}>
               {name}
-            </Words>
+            </AppText>
           )}
         </View>
       ))}
@@ -55,7 +55,7 @@ export function ForecastSlider({ forecast, timeMs }: WeatherScene) {
         <DayScale fromMs={fromMs} toMs={forecast.endMs} />
         <Fader
           label={t('weather.slider')}
-          aria-valuetext={dayTimeText(timeMs)}
+          aria-valuetext={formatDayTime(timeMs)}
           minimumValue={0}
           maximumValue={Math.max(1, stopAt(forecast.endMs))}
           step={1}

@@ -1,11 +1,11 @@
-import type { GlyphName } from '../../../components/atoms/Glyph';
+import type { IconName } from '../../../components/atoms/AppIcon';
 import { RoundButton } from '../../../components/atoms/RoundButton';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
 import type { WeatherChoice } from '../../../store/weatherStore';
 
-export const LAYER_ICONS: Record<WeatherChoice, GlyphName> = {
+export const LAYER_ICONS: Record<WeatherChoice, IconName> = {
   off: 'layers-off-outline',
   wind: 'weather-windy',
   waves: 'waves',

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { isobarIntervalHpa } from '../../../domain/weather/isobars';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
-import { showLevel } from '../../../presentation/weather';
+import { formatWeatherLevel } from '../../../presentation/weather';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 import { CHART_PALETTES } from '../../../theme/chartPalette';
 import { WEATHER_SCALES, weatherShade, type ShadedLayer } from '../../../theme/weatherPalette';
@@ -20,8 +20,8 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
   const theme = useTheme().name;
   const { speedUnit } = useUnits();
   const scale = WEATHER_SCALES[layer];
-  const figures = scale.map((value) => showLevel(layer, value, speedUnit).digits);
-  const { unit } = showLevel(layer, 0, speedUnit);
+  const figures = scale.map((value) => formatWeatherLevel(layer, value, speedUnit).digits);
+  const { unit } = formatWeatherLevel(layer, 0, speedUnit);
   const name = t(`weather.layers.${layer}`);
   return (
     <View
@@ -30,9 +30,9 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
       aria-label={t('weather.legend', { layer: name, values: figures.join(', '), unit })}
       style={styles.row}
     >
-      <Words kind="small" center maxFontSizeMultiplier={1.2} style={styles.lead}>
+      <AppText kind="small" center maxFontSizeMultiplier={1.2} style={styles.lead}>
         {unit}
-      </Words>
+      </AppText>
       <View style={styles.fill}>
         <View style={styles.bar}>
           {scale.map((value, stop) => (
@@ -47,7 +47,7 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
         </View>
         <View style={styles.figures}>
           {figures.map((figure) => (
-            <Words
+            <AppText
               key={figure}
               kind="caption"
               center
@@ -55,7 +55,7 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
               style={styles.figure}
             >
               {figure}
-            </Words>
+            </AppText>
           ))}
         </View>
       </View>
@@ -69,13 +69,13 @@ export function WeatherLegend(scene: WeatherScene) {
   const { layer, canvas } = scene;
   const lacking = (layer === 'waves' || layer === 'pressure') && !showsAnything(scene);
   if (!lacking && layer !== 'pressure') return <ColourScale layer={layer} />;
-  const interval = showLevel('pressure', isobarIntervalHpa(canvas.zoom), speedUnit).text;
+  const interval = formatWeatherLevel('pressure', isobarIntervalHpa(canvas.zoom), speedUnit).text;
   return (
     <View style={styles.row}>
       {!lacking && <View style={[styles.lead, styles.isobar]} />}
-      <Words kind="caption" maxFontSizeMultiplier={1.3} style={styles.fill}>
+      <AppText kind="caption" maxFontSizeMultiplier={1.3} style={styles.fill}>
         {lacking ? t(`weather.lacking.${layer}`) : t('weather.isobars', { interval })}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Words } from '../../../components/atoms/Words';
+import { AppText } from '../../../components/atoms/AppText';
 import { Pills } from '../../../components/molecules/Pills';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -49,7 +49,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
     return (
       <View aria-live="polite" style={[styles.panel, styles.loading]}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <Words kind="small">{t('weather.loading')}</Words>
+        <AppText kind="small">{t('weather.loading')}</AppText>
       </View>
     );
   }
@@ -63,9 +63,9 @@ export const WeatherPanel = memo(function WeatherPanel() {
       {hasCoverage ? (
         <WeatherLegend {...scene} />
       ) : (
-        <Words kind="small" color="warning">
+        <AppText kind="small" color="warning">
           {t('weather.unavailable')}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '../../../components/atoms/Glyph';
-import { Touch } from '../../../components/atoms/Touch';
-import { Words } from '../../../components/atoms/Words';
+import { AppIcon } from '../../../components/atoms/AppIcon';
+import { AppPressable } from '../../../components/atoms/AppPressable';
+import { AppText } from '../../../components/atoms/AppText';
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
 import { Reading } from '../../../components/molecules/Reading';
 import { timeWithin, weatherAt } from '../../../domain/weather/forecast';
@@ -12,8 +12,8 @@ import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
-import { dayTimeText } from '../../../presentation/dates';
-import { showWeather, windText } from '../../../presentation/weather';
+import { formatDayTime } from '../../../presentation/dates';
+import { formatWeather, formatWind } from '../../../presentation/weather';
 import { usableForecast } from '../../../store/weatherStore';
 import { makeStyles, space } from '../../../theme';
 import { ExpiredMark } from './ForecastHeading';
@@ -26,9 +26,9 @@ function Readings({ windKn, gustKn, windFromDeg, waveM, tempC, pressureHpa }: Co
     ['wind', speed(windKn, 0)],
     ['gusts', speed(gustKn, 0)],
     ['from', fromTrue(windFromDeg)],
-    ['waves', showWeather('waves', waveM, speedUnit, 1)],
-    ['air', showWeather('temperature', tempC, speedUnit, 1)],
-    ['pressure', showWeather('pressure', pressureHpa, speedUnit, 1)],
+    ['waves', formatWeather('waves', waveM, speedUnit, 1)],
+    ['air', formatWeather('temperature', tempC, speedUnit, 1)],
+    ['pressure', formatWeather('pressure', pressureHpa, speedUnit, 1)],
   ] as const;
   return (
     <View style={styles.readings}>
@@ -60,25 +60,25 @@ export const WeatherPointCard = memo(function WeatherPointCard() {
   const forecast = own ?? scene.forecast;
   const timeMs = timeWithin(forecast, scene.timeMs);
   const found = weatherAt(forecast, point, timeMs);
-  const subject = found ? windText(found.windKn, found.windFromDeg) : t('weather.button');
+  const subject = found ? formatWind(found.windKn, found.windFromDeg) : t('weather.button');
   return (
     <View>
       <InstrumentCard
         testID="weather-point"
         icon="crosshairs"
-        title={t('weather.point.title', { subject, time: dayTimeText(timeMs) })}
+        title={t('weather.point.title', { subject, time: formatDayTime(timeMs) })}
         style={styles.card}
         lesser={expired && <ExpiredMark {...forecast} />}
       >
-        {found ? <Readings {...found} /> : <Words>{t('weather.point.outside')}</Words>}
+        {found ? <Readings {...found} /> : <AppText>{t('weather.point.outside')}</AppText>}
       </InstrumentCard>
-      <Touch
+      <AppPressable
         aria-label={t('weather.point.close')}
         onPress={() => weather.inspect(null)}
         style={styles.close}
       >
-        <Glyph name="close" size={20} color="secondary" />
-      </Touch>
+        <AppIcon name="close" size={20} color="secondary" />
+      </AppPressable>
     </View>
   );
 });

@@ -2,7 +2,7 @@ import { Callout } from '../../../components/molecules/Callout';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
-import { forecastAgeText } from '../../../presentation/weather';
+import { formatForecastAge } from '../../../presentation/weather';
 import type { WeatherTrouble } from '../../../store/weatherStore';
 import { useMinuteMs } from './useWeatherScene';
 
@@ -14,7 +14,7 @@ export function WeatherUnavailable({ cause }: { cause: WeatherTrouble }) {
     inView.expired && !acceptsExpired ? inView.forecast : null,
   );
   const offer = onOffer && {
-    label: t('weather.offer', { age: forecastAgeText(nowMs - onOffer.fetchedMs) }),
+    label: t('weather.offer', { age: formatForecastAge(nowMs - onOffer.fetchedMs) }),
     onPress: weather.acceptExpired,
   };
   const retry =

@@ -11,7 +11,7 @@ import { knownAt, windFromDeg } from '../../../domain/weather/frame';
 import { isobarIntervalHpa, isobarsOf, pressureCentres } from '../../../domain/weather/isobars';
 import type { Places } from '../../../domain/weather/lattice';
 import { t } from '../../../i18n';
-import { CALM_KN, showLevel, showWeather } from '../../../presentation/weather';
+import { CALM_KN, formatWeatherLevel, formatWeather } from '../../../presentation/weather';
 import type { WeatherLayer } from '../../../store/weatherStore';
 import type { ThemeName } from '../../../theme/palettes';
 import { placeOnScale, weatherShade } from '../../../theme/weatherPalette';
@@ -74,12 +74,15 @@ function isobarFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
     ...isobars.flatMap(({ hpa, lines }) =>
       lines.map((coordinates): Feature => ({
         type: 'Feature',
-        properties: { role: 'isobar', figure: showLevel('pressure', hpa, speedUnit).digits },
+        properties: {
+          role: 'isobar',
+          figure: formatWeatherLevel('pressure', hpa, speedUnit).digits,
+        },
         geometry: { type: 'LineString', coordinates },
       })),
     ),
     ...pressureCentres(values, nodes).map(({ kind, hpa, ...at }) => {
-      const figure = showWeather('pressure', hpa, speedUnit, 0).digits;
+      const figure = formatWeather('pressure', hpa, speedUnit, 0).digits;
       return pointFeature(at, { role: 'centre', letter: t(`weather.${kind}`), figure });
     }),
   ];
@@ -87,7 +90,7 @@ function isobarFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
 
 function figureText({ layer, canvas }: WeatherScene, value: number, speedUnit: SpeedUnit): string {
   const whole = layer === 'wind' || (layer === 'temperature' && canvas.zoom < COASTAL_ZOOM);
-  const { digits, text } = showWeather(layer, value, speedUnit, whole ? 0 : 1);
+  const { digits, text } = formatWeather(layer, value, speedUnit, whole ? 0 : 1);
   if (layer !== 'waves') return layer === 'temperature' ? `${digits}°` : digits;
   // On a chart, bare metres would be taken for a sounding.
   return canvas.zoom < PILOTAGE_ZOOM ? text : t('weather.waveFigure', { height: text });

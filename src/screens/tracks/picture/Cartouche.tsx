@@ -7,9 +7,9 @@ import { averageKn } from '../../../domain/track/totals';
 import type { Track } from '../../../domain/track/track';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
-import { dateText } from '../../../presentation/dates';
-import { showMiles } from '../../../presentation/quantities';
-import { durationText } from '../../../presentation/time';
+import { formatDate } from '../../../presentation/dates';
+import { formatMiles } from '../../../presentation/quantities';
+import { formatDuration } from '../../../presentation/time';
 import { DIGIT_FONT } from '../../../theme';
 import { PICTURE_COLORS } from '../../../theme/pictureColors';
 import { plotSpeeds } from '../speedPlot';
@@ -46,7 +46,7 @@ function Statistic({ label, value }: { label: string; value: string }) {
 export function Cartouche({ track, speeds }: { track: Track; speeds: SpeedSample[] }) {
   const { speed, speedUnit } = useUnits();
   const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT);
-  const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(dateText));
+  const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(formatDate));
   return (
     <View style={styles.cartouche}>
       <View style={styles.head}>
@@ -71,8 +71,11 @@ export function Cartouche({ track, speeds }: { track: Track; speeds: SpeedSample
         />
       </Svg>
       <View style={styles.statistics}>
-        <Statistic label={t('tracks.figures.distance')} value={showMiles(track.distanceNm).text} />
-        <Statistic label={t('tracks.figures.duration')} value={durationText(track.durationS)} />
+        <Statistic
+          label={t('tracks.figures.distance')}
+          value={formatMiles(track.distanceNm).text}
+        />
+        <Statistic label={t('tracks.figures.duration')} value={formatDuration(track.durationS)} />
         <Statistic label={t('tracks.figures.average')} value={speed(averageKn(track)).text} />
         <Statistic label={t('tracks.figures.maximum')} value={speed(track.maxSogKn).text} />
       </View>

@@ -4,7 +4,7 @@ import { G, Line } from 'react-native-svg';
 import { wrap180 } from '../../../../domain/angles';
 import { project, type Viewport } from '../../../../domain/chart/camera';
 import { graticuleOf } from '../../../../domain/chart/graticule';
-import { latitudeText, longitudeText } from '../../../../presentation/position';
+import { formatLatitude, formatLongitude } from '../../../../presentation/position';
 import type { ChartPalette } from '../../../../theme/chartPalette';
 import { MARGIN_HEIGHT } from '../ChartMargin';
 import { SheetText } from './SheetText';
@@ -30,7 +30,7 @@ export const Graticule = memo(function Graticule({ view, palette, namesFromPx }:
     return {
       from,
       to: project(view, { lat, lon: east }),
-      name: latitudeText(lat),
+      name: formatLatitude(lat),
       place: { x: LABEL.gap, y: from.y - LABEL.height / 2 },
       fits: from.y > namesFromPx + 2 * LABEL.height && from.y < view.height - MARGIN_HEIGHT,
     };
@@ -40,7 +40,7 @@ export const Graticule = memo(function Graticule({ view, palette, namesFromPx }:
     return {
       from,
       to: project(view, { lat: south, lon }),
-      name: longitudeText(wrap180(lon)),
+      name: formatLongitude(wrap180(lon)),
       place: { x: from.x + LABEL.gap, y: namesFromPx + LABEL.height / 2 },
       fits: from.x < view.width - LABEL.width,
     };

@@ -1,0 +1,32 @@
+import type { ReadinessIssue } from './anchor/readinessIssues';
+import type { Role } from './anchor/watch';
+
+interface AnchorDistance {
+  /** From the anchor to the boat's last known position. */
+  distM: number | null;
+  radiusM: number;
+}
+
+/** An alert that covers the screen and rings until it is acknowledged. */
+export type AnchorAlarm = AnchorDistance &
+  (
+    | { kind: 'dragging' }
+    | { kind: 'no-fix' }
+    | { kind: 'remote-dragging' }
+    | { kind: 'remote-no-fix' }
+    | { kind: 'link-lost' }
+  );
+
+/** A condition that needs the user's attention. At most one of each `kind` is active. */
+export type Alert =
+  | AnchorAlarm
+  | { kind: 'sound-test' }
+  | { kind: 'not-saved' }
+  | { kind: 'foreground-only'; reason: 'background' | 'location' }
+  | { kind: 'battery'; pct: number }
+  | { kind: 'boat-battery'; pct: number }
+  | { kind: 'watcher-gone' }
+  | { kind: 'not-armed'; role: Role }
+  | { kind: 'not-ready'; issue: ReadinessIssue };
+
+export type AlertKind = Alert['kind'];

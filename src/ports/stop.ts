@@ -1,2 +1,0 @@
-/** Ends a subscription, a timer or a hold. Calling it again does nothing. */
-export type Stop = () => void;

@@ -1,0 +1,139 @@
+import type { Alert, AlertKind, AnchorAlarm } from '../../domain/alert';
+import type { Sound } from '../../domain/anchor/alarmPatterns';
+import { t } from '../../i18n';
+
+export interface AlertText {
+  title: string;
+  body: string;
+}
+
+interface AlertDefinition<Subject extends Alert> {
+  /** Of the alerts that have a sound to play, the one with the highest priority is heard. */
+  priority: number;
+  sound: Sound | null;
+  /** How long `sound` plays after the alert is raised. */
+  soundDurationMs: number;
+  /** `alarm` covers the app until it is acknowledged. `toast` shows once, unless cleared first. */
+  screen: 'alarm' | 'toast' | null;
+  /** `alarm` repeats with the siren while the alert is heard. `news` stays until it is cleared. */
+  notification: 'alarm' | 'news' | null;
+  getText(alert: Subject): AlertText;
+}
+
+const ALARM = { soundDurationMs: Infinity, screen: 'alarm', notification: 'alarm' } as const;
+const WARNING = {
+  sound: 'warning',
+  soundDurationMs: 5000,
+  screen: 'toast',
+  notification: 'news',
+} as const;
+
+const ALERT_TABLE = {
+  dragging: {
+    ...ALARM,
+    priority: 100,
+    sound: 'dragging',
+    getText: () => ({ title: t('alarm.title.dragging'), body: t('alarm.boat.dragging') }),
+  },
+  'remote-dragging': {
+    ...ALARM,
+    priority: 95,
+    sound: 'dragging',
+    getText: () => ({ title: t('alarm.title.dragging'), body: t('alarm.watcher.dragging') }),
+  },
+  'no-fix': {
+    ...ALARM,
+    priority: 90,
+    sound: 'no-fix',
+    getText: () => ({ title: t('alarm.title.no-fix'), body: t('alarm.boat.no-fix') }),
+  },
+  'remote-no-fix': {
+    ...ALARM,
+    priority: 85,
+    sound: 'no-fix',
+    getText: () => ({ title: t('alarm.title.no-fix'), body: t('alarm.watcher.no-fix') }),
+  },
+  'link-lost': {
+    ...ALARM,
+    priority: 80,
+    sound: 'link-lost',
+    getText: () => ({ title: t('alarm.title.link-lost'), body: t('alarm.linkLost') }),
+  },
+  'sound-test': {
+    ...ALARM,
+    priority: 60,
+    sound: 'dragging',
+    screen: null,
+    getText: () => ({ title: t('alarm.test.title'), body: t('alarm.test.body') }),
+  },
+  'foreground-only': {
+    ...WARNING,
+    priority: 50,
+    getText: ({ reason }) => ({
+      title: t('pairing.screenOn.title'),
+      body: t(
+        reason === 'location'
+          ? 'pairing.screenOn.body'
+          : 'anchor.readinessIssue.backgroundRefused.body',
+      ),
+    }),
+  },
+  'not-saved': {
+    ...WARNING,
+    priority: 45,
+    getText: () => ({
+      title: t('anchor.readinessIssue.notSaved.title'),
+      body: t('anchor.readinessIssue.notSaved.body'),
+    }),
+  },
+  battery: {
+    ...WARNING,
+    priority: 40,
+    getText: ({ pct }) => ({
+      title: t('alarm.battery.title', { pct }),
+      body: t('alarm.battery.body'),
+    }),
+  },
+  'boat-battery': {
+    ...WARNING,
+    priority: 35,
+    getText: ({ pct }) => ({
+      title: t('pairing.boatBattery.title', { pct }),
+      body: t('pairing.boatBattery.body'),
+    }),
+  },
+  'not-armed': {
+    ...WARNING,
+    priority: 30,
+    getText: ({ role }) => ({
+      title: t('pairing.notArmed.title'),
+      body: t(`pairing.notArmed.${role}`),
+    }),
+  },
+  'watcher-gone': {
+    ...WARNING,
+    priority: 25,
+    getText: () => ({ title: t('pairing.watcherGone.title'), body: t('pairing.watcherGone.body') }),
+  },
+  'not-ready': {
+    ...WARNING,
+    priority: 20,
+    sound: null,
+    getText: ({ issue }) => ({
+      title: t(`anchor.readinessIssue.${issue}.title`),
+      body: t(`anchor.readinessIssue.${issue}.body`),
+    }),
+  },
+} as const satisfies { [Kind in AlertKind]: AlertDefinition<Extract<Alert, { kind: Kind }>> };
+
+export const ALERT_KINDS = Object.keys(ALERT_TABLE) as AlertKind[];
+
+export const getAlertDefinition = (kind: AlertKind): AlertDefinition<Alert> => ALERT_TABLE[kind];
+
+export const getAlertText = (alert: Alert): AlertText =>
+  getAlertDefinition(alert.kind).getText(alert);
+
+export const isAnchorAlarm = (alert: Alert): alert is AnchorAlarm =>
+  ALERT_TABLE[alert.kind].screen === 'alarm';
+
+export const getAlarmCause = (alarm: AnchorAlarm) => ALERT_TABLE[alarm.kind].sound;

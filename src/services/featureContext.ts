@@ -1,0 +1,13 @@
+import type { ServiceContext } from './serviceContext';
+import type { BackgroundTasks } from './backgroundTasks';
+import type { FixFeed } from './fixFeed';
+import type { Permissions } from './permissions';
+import type { Ticker } from './ticker';
+
+/** What a feature's service is handed. */
+export interface FeatureContext extends ServiceContext {
+  ticker: Ticker;
+  permissions: Permissions;
+  feed: FixFeed;
+  backgroundTasks: BackgroundTasks;
+}

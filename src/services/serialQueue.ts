@@ -1,0 +1,4 @@
+import PQueue from 'p-queue';
+
+/** Runs tasks one at a time, in order. A rejected task does not stop the ones behind it. */
+export const createSerialQueue = (): PQueue => new PQueue({ concurrency: 1 });

@@ -1,0 +1,50 @@
+import { WATCH_CAUSES } from '../../domain/anchor/watch';
+import { getDistanceFromAnchorM } from '../../domain/relay/message';
+import {
+  convertRemoteDeadlines,
+  isLinkLost,
+  MESSAGE_GRACE_MS,
+  type RemoteWatchState,
+} from '../../domain/relay/remoteWatch';
+import type { AlarmService } from '../alarm';
+import type { FeatureContext } from '../featureContext';
+import { createWatchController } from '../watch/watchController';
+
+/** Connects the watcher's alarm rule to the alarm service and the watcher store. */
+export function createRemoteWatchController(context: FeatureContext, alarm: AlarmService) {
+  const { getState, setState } = context.stores.watcher;
+
+  function updateAlerts(remoteWatch: RemoteWatchState | null): void {
+    if (remoteWatch) {
+      const { message, ringing, isLinkAlarmRinging } = remoteWatch;
+      const distance = { distM: getDistanceFromAnchorM(message), radiusM: message.radius };
+      if (ringing) alarm.raiseAlert({ kind: `remote-${ringing}`, ...distance });
+      if (isLinkAlarmRinging) alarm.raiseAlert({ kind: 'link-lost', ...distance });
+    }
+    for (const cause of WATCH_CAUSES) {
+      if (cause !== remoteWatch?.ringing) alarm.clearAlert(`remote-${cause}`);
+    }
+    if (!remoteWatch?.isLinkAlarmRinging) alarm.clearAlert('link-lost');
+  }
+
+  return createWatchController<RemoteWatchState>(context, {
+    graceMs: MESSAGE_GRACE_MS,
+    convertDeadlines: convertRemoteDeadlines,
+    getInputTimeMs: ({ messageAtMs }) => messageAtMs,
+    isUserAlerted: (watch, monoMs) =>
+      watch.ringing !== null ||
+      watch.isLinkAlarmRinging ||
+      (watch.linkQuietUntilMs !== null && isLinkLost(watch, monoMs)),
+    isSignificantChange: (previous, next) =>
+      next.ringing !== previous.ringing ||
+      next.isLinkAlarmRinging !== previous.isLinkAlarmRinging ||
+      next.boatQuietUntilMs !== previous.boatQuietUntilMs ||
+      next.linkQuietUntilMs !== previous.linkQuietUntilMs ||
+      next.message.state !== previous.message.state,
+    onState(remoteWatch) {
+      updateAlerts(remoteWatch);
+      if (remoteWatch !== getState().remoteWatch) setState({ remoteWatch });
+    },
+    onCheckpoint: (checkpoint) => setState({ checkpoint }),
+  });
+}
