@@ -15,7 +15,7 @@ const describe = ({ number, approximate }: Waypoint) => ({
 });
 
 export function createGpxExport(
-  { adapters, stores, notify }: ServiceContext,
+  { adapters, stores, logger, notify }: ServiceContext,
   pointsFiles: PointsFiles,
   offer: ShareSheet,
 ) {
@@ -50,10 +50,11 @@ export function createGpxExport(
       try {
         await write(track, path);
         if (getState().exporting) offer((share) => share.offerFile(path, GPX_MIME_TYPE));
-      } catch {
+      } catch (error) {
+        logger.logError('tracks', 'export GPX', error);
         if (getState().exporting) notify({ text: t('tracks.gpx.failed'), tone: 'warning' });
         // Half a file must not keep the space that a recording needs.
-        await Promise.allSettled([clearFolder()]);
+        await clearFolder().catch(logger.createErrorHandler('tracks', 'remove partial export'));
       }
       busy = false;
       setState({ exporting: null });

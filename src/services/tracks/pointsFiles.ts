@@ -17,6 +17,7 @@ interface Unwritten {
 export function createPointsFiles({
   adapters: { files, clock },
   stores,
+  logger,
   notify,
   isStopped,
 }: ServiceContext) {
@@ -46,7 +47,8 @@ export function createPointsFiles({
         advance(tail, part.length);
       }
       unwritten.delete(path);
-    } catch {
+    } catch (error) {
+      logger.logError('tracks', 'append points', error);
       tail.failed = true;
     }
     tail.writing = null;
@@ -55,7 +57,17 @@ export function createPointsFiles({
 
   function readPartWithRetry(path: string, offsetBytes: number, lengthBytes: number) {
     const readPart = () => files.readPart(path, offsetBytes, lengthBytes);
-    return readPart().catch(readPart);
+    return readPart().catch((error: unknown) => {
+      logger.logError('tracks', 'read points', error);
+      return readPart();
+    });
+  }
+
+  function decodeValidLines(lines: string[]): Entry[] {
+    const entries = decodeLines(lines);
+    const lineCount = lines.filter((line) => line !== '').length - entries.length;
+    if (lineCount > 0) logger.logEvent('tracks', 'invalid lines skipped', { lineCount });
+    return entries;
   }
 
   return {
@@ -86,10 +98,10 @@ export function createPointsFiles({
         const lines = (unended + part).split('\n');
         unended = lines.pop() ?? '';
         sizeBytes += part.length;
-        await onPart(decodeLines(lines), sizeBytes);
+        await onPart(decodeValidLines(lines), sizeBytes);
         await clock.yieldToEventLoop();
       }
-      await onPart(decodeLines([unended]), sizeBytes);
+      await onPart(decodeValidLines([unended]), sizeBytes);
       return { sizeBytes, torn: unended !== '' };
     },
 

@@ -6,12 +6,13 @@ import type { ServiceContext } from '../serviceContext';
 type Offer = (share: SharePort) => Promise<void>;
 
 /** Returns a function that opens the system's sheet, or offers to where it would be in the way. */
-export function createShareSheet({ adapters, stores, notify }: ServiceContext) {
+export function createShareSheet({ adapters, stores, logger, notify }: ServiceContext) {
   return (offer: Offer): void => {
     const run = () =>
-      void offer(adapters.share).catch(() =>
-        notify({ text: t('tracks.trouble.notShared'), tone: 'warning' }),
-      );
+      void offer(adapters.share).catch((error: unknown) => {
+        logger.logError('tracks', 'open share sheet', error);
+        notify({ text: t('tracks.trouble.notShared'), tone: 'warning' });
+      });
     // The sheet would cover an emergency that began during a long export.
     const emergency =
       stores.mob.getState().showing === 'screen' ||

@@ -1,26 +1,32 @@
 import { pointsFileOf, trackIdOf } from '../../domain/track/pointsFile';
 import { TRACKS_FOLDER, type Track } from '../../domain/track/track';
 import { t } from '../../i18n';
+import { createSerialQueue } from '../serialQueue';
 import type { ServiceContext } from '../serviceContext';
 import { coverFor, createLogbook } from './logbook';
 import type { PointsFiles } from './pointsFiles';
 
 /** The index of tracks, kept in step with the points files, which are the record. */
 export function createShelf(
-  { adapters, stores, notify, isStopped }: ServiceContext,
+  { adapters, stores, logger, notify, isStopped }: ServiceContext,
   files: PointsFiles,
 ) {
   const { getState, setState } = stores.tracks;
   const deleted = new Set<string>();
-  let chores = Promise.resolve();
+  const taskQueue = createSerialQueue();
 
   const find = (id: string) => getState().tracks.find((track) => track.id === id);
 
   /** Work that opens a logbook takes its turn, so that no two write to one file. */
-  function inTurn(failure: 'unreadable' | 'notDeleted', chore: () => Promise<void>): Promise<void> {
-    return (chores = chores
-      .then(() => (isStopped() ? undefined : chore()))
-      .catch(() => notify({ text: t(`tracks.trouble.${failure}`), tone: 'warning' })));
+  function inTurn(failure: 'unreadable' | 'notDeleted', task: () => Promise<void>): Promise<void> {
+    return taskQueue.add(async () => {
+      try {
+        if (!isStopped()) await task();
+      } catch (error) {
+        logger.logError('tracks', failure === 'unreadable' ? 'read track' : 'delete track', error);
+        notify({ text: t(`tracks.trouble.${failure}`), tone: 'warning' });
+      }
+    });
   }
 
   /** Replaces the entry if it is listed, and otherwise puts it in its place by date. */
@@ -68,10 +74,7 @@ export function createShelf(
     inTurn,
     takeStock: () => inTurn('unreadable', takeStock),
 
-    /** One chore may add others. */
-    async settled(): Promise<void> {
-      for (let awaited; awaited !== chores;) await (awaited = chores);
-    },
+    settled: () => taskQueue.onIdle(),
 
     /** Carries a finished track's new name into its file, where a rebuilt index will look. */
     noteName: mendInTurn,
