@@ -20,6 +20,10 @@ const COVERS_ALARM = {
   ...ban('^react-native$', 'It would cover the alarm and the MOB button: use Sheet.'),
   importNames: ['Alert', 'Modal'],
 };
+const UNLOGGED_BOUNDARY = {
+  ...ban('^react-error-boundary$', 'It would discard the error: use LoggingErrorBoundary.'),
+  importNames: ['ErrorBoundary', 'withErrorBoundary'],
+};
 const REACT = ban('^(@?react|@?expo|zustand$)', 'This folder runs in plain Node.', true);
 const VIEWS = ban(
   folders('screens', 'widgets', 'components', 'hooks'),
@@ -55,9 +59,22 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  {
+    // Without this setting, the rule parses every library that the project imports.
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
-  wall(['{app,src}/**/*.{ts,tsx}'], HEAVY, NATIVE, DEVICE, DEVICE_APIS, COVERS_ALARM),
+  wall(
+    ['{app,src}/**/*.{ts,tsx}'],
+    HEAVY,
+    NATIVE,
+    DEVICE,
+    DEVICE_APIS,
+    COVERS_ALARM,
+    UNLOGGED_BOUNDARY,
+  ),
   wall(
     ['src/{services,store,ports,presentation,i18n}/**/*.ts', 'src/createApp.ts'],
     ...[HEAVY, NATIVE, DEVICE, REACT, VIEWS],

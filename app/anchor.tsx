@@ -1,1 +1,4 @@
-export { AnchorRoute as default } from '../src/screens';
+import { asRoute } from '../src/components/organisms/asRoute';
+import { AnchorScreen } from '../src/screens/anchor/AnchorScreen';
+
+export default asRoute(AnchorScreen, 'AnchorScreen');

@@ -1,1 +1,4 @@
-export { ChartRoute as default } from '../src/screens';
+import { asRoute } from '../src/components/organisms/asRoute';
+import { ChartScreen } from '../src/screens/chart/ChartScreen';
+
+export default asRoute(ChartScreen, 'ChartScreen');

@@ -1,1 +1,4 @@
-export { CompassRoute as default } from '../src/screens';
+import { asRoute } from '../src/components/organisms/asRoute';
+import { CompassScreen } from '../src/screens/compass/CompassScreen';
+
+export default asRoute(CompassScreen, 'CompassScreen');

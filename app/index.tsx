@@ -1,1 +1,4 @@
-export { InstrumentsRoute as default } from '../src/screens';
+import { asRoute } from '../src/components/organisms/asRoute';
+import { InstrumentsScreen } from '../src/screens/instruments/InstrumentsScreen';
+
+export default asRoute(InstrumentsScreen, 'InstrumentsScreen');

@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { App } from './createApp';
 import { AppContext, useApp } from './hooks/useApp';
@@ -46,12 +47,18 @@ function Themed({ frame, fontScale, children }: Surroundings & { children: React
 /** The whole user interface. It draws nothing until the stored theme is known. */
 export function Root({ app, ...surroundings }: Surroundings & { app: App }) {
   const [ready, setReady] = useState<App | null>(null);
-  useEffect(() => void app.ready.then(() => setReady(app)), [app]);
+  useEffect(() => {
+    app.ready
+      .then(() => setReady(app))
+      .catch(app.adapters.logger.createErrorHandler('screen', 'wait until app is ready'));
+  }, [app]);
   if (ready !== app) return null;
   return (
     <AppContext value={app}>
       <Themed {...surroundings}>
-        <ExpoRoot context={routes} />
+        <GestureHandlerRootView>
+          <ExpoRoot context={routes} />
+        </GestureHandlerRootView>
       </Themed>
     </AppContext>
   );

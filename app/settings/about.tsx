@@ -1,1 +1,4 @@
-export { AboutRoute as default } from '../../src/screens';
+import { asRoute } from '../../src/components/organisms/asRoute';
+import { AboutScreen } from '../../src/screens/settings/AboutScreen';
+
+export default asRoute(AboutScreen, 'AboutScreen');

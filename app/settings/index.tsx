@@ -1,1 +1,4 @@
-export { SettingsRoute as default } from '../../src/screens';
+import { asRoute } from '../../src/components/organisms/asRoute';
+import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
+
+export default asRoute(SettingsScreen, 'SettingsScreen');

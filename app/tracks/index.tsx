@@ -1,1 +1,4 @@
-export { TracksRoute as default } from '../../src/screens';
+import { asRoute } from '../../src/components/organisms/asRoute';
+import { TracksScreen } from '../../src/screens/tracks/TracksScreen';
+
+export default asRoute(TracksScreen, 'TracksScreen');

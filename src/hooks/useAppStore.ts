@@ -1,29 +1,35 @@
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import type { ExtractState } from 'zustand/vanilla';
 
 import type { Stores } from '../store';
 import { useApp } from './useApp';
-import { InViewContext } from './useInView';
+import { useVisibility } from './useVisibility';
 
 /**
- * One value from a store. Choose a primitive, or something that the store itself holds.
- * Tabs stay mounted, so a screen that is not on show hears nothing until it comes back.
+ * Reads one value from a store. `selector` returns a primitive, or an object that the store holds.
+ * A change renders nothing while the screen is out of view or the app is in the background. The
+ * first render after that has the current value.
  */
 export function useAppStore<Name extends keyof Stores, Value>(
   name: Name,
-  choose: (state: ExtractState<Stores[Name]>) => Value,
+  selector: (state: ExtractState<Stores[Name]>) => Value,
 ): Value {
   const store = useApp().stores[name];
-  const inView = useContext(InViewContext);
+  const visibility = useVisibility();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const tell = () => inView.getState() && onChange();
-      const stops = [store.subscribe(tell), inView.subscribe(tell)];
-      return () => stops.forEach((stop) => stop());
+      function notifyIfVisible(): void {
+        if (visibility.isVisible()) onChange();
+      }
+      const subscriptions = [
+        store.subscribe(notifyIfVisible),
+        visibility.subscribe(notifyIfVisible),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    [store, inView],
+    [store, visibility],
   );
   return useSyncExternalStore(subscribe, () =>
-    choose(store.getState() as ExtractState<Stores[Name]>),
+    selector(store.getState() as ExtractState<Stores[Name]>),
   );
 }

@@ -1,23 +1,30 @@
-import { createContext, useContext, useEffect } from 'react';
-import { createStore } from 'zustand/vanilla';
+import { useEffect } from 'react';
 
 import type { Dispose } from '../ports/dispose';
+import { useVisibility } from './useVisibility';
 
-/** Whether the enclosing screen is the one on show. It is a store, so a change renders nothing. */
-export const InViewContext = createContext(createStore(() => true as boolean));
-
-/** Runs an effect only while its screen is on show. Pass a stable function, as to `useEffect`. */
-export function useInView(effect: () => Dispose): void {
-  const inView = useContext(InViewContext);
+/**
+ * Runs `effect` only while its screen is in view and the app is in the foreground. Use it for a
+ * view's timers, sensors and animations. `effect` restarts whenever its identity changes.
+ */
+export function useInView(effect: () => Dispose | void): void {
+  const visibility = useVisibility();
   useEffect(() => {
-    let stop = inView.getState() ? effect() : null;
-    const unsubscribe = inView.subscribe((shown) => {
-      stop?.();
-      stop = shown ? effect() : null;
-    });
+    let isRunning = false;
+    let cleanup: Dispose | void;
+
+    function updateEffect(): void {
+      if (visibility.isVisible() === isRunning) return;
+      isRunning = !isRunning;
+      if (isRunning) cleanup = effect();
+      else cleanup?.();
+    }
+
+    updateEffect();
+    const unsubscribe = visibility.subscribe(updateEffect);
     return () => {
       unsubscribe();
-      stop?.();
+      if (isRunning) cleanup?.();
     };
-  }, [inView, effect]);
+  }, [visibility, effect]);
 }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { ReduceMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+import { cancelAnimation, ReduceMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { magneticFromTrue, trueFromMagnetic, turnDeg, type NorthRef } from '../domain/angles';
 import type { PositionState } from '../store/positionStore';
@@ -53,7 +53,7 @@ export function useSmoothHeading(of: 'bow' | 'facing', ref: NorthRef) {
 
     turnTo(stores.attitude.getState().hdgMagDeg);
     turnToCog();
-    const stops = [
+    const subscriptions = [
       stores.position.subscribe(turnToCog),
       stores.attitude.subscribe(turnToCog),
       services.attitude.onAttitude((reading) => {
@@ -61,7 +61,11 @@ export function useSmoothHeading(of: 'bow' | 'facing', ref: NorthRef) {
         heelDeg.set(withSpring(reading.heelDeg, DAMPING));
       }),
     ];
-    return () => stops.forEach((stop) => stop());
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      cancelAnimation(headingDeg);
+      cancelAnimation(heelDeg);
+    };
   }, [services, stores, of, ref, headingDeg, heelDeg]);
 
   useMotion('smooth');

@@ -1,19 +1,17 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { useReducer, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
-import { createDeferredView, usePreloadViews } from '../components/deferred';
+import { LoggingErrorBoundary } from '../components/LoggingErrorBoundary';
 import { Crashed } from '../components/organisms/asRoute';
 import { DoubleTapGuard } from '../components/organisms/DoubleTapGuard';
 import { MobButton } from '../components/organisms/MobButton';
+import { Toasts } from '../components/organisms/Toasts';
 import { useAppStore } from '../hooks/useAppStore';
 import { CoverContext } from '../hooks/useCovering';
 import { makeStyles } from '../theme';
 import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
-
-const Toasts = createDeferredView((views) => views.Toasts);
 
 /** Stacks the app's layers: tabs, sheets, an alarm or MOB, the MOB button, and toasts. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -23,34 +21,36 @@ export function AppShell({ children }: { children: ReactNode }) {
     0,
   );
   const mobOnScreen = useAppStore('mob', (mob) => mob.showing === 'screen');
-  const hasNotice = useAppStore('notice', ({ waiting }) => waiting.length > 0);
-  usePreloadViews();
 
   return (
-    <View style={styles.cockpit}>
+    <View style={styles.shell}>
       <CoverContext value={changeOverlayCount}>
         <PortalProvider shouldAddRootHost={false}>
           <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.tabs}>
-            <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+            <LoggingErrorBoundary viewName="TabNavigator" FallbackComponent={Crashed}>
+              {children}
+            </LoggingErrorBoundary>
           </View>
           <PortalHost name="root" />
           <DoubleTapGuard overlayCount={overlayCount} />
           {/* A person in the water comes first: the MOB screen shows an alarm as a strip. */}
-          <ErrorBoundary FallbackComponent={Crashed}>
+          <LoggingErrorBoundary viewName="AlarmScreen" FallbackComponent={Crashed}>
             {!mobOnScreen && <AlarmScreen />}
-          </ErrorBoundary>
-          <ErrorBoundary FallbackComponent={Crashed}>
+          </LoggingErrorBoundary>
+          <LoggingErrorBoundary viewName="MobLayer" FallbackComponent={Crashed}>
             <MobLayer />
-          </ErrorBoundary>
+          </LoggingErrorBoundary>
         </PortalProvider>
       </CoverContext>
       <MobButton />
-      <ErrorBoundary fallback={null}>{hasNotice && <Toasts />}</ErrorBoundary>
+      <LoggingErrorBoundary viewName="Toasts" fallback={null}>
+        <Toasts />
+      </LoggingErrorBoundary>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  cockpit: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  shell: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   tabs: { flex: 1 },
 }));

@@ -1,1 +1,4 @@
-export { TrackRoute as default } from '../../../src/screens';
+import { asRoute } from '../../../src/components/organisms/asRoute';
+import { TrackScreen } from '../../../src/screens/tracks/TrackScreen';
+
+export default asRoute(TrackScreen, 'TrackScreen');

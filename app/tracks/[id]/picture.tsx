@@ -1,1 +1,4 @@
-export { PictureRoute as default } from '../../../src/screens';
+import { asRoute } from '../../../src/components/organisms/asRoute';
+import { PictureScreen } from '../../../src/screens/tracks/PictureScreen';
+
+export default asRoute(PictureScreen, 'PictureScreen');

@@ -1,16 +1,13 @@
-import { createIconSet } from '@react-native-vector-icons/common';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
 import { memo } from 'react';
 
 import { useTheme } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
-import { GLYPH_MAP } from './glyphMap';
 
-const MaterialDesignIcons = createIconSet(GLYPH_MAP, {
-  postScriptName: 'MaterialDesignIcons',
-  fontFileName: 'MaterialDesignIcons.ttf',
-});
-
-export type IconName = keyof typeof GLYPH_MAP;
+export type IconName = MaterialDesignIconsIconName;
 
 interface Props {
   name: IconName;

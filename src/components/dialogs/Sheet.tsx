@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useId } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
+import { LoggingErrorBoundary } from '../LoggingErrorBoundary';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
 /**
@@ -11,9 +11,9 @@ import { SheetFrame, type SheetProps } from './SheetFrame';
 export function Sheet(props: SheetProps) {
   return (
     <Portal>
-      <ErrorBoundary key={useId()} fallback={null} onError={props.onClose}>
+      <LoggingErrorBoundary key={useId()} viewName="Sheet" fallback={null} onError={props.onClose}>
         <SheetFrame {...props} />
-      </ErrorBoundary>
+      </LoggingErrorBoundary>
     </Portal>
   );
 }

@@ -1,10 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
-import { createFormResolver } from '../formResolver';
 import { Field } from '../molecules/Field';
 import { Sheet } from './Sheet';
 
@@ -35,7 +35,7 @@ export function ValueSheet<Value>({
 }: Props<Value>) {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { value: initial },
-    resolver: createFormResolver(z.object({ value: schema })),
+    resolver: zodResolver(z.object({ value: schema })),
   });
   const save = handleSubmit(({ value }) => {
     onSave(value);

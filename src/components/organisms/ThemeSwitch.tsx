@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
-import { createDeferredView } from '../deferred';
 import { Sheet } from '../dialogs/Sheet';
-
-const LightControls = createDeferredView((views) => views.LightControls);
+import { LightControls } from './LightControls';
 
 const ICONS = { day: 'white-balance-sunny', night: 'weather-night', red: 'eye-outline' } as const;
 

@@ -1,15 +1,19 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useInView } from '../../hooks/useInView';
 import type { Notice } from '../../store/noticeStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppText } from '../atoms/AppText';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
 
 const ICONS = {
   good: 'check-circle-outline',
@@ -36,28 +40,38 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
   );
 }
 
-/** Shows the waiting notices. A warning gets its full time; any other gives way to the next. */
+/**
+ * Shows the waiting notices. A warning gets its full duration in the foreground. Any other notice
+ * ends early when the next one arrives or the app enters the background.
+ */
 export function Toasts() {
-  const { dismissNotice } = useApp().services;
+  const { services, stores } = useApp();
   const { target } = useTheme();
   const { top } = useSafeAreaInsets();
-  const foreground = useAppStore('device', (device) => device.foreground);
-  const notice = useAppStore('notice', ({ waiting }) => (foreground ? waiting[0] : undefined));
-  const overtaken = useAppStore(
+  const notice = useAppStore('notice', ({ waiting }) => waiting[0]);
+  const isSuperseded = useAppStore(
     'notice',
     ({ waiting }) => waiting.length > 1 && waiting[0]?.tone !== 'warning',
   );
 
-  useEffect(() => {
-    if (!notice) return;
-    if (overtaken) return dismissNotice(notice);
+  const showNotice = useCallback(() => {
+    // On return to the foreground this runs before the render, so `notice` may have been withdrawn.
+    if (!notice || !stores.notice.getState().waiting.includes(notice)) return;
+    const dismissNotice = () => services.dismissNotice(notice);
+    if (isSuperseded) return dismissNotice();
+
+    const isWarning = notice.tone === 'warning';
+    const durationMs = isWarning || notice.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
     AccessibilityInfo.announceForAccessibility(notice.text);
-    Toast.show({
-      type: 'notice',
-      visibilityTime: notice.action || notice.tone === 'warning' ? 6000 : 3000,
-      onHide: () => dismissNotice(notice),
-    });
-  }, [notice, overtaken, dismissNotice]);
+    // The library's own timer would keep running in the background.
+    Toast.show({ type: 'notice', autoHide: false, onHide: dismissNotice });
+    const timer = setTimeout(() => Toast.hide(), durationMs);
+    return () => {
+      clearTimeout(timer);
+      if (!isWarning && !stores.device.getState().foreground) dismissNotice();
+    };
+  }, [notice, isSuperseded, services, stores]);
+  useInView(showNotice);
 
   return (
     <Toast

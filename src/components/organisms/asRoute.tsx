@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { memo, useCallback, useState, type ComponentType } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import type { FallbackProps } from 'react-error-boundary';
 import { createStore } from 'zustand/vanilla';
 
 import { useApp } from '../../hooks/useApp';
-import { InViewContext } from '../../hooks/useInView';
+import { InViewContext } from '../../hooks/useVisibility';
 import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
+import { LoggingErrorBoundary } from '../LoggingErrorBoundary';
 import { EmptyState } from '../molecules/EmptyState';
 
 export function Crashed({ resetErrorBoundary }: FallbackProps) {
@@ -22,29 +23,31 @@ export function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** Gives a screen its own error boundary, and lets it rest while it is not on show. */
-export function asRoute(screen: ComponentType): ComponentType {
+/**
+ * Gives `screen` an error boundary that logs as `viewName`, and pauses the screen while its route is
+ * unfocused or under the MOB screen.
+ */
+export function asRoute(screen: ComponentType, viewName: string): ComponentType {
   const Content = memo(screen);
   return function Route() {
-    const { device, mob } = useApp().stores;
-    const [inView] = useState(() => createStore(() => true as boolean));
+    const { mob } = useApp().stores;
+    const [inView] = useState(() => createStore<boolean>(() => true));
     useFocusEffect(
       useCallback(() => {
-        const updateInView = () =>
-          inView.setState(device.getState().foreground && mob.getState().showing !== 'screen');
+        const updateInView = () => inView.setState(mob.getState().showing !== 'screen');
         updateInView();
-        const subscriptions = [device.subscribe(updateInView), mob.subscribe(updateInView)];
+        const unsubscribe = mob.subscribe(updateInView);
         return () => {
-          subscriptions.forEach((unsubscribe) => unsubscribe());
+          unsubscribe();
           inView.setState(false);
         };
-      }, [device, mob, inView]),
+      }, [mob, inView]),
     );
     return (
       <InViewContext value={inView}>
-        <ErrorBoundary FallbackComponent={Crashed}>
+        <LoggingErrorBoundary viewName={viewName} FallbackComponent={Crashed}>
           <Content />
-        </ErrorBoundary>
+        </LoggingErrorBoundary>
       </InViewContext>
     );
   };

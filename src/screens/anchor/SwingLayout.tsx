@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { makeStyles, space, useFrame } from '../../theme';
 
@@ -17,9 +16,8 @@ export function SwingLayout({ top, chart, children }: Props) {
   const { width, height } = useFrame();
   const wide = width > height;
 
-  // On Android the gesture root must contain the ScrollView, or scrolling cancels a pin drag.
   return (
-    <GestureHandlerRootView style={styles.layout}>
+    <View style={styles.layout}>
       {wide && chart ? <View style={styles.beside}>{chart}</View> : null}
       <View style={styles.rest}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
@@ -28,7 +26,7 @@ export function SwingLayout({ top, chart, children }: Props) {
           <View style={[styles.cards, (wide || !chart) && styles.alone]}>{children}</View>
         </ScrollView>
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

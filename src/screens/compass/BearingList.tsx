@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
 import { AppText } from '../../components/atoms/AppText';
@@ -62,7 +61,7 @@ export function BearingList() {
   );
 
   return (
-    <GestureHandlerRootView style={styles.list}>
+    <View style={styles.list}>
       <FlatList
         ref={list}
         testID="bearings"
@@ -89,7 +88,7 @@ export function BearingList() {
           onClose={() => setClearing(false)}
         />
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createDeferredView } from '../../components/deferred';
 import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
 import { useMotion } from '../../hooks/useMotion';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { t } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
+import { BearingMode } from './BearingMode';
 import { SteeringMode } from './SteeringMode';
-
-const BearingMode = createDeferredView((views) => views.BearingMode);
 
 export function CompassScreen() {
   const styles = useStyles();

@@ -1,8 +1,6 @@
 import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { createDeferredView } from '../../components/deferred';
-import { useStartupComplete } from '../../hooks/useStartupComplete';
 import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
@@ -13,9 +11,7 @@ import { LogWidget } from '../../widgets/LogWidget';
 import { PositionWidget } from '../../widgets/PositionWidget';
 import { SogWidget } from '../../widgets/SogWidget';
 import { TimeWidget } from '../../widgets/TimeWidget';
-import type { UnitHoldProps } from './UnitHold';
-
-const UnitHold = createDeferredView((views) => views.UnitHold);
+import { UnitHold, type UnitHoldProps } from './UnitHold';
 
 type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
 
@@ -55,8 +51,6 @@ interface Props {
 
 export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
   const styles = useStyles();
-  // Mounting UnitHold loads the gesture library, which must not delay the first readings.
-  const isStartupComplete = useStartupComplete();
   return (
     <View style={styles.grid}>
       {(wide ? ABREAST : UPRIGHT).map(({ share, tiles }, i, rows) => (
@@ -73,9 +67,7 @@ export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
             return (
               <View key={tile} style={styles.tile}>
                 <Widget />
-                {changes && isStartupComplete && (
-                  <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />
-                )}
+                {changes && <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />}
               </View>
             );
           })}

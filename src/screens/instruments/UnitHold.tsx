@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SPEED_UNITS } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
@@ -40,23 +40,21 @@ export function UnitHold({ title, changes }: UnitHoldProps) {
     .onFinalize(() => setHeld(false));
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={hold} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          role="button"
-          aria-label={t('instruments.changeUnit', { title })}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={nextUnit}
-          style={[styles.area, held && styles.held]}
-        />
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={hold} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        role="button"
+        aria-label={t('instruments.changeUnit', { title })}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={nextUnit}
+        style={[styles.area, held && styles.held]}
+      />
+    </GestureDetector>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  area: { flex: 1, borderRadius: radius.card },
+  area: { position: 'absolute', inset: 0, borderRadius: radius.card },
   held: { borderWidth: 2, borderColor: colors.primary },
 }));

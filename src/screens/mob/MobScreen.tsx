@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
-import { createDeferredView } from '../../components/deferred';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
+import { LoggingErrorBoundary } from '../../components/LoggingErrorBoundary';
 import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay';
 import type { MobEvent } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
@@ -18,11 +17,10 @@ import { makeStyles, space, useFrame } from '../../theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
 import { CancelHold } from './CancelHold';
 import { MobCautions } from './MobCautions';
+import { MobDial } from './MobDial';
 import { MobFigures, MobSpot } from './MobFigures';
 import { mobWords } from './mobWords';
 import { PointChoice } from './PointChoice';
-
-const MobDial = createDeferredView((views) => views.MobDial);
 
 export function MobScreen({ event }: { event: MobEvent }) {
   const styles = useStyles();
@@ -54,14 +52,14 @@ export function MobScreen({ event }: { event: MobEvent }) {
         </View>
         <View style={[styles.body, wide && styles.abreast]}>
           <View style={styles.guide}>
-            <ErrorBoundary fallback={null}>
+            <LoggingErrorBoundary viewName="AlarmStrip" fallback={null}>
               <AlarmStrip />
-            </ErrorBoundary>
+            </LoggingErrorBoundary>
             <PointChoice followedId={event.id} />
             <View onLayout={onDialLayout} style={styles.dial}>
-              <ErrorBoundary fallback={null}>
+              <LoggingErrorBoundary viewName="MobDial" fallback={null}>
                 {dialSize > 0 && <MobDial event={event} size={dialSize} />}
-              </ErrorBoundary>
+              </LoggingErrorBoundary>
             </View>
             <MobCautions event={event} />
           </View>

@@ -26,7 +26,11 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
     if (stage !== 'drawn') return;
     // A native view is drawn in the frame after its layout is reported.
     const frame = requestAnimationFrame(() => {
-      if (card.current) adapters.share.capture(card.current).then(setUri, () => setStage('failed'));
+      if (!card.current) return;
+      adapters.share.capture(card.current).then(setUri, (error: unknown) => {
+        adapters.logger.logError('tracks', 'capture share image', error);
+        setStage('failed');
+      });
     });
     return () => cancelAnimationFrame(frame);
   }, [adapters, stage]);

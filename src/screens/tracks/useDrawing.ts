@@ -6,19 +6,27 @@ import { useApp } from '../../hooks/useApp';
 
 /** A track's line and speeds, kept up with a recording. Null until they are first read. */
 export function useDrawing({ id, points }: Track) {
-  const { draw } = useApp().services.tracks;
+  const { adapters, services } = useApp();
+  const { draw } = services.tracks;
   const [drawing, setDrawing] = useState<TrackDrawing | null>(null);
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
     if (failed) return;
-    let wanted = true;
+    let isCurrent = true;
     draw(id).then(
-      (drawn) => wanted && setDrawing(drawn),
-      () => wanted && setFailed(true),
+      (result) => {
+        if (isCurrent) setDrawing(result);
+      },
+      (error: unknown) => {
+        adapters.logger.logError('tracks', 'read track drawing', error);
+        if (isCurrent) setFailed(true);
+      },
     );
-    return () => void (wanted = false);
-  }, [draw, id, points, failed]);
+    return () => {
+      isCurrent = false;
+    };
+  }, [adapters, draw, id, points, failed]);
 
   return { drawing, failed, retry: () => setFailed(false) };
 }

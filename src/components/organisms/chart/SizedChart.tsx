@@ -48,7 +48,8 @@ export interface ChartProps extends CameraListeners {
 
 export function SizedChart(props: ChartProps & { size: Size }) {
   const { label, overlays, camera, size, interactive = true, seamarks = true, onDrawn } = props;
-  const { chartCache } = useApp().services;
+  const { adapters, services } = useApp();
+  const { chartCache } = services;
   const { target } = useTheme();
   const palette = useChartPalette();
   const engine = useChartEngine();
@@ -72,7 +73,6 @@ export function SizedChart(props: ChartProps & { size: Size }) {
   useInView(
     useCallback(() => {
       chartCache.noteView({ ...view.bounds, zoom: view.zoom });
-      return () => {};
     }, [chartCache, view]),
   );
 
@@ -86,7 +86,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
     const drawn = style?.sources.seamarks
       ? await surface.current
           ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
-          .catch(() => [])
+          .catch(adapters.logger.createErrorHandler('chart', 'query rendered features'))
       : [];
     props.onPress?.(pickAt(touched, drawn ?? []));
   }

@@ -9,7 +9,8 @@ export function useChartEngine(): ChartEngine | null | undefined {
   const { adapters, services } = useApp();
   const [engine, setEngine] = useState<ChartEngine | null>();
   useEffect(() => {
-    adapters.chart.load().then(setEngine, () => {
+    adapters.chart.load().then(setEngine, (error: unknown) => {
+      adapters.logger.logError('chart', 'load chart engine', error);
       services.notify({ text: t('chart.engineFailed'), tone: 'warning' });
       setEngine(null);
     });

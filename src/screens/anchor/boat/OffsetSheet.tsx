@@ -1,10 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
 import { Sheet } from '../../../components/dialogs/Sheet';
-import { createFormResolver } from '../../../components/formResolver';
 import { Field } from '../../../components/molecules/Field';
 import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
 import { trueFromMagnetic } from '../../../domain/angles';
@@ -31,7 +31,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
       : formatTrueDirection(hdgMagDeg, 'magnetic', north, variationDeg).digits.replace('°', '');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { distM: '', bearingDeg: bow },
-    resolver: createFormResolver(schema),
+    resolver: zodResolver(schema),
   });
 
   const place = handleSubmit(({ distM, bearingDeg }) => {

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import * as z from 'zod/mini';
 import { Button } from '../../../components/atoms/Button';
 import { AppText } from '../../../components/atoms/AppText';
 import { Sheet } from '../../../components/dialogs/Sheet';
-import { createFormResolver } from '../../../components/formResolver';
 import { Callout } from '../../../components/molecules/Callout';
 import { Field } from '../../../components/molecules/Field';
 import { suggestRadius, TACKLE_RANGES } from '../../../domain/anchor/radius';
@@ -43,7 +43,7 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
       depthM: String(last?.depthM ?? ''),
       boatLengthM: String(last?.boatLengthM ?? ''),
     },
-    resolver: createFormResolver(schema),
+    resolver: zodResolver(schema),
   });
   const tackle = schema.safeParse(useWatch({ control })).data;
   const suggestion = tackle && suggestRadius(tackle, accM);

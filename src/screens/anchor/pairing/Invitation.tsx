@@ -1,17 +1,17 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Callout } from '../../../components/molecules/Callout';
 import { formatCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { useInView } from '../../../hooks/useInView';
 import { t } from '../../../i18n';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 import { PairQr } from './PairQr';
 import { usePairingStatus } from './usePairingStatus';
 
-const ASK_EVERY_MS = 2000;
+const POLL_INTERVAL_MS = 2000;
 const TALL_FROM = 760;
 
 /** The code, to read and to scan, and whether anyone has taken it up. */
@@ -21,11 +21,13 @@ export function Invitation({ code }: { code: string }) {
   const { sideways } = useTheme();
   const tall = useFrame().height >= TALL_FROM;
   const { status, ...callout } = usePairingStatus();
-  const expecting = useAppStore('device', ({ foreground }) => foreground && status === 'waiting');
 
-  useEffect(() => {
-    if (expecting) return adapters.clock.every(ASK_EVERY_MS, services.pairing.askForWatcher);
-  }, [expecting, adapters, services]);
+  useInView(
+    useCallback(() => {
+      if (status !== 'waiting') return;
+      return adapters.clock.every(POLL_INTERVAL_MS, services.pairing.askForWatcher);
+    }, [status, adapters, services]),
+  );
 
   if (status === 'refused') return <Callout {...callout} />;
   return (

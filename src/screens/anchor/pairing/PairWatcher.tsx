@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
-import { createDeferredView } from '../../../components/deferred';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { t } from '../../../i18n';
+import { PairSheet } from './PairSheet';
 import { usePairingStatus } from './usePairingStatus';
-
-const PairSheet = createDeferredView((views) => views.PairSheet);
 
 /** A row for a `Group`: whether a watcher is listening, and the way to the code. */
 export function PairWatcher() {

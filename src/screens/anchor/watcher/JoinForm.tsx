@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -5,7 +6,6 @@ import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
 import { AppText } from '../../../components/atoms/AppText';
-import { createFormResolver } from '../../../components/formResolver';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
@@ -54,7 +54,7 @@ export function JoinForm({ onJoined }: { onJoined: () => void }) {
   const [scanning, setScanning] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: { code: '' },
-    resolver: createFormResolver(schema),
+    resolver: zodResolver(schema),
   });
   const join = handleSubmit(async ({ code }) => {
     const failure = await services.watcher.startWatching(code);
@@ -65,8 +65,8 @@ export function JoinForm({ onJoined }: { onJoined: () => void }) {
   function scan(): void {
     Keyboard.dismiss();
     setScanning(true);
-    if (stores.permissions.getState().camera === 'unasked')
-      void services.permissions.request('camera');
+    const grant = stores.permissions.getState().camera ?? 'unasked';
+    if (grant === 'unasked') void services.permissions.request('camera');
   }
 
   function joinScanned(code: string): void {

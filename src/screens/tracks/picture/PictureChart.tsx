@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ChartMargin } from '../../../components/organisms/chart/ChartMargin';
@@ -10,12 +10,13 @@ import type { Overlay } from '../../../domain/chart/overlay';
 import { cellsOfView } from '../../../domain/chartCache/cells';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useInView } from '../../../hooks/useInView';
 import { t } from '../../../i18n';
 import { PICTURE_SHEET } from '../../../theme/pictureColors';
 import { UNIT } from './measures';
 import { Rose } from './Rose';
 
-const WAIT_FOR_CHART_MS = 15_000;
+const CHART_TIMEOUT_MS = 15_000;
 
 interface Props {
   overlays: Overlay[];
@@ -36,11 +37,11 @@ export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
     const cells = cellsOfView({ ...fit, zoom: view.zoom });
     return cells.length > 0 && cells.every((cell) => cell in packs);
   });
-  const [overdue, setOverdue] = useState(false);
-  useEffect(() => clock.after(WAIT_FOR_CHART_MS, () => setOverdue(true)), [clock]);
+  const [hasTimedOut, setTimedOut] = useState(false);
+  useInView(useCallback(() => clock.after(CHART_TIMEOUT_MS, () => setTimedOut(true)), [clock]));
 
   const atHand = { unknown: true, online: true, offline: saved, refused: saved, missing: false };
-  return atHand[reach] && !overdue ? (
+  return atHand[reach] && !hasTimedOut ? (
     // Showing the chart is what asks the server, and until it answers the chart is hatched.
     <ChartView
       key={reach}
