@@ -5,6 +5,7 @@ import { createManualClock } from '../headless/clock';
 import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 import type { LogRow } from '../logs/readLog';
+import { scheduleRows } from '../logs/scheduleRows';
 
 export interface AnchorCircle extends LatLon {
   radiusM: number;
@@ -17,7 +18,8 @@ const rounded = (value: number, decimals: number) => Number(value.toFixed(decima
 
 /** Records a log with the app's own services and default settings, on the log's clock. */
 export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle) {
-  const clock = createManualClock(rows[0].timeMs);
+  const schedule = scheduleRows(rows);
+  const clock = createManualClock(schedule[0]?.arrivalMs);
   const fakeDevice = createFakeDevice(clock);
   const adapters = createHeadlessAdapters(fakeDevice);
   const { ready, services, stores } = launchApp(fakeDevice, adapters);
@@ -37,10 +39,10 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
   }
 
   services.tracks.startRecording();
-  for (const row of rows) {
-    const gapMs = row.timeMs - clock.nowMs();
+  for (const { row, arrivalMs } of schedule) {
+    const gapMs = arrivalMs - clock.nowMs();
     if (gapMs > 0) clock.advance(Math.min(gapMs, MAX_SIMULATED_GAP_MS));
-    if (Math.abs(gapMs) > MAX_SIMULATED_GAP_MS) clock.setWall(row.timeMs);
+    if (Math.abs(gapMs) > MAX_SIMULATED_GAP_MS) clock.setWall(arrivalMs);
     fakeDevice.gps.emit([row]);
   }
   if (anchor) services.anchor.disarm();

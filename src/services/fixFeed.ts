@@ -1,39 +1,53 @@
-import { STALE_AFTER_MS, type FeedFix, type Fix } from '../domain/fix/fix';
-import { createFixAge } from '../domain/fix/fixAge';
-import { createGroundVector } from '../domain/fix/groundVector';
+import { getAccuracyM, STALE_AFTER_MS, type FeedFix, type Fix } from '../domain/fix/fix';
+import { createFixSequencer } from '../domain/fix/fixSequencer';
 import { createJumpFilter } from '../domain/fix/jumpFilter';
-import { createTimeOrder } from '../domain/fix/timeOrder';
+import { createMotionEstimator } from '../domain/fix/motionEstimator';
 import type { Dispose } from '../ports/dispose';
-import type { ServiceContext } from './serviceContext';
 import { createEmitter } from './emitter';
+import type { ServiceContext } from './serviceContext';
 import type { Ticker } from './ticker';
 
-const NOTE_POSITION_EVERY_MS = 60_000;
+const SAVE_POSITION_INTERVAL_MS = 60_000;
+
+/** An accurate fix outranks a coarse one until a boat at this speed could be as far from it. */
+const FAST_BOAT_MPS = 10;
+const MAX_COARSE_DELAY_MS = 30_000;
+
+/** How old the last accurate fix must be for `coarseFix` to replace it. */
+function getCoarseDelayMs(coarseFix: Fix): number {
+  const delayMs = (getAccuracyM(coarseFix) / FAST_BOAT_MPS) * 1000;
+  return Math.min(MAX_COARSE_DELAY_MS, Math.max(STALE_AFTER_MS, delayMs));
+}
 
 /** The one stream of fixes that every feature reads. */
 export function createFixFeed(context: ServiceContext, ticker: Ticker) {
-  const { adapters, stores, logger, subscribeToSelector, addCleanup, isStopped } = context;
+  const { adapters, stores, logger, elapsedClock, subscribeToSelector, addCleanup, isStopped } =
+    context;
   const { clock } = adapters;
-  const unfiltered = createEmitter<FeedFix>(
-    logger.createErrorHandler('position', 'handle unfiltered fix'),
-  );
-  const filtered = createEmitter<FeedFix>(logger.createErrorHandler('position', 'handle fix'));
-  const putInOrder = createTimeOrder();
-  const dropJumps = createJumpFilter();
-  const withGroundVector = createGroundVector();
-  let ageOf = createFixAge();
+  const createFixEmitter = (operation: string) =>
+    createEmitter<FeedFix>(logger.createErrorHandler('position', operation));
+  const unfilteredEmitter = createFixEmitter('handle unfiltered fix');
+  const filteredEmitter = createFixEmitter('handle fix');
+  const goodEmitter = createFixEmitter('handle good fix');
+  const sequenceBatch = createFixSequencer();
+  const filterJumps = createJumpFilter();
+  const motion = createMotionEstimator();
+  /** When the last accurate fix to be shown was measured, on `elapsedClock`. */
+  let lastAccurateMs = -Infinity;
   let stopWatching: Dispose | null = null;
-  let cancelStale: Dispose = () => {};
+  let cancelStaleTimer: Dispose = () => {};
 
-  function show(fix: FeedFix): void {
+  const getMeasuredMs = (fix: FeedFix) => fix.monoMs + elapsedClock.getSleptMs();
+
+  function updatePositionStore(fix: FeedFix): void {
     const ageMs = clock.monoMs() - fix.monoMs;
     const wallMs = clock.nowMs() - ageMs;
     const live = ageMs <= STALE_AFTER_MS;
     const { lastKnown } = stores.position.getState();
-    const noted = lastKnown && Math.abs(wallMs - lastKnown.wallMs) < NOTE_POSITION_EVERY_MS;
-    cancelStale();
+    const isSaved = lastKnown && Math.abs(wallMs - lastKnown.wallMs) < SAVE_POSITION_INTERVAL_MS;
+    cancelStaleTimer();
     if (live) {
-      cancelStale = clock.after(STALE_AFTER_MS - ageMs + 1, () =>
+      cancelStaleTimer = clock.after(STALE_AFTER_MS - ageMs + 1, () =>
         stores.position.setState({ live: false }),
       );
     }
@@ -41,12 +55,12 @@ export function createFixFeed(context: ServiceContext, ticker: Ticker) {
       fix,
       fixWallMs: wallMs,
       live,
-      lastKnown: noted ? lastKnown : { lat: fix.lat, lon: fix.lon, wallMs },
+      lastKnown: isSaved ? lastKnown : { lat: fix.lat, lon: fix.lon, wallMs },
     });
   }
-  filtered.on(show);
+  filteredEmitter.on(updatePositionStore);
 
-  /** The timer in `show` does not count the time that the phone spends in deep sleep. */
+  /** The stale timer does not count the time that the phone spends in deep sleep. */
   function expireStaleFix(): void {
     const { live, fixWallMs } = stores.position.getState();
     if (live && fixWallMs !== null && clock.nowMs() - fixWallMs > STALE_AFTER_MS) {
@@ -54,49 +68,69 @@ export function createFixFeed(context: ServiceContext, ticker: Ticker) {
     }
   }
 
+  function handleCoarseFix(fix: FeedFix): void {
+    const sinceAccurateMs = getMeasuredMs(fix) - lastAccurateMs;
+    if (sinceAccurateMs < 0) return;
+    unfilteredEmitter.emit(fix);
+    if (sinceAccurateMs >= getCoarseDelayMs(fix)) {
+      filteredEmitter.emit({ ...fix, sogKn: null, cogDeg: null });
+    }
+  }
+
+  function emitAccurateFix(fix: FeedFix): void {
+    lastAccurateMs = getMeasuredMs(fix);
+    filteredEmitter.emit(fix);
+  }
+
+  function handleAccurateFix(fix: FeedFix): void {
+    unfilteredEmitter.emit(fix);
+    const { goodFixes, newFixCount, unconfirmedFix } = filterJumps(fix);
+    if (unconfirmedFix) emitAccurateFix(motion.completeUnconfirmedFix(unconfirmedFix));
+    goodFixes.map(motion.completeGoodFix).forEach((goodFix, index) => {
+      if (index >= goodFixes.length - newFixCount) emitAccurateFix(goodFix);
+      goodEmitter.emit(goodFix);
+    });
+  }
+
   function deliver(batch: readonly Fix[]): void {
     if (isStopped()) return;
-    const { fixes, rebased } = putInOrder(batch);
-    const newest = fixes.at(-1);
-    if (rebased) ageOf = createFixAge();
-    if (newest) {
-      const monoMs = clock.monoMs();
-      const newestMonoMs = monoMs - ageOf(newest.timeMs, clock.nowMs(), monoMs);
-      fixes.forEach((raw, i) => {
-        const fix = {
-          ...raw,
-          monoMs: newestMonoMs - (newest.timeMs - raw.timeMs),
-          newBaseline: rebased && i === 0,
-        };
-        unfiltered.emit(fix);
-        for (const passed of dropJumps(fix)) filtered.emit(withGroundVector(passed));
-      });
+    for (const fix of sequenceBatch(batch, clock.nowMs(), clock.monoMs())) {
+      if (fix.quality === 'coarse') handleCoarseFix(fix);
+      else handleAccurateFix(fix);
     }
     ticker.tick();
   }
 
-  function watchIfAble(): void {
-    const able =
+  function updateForegroundWatch(): void {
+    const canWatch =
       stores.device.getState().foreground && stores.permissions.getState().location === 'granted';
     stopWatching?.();
-    stopWatching = able ? adapters.position.watch(deliver) : null;
+    stopWatching = canWatch ? adapters.position.watch(deliver) : null;
   }
 
   return {
     /** Takes a batch as the receiver gave it, in any order. */
     deliver,
-    /** Every fix in time order, jumps included, with the receiver's own speed and course. */
-    onUnfilteredFix: unfiltered.on,
-    /** The fixes that pass the jump filter, with speed and course completed. */
-    onFix: filtered.on,
+    /**
+     * Every fix in order, jumps and coarse fixes included, with the receiver's own speed and course.
+     * None is `good` yet at this stage.
+     */
+    onUnfilteredFix: unfilteredEmitter.on,
+    /** Each fix to show, once, with its quality on arrival and its speed and course completed. */
+    onFix: filteredEmitter.on,
+    /**
+     * Each fix to record: only `good` ones, in order. One that `onFix` emitted as unconfirmed
+     * arrives here up to two fixes later, or never if it was wild.
+     */
+    onGoodFix: goodEmitter.on,
 
     start(): void {
-      subscribeToSelector(stores.device, (device) => device.foreground, watchIfAble);
-      subscribeToSelector(stores.permissions, (grants) => grants.location, watchIfAble);
+      subscribeToSelector(stores.device, (device) => device.foreground, updateForegroundWatch);
+      subscribeToSelector(stores.permissions, (grants) => grants.location, updateForegroundWatch);
       addCleanup(ticker.onTick(expireStaleFix));
       addCleanup(() => {
         stopWatching?.();
-        cancelStale();
+        cancelStaleTimer();
       });
     },
   };

@@ -10,7 +10,7 @@ const schema = z.object({
 });
 
 export interface PositionState extends z.infer<typeof schema> {
-  /** The newest fix of this run to pass the jump filter. */
+  /** The newest fix to show. Its `quality` says how far it can be trusted. */
   fix: FeedFix | null;
   /** When `fix` was measured, on the phone's wall clock, which also runs during deep sleep. */
   fixWallMs: number | null;

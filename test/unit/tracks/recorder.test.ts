@@ -23,7 +23,7 @@ test('each point is in the file as soon as it is accepted, with the screen off t
     lat: 37.83,
     lon: -122.4399649,
     sogKn: 6,
-    cogDeg: 90,
+    cogDeg: null,
     hdgDeg: null,
     accM: 4,
   });
