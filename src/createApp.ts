@@ -9,6 +9,8 @@ import { createChart } from './services/chart';
 import { createChartCache } from './services/chartCache';
 import type { FeatureContext } from './services/featureContext';
 import { watchDevice } from './services/deviceWatch';
+import { createDiagnostics } from './services/diagnostics';
+import { createServiceStarter } from './services/diagnostics/serviceStarter';
 import { createBackgroundTasks } from './services/backgroundTasks';
 import { createFixFeed } from './services/fixFeed';
 import { createMob } from './services/mob';
@@ -24,7 +26,7 @@ import { createReadinessWarnings } from './services/watch/readinessWarnings';
 import { createWatcher } from './services/watcher';
 import { createWeather } from './services/weather';
 
-const RETRY_SAVES_EVERY_MS = 10_000;
+const FLUSH_PERIOD_MS = 10_000;
 
 /** Builds the stores and services. They run with or without a screen. */
 export function createApp(adapters: Adapters) {
@@ -35,6 +37,7 @@ export function createApp(adapters: Adapters) {
   const backgroundTasks = createBackgroundTasks(serviceContext);
   const context: FeatureContext = { ...serviceContext, ticker, permissions, feed, backgroundTasks };
 
+  const diagnostics = createDiagnostics(context);
   const alarm = createAlarmService(context);
   const attitude = createAttitude(context);
   const features = {
@@ -57,25 +60,23 @@ export function createApp(adapters: Adapters) {
     settings: createSettings(context),
   };
 
-  /** One service that fails to start must not take the anchor watch with it. */
-  async function start(service: { start(): void | Promise<void> }): Promise<void> {
-    try {
-      if (!serviceContext.isStopped()) await service.start();
-    } catch (error) {
-      console.error(error);
-    }
+  const startServices = createServiceStarter(serviceContext, alarm);
+
+  async function flush(): Promise<boolean> {
+    const isSaved = await serviceContext.persistence.flush();
+    await adapters.logger.flush();
+    return isSaved;
   }
 
   async function boot(): Promise<void> {
-    watchDevice(serviceContext);
-    permissions.start();
+    const device = { start: () => watchDevice(serviceContext) };
+    await startServices({ device, permissions });
     await serviceContext.persistence.waitUntilLoaded();
-    serviceContext.addCleanup(
-      adapters.clock.every(RETRY_SAVES_EVERY_MS, () => void serviceContext.persistence.flush()),
-    );
-    await Promise.all(Object.values(features).map(start));
+    serviceContext.addCleanup(adapters.clock.every(FLUSH_PERIOD_MS, () => void flush()));
+    await startServices({ diagnostics, ...features });
     // Last, so that no fix is missed and no restored background task is dropped for a moment.
-    await Promise.all([ticker, feed, backgroundTasks].map(start));
+    await startServices({ ticker, feed, backgroundTasks });
+    void diagnostics.logStartupResult();
   }
 
   return {
@@ -83,6 +84,7 @@ export function createApp(adapters: Adapters) {
     stores: serviceContext.stores,
     services: {
       ...features,
+      diagnostics,
       feed,
       permissions,
       notify: serviceContext.notify,
@@ -90,8 +92,8 @@ export function createApp(adapters: Adapters) {
     },
     /** Resolves once stored data is loaded and the services run. */
     ready: boot(),
-    /** Resolves once every change so far has been written, or has failed to be. */
-    flush: serviceContext.persistence.flush,
+    /** Resolves once every change and log entry so far has been written, or has failed to be. */
+    flush,
     /** Ends all activity as a kill would: watches and recordings resume in the next app. */
     stop: serviceContext.stop,
   };

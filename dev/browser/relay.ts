@@ -1,7 +1,8 @@
+import type { LoggerPort } from '../../src/ports/logger';
 import type { RelayPort } from '../../src/ports/relay';
 import { createRelayClient } from '../../src/services/relayClient';
 import { overNetwork } from '../relay/overNetwork';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
-export const createBrowserRelay = (fakeDevice: BrowserFakeDevice): RelayPort =>
-  overNetwork(fakeDevice, createRelayClient(fakeDevice.relayUrl));
+export const createBrowserRelay = (fakeDevice: BrowserFakeDevice, logger: LoggerPort): RelayPort =>
+  overNetwork(fakeDevice, createRelayClient(fakeDevice.relayUrl, logger));

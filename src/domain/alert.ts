@@ -20,6 +20,7 @@ export type AnchorAlarm = AnchorDistance &
 /** A condition that needs the user's attention. At most one of each `kind` is active. */
 export type Alert =
   | AnchorAlarm
+  | { kind: 'start-failed'; features: string }
   | { kind: 'sound-test' }
   | { kind: 'not-saved' }
   | { kind: 'foreground-only'; reason: 'background' | 'location' }

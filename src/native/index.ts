@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import type { Adapters } from '../ports';
 import { createFileLogger } from '../services/diagnostics/fileLogger';
@@ -30,6 +31,7 @@ export function createNativeAdapters() {
   const clock = createNativeClock();
   const files = createFiles();
   const logger = createFileLogger(files, clock);
+  logger.logEvent('device', 'platform', { os: Platform.OS, version: Platform.Version });
   return {
     alarm: createNativeAlarm(clock),
     chart: createNativeChart({ mapboxToken, seamarkTileset }),
@@ -45,10 +47,10 @@ export function createNativeAdapters() {
     packs: createNativePacks(mapboxToken, seamarkTileset),
     permissions: createNativePermissions(),
     position: createNativePosition(),
-    relay: createRelayClient(relayUrl),
+    relay: createRelayClient(relayUrl, logger),
     scanner: createNativeScanner(),
     share: createShare(),
     storage: createNativeStorage(),
-    weather: createWeatherClient(relayUrl),
+    weather: createWeatherClient(relayUrl, logger),
   } satisfies Adapters;
 }

@@ -4,12 +4,15 @@ import type { ServiceContext } from './serviceContext';
 export function createPermissions({
   adapters: { permissions },
   stores,
+  logger,
   subscribeToSelector,
 }: ServiceContext) {
   async function check(kind: PermissionKind): Promise<void> {
-    // A failed check keeps the last known grant: a false 'denied' would stop background GPS.
-    const getLastGrant = (): Grant => stores.permissions.getState()[kind] ?? 'denied';
-    const grant = await permissions.check(kind).catch(getLastGrant);
+    const grant = await permissions.check(kind).catch((error: unknown): Grant => {
+      logger.logError('device', `check permission ${kind}`, error);
+      // A failed check keeps the last known grant: a false 'denied' would stop background GPS.
+      return stores.permissions.getState()[kind] ?? 'denied';
+    });
     if (grant !== stores.permissions.getState()[kind])
       stores.permissions.setState({ [kind]: grant });
   }
@@ -20,7 +23,9 @@ export function createPermissions({
 
   /** Puts the system's question, and tells whether the answer was yes. */
   async function request(kind: PermissionKind): Promise<boolean> {
-    await permissions.request(kind).catch(console.error);
+    await permissions
+      .request(kind)
+      .catch(logger.createErrorHandler('device', `request permission ${kind}`));
     await refresh();
     return stores.permissions.getState()[kind] === 'granted';
   }
@@ -32,7 +37,10 @@ export function createPermissions({
     /** Asks if the system still will; otherwise opens the phone's settings. */
     async remedy(kind: PermissionKind): Promise<void> {
       if (stores.permissions.getState()[kind] === 'unasked') await request(kind);
-      else await permissions.openSettings(kind).catch(console.error);
+      else
+        await permissions
+          .openSettings(kind)
+          .catch(logger.createErrorHandler('device', `open settings for ${kind}`));
     },
 
     start(): void {

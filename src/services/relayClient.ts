@@ -8,6 +8,7 @@ import {
   RELAY_PERIOD_MS,
   pairingCredentialsSchema,
 } from '../domain/relay/wire';
+import type { LoggerPort } from '../ports/logger';
 import type { RelayResponse, RelayPort } from '../ports/relay';
 import { HTTP_TIMEOUT_MS, request } from './http';
 
@@ -16,18 +17,33 @@ const about = (code: string, credential: string | undefined): AxiosRequestConfig
   headers: credential ? { Authorization: `Bearer ${credential}` } : {},
 });
 
-export function createRelayClient(baseURL: string): RelayPort {
+export function createRelayClient(baseURL: string, logger?: LoggerPort): RelayPort {
+  let previousResult: string | null = null;
+  let previousStatus: number | null = null;
+
+  function logResultChange(result: string, status: number | null): void {
+    if (result === previousResult && status === previousStatus) return;
+    logger?.logEvent('relay', 'reachability', { result, status });
+    previousResult = result;
+    previousStatus = status;
+  }
+
   async function call<Value>(
     config: AxiosRequestConfig,
     success: number,
     schema: z.ZodMiniType<Value>,
   ): Promise<RelayResponse<Value>> {
-    const response = await request({ baseURL, ...config });
+    const onError = logger?.createErrorHandler('relay', `${config.method ?? 'GET'} pairing`);
+    const response = await request({ baseURL, ...config }, onError);
     const parsed = response?.status === success ? schema.safeParse(response.data) : null;
-    if (parsed?.success) return { ok: true, value: parsed.data };
+    if (parsed?.success) {
+      logResultChange('ok', success);
+      return { ok: true, value: parsed.data };
+    }
     // A refusal is read from the body, so that a proxy's 410 can never end a watch.
-    const refusal = relayErrorSchema.safeParse(response?.data).data;
-    return { ok: false, failure: refusal?.error ?? 'unreachable' };
+    const failure = relayErrorSchema.safeParse(response?.data).data?.error ?? 'unreachable';
+    logResultChange(failure, response?.status ?? null);
+    return { ok: false, failure };
   }
 
   return {

@@ -14,6 +14,7 @@ const MAX_WAITING_NOTICES = 5;
 export function createServiceContext(adapters: Adapters) {
   const { logger } = adapters;
   const persistence = createPersistence(adapters.storage, {
+    onReadRetry: (key, error) => logger.logError('storage', `first read of record ${key}`, error),
     onReadFailure(key, error) {
       logger.logError('storage', `read record ${key}`, error);
       notify({ text: t('common.storage.readFailed', { key }), tone: 'warning' });

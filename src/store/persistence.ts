@@ -33,6 +33,8 @@ export interface Persistence {
 }
 
 interface PersistenceListener {
+  /** Called when a first read fails, before the second. */
+  onReadRetry?(key: string, error: unknown): void;
   onReadFailure(key: string, error: unknown): void;
   /** Called for the first of consecutive failures. */
   onWriteFailure(key: string, error: unknown): void;
@@ -83,7 +85,10 @@ function createPersistedRecord<State extends Saved, Saved extends object>(
     const readText = () => storage.get(key);
     let text: string | null = null;
     try {
-      text = await readText().catch(readText);
+      text = await readText().catch((error: unknown) => {
+        listener.onReadRetry?.(key, error);
+        return readText();
+      });
       if (text === null) return;
       const data = decodeRecord(text, format, saved);
       store.setState((state) => ({ ...state, ...data }));

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test } from './support';
 
 test('About states that the chart is not an official one', async ({ openDevice }) => {
@@ -7,6 +9,13 @@ test('About states that the chart is not an official one', async ({ openDevice }
   await expect(
     device.page.getByText(/no depths.*does not replace an official chart/),
   ).toBeVisible();
+});
+
+test('About shares the diagnostics log', async ({ openDevice }) => {
+  const { page } = await openDevice({ path: '/settings/about' });
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /Share diagnostics/ }).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('app started');
 });
 
 test('About states what reaches Mapbox and the relay', async ({ openDevice }) => {

@@ -4,10 +4,20 @@ import { createHeadlessAdapters } from '../../dev/headless';
 import { createManualClock } from '../../dev/headless/clock';
 import { createFakeDevice } from '../../dev/headless/fakeDevice';
 import { launchApp } from '../../dev/headless/launch';
+import { createObservedLogger } from '../../dev/headless/observedLogger';
 import { destination } from '../../src/domain/geodesy';
 import { MPS_PER_KN } from '../../src/domain/units';
+import { isProgrammingError } from '../../src/services/diagnostics/describeError';
 
 export const BAY = { lat: 37.83, lon: -122.44 };
+
+const programmingErrors = [];
+
+// Services catch and log exceptions, which would otherwise hide a bug from the test that hit it.
+afterEach(() => {
+  const [error] = programmingErrors.splice(0);
+  if (error) throw error;
+});
 
 /** Lets every pending promise run. */
 export const settle = () => setImmediate();
@@ -25,6 +35,9 @@ export async function startHarness({
 } = {}) {
   const fakeDevice = createFakeDevice(clock);
   const adapters = { ...createHeadlessAdapters(fakeDevice), ...replace(fakeDevice) };
+  adapters.logger = createObservedLogger(adapters.logger, (error) => {
+    if (isProgrammingError(error)) programmingErrors.push(error);
+  });
 
   const harness = {
     clock,

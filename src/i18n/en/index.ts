@@ -3,6 +3,7 @@ import { anchor } from './anchor';
 import { chart } from './chart';
 import { common } from './common';
 import { compass } from './compass';
+import { diagnostics } from './diagnostics';
 import { instruments } from './instruments';
 import { mob } from './mob';
 import { offline } from './offline';
@@ -18,6 +19,7 @@ export const en = {
   chart,
   common,
   compass,
+  diagnostics,
   instruments,
   mob,
   offline,

@@ -5,6 +5,7 @@ import { BrandMark } from '../../components/atoms/BrandMark';
 import { AppText } from '../../components/atoms/AppText';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
+import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 import { SettingsPage } from './SettingsPage';
@@ -18,6 +19,7 @@ const SECTIONS = [
 export function AboutScreen() {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { diagnostics } = useApp().services;
   return (
     <SettingsPage title={t('settings.about.title')} back="/settings">
       <View style={styles.brand}>
@@ -25,6 +27,13 @@ export function AboutScreen() {
         <AppText kind="headline">{t('common.appName')}</AppText>
         <AppText kind="caption">{t('settings.about.version', { version })}</AppText>
       </View>
+      <Group title={t('diagnostics.title')}>
+        <GroupRow
+          title={t('diagnostics.share.title')}
+          hint={t('diagnostics.share.body')}
+          onPress={() => void diagnostics.shareLog()}
+        />
+      </Group>
       {SECTIONS.map(([section, rows]) => (
         <Group key={section} title={t(`settings.about.${section}.title`)}>
           {rows.map((row) => (

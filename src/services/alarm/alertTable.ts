@@ -59,6 +59,16 @@ const ALERT_TABLE = {
     sound: 'link-lost',
     getText: () => ({ title: t('alarm.title.link-lost'), body: t('alarm.linkLost') }),
   },
+  'start-failed': {
+    ...ALARM,
+    priority: 70,
+    sound: 'no-fix',
+    screen: null,
+    getText: ({ features }) => ({
+      title: t('diagnostics.startFailed.title', { features }),
+      body: t('diagnostics.startFailed.body'),
+    }),
+  },
   'sound-test': {
     ...ALARM,
     priority: 60,

@@ -16,7 +16,7 @@ const FAILURES_BEFORE_WARNING = 3;
 
 /** Works through the backlog, one pack at a time. */
 export function createDownloads(
-  { adapters: { clock, packs }, stores, notify, isStopped }: ServiceContext,
+  { adapters: { clock, packs }, stores, logger, notify, isStopped }: ServiceContext,
   locker: Locker,
   reach: Reach,
 ) {
@@ -41,7 +41,10 @@ export function createDownloads(
     await locker.tidy();
     const downloaded = await packs
       .download(cell, { signal: abort.signal, onProgress })
-      .catch(() => null);
+      .catch((error: unknown) => {
+        logger.logError('chart', 'download pack', error);
+        return null;
+      });
     stopListening();
     return downloaded;
   }

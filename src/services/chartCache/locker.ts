@@ -10,6 +10,7 @@ import {
 } from '../../domain/chartCache/ledger';
 import { pinnedBytes, pinnedCells } from '../../domain/chartCache/pins';
 import { t } from '../../i18n';
+import { createSerialQueue } from '../serialQueue';
 import type { ServiceContext } from '../serviceContext';
 
 const getRequiredCells = ({ viewed, pins }: Ledger) => new Set([...viewed, ...pinnedCells(pins)]);
@@ -19,6 +20,7 @@ export function createLocker({
   adapters: { clock, files, packs },
   stores,
   persistence,
+  logger,
   notify,
   isStopped,
 }: ServiceContext) {
@@ -32,20 +34,29 @@ export function createLocker({
   let inStep = false;
   /** Cells with an interrupted download. Their packs use disk space but are not in the ledger. */
   let partialCells: Cell[] = [];
-  let chores = Promise.resolve();
+  const packQueue = createSerialQueue();
 
   const limitBytes = () => stores.settings.getState().cacheLimitMb * BYTES_PER_MB;
 
-  function reportFailedRemoval(): void {
-    inStep = false;
-    notify({ text: t('offline.removeFailed'), tone: 'warning' });
+  function enqueueRemoval(operation: string, removeData: () => Promise<void>): void {
+    void packQueue.add(async () => {
+      // An idle queue starts a task synchronously, before the caller has updated the store.
+      await Promise.resolve();
+      try {
+        await removeData();
+      } catch (error) {
+        logger.logError('chart', operation, error);
+        inStep = false;
+        notify({ text: t('offline.removeFailed'), tone: 'warning' });
+      }
+    });
   }
 
   function remove(cells: Cell[]): void {
     if (cells.length === 0) return;
-    chores = chores
-      .then(() => packs.remove(cells.filter((cell) => !getState().packs[cell])))
-      .catch(reportFailedRemoval);
+    enqueueRemoval('remove packs', () =>
+      packs.remove(cells.filter((cell) => !getState().packs[cell])),
+    );
   }
 
   function removeUnusedPartialPacks(): void {
@@ -86,7 +97,7 @@ export function createLocker({
 
   async function takeInventory(): Promise<void> {
     if (inStep) return;
-    const stored = await packs.list().catch(() => null);
+    const stored = await packs.list().catch(logger.createErrorHandler('chart', 'list packs'));
     if (!stored || isStopped()) return;
     const ledger = getState();
     inStep = true;
@@ -95,7 +106,10 @@ export function createLocker({
   }
 
   /** Resolves once the ledger has been checked against the packs, and all removals are done. */
-  const tidy = () => (chores = chores.then(takeInventory)).then(() => chores);
+  async function tidy(): Promise<void> {
+    await packQueue.add(takeInventory);
+    await packQueue.onIdle();
+  }
 
   return {
     limitBytes,
@@ -105,7 +119,7 @@ export function createLocker({
     async clear(): Promise<void> {
       await tidy();
       change({ viewed: [] });
-      chores = chores.then(packs.clearAmbient).catch(reportFailedRemoval);
+      enqueueRemoval('clear ambient cache', packs.clearAmbient);
       await tidy();
     },
   };

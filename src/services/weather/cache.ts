@@ -4,7 +4,8 @@ import { areaKey } from '../../domain/weather/area';
 import { openForecast, type AreaForecast } from '../../domain/weather/forecast';
 import type { SavedForecast } from '../../domain/weather/saved';
 import { weatherGridSchema } from '../../domain/weather/wire';
-import type { FileEntry, FilesPort } from '../../ports/files';
+import type { Adapters } from '../../ports';
+import type { FileEntry } from '../../ports/files';
 
 const FOLDER = 'weather';
 const MAX_BYTES = 16 * 2 ** 20;
@@ -30,7 +31,10 @@ function entryOf({ name, sizeBytes }: FileEntry): Entry[] {
 }
 
 /** The forecasts on the phone. What needs the disk answers null at first, then calls `onLoaded`. */
-export function createForecastCache(files: FilesPort, onLoaded: () => void) {
+export function createForecastCache(
+  { files, logger }: Pick<Adapters, 'files' | 'logger'>,
+  onLoaded: () => void,
+) {
   /** Newest first. */
   let entries: Entry[] | null = null;
   let listing: Promise<void> | undefined;
@@ -38,7 +42,10 @@ export function createForecastCache(files: FilesPort, onLoaded: () => void) {
   const inMemory = new Map<string, AreaForecast | null>();
 
   async function list(): Promise<void> {
-    const found = await files.list(FOLDER).catch(() => []);
+    const found = await files.list(FOLDER).catch((error: unknown) => {
+      logger.logError('weather', 'list forecasts', error);
+      return [];
+    });
     entries = found.flatMap(entryOf).sort((a, b) => b.fetchedMs - a.fetchedMs);
     onLoaded();
   }
@@ -52,14 +59,15 @@ export function createForecastCache(files: FilesPort, onLoaded: () => void) {
   function drop(saved: SavedForecast): void {
     entries &&= entries.filter((each) => each !== saved);
     inMemory.delete(pathOf(saved));
-    files.remove(pathOf(saved)).catch(() => {});
+    files.remove(pathOf(saved)).catch(logger.createErrorHandler('weather', 'remove forecast'));
   }
 
   async function read(saved: SavedForecast): Promise<void> {
     try {
       const { grid } = fileSchema.parse(JSON.parse((await files.read(pathOf(saved))) ?? ''));
       hold(pathOf(saved), openForecast(grid, saved.fetchedMs));
-    } catch {
+    } catch (error) {
+      logger.logError('weather', 'read forecast', error);
       drop(saved);
     }
     onLoaded();

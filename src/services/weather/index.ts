@@ -25,10 +25,13 @@ export function createWeather(context: FeatureContext) {
   let viewBounds: Bounds | null = null;
   let onShow = false;
 
-  const cache = createForecastCache(adapters.files, review);
+  const cache = createForecastCache(adapters, review);
   const requests = createRequests(adapters, (forecast) => {
     if (forecast && !isStopped() && !isSuperseded(forecast)) {
-      cache.add(forecast).catch(() => notify({ text: t('weather.notSaved'), tone: 'warning' }));
+      cache.add(forecast).catch((error: unknown) => {
+        context.logger.logError('weather', 'save forecast', error);
+        notify({ text: t('weather.notSaved'), tone: 'warning' });
+      });
       setState({ acceptsExpired: false });
     }
     review();

@@ -1,3 +1,4 @@
+import { t } from '../../../src/i18n';
 import type { ScreenState } from '../catalogue';
 
 export const states: ScreenState[] = [
@@ -8,4 +9,19 @@ export const states: ScreenState[] = [
     settle: (device) => device.page.getByText('About and privacy').scrollIntoViewIfNeeded(),
   },
   { name: 'about', options: { path: '/settings/about' } },
+  {
+    name: 'about-start-failed-toast',
+    options: { path: '/settings/about' },
+    settle: (device) =>
+      device.run(
+        ({ app }, { text, label }) =>
+          app.services.notify({ text, tone: 'warning', action: { label, run() {} } }),
+        {
+          text: t('diagnostics.startFailed.criticalToast', {
+            features: t('diagnostics.features.background'),
+          }),
+          label: t('diagnostics.startFailed.silence'),
+        },
+      ),
+  },
 ];

@@ -1,7 +1,11 @@
 import express from 'express';
 
+import { createHeadlessAdapters } from '../../../dev/headless';
+import { createManualClock } from '../../../dev/headless/clock';
+import { createFakeDevice } from '../../../dev/headless/fakeDevice';
 import { serve } from '../../../server/serve';
 import { createRelayClient } from '../../../src/services/relayClient';
+import { readLogEntries } from '../../support/diagnostics';
 
 const UNREACHABLE = { ok: false, failure: 'unreachable' };
 
@@ -17,4 +21,32 @@ test.each([
   const answer = await createRelayClient(server.url).read('7KQ2MX');
   await server.close();
   expect(answer).toEqual(UNREACHABLE);
+});
+
+/** Reads once for each of `responders`, and returns the client's logger. */
+async function readWithLogger(responders) {
+  const { logger } = createHeadlessAdapters(createFakeDevice(createManualClock()));
+  const app = express().use((_req, res) => responders.shift()(res));
+  const server = await serve({ app, close() {} }, '127.0.0.1', 0);
+  const client = createRelayClient(server.url, logger);
+  while (responders.length > 0) await client.read('7KQ2MX');
+  await server.close();
+  return logger;
+}
+
+test('logs only the changes of reachability', async () => {
+  const logger = await readWithLogger(
+    [502, 502, 200].map((status) => (res) => res.sendStatus(status)),
+  );
+  expect(await readLogEntries(logger, 'reachability')).toEqual([
+    { result: 'unreachable', status: 502 },
+    { result: 'unreachable', status: 200 },
+  ]);
+});
+
+test('logs the cause of a failed request', async () => {
+  const logger = await readWithLogger([(res) => res.destroy()]);
+  expect(await readLogEntries(logger, 'error')).toMatchObject([
+    { operation: 'GET pairing', code: 'ECONNRESET' },
+  ]);
 });

@@ -1,0 +1,38 @@
+export const diagnostics = {
+  title: 'If something went wrong',
+  share: {
+    title: 'Share diagnostics',
+    body: 'A file of errors, alarms, restarts, GPS gaps and phone status, with their times. It has no positions, names or pairing codes.',
+    incomplete: 'The newest events are missing from the file. Free some space and share it again.',
+    noFile: 'Could not save the diagnostics. Free some space and try again.',
+    failed: 'Could not share the diagnostics. Try again.',
+  },
+  startFailed: {
+    title: '{{features}} did not start',
+    body: 'The anchor alarm may not ring. Close Lubberline and open it again.',
+    toast: '{{features}} did not start. Close Lubberline and open it again.',
+    criticalToast:
+      '{{features}} did not start. The anchor alarm may not ring. Close Lubberline and open it again.',
+    silence: 'Silence',
+  },
+  features: {
+    alarm: 'Alarms',
+    anchor: 'Anchor watch',
+    background: 'Running with the screen off',
+    bearings: 'Bearings',
+    chart: 'Chart',
+    compass: 'Compass',
+    diagnostics: 'Diagnostics',
+    gps: 'GPS',
+    mob: 'Man overboard',
+    offlineCharts: 'Offline charts',
+    pairing: 'Sending to a watcher',
+    settings: 'Settings',
+    soundTest: 'Sound test',
+    timer: 'Alarm timer',
+    tracks: 'Tracks',
+    warnings: 'Anchor watch warnings',
+    watcher: 'Watching a boat',
+    weather: 'Weather',
+  },
+} as const;
