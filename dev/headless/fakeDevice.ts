@@ -8,10 +8,13 @@ import type { Notification } from '../../src/ports/notifications';
 import type { Grant, PermissionKind } from '../../src/ports/permissions';
 import type { BackgroundGps } from '../../src/ports/position';
 import { createEmitter } from '../../src/services/emitter';
+import { createSleepingClock, type WakePattern } from './sleepingClock';
 
 /** What the world does to the phone. Tests and the simulator's panel set these. */
 export interface Conditions {
   foreground: boolean;
+  /** Takes effect while the app is in the background and plays no sound. */
+  deepSleep: WakePattern | null;
   connected: boolean;
   battery: Battery | null;
   diskFull: boolean;
@@ -45,8 +48,9 @@ interface Outputs {
   settingsOpened: string | null;
 }
 
-const FAIR: Conditions = {
+const DEFAULT_CONDITIONS: Conditions = {
   foreground: true,
+  deepSleep: null,
   connected: true,
   battery: { pct: 86, charging: true },
   diskFull: false,
@@ -68,7 +72,7 @@ const FAIR: Conditions = {
   },
 };
 
-const AT_REST: Outputs = {
+const INITIAL_OUTPUTS: Outputs = {
   backgroundGps: 'off',
   keptAlive: false,
   motionIntervalMs: null,
@@ -88,14 +92,29 @@ interface DeviceClock extends ClockPort {
 }
 
 /** The phone that the stand-ins share. It outlives an app, as a real one outlives a kill. */
-export const createFakeDevice = (clock: DeviceClock) => ({
-  clock,
-  conditions: createStore(() => FAIR),
-  outputs: createStore(() => AT_REST),
-  /** The receiver: emit batches of raw fixes here. */
-  gps: createEmitter<Fix[]>(console.error),
-  sensors: createEmitter<MotionSample>(console.error),
-});
+export function createFakeDevice(clock: DeviceClock) {
+  const conditions = createStore(() => DEFAULT_CONDITIONS);
+  const outputs = createStore(() => INITIAL_OUTPUTS);
+  const appClock = createSleepingClock(clock);
+
+  function updateSleep(): void {
+    const { deepSleep, foreground } = conditions.getState();
+    appClock.setWakePattern(foreground || outputs.getState().sound ? null : deepSleep);
+  }
+  conditions.subscribe(updateSleep);
+  outputs.subscribe(updateSleep);
+
+  return {
+    /** The time of the world and the operating system, which never stops. */
+    clock,
+    appClock,
+    conditions,
+    outputs,
+    /** The receiver: emit batches of raw fixes here. */
+    gps: createEmitter<Fix[]>(console.error),
+    sensors: createEmitter<MotionSample>(console.error),
+  };
+}
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 

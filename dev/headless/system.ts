@@ -8,7 +8,7 @@ type SystemAdapters = Pick<
 
 /** The stand-ins that only read a fake device's conditions or note its outputs. */
 export function createSystemAdapters({
-  clock,
+  appClock,
   conditions,
   outputs,
   gps,
@@ -22,7 +22,7 @@ export function createSystemAdapters({
     };
 
   return {
-    clock,
+    clock: appClock,
     device: {
       watchForeground: watch('foreground'),
       watchNetwork: watch('connected'),
@@ -64,7 +64,10 @@ export function createSystemAdapters({
       openSettings: async (settingsOpened) => outputs.setState({ settingsOpened }),
     },
     position: {
-      watch: gps.on,
+      watch: (onFixes) =>
+        gps.on((fixes) => {
+          if (!appClock.isAsleep()) onFixes(fixes);
+        }),
       setBackground: async (backgroundGps) => outputs.setState({ backgroundGps }),
     },
   };

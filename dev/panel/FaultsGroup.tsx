@@ -4,34 +4,53 @@ import type { Controls } from '../browser/controls';
 import type { Conditions } from '../headless/fakeDevice';
 import { Choice, Fault, Group } from './fields';
 
-interface Trouble {
+interface FaultDefinition {
   label: string;
-  holds(conditions: Conditions): boolean;
-  cause(on: boolean): Partial<Conditions>;
+  isActive(conditions: Conditions): boolean;
+  getChanges(on: boolean): Partial<Conditions>;
 }
 
-const TROUBLES: Trouble[] = [
-  { label: 'Network off', holds: (now) => !now.connected, cause: (on) => ({ connected: !on }) },
-  { label: 'Disk full', holds: (now) => now.diskFull, cause: (diskFull) => ({ diskFull }) },
+const FAULTS: FaultDefinition[] = [
+  {
+    label: 'Network off',
+    isActive: (now) => !now.connected,
+    getChanges: (on) => ({ connected: !on }),
+  },
+  { label: 'Disk full', isActive: (now) => now.diskFull, getChanges: (diskFull) => ({ diskFull }) },
   {
     label: 'Low battery',
-    holds: ({ battery }) => battery !== null && battery.pct < 20,
-    cause: (on) => ({ battery: { pct: on ? 12 : 86, charging: !on } }),
+    isActive: ({ battery }) => battery !== null && battery.pct < 20,
+    getChanges: (on) => ({ battery: { pct: on ? 12 : 86, charging: !on } }),
   },
   {
     label: 'Low volume',
-    holds: (now) => now.volume < 0.5,
-    cause: (on) => ({ volume: on ? 0.1 : 1 }),
+    isActive: (now) => now.volume < 0.5,
+    getChanges: (on) => ({ volume: on ? 0.1 : 1 }),
+  },
+  {
+    label: 'Low alarm volume',
+    isActive: (now) => now.alarmVolume < 0.5,
+    getChanges: (on) => ({ alarmVolume: on ? 0.1 : 1 }),
+  },
+  {
+    label: 'Silent switch',
+    isActive: (now) => now.silentSwitch,
+    getChanges: (silentSwitch) => ({ silentSwitch }),
+  },
+  {
+    label: 'Do Not Disturb',
+    isActive: (now) => now.doNotDisturb,
+    getChanges: (doNotDisturb) => ({ doNotDisturb }),
   },
   {
     label: 'Battery optimised',
-    holds: (now) => now.batteryOptimised,
-    cause: (batteryOptimised) => ({ batteryOptimised }),
+    isActive: (now) => now.batteryOptimised,
+    getChanges: (batteryOptimised) => ({ batteryOptimised }),
   },
   {
     label: 'No exact alarms',
-    holds: (now) => !now.exactAlarms,
-    cause: (on) => ({ exactAlarms: !on }),
+    isActive: (now) => !now.exactAlarms,
+    getChanges: (on) => ({ exactAlarms: !on }),
   },
 ];
 
@@ -61,12 +80,12 @@ export function FaultsGroup({ controls }: { controls: Controls }) {
         onChange={(chartToken) => controls.set({ chartToken })}
       />
       <div className="sim-faults">
-        {TROUBLES.map(({ label, holds, cause }) => (
+        {FAULTS.map(({ label, isActive, getChanges }) => (
           <Fault
             key={label}
             label={label}
-            value={holds(conditions)}
-            onChange={(on) => controls.set(cause(on))}
+            value={isActive(conditions)}
+            onChange={(on) => controls.set(getChanges(on))}
           />
         ))}
       </div>

@@ -4,6 +4,15 @@ import type { Controls } from '../browser/controls';
 import { Choice, Group } from './fields';
 import type { FrameName } from './frames';
 
+const WAKE_PATTERNS = {
+  off: null,
+  frequent: { awakeS: 2, periodS: 30 },
+  rare: { awakeS: 1, periodS: 60 },
+  never: { awakeS: 0, periodS: Infinity },
+};
+
+const PATTERN_NAMES = Object.keys(WAKE_PATTERNS) as (keyof typeof WAKE_PATTERNS)[];
+
 export interface PhoneProps {
   controls: Controls;
   /** Null in a window too small for a frame. */
@@ -13,7 +22,10 @@ export interface PhoneProps {
 
 export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
   const { mount, screenDeg, appRunning } = useStore(controls.world);
-  const { foreground, fontScale } = useStore(controls.fakeDevice.conditions);
+  const { deepSleep, foreground, fontScale } = useStore(controls.fakeDevice.conditions);
+  const patternName = PATTERN_NAMES.find(
+    (name) => WAKE_PATTERNS[name]?.periodS === deepSleep?.periodS,
+  );
 
   return (
     <Group title="Phone">
@@ -36,6 +48,14 @@ export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
         value={fontScale.toFixed(1)}
         options={{ '1.0': 'Normal', '1.3': 'Large', '2.0': 'Largest' }}
         onChange={(scale) => controls.set({ fontScale: Number(scale) })}
+      />
+      <Choice
+        label="Deep sleep"
+        value={patternName ?? 'off'}
+        options={{ off: 'Off', frequent: '30 s', rare: '60 s', never: 'Unbroken' }}
+        onChange={(name) =>
+          controls.set({ deepSleep: WAKE_PATTERNS[name], foreground: foreground && name === 'off' })
+        }
       />
       <div className="sim-actions">
         {frame && (

@@ -15,10 +15,11 @@ export const carriedBy = (carry: Carrier, relay: RelayPort): RelayPort => ({
   end: (ticket) => carry(() => relay.end(ticket)),
 });
 
-/** With the fake device's network off, no request leaves and no answer arrives. */
-export const overNetwork = ({ conditions }: FakeDevice, relay: RelayPort): RelayPort =>
+/** With the fake device's network off, every call fails. In deep sleep, responses wait for a wake-up. */
+export const overNetwork = ({ appClock, conditions }: FakeDevice, relay: RelayPort): RelayPort =>
   carriedBy(async (call) => {
     if (!conditions.getState().connected) return UNREACHABLE;
     const answer = await call();
+    await appClock.waitUntilAwake();
     return conditions.getState().connected ? answer : UNREACHABLE;
   }, relay);

@@ -1,80 +1,150 @@
+import type { PhoneObservation } from './phoneDriver';
 import { GPS_ERROR_M } from './receiver';
-import type { Truth } from './world';
+import type { WorldState } from './world';
 
-/** What anyone standing by could tell in one second: each phone's sound, by its name. */
-export interface Heard {
-  fixesArrived: boolean;
-  boat: string | null;
-  watcher: string | null;
-  /** The sound that was acknowledged on the boat's phone in this second, or null. */
-  boatAcknowledgedSound: string | null;
+export interface Observation {
+  /** From the anchor to each fix that reached the boat's app in this second. */
+  fixDistancesM: number[];
+  hasNetworkGlitch: boolean;
+  boat: PhoneObservation;
+  watcher: PhoneObservation;
 }
+
+/**
+ * After a restart, a clock change or a gap of over a minute, a phone whose clock is wrong needs
+ * this many deliveries to tell live fixes from cached ones.
+ */
+const DELIVERIES_TO_VERIFY_CLOCK = 4;
 
 export const isSiren = (sound: string | null): boolean => sound !== null && sound !== 'warning';
 
-/** Remembers how long ago each thing that the judge asks about was last so. */
+/** Returns a function that gives the sound, if any, that a phone has started in this second. */
+function createSoundStartDetector() {
+  let previousSound: string | null = null;
+  return ({ sound, isKilled }: PhoneObservation): string | null => {
+    // A siren that continues after a restart is one alarm.
+    if (isKilled || sound === previousSound) return null;
+    previousSound = sound;
+    return sound;
+  };
+}
+
+/** Records the last second in which each condition that the oracle uses was true. */
 export function createHistory() {
-  const last = {
-    fixes: 0,
-    blind: 0,
-    longBlind: -Infinity,
+  const lastTrueS = {
+    fixDelivery: 0,
+    sameClockFixDelivery: 0,
+    verifiedFixDelivery: 0,
+    noFixPossible: 0,
+    longFixGap: -Infinity,
     within15M: 0,
     seenNearOrOutside: -Infinity,
-    linkTrouble: -Infinity,
+    linkFault: -Infinity,
+    networkGlitch: -Infinity,
     relayDown: -Infinity,
     boatAlive: 0,
-    boatOff: -Infinity,
+    boatReachable: 0,
+    boatAsleep: -Infinity,
+    boatClockForward: -Infinity,
     boatSiren: -Infinity,
+    boatWatchdogSilent: 0,
     dragAcknowledged: -Infinity,
     noFixAcknowledged: -Infinity,
     linkSiren: -Infinity,
+    watcherAsleep: -Infinity,
+    watcherClockForward: -Infinity,
     watcherSiren: -Infinity,
+    watcherWatchdogSilent: 0,
   };
-  const sounds: Pick<Heard, 'boat' | 'watcher'> = { boat: null, watcher: null };
-  let nearOrOutside = false;
+  const detectBoatSound = createSoundStartDetector();
+  const detectWatcherSound = createSoundStartDetector();
+  let isSeenNearOrOutside = false;
+  let deliveriesOnSameClock = 0;
+  let deliveriesWithoutGap = 0;
   let nowS = 0;
 
-  const ago = (thing: keyof typeof last) => nowS - last[thing];
+  const getAgeS = (condition: keyof typeof lastTrueS) => nowS - lastTrueS[condition];
 
-  function mark(thing: keyof typeof last, isSo: boolean): void {
-    if (isSo) last[thing] = nowS;
+  function recordCondition(condition: keyof typeof lastTrueS, isTrue: boolean): void {
+    if (isTrue) lastTrueS[condition] = nowS;
   }
 
-  /** A siren that a restart cuts off, and that then goes on, is one alarm. */
-  function newSound(phone: keyof typeof sounds, sound: string | null, off: boolean) {
-    return off || sound === sounds[phone] ? null : (sounds[phone] = sound);
-  }
-
-  /** Takes in one second, and gives the sounds that began in it. */
-  function record({ second, distM, radiusM, troubles, boatDead }: Truth, heard: Heard) {
-    const boatOff = boatDead || troubles.has('boatRestart');
-    const watcherOff = troubles.has('watcherRestart');
-    nowS = second;
-    if (heard.fixesArrived) nearOrOutside = distM > radiusM - GPS_ERROR_M;
-    mark('fixes', heard.fixesArrived);
-    mark('blind', boatOff || troubles.has('gpsLoss'));
+  function recordFixes(
+    { distM, radiusM, faults }: WorldState,
+    { fixDistancesM, boat }: Observation,
+  ): void {
+    const hasFixes = fixDistancesM.length > 0;
+    if (boat.isKilled || boat.clockChangeMs !== 0) deliveriesOnSameClock = 0;
+    if (getAgeS('fixDelivery') > 60) deliveriesWithoutGap = 0;
+    if (hasFixes) {
+      deliveriesWithoutGap += 1;
+      deliveriesOnSameClock += 1;
+      // A batch that waited through deep sleep can show a drag that is already over.
+      const outsideCount = fixDistancesM.filter((fixDistM) => fixDistM > radiusM).length;
+      isSeenNearOrOutside = distM > radiusM - GPS_ERROR_M || outsideCount >= 3;
+    }
     // A restart finds the 60 s deadline up to 15 s early, and a batch may have been 5 s old.
-    mark('longBlind', ago('fixes') >= 40);
-    mark('within15M', distM < radiusM + 15);
-    mark('seenNearOrOutside', nearOrOutside);
-    mark('linkTrouble', boatOff || watcherOff || troubles.has('noLink') || troubles.has('badLink'));
-    mark('relayDown', troubles.has('relayRestart'));
-    mark('boatAlive', !boatDead);
-    mark('boatOff', boatOff);
-    mark('boatSiren', isSiren(heard.boat));
-    mark('dragAcknowledged', heard.boatAcknowledgedSound === 'dragging');
-    mark('noFixAcknowledged', heard.boatAcknowledgedSound === 'no-fix');
-    mark('linkSiren', heard.watcher === 'link-lost');
-    mark('watcherSiren', isSiren(heard.watcher));
-    // Once the boat has been back inside, an earlier acknowledgement excuses nothing.
-    const safeS = Math.min(ago('seenNearOrOutside'), ago('blind'), ago('boatSiren'));
-    if (safeS >= 10) last.dragAcknowledged = last.noFixAcknowledged = -Infinity;
+    recordCondition('longFixGap', getAgeS('verifiedFixDelivery') >= 40);
+    recordCondition('fixDelivery', hasFixes);
+    const isOnSameClock = hasFixes && deliveriesOnSameClock >= DELIVERIES_TO_VERIFY_CLOCK;
+    recordCondition('sameClockFixDelivery', isOnSameClock);
+    recordCondition(
+      'verifiedFixDelivery',
+      isOnSameClock && deliveriesWithoutGap >= DELIVERIES_TO_VERIFY_CLOCK,
+    );
+    recordCondition('noFixPossible', boat.isKilled || boat.isAsleep || faults.has('gpsLoss'));
+    recordCondition('within15M', distM < radiusM + 15);
+    recordCondition('seenNearOrOutside', isSeenNearOrOutside);
+  }
+
+  function recordLink(
+    { faults }: WorldState,
+    { boat, watcher, hasNetworkGlitch }: Observation,
+  ): void {
+    const isBoatReachable = !boat.isKilled && !boat.isAsleep && !faults.has('noLink');
+    recordCondition('boatReachable', isBoatReachable);
+    recordCondition(
+      'linkFault',
+      !isBoatReachable || watcher.isKilled || watcher.isAsleep || faults.has('badLink'),
+    );
+    recordCondition('networkGlitch', hasNetworkGlitch);
+    recordCondition('relayDown', faults.has('relayRestart'));
+  }
+
+  function recordPhones({ isBoatPhoneDead }: WorldState, { boat, watcher }: Observation): void {
+    recordCondition('boatAlive', !isBoatPhoneDead);
+    recordCondition('boatAsleep', boat.isAsleep);
+    recordCondition('boatClockForward', boat.clockChangeMs > 0);
+    recordCondition('boatSiren', isSiren(boat.sound));
+    recordCondition('boatWatchdogSilent', !boat.isWatchdogSounding);
+    recordCondition('dragAcknowledged', boat.acknowledgedSound === 'dragging');
+    recordCondition('noFixAcknowledged', boat.acknowledgedSound === 'no-fix');
+    recordCondition('linkSiren', watcher.sound === 'link-lost');
+    recordCondition('watcherAsleep', watcher.isAsleep);
+    recordCondition('watcherClockForward', watcher.clockChangeMs > 0);
+    recordCondition('watcherSiren', isSiren(watcher.sound));
+    recordCondition('watcherWatchdogSilent', !watcher.isWatchdogSounding);
+  }
+
+  /** Returns the sounds that started in this second. */
+  function recordSecond(world: WorldState, observation: Observation) {
+    nowS = world.second;
+    recordFixes(world, observation);
+    recordLink(world, observation);
+    recordPhones(world, observation);
+    // Once the boat has been back inside, an earlier acknowledgement no longer applies.
+    const safeS = Math.min(
+      getAgeS('seenNearOrOutside'),
+      getAgeS('noFixPossible'),
+      getAgeS('boatSiren'),
+    );
+    if (safeS >= 10) lastTrueS.dragAcknowledged = lastTrueS.noFixAcknowledged = -Infinity;
 
     return {
-      aboard: newSound('boat', heard.boat, boatOff),
-      ashore: newSound('watcher', heard.watcher, watcherOff),
+      boat: detectBoatSound(observation.boat),
+      watcher: detectWatcherSound(observation.watcher),
     };
   }
 
-  return { ago, record };
+  return { getAgeS, recordSecond };
 }

@@ -1,9 +1,16 @@
-import { soakNight } from './night';
+import { parseArgs } from 'node:util';
 
-/** `tsx dev/soak/main.ts SEED...` prints one line of JSON for each night. */
+import { runNight } from './night';
+
+/** `tsx dev/soak/main.ts [--hours HOURS] SEED...` prints one line of JSON for each night. */
 async function main(): Promise<void> {
-  for (const seed of process.argv.slice(2).map(Number)) {
-    console.log(JSON.stringify({ seed, ...(await soakNight(seed)) }));
+  const { values, positionals } = parseArgs({
+    options: { hours: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const hours = values.hours === undefined ? undefined : Number(values.hours);
+  for (const seed of positionals.map(Number)) {
+    console.log(JSON.stringify({ seed, ...(await runNight(seed, { hours })) }));
   }
 }
 

@@ -1,19 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { distanceM } from '../../src/domain/geodesy';
 import type { Adapters } from '../../src/ports';
 import { createManualClock } from '../headless/clock';
 import { createRelayStandIn } from '../headless/relay';
 import { carriedBy } from '../relay/overNetwork';
-import { createAirwaves } from './airwaves';
-import { createChance, type Chance } from './chance';
-import { createJudge, type Verdict } from './judge';
-import { createPhone, setWatch, type Phone } from './phone';
+import { createFakeNetwork } from './fakeNetwork';
+import { createOracle, type NightResult } from './oracle';
+import { createPhone, setWatch } from './phone';
+import { createPhoneDriver } from './phoneDriver';
+import { createSeededRandom } from './random';
 import { createReceiver } from './receiver';
-import { unfoldNight } from './world';
-
-/** A night leaves out its uneventful hours: this half hour holds some twenty troubles. */
-const NIGHT_S = 1800;
-const DAY_MS = 86_400_000;
+import { generateNight } from './world';
 
 const ANCHORAGES = [
   { lat: 37.83, lon: -122.44 },
@@ -22,65 +20,57 @@ const ANCHORAGES = [
   { lat: 78.23, lon: 15.6 },
 ] as const;
 
-/**
- * Returns a function that simulates one second on a phone: a kill, a start, a change of its clock.
- * It resolves to the sound that the user acknowledged, or null.
- */
-function createUsage(phone: Phone, chance: Chance) {
-  return async (off: boolean): Promise<string | null> => {
-    if (off) phone.kill();
-    // Only the wall clock can bridge a restart, so it is not changed while the app is down.
-    if (phone.app() && chance.oneIn(900))
-      phone.clock.setWall(phone.clock.nowMs() + chance.whole(-DAY_MS, DAY_MS));
-    const acknowledgedSound = phone.sound() && chance.oneIn(15) ? phone.sound() : null;
-    if (acknowledgedSound) phone.app()?.services.alarm.acknowledge();
-    phone.clock.advance(1000);
-    if (!off && !phone.app()) {
-      await phone.launch();
-      await setImmediate();
-    }
-    return acknowledgedSound;
-  };
+interface NightOptions {
+  /** Half an hour holds about twenty faults. */
+  hours?: number;
+  boatOverrides?: Partial<Adapters>;
+  watcherOverrides?: Partial<Adapters>;
 }
 
-type Tampering = Partial<Record<'boat' | 'watcher', Partial<Adapters>>>;
-
-/** Runs the whole app on two phones through one night, which its seed decides. */
-export async function soakNight(seed: number, tampering: Tampering = {}): Promise<Verdict> {
-  const chance = createChance(seed);
+/** Runs the whole app on two phones through the night that `seed` determines. */
+export async function runNight(seed: number, options: NightOptions = {}): Promise<NightResult> {
+  const { hours = 0.5, boatOverrides, watcherOverrides } = options;
+  const random = createSeededRandom(seed);
   const anchor = ANCHORAGES[seed % ANCHORAGES.length] ?? ANCHORAGES[0];
-  const stampsByPhoneClock = chance.oneIn(2);
-  const night = unfoldNight(chance, NIGHT_S);
-  const { troubles, radiusM } = night.next().value;
+  const night = generateNight(random, hours * 3600);
+  const { faults, radiusM } = night.next().value;
 
   const clock = createManualClock();
   const server = createRelayStandIn(clock);
-  const relay = carriedBy(createAirwaves(clock, chance, troubles), server);
-  const boat = createPhone({ relay, ...tampering.boat });
-  const watcher = createPhone({ relay, ...tampering.watcher });
-  const handleBoat = createUsage(boat, chance);
-  const handleWatcher = createUsage(watcher, chance);
-  const receive = createReceiver(chance, anchor);
-  const judge = createJudge();
+  const network = createFakeNetwork(clock, random, faults);
+  const relay = carriedBy(network.carrier, server);
+  const boat = createPhone({ relay, ...boatOverrides });
+  const watcher = createPhone({ relay, ...watcherOverrides });
+  const boatDriver = createPhoneDriver(boat, random);
+  const watcherDriver = createPhoneDriver(watcher, random);
+  const receiveFixes = createReceiver(random, anchor);
+  const receiverClock = random.isOneIn(2) ? boat.clock : clock;
+  const oracle = createOracle();
   await setWatch(boat, watcher, anchor, radiusM);
 
-  for (const truth of night) {
-    if (troubles.has('relayRestart')) server.stop();
+  for (const world of night) {
+    if (faults.has('relayRestart')) server.stop();
     else server.start();
     clock.advance(1000);
-    const [boatAcknowledgedSound] = await Promise.all([
-      handleBoat(truth.boatDead || troubles.has('boatRestart')),
-      handleWatcher(troubles.has('watcherRestart')),
+    await Promise.all([
+      boatDriver.advanceSecond({
+        isKilled: world.isBoatPhoneDead || faults.has('boatRestart'),
+        canSleep: faults.has('boatSleep'),
+      }),
+      watcherDriver.advanceSecond({
+        isKilled: faults.has('watcherRestart'),
+        canSleep: faults.has('watcherSleep'),
+      }),
     ]);
-    const fixes = receive(truth, (stampsByPhoneClock ? boat.clock : clock).nowMs());
+    const fixes = receiveFixes(world, receiverClock.nowMs(), boat.fakeDevice.appClock.isAsleep());
     if (fixes.length > 0) boat.fakeDevice.gps.emit(fixes);
     await setImmediate();
-    judge.observe(truth, {
-      fixesArrived: fixes.length > 0,
-      boat: boat.sound(),
-      watcher: watcher.sound(),
-      boatAcknowledgedSound,
+    oracle.checkSecond(world, {
+      fixDistancesM: fixes.map((fix) => distanceM(anchor, fix)),
+      hasNetworkGlitch: network.getGlitchAgeMs() < 1000,
+      boat: boatDriver.getObservation(),
+      watcher: watcherDriver.getObservation(),
     });
   }
-  return judge.verdict;
+  return oracle.result;
 }

@@ -5,34 +5,42 @@ import { createHeadlessAdapters } from '../headless';
 import { createManualClock } from '../headless/clock';
 import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
+import { overNetwork } from '../relay/overNetwork';
 
 /** A fake device with its own clock, on which the whole app can be started and killed. */
-export function createPhone(replaced: Partial<Adapters>) {
+export function createPhone(overrides: Partial<Adapters>) {
   const clock = createManualClock();
   const fakeDevice = createFakeDevice(clock);
-  const adapters = { ...createHeadlessAdapters(fakeDevice), ...replaced };
+  const { appClock } = fakeDevice;
+  const adapters = { ...createHeadlessAdapters(fakeDevice), ...overrides };
+  const relay = overNetwork(fakeDevice, adapters.relay);
   let app: App | null = null;
 
   return {
     clock,
     fakeDevice,
-    app: () => app,
-    sound: () => fakeDevice.outputs.getState().sound,
-    fixAt: (place: LatLon) =>
+    getApp: () => app,
+    getSound: () => fakeDevice.outputs.getState().sound,
+    emitFix: (position: LatLon) =>
       fakeDevice.gps.emit([
-        { ...place, timeMs: clock.nowMs(), accM: 4, sogKn: null, cogDeg: null },
+        { ...position, timeMs: clock.nowMs(), accM: 4, sogKn: null, cogDeg: null },
       ]),
 
-    async launch(): Promise<App> {
-      const launchedMs = clock.monoMs();
-      // As on a real phone, monotonic time starts anew with the process.
-      const monoMs = () => clock.monoMs() - launchedMs;
-      const launched = (app = launchApp(fakeDevice, { ...adapters, clock: { ...clock, monoMs } }));
+    async launchApp(): Promise<App> {
+      const launchedMs = appClock.monoMs();
+      // As on a real phone, monotonic time restarts with the process.
+      const monoMs = () => appClock.monoMs() - launchedMs;
+      const launched = launchApp(fakeDevice, {
+        ...adapters,
+        relay,
+        clock: { ...appClock, monoMs },
+      });
+      app = launched;
       await launched.ready;
       return launched;
     },
 
-    kill(): void {
+    killApp(): void {
       app?.stop();
       app = null;
     },
@@ -43,15 +51,18 @@ export type Phone = ReturnType<typeof createPhone>;
 
 /** Arms the boat, pairs the watcher, and turns both screens off. */
 export async function setWatch(boat: Phone, watcher: Phone, anchor: LatLon, radiusM: number) {
-  const [aboard, ashore] = [await boat.launch(), await watcher.launch()];
-  aboard.services.anchor.placeAnchor(anchor);
-  aboard.services.anchor.setRadius(radiusM);
-  aboard.services.anchor.arm();
-  ashore.services.anchor.setRole('watcher');
+  const [boatApp, watcherApp] = [await boat.launchApp(), await watcher.launchApp()];
+  boatApp.services.anchor.placeAnchor(anchor);
+  boatApp.services.anchor.setRadius(radiusM);
+  boatApp.services.anchor.arm();
+  watcherApp.services.anchor.setRole('watcher');
   const failure =
-    (await aboard.services.pairing.pair()) ??
-    (await ashore.services.watcher.startWatching(aboard.stores.pairing.getState().pairCode ?? ''));
-  if (failure) throw new Error(`The phones could not pair: ${failure}`);
-  for (const { fakeDevice } of [boat, watcher])
+    (await boatApp.services.pairing.pair()) ??
+    (await watcherApp.services.watcher.startWatching(
+      boatApp.stores.pairing.getState().pairCode ?? '',
+    ));
+  if (failure) throw new Error(`Pairing failed with failure=${failure}`);
+  for (const { fakeDevice } of [boat, watcher]) {
     fakeDevice.conditions.setState({ foreground: false });
+  }
 }

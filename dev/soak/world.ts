@@ -1,60 +1,62 @@
-import type { Chance } from './chance';
+import type { SeededRandom } from './random';
 
-/** For each trouble, in seconds: the usual time between two, and how long one lasts. */
-const TROUBLES = {
-  drag: { everyS: 600, lastsS: [60, 240] },
-  gpsLoss: { everyS: 900, lastsS: [5, 150] },
-  lateBatches: { everyS: 500, lastsS: [20, 120] },
-  boatRestart: { everyS: 700, lastsS: [1, 6] },
-  watcherRestart: { everyS: 700, lastsS: [1, 6] },
-  relayRestart: { everyS: 500, lastsS: [1, 29] },
-  badLink: { everyS: 1200, lastsS: [20, 120] },
-  noLink: { everyS: 1200, lastsS: [10, 150] },
+/** For each fault: the mean time between two occurrences, and the range of its duration. */
+const FAULT_TIMINGS = {
+  drag: { intervalS: 600, durationS: [60, 240] },
+  gpsLoss: { intervalS: 900, durationS: [5, 150] },
+  lateBatches: { intervalS: 500, durationS: [20, 120] },
+  boatRestart: { intervalS: 700, durationS: [1, 6] },
+  watcherRestart: { intervalS: 700, durationS: [1, 6] },
+  relayRestart: { intervalS: 500, durationS: [1, 29] },
+  badLink: { intervalS: 1200, durationS: [20, 120] },
+  noLink: { intervalS: 1200, durationS: [10, 150] },
+  boatSleep: { intervalS: 1800, durationS: [30, 480] },
+  watcherSleep: { intervalS: 1800, durationS: [30, 480] },
 } as const;
 
-/** Each trouble stays away this long after it has passed. Different ones overlap freely. */
-const RESPITE_S = 90;
+/** The minimum time between two occurrences of one fault. Different faults overlap freely. */
+const COOLDOWN_S = 90;
 
-type Trouble = keyof typeof TROUBLES;
+type Fault = keyof typeof FAULT_TIMINGS;
 
-/** What is really happening in one second. The apps never see it. */
-export interface Truth {
+/** The true state in one second. The apps never see it. */
+export interface WorldState {
   second: number;
   radiusM: number;
   distM: number;
   bearingDeg: number;
-  troubles: ReadonlySet<Trouble>;
-  boatDead: boolean;
+  faults: ReadonlySet<Fault>;
+  isBoatPhoneDead: boolean;
 }
 
-/** A night, second by second: a boat that swings, drags and is motored back, and its bad luck. */
-export function* unfoldNight(chance: Chance, lengthS: number): Generator<Truth> {
-  const radiusM = chance.whole(20, 120);
+/** Yields each second of a night in which a boat swings, drags and is motored back. */
+export function* generateNight(random: SeededRandom, lengthS: number): Generator<WorldState> {
+  const radiusM = random.getInteger(20, 120);
   const scopeM = radiusM - 8;
-  const diesAtS = chance.oneIn(3) ? lengthS - chance.whole(80, 200) : Infinity;
-  const troubles = new Set<Trouble>();
-  const spells = (Object.keys(TROUBLES) as Trouble[]).map((trouble) => ({
-    trouble,
-    untilS: 20 - RESPITE_S,
+  const deathS = random.isOneIn(3) ? lengthS - random.getInteger(100, 300) : Infinity;
+  const faults = new Set<Fault>();
+  const schedules = (Object.keys(FAULT_TIMINGS) as Fault[]).map((fault) => ({
+    fault,
+    endS: 20 - COOLDOWN_S,
   }));
   let distM = scopeM / 2;
-  let bearingDeg = chance.between(0, 360);
+  let bearingDeg = random.getFloat(0, 360);
   let dragMps = 0;
 
   for (let second = 0; second < lengthS; second += 1) {
-    for (const spell of spells) {
-      const { everyS, lastsS } = TROUBLES[spell.trouble];
-      if (second >= spell.untilS) troubles.delete(spell.trouble);
-      if (second < spell.untilS + RESPITE_S || !chance.oneIn(everyS)) continue;
-      spell.untilS = second + chance.whole(lastsS[0], lastsS[1]);
-      troubles.add(spell.trouble);
-      if (spell.trouble === 'drag') dragMps = chance.between(0.15, 1.5);
+    for (const schedule of schedules) {
+      const { intervalS, durationS } = FAULT_TIMINGS[schedule.fault];
+      if (second >= schedule.endS) faults.delete(schedule.fault);
+      if (second < schedule.endS + COOLDOWN_S || !random.isOneIn(intervalS)) continue;
+      schedule.endS = second + random.getInteger(durationS[0], durationS[1]);
+      faults.add(schedule.fault);
+      if (schedule.fault === 'drag') dragMps = random.getFloat(0.15, 1.5);
     }
 
-    bearingDeg += chance.between(-0.5, 0.5);
-    if (troubles.has('drag')) distM += dragMps;
+    bearingDeg += random.getFloat(-0.5, 0.5);
+    if (faults.has('drag')) distM += dragMps;
     else if (distM > scopeM) distM -= 2.5;
-    else distM = Math.min(scopeM, Math.abs(distM + chance.between(-0.4, 0.4)));
-    yield { second, radiusM, distM, bearingDeg, troubles, boatDead: second >= diesAtS };
+    else distM = Math.min(scopeM, Math.abs(distM + random.getFloat(-0.4, 0.4)));
+    yield { second, radiusM, distM, bearingDeg, faults, isBoatPhoneDead: second >= deathS };
   }
 }

@@ -64,7 +64,7 @@ async function until(isSo, distM = 0) {
   for (let second = 0; second < 45 && !fleet.every(isSo); second += 1) {
     for (const { boat, watcher } of fleet) {
       [boat, watcher].forEach(({ clock }) => clock.advance(1000));
-      boat.fixAt(destination(BAY, 0, distM));
+      boat.emitFix(destination(BAY, 0, distM));
     }
     await setTimeout(1000);
   }
@@ -73,15 +73,16 @@ async function until(isSo, distM = 0) {
 
 /** Every boat sets a new radius, and its watcher comes to know it without having been woken. */
 async function expectWordGetsThrough(radiusM) {
-  for (const { boat } of fleet) boat.app().services.anchor.setRadius(radiusM);
+  for (const { boat } of fleet) boat.getApp().services.anchor.setRadius(radiusM);
   await until(
-    ({ watcher }) => watcher.app().stores.watcher.getState().remoteWatch.message.radius === radiusM,
+    ({ watcher }) =>
+      watcher.getApp().stores.watcher.getState().remoteWatch.message.radius === radiusM,
   );
-  expect(fleet.filter(({ watcher }) => watcher.sound())).toHaveLength(0);
+  expect(fleet.filter(({ watcher }) => watcher.getSound())).toHaveLength(0);
 }
 
 async function boatsOn({ url }) {
-  const links = fleet.map(({ watcher }) => watcher.app().stores.watcher.getState().link);
+  const links = fleet.map(({ watcher }) => watcher.getApp().stores.watcher.getState().link);
   const answers = await Promise.all(
     links.map((link) => createRelayClient(url).read(link.code, link)),
   );
@@ -89,7 +90,7 @@ async function boatsOn({ url }) {
 }
 
 afterAll(async () => {
-  for (const { boat, watcher } of fleet) [boat, watcher].forEach((phone) => phone.kill());
+  for (const { boat, watcher } of fleet) [boat, watcher].forEach((phone) => phone.killApp());
   if (nginx?.kill()) await once(nginx, 'close');
   await Promise.all(relays.map((relay) => relay.stop()));
   delete globalAgent.options.ca;
@@ -123,6 +124,6 @@ test('behind nginx, no watcher loses its boat when one of two relays stops or re
   expect(await boatsOn(relays[0])).toBeGreaterThan(0);
 
   await relays[1].stop('SIGKILL');
-  await until(({ watcher }) => watcher.sound() === 'dragging', 60);
+  await until(({ watcher }) => watcher.getSound() === 'dragging', 60);
   expect(await readFile(join(folder, 'nginx.log'), 'utf8')).not.toMatch(/pair|client/);
 });

@@ -121,6 +121,12 @@ export function applyReport(
   return applyRemoteTick(next, monoMs);
 }
 
+/** A report of unknown age can ring for the boat's alarm, but says nothing about the link. */
+export function applyDelayedReport(watch: RemoteWatchState, report: BoatReport): RemoteWatchState {
+  const cause = isNewerMessage(report, watch.message) && getNewAlarmCause(watch.message, report);
+  return cause ? { ...watch, ringing: cause } : watch;
+}
+
 /** Gives a restarted watcher time to ask the relay before it rings "Link lost". */
 export const applyRestart = (watch: RemoteWatchState, monoMs: number): RemoteWatchState => ({
   ...watch,

@@ -50,11 +50,13 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
   }
 
   const controller = createWatchController<AnchorAlarmState>(context, {
+    timeoutMs: NO_FIX_TIMEOUT_MS,
     graceMs: FIX_GRACE_MS,
     convertDeadlines,
     getInputTimeMs: ({ fixDueMs }) => fixDueMs - NO_FIX_TIMEOUT_MS,
-    isUserAlerted: ({ state, cause, fixDueMs }, monoMs) =>
-      state === 'alarm' || (cause === 'no-fix' && monoMs >= fixDueMs),
+    isRinging: ({ state }) => state === 'alarm',
+    getSnoozeEndMs: ({ cause, fixDueMs, quietUntilMs }, monoMs) =>
+      cause === 'no-fix' && monoMs >= fixDueMs ? quietUntilMs : null,
     // Android may start a new process for each fix, so the count of fixes is stored at once.
     isSignificantChange: (previous, next) =>
       next.state !== previous.state ||

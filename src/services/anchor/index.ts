@@ -100,7 +100,7 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
       setState({ evaluatedFix: null });
     },
 
-    /** Does nothing while the phone is armed, paired or isArmed. */
+    /** Does nothing while the phone is armed, paired or watching a boat. */
     setRole(role: Role): void {
       const linked = stores.pairing.getState().pairCode ?? stores.watcher.getState().link;
       if (!isArmed() && !linked) setState({ role });

@@ -1,4 +1,4 @@
-import { resumeDeadline, storeDeadline } from '../../domain/anchor/deadline';
+import { resumeDeadline } from '../../domain/anchor/deadline';
 import type { Role } from '../../domain/anchor/watch';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
@@ -11,16 +11,17 @@ interface ReminderRecord {
 
 /** Two paired phones look like a running watch, so both warn while nobody has armed it. */
 export function createArmReminder(
-  { adapters: { clock } }: FeatureContext,
+  { adapters: { clock }, elapsedClock }: FeatureContext,
   alarm: AlarmService,
   role: Role,
   store: { getState(): ReminderRecord; setState(record: ReminderRecord): void },
 ) {
+  /** On `elapsedClock`, so that deep sleep does not delay the reminder. */
   let dueMs: number | null = null;
 
   function scheduleReminder(): void {
-    dueMs = clock.monoMs() + REMINDER_PERIOD_MS;
-    store.setState({ remindAtMs: storeDeadline(dueMs, clock) });
+    dueMs = elapsedClock.getElapsedMs() + REMINDER_PERIOD_MS;
+    store.setState({ remindAtMs: clock.nowMs() + REMINDER_PERIOD_MS });
   }
 
   function soundReminder(): void {
@@ -38,8 +39,8 @@ export function createArmReminder(
       if (remindAtMs === null) {
         if (isPairedButIdle) scheduleReminder();
       } else if (isPairedButIdle) {
-        dueMs ??= resumeDeadline(remindAtMs, REMINDER_PERIOD_MS, clock);
-        if (clock.monoMs() >= dueMs) soundReminder();
+        dueMs ??= resumeDeadline(remindAtMs, REMINDER_PERIOD_MS, clock) + elapsedClock.getSleptMs();
+        if (elapsedClock.getElapsedMs() >= dueMs) soundReminder();
       } else {
         store.setState({ remindAtMs: null });
         alarm.clearAlert('not-armed');

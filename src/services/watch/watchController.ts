@@ -4,6 +4,7 @@ import {
   storeDeadline,
   type DeadlineConverter,
 } from '../../domain/anchor/deadline';
+import { SNOOZE_MS } from '../../domain/anchor/rule';
 import type { FeatureContext } from '../featureContext';
 import { createWatchdog } from './watchdog';
 
@@ -17,13 +18,16 @@ const WALL_TIME_TOLERANCE_MS = 1000;
 
 /** What differs between the boat's watch and the watcher's. An input is a fix or a boat message. */
 interface WatchDefinition<State> {
+  /** Time without input after which the alarm rings. */
+  timeoutMs: number;
   /** Time allowed for one new input after wall time jumps ahead of the monotonic clock. */
   graceMs: number;
   convertDeadlines(state: State, convert: DeadlineConverter): State;
   /** The time of the newest input, on the same clock as the state's deadlines. */
   getInputTimeMs(state: State): number;
-  /** Whether an alarm is ringing, or the user has acknowledged the current lack of input. */
-  isUserAlerted(state: State, monoMs: number): boolean;
+  isRinging(state: State): boolean;
+  /** When the snooze ends, if the user has acknowledged the current lack of input. Otherwise null. */
+  getSnoozeEndMs(state: State, monoMs: number): number | null;
   /** Whether the change must be stored at once. */
   isSignificantChange(previous: State, next: State): boolean;
   /** Called first on every update, so that nothing can come between a new state and its sound. */
@@ -46,6 +50,8 @@ export function createWatchController<State>(
   let state: State | null = null;
   /** The value of `getSleptMs` that the deadlines in `state` already account for. */
   let accountedSleepMs = 0;
+  /** When the grace period after the latest sleep ends, on the monotonic clock. */
+  let graceEndMs = -Infinity;
   let lastCheckpoint = { savedAtMs: -Infinity, inputWallMs: -Infinity };
 
   function takeUnaccountedSleepMs(): number {
@@ -57,10 +63,25 @@ export function createWatchController<State>(
   function applySleep(current: State, monoMs: number): State {
     const sleptMs = takeUnaccountedSleepMs();
     if (sleptMs === 0) return current;
+    graceEndMs = monoMs + graceMs;
     return convertDeadlines(
       current,
       (dueMs) => monoMs + getRemainingAfterSleepMs(dueMs - monoMs, sleptMs, graceMs),
     );
+  }
+
+  /** A snooze that ran out during sleep waits for one input only, since the phone may sleep again. */
+  function endSnoozeGrace(current: State, monoMs: number): State {
+    if (monoMs >= graceEndMs) return current;
+    return convertDeadlines(current, (dueMs, durationMs) =>
+      durationMs === SNOOZE_MS && dueMs === graceEndMs ? monoMs : dueMs,
+    );
+  }
+
+  function isUserAlerted(current: State, monoMs: number): boolean {
+    const snoozeEndMs = definition.getSnoozeEndMs(current, monoMs) ?? -Infinity;
+    // A snooze with no more than `graceMs` left may have ended long ago, during deep sleep.
+    return definition.isRinging(current) || snoozeEndMs > monoMs + graceMs;
   }
 
   function saveCheckpointIfNeeded(previous: State | null, next: State, monoMs: number): void {
@@ -79,7 +100,7 @@ export function createWatchController<State>(
     const previous = state;
     state = next;
     definition.onState(next);
-    if (definition.isUserAlerted(next, monoMs)) watchdog.recordEvidence(0);
+    if (isUserAlerted(next, monoMs)) watchdog.recordEvidence(0);
     watchdog.updateSchedule();
     saveCheckpointIfNeeded(previous, next, monoMs);
   }
@@ -87,7 +108,9 @@ export function createWatchController<State>(
   function beginWatch(initial: State, adjustState: Transition<State> = () => initial): void {
     const monoMs = clock.monoMs();
     takeUnaccountedSleepMs();
-    watchdog.recordEvidence(monoMs - getInputTimeMs(initial));
+    const inputAgeMs = monoMs - getInputTimeMs(initial);
+    // A stored deadline with no more than `graceMs` left may be a grace period, not a real input.
+    if (inputAgeMs < definition.timeoutMs - graceMs) watchdog.recordEvidence(inputAgeMs);
     setState(adjustState(initial, monoMs), monoMs);
   }
 
@@ -108,8 +131,9 @@ export function createWatchController<State>(
       const current = applySleep(state, monoMs);
       const next = transition(current, monoMs);
       const inputTimeMs = getInputTimeMs(next);
-      if (inputTimeMs > getInputTimeMs(current)) watchdog.recordEvidence(monoMs - inputTimeMs);
-      setState(next, monoMs);
+      const hasNewInput = inputTimeMs > getInputTimeMs(current);
+      if (hasNewInput) watchdog.recordEvidence(monoMs - inputTimeMs);
+      setState(hasNewInput ? endSnoozeGrace(next, monoMs) : next, monoMs);
     },
 
     endWatch(): void {

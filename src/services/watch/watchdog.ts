@@ -23,13 +23,23 @@ export function createWatchdog(context: FeatureContext) {
   const { adapters, elapsedClock, logger } = context;
   const { clock, notifications } = adapters;
   const sendCommand = createLatestCommandQueue(context, 'update watchdog notification');
-  const cancelNotification = () => notifications.cancel(NOTIFICATION_ID);
   /** When the notification should fire, on `elapsedClock`. Null while no watch is running. */
   let targetDueMs: number | null = null;
   let schedule: Schedule | null = null;
+  /**
+   * From when a notification may be sounding, on `elapsedClock`. It may be an earlier process's, and
+   * only a call that the system confirms moves this time ahead.
+   */
+  let earliestFiringMs = -Infinity;
 
-  const scheduleNotification = (dueMs: number) =>
-    notifications.schedule(
+  async function cancelNotification(): Promise<void> {
+    await notifications.cancel(NOTIFICATION_ID);
+    earliestFiringMs = Infinity;
+  }
+
+  async function scheduleNotification(dueMs: number): Promise<void> {
+    earliestFiringMs = Math.min(earliestFiringMs, dueMs);
+    await notifications.schedule(
       {
         id: NOTIFICATION_ID,
         kind: 'alarm',
@@ -39,11 +49,15 @@ export function createWatchdog(context: FeatureContext) {
       },
       Math.max(MIN_DELAY_MS, dueMs - elapsedClock.getElapsedMs()),
     );
+    if (elapsedClock.getElapsedMs() < earliestFiringMs) earliestFiringMs = dueMs;
+  }
 
   function isOutdated(current: Schedule, next: Schedule): boolean {
     // The system schedules by wall time, so a clock that is set back would delay the notification.
     if (next.dueWallMs <= current.dueWallMs - MIN_DELAY_MS) return true;
     if (next.dueMs <= current.dueMs) return false;
+    // A batch brings many seconds of evidence at once, and no tick may follow it.
+    if (next.dueMs - current.dueMs >= RESCHEDULE_PERIOD_MS) return true;
     const isPeriodOver = next.createdAtMs - current.createdAtMs >= RESCHEDULE_PERIOD_MS;
     return isPeriodOver || current.dueMs - next.createdAtMs <= 2 * RESCHEDULE_PERIOD_MS;
   }
@@ -64,8 +78,7 @@ export function createWatchdog(context: FeatureContext) {
 
       const hasFired = schedule !== null && elapsedMs >= schedule.dueMs;
       if (hasFired) logger.logEvent('alarm', 'watchdog fired');
-      // With no schedule yet, the notification of an earlier process may be sounding.
-      if (hasFired || !schedule) sendCommand(cancelNotification);
+      if (elapsedMs >= earliestFiringMs) sendCommand(cancelNotification);
       schedule = next;
       sendCommand(() => scheduleNotification(dueMs));
     },

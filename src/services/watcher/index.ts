@@ -5,6 +5,7 @@ import { parseCode } from '../../domain/relay/pairCode';
 import {
   acknowledgeBoatAlarm,
   acknowledgeLinkAlarm,
+  applyDelayedReport,
   applyRemoteTick,
   applyReport,
   applyRestart,
@@ -48,6 +49,10 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
     updateReminder();
   }
 
+  function handleDelayedReport(report: BoatReport): void {
+    controller.applyTransition((watch) => applyDelayedReport(watch, report));
+  }
+
   function handleAcknowledge(kind: AnchorAlarm['kind']): void {
     controller.applyTransition(kind === 'link-lost' ? acknowledgeLinkAlarm : acknowledgeBoatAlarm);
   }
@@ -76,7 +81,12 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
   function handleLinkChange(link: WatcherState['link']): void {
     backgroundTasks.setActive('watcher', link !== null);
     pollIfDue =
-      link && createPoller(context, link, { onReport: handleReport, onEnded: handleEnded });
+      link &&
+      createPoller(context, link, {
+        onReport: handleReport,
+        onDelayedReport: handleDelayedReport,
+        onEnded: handleEnded,
+      });
     handleTick();
   }
 

@@ -8,6 +8,8 @@ const HELD_REQUEST_TIMEOUT_MS = RELAY_PERIOD_MS + 1500;
 
 interface PollListener {
   onReport(report: BoatReport): void;
+  /** For a response that waited through deep sleep, and so understates `ageS`. */
+  onDelayedReport(report: BoatReport): void;
   onEnded(): void;
 }
 
@@ -18,7 +20,7 @@ interface PollListener {
 export function createPoller(
   { adapters: { clock, relay }, stores, elapsedClock, logger, isStopped }: FeatureContext,
   link: NonNullable<WatcherState['link']>,
-  { onReport, onEnded }: PollListener,
+  { onReport, onDelayedReport, onEnded }: PollListener,
 ): () => void {
   /** `sentAt` of the relay's message, which after a relay restart may be older than the newest. */
   let after: ReadOptions['after'];
@@ -40,8 +42,10 @@ export function createPoller(
     if (isStopped() || stores.watcher.getState().link !== link) return;
     if (!response.ok && response.failure === 'ended') return onEnded();
 
-    // A response that waited through deep sleep understates `ageS`, so it is requested again.
-    if (elapsedClock.getSleptMs() > request.sleptMs) return pollIfDue();
+    if (elapsedClock.getSleptMs() > request.sleptMs) {
+      if (response.ok) onDelayedReport(response.value);
+      return pollIfDue();
+    }
 
     if (request.number === requestCount) {
       if (response.ok) after = response.value.sentAt;

@@ -3,6 +3,7 @@ import { getDistanceFromAnchorM } from '../../domain/relay/message';
 import {
   convertRemoteDeadlines,
   isLinkLost,
+  LINK_TIMEOUT_MS,
   MESSAGE_GRACE_MS,
   type RemoteWatchState,
 } from '../../domain/relay/remoteWatch';
@@ -28,13 +29,12 @@ export function createRemoteWatchController(context: FeatureContext, alarm: Alar
   }
 
   return createWatchController<RemoteWatchState>(context, {
+    timeoutMs: LINK_TIMEOUT_MS,
     graceMs: MESSAGE_GRACE_MS,
     convertDeadlines: convertRemoteDeadlines,
     getInputTimeMs: ({ messageAtMs }) => messageAtMs,
-    isUserAlerted: (watch, monoMs) =>
-      watch.ringing !== null ||
-      watch.isLinkAlarmRinging ||
-      (watch.linkQuietUntilMs !== null && isLinkLost(watch, monoMs)),
+    isRinging: (watch) => watch.ringing !== null || watch.isLinkAlarmRinging,
+    getSnoozeEndMs: (watch, monoMs) => (isLinkLost(watch, monoMs) ? watch.linkQuietUntilMs : null),
     isSignificantChange: (previous, next) =>
       next.ringing !== previous.ringing ||
       next.isLinkAlarmRinging !== previous.isLinkAlarmRinging ||

@@ -84,6 +84,11 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'hindrances', options: HINDERED, reach: arm },
+  {
+    name: 'muted',
+    options: { ...options, set: { alarmVolume: 0.1, silentSwitch: true, doNotDisturb: true } },
+    reach: arm,
+  },
   { name: 'hindered', options: HINDERED, reach: thenPress(arm, 'Done') },
   {
     name: 'sound-test',

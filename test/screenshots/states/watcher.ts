@@ -126,6 +126,15 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'two alarms',
+    options,
+    async reach(device) {
+      const pos = { ...destination(ANCHOR, 100, 54), accM: 4 };
+      await watchBoat(device, { state: 'alarm', cause: 'dragging', pos });
+      await device.advance(60);
+    },
+  },
+  {
     name: 'stop',
     options,
     async reach(device) {

@@ -126,3 +126,67 @@ test('a boat sends its true fix age on waking from deep sleep', async () => {
   await settle();
   expect(watcher.state('watcher').remoteWatch.message.fixAgeS).toBe(41);
 });
+
+test('one fix outside rings again when a snooze has ended during deep sleep', async () => {
+  const harness = await anchored();
+  await harness.lie(30, 3);
+  await harness.acknowledge();
+  await harness.sleep(130);
+  await harness.lie(30, 1);
+  expect(harness.outputs.sound).toBe('dragging');
+});
+
+test('a boat that returned inside during deep sleep does not ring when its snooze ends', async () => {
+  const harness = await anchored();
+  await harness.lie(30, 3);
+  await harness.acknowledge();
+  await harness.sleep(130);
+  await harness.lie(5, 10);
+  expect(harness.watch().state).toBe('armed');
+});
+
+test('a wake-up from deep sleep after a snooze has ended leaves the watchdog sounding', async () => {
+  const harness = await anchored();
+  await harness.wait(60);
+  await harness.acknowledge();
+  await harness.sleep(400);
+  await harness.wait(1);
+  expect(isAudible(harness)).toBe(true);
+});
+
+test('a restart just after a wake-up from deep sleep does not silence a watch without fixes', async () => {
+  const { harness } = await startBoatWithoutFixes();
+  await harness.sleep(400);
+  await harness.wait(1);
+  await harness.restart();
+  expect(isAudible(harness)).toBe(true);
+});
+
+test('a watcher rings for an alarm that arrived during deep sleep, even if the relay is then down', async () => {
+  const { boat, watcher, relay, pass } = await startPair();
+  await pass(1);
+  boat.at = destination(BAY, 0, 60);
+  await pass(5, { sleeper: watcher });
+  relay.stop();
+  await pass(1);
+  expect(watcher.outputs.sound).toBe('dragging');
+});
+
+test('deep sleep counts toward the reminder that the watch is not armed', async () => {
+  const { boat, pass } = await startPair({ armed: false });
+  await pass(15);
+  await pass(300, { sleeper: boat });
+  await pass(1);
+  expect(boat.state('alarm').activeAlerts).toContainEqual({ kind: 'not-armed', role: 'boat' });
+});
+
+test('deep sleep counts toward the warning that the watcher is gone', async () => {
+  const { boat, watcher, pass } = await startPair();
+  await pass(15);
+  watcher.app.stop();
+  for (let wakeUpCount = 0; wakeUpCount < 3; wakeUpCount += 1) {
+    await pass(49, { sleeper: boat });
+    await pass(1);
+  }
+  expect(boat.state('alarm').activeAlerts).toContainEqual({ kind: 'watcher-gone' });
+});

@@ -1,4 +1,4 @@
-import { settle } from '../../support/harness';
+import { BAY, settle } from '../../support/harness';
 import { anchored } from './anchored';
 
 const WATCHDOG_TITLE = 'Anchor watch has stopped';
@@ -115,4 +115,30 @@ describe('once it has fired', () => {
     await harness.sleep(75);
     expect(harness.titles('alarm')).toEqual([WATCHDOG_TITLE]);
   });
+});
+
+test('counts from the newest fix of a 30 s batch when no tick follows it', async () => {
+  const harness = await anchored();
+  await harness.sleep(30);
+  const batch = Array.from({ length: 30 }, (_, ageS) => ({
+    ...BAY,
+    timeMs: harness.clock.nowMs() - ageS * 1000,
+    accM: 4,
+    sogKn: 0,
+    cogDeg: null,
+  }));
+  harness.fakeDevice.gps.emit(batch);
+  await settle();
+  await harness.sleep(59);
+  expect(harness.titles('alarm')).toEqual([]);
+});
+
+test('is removed from a healthy watch after firing because scheduling failed', async () => {
+  const harness = await anchored();
+  const schedule = jest.spyOn(harness.adapters.notifications, 'schedule');
+  schedule.mockRejectedValue(new Error('Scheduling failed'));
+  await harness.lie(5, 80);
+  schedule.mockRestore();
+  await harness.lie(5, 15);
+  expect(harness.titles('alarm')).toEqual([]);
 });
