@@ -99,6 +99,13 @@ export const createArmedState = (monoMs: number): AnchorAlarmState => ({
   quietUntilMs: monoMs,
 });
 
+/**
+ * After a restart, a deferred batch repeats fixes that the previous process has evaluated. A fix
+ * must be older on both clocks, since one clock alone may have been changed.
+ */
+const isAlreadyEvaluated = ({ run, fixDueMs }: AnchorAlarmState, fix: FeedFix) =>
+  run !== null && fix.timeMs < run.countedAtMs && fix.monoMs < fixDueMs - NO_FIX_TIMEOUT_MS;
+
 export function applyFix(
   previous: AnchorAlarmState,
   limits: Limits,
@@ -106,7 +113,7 @@ export function applyFix(
 ): AnchorAlarmState {
   const distM = distanceM(limits, fix);
   const side = getFixSide(distM, fix.accM, limits.radiusM);
-  if (!side) return previous;
+  if (!side || isAlreadyEvaluated(previous, fix)) return previous;
 
   // With timers stopped, `fixDueMs` can pass between two fixes without a tick.
   const current = fix.monoMs > previous.fixDueMs ? applyTick(previous, fix.monoMs) : previous;

@@ -111,3 +111,16 @@ describe('leaving the foreground during the sound test', () => {
     expect(harness.outputs.sound).toBe('dragging');
   });
 });
+
+test('a batch that repeats an acknowledged drag after a restart does not ring', async () => {
+  const harness = await anchored();
+  const batch = [];
+  const stopRecording = harness.fakeDevice.gps.on((fixes) => batch.push(...fixes));
+  await harness.lie(30, 3);
+  await harness.acknowledge();
+  await harness.lie(5, 5);
+  stopRecording();
+  await harness.restart(10);
+  harness.fakeDevice.gps.emit(batch);
+  expect(harness.watch().state).toBe('armed');
+});
