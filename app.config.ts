@@ -11,9 +11,10 @@ const operatorSchema = z.object({
     'the sea-mark tileset, as "account.name"',
   ),
   RELAY_URL: z.url({ protocol: /^https$/, error: 'the HTTPS address of the relay' }),
+  IOS_CRITICAL_ALERTS: z.optional(z.stringbool({ error: '"true" or "false"' })),
 });
 
-/** A development build may lack any of the three, and may reach its relay over plain HTTP. */
+/** A development build may lack any of them, and may reach its relay over plain HTTP. */
 const developmentSchema = z.partial(
   z.extend(operatorSchema, {
     RELAY_URL: z.url({ protocol: /^https?$/, error: 'the address of the relay' }),
@@ -33,6 +34,7 @@ function readOperatorSettings() {
       mapboxToken: data.MAPBOX_TOKEN,
       seamarkTileset: data.SEAMARK_TILESET,
       relayUrl: data.RELAY_URL,
+      usesCriticalAlerts: data.IOS_CRITICAL_ALERTS,
     };
   const wants = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);
   throw new Error([...wants, 'See docs/release.md.'].join('\n'));
@@ -147,5 +149,7 @@ export default (): ExpoConfig => ({
     './plugins/withKeepAlive.ts',
     './plugins/withoutBackgroundFetch.ts',
     './plugins/withAlarmNotifications.ts',
+    './plugins/withAlarmChannels.ts',
+    './plugins/withoutMlKitMetrics.ts',
   ],
 });

@@ -9,7 +9,7 @@ const STAND_INS = ban(folders('dev', 'test'), 'Shipped code never imports dev/ o
 const NATIVE = ban(folders('native'), 'Only an entry point imports native/.');
 const DEVICE = ban(
   '^(expo-(?!router)|@notifee/|@rnmapbox/|@dr\\.pogodin/|@react-native-async-storage/' +
-    '|@react-native-community/netinfo|react-native-(background-actions|view-shot|volume-manager))',
+    '|@react-native-community/(geolocation|netinfo)|react-native-(background-actions|view-shot|volume-manager))',
   'Only native/ imports a library that touches the device.',
 );
 const DEVICE_APIS = {

@@ -9,6 +9,7 @@ module.exports = {
     'dev/phone/index.ts',
     'dev/bench/{suites,workloads}/*.ts',
     'dev/bench/empty/{index.ts,app/*.tsx}',
+    'test/native/*.bench.tsx',
     'test/screenshots/states/*.ts',
   ],
   // System packages that .ci/run installs.

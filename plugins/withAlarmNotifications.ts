@@ -10,11 +10,11 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-/** Copies the sounds into a folder, and returns their file names. */
-function copySounds(projectRoot: string, folder: string): string[] {
+/** Copies the sounds into a directory, and returns their file names. */
+function copySounds(projectRoot: string, directory: string): string[] {
   const source = join(projectRoot, 'assets/sounds');
   const names = readdirSync(source).filter((name) => name.endsWith('.wav'));
-  for (const name of names) cpSync(join(source, name), join(folder, name));
+  for (const name of names) cpSync(join(source, name), join(directory, name));
   return names;
 }
 
@@ -57,10 +57,13 @@ const withIosSounds: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Lets a notification through a Focus, such as Sleep. */
-const withTimeSensitive: ConfigPlugin = (config) =>
+/** Time-sensitive alerts pass a Focus. Critical ones, which Apple must grant, pass the silent switch. */
+const withIosEntitlements: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {
     mod.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
+    if (config.extra?.usesCriticalAlerts) {
+      mod.modResults['com.apple.developer.usernotifications.critical-alerts'] = true;
+    }
     return mod;
   });
 
@@ -70,7 +73,7 @@ const withAlarmNotifications: ConfigPlugin = (config) =>
     withAndroidResources,
     withAndroidPermissions,
     withIosSounds,
-    withTimeSensitive,
+    withIosEntitlements,
   ]);
 
 export default withAlarmNotifications;

@@ -29,6 +29,8 @@ const EXPECTED_PERMISSIONS = {
   WAKE_LOCK: 'timers with the screen off',
 };
 
+const ALARM_CHANNEL_IDS = ['siren_dragging', 'siren_link_lost', 'siren_no_fix'];
+
 /** Reads the source manifests that Gradle would merge into the app's. */
 function readLibraryManifests(): string[] {
   const { packages } = JSON.parse(readFileSync(join(REPO, 'package-lock.json'), 'utf8')) as {
@@ -59,6 +61,33 @@ function checkManifest(appManifest: string): void {
     /RNBackgroundActionsTask"[^>]*foregroundServiceType="specialUse">\s*<property[^>]*SPECIAL_USE_FGS_SUBTYPE/,
   );
   assert.match(appManifest, /android:allowBackup="false"/);
+
+  assert.deepEqual(
+    findCaptures(appManifest, /datatransport\.runtime[\w.]*\.(\w+)" tools:node="remove"/g),
+    [
+      'AlarmManagerSchedulerBroadcastReceiver',
+      'JobInfoSchedulerService',
+      'TransportBackendDiscovery',
+    ],
+  );
+}
+
+/** Without a compiler, checks the Kotlin's position and length, and the resources that it names. */
+function checkAlarmChannels(application: string, strings: string, soundFiles: string[]): void {
+  const [kotlin = ''] = findCaptures(
+    application,
+    /super\.onCreate\(\).*(\/\/ @generated begin alarm-channels.*@generated end alarm-channels).*loadReactNative\(/gs,
+  );
+  assert.match(kotlin, /setUsage\(android\.media\.AudioAttributes\.USAGE_ALARM\)/);
+  const lineCount = kotlin.split('\n').length;
+  assert(lineCount < 30, `The generated Kotlin has lineCount=${lineCount}, expected under 30`);
+
+  assert.deepEqual(findCaptures(kotlin, /createAlarmChannel\("(\w+)"/g), ALARM_CHANNEL_IDS);
+  assert.deepEqual(findCaptures(kotlin, /R\.string\.(\w+)/g), ALARM_CHANNEL_IDS);
+  assert.deepEqual(findCaptures(strings, /<string name="(siren_\w+)">/g), ALARM_CHANNEL_IDS);
+  for (const sound of findCaptures(kotlin, /R\.string\.\w+, "(\w+)"/g)) {
+    assert(soundFiles.includes(`${sound}.wav`), `The channel sound ${sound}.wav does not exist`);
+  }
 }
 
 export function checkAndroidProject(androidDirectory: string, soundFiles: string[]): void {
@@ -77,6 +106,11 @@ export function checkAndroidProject(androidDirectory: string, soundFiles: string
 
   const application = readProjectFile('app/src/main/java/app/lubberline/MainApplication.kt');
   assert.deepEqual(findCaptures(application, /addCustomFont\(this, "(.*?)"/g), [DIGIT_FONT]);
+  checkAlarmChannels(
+    application,
+    readProjectFile('app/src/main/res/values/strings.xml'),
+    soundFiles,
+  );
 
   const resources = [
     ...soundFiles.map((name) => `raw/${name}`),

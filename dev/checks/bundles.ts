@@ -3,11 +3,11 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { devDependencies } from '../../package.json';
-import { expo, REPO } from './expo';
+import { REPO, runExpo } from './expo';
 
 /** Exports a phone's bundle, and returns the size of its bytecode and the modules in its source map. */
 export function exportBundle(platform: 'android' | 'ios', outDir: string) {
-  expo(REPO, 'export', '-p', platform, '--source-maps', '--output-dir', outDir);
+  runExpo(REPO, ['export', '-p', platform, '--source-maps', '--output-dir', outDir]);
   const folder = join(outDir, '_expo/static/js', platform);
   const [bytecode] = readdirSync(folder).filter((name) => name.endsWith('.hbc'));
   assert(bytecode, `No ${platform} bytecode was written`);

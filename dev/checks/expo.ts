@@ -8,13 +8,19 @@ const OPERATOR_SETTINGS = {
   MAPBOX_TOKEN: 'pk.test',
   SEAMARK_TILESET: 'test.seamarks',
   RELAY_URL: 'https://relay.invalid',
+  IOS_CRITICAL_ALERTS: 'false',
 };
 
-/** Runs Expo's command line on a release configuration. */
-export function expo(cwd: string, ...args: string[]): string {
+/** Runs Expo's command line on a release configuration, in which `settings` take precedence. */
+export function runExpo(
+  cwd: string,
+  args: string[],
+  settings: Record<string, string> = {},
+): string {
   const env = {
     ...process.env,
     ...OPERATOR_SETTINGS,
+    ...settings,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     CI: 'true',

@@ -1,9 +1,21 @@
+import assert from 'node:assert/strict';
 import { cpSync, readdirSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { checkAndroidProject } from './androidProject';
-import { expo, REPO } from './expo';
+import { REPO, runExpo } from './expo';
 import { checkIosProject } from './iosProject';
+
+function checkCriticalAlertsSetting(projectDirectory: string): void {
+  const output = runExpo(projectDirectory, ['config', '--type', 'introspect', '--json'], {
+    IOS_CRITICAL_ALERTS: 'true',
+  });
+  const { ios } = JSON.parse(output) as { ios: { entitlements: object } };
+  assert.deepEqual(ios.entitlements, {
+    'com.apple.developer.usernotifications.critical-alerts': true,
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
+}
 
 /** Runs the config plugins on Expo's project template, which takes no phone SDK, and reads the result. */
 export function checkProjects(projectDirectory: string): void {
@@ -11,7 +23,8 @@ export function checkProjects(projectDirectory: string): void {
     cpSync(join(REPO, name), join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(join(REPO, 'node_modules'), join(projectDirectory, 'node_modules'), 'junction');
-  expo(projectDirectory, 'prebuild', '--no-install');
+  checkCriticalAlertsSetting(projectDirectory);
+  runExpo(projectDirectory, ['prebuild', '--no-install']);
 
   const soundFiles = readdirSync(join(REPO, 'assets/sounds')).filter((name) =>
     name.endsWith('.wav'),

@@ -19,6 +19,7 @@ const fakeDevice = createFakeDevice(real.clock);
 const { position, motion } = createSystemAdapters(fakeDevice);
 const simulator = createSimulator(fakeDevice, bundledScenario(DEFAULT_SCENARIO));
 
+real.keepAlive.registerRedeliveredTasks();
 // The real location task still runs, since it keeps the process awake, but its fixes are dropped.
 real.position.defineTask(async () => {});
 real.device.watchForeground((foreground) => simulator.set({ foreground }));

@@ -1,55 +1,36 @@
-import notifee from '@notifee/react-native';
 import { Platform, Vibration } from 'react-native';
-import { VolumeManager } from 'react-native-volume-manager';
 
 import { ALARM_PATTERNS_MS, type Sound } from '../domain/anchor/alarmPatterns';
-import type { AlarmPort, Restriction } from '../ports/alarm';
+import type { AlarmPort } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
-import { mayScheduleExactly } from './notifications';
+import type { LoggerPort } from '../ports/logger';
+import { createRestrictionMonitor } from './restrictions';
 import { createSiren } from './siren';
+import { createVolumeControl } from './volume';
 
-/** Android ends a vibration when the screen goes off or another one starts, and does not say so. */
-const RENEW_VIBRATION_MS = 4000;
+/** Android ends a vibration, with no event, when the screen turns off or another one starts. */
+const VIBRATION_RENEWAL_MS = 4000;
 
-/** After a first wait, Android takes times on and off; iOS, the times between its fixed buzzes. */
-function vibrationPattern(sound: Sound): number[] {
-  const rhythm = ALARM_PATTERNS_MS[sound];
-  if (Platform.OS === 'android') return [0, ...rhythm];
-  return [0, ...rhythm.flatMap((onMs, i) => (i % 2 === 0 ? onMs + (rhythm[i + 1] ?? 0) : []))];
+/** After an initial delay, Android takes on and off times; iOS, the times between fixed pulses. */
+function getVibrationPattern(sound: Sound): number[] {
+  const pattern = ALARM_PATTERNS_MS[sound];
+  if (Platform.OS === 'android') return [0, ...pattern];
+  return [0, ...pattern.flatMap((onMs, i) => (i % 2 === 0 ? onMs + (pattern[i + 1] ?? 0) : []))];
 }
 
-export function createNativeAlarm(clock: ClockPort): AlarmPort {
-  let vibrating: { sound: Sound; sinceMs: number } | null = null;
+export function createNativeAlarm(clock: ClockPort, logger: LoggerPort): AlarmPort {
+  let vibration: { sound: Sound; startedAtMs: number } | null = null;
 
   return {
-    setSound: createSiren(clock),
+    ...createVolumeControl(),
+    ...createRestrictionMonitor(),
+    setSound: createSiren(clock, logger),
 
     async setVibration(sound) {
-      if (vibrating?.sound !== sound) Vibration.cancel();
-      else if (clock.monoMs() - vibrating.sinceMs < RENEW_VIBRATION_MS) return;
-      if (sound) Vibration.vibrate(vibrationPattern(sound), true);
-      vibrating = sound && { sound, sinceMs: clock.monoMs() };
+      if (vibration?.sound !== sound) Vibration.cancel();
+      else if (clock.monoMs() - vibration.startedAtMs < VIBRATION_RENEWAL_MS) return;
+      if (sound) Vibration.vibrate(getVibrationPattern(sound), true);
+      vibration = sound && { sound, startedAtMs: clock.monoMs() };
     },
-
-    getVolume: async (stream) =>
-      stream === 'media' ? (await VolumeManager.getVolume()).volume : null,
-
-    // On iOS, `showUI: false` would hide the system's volume display from then on.
-    async setVolume(stream, level) {
-      if (stream !== 'media') return;
-      await VolumeManager.setVolume(level, { type: 'music', showUI: Platform.OS === 'ios' });
-    },
-
-    async getRestrictions() {
-      const inForce: Restriction[] = [];
-      if (!(await mayScheduleExactly())) inForce.push('exactAlarms');
-      if (await notifee.isBatteryOptimizationEnabled()) inForce.push('batteryOptimisation');
-      return inForce;
-    },
-
-    openSettings: (restriction) =>
-      restriction === 'exactAlarms'
-        ? notifee.openAlarmPermissionSettings()
-        : notifee.openBatteryOptimizationSettings(),
   };
 }

@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { addBatteryStateListener, BatteryState, getPowerStateAsync } from 'expo-battery';
 import { AppState } from 'react-native';
 
+import type { ClockPort } from '../ports/clock';
 import type { Battery, DevicePort } from '../ports/device';
+import type { LoggerPort } from '../ports/logger';
 
 /** Android announces the level only as it crosses the system's own "low" mark. */
 const READ_BATTERY_EVERY_MS = 30_000;
@@ -14,7 +16,7 @@ async function readBattery(): Promise<Battery | null> {
   return { pct: Math.round(batteryLevel * 100), charging };
 }
 
-export const createNativeDevice = (): DevicePort => ({
+export const createNativeDevice = (clock: ClockPort, logger: LoggerPort): DevicePort => ({
   watchForeground(onChange) {
     // On iOS "inactive" is still on screen, under a system dialog or the control centre.
     const report = (state: string) => onChange(state !== 'background');
@@ -30,12 +32,17 @@ export const createNativeDevice = (): DevicePort => ({
   },
 
   watchBattery(onChange) {
-    const read = () => void readBattery().then(onChange, () => onChange(null));
-    const timer = setInterval(read, READ_BATTERY_EVERY_MS);
-    const subscription = addBatteryStateListener(read);
-    read();
+    function reportBattery(): void {
+      readBattery().then(onChange, (error) => {
+        logger.logError('device', 'read battery', error);
+        onChange(null);
+      });
+    }
+    const stopPolling = clock.every(READ_BATTERY_EVERY_MS, reportBattery);
+    const subscription = addBatteryStateListener(reportBattery);
+    reportBattery();
     return () => {
-      clearInterval(timer);
+      stopPolling();
       subscription.remove();
     };
   },

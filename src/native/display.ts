@@ -5,43 +5,47 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, AppState, Platform, StatusBar } from 'react-native';
 
 import type { DisplayPort } from '../ports/display';
-
-/** These calls reject while Android has no activity, when there is no screen to change either. */
-const noScreen = () => {};
+import type { LoggerPort } from '../ports/logger';
+import { createSerialQueue } from '../services/serialQueue';
 
 /** Android dims the app's window. iOS dims the whole phone, so its level is put back on leaving. */
-function createDimmer(): DisplayPort['setBrightness'] {
-  let wanted: number | null = null;
-  let phoneLevel: number | null = null;
-  let queue = Promise.resolve();
+function createDimmer(logger: LoggerPort): DisplayPort['setBrightness'] {
+  let targetLevel: number | null = null;
+  let systemLevel: number | null = null;
+  const queue = createSerialQueue();
 
-  async function apply() {
-    const level = AppState.currentState === 'active' ? wanted : null;
+  async function applyBrightness(): Promise<void> {
+    const level = AppState.currentState === 'active' ? targetLevel : null;
     if (level !== null) {
-      phoneLevel ??= await Brightness.getBrightnessAsync();
+      systemLevel ??= await Brightness.getBrightnessAsync();
       await Brightness.setBrightnessAsync(level);
-    } else if (phoneLevel !== null) {
+    } else if (systemLevel !== null) {
       if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-      else await Brightness.setBrightnessAsync(phoneLevel);
-      phoneLevel = null;
+      else await Brightness.setBrightnessAsync(systemLevel);
+      systemLevel = null;
     }
   }
 
-  const applyInTurn = () => void (queue = queue.then(apply).catch(noScreen));
-  AppState.addEventListener('change', applyInTurn);
+  function enqueueUpdate(): void {
+    queue.add(applyBrightness).catch(logger.createErrorHandler('screen', 'set brightness'));
+  }
+
+  AppState.addEventListener('change', enqueueUpdate);
   return (level) => {
-    wanted = level;
-    applyInTurn();
+    targetLevel = level;
+    enqueueUpdate();
   };
 }
 
-export const createNativeDisplay = (): DisplayPort => ({
+/** These calls reject while Android has no activity, when there is no screen to change either. */
+export const createNativeDisplay = (logger: LoggerPort): DisplayPort => ({
   keepAwake(tag) {
-    activateKeepAwakeAsync(tag).catch(noScreen);
-    return () => void deactivateKeepAwake(tag).catch(noScreen);
+    activateKeepAwakeAsync(tag).catch(logger.createErrorHandler('screen', 'keep screen awake'));
+    return () =>
+      void deactivateKeepAwake(tag).catch(logger.createErrorHandler('screen', 'release screen'));
   },
 
-  setBrightness: createDimmer(),
+  setBrightness: createDimmer(logger),
 
   setSystemBars(bars, background) {
     Appearance.setColorScheme(bars === 'dark' ? 'light' : 'dark');
@@ -51,6 +55,8 @@ export const createNativeDisplay = (): DisplayPort => ({
       NavigationBar.setStyle(bars === 'dark' ? 'dark' : 'light');
       NavigationBar.setHidden(bars === 'hidden');
     }
-    setBackgroundColorAsync(background).catch(noScreen);
+    setBackgroundColorAsync(background).catch(
+      logger.createErrorHandler('screen', 'set background colour'),
+    );
   },
 });

@@ -6,11 +6,15 @@ import {
 } from 'expo-haptics';
 
 import type { HapticsPort } from '../ports/haptics';
+import type { LoggerPort } from '../ports/logger';
 
-/** A tablet may have nothing to vibrate with. */
-const noMotor = () => {};
-
-export const createNativeHaptics = (): HapticsPort => ({
-  tap: () => void impactAsync(ImpactFeedbackStyle.Medium).catch(noMotor),
-  alert: () => void notificationAsync(NotificationFeedbackType.Error).catch(noMotor),
+export const createNativeHaptics = (logger: LoggerPort): HapticsPort => ({
+  tap: () =>
+    void impactAsync(ImpactFeedbackStyle.Medium).catch(
+      logger.createErrorHandler('device', 'play tap haptic'),
+    ),
+  alert: () =>
+    void notificationAsync(NotificationFeedbackType.Error).catch(
+      logger.createErrorHandler('device', 'play alert haptic'),
+    ),
 });

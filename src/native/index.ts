@@ -22,8 +22,13 @@ import { createNativeScanner } from './scanner';
 import { createShare } from './share';
 import { createNativeStorage } from './storage';
 
-/** From app.config.ts, which lets only a development build go without them. */
-type OperatorSettings = Partial<Record<'mapboxToken' | 'seamarkTileset' | 'relayUrl', string>>;
+/** From app.config.ts, which lets only a development build go without the first three. */
+interface OperatorSettings {
+  mapboxToken?: string;
+  seamarkTileset?: string;
+  relayUrl?: string;
+  usesCriticalAlerts?: boolean;
+}
 
 export function createNativeAdapters() {
   const settings: OperatorSettings = Constants.expoConfig?.extra ?? {};
@@ -33,20 +38,20 @@ export function createNativeAdapters() {
   const logger = createFileLogger(files, clock);
   logger.logEvent('device', 'platform', { os: Platform.OS, version: Platform.Version });
   return {
-    alarm: createNativeAlarm(clock),
+    alarm: createNativeAlarm(clock, logger),
     chart: createNativeChart({ mapboxToken, seamarkTileset }),
     clock,
-    device: createNativeDevice(),
-    display: createNativeDisplay(),
+    device: createNativeDevice(clock, logger),
+    display: createNativeDisplay(logger),
     files,
-    haptics: createNativeHaptics(),
-    keepAlive: createNativeKeepAlive(),
+    haptics: createNativeHaptics(logger),
+    keepAlive: createNativeKeepAlive(logger),
     logger,
-    motion: createNativeMotion(),
-    notifications: createNativeNotifications(clock),
-    packs: createNativePacks(mapboxToken, seamarkTileset),
-    permissions: createNativePermissions(),
-    position: createNativePosition(),
+    motion: createNativeMotion(logger),
+    notifications: createNativeNotifications(clock, logger),
+    packs: createNativePacks(mapboxToken, seamarkTileset, clock, logger),
+    permissions: createNativePermissions(settings.usesCriticalAlerts ?? false),
+    position: createNativePosition(clock, logger),
     relay: createRelayClient(relayUrl, logger),
     scanner: createNativeScanner(),
     share: createShare(),

@@ -10,6 +10,7 @@ import { wrap360 } from '../domain/angles';
 import { followedShare } from '../domain/attitude/damping';
 import { SCREEN_TURNS } from '../domain/attitude/sample';
 import { between, scaled } from '../domain/attitude/vector';
+import type { LoggerPort } from '../ports/logger';
 import type { MotionPort, MotionSample, Vector } from '../ports/motion';
 
 type ScreenDeg = MotionSample['screenDeg'];
@@ -45,7 +46,7 @@ function watchAccelerometer(intervalMs: number, onGravity: (gravity: Vector) => 
 }
 
 /** Asks for no permission: none is needed, and asking would be for physical-activity data. */
-export const createNativeMotion = (): MotionPort => ({
+export const createNativeMotion = (logger: LoggerPort): MotionPort => ({
   watch(intervalMs, onSample) {
     const subscriptions: { remove(): void }[] = [];
     let stopped = false;
@@ -88,7 +89,10 @@ export const createNativeMotion = (): MotionPort => ({
       const turn = (orientation: Orientation) => {
         screenDeg = IOS_TURNS[orientation] ?? screenDeg ?? 0;
       };
-      getOrientationAsync().then(turn, () => turn(Orientation.UNKNOWN));
+      getOrientationAsync().then(turn, (error) => {
+        logger.logError('device', 'read screen orientation', error);
+        turn(Orientation.UNKNOWN);
+      });
       subscriptions.push(
         addOrientationChangeListener(({ orientationInfo }) => turn(orientationInfo.orientation)),
       );
@@ -100,7 +104,7 @@ export const createNativeMotion = (): MotionPort => ({
         if (!hasCompass) fieldMs = -Infinity;
         if (!hasFusion && !stopped) subscriptions.push(watchAccelerometer(intervalMs, emit));
       },
-      console.error,
+      logger.createErrorHandler('device', 'detect motion sensors'),
     );
 
     return () => {

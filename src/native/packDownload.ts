@@ -1,6 +1,9 @@
 import type { Bounds } from '../domain/chart/bounds';
 import { BANDS, bandOf, boundsOfCell, type Cell } from '../domain/chartCache/cells';
 import { PACK_STYLE } from '../domain/chartCache/packStyle';
+import type { ClockPort } from '../ports/clock';
+import type { Dispose } from '../ports/dispose';
+import type { LoggerPort } from '../ports/logger';
 import type { Downloaded, DownloadOptions } from '../ports/packs';
 import type { Mapbox } from './mapbox';
 
@@ -33,12 +36,14 @@ export async function downloadPack(
   { offlineManager }: Mapbox,
   { name, cell, tilesets }: { name: string; cell: Cell; tilesets: string[] },
   { signal, onProgress }: DownloadOptions,
+  clock: ClockPort,
+  logger: LoggerPort,
 ): Promise<Downloaded> {
   const { minZoom, maxZoom } = BANDS[bandOf(cell)];
   const styleURL = `mapbox://styles/${PACK_STYLE}`;
   const bounds = insetCorners(boundsOfCell(cell));
   let pack: Awaited<ReturnType<typeof offlineManager.getPack>>;
-  let poll: ReturnType<typeof setInterval> | undefined;
+  let stopPolling: Dispose = () => {};
   let sizeBytes = 0;
   let fetched = false;
 
@@ -62,7 +67,9 @@ export async function downloadPack(
         else signal.addEventListener('abort', heedAbort);
       }
 
-      poll = setInterval(() => void readStatus().then(hear, () => {}), POLL_EVERY_MS);
+      stopPolling = clock.every(POLL_EVERY_MS, () => {
+        readStatus().then(hear, logger.createErrorHandler('chart', 'poll pack status'));
+      });
       offlineManager
         .createPack(
           // iOS crashes unless it is given both zooms.
@@ -76,7 +83,7 @@ export async function downloadPack(
         .then(heedAbort, reject);
     });
   } finally {
-    clearInterval(poll);
+    stopPolling();
     offlineManager.unsubscribe(name);
   }
 }

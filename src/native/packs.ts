@@ -1,6 +1,8 @@
 import { isCell, type Cell } from '../domain/chartCache/cells';
 import type { StoredPack } from '../domain/chartCache/ledger';
 import { PACK_STYLE } from '../domain/chartCache/packStyle';
+import type { ClockPort } from '../ports/clock';
+import type { LoggerPort } from '../ports/logger';
 import type { PacksPort } from '../ports/packs';
 import { request } from '../services/http';
 import { loadMapbox, type Mapbox } from './mapbox';
@@ -17,6 +19,8 @@ const OPEN_QUOTA_BYTES = 20e9;
 export function createNativePacks(
   accessToken: string | null,
   seamarkTileset: string | null,
+  clock: ClockPort,
+  logger: LoggerPort,
 ): PacksPort {
   /** The cell of each pack, by name. Listing them anew is slow, and blocks Android's UI thread. */
   let known: Map<string, Cell> | null = null;
@@ -77,7 +81,10 @@ export function createNativePacks(
       const stored = new Map<Cell, StoredPack>();
       for (const { cell, pack } of await findPacks(await open())) {
         if (stored.get(cell)?.complete) continue;
-        const status = await pack.status().catch((): PackStatus => ({}));
+        const status = await pack.status().catch((error): PackStatus => {
+          logger.logError('chart', 'read pack status', error);
+          return {};
+        });
         const sizeBytes = status.completedResourceSize ?? 0;
         stored.set(cell, { cell, sizeBytes, complete: isWhole(status) });
       }
@@ -91,13 +98,17 @@ export function createNativePacks(
       downloading = true;
       try {
         await setQuota(mapbox, OPEN_QUOTA_BYTES);
-        const downloaded = await downloadPack(mapbox, { name, cell, tilesets }, options).catch(
-          async (error) => {
-            // Deleting a pack also stops its download.
-            await mapbox.offlineManager.deletePack(name);
-            throw error;
-          },
-        );
+        const downloaded = await downloadPack(
+          mapbox,
+          { name, cell, tilesets },
+          options,
+          clock,
+          logger,
+        ).catch(async (error) => {
+          // Deleting a pack also stops its download.
+          await mapbox.offlineManager.deletePack(name);
+          throw error;
+        });
         known?.set(name, cell);
         await deletePacks(mapbox, (other, otherCell) => otherCell === cell && other !== name);
         return downloaded;

@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import notifee, { AuthorizationStatus, IOSNotificationSetting } from '@notifee/react-native';
 import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
@@ -17,16 +17,22 @@ async function checkPrecision(): Promise<Grant> {
   return android?.accuracy === 'fine' || ios?.accuracy === 'full' ? 'granted' : 'denied';
 }
 
-export function createNativePermissions(): PermissionsPort {
-  // Android reports a question that was never put as a refusal.
-  let mayAskToNotify = Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_THAT_ASKS;
+/** `usesCriticalAlerts` tells whether the iOS build has the entitlement. */
+export function createNativePermissions(usesCriticalAlerts: boolean): PermissionsPort {
+  const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_THAT_ASKS;
+  let hasRequestedNotifications = false;
 
   async function checkNotifications(): Promise<Grant> {
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    if (authorizationStatus === AuthorizationStatus.AUTHORIZED) return 'granted';
-    return authorizationStatus === AuthorizationStatus.DENIED && !mayAskToNotify
-      ? 'denied'
-      : 'unasked';
+    const { authorizationStatus, ios } = await notifee.getNotificationSettings();
+    if (authorizationStatus === AuthorizationStatus.AUTHORIZED) {
+      // After an update that adds the entitlement, iOS has a second prompt to show.
+      const hasCriticalPrompt =
+        usesCriticalAlerts && ios.criticalAlert === IOSNotificationSetting.NOT_SUPPORTED;
+      return hasCriticalPrompt && !hasRequestedNotifications ? 'unasked' : 'granted';
+    }
+    if (authorizationStatus !== AuthorizationStatus.DENIED) return 'unasked';
+    // Android reports a permission that was never requested as denied.
+    return hasAndroidPrompt && !hasRequestedNotifications ? 'unasked' : 'denied';
   }
 
   const kinds: Record<PermissionKind, { check(): Promise<Grant>; ask?(): Promise<unknown> }> = {
@@ -48,12 +54,13 @@ export function createNativePermissions(): PermissionsPort {
     notifications: {
       check: checkNotifications,
       ask() {
-        mayAskToNotify = false;
+        hasRequestedNotifications = true;
         return notifee.requestPermission({
           alert: true,
           sound: true,
           badge: false,
           carPlay: false,
+          criticalAlert: usesCriticalAlerts,
         });
       },
     },

@@ -4,21 +4,29 @@ import { AppState, Platform } from 'react-native';
 
 import type { Fix } from '../domain/fix/fix';
 import { t } from '../i18n';
-import type { BackgroundGps, PositionPort } from '../ports/position';
+import type { ClockPort } from '../ports/clock';
 import type { Dispose } from '../ports/dispose';
+import type { LoggerPort } from '../ports/logger';
+import type { BackgroundGps, PositionPort } from '../ports/position';
+import { createSerialQueue } from '../services/serialQueue';
+import { createFixSourceSelector } from './fixSourceSelector';
+import { startGpsListener } from './gpsListener';
 import { toFixes } from './locationFix';
 
-const TASK = 'lubberline-position';
-const RETRY_MS = 3000;
+type FixHandler = (fixes: Fix[]) => Promise<void>;
+type TaskEvent = TaskManager.TaskManagerTaskBody<{ locations?: Location.LocationObject[] } | null>;
 
-/** While the watch has delivered this recently, it is running. */
-const WATCH_GAP_MS = 3000;
+const TASK_NAME = 'lubberline-position';
+const RETRY_DELAY_MS = 3000;
+/** Each delivery to the task is a JobScheduler job, which Android 16 rations. */
+const ANDROID_BATCH_PERIOD_MS = 30_000;
 
 /** Every other accuracy carries a distance filter on Android, which would silence a boat at anchor. */
 const EVERY_SECOND = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000 };
 
-const taskOptions = (mode: BackgroundGps): Location.LocationTaskOptions => ({
+const getTaskOptions = (mode: BackgroundGps): Location.LocationTaskOptions => ({
   ...(mode === 'coarse' ? { accuracy: Location.Accuracy.Balanced } : EVERY_SECOND),
+  ...(Platform.OS === 'android' && { deferredUpdatesInterval: ANDROID_BATCH_PERIOD_MS }),
   activityType: Location.ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -29,75 +37,121 @@ const taskOptions = (mode: BackgroundGps): Location.LocationTaskOptions => ({
   },
 });
 
-/** An error ends the stream for good on iOS, so it is opened again. */
-function watchPosition(onLocation: Location.LocationCallback): Dispose {
+async function setTaskMode(mode: BackgroundGps): Promise<void> {
+  const isRegistered = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+  // Android rejects startLocationUpdatesAsync in the background; iOS applies the new options.
+  const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';
+  if (mode === 'off') {
+    if (isRegistered) await Location.stopLocationUpdatesAsync(TASK_NAME);
+  } else if (!isRegistered || canRestart) {
+    // "Registered" does not mean "running", so start again whenever the platform allows it.
+    await Location.startLocationUpdatesAsync(TASK_NAME, getTaskOptions(mode));
+  }
+}
+
+/** An error ends the stream permanently on iOS, so it is reopened. */
+function startForegroundWatch(
+  clock: ClockPort,
+  logger: LoggerPort,
+  onLocation: Location.LocationCallback,
+): Dispose {
   let subscription: Promise<Location.LocationSubscription | void>;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  let stopped = false;
+  let cancelRetry: Dispose = () => {};
+  let isStopped = false;
 
-  function close() {
-    clearTimeout(retry);
-    void subscription.then((opened) => opened?.remove());
+  function closeWatch(): void {
+    cancelRetry();
+    subscription
+      .then((opened) => opened?.remove())
+      .catch(logger.createErrorHandler('position', 'close foreground watch'));
   }
 
-  function reopen() {
-    close();
-    if (!stopped) retry = setTimeout(open, RETRY_MS);
+  function handleError(error: unknown): void {
+    logger.logError('position', 'watch in foreground', error);
+    closeWatch();
+    if (!isStopped) cancelRetry = clock.after(RETRY_DELAY_MS, openWatch);
   }
 
-  function open() {
+  function openWatch(): void {
     const options = { ...EVERY_SECOND, mayShowUserSettingsDialog: false };
-    subscription = Location.watchPositionAsync(options, onLocation, reopen).catch(reopen);
+    subscription = Location.watchPositionAsync(options, onLocation, handleError).catch(handleError);
   }
 
-  open();
+  openWatch();
   return () => {
-    stopped = true;
-    close();
+    isStopped = true;
+    closeWatch();
   };
 }
 
-export function createNativePosition() {
-  /** The timestamps that the foreground watch has covered without a gap. */
-  let watched = { fromMs: 0, toMs: 0 };
+export function createNativePosition(clock: ClockPort, logger: LoggerPort) {
+  const { selectFixes, markStopped } = createFixSourceSelector(clock, logger);
+  const listenerQueue = createSerialQueue();
+  const handleDeliveryError = logger.createErrorHandler('position', 'deliver background fixes');
+  let onBackgroundFixes: FixHandler = async () => {};
+  let stopListener: Dispose | null = null;
+  /** Null until the app has loaded its state. */
+  let requestedMode: BackgroundGps | null = null;
+  let releaseRuntime: Dispose | null = null;
+
+  function handleListenerFixes(fixes: Fix[]): void {
+    const selected = selectFixes('listener', fixes);
+    if (selected.length > 0) onBackgroundFixes(selected).catch(handleDeliveryError);
+  }
+
+  async function updateListener(): Promise<void> {
+    if (Platform.OS === 'android' && requestedMode === 'precise') {
+      stopListener ??= await startGpsListener(clock, logger, handleListenerFixes);
+    } else {
+      stopListener?.();
+      stopListener = null;
+    }
+  }
+
+  async function handleTaskEvent({ data, error }: TaskEvent): Promise<void> {
+    if (error) logger.logError('position', 'run background task', new Error(error.message));
+    const selected = selectFixes('task', toFixes(data?.locations ?? []));
+    await onBackgroundFixes(selected).catch(handleDeliveryError);
+    // Android destroys a runtime with no activity 2 s after its last event ends, so one event stays
+    // pending. Its job still ends after 15 s.
+    if (Platform.OS === 'android' && requestedMode !== 'off' && !releaseRuntime) {
+      await new Promise<void>((resolve) => (releaseRuntime = resolve));
+    }
+  }
 
   const port: PositionPort = {
-    watch: (onFixes) =>
-      watchPosition((location) => {
-        const timeMs = Math.round(location.timestamp);
-        const unbroken = Math.abs(timeMs - watched.toMs) <= WATCH_GAP_MS;
-        watched = { fromMs: unbroken ? watched.fromMs : timeMs, toMs: timeMs };
-        onFixes(toFixes([location]));
-      }),
+    watch(onFixes) {
+      const stopWatch = startForegroundWatch(clock, logger, (location) =>
+        onFixes(selectFixes('watch', toFixes([location]))),
+      );
+      return () => {
+        stopWatch();
+        markStopped('watch');
+      };
+    },
 
-    async setBackground(requestedMode) {
-      // An Android watcher is kept awake by its own service, and needs no GPS.
-      const mode = requestedMode === 'coarse' && Platform.OS === 'android' ? 'off' : requestedMode;
-      const registered = await Location.hasStartedLocationUpdatesAsync(TASK);
-      // Android rejects startLocationUpdatesAsync in the background; iOS applies the new options.
-      const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';
+    async setBackground(mode) {
+      requestedMode = mode;
       if (mode === 'off') {
-        if (registered) await Location.stopLocationUpdatesAsync(TASK);
-      } else if (!registered || canRestart) {
-        // "Registered" does not mean "running", so start again whenever the platform allows it.
-        await Location.startLocationUpdatesAsync(TASK, taskOptions(mode));
+        releaseRuntime?.();
+        releaseRuntime = null;
       }
+      // An Android watcher is kept awake by its own service, and needs no GPS.
+      const taskMode = mode === 'coarse' && Platform.OS === 'android' ? 'off' : mode;
+      await Promise.all([setTaskMode(taskMode), listenerQueue.add(updateListener)]);
     },
   };
 
   return {
     ...port,
 
-    /** Must be called as the entry point loads: a task that is undefined when it fires is dropped. */
-    defineTask(onFixes: (fixes: Fix[]) => Promise<void>): void {
-      TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) => {
-        const fixes = toFixes(data?.locations ?? []);
-        // The task lags the watch, and its copies of that time would look like a clock set back.
-        const news = fixes.filter(({ timeMs }) => timeMs < watched.fromMs || timeMs > watched.toMs);
-        if (fixes.some(({ timeMs }) => timeMs > watched.toMs + WATCH_GAP_MS))
-          watched = { fromMs: 0, toMs: 0 };
-        return onFixes(news);
-      });
+    /**
+     * Sets the handler for the task's and the listener's fixes. Must be called as the entry point
+     * loads: a task that is undefined when its event arrives is unregistered.
+     */
+    defineTask(onFixes: FixHandler): void {
+      onBackgroundFixes = onFixes;
+      TaskManager.defineTask(TASK_NAME, handleTaskEvent);
     },
   };
 }

@@ -5,6 +5,7 @@ import { SOUND_ASSETS } from '../../assets/sounds';
 import type { Sound } from '../domain/anchor/alarmPatterns';
 import type { AlarmPort } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
+import type { LoggerPort } from '../ports/logger';
 
 /** A player that has met an error ignores `play`, so one that stays silent this long is replaced. */
 const GIVE_UP_AFTER_MS = 5000;
@@ -16,7 +17,7 @@ const AUDIO_MODE = {
   interruptionMode: 'mixWithOthers',
 } as const;
 
-export function createSiren(clock: ClockPort): AlarmPort['setSound'] {
+export function createSiren(clock: ClockPort, logger: LoggerPort): AlarmPort['setSound'] {
   let loaded: { sound: Sound; player: AudioPlayer; heardAtMs: number } | null = null;
 
   function load(sound: Sound) {
@@ -49,7 +50,7 @@ export function createSiren(clock: ClockPort): AlarmPort['setSound'] {
 
     loaded ??= load(sound);
     // First in whatever mode there is, in case setting ours fails or hangs.
-    play().catch(() => {});
+    play().catch(logger.createErrorHandler('alarm', 'play before setting audio mode'));
     await setAudioModeAsync(AUDIO_MODE);
     await play();
   };

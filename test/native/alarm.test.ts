@@ -1,10 +1,18 @@
 import { native, tray } from '@notifee/react-native';
 import { players, playing, setAudioModeAsync } from 'expo-audio';
-import { Platform, Vibration } from 'react-native';
-import { VolumeManager } from 'react-native-volume-manager';
+import { Linking, Platform, Vibration } from 'react-native';
+import {
+  resetSpeaker,
+  RINGER_MODE,
+  setRingerMode,
+  setSystemVolume,
+  speaker,
+  VolumeManager,
+} from 'react-native-volume-manager';
 
 import { createManualClock } from '../../dev/headless/clock';
 import { createNativeAlarm } from '../../src/native/alarm';
+import { createMockLogger } from './mockLogger';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
 jest.mock('expo-audio', () => jest.requireActual('./libraries/expoAudio'));
@@ -17,7 +25,9 @@ let alarm;
 beforeEach(() => {
   jest.clearAllMocks();
   players.length = 0;
-  alarm = createNativeAlarm(clock);
+  resetSpeaker();
+  tray.settings.ios.criticalAlert = -1;
+  alarm = createNativeAlarm(clock, createMockLogger());
 });
 
 describe('the siren', () => {
@@ -96,13 +106,64 @@ test('vibration repeats the rhythm in the form that the platform reads, and is r
   expect(Vibration.cancel).toHaveBeenCalledTimes(1);
 });
 
-test('volume is the media volume, and iOS keeps its volume display', async () => {
-  await alarm.setVolume('media', 1);
-  expect(VolumeManager.setVolume).toHaveBeenCalledWith(1, { type: 'music', showUI: !onAndroid });
-  expect(await alarm.getVolume('media')).toBe(1);
-});
+if (onAndroid) {
+  test.each([
+    ['media', [1, 5 / 7]],
+    ['alarm', [0.6, 1]],
+  ])('raises only the %s volume', async (stream, expected) => {
+    await alarm.setVolume(stream, 1);
+    expect([await alarm.getVolume('media'), await alarm.getVolume('alarm')]).toEqual(expected);
+  });
 
-test('only Android restricts, and each restriction has its own page', async () => {
+  test.each([
+    ['media', 8 / 15],
+    ['alarm', 4 / 7],
+  ])('rounds the %s volume up to the next step', async (stream, expected) => {
+    await alarm.setVolume(stream, 0.5);
+    expect(await alarm.getVolume(stream)).toBe(expected);
+  });
+
+  test.each([
+    ['silent', ['doNotDisturb']],
+    ['vibrate', []],
+  ])('reports ringer mode %s as %j', async (mode, expected) => {
+    setRingerMode(RINGER_MODE[mode]);
+    expect(await alarm.getRestrictions()).toEqual(expected);
+  });
+
+  test('opens the sound settings for Do Not Disturb', async () => {
+    await alarm.openSettings('doNotDisturb');
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.SOUND_SETTINGS');
+  });
+} else {
+  test('raises the media volume and keeps the system volume display', async () => {
+    await alarm.setVolume('media', 1);
+    expect(VolumeManager.setVolume).toHaveBeenCalledWith(1, { showUI: true });
+    expect(await alarm.getVolume('media')).toBe(1);
+  });
+
+  test('has no alarm volume', async () => {
+    await alarm.setVolume('alarm', 1);
+    expect([await alarm.getVolume('alarm'), speaker.volume]).toEqual([null, 0.6]);
+  });
+
+  test('reports the real volume after a write that the system ignored', async () => {
+    speaker.followsSlider = false;
+    await alarm.setVolume('media', 1);
+    expect(await alarm.getVolume('media')).toBe(0.6);
+    setSystemVolume(0.8);
+    expect(await alarm.getVolume('media')).toBe(0.8);
+  });
+
+  test('reports the silent switch unless critical alerts are allowed', async () => {
+    setRingerMode(RINGER_MODE.silent);
+    expect(await alarm.getRestrictions()).toEqual(['silentSwitch']);
+    tray.settings.ios.criticalAlert = 1;
+    expect(await alarm.getRestrictions()).toEqual([]);
+  });
+}
+
+test('only Android restricts alarms and battery use, each with its own settings page', async () => {
   expect(await alarm.getRestrictions()).toEqual([]);
   tray.settings.android.alarm = 0;
   tray.batteryOptimised = true;

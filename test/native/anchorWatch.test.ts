@@ -6,10 +6,10 @@ import { playing } from 'expo-audio';
 import { locationAt, receiver } from 'expo-location';
 import { sendToTasks } from 'expo-task-manager';
 import { Platform, Vibration } from 'react-native';
-import service from 'react-native-background-actions';
 import { speaker } from 'react-native-volume-manager';
 
 import { destination } from '../../src/domain/geodesy';
+import { keepAliveService } from './libraries/keepAliveService';
 
 // No screen is ever drawn here.
 jest.doMock('../../src/routes', () => ({}));
@@ -46,7 +46,7 @@ function expectAlarm(title) {
 
 test('with no fix ever arriving it rings after 60 s', async () => {
   expect(receiver.taskOptions).not.toBeNull();
-  expect(service.isRunning()).toBe(Platform.OS === 'android');
+  expect(keepAliveService.holdsWakeLock).toBe(Platform.OS === 'android');
   await pass(59);
   expect(playing()).toEqual([]);
   // The first tick after the deadline is less than a second later.
@@ -76,7 +76,7 @@ test('the watchdog is scheduled 75 s after the last evidence, until Disarm', asy
 
   services.anchor.disarm();
   await pass(0);
-  expect([tray.scheduled.size, receiver.taskOptions, service.isRunning()]).toEqual([
+  expect([tray.scheduled.size, receiver.taskOptions, keepAliveService.holdsWakeLock]).toEqual([
     0,
     null,
     false,

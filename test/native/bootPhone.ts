@@ -3,10 +3,19 @@ import '../support/viewLibraries';
 
 import { AppRegistry, AppState } from 'react-native';
 
+import { players } from './libraries/expoAudio';
+import { receiver } from './libraries/expoLocation';
+import { taskService } from './libraries/expoTaskManager';
+import { gpsProvider } from './libraries/geolocation';
+import { keepAliveService } from './libraries/keepAliveService';
+
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./libraries/reactNativeFs'));
 jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/geolocation', () =>
+  jest.requireActual('./libraries/geolocation'),
 );
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./libraries/netInfo'));
 jest.mock('expo-audio', () => jest.requireActual('./libraries/expoAudio'));
@@ -26,6 +35,20 @@ jest.mock('react-native-background-actions', () =>
 jest.mock('react-native-view-shot', () => jest.requireActual('./libraries/viewShot'));
 jest.mock('react-native-volume-manager', () => jest.requireActual('./libraries/volumeManager'));
 
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+/** The fakes that hold the phone's own state, which outlives a process. */
+const STATEFUL_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/geolocation',
+  'expo-audio',
+  'expo-location',
+  'expo-task-manager',
+  'react-native-volume-manager',
+];
+
 const listeners = new Set();
 
 /** Moves the app to `active` or `background`. */
@@ -35,9 +58,35 @@ export async function setAppState(state) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** Once a test file, on fake timers. Nothing is mounted: render `Phone` for a screen. */
-export async function bootPhone(appState = 'active') {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+/** Drops the timers, listeners and modules of the running app, which gets no chance to clean up. */
+export function killProcess() {
+  // `clearAllTimers` also resets the fake clock.
+  const nowMs = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
+  const { tasks, pendingEvents } = taskService;
+  for (const collection of [
+    listeners,
+    receiver.watches,
+    gpsProvider.watches,
+    tasks,
+    pendingEvents,
+  ]) {
+    collection.clear();
+  }
+  players.length = 0;
+  keepAliveService.handleProcessDeath();
+
+  for (const name of STATEFUL_LIBRARIES) {
+    const library = jest.requireMock(name);
+    jest.doMock(name, () => library);
+  }
+  jest.doMock('./libraries/keepAliveService', () => ({ keepAliveService }));
+  jest.resetModules();
+}
+
+/** Starts a process, on fake timers. Nothing is mounted: render `Phone` for a screen. */
+export async function bootPhone(appState = 'active', onBundleLoaded = () => {}) {
   AppState.currentState = appState;
   AppState.addEventListener = (_event, listener) => {
     listeners.add(listener);
@@ -45,6 +94,7 @@ export async function bootPhone(appState = 'active') {
   };
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   const { app } = jest.requireActual('../../index');
+  onBundleLoaded();
   await app.ready;
   await jest.advanceTimersByTimeAsync(0);
   const [, provideRoot] = register.mock.calls.find(([name]) => name === 'main');

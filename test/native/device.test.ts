@@ -10,7 +10,8 @@ import { activateKeepAwakeAsync, awakeTags } from './libraries/expoKeepAwake';
 import { receiver } from './libraries/expoLocation';
 import { NavigationBar } from './libraries/expoNavigationBar';
 import NetInfo, { network } from './libraries/netInfo';
-import { tray } from './libraries/notifee';
+import { native, tray } from './libraries/notifee';
+import { createMockLogger } from './mockLogger';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./libraries/netInfo'));
@@ -20,9 +21,10 @@ jest.mock('expo-camera', () => jest.requireActual('./libraries/expoCamera'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./libraries/expoKeepAwake'));
 jest.mock('expo-location', () => jest.requireActual('./libraries/expoLocation'));
 jest.mock('expo-navigation-bar', () => jest.requireActual('./libraries/expoNavigationBar'));
-jest.useFakeTimers();
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 const android = Platform.OS === 'android';
+const logger = createMockLogger();
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(() => {
@@ -31,7 +33,9 @@ beforeEach(() => {
 
 test('the battery is read again without an event, and -1 is unknown', async () => {
   const seen = [];
-  const stop = createNativeDevice().watchBattery((battery) => seen.push(battery));
+  const stop = createNativeDevice(createNativeClock(), logger).watchBattery((battery) =>
+    seen.push(battery),
+  );
   Object.assign(power, { batteryLevel: 0.19, batteryState: BatteryState.NOT_CHARGING });
   await jest.advanceTimersByTimeAsync(30_000);
   power.batteryLevel = -1;
@@ -43,7 +47,7 @@ test('the battery is read again without an event, and -1 is unknown', async () =
 test('NetInfo calls no outside address, and an unknown state is not offline', () => {
   const seen = [];
   network.isConnected = null;
-  createNativeDevice().watchNetwork((connected) => seen.push(connected));
+  createNativeDevice(createNativeClock(), logger).watchNetwork((connected) => seen.push(connected));
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
   expect(seen).toEqual([true]);
 });
@@ -54,7 +58,7 @@ test('long work in the background does not wait for a timer', async () => {
 });
 
 test('the dimmer hands the brightness back', async () => {
-  const { setBrightness } = createNativeDisplay();
+  const { setBrightness } = createNativeDisplay(logger);
   for (const level of [null, 0.1, null]) {
     setBrightness(level);
     await settle();
@@ -63,8 +67,8 @@ test('the dimmer hands the brightness back', async () => {
   expect(restoreSystemBrightnessAsync).toHaveBeenCalledTimes(android ? 1 : 0);
 });
 
-test('the screen is kept awake by tag, and a missing activity is no error', async () => {
-  const { keepAwake } = createNativeDisplay();
+test('the screen is kept awake by tag, and a missing activity is only logged', async () => {
+  const { keepAwake } = createNativeDisplay(logger);
   activateKeepAwakeAsync.mockRejectedValueOnce(
     new Error('The current activity is no longer available'),
   );
@@ -73,17 +77,18 @@ test('the screen is kept awake by tag, and a missing activity is no error', asyn
   keepAwake('instruments')();
   await settle();
   expect([...awakeTags]).toEqual(['mob']);
+  expect(logger.logError).toHaveBeenCalledWith('screen', 'keep screen awake', expect.any(Error));
 });
 
 test('Red hides the system bars', () => {
   const hide = jest.spyOn(StatusBar, 'setHidden');
-  createNativeDisplay().setSystemBars('hidden', '#000000');
+  createNativeDisplay(logger).setSystemBars('hidden', '#000000');
   expect(hide).toHaveBeenCalledWith(true);
   expect(NavigationBar.setHidden.mock.calls).toEqual(android ? [[true]] : []);
 });
 
 test('an approximate permission is granted but not precise', async () => {
-  const { check } = createNativePermissions();
+  const { check } = createNativePermissions(false);
   receiver.foreground = {
     status: 'granted',
     granted: true,
@@ -97,7 +102,7 @@ test('an approximate permission is granted but not precise', async () => {
 
 test('notifications count as refused only once the question has been put', async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
-  const { check, request } = createNativePermissions();
+  const { check, request } = createNativePermissions(false);
   tray.settings.authorizationStatus = android ? 0 : -1;
   expect(await check('notifications')).toBe('unasked');
   tray.settings.authorizationStatus = 0;
@@ -105,7 +110,25 @@ test('notifications count as refused only once the question has been put', async
   expect(await check('notifications')).toBe('denied');
 });
 
+if (!android) {
+  test.each([true, false])(
+    'requests critical alerts as the build setting says: %s',
+    async (isSet) => {
+      await createNativePermissions(isSet).request('notifications');
+      expect(native.requestPermission.mock.lastCall[0].criticalAlert).toBe(isSet);
+    },
+  );
+
+  test('asks once more after an update that adds critical alerts', async () => {
+    Object.assign(tray.settings, { authorizationStatus: 1, ios: { criticalAlert: -1 } });
+    const { check, request } = createNativePermissions(true);
+    expect(await check('notifications')).toBe('unasked');
+    await request('notifications');
+    expect(await check('notifications')).toBe('granted');
+  });
+}
+
 test('location that is switched off leads to the page that switches it on', async () => {
-  await createNativePermissions().openSettings('locationServices');
+  await createNativePermissions(false).openSettings('locationServices');
   expect(android ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -2,6 +2,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import { Platform } from 'react-native';
 
 import { createNativeMotion } from '../../src/native/motion';
+import { createMockLogger } from './mockLogger';
 import {
   getOrientationAsync,
   Orientation,
@@ -24,7 +25,7 @@ const FACE_UP_AND_JOLTED = {
 let nowMs, samples, stop;
 
 function watch() {
-  stop = createNativeMotion().watch(200, (sample) => samples.push(sample));
+  stop = createNativeMotion(createMockLogger()).watch(200, (sample) => samples.push(sample));
   return settle();
 }
 

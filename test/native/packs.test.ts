@@ -1,4 +1,5 @@
 import { boundsOfCell, cellsUnder } from '../../src/domain/chartCache/cells';
+import { createNativeClock } from '../../src/native/clock';
 import { createNativePacks } from '../../src/native/packs';
 import {
   clearData,
@@ -7,6 +8,7 @@ import {
   statusOf,
   tileStore,
 } from './libraries/mapboxOffline';
+import { createMockLogger } from './mockLogger';
 
 const mockRequest = jest.fn();
 jest.mock('axios', () => ({ request: mockRequest }));
@@ -15,7 +17,8 @@ jest.mock('@rnmapbox/maps', () => jest.requireActual('./libraries/mapboxOffline'
 const CELL = 'coastal-327-791';
 const OLD = `${CELL}@1`;
 
-const open = (token = 'pk.a') => createNativePacks(token, 'harbourmaster.seamarks');
+const open = (token = 'pk.a') =>
+  createNativePacks(token, 'harbourmaster.seamarks', createNativeClock(), createMockLogger());
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const names = () => [...tileStore.packs.keys()];
 

@@ -27,8 +27,17 @@ test.each([
   ['SEAMARK_TILESET', '', 'the sea-mark tileset'],
   ['RELAY_URL', undefined, 'the HTTPS address'],
   ['RELAY_URL', 'http://relay.invalid', 'the HTTPS address'],
+  ['IOS_CRITICAL_ALERTS', 'maybe', '"true" or "false"'],
 ])('a release with %s as %p fails and names it', (name, value, wanted) => {
   expect(() => configWith({ ...RELEASE, [name]: value })).toThrow(`Set ${name} to ${wanted}`);
+});
+
+test.each([
+  ['true', true],
+  ['false', false],
+])('IOS_CRITICAL_ALERTS=%s reaches the app', (value, expected) => {
+  const { extra } = configWith({ ...RELEASE, IOS_CRITICAL_ALERTS: value });
+  expect(extra.usesCriticalAlerts).toBe(expected);
 });
 
 test('a development build may go without them', () => {

@@ -114,8 +114,8 @@ export const anchor = {
     },
     doNotDisturb: {
       title: 'Do Not Disturb may be on',
-      body: 'It can mute the alarm. Turn it off, or let alarms and media through.',
-      remedy: 'Open Do Not Disturb',
+      body: 'It can mute the alarm. Turn it off, and set the phone to ring or vibrate.',
+      remedy: 'Open sound settings',
     },
     exactAlarms: {
       title: 'Exact alarms are not allowed',

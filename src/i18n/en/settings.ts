@@ -43,7 +43,7 @@ export const settings = {
       title: 'Privacy',
       phone: {
         title: 'On this phone',
-        body: 'There are no accounts, adverts or analytics. Tracks, bearings and settings stay here unless you share them. On Android, scanning a code uses Google’s ML Kit, which may send Google usage figures, never the picture.',
+        body: 'There are no accounts, adverts or analytics. Tracks, bearings and settings stay here unless you share them. On Android, Google’s ML Kit reads a scanned code on the phone, with its usage reports removed.',
       },
       mapbox: {
         title: 'What reaches Mapbox',

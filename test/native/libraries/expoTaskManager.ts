@@ -1,7 +1,18 @@
-const tasks = new Map();
+export const taskService = { tasks: new Map(), pendingEvents: new Set(), lastEventEndMs: 0 };
 
-export const defineTask = (name, task) => tasks.set(name, task);
+export const defineTask = (name, task) => taskService.tasks.set(name, task);
 
-/** Runs every defined task, as the system does with a batch of locations. */
-export const sendToTasks = (locations, error = null) =>
-  Promise.all([...tasks.values()].map((task) => task({ data: locations && { locations }, error })));
+async function runTask(task, event) {
+  taskService.pendingEvents.add(event);
+  await task(event);
+  taskService.pendingEvents.delete(event);
+  taskService.lastEventEndMs = Date.now();
+}
+
+/** Sends a batch to every defined task. Like the system, it does not wait for a task to end. */
+export async function sendToTasks(locations, error = null) {
+  for (const task of taskService.tasks.values()) {
+    void runTask(task, { data: locations && { locations }, error });
+  }
+  await jest.advanceTimersByTimeAsync(0);
+}

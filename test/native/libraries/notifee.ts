@@ -19,8 +19,12 @@ const native = {
   createChannel: async (channel) => void tray.channels.set(channel.id, channel),
   setNotificationCategories: async (categories) => void (tray.categories = categories),
   displayNotification: async (notification) => void tray.shown.set(notification.id, notification),
-  createTriggerNotification: async (notification, trigger) =>
-    void tray.scheduled.set(notification.id, { notification, trigger }),
+  createTriggerNotification: jest.fn(
+    async (notification, trigger) =>
+      void tray.scheduled.set(notification.id, { notification, trigger }),
+  ),
+  getTriggerNotifications: async () => [...tray.scheduled.values()],
+  cancelTriggerNotificationsWithIds: async (ids) => ids.forEach((id) => tray.scheduled.delete(id)),
   async cancelAllNotificationsWithIds(ids) {
     for (const id of ids) {
       tray.shown.delete(id);

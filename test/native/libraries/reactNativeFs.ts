@@ -12,6 +12,8 @@ export const disk = {
   folders: new Map(),
   /** Changes that still succeed before the app is killed. */
   changesLeft: Infinity,
+  /** Calls of `writeFile` and `appendFile`. */
+  writeCount: 0,
   wipe() {
     disk.files.clear();
     disk.folders = new Map([
@@ -46,12 +48,15 @@ export const stat = async (path) => ({ size: bytesOf(path).length });
 export const readFile = async (path, encoding) => bytesOf(path).toString(encoding);
 
 export async function writeFile(path, text, encoding) {
+  disk.writeCount += 1;
   put(path, Buffer.alloc(0));
   put(path, Buffer.from(text, encoding));
 }
 
-export const appendFile = async (path, text, encoding) =>
+export async function appendFile(path, text, encoding) {
+  disk.writeCount += 1;
   put(path, Buffer.concat([disk.files.get(path) ?? Buffer.alloc(0), Buffer.from(text, encoding)]));
+}
 
 export async function read(path, length, position, encoding) {
   const bytes = bytesOf(path);
