@@ -61,6 +61,7 @@ export function createHistory() {
   let isSeenNearOrOutside = false;
   let deliveriesOnSameClock = 0;
   let deliveriesWithoutGap = 0;
+  let consecutiveOutsideCount = 0;
   let nowS = 0;
 
   const getAgeS = (condition: keyof typeof lastTrueS) => nowS - lastTrueS[condition];
@@ -79,9 +80,11 @@ export function createHistory() {
     if (hasFixes) {
       deliveriesWithoutGap += 1;
       deliveriesOnSameClock += 1;
-      // A batch that waited through deep sleep can show a drag that is already over.
+      // Fixes from before or during deep sleep can show a drag that is already over.
       const outsideCount = fixDistancesM.filter((fixDistM) => fixDistM > radiusM).length;
-      isSeenNearOrOutside = distM > radiusM - GPS_ERROR_M || outsideCount >= 3;
+      consecutiveOutsideCount += outsideCount;
+      isSeenNearOrOutside = distM > radiusM - GPS_ERROR_M || consecutiveOutsideCount >= 3;
+      if (outsideCount < fixDistancesM.length) consecutiveOutsideCount = 0;
     }
     // A restart finds the 60 s deadline up to 15 s early, and a batch may have been 5 s old.
     recordCondition('longFixGap', getAgeS('verifiedFixDelivery') >= 40);

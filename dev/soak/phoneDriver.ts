@@ -24,6 +24,8 @@ export interface PhoneObservation {
 export function createPhoneDriver(phone: Phone, random: SeededRandom) {
   const { appClock, conditions, outputs } = phone.fakeDevice;
   let acknowledgedSound: string | null = null;
+  /** A sound that stops can end a wake-up before it is observed. */
+  let wasAwake = true;
   let clockChangeMs = 0;
   let clockChangedAtMs = -Infinity;
 
@@ -53,6 +55,7 @@ export function createPhoneDriver(phone: Phone, random: SeededRandom) {
       if (isRunning && random.isOneIn(900)) changeClock(random.getInteger(-DAY_MS, DAY_MS));
 
       phone.clock.advance(1000);
+      wasAwake = !appClock.isAsleep();
       if (isKilled || phone.getApp()) return;
       setDeepSleep(false);
       await phone.launchApp();
@@ -65,7 +68,7 @@ export function createPhoneDriver(phone: Phone, random: SeededRandom) {
         .getState()
         .notifications.some(({ id }) => id === WATCHDOG_NOTIFICATION_ID),
       isKilled: phone.getApp() === null,
-      isAsleep: appClock.isAsleep(),
+      isAsleep: !wasAwake && appClock.isAsleep(),
       acknowledgedSound,
       clockChangeMs,
     }),

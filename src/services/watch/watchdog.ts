@@ -77,6 +77,8 @@ export function createWatchdog(context: FeatureContext) {
       if (schedule && !isOutdated(schedule, next)) return;
 
       const hasFired = schedule !== null && elapsedMs >= schedule.dueMs;
+      // Its replacement could not fire by `dueMs`, so the notification keeps sounding.
+      if (hasFired && dueMs - elapsedMs < MIN_DELAY_MS) return;
       if (hasFired) logger.logEvent('alarm', 'watchdog fired');
       if (elapsedMs >= earliestFiringMs) sendCommand(cancelNotification);
       schedule = next;

@@ -142,3 +142,12 @@ test('is removed from a healthy watch after firing because scheduling failed', a
   await harness.lie(5, 15);
   expect(harness.titles('alarm')).toEqual([]);
 });
+
+test('keeps sounding through a wake-up just before its 75 s are over', async () => {
+  const harness = await anchored();
+  await harness.lie(5, 10);
+  await harness.sleep(73);
+  await harness.wait(1);
+  await harness.sleep(1);
+  expect(harness.titles('alarm')).toEqual([WATCHDOG_TITLE]);
+});
