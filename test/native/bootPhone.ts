@@ -35,8 +35,6 @@ jest.mock('react-native-background-actions', () =>
 jest.mock('react-native-view-shot', () => jest.requireActual('./libraries/viewShot'));
 jest.mock('react-native-volume-manager', () => jest.requireActual('./libraries/volumeManager'));
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 /** The fakes that hold the phone's own state, which outlives a process. */
 const STATEFUL_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
@@ -87,6 +85,10 @@ export function killProcess() {
 
 /** Starts a process, on fake timers. Nothing is mounted: render `Phone` for a screen. */
 export async function bootPhone(appState = 'active', onBundleLoaded = () => {}) {
+  jest.useFakeTimers({
+    now: Date.now(),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   AppState.currentState = appState;
   AppState.addEventListener = (_event, listener) => {
     listeners.add(listener);
