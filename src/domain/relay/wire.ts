@@ -31,6 +31,14 @@ export const boatMessageSchema = z.object({
   charging: z.optional(z.boolean()),
   seq: z.optional(seq),
   lastAlarm: z.optional(lastAlarmSchema),
+  /** The keep-out sector: bearings from the anchor in degrees true, clockwise from `fromDeg`. */
+  sector: z.optional(z.object({ fromDeg: between(0, 360), toDeg: between(0, 360) })),
+  /** The boat is in `sector`. `cause` stays `dragging`, because version 1.0 rejects any new value. */
+  inSector: z.optional(z.boolean()),
+  /** The greatest distance from the anchor. */
+  maxDistM: z.optional(notNegative),
+  /** Time since the current alarm began, when the message was sent. */
+  alarmAgeS: z.optional(notNegative),
 });
 
 /** The answer to `POST /pair`. */
