@@ -43,7 +43,7 @@ export function createApp(adapters: Adapters) {
   const features = {
     alarm,
     attitude,
-    mob: createMob(context),
+    mob: createMob(context, alarm),
     anchor: createAnchorWatch(context, alarm),
     pairing: createPairing(context, alarm),
     watcher: createWatcher(context, alarm),

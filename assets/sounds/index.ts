@@ -6,4 +6,5 @@ export const SOUND_ASSETS: Record<Sound, number> = {
   'no-fix': require('./no_fix.wav'),
   'link-lost': require('./link_lost.wav'),
   warning: require('./warning.wav'),
+  mob: require('./mob.wav'),
 };

@@ -1,15 +1,18 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import Papa from 'papaparse';
 
 import { RADIUS_RANGE_M, radiusSchema } from '../../src/domain/anchor/watch';
-import { readLog } from '../logs/readLog';
+import { parseLogTime, readLogEntries } from '../logs/readLog';
 import { replay, type AnchorCircle } from './replay';
 
-const USAGE = 'Usage: npm run -s replay -- FILE.csv [--gpx OUT.gpx] [--anchor=LAT,LON,RADIUS]';
+const USAGE =
+  'Usage: npm run -s replay -- FILE.csv [--gpx OUT.gpx] [--readings OUT.csv] ' +
+  '[--anchor=LAT,LON,RADIUS] [--mob=TIME]';
 
 /** npm runs a script in the project's root, and notes where it was typed. */
-const typedPath = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+const resolveTypedPath = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 function readAnchor(text: string): AnchorCircle {
   const numbers = text.split(',').map((part) => (part.trim() ? Number(part) : NaN));
@@ -24,23 +27,61 @@ function readAnchor(text: string): AnchorCircle {
   );
 }
 
+function readMobTimeMs(text: string, rows: { timeMs: number }[]): number {
+  const timeMs = parseLogTime(text.trim());
+  if (Number.isNaN(timeMs)) {
+    throw new Error(
+      `--mob is "${text}". Give a time as in the log's t column, such as --mob=2026-06-20T18:00:00Z`,
+    );
+  }
+  const startMs = rows.reduce((minMs, row) => Math.min(minMs, row.timeMs), Infinity);
+  const endMs = rows.reduce((maxMs, row) => Math.max(maxMs, row.timeMs), -Infinity);
+  if (timeMs >= startMs && timeMs <= endMs) return timeMs;
+  throw new Error(
+    `--mob is "${text}", but the log runs from ${new Date(startMs).toISOString()} ` +
+      `to ${new Date(endMs).toISOString()}.`,
+  );
+}
+
+function checkOutputPaths(logPath: string, outputs: Record<string, string | undefined>): void {
+  const namesByPath = new Map([[resolveTypedPath(logPath), `the log ${logPath}`]]);
+  for (const [option, path] of Object.entries(outputs)) {
+    if (path === undefined) continue;
+    if (path === '') throw new Error(USAGE);
+    const existingName = namesByPath.get(resolveTypedPath(path));
+    if (existingName) throw new Error(`--${option} would overwrite ${existingName}.`);
+    namesByPath.set(resolveTypedPath(path), `the output of --${option}`);
+  }
+}
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { gpx: { type: 'string' }, anchor: { type: 'string' }, help: { type: 'boolean' } },
+    options: {
+      gpx: { type: 'string' },
+      readings: { type: 'string' },
+      anchor: { type: 'string' },
+      mob: { type: 'string' },
+      help: { type: 'boolean' },
+    },
     allowPositionals: true,
   });
-  const [file] = positionals;
+  const [logPath] = positionals;
   if (values.help) return console.log(USAGE);
-  if (!file || positionals.length > 1 || values.gpx === '') throw new Error(USAGE);
-  if (values.gpx && typedPath(values.gpx) === typedPath(file)) {
-    throw new Error(`--gpx would overwrite the log ${file}.`);
-  }
+  if (!logPath || positionals.length > 1) throw new Error(USAGE);
+  checkOutputPaths(logPath, { gpx: values.gpx, readings: values.readings });
 
   const anchor = values.anchor === undefined ? undefined : readAnchor(values.anchor);
-  const rows = readLog(await readFile(typedPath(file), 'utf8'));
-  const { figures, exportGpx } = await replay(rows, anchor);
+  const entries = readLogEntries(await readFile(resolveTypedPath(logPath), 'utf8'));
+  const rows = entries.map(({ row }) => row);
+  const mobTimeMs = values.mob === undefined ? undefined : readMobTimeMs(values.mob, rows);
+  const { figures, readings, exportGpx } = await replay(rows, anchor, { mobTimeMs });
   console.log(JSON.stringify(figures));
-  if (values.gpx) await writeFile(typedPath(values.gpx), await exportGpx());
+  if (values.readings) {
+    const records = entries.map(({ timeText }, index) => ({ t: timeText, ...readings[index] }));
+    const csv = Papa.unparse(records, { newline: '\n' });
+    await writeFile(resolveTypedPath(values.readings), `${csv}\n`);
+  }
+  if (values.gpx) await writeFile(resolveTypedPath(values.gpx), await exportGpx());
 }
 
 main().catch((error: unknown) => {

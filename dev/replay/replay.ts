@@ -1,25 +1,45 @@
 import type { LatLon } from '../../src/domain/geodesy';
 import { averageKn } from '../../src/domain/track/totals';
+import { formatSpeed, formatTrueDirection } from '../../src/presentation/quantities';
+import type { PositionState } from '../../src/store/positionStore';
 import { createHeadlessAdapters } from '../headless';
-import { createManualClock } from '../headless/clock';
 import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
-import type { LogRow } from '../logs/readLog';
+import { hasPosition, type BlankRow, type LogRow } from '../logs/readLog';
 import { scheduleRows } from '../logs/scheduleRows';
+import { createLogClock } from './logClock';
 
 export interface AnchorCircle extends LatLon {
   radiusM: number;
 }
 
-/** Longer than every timeout of the recorder and the anchor watch. The rest of a gap is skipped. */
-const MAX_SIMULATED_GAP_MS = 600_000;
+interface ReplayOptions {
+  /** MOB is pressed after the row with this time, or at this time if it falls between two rows. */
+  mobTimeMs?: number;
+}
 
-const rounded = (value: number, decimals: number) => Number(value.toFixed(decimals));
+/** What the SOG and COG tiles show in knots and degrees true. Empty for `---`. */
+function formatReading({ fix }: PositionState) {
+  const { sogKn = null, cogDeg = null } = fix ?? {};
+  return {
+    sogKn: sogKn === null ? '' : formatSpeed(sogKn, 'kn').digits,
+    cogDeg:
+      cogDeg === null
+        ? ''
+        : String(parseInt(formatTrueDirection(cogDeg, 'true', 'true', 0).digits)),
+  };
+}
+
+const roundTo = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
 /** Records a log with the app's own services and default settings, on the log's clock. */
-export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle) {
+export async function replay(
+  rows: readonly (LogRow | BlankRow)[],
+  anchor?: AnchorCircle,
+  { mobTimeMs }: ReplayOptions = {},
+) {
   const schedule = scheduleRows(rows);
-  const clock = createManualClock(schedule[0]?.arrivalMs);
+  const { clock, advanceToTime, advanceToRow } = createLogClock(schedule);
   const fakeDevice = createFakeDevice(clock);
   const adapters = createHeadlessAdapters(fakeDevice);
   const { ready, services, stores } = launchApp(fakeDevice, adapters);
@@ -39,12 +59,28 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
   }
 
   services.tracks.startRecording();
-  for (const { row, arrivalMs } of schedule) {
-    const gapMs = arrivalMs - clock.nowMs();
-    if (gapMs > 0) clock.advance(Math.min(gapMs, MAX_SIMULATED_GAP_MS));
-    if (Math.abs(gapMs) > MAX_SIMULATED_GAP_MS) clock.setWall(arrivalMs);
-    fakeDevice.gps.emit([row]);
+  const mobRowIndex = rows.findIndex(
+    ({ timeMs }, index) => timeMs === mobTimeMs && rows[index + 1]?.timeMs !== mobTimeMs,
+  );
+  let pendingPressMs = mobRowIndex < 0 ? mobTimeMs : undefined;
+
+  function pressMobIfDue(untilMs: number): void {
+    if (pendingPressMs === undefined || pendingPressMs >= untilMs) return;
+    advanceToTime(pendingPressMs);
+    pendingPressMs = undefined;
+    services.mob.press();
   }
+
+  const readings = [];
+  for (const [index, entry] of schedule.entries()) {
+    pressMobIfDue(entry.arrivalMs);
+    advanceToRow(entry, index);
+    if (hasPosition(entry.row)) fakeDevice.gps.emit([entry.row]);
+    if (index === mobRowIndex) services.mob.press();
+    readings.push(formatReading(stores.position.getState()));
+  }
+  pressMobIfDue(Infinity);
+  const [mob] = stores.mob.getState().events;
   if (anchor) services.anchor.disarm();
   services.tracks.stopRecording();
   await services.tracks.settled();
@@ -56,11 +92,15 @@ export async function replay(rows: [LogRow, ...LogRow[]], anchor?: AnchorCircle)
     figures: {
       points: track.points,
       segments: track.segments,
-      distanceNm: rounded(track.distanceNm, 5),
-      avgKn: rounded(averageKn(track), 3),
-      maxSogKn: rounded(track.maxSogKn, 3),
+      distanceNm: roundTo(track.distanceNm, 5),
+      avgKn: roundTo(averageKn(track), 3),
+      maxSogKn: roundTo(track.maxSogKn, 3),
       ...(anchor && { alarms }),
+      ...(mob && { mob: { lat: mob.lat, lon: mob.lon, approximate: mob.approximate } }),
     },
+
+    /** One for each of `rows`. */
+    readings,
 
     /** The file that Export GPX hands to the share sheet. Rejects with the app's own message. */
     async exportGpx(): Promise<string> {

@@ -21,6 +21,7 @@ export type AnchorAlarm = AnchorDistance &
 export type Alert =
   | AnchorAlarm
   | { kind: 'start-failed'; features: string }
+  | { kind: 'mob' }
   | { kind: 'sound-test' }
   | { kind: 'not-saved' }
   | { kind: 'foreground-only'; reason: 'background' | 'location' }

@@ -1,71 +1,67 @@
 import * as z from 'zod/mini';
 
-import { GOOD_ACCURACY_M, STALE_AFTER_MS } from './fix/fix';
-import type { LatLon } from './geodesy';
+import { distanceM, type LatLon } from './geodesy';
+import type { MobEstimate } from './mobEstimate';
 
-/** About 6 kn. Converts the time between a fix and the press into a position error. */
-const NOMINAL_SPEED_MPS = 3;
+/** A point whose possible error is larger than this is approximate. */
+const MAX_EXACT_ERROR_M = 20;
 
 export const mobEventSchema = z.object({
   id: z.string(),
-  /** Counts from 1 within one emergency; the point is called "MOB 1". */
+  /** Counts from 1 through one emergency, or through the whole track while one is recorded. */
   number: z.int(),
+  /** The time of the press, as the phone's clock showed it. */
   at: z.iso.datetime(),
-  /** Null until the first fix, if the phone had never had one. */
+  /** The press on the phone's clock as that is set now. Count the elapsed time from this. */
+  pressWallMs: z.number(),
+  /** Null while the point waits for GPS. */
   lat: z.nullable(z.number()),
   lon: z.nullable(z.number()),
-  /** When the position was measured, counted from the press: negative before it. */
+  /** How far from the point the boat can have been. Null with no position or no bound on it. */
+  errorM: z.nullable(z.number()),
+  /** When the nearest fix used was measured, counted from the press: negative before it. */
   fixOffsetMs: z.nullable(z.number()),
-  /** The accuracy that the receiver reported for the position. */
+  /** The accuracy that the receiver reported for that fix. */
   accM: z.nullable(z.number()),
-  /** At the press there was no live fix within `GOOD_ACCURACY_M`. */
+  /** `errorM` is null or exceeds `MAX_EXACT_ERROR_M`. */
   approximate: z.boolean(),
   state: z.enum(['active', 'cancelled']),
 });
 
 export type MobEvent = z.infer<typeof mobEventSchema>;
 
-/** A position, and when it was measured relative to the press. */
-export interface Sighting extends LatLon {
-  offsetMs: number;
-  accM: number | null;
-}
-
-export const isCoarse = (accM: number | null): accM is number =>
-  accM !== null && accM > GOOD_ACCURACY_M;
-
-/** Accuracy counts only for a coarse fix, so that accurate fixes are compared by time alone. */
-const estimateErrorM = (offsetMs: number, accM: number | null): number =>
-  (Math.abs(offsetMs) / 1000) * NOMINAL_SPEED_MPS + (isCoarse(accM) ? accM : 0);
-
 export const isActive = (event: MobEvent): boolean => event.state === 'active';
 
 export const mobPosition = ({ lat, lon }: MobEvent): LatLon | null =>
   lat === null || lon === null ? null : { lat, lon };
 
-export function markMob(
-  id: string,
-  others: MobEvent[],
-  nowMs: number,
-  last: Sighting | null,
-): MobEvent {
-  return {
-    id,
-    number: Math.max(0, ...others.filter(isActive).map((other) => other.number)) + 1,
-    at: new Date(nowMs).toISOString(),
-    lat: last?.lat ?? null,
-    lon: last?.lon ?? null,
-    fixOffsetMs: last?.offsetMs ?? null,
-    accM: last?.accM ?? null,
-    approximate: !last || Math.abs(last.offsetMs) > STALE_AFTER_MS || isCoarse(last.accM),
-    state: 'active',
-  };
-}
+/** A point that has no position yet. */
+export const createMobEvent = (id: string, number: number, pressWallMs: number): MobEvent => ({
+  id,
+  number,
+  at: new Date(pressWallMs).toISOString(),
+  pressWallMs,
+  lat: null,
+  lon: null,
+  errorM: null,
+  fixOffsetMs: null,
+  accM: null,
+  approximate: true,
+  state: 'active',
+});
 
-/** An approximate point takes a later fix if that is nearer in time to the press, or less coarse. */
-export function refineMob(event: MobEvent, { lat, lon, offsetMs, accM }: Sighting): MobEvent {
-  const currentErrorM = estimateErrorM(event.fixOffsetMs ?? Infinity, event.accM);
-  return isActive(event) && event.approximate && estimateErrorM(offsetMs, accM) < currentErrorM
-    ? { ...event, lat, lon, fixOffsetMs: offsetMs, accM }
-    : event;
+/** Moves `event` to `estimate`. An exact point stays unless `estimate` lies outside its error. */
+export function applyEstimate(event: MobEvent, estimate: MobEstimate): MobEvent {
+  const exactPosition = event.approximate ? null : mobPosition(event);
+  if (exactPosition && distanceM(exactPosition, estimate) <= (event.errorM ?? 0)) return event;
+  const { lat, lon, errorM, source } = estimate;
+  return {
+    ...event,
+    lat,
+    lon,
+    errorM: errorM === Infinity ? null : Math.ceil(errorM),
+    fixOffsetMs: Math.round(source.offsetMs),
+    accM: source.accM,
+    approximate: errorM > MAX_EXACT_ERROR_M,
+  };
 }

@@ -3,6 +3,7 @@ import { createFixSequencer } from '../domain/fix/fixSequencer';
 import { createJumpFilter } from '../domain/fix/jumpFilter';
 import { createMotionEstimator } from '../domain/fix/motionEstimator';
 import type { Dispose } from '../ports/dispose';
+import type { PositionState } from '../store/positionStore';
 import { createEmitter } from './emitter';
 import type { ServiceContext } from './serviceContext';
 import type { Ticker } from './ticker';
@@ -39,24 +40,34 @@ export function createFixFeed(context: ServiceContext, ticker: Ticker) {
 
   const getMeasuredMs = (fix: FeedFix) => fix.monoMs + elapsedClock.getSleptMs();
 
+  /** The persisted fields of the position store that `fix` replaces. */
+  function getDueSavedFields(fix: FeedFix, wallMs: number): Partial<PositionState> {
+    const { lastKnown, lastGoodFix } = stores.position.getState();
+    const { lat, lon, accM, sogKn, cogDeg, reportedSogKn } = fix;
+    const position = { lat, lon, wallMs };
+    const isDue = (saved: { wallMs: number } | null) =>
+      !saved || Math.abs(wallMs - saved.wallMs) >= SAVE_POSITION_INTERVAL_MS;
+    const hasNewCourse = cogDeg !== null && lastGoodFix?.cogDeg === null;
+    if (fix.quality === 'good' && (isDue(lastGoodFix) || hasNewCourse)) {
+      return {
+        lastKnown: position,
+        lastGoodFix: { ...position, accM, sogKn, cogDeg, reportedSogKn },
+      };
+    }
+    return isDue(lastKnown) ? { lastKnown: position } : {};
+  }
+
   function updatePositionStore(fix: FeedFix): void {
     const ageMs = clock.monoMs() - fix.monoMs;
     const wallMs = clock.nowMs() - ageMs;
     const live = ageMs <= STALE_AFTER_MS;
-    const { lastKnown } = stores.position.getState();
-    const isSaved = lastKnown && Math.abs(wallMs - lastKnown.wallMs) < SAVE_POSITION_INTERVAL_MS;
     cancelStaleTimer();
     if (live) {
       cancelStaleTimer = clock.after(STALE_AFTER_MS - ageMs + 1, () =>
         stores.position.setState({ live: false }),
       );
     }
-    stores.position.setState({
-      fix,
-      fixWallMs: wallMs,
-      live,
-      lastKnown: isSaved ? lastKnown : { lat: fix.lat, lon: fix.lon, wallMs },
-    });
+    stores.position.setState({ fix, fixWallMs: wallMs, live, ...getDueSavedFields(fix, wallMs) });
   }
   filteredEmitter.on(updatePositionStore);
 

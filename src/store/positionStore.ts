@@ -7,6 +7,18 @@ import type { Persistence } from './persistence';
 const schema = z.object({
   /** Where the phone last was, noted once a minute and kept over a restart. */
   lastKnown: z.nullable(z.object({ lat: z.number(), lon: z.number(), wallMs: z.number() })),
+  /** Likewise the last good fix, from which a MOB press can reckon straight after a restart. */
+  lastGoodFix: z.nullable(
+    z.object({
+      lat: z.number(),
+      lon: z.number(),
+      wallMs: z.number(),
+      accM: z.nullable(z.number()),
+      sogKn: z.nullable(z.number()),
+      cogDeg: z.nullable(z.number()),
+      reportedSogKn: z.nullable(z.number()),
+    }),
+  ),
 });
 
 export interface PositionState extends z.infer<typeof schema> {
@@ -25,6 +37,7 @@ export const createPositionStore = (persistence: Persistence) =>
       fixWallMs: null,
       live: false,
       lastKnown: null,
+      lastGoodFix: null,
     })),
     { key: 'position', version: 1, schema },
   );

@@ -30,8 +30,8 @@ test('with no screen, the task feeds the same app and the notification’s MOB b
   expect(receiver.watches.size).toBe(0);
   expect(receiver.taskOptions).not.toBeNull();
 
-  await sendToTasks([locationAt({ lat: 41.481, lon: -81.6886 })]);
+  await sendToTasks([locationAt({ lat: 41.4807, lon: -81.68803 })]);
   await tray.handlers.background({ type: 2, detail: { pressAction: { id: 'mob' } } });
   const stored = JSON.parse(await app.adapters.storage.get('mob'));
-  expect(stored.data.offered).toMatchObject({ lat: 41.481, approximate: false });
+  expect(stored.data.offered).toMatchObject({ lon: -81.68803, approximate: false });
 });

@@ -1,7 +1,7 @@
 import type { WatchCause } from './watch';
 
 export type AlarmCause = WatchCause | 'link-lost';
-export type Sound = AlarmCause | 'warning';
+export type Sound = AlarmCause | 'warning' | 'mob';
 
 /**
  * One bar of each sound, as ms on, off, on, off and so on. The siren and the vibration both follow
@@ -15,6 +15,8 @@ export const ALARM_PATTERNS_MS: Record<Sound, readonly number[]> = {
   /** Morse K: "I wish to communicate with you". */
   'link-lost': [600, 130, 200, 130, 600, 340],
   warning: [200, 100, 200, 1500],
+  /** Morse O: "Man overboard". The pause covers the wait for the tick that ends the sound. */
+  mob: [750, 150, 750, 150, 750, 1250],
 };
 
 /** The name of a sound's file, without `.wav`. Android allows no dash in a resource's name. */

@@ -30,25 +30,42 @@ interface FilterResult {
 const isJump = (from: Fix, to: Fix): boolean =>
   to.timeMs <= from.timeMs || getLegVelocity(from, to).sogKn > MAX_SPEED_KN;
 
-/** Whether `to` lies where dead reckoning from `reference` expects it. */
+const getReportedVelocity = ({ sogKn, cogDeg }: Fix): Velocity | null =>
+  sogKn && cogDeg !== null ? { sogKn, cogDeg } : null;
+
+const getNoiseM = (from: Fix, to: Fix) =>
+  Math.max(MIN_TOLERANCE_M, getAccuracyM(from) + getAccuracyM(to));
+
+const getToleranceM = (from: Fix, to: Fix) =>
+  getNoiseM(from, to) + (MAX_ACCELERATION_MPS2 * ((to.timeMs - from.timeMs) / 1000) ** 2) / 2;
+
+/** Whether `to` lies where dead reckoning expects it. With no velocity, only a jump does not. */
 function isPredicted({ fix: from, intervalMs, legVelocity }: Reference, to: Fix): boolean {
   if (isJump(from, to)) return false;
   const elapsedMs = to.timeMs - from.timeMs;
-  const { sogKn, cogDeg } = from;
-  const reportedVelocity = sogKn && cogDeg !== null ? { sogKn, cogDeg } : null;
+  const reportedVelocity = getReportedVelocity(from);
   const predictions = [reportedVelocity, legVelocity].flatMap((velocity) =>
     velocity ? advancePosition(from, velocity, elapsedMs) : [],
   );
-  const noiseM = Math.max(MIN_TOLERANCE_M, getAccuracyM(from) + getAccuracyM(to));
   const isNearAny = (positions: LatLon[], toleranceM: number) =>
     positions.some((position) => distanceM(position, to) <= toleranceM);
 
   // An allowance for turns during a gap would admit wild fixes, so those turns need corroboration.
-  const isGap = elapsedMs > Math.max(STALE_AFTER_MS, GAP_INTERVAL_RATIO * intervalMs);
-  if (isGap) return isNearAny(reportedVelocity ? predictions : [from, ...predictions], noiseM);
+  if (elapsedMs > Math.max(STALE_AFTER_MS, GAP_INTERVAL_RATIO * intervalMs)) {
+    return isNearAny(reportedVelocity ? predictions : [from, ...predictions], getNoiseM(from, to));
+  }
+  return predictions.length === 0 || isNearAny([from, ...predictions], getToleranceM(from, to));
+}
 
-  const maneuverM = (MAX_ACCELERATION_MPS2 * (elapsedMs / 1000) ** 2) / 2;
-  return predictions.length === 0 || isNearAny([from, ...predictions], noiseM + maneuverM);
+/** A first fix with no velocity predicts nothing, so it is checked backwards from the next two. */
+function dropWildStart(run: Reference[]): Reference[] {
+  const [first, second, third] = run;
+  if (!first || !second || !third?.legVelocity || getReportedVelocity(first.fix)) return run;
+  const elapsedMs = second.fix.timeMs - first.fix.timeMs;
+  const expected = advancePosition(second.fix, third.legVelocity, -elapsedMs);
+  return distanceM(expected, first.fix) <= getToleranceM(first.fix, second.fix)
+    ? run
+    : run.slice(1);
 }
 
 /**
@@ -90,7 +107,7 @@ export function createJumpFilter(): (fix: FeedFix) => FilterResult {
     const continuesRun =
       last && isJump(baselineFix, last.fix) === isDropped && isPredicted(last, fix);
     const candidate = createReference(fix, continuesRun ? last : undefined);
-    candidates = continuesRun ? [...candidates, candidate] : [candidate];
+    candidates = continuesRun ? dropWildStart([...candidates, candidate]) : [candidate];
     if (candidates.length < FIXES_FOR_BASELINE) {
       return { goodFixes: [], newFixCount: 0, unconfirmedFix: isDropped ? null : fix };
     }

@@ -1,21 +1,17 @@
 import { AppText } from '../../components/atoms/AppText';
-import { STALE_AFTER_MS } from '../../domain/fix/fix';
-import { isCoarse, type MobEvent } from '../../domain/mob';
+import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { formatDistance } from '../../presentation/quantities';
-import { formatDuration } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { mobWords } from './mobWords';
 
-function formatFixAgeWarning(event: MobEvent): string | null {
-  const { fixOffsetMs, approximate, accM } = event;
-  if (fixOffsetMs === null) return t('mob.noPosition', mobWords(event));
-  const ageMs = Math.abs(fixOffsetMs);
-  const isOnlyCoarse = isCoarse(accM) && ageMs <= STALE_AFTER_MS;
-  if (!approximate || isOnlyCoarse) return null;
-  const age = formatDuration(ageMs / 1000);
-  return t(`mob.approximate.${fixOffsetMs < 0 ? 'before' : 'after'}`, { age });
+function formatPositionWarning(event: MobEvent): string | null {
+  const { lat, approximate, errorM } = event;
+  if (lat === null) return t('mob.noPosition', mobWords(event));
+  if (!approximate) return null;
+  if (errorM === null) return t('mob.approximate.unconfirmed');
+  return t('mob.approximate.error', { distance: formatDistance(errorM).text });
 }
 
 /** Every reason not to take the arrow at its word. */
@@ -26,9 +22,7 @@ export function MobCautions({ event }: { event: MobEvent }) {
   const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
   const interference = useAppStore('attitude', (attitude) => attitude.interference);
   const cautions = [
-    formatFixAgeWarning(event),
-    isCoarse(event.accM) &&
-      t('mob.approximate.coarse', { distance: formatDistance(event.accM).text }),
+    formatPositionWarning(event),
     !live && event.lat !== null && t('mob.noFix'),
     noCompass ? t(hasCourse ? 'mob.byCog' : 'mob.northUp') : interference && t('mob.interference'),
   ].filter(Boolean);

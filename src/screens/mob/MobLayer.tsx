@@ -12,15 +12,11 @@ function Refusal() {
   const { mob } = useApp().services;
   const remedy = useLocationRemedy();
   if (!remedy) return null;
-  const mend = () => {
-    mob.hide();
-    remedy.action.onPress();
-  };
   return (
     <SheetFrame
       title={t('mob.refusal.title')}
       onClose={mob.hide}
-      actions={<Button grow kind="primary" label={remedy.action.label} onPress={mend} />}
+      actions={<Button grow kind="primary" {...remedy.action} />}
     >
       <AppText kind="strong">{t('mob.refusal.advice')}</AppText>
       <AppText color="secondary">{remedy.body}</AppText>

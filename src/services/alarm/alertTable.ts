@@ -29,6 +29,14 @@ const WARNING = {
 } as const;
 
 const ALERT_TABLE = {
+  mob: {
+    priority: 110,
+    sound: 'mob',
+    soundDurationMs: 2700,
+    screen: null,
+    notification: null,
+    getText: () => ({ title: t('mob.title'), body: t('mob.refusal.advice') }),
+  },
   dragging: {
     ...ALARM,
     priority: 100,
