@@ -42,7 +42,7 @@ function readOperatorSettings() {
 
 const APP_ID = 'app.lubberline';
 const DIGIT_FONT =
-  './node_modules/@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf';
+  './node_modules/@expo-google-fonts/roboto-condensed/700Bold/RobotoCondensed_700Bold.ttf';
 const ALWAYS =
   'Lubberline keeps the anchor watch, man overboard and your track running with the screen off.';
 const MOTION = 'Lubberline reads the motion sensors for the compass and the angle of heel.';
@@ -104,7 +104,7 @@ export default (): ExpoConfig => ({
         android: {
           fonts: [
             {
-              fontFamily: 'JetBrainsMono-Bold',
+              fontFamily: 'RobotoCondensed-Bold',
               fontDefinitions: [{ path: DIGIT_FONT, weight: 400 }],
             },
           ],

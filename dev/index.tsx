@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { RobotoCondensed_700Bold } from '@expo-google-fonts/roboto-condensed/700Bold';
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { enableScreens } from 'react-native-screens';
@@ -21,7 +21,7 @@ enableScreens();
 
 // A phone build embeds these.
 void loadAsync({
-  'JetBrainsMono-Bold': JetBrainsMono_700Bold,
+  'RobotoCondensed-Bold': RobotoCondensed_700Bold,
   MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { DIGIT_FONT } from '../../src/theme/tokens';
+import { DIGIT_FONT } from '../../src/theme/digitFont';
 import { findCaptures } from './captures';
 import { REPO } from './expo';
 

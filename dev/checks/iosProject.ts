@@ -26,7 +26,7 @@ function checkInfoPlist(plist: string): void {
   );
 
   assert.deepEqual(findCaptures(plist, /<string>(\w+)\.ttf/g), [
-    'JetBrainsMono_700Bold',
+    'RobotoCondensed_700Bold',
     'MaterialDesignIcons',
   ]);
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);

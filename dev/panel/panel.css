@@ -120,7 +120,7 @@
 
 .sim-row > b {
   flex: 0 0 56px;
-  font: 13px 'JetBrainsMono-Bold';
+  font: 13px 'RobotoCondensed-Bold';
   text-align: right;
 }
 

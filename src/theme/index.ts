@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { createTheme, type Frame, type Theme } from './theme';
 
-export { DIGIT_ADVANCE, DIGIT_FONT, radius, space } from './tokens';
+export { DIGIT_ADVANCE, DIGIT_FONT } from './digitFont';
+export { radius, space } from './tokens';
 
 export const ThemeContext = createContext(createTheme('day', 'phone', false));
 export const FrameContext = createContext<Frame>({ width: 390, height: 844 });

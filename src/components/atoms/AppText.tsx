@@ -6,7 +6,7 @@ import type { ColorRole } from '../../theme/palettes';
 import { dimEmoji } from './dimEmoji';
 
 interface Props extends TextProps {
-  /** `label` is the small upper-case one; `digits` is the fixed-width face. */
+  /** `label` is the small upper-case one; `digits` has tabular figures. */
   kind?: keyof ReturnType<typeof useStyles>;
   color?: ColorRole;
   center?: boolean;

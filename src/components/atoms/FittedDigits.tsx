@@ -1,13 +1,17 @@
 import { View } from 'react-native';
 
 import { useMeasured } from '../../hooks/useMeasured';
-import { DIGIT_ADVANCE, makeStyles, useTheme } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
+import { DIGIT_ADVANCE, DIGIT_LINE_HEIGHT, getDigitTextWidth } from '../../theme/digitFont';
 import type { ColorRole } from '../../theme/palettes';
 import { AppText } from './AppText';
 
+/** Some renderers round each character's width to a whole pixel. */
+const ROUNDING_PX_PER_CHARACTER = 0.5;
+
 export interface DigitsProps {
   digits: string;
-  /** The longest usual reading, so that the size holds still as the value changes. */
+  /** The width of the longest usual reading in figures, so that the size stays as values change. */
   chars?: number;
   color?: ColorRole;
   /** The height taken where the parent has none to spare. */
@@ -15,34 +19,35 @@ export interface DigitsProps {
   testID?: string;
 }
 
-/** Right-aligned fixed-width digits, as large as the free space allows. */
+function getMaxFontSize(widthPx: number, digits: string, chars: number): number {
+  const roundingPx = Math.max(chars, digits.length) * ROUNDING_PX_PER_CHARACTER;
+  return (widthPx - roundingPx) / Math.max(chars * DIGIT_ADVANCE, getDigitTextWidth(digits));
+}
+
+/** Right-aligned tabular digits, as large as the free space allows. */
 export function FittedDigits({ digits, chars = 0, color, minHeight = 28, testID }: DigitsProps) {
   const styles = useStyles();
-  const least = minHeight * useTheme().scale;
+  const minHeightPx = minHeight * useTheme().scale;
   const [box, onLayout] = useMeasured();
-  const ems = Math.max(chars, digits.length) * DIGIT_ADVANCE;
-  // Some renderers round each character's width up to a whole pixel.
-  const size = Math.floor(box ? Math.min(box.height, box.width / ems - 0.9) : least);
+  const fontSize = Math.floor(
+    box ? Math.min(box.height, getMaxFontSize(box.width, digits, chars)) : minHeightPx,
+  );
+  // The line's blank top and bottom overhang the box, which the digits then fill.
+  const lineHeight = Math.ceil(fontSize * DIGIT_LINE_HEIGHT);
   return (
-    <View onLayout={onLayout} style={[styles.box, { minHeight: least }]}>
+    <View onLayout={onLayout} style={[styles.box, { minHeight: minHeightPx }]}>
       <AppText
         kind="digits"
         color={color}
         testID={testID}
         allowFontScaling={false}
-        style={[
-          styles.digits,
-          { fontSize: size, lineHeight: Math.ceil(size * LINE), height: Math.ceil(size * LINE) },
-        ]}
+        style={[styles.digits, { fontSize, lineHeight, height: lineHeight }]}
       >
         {digits}
       </AppText>
     </View>
   );
 }
-
-/** The font's own line height. Its blank top and bottom overhang the box, which digits then fill. */
-const LINE = 1.32;
 
 const useStyles = makeStyles(() => ({
   box: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },

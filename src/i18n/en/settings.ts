@@ -67,7 +67,7 @@ export const settings = {
       },
       type: {
         title: 'Digits and icons',
-        body: 'JetBrains Mono (SIL Open Font License) and Material Design Icons (Apache 2.0).',
+        body: 'Roboto Condensed (SIL Open Font License) and Material Design Icons (Apache 2.0).',
       },
     },
   },
