@@ -10,10 +10,12 @@ export const bearingSchema = z.object({
   takenAt: z.iso.datetime(),
   bearingDeg: z.number(),
   reference: z.enum(NORTH_REFS),
-  /** Null if there was no fix: plotted from an old position, the line would mislead. */
+  /** Null if there was no good fix: plotted from a wrong position, the line would mislead. */
   lat: z.nullable(z.number()),
   lon: z.nullable(z.number()),
   label: z.nullable(z.string()),
+  /** Taken under magnetic interference. */
+  isDisturbed: z.boolean(),
 });
 
 export type Bearing = z.infer<typeof bearingSchema>;

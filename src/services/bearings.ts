@@ -2,41 +2,42 @@ import { v4 as uuid } from 'uuid';
 
 import { trueFromMagnetic } from '../domain/angles';
 import { MAX_BEARINGS, type Bearing } from '../domain/bearing';
-import { recentGlimpses, sightOf, type Glimpse } from '../domain/bearingSight';
+import { computeSight, getRecentSamples, type Sight, type SightSample } from '../domain/bearingSight';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
+import { getGoodFix } from '../store/positionSelectors';
 import type { Attitude } from './attitude';
 import type { FeatureContext } from './featureContext';
 
-const SHOW_SIGHT_EVERY_MS = 200;
+const PUBLISH_INTERVAL_MS = 200;
 
 export function createBearings(
   { adapters: { clock, haptics }, stores, ticker, notify }: FeatureContext,
   attitude: Attitude,
 ) {
   const { getState, setState } = stores.bearings;
-  let glimpses: Glimpse[] = [];
-  let shownMs = -Infinity;
+  let samples: SightSample[] = [];
+  let publishedMs = -Infinity;
 
-  function showSight(): void {
-    if (clock.monoMs() - shownMs < SHOW_SIGHT_EVERY_MS) return;
-    shownMs = clock.monoMs();
-    setState({ sight: sightOf(glimpses, shownMs) });
+  function publishSight(): void {
+    if (clock.monoMs() - publishedMs < PUBLISH_INTERVAL_MS) return;
+    publishedMs = clock.monoMs();
+    setState({ sight: computeSight(samples, publishedMs) });
   }
 
-  function bearingOf(magDeg: number): Bearing {
-    const { fix, live } = stores.position.getState();
+  function createBearing({ magDeg, steadiness }: Sight): Bearing {
+    const fix = getGoodFix(stores.position.getState());
     const { variationDeg } = stores.attitude.getState();
     const asTrue = stores.settings.getState().headingRef === 'true' && variationDeg !== null;
-    const at = live ? fix : null;
     return {
       id: uuid(),
       takenAt: new Date(clock.nowMs()).toISOString(),
       bearingDeg: asTrue ? trueFromMagnetic(magDeg, variationDeg) : magDeg,
       reference: asTrue ? 'true' : 'magnetic',
-      lat: at?.lat ?? null,
-      lon: at?.lon ?? null,
+      lat: fix?.lat ?? null,
+      lon: fix?.lon ?? null,
       label: null,
+      isDisturbed: steadiness === 'disturbed',
     };
   }
 
@@ -47,11 +48,11 @@ export function createBearings(
     });
   }
 
-  function removeWhere(doomed: (bearing: Bearing) => boolean): void {
+  function removeWhere(predicate: (bearing: Bearing) => boolean): void {
     const { taken } = getState();
-    const removed = taken.filter(doomed);
+    const removed = taken.filter(predicate);
     if (removed.length === 0) return;
-    setState({ taken: taken.filter((bearing) => !doomed(bearing)) });
+    setState({ taken: taken.filter((bearing) => !predicate(bearing)) });
     notify({
       text: t('compass.bearings.deleted', { count: removed.length }),
       action: { label: t('common.undo'), run: () => restore(removed) },
@@ -61,20 +62,21 @@ export function createBearings(
   return {
     /** Runs the compass and keeps the store's `sight` current until released. */
     aim(): Dispose {
-      const stops = [
+      const cleanups = [
         attitude.hold('smooth'),
-        ticker.onTick(showSight),
-        attitude.onAttitude(({ sightMagDeg }) => {
+        ticker.onTick(publishSight),
+        attitude.onAttitude(({ sightMagDeg, headingQuality }) => {
+          const isDisturbed = headingQuality === 'interference';
           const monoMs = clock.monoMs();
-          glimpses =
+          samples =
             sightMagDeg === null
               ? []
-              : [...recentGlimpses(glimpses, monoMs), { monoMs, magDeg: sightMagDeg }];
-          showSight();
+              : [...getRecentSamples(samples, monoMs), { monoMs, magDeg: sightMagDeg, isDisturbed }];
+          publishSight();
         }),
       ];
       return () => {
-        for (const stop of stops) stop();
+        for (const cleanup of cleanups) cleanup();
         setState({ sight: null });
       };
     },
@@ -82,13 +84,13 @@ export function createBearings(
     /** Saves the sight at once; a label can follow. */
     take(): void {
       const { taken } = getState();
-      const sight = sightOf(glimpses, clock.monoMs());
+      const sight = computeSight(samples, clock.monoMs());
       if (!sight) {
         notify({ text: t('compass.bearings.noReading'), tone: 'warning' });
       } else if (taken.length >= MAX_BEARINGS) {
         notify({ text: t('compass.bearings.full', { max: MAX_BEARINGS }), tone: 'warning' });
       } else {
-        setState({ taken: [bearingOf(sight.magDeg), ...taken] });
+        setState({ taken: [createBearing(sight), ...taken] });
         haptics.tap();
       }
     },

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import { mountSchema } from '../domain/attitude/frame';
+import type { HeadingQuality } from '../domain/attitude/headingQuality';
 import type { EarthField } from '../domain/variation';
 import type { Persistence } from './persistence';
 
@@ -13,12 +14,9 @@ const schema = z.object({
 /** What the sensors say, for digits: damped, in whole degrees, and null once samples stop. */
 export interface SensedState {
   hdgMagDeg: number | null;
+  headingQuality: HeadingQuality;
   /** Positive to starboard. */
   heelDeg: number | null;
-  /** The magnetic field is implausible, so the heading may be wrong. */
-  interference: boolean;
-  /** The sensors are on and give no heading, so arrows follow COG. */
-  noCompass: boolean;
   /** The phone no longer lies as it was levelled, so readings are those of an unlevelled one. */
   offMount: boolean;
 }
@@ -32,9 +30,8 @@ export interface AttitudeState extends SensedState, z.infer<typeof schema> {
 
 export const NOTHING_SENSED: SensedState = {
   hdgMagDeg: null,
+  headingQuality: 'waiting',
   heelDeg: null,
-  interference: false,
-  noCompass: false,
   offMount: false,
 };
 

@@ -10,6 +10,13 @@ const schema = z.object({
   taken: z.array(bearingSchema),
 });
 
+const version1Schema = z.object({ taken: z.array(z.omit(bearingSchema, { isDisturbed: true })) });
+
+/** Version 1 did not record interference. */
+const migrateVersion1 = (data: unknown) => ({
+  taken: version1Schema.parse(data).taken.map((bearing) => ({ ...bearing, isDisturbed: false })),
+});
+
 interface BearingsState extends z.infer<typeof schema> {
   /** What "Take bearing" would save now; null unless the user is aiming and a compass answers. */
   sight: Sight | null;
@@ -18,5 +25,5 @@ interface BearingsState extends z.infer<typeof schema> {
 export const createBearingsStore = (persistence: Persistence) =>
   persistence.persistStore(
     createStore<BearingsState>(() => ({ taken: [], sight: null })),
-    { key: 'bearings', version: 1, schema },
+    { key: 'bearings', version: 2, schema, migrations: { 1: migrateVersion1 } },
   );

@@ -10,7 +10,7 @@ import { TallTilesContext } from './tallTiles';
 
 function Heading() {
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
-  const doubtful = useAppStore('attitude', (attitude) => attitude.interference);
+  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const { digits, unit } = useUnits().fromMagnetic(hdgMagDeg);
   return (
     <Reading
@@ -18,7 +18,7 @@ function Heading() {
       unit={unit}
       digits={digits}
       chars={4}
-      color={doubtful ? 'warning' : 'text'}
+      color={hdgMagDeg !== null && quality !== 'good' ? 'warning' : 'text'}
       testID="heading"
     />
   );
@@ -36,11 +36,9 @@ function Variation() {
 
 export function HeadingWidget() {
   const tall = useContext(TallTilesContext);
-  const trouble = useAppStore('attitude', ({ interference, noCompass }) =>
-    noCompass ? 'noCompass' : interference && 'interference',
-  );
-  const warning = trouble && (
-    <LesserReading label="" digits={t(`instruments.heading.${trouble}`)} color="warning" />
+  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
+  const warning = quality !== 'good' && quality !== 'waiting' && (
+    <LesserReading label="" digits={t(`instruments.heading.${quality}`)} color="warning" />
   );
   return (
     <InstrumentCard

@@ -1,11 +1,16 @@
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
+import { getFixStatus } from '../store/positionSelectors';
 
-/** How a tile that reads the GPS looks: grey, and marked "No fix", unless the fix is live. */
+const APPEARANCES = {
+  good: { noteKey: null, color: 'text' },
+  unconfirmed: { noteKey: 'instruments.fix.unconfirmed', color: 'warning' },
+  coarse: { noteKey: 'instruments.fix.coarse', color: 'warning' },
+  stale: { noteKey: 'common.noFix', color: 'stale' },
+} as const;
+
+/** The note and the digit colour of a tile that reads the GPS. Only a good, live fix has no note. */
 export function useFixStatus() {
-  const live = useAppStore('position', (position) => position.live);
-  return {
-    card: { note: !live && t('common.noFix'), warn: true },
-    color: live ? 'text' : 'stale',
-  } as const;
+  const { noteKey, color } = APPEARANCES[useAppStore('position', getFixStatus)];
+  return { card: { note: noteKey && t(noteKey), warn: true }, color };
 }

@@ -34,15 +34,15 @@ describe('the sensors', () => {
   });
 
   test.each([
-    ['fall silent', (harness) => harness.wait(3), true],
-    ['are released', (harness) => (harness.release(), harness.wait(3)), false],
-    ['go to the background', (harness) => harness.set({ foreground: false }), false],
-  ])('leave no reading behind when they %s', async (_, end, noCompass) => {
+    ['fall silent', (harness) => harness.wait(3), 'noCompass'],
+    ['are released', (harness) => (harness.release(), harness.wait(3)), 'waiting'],
+    ['go to the background', (harness) => harness.set({ foreground: false }), 'waiting'],
+  ])('leave no reading behind when they %s', async (_, end, headingQuality) => {
     const harness = await held();
     await sense(harness, 1, { hdgMagDeg: 123.4, heelDeg: -12.2, tiltDeg: 45 });
     expect(harness.state('attitude')).toMatchObject({ hdgMagDeg: 123, heelDeg: -12 });
     await end(harness);
-    expect(harness.state('attitude')).toMatchObject({ hdgMagDeg: null, heelDeg: null, noCompass });
+    expect(harness.state('attitude')).toMatchObject({ hdgMagDeg: null, heelDeg: null, headingQuality });
   });
 
   test('stay reported as missing when another screen takes over the hold', async () => {
@@ -51,7 +51,7 @@ describe('the sensors', () => {
     harness.release();
     harness.services.attitude.hold('smooth');
     await harness.wait(1);
-    expect(harness.state('attitude').noCompass).toBe(true);
+    expect(harness.state('attitude').headingQuality).toBe('noCompass');
   });
 
   test('are not upset by a sample with no gravity', async () => {
@@ -68,8 +68,7 @@ describe('the sensors', () => {
     expect(harness.state('attitude')).toMatchObject({
       hdgMagDeg: null,
       heelDeg: 8,
-      noCompass: true,
-      interference: false,
+      headingQuality: 'noCompass',
     });
   });
 });
@@ -111,16 +110,16 @@ describe('interference', () => {
     const harness = await held();
     if (located) harness.fix();
     await sense(harness, 1, field);
-    expect(harness.state('attitude').interference).toBe(warns);
+    expect(harness.state('attitude').headingQuality).toBe(warns ? 'interference' : 'good');
   });
 
   test('does not flicker, and ends soon after the field is sound', async () => {
     const harness = await held();
     await sense(harness, 1, { strengthUt: 120 });
     await sense(harness, 1);
-    expect(harness.state('attitude').interference).toBe(true);
+    expect(harness.state('attitude').headingQuality).toBe('interference');
     await sense(harness, 2);
-    expect(harness.state('attitude').interference).toBe(false);
+    expect(harness.state('attitude').headingQuality).toBe('good');
   });
 });
 

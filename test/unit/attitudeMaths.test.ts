@@ -13,7 +13,7 @@ const sailing = { hdgMagDeg: angle(0, 360), heelDeg: angle(-40, 40) };
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 6, numRuns: 500 });
 
 const runOf = (pose, mount = null, before = null) =>
-  extendRun(before, sampleOf(pose), 0, { mount, earth: null });
+  extendRun(before, sampleOf(pose), 0, { mount, earth: null, rotation: before?.rotation ?? null });
 
 function levelled(pose) {
   const { gravity, screenDeg } = sampleOf(pose);
@@ -114,7 +114,7 @@ test('flat with its top to the east and its right side low reads 090 and starboa
     field: { x: 2.68, y: 0, z: -44.64 },
     screenDeg: 0,
   };
-  const { latest } = extendRun(null, sample, 0, { mount: null, earth: null });
+  const { latest } = extendRun(null, sample, 0, { mount: null, earth: null, rotation: null });
   expectDeg(latest.hdgMagDeg, 90);
   expectDeg(latest.heelDeg, 30);
 });

@@ -21,7 +21,7 @@ async function take(harness, hdgMagDeg) {
 
 test('a bearing has degrees, time and position, takes a label, and survives a restart', async () => {
   const harness = await aiming();
-  await harness.sail(2);
+  await harness.sail(3);
   const bearing = await take(harness, 214);
   expect(bearing).toEqual({
     id: expect.any(String),
@@ -30,6 +30,7 @@ test('a bearing has degrees, time and position, takes a label, and survives a re
     reference: 'magnetic',
     ...harness.at,
     label: null,
+    isDisturbed: false,
   });
   harness.services.bearings.setLabel(bearing.id, '  灯台 <b>⚓ ');
   await harness.restart();
@@ -70,7 +71,7 @@ test('a press during a short stall of the sensors is not lost', async () => {
 
 test('with a stale fix it is saved without a position', async () => {
   const harness = await aiming();
-  await harness.sail(2);
+  await harness.sail(3);
   await harness.wait(6);
   expect(await take(harness, 30)).toMatchObject({ lat: null, lon: null });
 });
@@ -147,4 +148,31 @@ test('the list opens as the first release stored it', async () => {
     { reference: 'true', lat: 37.83, lon: -122.44, label: 'Alcatraz light' },
     { reference: 'magnetic', bearingDeg: expect.closeTo(214), lat: null, label: null },
   ]);
+});
+
+test('a still hand under interference does not read as steady', async () => {
+  const harness = await aiming();
+  await sense(harness, 2, { strengthUt: 120 });
+  expect(harness.state('bearings').sight.steadiness).toBe('disturbed');
+});
+
+test('a bearing taken as interference starts is still marked after a restart', async () => {
+  const harness = await aiming();
+  await sense(harness, 1);
+  await sense(harness, 0.05, { strengthUt: 120 });
+  harness.services.bearings.take();
+  await harness.restart();
+  expect(taken(harness)).toMatchObject([{ isDisturbed: true }]);
+});
+
+test('a bearing taken with a coarse fix is saved without a position', async () => {
+  const harness = await aiming();
+  await harness.sail(3, { accM: 800 });
+  expect(await take(harness, 30)).toMatchObject({ lat: null, lon: null });
+});
+
+test('the version 2 record loads in full', async () => {
+  const bearings = readFileSync('test/fixtures/stored/v1.1/records/bearings.json', 'utf8');
+  const harness = await startHarness({ records: { bearings } });
+  expect(taken(harness)).toEqual(JSON.parse(bearings).data.taken);
 });

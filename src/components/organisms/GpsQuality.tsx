@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { formatDistance } from '../../presentation/quantities';
 import { lacksLocation } from '../../store/permissionsStore';
+import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles, space } from '../../theme';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppText } from '../atoms/AppText';
@@ -12,12 +12,14 @@ import { AppText } from '../atoms/AppText';
 export function GpsQuality() {
   const styles = useStyles();
   const off = useAppStore('permissions', lacksLocation);
-  const live = useAppStore('position', (position) => position.live) && !off;
+  const status = useAppStore('position', getFixStatus);
+  const live = status !== 'stale' && !off;
   const accM = useAppStore('position', ({ fix }) => (fix?.accM ? Math.ceil(fix.accM) : null));
-  const good = live && (accM ?? 0) <= GOOD_ACCURACY_M;
+  const good = live && status === 'good';
   const color = good ? 'good' : 'warning';
   const accuracy = accM === null ? t('common.gps.on') : `±${formatDistance(accM).text}`;
-  const quality = live ? accuracy : t(off ? 'common.gps.off' : 'common.noFix');
+  const liveQuality = status === 'unconfirmed' ? t('instruments.fix.unconfirmed') : accuracy;
+  const quality = live ? liveQuality : t(off ? 'common.gps.off' : 'common.noFix');
   return (
     <View
       accessible

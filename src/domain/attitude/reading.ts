@@ -21,7 +21,8 @@ const LEAST_HORIZONTAL_UT = 2;
 /** An edge raised this far points at no landmark, and hands over to the way the phone faces. */
 const EDGE_HANDOVER_DEG = { from: 20, to: 30 };
 
-function azimuthDeg(direction: Vector, down: Vector, field: Vector | null): number | null {
+/** The magnetic direction of `direction`, or null if `field` gives none. */
+export function getAzimuthDeg(direction: Vector, down: Vector, field: Vector | null): number | null {
   if (!field) return null;
   const east = cross(down, field);
   const horizontalUt = magnitude(east);
@@ -36,18 +37,16 @@ function sightLine(edge: Vector, facing: Vector, down: Vector): Vector {
   return between(edge, facing, Math.max(0, Math.min(1, raised)));
 }
 
-/** With no frame, the screen is taken to face aft or up. */
 export function readAttitude(
   { gravity, field, screenDeg }: MotionSample,
-  frame: BoatFrame | null,
+  boat: BoatFrame,
 ): AttitudeReading {
   const down = unit(gravity);
   const held = assumedFrame(down, screenDeg);
-  const boat = frame ?? held;
   return {
-    hdgMagDeg: azimuthDeg(boat.bow, down, field),
+    hdgMagDeg: getAzimuthDeg(boat.bow, down, field),
     heelDeg: heelIn(boat, down),
-    facingMagDeg: azimuthDeg(held.bow, down, field),
-    sightMagDeg: azimuthDeg(sightLine(DISPLAY_AXES[screenDeg].top, held.bow, down), down, field),
+    facingMagDeg: getAzimuthDeg(held.bow, down, field),
+    sightMagDeg: getAzimuthDeg(sightLine(DISPLAY_AXES[screenDeg].top, held.bow, down), down, field),
   };
 }

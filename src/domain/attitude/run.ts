@@ -1,9 +1,11 @@
 import { toRad, wrap360 } from '../angles';
 import type { EarthField } from '../variation';
 import { dampDirection, followedShare } from './damping';
-import { sitsInMount, type Mount } from './frame';
+import { assumedFrame, sitsInMount, type Mount } from './frame';
+import type { HeadingQuality } from './headingQuality';
 import { isDisturbed } from './interference';
 import { readAttitude, type AttitudeReading } from './reading';
+import { updateRotation, type RotationState } from './rotation';
 import type { MotionSample } from './sample';
 import { between, dot, unit, type Vector } from './vector';
 
@@ -12,19 +14,26 @@ const DIGITS_DAMPING_MS = 400;
 const LEVEL_DAMPING_MS = 700;
 /** A larger change is the phone being moved, and where it was before must not count. */
 const LEVEL_RESTARTS_DEG = 3;
-const INTERFERENCE_LINGERS_MS = 2000;
+const INTERFERENCE_HOLD_MS = 2000;
 
 /** What an unbroken run of samples has shown so far. */
 export interface AttitudeRun {
   monoMs: number;
-  screenDeg: MotionSample['screenDeg'];
+  rotation: RotationState;
   latest: AttitudeReading;
   damped: { hdgMagDeg: number | null; heelDeg: number; gravity: Vector };
   disturbedMs: number;
   offMount: boolean;
 }
 
-function steadyGravity(before: Vector, gravity: Vector, elapsedMs: number): Vector {
+interface RunContext {
+  mount: Mount | null;
+  earth: EarthField | null;
+  /** As of the previous sample, which may belong to an earlier run. */
+  rotation: RotationState | null;
+}
+
+function dampGravity(before: Vector, gravity: Vector, elapsedMs: number): Vector {
   const moved = dot(unit(before), unit(gravity)) < Math.cos(toRad(LEVEL_RESTARTS_DEG));
   return moved ? gravity : between(before, gravity, followedShare(elapsedMs, LEVEL_DAMPING_MS));
 }
@@ -33,33 +42,46 @@ export function extendRun(
   run: AttitudeRun | null,
   sample: MotionSample,
   monoMs: number,
-  { mount, earth }: { mount: Mount | null; earth: EarthField | null },
+  { mount, earth, rotation: previousRotation }: RunContext,
 ): AttitudeRun {
   const { gravity, screenDeg } = sample;
-  const offMount = !!mount && !sitsInMount(mount, unit(gravity), screenDeg, !run?.offMount);
-  const latest = readAttitude(sample, offMount ? null : mount);
+  const down = unit(gravity);
+  const hasInterference = isDisturbed(sample, earth);
+  const trustedSample = hasInterference ? { ...sample, field: null } : sample;
+  const rotation = updateRotation(previousRotation, trustedSample, monoMs, mount);
+  const offMount =
+    mount !== null &&
+    (rotation.mountTurn === 'certain' || !sitsInMount(mount, down, screenDeg, !run?.offMount));
+  const frame = mount && !offMount ? mount : assumedFrame(down, rotation.bowScreenDeg);
+  const latest = readAttitude(sample, frame);
   const before = run?.damped ?? { ...latest, gravity };
   const elapsedMs = run ? monoMs - run.monoMs : 0;
   const share = followedShare(elapsedMs, DIGITS_DAMPING_MS);
   return {
     monoMs,
-    screenDeg,
+    rotation,
     latest,
     damped: {
       hdgMagDeg: dampDirection(before.hdgMagDeg, latest.hdgMagDeg, share),
       heelDeg: before.heelDeg + (latest.heelDeg - before.heelDeg) * share,
-      gravity: steadyGravity(before.gravity, gravity, elapsedMs),
+      gravity: dampGravity(before.gravity, gravity, elapsedMs),
     },
-    disturbedMs: isDisturbed(sample, earth) ? monoMs : (run?.disturbedMs ?? -Infinity),
+    disturbedMs: hasInterference ? monoMs : (run?.disturbedMs ?? -Infinity),
     offMount,
   };
 }
 
-export const digitsOf = ({ damped, monoMs, disturbedMs, offMount }: AttitudeRun) => ({
+export const getDigits = ({ damped, offMount }: AttitudeRun) => ({
   hdgMagDeg: damped.hdgMagDeg === null ? null : wrap360(Math.round(damped.hdgMagDeg)),
   // Rounding a slight heel to port gives -0.
   heelDeg: Math.round(damped.heelDeg) || 0,
-  interference: monoMs - disturbedMs < INTERFERENCE_LINGERS_MS,
-  noCompass: damped.hdgMagDeg === null,
   offMount,
 });
+
+export function getHeadingQuality(run: AttitudeRun, hasCogMismatch: boolean): HeadingQuality {
+  if (run.monoMs - run.disturbedMs < INTERFERENCE_HOLD_MS) return 'interference';
+  if (run.damped.hdgMagDeg === null) return 'noCompass';
+  if (hasCogMismatch) return 'cogMismatch';
+  if (run.offMount) return 'offMount';
+  return run.rotation.mountTurn === 'suspected' ? 'turned' : 'good';
+}

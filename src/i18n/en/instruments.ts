@@ -6,7 +6,11 @@ export const instruments = {
     variation: 'Var',
     interference: 'Interference',
     noCompass: 'No compass',
+    cogMismatch: 'Far from COG',
+    offMount: 'Phone moved',
+    turned: 'Phone turned?',
   },
+  fix: { coarse: 'Weak GPS', unconfirmed: 'Checking' },
   sog: { title: 'Speed', label: 'SOG' },
   cog: { title: 'Course', label: 'COG' },
   heel: {

@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
+import { useFixStatus } from '../../widgets/useFixStatus';
 import { ChartFigure } from './ChartFigure';
 
 /** Speed and course over the ground. */
@@ -13,6 +14,7 @@ export const GroundStrip = memo(function GroundStrip() {
   const styles = useStyles();
   const { speed, fromTrue } = useUnits();
   const { fix, live } = useAppStore('position', (position) => position);
+  const { note } = useFixStatus().card;
   return (
     <View style={styles.strip}>
       <View style={styles.figures}>
@@ -30,9 +32,9 @@ export const GroundStrip = memo(function GroundStrip() {
           testID="chart-cog"
         />
       </View>
-      {!live && (
+      {note && (
         <AppText kind="small" color="warning" center maxFontSizeMultiplier={1.2}>
-          {t('common.noFix')}
+          {note}
         </AppText>
       )}
     </View>

@@ -60,7 +60,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
         style={styles.row}
       >
         <View style={styles.line}>
-          <AppText kind="digits" maxFontSizeMultiplier={1.4} style={styles.degrees}>
+          <AppText kind="digits" color={bearing.isDisturbed ? 'warning' : 'text'} maxFontSizeMultiplier={1.4} style={styles.degrees}>
             {degreesText(bearing)}
           </AppText>
           <AppText kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
@@ -68,6 +68,11 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
           </AppText>
           <AppIcon name="pencil-outline" size={18} color="secondary" />
         </View>
+        {bearing.isDisturbed && (
+          <AppText kind="small" color="warning">
+            {t('compass.bearings.disturbed')}
+          </AppText>
+        )}
         <View style={styles.details}>
           <AppText kind="caption">{today ? formatClock(takenMs) : formatDateTime(takenMs)}</AppText>
           <AppText kind="caption">{placeText(bearing)}</AppText>

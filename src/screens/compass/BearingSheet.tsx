@@ -1,5 +1,6 @@
 import { Button } from '../../components/atoms/Button';
 import { ValueSheet } from '../../components/dialogs/ValueSheet';
+import { Callout } from '../../components/molecules/Callout';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
@@ -23,6 +24,7 @@ export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: 
       onSave={(label) => bearings.setLabel(bearing.id, label)}
       onClose={onClose}
     >
+      {bearing.isDisturbed && <Callout icon="magnet-on" title={t('compass.bearings.disturbed')} />}
       <Button
         kind="caution"
         icon="trash-can-outline"

@@ -1,48 +1,64 @@
+import type { ComponentProps } from 'react';
+
 import { Callout } from '../../components/molecules/Callout';
+import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useHeadingSource } from '../../hooks/useSmoothHeading';
 import { t } from '../../i18n';
+import { getFixStatus } from '../../store/positionSelectors';
+import { useBallSource } from './useBallSource';
 
 const ICONS = {
   interference: 'magnet-on',
   followsCog: 'compass-off-outline',
   noDirection: 'compass-off-outline',
   cannotSight: 'compass-off-outline',
+  cogMismatch: 'call-split',
   offMount: 'screen-rotation',
+  turned: 'screen-rotation',
   noFix: 'map-marker-off-outline',
+  poorFix: 'map-marker-question-outline',
 } as const;
 
-const Caution = ({ of }: { of: keyof typeof ICONS }) => (
+interface Props extends Pick<ComponentProps<typeof Callout>, 'action'> {
+  kind: keyof typeof ICONS;
+}
+
+const Caution = ({ kind, action }: Props) => (
   <Callout
-    icon={ICONS[of]}
-    title={t(`compass.caution.${of}.title`)}
-    body={t(`compass.caution.${of}.body`)}
+    icon={ICONS[kind]}
+    title={t(`compass.caution.${kind}.title`)}
+    body={t(`compass.caution.${kind}.body`)}
+    action={action}
   />
 );
 
 export function SteeringCaution() {
-  const source = useHeadingSource();
-  const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
-  const interference = useAppStore('attitude', (attitude) => attitude.interference);
-  const offMount = useAppStore('attitude', (attitude) => attitude.offMount);
-  return (
-    <>
-      {noCompass && <Caution of={source === 'cog' ? 'followsCog' : 'noDirection'} />}
-      {interference && <Caution of="interference" />}
-      {offMount && !noCompass && !interference && <Caution of="offMount" />}
-    </>
-  );
+  const { confirmHeading } = useApp().services.attitude;
+  const source = useBallSource();
+  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
+  switch (quality) {
+    case 'good':
+    case 'waiting':
+      return null;
+    case 'noCompass':
+      return <Caution kind={source === 'cog' ? 'followsCog' : 'noDirection'} />;
+    case 'interference':
+    case 'offMount':
+      return <Caution kind={quality} />;
+    case 'cogMismatch':
+    case 'turned':
+      return <Caution kind={quality} action={{ label: t('compass.confirmHeading'), onPress: confirmHeading }} />;
+  }
 }
 
 export function BearingCaution() {
-  const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
-  const interference = useAppStore('attitude', (attitude) => attitude.interference);
-  const live = useAppStore('position', (position) => position.live);
-  if (noCompass) return <Caution of={interference ? 'interference' : 'cannotSight'} />;
+  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
+  const fixStatus = useAppStore('position', getFixStatus);
+  if (quality === 'noCompass') return <Caution kind="cannotSight" />;
   return (
     <>
-      {interference && <Caution of="interference" />}
-      {!live && <Caution of="noFix" />}
+      {quality === 'interference' && <Caution kind="interference" />}
+      {fixStatus !== 'good' && <Caution kind={fixStatus === 'stale' ? 'noFix' : 'poorFix'} />}
     </>
   );
 }

@@ -12,6 +12,7 @@ const CUES = {
   steady: { bars: 3, color: 'good' },
   wavering: { bars: 2, color: 'warning' },
   swinging: { bars: 1, color: 'warning' },
+  disturbed: { bars: 0, color: 'warning' },
   waiting: { bars: 0, color: 'secondary' },
 } as const;
 
@@ -38,7 +39,7 @@ function Steadiness() {
   );
 }
 
-function Sighted({ doubtful }: { doubtful: boolean }) {
+function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
   const { fromMagnetic } = useUnits();
   const digits = useAppStore('bearings', ({ sight }) => fromMagnetic(sight?.magDeg).digits);
   return (
@@ -47,7 +48,7 @@ function Sighted({ doubtful }: { doubtful: boolean }) {
       unit={fromMagnetic(null).unit}
       digits={digits}
       chars={4}
-      color={doubtful ? 'warning' : 'text'}
+      color={isDisturbed ? 'warning' : 'text'}
       testID="sight"
     />
   );
@@ -55,17 +56,17 @@ function Sighted({ doubtful }: { doubtful: boolean }) {
 
 /** The bearing that a press would save, and how still the phone is being held. */
 export function SightCard({ style }: { style: StyleProp<ViewStyle> }) {
-  const interference = useAppStore('attitude', (attitude) => attitude.interference);
+  const isDisturbed = useAppStore('bearings', ({ sight }) => sight?.steadiness === 'disturbed');
   return (
     <InstrumentCard
       title={t('compass.sight.title')}
-      note={interference && t('instruments.heading.interference')}
+      note={isDisturbed && t('instruments.heading.interference')}
       warn
       icon="crosshairs"
       lesser={<Steadiness />}
       style={style}
     >
-      <Sighted doubtful={interference} />
+      <Sighted isDisturbed={isDisturbed} />
     </InstrumentCard>
   );
 }

@@ -1,17 +1,18 @@
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
-import { liveCogDeg } from '../../hooks/useSmoothHeading';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
+import { getLiveCogDeg } from '../../store/positionSelectors';
 
 function Direction({ of }: { of: 'heading' | 'cog' }) {
   const units = useUnits();
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
   const cogDeg = useAppStore('position', (position) =>
-    of === 'cog' ? liveCogDeg(position) : null,
+    of === 'cog' ? getLiveCogDeg(position) : null,
   );
-  const doubtful = useAppStore('attitude', ({ interference }) => interference && of === 'heading');
+  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
+  const isUnreliable = hdgMagDeg !== null && quality !== 'good';
   const { digits, unit } = of === 'cog' ? units.fromTrue(cogDeg) : units.fromMagnetic(hdgMagDeg);
   return (
     <Reading
@@ -19,20 +20,20 @@ function Direction({ of }: { of: 'heading' | 'cog' }) {
       unit={unit}
       digits={digits}
       chars={4}
-      color={doubtful ? 'warning' : 'text'}
+      color={isUnreliable ? 'warning' : 'text'}
       testID="compass-heading"
     />
   );
 }
 
 function Cog() {
-  const { digits, unit } = useUnits().fromTrue(useAppStore('position', liveCogDeg));
+  const { digits, unit } = useUnits().fromTrue(useAppStore('position', getLiveCogDeg));
   return <LesserReading label={t('instruments.cog.label')} unit={unit} digits={digits} />;
 }
 
 /** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
 export function SteeringCard() {
-  const of = useAppStore('attitude', ({ noCompass }) => (noCompass ? 'cog' : 'heading'));
+  const of = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) => hdgMagDeg === null && headingQuality !== 'waiting' ? 'cog' : 'heading');
   return (
     <InstrumentCard
       title={t(`instruments.${of}.title`)}

@@ -4,13 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { ShortCardContext } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
-import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
+import { useSmoothHeading } from '../../hooks/useSmoothHeading';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { COMPASS_COLORS } from '../../theme/compassColors';
 import { CompassBall } from '../../widgets/compassBall/CompassBall';
 import { HeelWidget } from '../../widgets/HeelWidget';
 import { SteeringCaution } from './Cautions';
 import { SteeringCard } from './SteeringCard';
+import { useBallSource } from './useBallSource';
 
 /** Of the screen's height, when it is upright. */
 const CARDS_SHARE = 0.2;
@@ -21,8 +22,8 @@ function Binnacle() {
   const { name } = useTheme();
   const [box, onLayout] = useMeasured();
   const headingRef = useAppStore('settings', (settings) => settings.headingRef);
-  const { headingDeg, heelDeg } = useSmoothHeading('bow', headingRef);
-  const source = useHeadingSource();
+  const source = useBallSource();
+  const { headingDeg, heelDeg } = useSmoothHeading('bow', headingRef, source);
   const hasHeel = useAppStore('attitude', (attitude) => attitude.heelDeg !== null);
   return (
     <View onLayout={onLayout} style={styles.binnacle} testID="binnacle">

@@ -7,7 +7,8 @@ import { AppIcon } from '../../components/atoms/AppIcon';
 import { magneticFromTrue, toRad, turnDeg } from '../../domain/angles';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useHeadingSource, useSmoothHeading } from '../../hooks/useSmoothHeading';
+import { useArrowReference } from '../../hooks/useArrowReference';
+import { useSmoothHeading } from '../../hooks/useSmoothHeading';
 import { t } from '../../i18n';
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import { useRangeTo } from './useRangeTo';
@@ -76,8 +77,9 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
   const live = useAppStore('position', (position) => position.live);
   const northRef = useAppStore('settings', (settings) => settings.headingRef);
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
-  const { headingDeg } = useSmoothHeading('facing', northRef);
-  const headed = useHeadingSource() !== null;
+  const { source } = useArrowReference();
+  const { headingDeg } = useSmoothHeading('facing', northRef, source);
+  const hasDirection = source !== null;
 
   const range = useRangeTo(event);
   const towardDeg =
@@ -91,10 +93,10 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
   }, [arrowDeg, towardDeg]);
 
   const ringTurn = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${headed ? -headingDeg.get() : 0}deg` }],
+    transform: [{ rotate: `${hasDirection ? -headingDeg.get() : 0}deg` }],
   }));
   const arrowTurn = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${arrowDeg.get() - (headed ? headingDeg.get() : 0)}deg` }],
+    transform: [{ rotate: `${arrowDeg.get() - (hasDirection ? headingDeg.get() : 0)}deg` }],
   }));
 
   return (
@@ -116,7 +118,7 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
             <Arrow size={size} color={live ? colors.danger : colors.stale} />
           </Animated.View>
         )}
-        {headed && (
+        {hasDirection && (
           <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
             <Path d="M-7-100H7L0-86Z" fill={colors.primary} />
           </Svg>

@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/dialogs/Sheet';
 import { Field } from '../../../components/molecules/Field';
 import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
 import { trueFromMagnetic } from '../../../domain/angles';
+import { getTrustedHeadingDeg } from '../../../domain/attitude/headingQuality';
 import { destination, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { t } from '../../../i18n';
@@ -22,13 +23,16 @@ const schema = z.object({
 /** Sets the anchor afterwards, from where the boat lay and how she headed as this was opened. */
 export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => void }) {
   const { services, stores } = useApp();
-  const [{ hdgMagDeg, variationDeg }] = useState(stores.attitude.getState);
+  const [attitude] = useState(stores.attitude.getState);
+  const { hdgMagDeg, variationDeg } = attitude;
+  const hdgTrueDeg = getTrustedHeadingDeg(attitude);
   // Without variation, a magnetic bearing cannot be put on the chart.
   const north = variationDeg === null ? 'true' : stores.settings.getState().headingRef;
   const bow =
-    hdgMagDeg === null || variationDeg === null
+    hdgTrueDeg === null
       ? ''
-      : formatTrueDirection(hdgMagDeg, 'magnetic', north, variationDeg).digits.replace('°', '');
+      : formatTrueDirection(hdgTrueDeg, 'true', north, variationDeg).digits.replace('°', '');
+  const emptyHint = hdgMagDeg === null ? undefined : t('compass.notPrefilled');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { distM: '', bearingDeg: bow },
     resolver: zodResolver(schema),
@@ -68,7 +72,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
         name="bearingDeg"
         label={t('anchor.offset.bearing')}
         unit={`°${formatDirection(null, north).unit}`}
-        hint={bow && t('anchor.offset.fromBow')}
+        hint={bow ? t('anchor.offset.fromBow') : emptyHint}
         inputMode="decimal"
         onSubmitEditing={submit}
       />
