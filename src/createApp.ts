@@ -16,6 +16,7 @@ import { createFixFeed } from './services/fixFeed';
 import { createMob } from './services/mob';
 import { createPairing } from './services/pairing';
 import { createPermissions } from './services/permissions';
+import { createPositionSharing } from './services/positionSharing';
 import { createSettings } from './services/settings';
 import { createTicker } from './services/ticker';
 import { createTracks } from './services/tracks';
@@ -87,6 +88,7 @@ export function createApp(adapters: Adapters) {
       diagnostics,
       feed,
       permissions,
+      positionSharing: createPositionSharing(serviceContext),
       notify: serviceContext.notify,
       dismissNotice: serviceContext.dismissNotice,
     },

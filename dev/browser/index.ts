@@ -11,6 +11,7 @@ import { createBrowserRelay } from './relay';
 import { createBrowserScanner } from './scanner';
 import { createBrowserShare } from './share';
 import { createBrowserStorage } from './storage';
+import { createBrowserTextShare } from './textShare';
 import { createBrowserWeather } from './weather';
 
 /** Every port, for a browser window. These really store, sound, draw and download. */
@@ -29,6 +30,7 @@ export function createBrowserAdapters(fakeDevice: BrowserFakeDevice): Adapters {
     scanner: createBrowserScanner(fakeDevice),
     share: createBrowserShare(fakeDevice),
     storage: createBrowserStorage(fakeDevice),
+    textShare: createBrowserTextShare(),
     weather: createBrowserWeather(fakeDevice, logger),
   };
 }

@@ -11,6 +11,7 @@ import { createMemoryScanner } from './scanner';
 import { createMemoryShare } from './share';
 import { createMemoryStorage } from './storage';
 import { createSystemAdapters } from './system';
+import { createMemoryTextShare } from './textShare';
 import { createMemoryWeather } from './weather';
 
 /** Every port, in memory. Hand the same set to a second app to restart on the same phone. */
@@ -28,6 +29,7 @@ export function createHeadlessAdapters(fakeDevice: FakeDevice) {
     scanner: createMemoryScanner(fakeDevice),
     share: createMemoryShare(fakeDevice),
     storage: createMemoryStorage(fakeDevice),
+    textShare: createMemoryTextShare(),
     weather: createMemoryWeather(fakeDevice),
   } satisfies Adapters;
 }

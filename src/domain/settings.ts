@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { boatDetailsSchema, EMPTY_BOAT_DETAILS } from './boatDetails';
+
 export const SPEED_UNITS = ['kn', 'km/h', 'm/s'] as const;
 export const NORTH_REFS = ['magnetic', 'true'] as const;
 export const THEME_CHOICES = ['day', 'night', 'red', 'auto'] as const;
@@ -33,6 +35,7 @@ export const settingsSchema = z.object({
   /** Null leaves it to the phone. */
   brightness: z.nullable(within(SETTING_RANGES.brightness)),
   gloveMode: z.boolean(),
+  boat: boatDetailsSchema,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -49,4 +52,5 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'day',
   brightness: null,
   gloveMode: false,
+  boat: EMPTY_BOAT_DETAILS,
 };

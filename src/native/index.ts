@@ -21,6 +21,7 @@ import { createNativePosition } from './position';
 import { createNativeScanner } from './scanner';
 import { createShare } from './share';
 import { createNativeStorage } from './storage';
+import { createNativeTextShare } from './textShare';
 
 /** From app.config.ts, which lets only a development build go without the first three. */
 interface OperatorSettings {
@@ -56,6 +57,7 @@ export function createNativeAdapters() {
     scanner: createNativeScanner(),
     share: createShare(),
     storage: createNativeStorage(),
+    textShare: createNativeTextShare(),
     weather: createWeatherClient(relayUrl, logger),
   } satisfies Adapters;
 }

@@ -16,6 +16,7 @@ import type { RelayPort } from './relay';
 import type { ScannerPort } from './scanner';
 import type { SharePort } from './share';
 import type { StoragePort } from './storage';
+import type { TextSharePort } from './textShare';
 import type { WeatherPort } from './weather';
 
 /** Everything outside the app. An entry point hands these to `createApp`. */
@@ -38,5 +39,6 @@ export interface Adapters {
   scanner: ScannerPort;
   share: SharePort;
   storage: StoragePort;
+  textShare: TextSharePort;
   weather: WeatherPort;
 }

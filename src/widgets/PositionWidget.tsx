@@ -26,13 +26,14 @@ function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
   );
 }
 
-export function PositionWidget() {
+export function PositionWidget({ linkLabel }: { linkLabel: string }) {
   const styles = useStyles();
   const { width, height } = useFrame();
   return (
     <InstrumentCard
       title={t('instruments.position.title')}
       icon="map-marker-outline"
+      linkLabel={linkLabel}
       testID="tile-position"
       {...useFixStatus().card}
     >

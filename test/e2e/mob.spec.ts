@@ -28,16 +28,26 @@ test('acceptance 6: 100 m after MOB, the distance is right and the arrow points 
   await expectArrow(page, 90);
 });
 
-test('with no compass the arrow follows COG and says so', async ({ openDevice }) => {
-  const device = await openDevice({
-    calm: true,
-    boat: { headingDeg: 300, speedKn: 6 },
-    set: { compass: 'none' },
+for (const compass of ['none', 'disturbed']) {
+  test(`with compass=${compass} the arrow follows COG and says so`, async ({ openDevice }) => {
+    const device = await openDevice({ calm: true, boat: { headingDeg: 300, speedKn: 6 }, set: { compass } });
+    await device.page.getByTestId('mob-button').click();
+    await device.sail({ distanceM: 100, headingDeg: 300 });
+    await expect(device.page.getByText('the arrow follows your course over ground')).toBeVisible();
+    await expectArrow(device.page, 180);
   });
-  await device.page.getByTestId('mob-button').click();
-  await device.sail({ distanceM: 100, headingDeg: 300 });
-  await expect(device.page.getByText('the arrow follows your course over ground')).toBeVisible();
-  await expectArrow(device.page, 180);
+}
+
+test('a held button marks at touch-down, and offers nothing at release', async ({ openDevice }) => {
+  const { page, advance } = await openDevice();
+  await page.getByTestId('mob-button').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('alertdialog', { name: 'Man overboard' })).toBeVisible();
+  await advance(4);
+  await page.mouse.up();
+  await advance(1);
+  await expect(page.getByTestId('mob-elapsed')).toHaveText(/^00:0[45]$/);
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('MOB works over a sheet, survives a restart, and takes a hold and a yes to cancel', async ({

@@ -12,6 +12,8 @@ interface Props {
   note?: string | false | null;
   /** Shows the note as a warning. */
   warn?: boolean;
+  /** Names what a tap on the card opens. */
+  linkLabel?: string;
   /** Readings. */
   children: ReactNode;
   /** Lesser readings, under a rule. */
@@ -26,6 +28,7 @@ export function InstrumentCard({
   icon,
   note,
   warn,
+  linkLabel,
   children,
   lesser,
   style,
@@ -52,6 +55,14 @@ export function InstrumentCard({
           >
             {note}
           </AppText>
+        ) : null}
+        {linkLabel ? (
+          <View style={styles.link}>
+            <AppText kind="small" color="primary" maxFontSizeMultiplier={1.2}>
+              {linkLabel}
+            </AppText>
+            <AppIcon name="chevron-right" size={16} color="primary" />
+          </View>
         ) : null}
       </View>
       <View style={styles.body}>{children}</View>
@@ -85,6 +96,7 @@ const useStyles = makeStyles(({ colors, tablet }) => {
     },
     title: { flex: 1 },
     note: { fontWeight: '600' },
+    link: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
     body: { flexGrow: 1, paddingHorizontal: side, paddingVertical: above },
     lesser: {
       marginHorizontal: side,

@@ -2,6 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTouchDownPress } from '../../hooks/useTouchDownPress';
 import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
@@ -15,6 +16,7 @@ export function MobButton() {
   const { tabBarHeight } = useTheme();
   const insets = useSafeAreaInsets();
   const { mob } = useApp().services;
+  const pressHandlers = useTouchDownPress(mob.press);
   const unable = useAppStore('permissions', lacksLocation);
   const ink = unable ? 'danger' : 'onDanger';
   const place = { right: insets.right + space.sm, bottom: insets.bottom + tabBarHeight + space.sm };
@@ -22,7 +24,7 @@ export function MobButton() {
     <AppPressable
       aria-label={t('mob.buttonLabel')}
       testID="mob-button"
-      onPress={mob.press}
+      {...pressHandlers}
       style={[styles.button, unable && styles.unable, place]}
     >
       <AppIcon name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />

@@ -1,13 +1,13 @@
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useElapsed } from '../../hooks/useElapsed';
+import { useMobElapsed } from '../../hooks/useMobElapsed';
 import { t } from '../../i18n';
 import { followedMob } from '../../store/mobStore';
 import { StatusChip } from '../molecules/StatusChip';
 
 export function MobChip() {
   const { mob } = useApp().services;
-  const elapsed = useElapsed(useAppStore('mob', (state) => followedMob(state)?.at));
+  const elapsed = useMobElapsed(useAppStore('mob', followedMob));
   return (
     <StatusChip
       icon="lifebuoy"

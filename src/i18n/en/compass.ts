@@ -35,6 +35,11 @@ export const compass = {
   },
   confirmHeading: 'Heading is right',
   notPrefilled: 'Not filled in: the phone’s heading may be wrong. Read the boat’s compass.',
+  turn: {
+    starboard: 'Turn {{degrees}}° to starboard',
+    port: 'Turn {{degrees}}° to port',
+    ahead: 'Straight ahead',
+  },
   arrow: {
     followsCog: '{{cause}}: the arrow follows your course over ground',
     northUp: '{{cause}}: north is up',

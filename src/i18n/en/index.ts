@@ -5,6 +5,7 @@ import { common } from './common';
 import { compass } from './compass';
 import { diagnostics } from './diagnostics';
 import { instruments } from './instruments';
+import { mayday } from './mayday';
 import { mob } from './mob';
 import { offline } from './offline';
 import { pairing } from './pairing';
@@ -21,6 +22,7 @@ export const en = {
   compass,
   diagnostics,
   instruments,
+  mayday,
   mob,
   offline,
   pairing,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
@@ -10,6 +10,7 @@ import { cameraFor } from '../../domain/chart/follow';
 import type { ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useInView } from '../../hooks/useInView';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useTrackOverlays } from '../../hooks/useTrackOverlays';
 import { t } from '../../i18n';
@@ -32,6 +33,11 @@ function Plotter() {
     useBoatOverlay(),
   ];
 
+  const { width = 0, height = 0 } = view ?? {};
+  useInView(
+    useCallback(() => (width > 0 ? chart.fitToMob({ width, height }) : undefined), [chart, width, height]),
+  );
+
   /** A mark or a held place gets our card. A tap on anything else asks for the weather there. */
   function ask(pick: ChartPick, held: boolean): void {
     const ours = held || pick.mark !== null;
@@ -44,7 +50,7 @@ function Plotter() {
     <ChartView
       label={t('chart.label')}
       overlays={overlays}
-      camera={cameraFor(outlook, boat, view?.height ?? 0)}
+      camera={cameraFor(outlook, boat, height)}
       offlineBadge={false}
       onView={(shown) => setView(shown)}
       onHandMove={chart.noteHandMove}

@@ -8,15 +8,15 @@ import { CogWidget } from '../../widgets/CogWidget';
 import { HeadingWidget } from '../../widgets/HeadingWidget';
 import { HeelWidget } from '../../widgets/HeelWidget';
 import { LogWidget } from '../../widgets/LogWidget';
-import { PositionWidget } from '../../widgets/PositionWidget';
 import { SogWidget } from '../../widgets/SogWidget';
 import { TimeWidget } from '../../widgets/TimeWidget';
+import { PositionTile } from './PositionTile';
 import { UnitHold, type UnitHoldProps } from './UnitHold';
 
 type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
 
 const TILES: Record<Tile, { Widget: ComponentType; changes?: UnitHoldProps['changes'] }> = {
-  position: { Widget: PositionWidget },
+  position: { Widget: PositionTile },
   heading: { Widget: HeadingWidget, changes: 'headingRef' },
   sog: { Widget: SogWidget, changes: 'speedUnit' },
   cog: { Widget: CogWidget, changes: 'headingRef' },

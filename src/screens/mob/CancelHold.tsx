@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Animated, Easing, View } from 'react-native';
+import { Animated, Easing } from 'react-native';
 
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
@@ -31,7 +31,6 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
   }
 
   return (
-    <View style={styles.row}>
       <AppPressable
         onPressIn={begin}
         onPressOut={() => progress.setValue(0)}
@@ -39,21 +38,20 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
         onAccessibilityAction={finish}
         style={styles.button}
       >
-        <AppText kind="strong" maxFontSizeMultiplier={1.3}>
+        <AppText kind="strong" maxFontSizeMultiplier={1.1}>
           {t('mob.cancel.label')}
         </AppText>
-        <AppText kind="caption" maxFontSizeMultiplier={1.3}>
+        <AppText kind="caption" maxFontSizeMultiplier={1.1}>
           {t('mob.cancel.hint')}
         </AppText>
         <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
       </AppPressable>
-    </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, tabBarHeight }) => ({
-  row: { minHeight: tabBarHeight + space.xs, paddingTop: space.xs, paddingBottom: space.sm },
+const useStyles = makeStyles(({ colors }) => ({
   button: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

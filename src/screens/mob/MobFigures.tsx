@@ -1,15 +1,17 @@
 import { View } from 'react-native';
 
+import { AppText } from '../../components/atoms/AppText';
 import { FittedDigits } from '../../components/atoms/FittedDigits';
 import { LesserReading, Reading } from '../../components/molecules/Reading';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useElapsed } from '../../hooks/useElapsed';
+import { useMobElapsed } from '../../hooks/useMobElapsed';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { formatLatitude, formatLongitude } from '../../presentation/position';
 import { formatDistance } from '../../presentation/quantities';
 import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
+import { useFixStatus } from '../../widgets/useFixStatus';
 import { mobWords } from './mobWords';
 import { useRangeTo } from './useRangeTo';
 
@@ -19,11 +21,13 @@ export function MobFigures({ event }: { event: MobEvent }) {
   const stacked = useTheme().tablet && width > height;
   const range = useRangeTo(event);
   const distance = formatDistance(range?.distM);
-  const bearing = useUnits().fromTrue(range?.trueDeg);
+  const units = useUnits();
+  const bearing = units.fromTrue(range?.trueDeg);
+  const sog = units.speed(useAppStore('position', ({ fix, live }) => (live ? fix?.sogKn : null)));
   const large = {
     chars: 4,
     minHeight: height / 12,
-    color: useAppStore('position', ({ live }) => live) ? 'text' : 'stale',
+    color: useFixStatus().color,
   } as const;
   return (
     <View style={[styles.figures, stacked && styles.stacked]}>
@@ -38,7 +42,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
         <View style={styles.ruled}>
           <LesserReading
             label={t('mob.elapsed')}
-            digits={useElapsed(event.at)}
+            digits={useMobElapsed(event)}
             color="text"
             testID="mob-elapsed"
           />
@@ -53,7 +57,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
           {...large}
         />
         <View style={styles.ruled}>
-          <LesserReading label={mobWords(event).point} digits={mobWords(event).time} color="text" />
+          <LesserReading label={t('instruments.sog.label')} unit={sog.unit} digits={sog.digits} color="text" testID="mob-sog" />
         </View>
       </View>
     </View>
@@ -61,12 +65,16 @@ export function MobFigures({ event }: { event: MobEvent }) {
 }
 
 /** Where the person fell, large enough to read out on the VHF. It stands beside the MOB button. */
-export function MobSpot({ event }: { event: MobEvent }) {
+export function CasualtyPosition({ event }: { event: MobEvent }) {
   const styles = useStyles();
+  const color = event.approximate ? 'warning' : 'text';
   return (
-    <View testID="mob-position" style={styles.spot}>
-      <FittedDigits digits={formatLatitude(event.lat)} chars={14} />
-      <FittedDigits digits={formatLongitude(event.lon)} chars={14} />
+    <View testID="mob-position" style={styles.position}>
+      <AppText kind="small" color="danger" maxFontSizeMultiplier={1.1}>
+        {t('mob.casualty', mobWords(event))}
+      </AppText>
+      <FittedDigits digits={formatLatitude(event.lat)} chars={14} color={color} />
+      <FittedDigits digits={formatLongitude(event.lon)} chars={14} color={color} />
     </View>
   );
 }
@@ -84,7 +92,7 @@ const useStyles = makeStyles(({ colors, mobSize, mobRoom }) => {
     stacked: { flexDirection: 'column' },
     card: { ...framed, flex: 1, paddingTop: space.xs },
     ruled: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.border },
-    spot: {
+    position: {
       ...framed,
       minHeight: mobRoom - space.xs,
       marginTop: space.sm,

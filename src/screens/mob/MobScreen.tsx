@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AppIcon } from '../../components/atoms/AppIcon';
-import { AppPressable } from '../../components/atoms/AppPressable';
-import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
 import { LoggingErrorBoundary } from '../../components/LoggingErrorBoundary';
@@ -12,64 +10,86 @@ import type { MobEvent } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
+import { useMotion } from '../../hooks/useMotion';
 import { t } from '../../i18n';
 import { makeStyles, space, useFrame } from '../../theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
+import { MaydayCard } from '../mayday/MaydayCard';
 import { CancelHold } from './CancelHold';
+import { EmergencyBanner } from './EmergencyBanner';
 import { MobCautions } from './MobCautions';
 import { MobDial } from './MobDial';
-import { MobFigures, MobSpot } from './MobFigures';
+import { CasualtyPosition, MobFigures } from './MobFigures';
 import { mobWords } from './mobWords';
 import { PointChoice } from './PointChoice';
+import { TurnInstruction } from './TurnInstruction';
 
-export function MobScreen({ event }: { event: MobEvent }) {
+const ALARM_STRIP = (
+  <LoggingErrorBoundary viewName="AlarmStrip" fallback={null}>
+    <AlarmStrip />
+  </LoggingErrorBoundary>
+);
+
+interface GuidanceProps {
+  event: MobEvent;
+  onOpenMayday: () => void;
+  onCancelHeld: () => void;
+}
+
+function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
   const styles = useStyles();
   const { mob } = useApp().services;
   const { width, height } = useFrame();
-  const offered = useAppStore('mob', (state) => state.offered);
-  const [cancelling, setCancelling] = useState<MobEvent | null>(null);
   const [dialBox, onDialLayout] = useMeasured();
   const dialSize = dialBox ? Math.min(dialBox.width, dialBox.height) : 0;
-  const wide = width > height;
+  const isLandscape = width > height;
+
+  return (
+    <FullScreenOverlay label={t('mob.title')} onBack={mob.hide}>
+      <EmergencyBanner title={t('mob.title')} closeIcon="chevron-down" closeLabel={t('mob.hide')} onClose={mob.hide} />
+      <View style={[styles.body, isLandscape && styles.abreast]}>
+        <View style={styles.guide}>
+          {ALARM_STRIP}
+          <PointChoice followedId={event.id} />
+          <View onLayout={onDialLayout} style={styles.dial}>
+            <LoggingErrorBoundary viewName="MobDial" fallback={null}>
+              {dialSize > 0 && <MobDial event={event} size={dialSize} />}
+            </LoggingErrorBoundary>
+          </View>
+          <TurnInstruction event={event} />
+          <MobCautions event={event} />
+        </View>
+        <View style={isLandscape && styles.column}>
+          <MobFigures event={event} />
+          <CasualtyPosition event={event} />
+          <View style={styles.actions}>
+            <Button kind="caution" label={t('mayday.button')} onPress={onOpenMayday} style={styles.mayday} />
+            <CancelHold onHeld={onCancelHeld} />
+          </View>
+        </View>
+      </View>
+    </FullScreenOverlay>
+  );
+}
+
+export function MobScreen({ event }: { event: MobEvent }) {
+  const { mob } = useApp().services;
+  const offered = useAppStore('mob', (state) => state.offered);
+  const [cancelling, setCancelling] = useState<MobEvent | null>(null);
+  const [isMaydayOpen, setMaydayOpen] = useState(false);
+  const closeMayday = () => setMaydayOpen(false);
+  // Keeps the heading and its quality current while the Mayday card replaces the dial.
+  useMotion('digits');
 
   return (
     <>
-      <FullScreenOverlay label={t('mob.title')} onBack={mob.hide}>
-        <View style={styles.banner}>
-          <AppPressable aria-label={t('mob.hide')} onPress={mob.hide} style={styles.hide}>
-            <AppIcon name="chevron-down" size={30} color="onDanger" />
-          </AppPressable>
-          <AppText
-            kind="title"
-            role="heading"
-            color="onDanger"
-            center
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {t('mob.title')}
-          </AppText>
-        </View>
-        <View style={[styles.body, wide && styles.abreast]}>
-          <View style={styles.guide}>
-            <LoggingErrorBoundary viewName="AlarmStrip" fallback={null}>
-              <AlarmStrip />
-            </LoggingErrorBoundary>
-            <PointChoice followedId={event.id} />
-            <View onLayout={onDialLayout} style={styles.dial}>
-              <LoggingErrorBoundary viewName="MobDial" fallback={null}>
-                {dialSize > 0 && <MobDial event={event} size={dialSize} />}
-              </LoggingErrorBoundary>
-            </View>
-            <MobCautions event={event} />
-          </View>
-          <View style={wide && styles.column}>
-            <MobFigures event={event} />
-            <MobSpot event={event} />
-            <CancelHold onHeld={() => setCancelling(event)} />
-          </View>
-        </View>
-      </FullScreenOverlay>
+      {isMaydayOpen ? (
+        <LoggingErrorBoundary viewName="MaydayCard" fallback={null} onError={closeMayday}>
+          <MaydayCard alarmStrip={ALARM_STRIP} onClose={closeMayday} />
+        </LoggingErrorBoundary>
+      ) : (
+        <MobGuidance event={event} onOpenMayday={() => setMaydayOpen(true)} onCancelHeld={() => setCancelling(event)} />
+      )}
       {offered ? (
         <ConfirmSheet
           frame={SheetFrame}
@@ -101,18 +121,12 @@ export function MobScreen({ event }: { event: MobEvent }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, target }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: target,
-    backgroundColor: colors.danger,
-  },
-  hide: { alignItems: 'center' },
-  title: { flex: 1, fontWeight: '800', letterSpacing: 1, textTransform: 'uppercase' },
+const useStyles = makeStyles(({ tabBarHeight }) => ({
   body: { flex: 1, paddingHorizontal: space.sm },
   abreast: { flexDirection: 'row', gap: space.sm },
   guide: { flex: 1, gap: space.xs, paddingVertical: space.sm },
   dial: { flex: 1 },
   column: { flex: 1.1, paddingTop: space.sm },
+  actions: { minHeight: tabBarHeight + space.xs, flexDirection: 'row', gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  mayday: { flexGrow: 1 },
 }));

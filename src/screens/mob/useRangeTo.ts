@@ -7,9 +7,11 @@ const ALONGSIDE_M = 2;
 
 /** From the boat's newest position to the point, or null while either is unknown. */
 export function useRangeTo(event: MobEvent) {
-  const boat = useAppStore('position', (position) => position.fix);
-  const spot = mobPosition(event);
-  if (!boat || !spot) return null;
-  const distM = distanceM(boat, spot);
-  return { distM, trueDeg: distM < ALONGSIDE_M ? null : bearingDeg(boat, spot) };
+  const { fix, fixWallMs, live } = useAppStore('position', (position) => position);
+  const point = mobPosition(event);
+  if (!fix || fixWallMs === null || !point) return null;
+  // The point is advanced from a fix before the press, so from that fix it would lie ahead.
+  if (fixWallMs <= event.pressWallMs) return live ? { distM: 0, trueDeg: null } : null;
+  const distM = distanceM(fix, point);
+  return { distM, trueDeg: distM < ALONGSIDE_M ? null : bearingDeg(fix, point) };
 }

@@ -4,6 +4,7 @@ import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { t } from '../../i18n';
 import { AnchorSection } from './AnchorSection';
+import { BoatSection } from './BoatSection';
 import { ChartCacheSection } from './ChartCacheSection';
 import { CompassSection } from './CompassSection';
 import { DisplaySection } from './DisplaySection';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
     <SettingsPage title={t('settings.title')} back="/">
       <DisplaySection />
       <UnitsSection />
+      <BoatSection />
       <CompassSection />
       <TrackSection />
       <AnchorSection />

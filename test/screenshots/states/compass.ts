@@ -46,6 +46,33 @@ export const states: ScreenState[] = [
   { name: 'following COG', options: onCompass({ compass: 'none' }), reach: steer },
   { name: 'no direction', options: onCompass({ compass: 'none' }, { speedKn: 0 }), reach: steer },
   {
+    name: 'far from COG',
+    options: { ...onCompass(), settings: { variationDeg: 80 } },
+    async reach(device) {
+      await steer(device);
+      await device.advance(70);
+    },
+  },
+  {
+    name: 'turned since Set level',
+    options: onCompass({ mount: 'flat' }, { heelDeg: 0, speedKn: 0 }),
+    async reach(device) {
+      await steer(device);
+      await device.run(({ app }) => app.services.attitude.setLevel());
+      await device.advance(1);
+      await device.place({ headingDeg: 116 });
+      await device.advance(3);
+    },
+  },
+  {
+    name: 'disturbed bearing',
+    options: onCompass({ compass: 'disturbed' }),
+    async reach(device) {
+      await aim(device);
+      await device.press('Take bearing');
+    },
+  },
+  {
     name: 'off its mount',
     options: onCompass({ mount: 'upright' }, { heelDeg: 0 }),
     async reach(device) {

@@ -9,6 +9,15 @@ export const states: ScreenState[] = [
       await device.advance(8);
     },
   },
+  {
+    name: 'mayday-stale-position',
+    async reach(device) {
+      await device.advance(5);
+      await device.set({ receiver: 'lost' });
+      await device.advance(70);
+      await device.page.getByTestId('tile-position').click();
+    },
+  },
   { name: 'fresh-install', options: { grants: { location: 'unasked' } } },
   {
     name: 'denied',

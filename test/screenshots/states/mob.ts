@@ -31,6 +31,15 @@ export const states: ScreenState[] = [
       await device.press('Add MOB 2');
     },
   },
+  { name: 'interference', options: { set: { compass: 'disturbed' } }, reach: sailAway },
+  {
+    name: 'mayday',
+    options: { settings: { boat: { name: 'Sea Holly', callSign: 'MXQZ7', mmsi: '235000000', peopleAboard: 4 } } },
+    async reach(device) {
+      await sailAway(device);
+      await device.page.getByRole('button', { name: 'Mayday', exact: true }).click();
+    },
+  },
   { name: 'no-position', options: { set: { receiver: 'lost' } }, reach: pressMob },
   {
     name: 'cancelling',

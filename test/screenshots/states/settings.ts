@@ -8,6 +8,16 @@ export const states: ScreenState[] = [
     options: { path: '/settings' },
     settle: (device) => device.page.getByText('About and privacy').scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'boat-details',
+    options: { path: '/settings' },
+    async reach(device) {
+      await device.page.getByText('Boat details').click();
+      await device.page.getByLabel('Boat name').fill('Sea Holly');
+      await device.page.getByLabel('MMSI').fill('235 000');
+      await device.press('Save');
+    },
+  },
   { name: 'about', options: { path: '/settings/about' } },
   {
     name: 'about-start-failed-toast',

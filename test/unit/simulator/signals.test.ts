@@ -81,13 +81,13 @@ describe('the sensors', () => {
     async (mount, screenDeg) => {
       const boat = { headingDeg: 113, heelDeg: -22 };
       const attitude = await attitudeInApp({ boat, set: { mount, screenDeg, compass: 'perfect' } });
-      expect(attitude).toMatchObject({ hdgMagDeg: 100, heelDeg: -22, interference: false });
+      expect(attitude).toMatchObject({ hdgMagDeg: 100, heelDeg: -22, headingQuality: 'good' });
     },
   );
 
   test.each([
-    ['disturbed', { interference: true }],
-    ['none', { noCompass: true, hdgMagDeg: null }],
+    ['disturbed', { headingQuality: 'interference' }],
+    ['none', { headingQuality: 'noCompass', hdgMagDeg: null }],
   ])('with the compass %s, make the app say so', async (compass, shown) => {
     expect(await attitudeInApp({ set: { compass } })).toMatchObject(shown);
   });

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { t } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { PositionWidget } from '../../widgets/PositionWidget';
+import { MaydayPortal } from '../mayday/MaydayPortal';
+
+/** The position, as a button that opens the Mayday card. */
+export function PositionTile() {
+  const styles = useStyles();
+  const [isMaydayOpen, setMaydayOpen] = useState(false);
+  return (
+    <>
+      <AppPressable accessibilityHint={t('mayday.tileHint')} onPress={() => setMaydayOpen(true)} style={styles.tile}>
+        <PositionWidget linkLabel={t('mayday.button')} />
+      </AppPressable>
+      {isMaydayOpen && <MaydayPortal onClose={() => setMaydayOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({ tile: { flexGrow: 1 } }));

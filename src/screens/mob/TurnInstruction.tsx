@@ -1,0 +1,26 @@
+import { AppText } from '../../components/atoms/AppText';
+import type { MobEvent } from '../../domain/mob';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useTurnDeg } from '../../hooks/useArrowReference';
+import { t } from '../../i18n';
+import { formatTurn } from '../../presentation/turn';
+import { getFixStatus } from '../../store/positionSelectors';
+import { makeStyles } from '../../theme';
+import { useRangeTo } from './useRangeTo';
+
+/** Which way to steer. The line keeps its height when empty, so that the dial does not resize. */
+export function TurnInstruction({ event }: { event: MobEvent }) {
+  const styles = useStyles();
+  const hasGoodFix = useAppStore('position', getFixStatus) === 'good';
+  const turnDeg = useTurnDeg(useRangeTo(event)?.trueDeg ?? null);
+  const instruction = hasGoodFix && turnDeg !== null ? formatTurn(turnDeg) : '\u00A0';
+  return (
+    <AppText kind="headline" center maxFontSizeMultiplier={1.1} testID="mob-turn" style={styles.text}>
+      {event.lat === null ? t('mob.waitingForGps') : instruction}
+    </AppText>
+  );
+}
+
+const useStyles = makeStyles(({ tablet }) => ({
+  text: tablet ? {} : { fontSize: 22, lineHeight: 28 },
+}));
