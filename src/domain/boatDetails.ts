@@ -15,4 +15,9 @@ export const boatDetailsSchema = z.object({
 
 export type BoatDetails = z.infer<typeof boatDetailsSchema>;
 
-export const EMPTY_BOAT_DETAILS: BoatDetails = { name: null, callSign: null, mmsi: null, peopleAboard: null };
+export const EMPTY_BOAT_DETAILS: BoatDetails = {
+  name: null,
+  callSign: null,
+  mmsi: null,
+  peopleAboard: null,
+};

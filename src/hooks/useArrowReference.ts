@@ -1,5 +1,9 @@
 import { turnDeg } from '../domain/angles';
-import { getArrowSource, getTrustedHeadingDeg, isCompassUnusable } from '../domain/attitude/headingQuality';
+import {
+  getArrowSource,
+  getTrustedHeadingDeg,
+  isCompassUnusable,
+} from '../domain/attitude/headingQuality';
 import { t } from '../i18n';
 import { getLiveCogDeg } from '../store/positionSelectors';
 import { useAppStore } from './useAppStore';

@@ -18,7 +18,11 @@ const DAMPING = { mass: 1, stiffness: 40, damping: 12, reduceMotion: ReduceMotio
  * `bow` is the boat's heading; `facing` is where "up" on the display leads, in a mount or in the
  * hand. The heading takes the short way through 000, so it runs on past 0 and 360.
  */
-export function useSmoothHeading(axis: 'bow' | 'facing', northRef: NorthRef, source: DirectionSource) {
+export function useSmoothHeading(
+  axis: 'bow' | 'facing',
+  northRef: NorthRef,
+  source: DirectionSource,
+) {
   const { services, stores } = useApp();
   const headingDeg = useSharedValue(0);
   const heelDeg = useSharedValue(0);

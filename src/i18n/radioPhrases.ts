@@ -22,7 +22,12 @@ export const RADIO_PHRASES = {
   over: 'OVER',
 };
 
-export const HEMISPHERE_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
+export const HEMISPHERE_NAMES: Record<string, string> = {
+  N: 'North',
+  S: 'South',
+  E: 'East',
+  W: 'West',
+};
 
 /** The international spelling alphabet. */
 export const SPELLING_WORDS = (

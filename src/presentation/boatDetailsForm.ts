@@ -6,11 +6,21 @@ import { typedNumber, typedText } from './typedInput';
 
 /** A blank field is null. Anything else must satisfy `schema`. */
 const allowBlank = <Value>(schema: z.ZodMiniType<Value, string>) =>
-  z.pipe(z.pipe(z.string(), z.transform((input) => input.trim() || null)), z.nullable(schema));
+  z.pipe(
+    z.pipe(
+      z.string(),
+      z.transform((input) => input.trim() || null),
+    ),
+    z.nullable(schema),
+  );
 
 /** Accepts any case, full-width characters, separators, and a pasted "MMSI" label. */
 const normalizeCode = (input: string) =>
-  input.normalize('NFKC').toUpperCase().replace(/[\s\p{P}\p{Cf}]/gu, '').replace(/^MMSI(?=\d{9})/, '');
+  input
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{P}\p{Cf}]/gu, '')
+    .replace(/^MMSI(?=\d{9})/, '');
 
 const createCodeSchema = (pattern: RegExp, getMessage: () => string) =>
   z.string().check(z.overwrite(normalizeCode), z.regex(pattern, { error: getMessage }));

@@ -30,13 +30,19 @@ interface PositionReport {
 const formatUtcMinutes = (timeMs: number) => formatUtcClock(timeMs).slice(0, 5);
 
 const formatApproximate = (errorM: number | null) =>
-  errorM === null ? RADIO_PHRASES.approximate : RADIO_PHRASES.approximateWithin(formatDistance(errorM).text);
+  errorM === null
+    ? RADIO_PHRASES.approximate
+    : RADIO_PHRASES.approximateWithin(formatDistance(errorM).text);
 
 function createBoatReport({ position, nowMs }: MaydaySituation): PositionReport {
   const { fix, fixWallMs, live, lastKnown } = position;
   const measuredMs = fixWallMs ?? lastKnown?.wallMs;
   if (measuredMs === undefined) {
-    return { introduction: [RADIO_PHRASES.position], point: null, warnings: [t('mayday.blank.position')] };
+    return {
+      introduction: [RADIO_PHRASES.position],
+      point: null,
+      warnings: [t('mayday.blank.position')],
+    };
   }
   const warnings: string[] = [];
   if (!live) {
@@ -75,13 +81,19 @@ const spellHemisphere = (coordinate: string) =>
   coordinate.replace(/[NSEW]$/, (letter) => HEMISPHERE_NAMES[letter] ?? letter);
 
 const spellCallSign = (callSign: string) =>
-  [...callSign].map((character) => SPELLING_WORDS.find((word) => word.startsWith(character)) ?? character).join(' ');
+  [...callSign]
+    .map((character) => SPELLING_WORDS.find((word) => word.startsWith(character)) ?? character)
+    .join(' ');
 
 const groupMmsiDigits = (mmsi: string) => mmsi.replace(/\d{3}(?=\d)/g, '$& ');
 
 const createReportLines = ({ introduction, point, warnings }: PositionReport) => [
   ...createLines('speech', ...introduction),
-  ...createLines('coordinate', point && spellHemisphere(formatLatitude(point.lat)), point && spellHemisphere(formatLongitude(point.lon))),
+  ...createLines(
+    'coordinate',
+    point && spellHemisphere(formatLatitude(point.lat)),
+    point && spellHemisphere(formatLongitude(point.lon)),
+  ),
   ...createLines('warning', ...warnings),
 ];
 
@@ -98,13 +110,18 @@ export function createMaydayCall(boat: BoatDetails, situation: MaydaySituation):
       ...createLines('spelling', boat.callSign && spellCallSign(boat.callSign)),
       ...createLines('speech', mmsi),
     ],
-    createLines('speech', [RADIO_PHRASES.mayday(name), boat.callSign, mmsi].filter(Boolean).join(', ')),
+    createLines(
+      'speech',
+      [RADIO_PHRASES.mayday(name), boat.callSign, mmsi].filter(Boolean).join(', '),
+    ),
     ...createPositionReports(situation).map(createReportLines),
     createLines(
       'speech',
       isMob ? null : t('mayday.blank.distress'),
       RADIO_PHRASES.assistance,
-      isMob ? RADIO_PHRASES.peopleWithCasualty(peopleCount) : RADIO_PHRASES.peopleAboard(peopleCount),
+      isMob
+        ? RADIO_PHRASES.peopleWithCasualty(peopleCount)
+        : RADIO_PHRASES.peopleAboard(peopleCount),
       RADIO_PHRASES.over,
     ),
   ];

@@ -2,7 +2,12 @@ import { v4 as uuid } from 'uuid';
 
 import { trueFromMagnetic } from '../domain/angles';
 import { MAX_BEARINGS, type Bearing } from '../domain/bearing';
-import { computeSight, getRecentSamples, type Sight, type SightSample } from '../domain/bearingSight';
+import {
+  computeSight,
+  getRecentSamples,
+  type Sight,
+  type SightSample,
+} from '../domain/bearingSight';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
 import { getGoodFix } from '../store/positionSelectors';
@@ -71,7 +76,10 @@ export function createBearings(
           samples =
             sightMagDeg === null
               ? []
-              : [...getRecentSamples(samples, monoMs), { monoMs, magDeg: sightMagDeg, isDisturbed }];
+              : [
+                  ...getRecentSamples(samples, monoMs),
+                  { monoMs, magDeg: sightMagDeg, isDisturbed },
+                ];
           publishSight();
         }),
       ];

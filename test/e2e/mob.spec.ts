@@ -30,7 +30,11 @@ test('acceptance 6: 100 m after MOB, the distance is right and the arrow points 
 
 for (const compass of ['none', 'disturbed']) {
   test(`with compass=${compass} the arrow follows COG and says so`, async ({ openDevice }) => {
-    const device = await openDevice({ calm: true, boat: { headingDeg: 300, speedKn: 6 }, set: { compass } });
+    const device = await openDevice({
+      calm: true,
+      boat: { headingDeg: 300, speedKn: 6 },
+      set: { compass },
+    });
     await device.page.getByTestId('mob-button').click();
     await device.sail({ distanceM: 100, headingDeg: 300 });
     await expect(device.page.getByText('the arrow follows your course over ground')).toBeVisible();

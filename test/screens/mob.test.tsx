@@ -8,7 +8,7 @@ import { MobCautions } from '../../src/screens/mob/MobCautions';
 import { BAY, startHarness } from '../support/harness';
 
 test.each([
-  [{}, /^Waiting for GPS/],
+  [{}, /the first fix will mark the spot/],
   [BAY, /^Approximate: GPS has not confirmed this position/],
   [{ ...BAY, errorM: 120 }, /^Approximate: the point may be up to 120\sm out/],
 ])('a MOB point with %j states why it is approximate', async (fields, expectedText) => {

@@ -67,7 +67,9 @@ describe('the MOB screen', () => {
     await renderSailingApp();
     pressMob();
     expect(getText('mob-sog')).toBe('6.0');
-    expect(screen.getByTestId('mob-position')).toHaveTextContent(/^Casualty: MOB\s1 at .*37° 49.800′ N/);
+    expect(screen.getByTestId('mob-position')).toHaveTextContent(
+      /^Casualty: MOB\s1 at .*37° 49.800′ N/,
+    );
   });
 
   test.each([
@@ -83,7 +85,9 @@ describe('the MOB screen', () => {
       await sense(harness, 0.5, { hdgMagDeg: 25, strengthUt: 120 });
     });
     expect(getText('mob-turn')).toMatch(expectedText);
-    expect(screen.getByText(/^Magnetic interference: the arrow follows your course/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Magnetic interference: the arrow follows your course/),
+    ).toBeOnTheScreen();
   });
 
   test('gives no range during a GPS gap, and the true one after it', async () => {

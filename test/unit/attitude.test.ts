@@ -42,7 +42,11 @@ describe('the sensors', () => {
     await sense(harness, 1, { hdgMagDeg: 123.4, heelDeg: -12.2, tiltDeg: 45 });
     expect(harness.state('attitude')).toMatchObject({ hdgMagDeg: 123, heelDeg: -12 });
     await end(harness);
-    expect(harness.state('attitude')).toMatchObject({ hdgMagDeg: null, heelDeg: null, headingQuality });
+    expect(harness.state('attitude')).toMatchObject({
+      hdgMagDeg: null,
+      heelDeg: null,
+      headingQuality,
+    });
   });
 
   test('stay reported as missing when another screen takes over the hold', async () => {

@@ -28,12 +28,15 @@ const expectHeading = (harness, hdgMagDeg, headingQuality) =>
   expect(harness.state('attitude')).toMatchObject({ hdgMagDeg, headingQuality });
 
 describe.each([false, true])('a flat phone, levelled: %s', (isLevelled) => {
-  test.each([90, 180, 270])('keeps its heading when only the display rotates to %d°', async (screenDeg) => {
-    const harness = await startSensing({ isLevelled });
-    await sense(harness, 4, { ...FLAT, heelDeg: 35, screenDeg });
-    expectHeading(harness, 40, 'good');
-    expect(harness.state('attitude').heelDeg).toBe(35);
-  });
+  test.each([90, 180, 270])(
+    'keeps its heading when only the display rotates to %d°',
+    async (screenDeg) => {
+      const harness = await startSensing({ isLevelled });
+      await sense(harness, 4, { ...FLAT, heelDeg: 35, screenDeg });
+      expectHeading(harness, 40, 'good');
+      expect(harness.state('attitude').heelDeg).toBe(35);
+    },
+  );
 
   test('keeps that heading after a period in the background', async () => {
     const harness = await startSensing({ isLevelled });
@@ -114,11 +117,14 @@ describe('a heading of 040°', () => {
     { cogDeg: 90, sogKn: 6, durationS: 55, expected: 'good' },
     { cogDeg: 0, sogKn: 6, durationS: 70, expected: 'good' },
     { cogDeg: 130, sogKn: 2.5, durationS: 70, expected: 'good' },
-  ])('is $expected after $durationS s at $sogKn kn on $cogDeg°', async ({ durationS, expected, ...velocity }) => {
-    const harness = await startSensing();
-    await sailWithPose(harness, durationS, velocity);
-    expectHeading(harness, 40, expected);
-  });
+  ])(
+    'is $expected after $durationS s at $sogKn kn on $cogDeg°',
+    async ({ durationS, expected, ...velocity }) => {
+      const harness = await startSensing();
+      await sailWithPose(harness, durationS, velocity);
+      expectHeading(harness, 40, expected);
+    },
+  );
 
   test('is not compared with an unsteady COG', async () => {
     const harness = await startSensing();
@@ -134,9 +140,12 @@ describe('a heading of 040°', () => {
   });
 });
 
-test.each(['interference', 'cogMismatch', 'offMount', 'turned'])('a heading of quality %s is not trusted', (headingQuality) => {
-  expect(getTrustedHeadingDeg({ hdgMagDeg: 40, variationDeg: 13, headingQuality })).toBeNull();
-});
+test.each(['interference', 'cogMismatch', 'offMount', 'turned'])(
+  'a heading of quality %s is not trusted',
+  (headingQuality) => {
+    expect(getTrustedHeadingDeg({ hdgMagDeg: 40, variationDeg: 13, headingQuality })).toBeNull();
+  },
+);
 
 test.each([
   ['good', true, 'compass'],

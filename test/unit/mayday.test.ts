@@ -15,7 +15,9 @@ const getSituation = (harness) => ({
 });
 
 const getCallLines = (harness, boat = BOAT) =>
-  createMaydayCall(boat, getSituation(harness)).flat().map(({ text }) => text.replace(/\s/g, ' '));
+  createMaydayCall(boat, getSituation(harness))
+    .flat()
+    .map(({ text }) => text.replace(/\s/g, ' '));
 
 async function startAtRest(fields = {}) {
   const harness = await startHarness();
@@ -44,7 +46,11 @@ describe('the call', () => {
 
   test('prompts for what the app does not know', async () => {
     expect(getCallLines(await startHarness(), EMPTY_BOAT_DETAILS)).toEqual(
-      expect.arrayContaining(['MAYDAY [boat name]', '[no GPS position: say where you are]', 'Persons on board: [number]']),
+      expect.arrayContaining([
+        'MAYDAY [boat name]',
+        '[no GPS position: say where you are]',
+        'Persons on board: [number]',
+      ]),
     );
   });
 
@@ -63,13 +69,17 @@ describe('the call', () => {
   test('gives the time and age of a stale position', async () => {
     const harness = await startAtRest();
     await harness.wait(130);
-    expect(getCallLines(harness)).toEqual(expect.arrayContaining(['My last known position is', 'At 18:00 UTC, 2 min ago']));
+    expect(getCallLines(harness)).toEqual(
+      expect.arrayContaining(['My last known position is', 'At 18:00 UTC, 2 min ago']),
+    );
   });
 
   test.each([false, true])('says that a coarse position is approximate, MOB: %s', async (isMob) => {
     const harness = await startAtRest({ accM: 300 });
     if (isMob) harness.services.mob.press();
-    expect(getCallLines(harness)).toContainEqual(expect.stringMatching(/^Position is approximate, within \d+ m$/));
+    expect(getCallLines(harness)).toContainEqual(
+      expect.stringMatching(/^Position is approximate, within \d+ m$/),
+    );
   });
 });
 
@@ -118,7 +128,9 @@ describe('boat details', () => {
     ['peopleAboard', '0', /whole number from 1/],
   ])('reject the %s %j', (field, input, expectedMessage) => {
     const { error } = boatDetailsFormSchema.safeParse({ ...BLANK_FORM, [field]: input });
-    expect(error.issues).toMatchObject([{ path: [field], message: expect.stringMatching(expectedMessage) }]);
+    expect(error.issues).toMatchObject([
+      { path: [field], message: expect.stringMatching(expectedMessage) },
+    ]);
   });
 
   test('load from the settings record of release 1.1', async () => {

@@ -22,7 +22,11 @@ const LEAST_HORIZONTAL_UT = 2;
 const EDGE_HANDOVER_DEG = { from: 20, to: 30 };
 
 /** The magnetic direction of `direction`, or null if `field` gives none. */
-export function getAzimuthDeg(direction: Vector, down: Vector, field: Vector | null): number | null {
+export function getAzimuthDeg(
+  direction: Vector,
+  down: Vector,
+  field: Vector | null,
+): number | null {
   if (!field) return null;
   const east = cross(down, field);
   const horizontalUt = magnitude(east);

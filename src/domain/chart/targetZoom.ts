@@ -13,9 +13,17 @@ const ZOOM_STEP = 0.5;
  * The zoom at which a chart of `size` that follows `boat` also shows `target`, in any orientation.
  * It returns `currentZoom` while that is near enough, so that GPS noise does not change the scale.
  */
-export function getTargetZoom(boat: LatLon, target: LatLon, size: Size, currentZoom: number): number {
+export function getTargetZoom(
+  boat: LatLon,
+  target: LatLon,
+  size: Size,
+  currentZoom: number,
+): number {
   const { zoom: maxZoom } = fitCamera(
-    { fit: boundsAround(boat, Math.max(MIN_RADIUS_M, distanceM(boat, target))), paddingPx: PADDING_PX },
+    {
+      fit: boundsAround(boat, Math.max(MIN_RADIUS_M, distanceM(boat, target))),
+      paddingPx: PADDING_PX,
+    },
     { width: size.width, height: size.height * USABLE_HEIGHT_FRACTION },
   );
   const isNearEnough = currentZoom <= maxZoom && maxZoom - currentZoom < 2 * ZOOM_STEP;

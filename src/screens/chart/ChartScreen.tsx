@@ -35,7 +35,10 @@ function Plotter() {
 
   const { width = 0, height = 0 } = view ?? {};
   useInView(
-    useCallback(() => (width > 0 ? chart.fitToMob({ width, height }) : undefined), [chart, width, height]),
+    useCallback(
+      () => (width > 0 ? chart.fitToMob({ width, height }) : undefined),
+      [chart, width, height],
+    ),
   );
 
   /** A mark or a held place gets our card. A tap on anything else asks for the weather there. */

@@ -60,7 +60,12 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
         style={styles.row}
       >
         <View style={styles.line}>
-          <AppText kind="digits" color={bearing.isDisturbed ? 'warning' : 'text'} maxFontSizeMultiplier={1.4} style={styles.degrees}>
+          <AppText
+            kind="digits"
+            color={bearing.isDisturbed ? 'warning' : 'text'}
+            maxFontSizeMultiplier={1.4}
+            style={styles.degrees}
+          >
             {degreesText(bearing)}
           </AppText>
           <AppText kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>

@@ -47,7 +47,12 @@ export function SteeringCaution() {
       return <Caution kind={quality} />;
     case 'cogMismatch':
     case 'turned':
-      return <Caution kind={quality} action={{ label: t('compass.confirmHeading'), onPress: confirmHeading }} />;
+      return (
+        <Caution
+          kind={quality}
+          action={{ label: t('compass.confirmHeading'), onPress: confirmHeading }}
+        />
+      );
   }
 }
 

@@ -33,7 +33,9 @@ function Cog() {
 
 /** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
 export function SteeringCard() {
-  const of = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) => hdgMagDeg === null && headingQuality !== 'waiting' ? 'cog' : 'heading');
+  const of = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) =>
+    hdgMagDeg === null && headingQuality !== 'waiting' ? 'cog' : 'heading',
+  );
   return (
     <InstrumentCard
       title={t(`instruments.${of}.title`)}

@@ -12,7 +12,11 @@ export function PositionTile() {
   const [isMaydayOpen, setMaydayOpen] = useState(false);
   return (
     <>
-      <AppPressable accessibilityHint={t('mayday.tileHint')} onPress={() => setMaydayOpen(true)} style={styles.tile}>
+      <AppPressable
+        accessibilityHint={t('mayday.tileHint')}
+        onPress={() => setMaydayOpen(true)}
+        style={styles.tile}
+      >
         <PositionWidget linkLabel={t('mayday.button')} />
       </AppPressable>
       {isMaydayOpen && <MaydayPortal onClose={() => setMaydayOpen(false)} />}

@@ -18,9 +18,17 @@ export function CallScript({ paragraphs }: { paragraphs: CallLine[][] }) {
   return (
     <View testID="mayday-call" style={styles.script}>
       {paragraphs.map((lines, paragraphIndex) => (
-        <View key={paragraphIndex} style={lines.some(({ kind }) => kind === 'coordinate') && styles.framed}>
+        <View
+          key={paragraphIndex}
+          style={lines.some(({ kind }) => kind === 'coordinate') && styles.framed}
+        >
           {lines.map(({ kind, text }, lineIndex) => (
-            <AppText key={lineIndex} {...TEXT_PROPS[kind]} accessibilityLanguage="en" style={styles[kind]}>
+            <AppText
+              key={lineIndex}
+              {...TEXT_PROPS[kind]}
+              accessibilityLanguage="en"
+              style={styles[kind]}
+            >
               {text}
             </AppText>
           ))}

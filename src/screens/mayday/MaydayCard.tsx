@@ -33,21 +33,42 @@ export function MaydayCard({ alarmStrip, onClose }: Props) {
 
   return (
     <FullScreenOverlay label={t('mayday.title')} onBack={onClose}>
-      <EmergencyBanner title={t('mayday.title')} closeIcon="close" closeLabel={t('common.close')} onClose={onClose} />
+      <EmergencyBanner
+        title={t('mayday.title')}
+        closeIcon="close"
+        closeLabel={t('common.close')}
+        onClose={onClose}
+      />
       {alarmStrip}
       <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
         <View style={styles.reminders}>
-          <AppText kind="small" maxFontSizeMultiplier={1.5}>{t('mayday.dsc')}</AppText>
-          <AppText kind="small" maxFontSizeMultiplier={1.5}>{t('mayday.channel')}</AppText>
+          <AppText kind="small" maxFontSizeMultiplier={1.5}>
+            {t('mayday.dsc')}
+          </AppText>
+          <AppText kind="small" maxFontSizeMultiplier={1.5}>
+            {t('mayday.channel')}
+          </AppText>
         </View>
         <CallScript paragraphs={createMaydayCall(boat, situation)} />
-        <AppText color="secondary" style={styles.footnote}>{t('mayday.repeat')}</AppText>
+        <AppText color="secondary" style={styles.footnote}>
+          {t('mayday.repeat')}
+        </AppText>
       </ScrollView>
       <View style={styles.actions}>
         {sharedText !== null && (
           <>
-            <Button icon="content-copy" label={t('mayday.copy')} onPress={() => void copyPosition(sharedText)} style={styles.action} />
-            <Button icon="share-variant-outline" label={t('mayday.share')} onPress={() => void sharePosition(sharedText)} style={styles.action} />
+            <Button
+              icon="content-copy"
+              label={t('mayday.copy')}
+              onPress={() => void copyPosition(sharedText)}
+              style={styles.action}
+            />
+            <Button
+              icon="share-variant-outline"
+              label={t('mayday.share')}
+              onPress={() => void sharePosition(sharedText)}
+              style={styles.action}
+            />
           </>
         )}
       </View>

@@ -8,7 +8,10 @@ import { MaydayCard } from './MaydayCard';
 /** Opens the Mayday card from a tab, under any alarm. The MOB screen replaces it. */
 export function MaydayPortal({ onClose }: { onClose: () => void }) {
   const { mob } = useApp().stores;
-  useEffect(() => mob.subscribe(({ showing }) => showing === 'screen' && onClose()), [mob, onClose]);
+  useEffect(
+    () => mob.subscribe(({ showing }) => showing === 'screen' && onClose()),
+    [mob, onClose],
+  );
   return (
     <Portal>
       <LoggingErrorBoundary viewName="MaydayCard" fallback={null} onError={onClose}>

@@ -31,21 +31,21 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
   }
 
   return (
-      <AppPressable
-        onPressIn={begin}
-        onPressOut={() => progress.setValue(0)}
-        accessibilityActions={[{ name: 'longpress', label: t('mob.cancel.label') }]}
-        onAccessibilityAction={finish}
-        style={styles.button}
-      >
-        <AppText kind="strong" maxFontSizeMultiplier={1.1}>
-          {t('mob.cancel.label')}
-        </AppText>
-        <AppText kind="caption" maxFontSizeMultiplier={1.1}>
-          {t('mob.cancel.hint')}
-        </AppText>
-        <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
-      </AppPressable>
+    <AppPressable
+      onPressIn={begin}
+      onPressOut={() => progress.setValue(0)}
+      accessibilityActions={[{ name: 'longpress', label: t('mob.cancel.label') }]}
+      onAccessibilityAction={finish}
+      style={styles.button}
+    >
+      <AppText kind="strong" maxFontSizeMultiplier={1.1}>
+        {t('mob.cancel.label')}
+      </AppText>
+      <AppText kind="caption" maxFontSizeMultiplier={1.1}>
+        {t('mob.cancel.hint')}
+      </AppText>
+      <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
+    </AppPressable>
   );
 }
 

@@ -20,7 +20,14 @@ export function EmergencyBanner({ title, closeIcon, closeLabel, onClose }: Props
       <AppPressable aria-label={closeLabel} onPress={onClose} style={styles.close}>
         <AppIcon name={closeIcon} size={30} color="onDanger" />
       </AppPressable>
-      <AppText kind="title" role="heading" color="onDanger" center maxFontSizeMultiplier={1.3} style={styles.title}>
+      <AppText
+        kind="title"
+        role="heading"
+        color="onDanger"
+        center
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </AppText>
     </View>
@@ -28,7 +35,12 @@ export function EmergencyBanner({ title, closeIcon, closeLabel, onClose }: Props
 }
 
 const useStyles = makeStyles(({ colors, target }) => ({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingRight: target, backgroundColor: colors.danger },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: target,
+    backgroundColor: colors.danger,
+  },
   close: { alignItems: 'center' },
   title: { flex: 1, fontWeight: '800', letterSpacing: 1, textTransform: 'uppercase' },
 }));

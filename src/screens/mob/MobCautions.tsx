@@ -1,10 +1,13 @@
 import { AppText } from '../../components/atoms/AppText';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useArrowReference } from '../../hooks/useArrowReference';
 import { t } from '../../i18n';
 import { formatDistance } from '../../presentation/quantities';
+import type { PositionState } from '../../store/positionStore';
 import { makeStyles, radius, space } from '../../theme';
 import { mobWords } from './mobWords';
+import { useRangeTo } from './useRangeTo';
 
 function formatPositionWarning(event: MobEvent): string | null {
   const { lat, approximate, errorM } = event;
@@ -14,17 +17,22 @@ function formatPositionWarning(event: MobEvent): string | null {
   return t('mob.approximate.error', { distance: formatDistance(errorM).text });
 }
 
-/** Every reason not to take the arrow at its word. */
+function formatFixWarning({ fix, live }: PositionState, hasRange: boolean): string | null {
+  if (!live || !fix) return t(hasRange ? 'mob.noFix' : 'mob.noRange');
+  if (fix.quality !== 'coarse') return null;
+  return t('mob.coarseFix', { distance: formatDistance(fix.accM).text });
+}
+
+/** Every reason why the point, the range or the arrow may be wrong. */
 export function MobCautions({ event }: { event: MobEvent }) {
   const styles = useStyles();
-  const live = useAppStore('position', (position) => position.live);
-  const hasCourse = useAppStore('position', ({ fix }) => fix?.cogDeg != null) && live;
-  const noCompass = useAppStore('attitude', (attitude) => attitude.noCompass);
-  const interference = useAppStore('attitude', (attitude) => attitude.interference);
+  const hasRange = useRangeTo(event) !== null;
+  const fixWarning = useAppStore('position', (position) => formatFixWarning(position, hasRange));
+  const arrowWarning = useArrowReference().warning;
   const cautions = [
     formatPositionWarning(event),
-    !live && event.lat !== null && t('mob.noFix'),
-    noCompass ? t(hasCourse ? 'mob.byCog' : 'mob.northUp') : interference && t('mob.interference'),
+    event.lat !== null && fixWarning,
+    hasRange && arrowWarning,
   ].filter(Boolean);
   if (cautions.length === 0) return null;
   return (

@@ -57,7 +57,13 @@ export function MobFigures({ event }: { event: MobEvent }) {
           {...large}
         />
         <View style={styles.ruled}>
-          <LesserReading label={t('instruments.sog.label')} unit={sog.unit} digits={sog.digits} color="text" testID="mob-sog" />
+          <LesserReading
+            label={t('instruments.sog.label')}
+            unit={sog.unit}
+            digits={sog.digits}
+            color="text"
+            testID="mob-sog"
+          />
         </View>
       </View>
     </View>

@@ -46,7 +46,12 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
 
   return (
     <FullScreenOverlay label={t('mob.title')} onBack={mob.hide}>
-      <EmergencyBanner title={t('mob.title')} closeIcon="chevron-down" closeLabel={t('mob.hide')} onClose={mob.hide} />
+      <EmergencyBanner
+        title={t('mob.title')}
+        closeIcon="chevron-down"
+        closeLabel={t('mob.hide')}
+        onClose={mob.hide}
+      />
       <View style={[styles.body, isLandscape && styles.abreast]}>
         <View style={styles.guide}>
           {ALARM_STRIP}
@@ -63,7 +68,12 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
           <MobFigures event={event} />
           <CasualtyPosition event={event} />
           <View style={styles.actions}>
-            <Button kind="caution" label={t('mayday.button')} onPress={onOpenMayday} style={styles.mayday} />
+            <Button
+              kind="caution"
+              label={t('mayday.button')}
+              onPress={onOpenMayday}
+              style={styles.mayday}
+            />
             <CancelHold onHeld={onCancelHeld} />
           </View>
         </View>
@@ -88,7 +98,11 @@ export function MobScreen({ event }: { event: MobEvent }) {
           <MaydayCard alarmStrip={ALARM_STRIP} onClose={closeMayday} />
         </LoggingErrorBoundary>
       ) : (
-        <MobGuidance event={event} onOpenMayday={() => setMaydayOpen(true)} onCancelHeld={() => setCancelling(event)} />
+        <MobGuidance
+          event={event}
+          onOpenMayday={() => setMaydayOpen(true)}
+          onCancelHeld={() => setCancelling(event)}
+        />
       )}
       {offered ? (
         <ConfirmSheet
@@ -127,6 +141,12 @@ const useStyles = makeStyles(({ tabBarHeight }) => ({
   guide: { flex: 1, gap: space.xs, paddingVertical: space.sm },
   dial: { flex: 1 },
   column: { flex: 1.1, paddingTop: space.sm },
-  actions: { minHeight: tabBarHeight + space.xs, flexDirection: 'row', gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  actions: {
+    minHeight: tabBarHeight + space.xs,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
   mayday: { flexGrow: 1 },
 }));

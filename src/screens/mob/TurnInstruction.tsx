@@ -15,7 +15,13 @@ export function TurnInstruction({ event }: { event: MobEvent }) {
   const turnDeg = useTurnDeg(useRangeTo(event)?.trueDeg ?? null);
   const instruction = hasGoodFix && turnDeg !== null ? formatTurn(turnDeg) : '\u00A0';
   return (
-    <AppText kind="headline" center maxFontSizeMultiplier={1.1} testID="mob-turn" style={styles.text}>
+    <AppText
+      kind="headline"
+      center
+      maxFontSizeMultiplier={1.1}
+      testID="mob-turn"
+      style={styles.text}
+    >
       {event.lat === null ? t('mob.waitingForGps') : instruction}
     </AppText>
   );

@@ -43,9 +43,21 @@ export function BoatDetailsSheet({ initial, onSave, onClose }: Props) {
     </>
   );
   return (
-    <Sheet title={t('mayday.boat.title')} onClose={onClose} dirty={formState.isDirty} actions={actions}>
+    <Sheet
+      title={t('mayday.boat.title')}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      actions={actions}
+    >
       {FIELDS.map((field) => (
-        <Field key={field.name} {...field} control={control} label={t(`mayday.boat.${field.name}`)} autoCorrect={false} onSubmitEditing={submitForm} />
+        <Field
+          key={field.name}
+          {...field}
+          control={control}
+          label={t(`mayday.boat.${field.name}`)}
+          autoCorrect={false}
+          onSubmitEditing={submitForm}
+        />
       ))}
     </Sheet>
   );

@@ -22,7 +22,11 @@ export function BoatSection() {
         />
       </Group>
       {isEditing && (
-        <BoatDetailsSheet initial={boat} onSave={(details) => change({ boat: details })} onClose={() => setEditing(false)} />
+        <BoatDetailsSheet
+          initial={boat}
+          onSave={(details) => change({ boat: details })}
+          onClose={() => setEditing(false)}
+        />
       )}
     </>
   );

@@ -6,7 +6,12 @@ import { levelMount, type Mount } from '../../domain/attitude/frame';
 import type { HeadingQuality } from '../../domain/attitude/headingQuality';
 import type { AttitudeReading } from '../../domain/attitude/reading';
 import type { RotationState } from '../../domain/attitude/rotation';
-import { extendRun, getDigits, getHeadingQuality, type AttitudeRun } from '../../domain/attitude/run';
+import {
+  extendRun,
+  getDigits,
+  getHeadingQuality,
+  type AttitudeRun,
+} from '../../domain/attitude/run';
 import { hasGravity, type MotionSample } from '../../domain/attitude/sample';
 import { unit } from '../../domain/attitude/vector';
 import { t } from '../../i18n';

@@ -34,7 +34,11 @@ export const states: ScreenState[] = [
   { name: 'interference', options: { set: { compass: 'disturbed' } }, reach: sailAway },
   {
     name: 'mayday',
-    options: { settings: { boat: { name: 'Sea Holly', callSign: 'MXQZ7', mmsi: '235000000', peopleAboard: 4 } } },
+    options: {
+      settings: {
+        boat: { name: 'Sea Holly', callSign: 'MXQZ7', mmsi: '235000000', peopleAboard: 4 },
+      },
+    },
     async reach(device) {
       await sailAway(device);
       await device.page.getByRole('button', { name: 'Mayday', exact: true }).click();

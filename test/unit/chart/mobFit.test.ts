@@ -12,20 +12,25 @@ async function startMob() {
   return harness;
 }
 
-test.each(['northUp', 'courseUp'])('a %s chart keeps the boat and the MOB point in view', async (orientation) => {
-  const harness = await startMob();
-  harness.app.stores.chart.setState({ orientation, pannedTo: { lat: 50, lon: -4 } });
-  harness.services.chart.fitToMob(SIZE);
+test.each(['northUp', 'courseUp'])(
+  'a %s chart keeps the boat and the MOB point in view',
+  async (orientation) => {
+    const harness = await startMob();
+    harness.app.stores.chart.setState({ orientation, pannedTo: { lat: 50, lon: -4 } });
+    harness.services.chart.fitToMob(SIZE);
 
-  for (const cogDeg of [90, 0, 0, 270]) {
-    await harness.sail(60, { cogDeg });
-    const view = { ...cameraFor(harness.state('chart'), harness.at, SIZE.height), ...SIZE };
-    const point = toScreen(view, harness.state('mob').events[0]);
-    const boat = toScreen(view, harness.at);
-    expect(Math.min(point.x, point.y, SIZE.width - point.x, SIZE.height - point.y)).toBeGreaterThan(60);
-    expect(Math.hypot(point.x - boat.x, point.y - boat.y)).toBeGreaterThan(50);
-  }
-});
+    for (const cogDeg of [90, 0, 0, 270]) {
+      await harness.sail(60, { cogDeg });
+      const view = { ...cameraFor(harness.state('chart'), harness.at, SIZE.height), ...SIZE };
+      const point = toScreen(view, harness.state('mob').events[0]);
+      const boat = toScreen(view, harness.at);
+      expect(
+        Math.min(point.x, point.y, SIZE.width - point.x, SIZE.height - point.y),
+      ).toBeGreaterThan(60);
+      expect(Math.hypot(point.x - boat.x, point.y - boat.y)).toBeGreaterThan(50);
+    }
+  },
+);
 
 test('zooming ends the fit', async () => {
   const harness = await startMob();
