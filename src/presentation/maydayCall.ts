@@ -89,12 +89,13 @@ const groupMmsiDigits = (mmsi: string) => mmsi.replace(/\d{3}(?=\d)/g, '$& ');
 
 const createReportLines = ({ introduction, point, warnings }: PositionReport) => [
   ...createLines('speech', ...introduction),
+  // Above the coordinates, so that those are never in view without their warning.
+  ...createLines('warning', ...warnings),
   ...createLines(
     'coordinate',
     point && spellHemisphere(formatLatitude(point.lat)),
     point && spellHemisphere(formatLongitude(point.lon)),
   ),
-  ...createLines('warning', ...warnings),
 ];
 
 /** The voice call as paragraphs of lines. What the app does not know is a prompt in brackets. */

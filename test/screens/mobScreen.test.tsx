@@ -3,9 +3,12 @@ import '../support/viewLibraries';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { destination, distanceM } from '../../src/domain/geodesy';
+import { MPS_PER_KN } from '../../src/domain/units';
 import { BAY, startHarness } from '../support/harness';
 import { sense } from '../support/motion';
 import { renderApp } from '../support/renderApp';
+
+const SPEED_MPS = 6 * MPS_PER_KN;
 
 const pressMob = () => fireEvent.press(screen.getByTestId('mob-button'));
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -97,7 +100,7 @@ describe('the MOB screen', () => {
     expect(getText('mob-distance')).toBe('---');
     expect(screen.getByText(/may be up to \d+\sm out/)).toBeOnTheScreen();
 
-    harness.at = destination(harness.at, 90, 76 * 3.087);
+    harness.at = destination(harness.at, 90, 76 * SPEED_MPS);
     await act(() => harness.wait(36));
     await act(() => harness.sail(3));
     expectDistance(120, 15);
@@ -117,6 +120,42 @@ describe('the MOB screen', () => {
 
     await act(() => harness.sail(10));
     expectDistance(31, 10);
+  });
+
+  test.each([
+    ['three coarse fixes', { gapS: 0, fixCount: 3, accM: 800 }],
+    ['a gap and a wild fix', { gapS: 20, fixCount: 1, accM: 4 }],
+  ])('gives the true range after a press on %s', async (_, { gapS, fixCount, accM }) => {
+    const harness = await renderSailingApp();
+    harness.at = destination(harness.at, 90, (gapS + fixCount) * SPEED_MPS);
+    await act(async () => {
+      await harness.wait(gapS);
+      for (let index = 0; index < fixCount; index += 1) {
+        await harness.wait(1);
+        harness.fix({ ...destination(harness.at, 0, 400), accM, sogKn: null });
+      }
+    });
+    pressMob();
+    await act(() => harness.sail(10));
+    expectDistance(10 * SPEED_MPS, 15);
+  });
+
+  test('keeps an approximate point and its elapsed time when the clock is set back', async () => {
+    const harness = await renderSailingApp();
+    await act(() => harness.wait(40));
+    pressMob();
+    const [{ lat, lon }] = harness.state('mob').events;
+    harness.clock.setWall(harness.clock.nowMs() - 60_000);
+    await act(() => harness.wait(10));
+    expect(harness.state('mob').events).toMatchObject([{ lat, lon, approximate: true }]);
+    expect(getText('mob-elapsed')).toBe('00:10');
+  });
+
+  test('is not covered by an offer after a double tap', async () => {
+    await renderSailingApp();
+    pressMob();
+    pressMob();
+    expect(screen.queryByText('Add a new MOB point?')).toBeNull();
   });
 
   test('warns when the boat’s own fix is coarse', async () => {

@@ -70,7 +70,7 @@ describe('the call', () => {
     const harness = await startAtRest();
     await harness.wait(130);
     expect(getCallLines(harness)).toEqual(
-      expect.arrayContaining(['My last known position is', 'At 18:00 UTC, 2 min ago']),
+      expect.arrayContaining(['My last known position', 'At 18:00 UTC, 2 min ago']),
     );
   });
 
@@ -78,7 +78,7 @@ describe('the call', () => {
     const harness = await startAtRest({ accM: 300 });
     if (isMob) harness.services.mob.press();
     expect(getCallLines(harness)).toContainEqual(
-      expect.stringMatching(/^Position is approximate, within \d+ m$/),
+      expect.stringMatching(/^Approximate, within \d+ m$/),
     );
   });
 });

@@ -2,7 +2,7 @@ export const mayday = {
   title: 'Mayday call',
   button: 'Mayday',
   tileHint: 'Opens the Mayday call, where you can copy or share the position',
-  dsc: 'Radio with DSC: hold the red DISTRESS button for 5 s.',
+  dsc: 'DSC radio: hold the DISTRESS button for 5\u00A0s.',
   channel: 'Then on VHF channel 16, high power, say slowly:',
   blank: {
     name: '[boat name]',

@@ -87,7 +87,7 @@ const useStyles = makeStyles(({ sideways, tablet }) => ({
     justifyContent: 'center',
   },
   beside: { flex: tablet ? 0.6 : 1.4, gap: space.sm },
-  below: { maxHeight: '55%' },
+  below: { maxHeight: '62%' },
   stack: { flexGrow: 1, gap: space.sm },
   grow: { flexGrow: 1 },
   wider: { flex: 3 },
