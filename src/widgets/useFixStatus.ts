@@ -4,7 +4,8 @@ import { getFixStatus } from '../store/positionSelectors';
 
 const APPEARANCES = {
   good: { noteKey: null, color: 'text' },
-  unconfirmed: { noteKey: 'instruments.fix.unconfirmed', color: 'warning' },
+  // Every start begins with an unconfirmed fix, so its digits do not change colour.
+  unconfirmed: { noteKey: 'instruments.fix.unconfirmed', color: 'text' },
   coarse: { noteKey: 'instruments.fix.coarse', color: 'warning' },
   stale: { noteKey: 'common.noFix', color: 'stale' },
 } as const;

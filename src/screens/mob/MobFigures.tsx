@@ -10,8 +10,8 @@ import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { formatLatitude, formatLongitude } from '../../presentation/position';
 import { formatDistance } from '../../presentation/quantities';
+import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
-import { useFixStatus } from '../../widgets/useFixStatus';
 import { mobWords } from './mobWords';
 import { useRangeTo } from './useRangeTo';
 
@@ -27,7 +27,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
   const large = {
     chars: 4,
     minHeight: height / 12,
-    color: useFixStatus().color,
+    color: useAppStore('position', getFixStatus) === 'good' ? 'text' : 'stale',
   } as const;
   return (
     <View style={[styles.figures, stacked && styles.stacked]}>
