@@ -40,7 +40,12 @@ export function MaydayCard({ alarmStrip, onClose }: Props) {
         onClose={onClose}
       />
       {alarmStrip}
-      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.reminders}>
           <AppText kind="small" maxFontSizeMultiplier={1.5}>
             {t('mayday.dsc')}
