@@ -36,7 +36,6 @@ test('a tapped mark gives its light, and a held place its range and bearing', as
   await device.press('Understood');
   await expect(page.getByText('The chart has no depths')).toBeHidden();
   await expect(page.getByTestId('chart-sog')).toHaveText('6.0');
-  await expect(page.getByTestId('chart-cog')).toHaveText('180°');
 
   await pressAt(device, MIDBAY_BUOY);
   const card = page.getByTestId('chart-card');
@@ -44,6 +43,7 @@ test('a tapped mark gives its light, and a held place its range and bearing', as
   await expect(page.getByTestId('chart-range')).toHaveText('500');
   await expect(page.getByTestId('chart-bearing')).toHaveText('180°');
   await device.sail({ distanceM: 20, headingDeg: 180 });
+  await expect(page.getByTestId('chart-cog')).toHaveText('180°');
   await expect(page.getByTestId('chart-range')).toHaveText(/^4(79|8[0-3])$/);
   await card.getByRole('button', { name: 'Close' }).click();
 
