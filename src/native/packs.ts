@@ -66,13 +66,16 @@ export function createNativePacks(
     // The map itself cannot tell us: its error event never fires on Android, and has no status on iOS.
     async probe(signal) {
       if (!accessToken) return 'missing';
-      const answer = await request({
-        url: `https://api.mapbox.com/styles/v1/${PACK_STYLE}`,
-        // A new address each time, or the phone's HTTP cache would answer for the server.
-        params: { access_token: accessToken, at: Date.now() },
-        responseType: 'text',
-        signal,
-      });
+      const answer = await request(
+        {
+          url: `https://api.mapbox.com/styles/v1/${PACK_STYLE}`,
+          // A new address each time, or the phone's HTTP cache would answer for the server.
+          params: { access_token: accessToken, at: Date.now() },
+          responseType: 'text',
+          signal,
+        },
+        logger.createErrorHandler('chart', 'request style'),
+      );
       if (!answer || answer.status >= 500) return 'offline';
       return answer.status === 401 || answer.status === 403 ? 'refused' : 'online';
     },

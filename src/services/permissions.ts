@@ -7,6 +7,11 @@ export function createPermissions({
   logger,
   subscribeToSelector,
 }: ServiceContext) {
+  // Checking `camera` evaluates the camera library, so it waits for the first request.
+  const monitoredKinds = new Set<PermissionKind>(
+    PERMISSION_KINDS.filter((kind) => kind !== 'camera'),
+  );
+
   async function check(kind: PermissionKind): Promise<void> {
     const grant = await permissions.check(kind).catch((error: unknown): Grant => {
       logger.logError('device', `check permission ${kind}`, error);
@@ -18,11 +23,12 @@ export function createPermissions({
   }
 
   async function refresh(): Promise<void> {
-    await Promise.all(PERMISSION_KINDS.map(check));
+    await Promise.all([...monitoredKinds].map(check));
   }
 
   /** Puts the system's question, and tells whether the answer was yes. */
   async function request(kind: PermissionKind): Promise<boolean> {
+    monitoredKinds.add(kind);
     await permissions
       .request(kind)
       .catch(logger.createErrorHandler('device', `request permission ${kind}`));

@@ -11,7 +11,7 @@ import {
 import { createMockLogger } from './mockLogger';
 
 const mockRequest = jest.fn();
-jest.mock('axios', () => ({ request: mockRequest }));
+jest.mock('axios', () => ({ request: (config) => mockRequest(config) }));
 jest.mock('@rnmapbox/maps', () => jest.requireActual('./libraries/mapboxOffline'));
 
 const CELL = 'coastal-327-791';

@@ -1,30 +1,35 @@
-const DELIVERIES_TO_TRUST = 3;
+const REQUIRED_DELIVERY_COUNT = 3;
 const STREAM_GAP_MS = 60_000;
+/** Wall time that advances this much more than monotonic time indicates deep sleep. */
+const MIN_SLEEP_MS = 1000;
 
 /**
- * Returns a function that tells how old the newest fix of a delivery is.
+ * Returns a function that gives the age of a delivery's newest fix.
  *
- * The phone's clock judges the first fixes, so that a cached one is never shown as live. Once fixes
- * keep coming, the quickest delivery so far counts as no delay, so that a phone whose clock is
- * wrong still has live instruments.
+ * The first fixes are compared with wall time, so that a cached one is never shown as live. In a
+ * continuous stream, the lowest lag so far counts as no delay, so that a phone whose clock is wrong
+ * still has live instruments.
  */
 export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) => number {
-  let deliveries = 0;
-  let leastLagMs = Infinity;
-  let lastWallMs = -Infinity;
+  let deliveryCount = 0;
+  let minLagMs = Infinity;
+  let previous = { wallMs: -Infinity, monoMs: 0 };
 
   return (fixMs, wallMs, monoMs) => {
-    // The monotonic clock may stand still while the phone sleeps.
-    if (wallMs - lastWallMs > STREAM_GAP_MS) {
-      deliveries = 0;
-      leastLagMs = Infinity;
+    const wallStepMs = wallMs - previous.wallMs;
+    const sleptMs = wallStepMs - (monoMs - previous.monoMs);
+    // Lags from before a sleep are not comparable, because the monotonic clock stopped.
+    if (wallStepMs > STREAM_GAP_MS || sleptMs >= MIN_SLEEP_MS) {
+      deliveryCount = 0;
+      minLagMs = Infinity;
     }
     const lagMs = monoMs - fixMs;
-    deliveries += 1;
-    leastLagMs = Math.min(leastLagMs, lagMs);
-    lastWallMs = wallMs;
+    deliveryCount += 1;
+    minLagMs = Math.min(minLagMs, lagMs);
+    previous = { wallMs, monoMs };
 
-    const byPhoneMs = Math.max(0, wallMs - fixMs);
-    return deliveries < DELIVERIES_TO_TRUST ? byPhoneMs : Math.min(byPhoneMs, lagMs - leastLagMs);
+    const wallAgeMs = Math.max(0, wallMs - fixMs);
+    if (deliveryCount < REQUIRED_DELIVERY_COUNT) return wallAgeMs;
+    return Math.min(wallAgeMs, lagMs - minLagMs);
   };
 }

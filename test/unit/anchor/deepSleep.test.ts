@@ -190,3 +190,12 @@ test('deep sleep counts toward the warning that the watcher is gone', async () =
   }
   expect(boat.state('alarm').activeAlerts).toContainEqual({ kind: 'watcher-gone' });
 });
+
+test('a fix that waited through deep sleep is not shown as live', async () => {
+  const harness = await anchored();
+  await harness.lie(5, 10);
+  const timeMs = harness.clock.nowMs() + 1000;
+  await harness.sleep(50);
+  harness.fix({ timeMs });
+  expect(harness.state('position').live).toBe(false);
+});
