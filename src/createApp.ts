@@ -53,7 +53,7 @@ export function createApp(adapters: Adapters) {
     readinessWarnings: createReadinessWarnings(context, alarm),
     batteryMonitor: createBatteryMonitor(context, alarm),
     foregroundGuard: createForegroundGuard(context, alarm),
-    tracks: createTracks(context),
+    tracks: createTracks(context, alarm),
     bearings: createBearings(context, attitude),
     chart: createChart(context),
     chartCache: createChartCache(context),

@@ -1,4 +1,4 @@
-import type { SharePort } from '../../src/ports/share';
+import { MIN_CAPTURE_BYTES, type SharePort } from '../../src/ports/share';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 import { createBrowserFiles } from './files';
 
@@ -20,8 +20,12 @@ export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
     },
     async capture(view) {
       const { captureRef } = await import('react-native-view-shot');
-      return captureRef(view, { format: 'png', result: 'data-uri' });
+      const uri = await captureRef(view, { format: 'png', result: 'data-uri' });
+      if (uri.length < MIN_CAPTURE_BYTES) throw new Error(`Capture is empty: length=${uri.length}`);
+      return uri;
     },
     offerPicture: async (uri, fileName) => download(uri, fileName),
+    // A capture is a data URI, so no file exists.
+    removePictures: async () => {},
   };
 }

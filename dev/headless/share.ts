@@ -11,6 +11,7 @@ export function createMemoryShare(fakeDevice: FakeDevice) {
       return 'memory:capture.png';
     },
     offerPicture: async (_uri, path) => void offered.push({ path, mimeType: 'image/png' }),
+    removePictures: async () => {},
   };
   return { ...port, offered };
 }

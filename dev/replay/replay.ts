@@ -1,5 +1,5 @@
 import type { LatLon } from '../../src/domain/geodesy';
-import { averageKn } from '../../src/domain/track/totals';
+import { getAverageKn } from '../../src/domain/track/totals';
 import { formatSpeed, formatTrueDirection } from '../../src/presentation/quantities';
 import type { PositionState } from '../../src/store/positionStore';
 import { createHeadlessAdapters } from '../headless';
@@ -83,7 +83,7 @@ export async function replay(
   const [mob] = stores.mob.getState().events;
   if (anchor) services.anchor.disarm();
   services.tracks.stopRecording();
-  await services.tracks.settled();
+  await services.tracks.waitUntilIdle();
 
   const [track] = stores.tracks.getState().tracks;
   if (!track) throw new Error('Recording did not start.');
@@ -93,7 +93,7 @@ export async function replay(
       points: track.points,
       segments: track.segments,
       distanceNm: roundTo(track.distanceNm, 5),
-      avgKn: roundTo(averageKn(track), 3),
+      avgKn: roundTo(getAverageKn(track), 3),
       maxSogKn: roundTo(track.maxSogKn, 3),
       ...(anchor && { alarms }),
       ...(mob && { mob: { lat: mob.lat, lon: mob.lon, approximate: mob.approximate } }),

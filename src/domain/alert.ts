@@ -24,6 +24,7 @@ export type Alert =
   | { kind: 'mob' }
   | { kind: 'sound-test' }
   | { kind: 'not-saved' }
+  | { kind: 'track-not-saved' }
   | { kind: 'foreground-only'; reason: 'background' | 'location' }
   | { kind: 'battery'; pct: number }
   | { kind: 'boat-battery'; pct: number }

@@ -2,40 +2,51 @@ import { useMemo } from 'react';
 
 import { lineFeature } from '../domain/chart/features';
 import type { Overlay, OverlayLayer } from '../domain/chart/overlay';
-import { GOOD_ACCURACY_M } from '../domain/fix/fix';
 import type { LatLon } from '../domain/geodesy';
+import { GAP_DASH } from '../domain/track/line';
 import { useTheme } from '../theme';
 import { CHART_PALETTES } from '../theme/chartPalette';
 import { useAppStore } from './useAppStore';
 
-const lineIfAny = (points: LatLon[] = []) => (points.length > 1 ? [lineFeature(points)] : []);
+const toLineFeatures = (points: LatLon[] = []) => (points.length > 1 ? [lineFeature(points)] : []);
 
 /**
- * The line of the track being recorded. It comes in three parts, so that the long one is sent to
+ * The line of the track being recorded. It comes in parts, so that the long one is sent to
  * the chart only once in 200 points, and a fix moves just the last leg, which ends at the boat.
  */
 export function useTrackOverlays(): Overlay[] {
   const color = CHART_PALETTES[useTheme().name].track;
-  const settled = useAppStore('tracks', ({ line }) => line?.settled);
+  const simplified = useAppStore('tracks', ({ line }) => line?.simplified);
   const recent = useAppStore('tracks', ({ line }) => line?.recent);
+  const bridges = useAppStore('tracks', ({ line }) => line?.bridges);
   const last = useAppStore('tracks', ({ line, underWay }) => underWay && line?.recent.at(-1));
-  const boat = useAppStore('position', ({ fix }) =>
-    last && (fix?.accM ?? 0) <= GOOD_ACCURACY_M ? fix : null,
-  );
+  const boat = useAppStore('position', ({ fix }) => (last && fix?.quality === 'good' ? fix : null));
 
   const layers = useMemo((): OverlayLayer[] => [{ type: 'line', color, widthPx: 3 }], [color]);
-  const older = useMemo(() => settled?.flatMap(lineIfAny) ?? [], [settled]);
-  const newer = useMemo(() => lineIfAny(recent), [recent]);
-  const leg = useMemo(() => lineIfAny(last && boat ? [last, boat] : []), [last, boat]);
+  const older = useMemo(() => simplified?.flatMap(toLineFeatures) ?? [], [simplified]);
+  const newer = useMemo(() => toLineFeatures(recent), [recent]);
+  const leg = useMemo(() => toLineFeatures(last && boat ? [last, boat] : []), [last, boat]);
+
+  const gaps = useMemo(
+    (): Overlay => ({
+      id: 'track-gaps',
+      level: 'track',
+      features: bridges?.flatMap(toLineFeatures) ?? [],
+      layers: [{ type: 'line', color, widthPx: 2.5, dash: GAP_DASH }],
+    }),
+    [bridges, color],
+  );
 
   return useMemo(
-    () =>
-      Object.entries({ older, newer, leg }).map(([part, features]) => ({
+    () => [
+      gaps,
+      ...Object.entries({ older, newer, leg }).map(([part, features]): Overlay => ({
         id: `track-${part}`,
         level: 'track',
         features,
         layers,
       })),
-    [older, newer, leg, layers],
+    ],
+    [gaps, older, newer, leg, layers],
   );
 }

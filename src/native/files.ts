@@ -12,7 +12,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 
-import { TRACKS_FOLDER } from '../domain/track/track';
+import { TRACKS_DIRECTORY } from '../domain/track/track';
 import type { FilesPort } from '../ports/files';
 import { createSerialQueue } from '../services/serialQueue';
 
@@ -31,7 +31,9 @@ export async function unlinkIfThere(file: string): Promise<void> {
 async function createParentDirectory(path: string): Promise<void> {
   const directory = path.split('/').slice(0, -1).join('/');
   if (!directory) return;
-  await mkdir(fullPath(directory), { NSURLIsExcludedFromBackupKey: directory !== TRACKS_FOLDER });
+  await mkdir(fullPath(directory), {
+    NSURLIsExcludedFromBackupKey: directory !== TRACKS_DIRECTORY,
+  });
 }
 
 /** Tells whether the file exists, after undoing a replacement that a kill cut short. */

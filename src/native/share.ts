@@ -1,30 +1,48 @@
-import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, mkdir, stat } from '@dr.pogodin/react-native-fs';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import type { SharePort } from '../ports/share';
+import { MIN_CAPTURE_BYTES, type SharePort } from '../ports/share';
 import { fullPath, unlinkIfThere } from './files';
 
 const FILE_SCHEME = 'file://';
+const PICTURE_DIRECTORY = `${CachesDirectoryPath}/shared-picture`;
 
-const fileUri = (file: string) => FILE_SCHEME + file.split('/').map(encodeURIComponent).join('/');
+const toFileUri = (file: string) => FILE_SCHEME + file.split('/').map(encodeURIComponent).join('/');
 
-export const createShare = (): SharePort => ({
-  offerFile: (path, mimeType) => shareAsync(fileUri(fullPath(path)), { mimeType }),
+async function verifyCapture(path: string): Promise<void> {
+  const { size } = await stat(path);
+  if (size < MIN_CAPTURE_BYTES) throw new Error(`Capture is empty: sizeBytes=${size}`);
+}
 
-  async capture(view) {
-    // Android's chart draws on a surface of its own, which a capture otherwise leaves blank.
-    const place = await captureRef(view, { format: 'png', handleGLSurfaceViewOnAndroid: true });
-    // Android gives a URI and iOS a bare path.
-    return place.startsWith(FILE_SCHEME) ? place : FILE_SCHEME + place;
-  },
+export function createShare(): SharePort {
+  const capturePaths: string[] = [];
 
-  async offerPicture(uri, fileName) {
-    // The receiving app may still be reading when the sheet closes, so a copy goes only at the next.
-    const folder = `${CachesDirectoryPath}/shared-picture`;
-    await unlinkIfThere(folder);
-    await mkdir(folder);
-    await copyFile(uri, `${folder}/${fileName}`);
-    await shareAsync(fileUri(`${folder}/${fileName}`), { mimeType: 'image/png' });
-  },
-});
+  return {
+    offerFile: (path, mimeType) => shareAsync(toFileUri(fullPath(path)), { mimeType }),
+
+    async capture(view) {
+      // Android's chart draws on a surface of its own, which a capture otherwise leaves blank.
+      const result = await captureRef(view, { format: 'png', handleGLSurfaceViewOnAndroid: true });
+      // Android gives a URI and iOS a bare path.
+      const path = result.replace(FILE_SCHEME, '');
+      capturePaths.push(path);
+      await verifyCapture(path);
+      return FILE_SCHEME + path;
+    },
+
+    async offerPicture(uri, fileName) {
+      // The receiving app may still be reading when the sheet closes, so a copy goes only at the next.
+      const path = `${PICTURE_DIRECTORY}/${fileName}`;
+      await unlinkIfThere(PICTURE_DIRECTORY);
+      await mkdir(PICTURE_DIRECTORY);
+      await copyFile(uri, path);
+      await verifyCapture(path);
+      await shareAsync(toFileUri(path), { mimeType: 'image/png' });
+    },
+
+    async removePictures() {
+      for (const path of [PICTURE_DIRECTORY, ...capturePaths.splice(0)]) await unlinkIfThere(path);
+    },
+  };
+}

@@ -12,6 +12,7 @@ import { CoverContext } from '../hooks/useCovering';
 import { makeStyles } from '../theme';
 import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
+import { LongGapSheet } from './tracks/LongGapSheet';
 
 /** Stacks the app's layers: tabs, sheets, an alarm or MOB, the MOB button, and toasts. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -31,6 +32,9 @@ export function AppShell({ children }: { children: ReactNode }) {
               {children}
             </LoggingErrorBoundary>
           </View>
+          <LoggingErrorBoundary viewName="LongGapSheet" fallback={null}>
+            <LongGapSheet />
+          </LoggingErrorBoundary>
           <PortalHost name="root" />
           <DoubleTapGuard overlayCount={overlayCount} />
           {/* A person in the water comes first: the MOB screen shows an alarm as a strip. */}

@@ -1,6 +1,7 @@
 import { t } from '../i18n';
 import type { BackgroundGps } from '../ports/position';
 import { BACKGROUND_TASKS, hasWatchTask, type BackgroundTask } from '../store/backgroundTasksStore';
+import { lacksLocation } from '../store/permissionsStore';
 import { createSerialQueue } from './serialQueue';
 import type { ServiceContext } from './serviceContext';
 import { applyTimeout } from './timeout';
@@ -36,13 +37,21 @@ export function createBackgroundTasks(context: ServiceContext) {
     }
   }
 
+  function describeTask(task: BackgroundTask): string {
+    if (task === 'track' && lacksLocation(stores.permissions.getState())) {
+      return t('tracks.recording.noLocation');
+    }
+    if (task === 'track' && stores.tracks.getState().unsaved) return t('tracks.unsaved.title');
+    return t(`common.backgroundTasks.${task}`);
+  }
+
   function updateNotification(tasks: BackgroundTask[]): Promise<void> {
     if (tasks.length === 0) return notifications.cancel(NOTIFICATION_ID);
     return notifications.show({
       id: NOTIFICATION_ID,
       kind: 'ongoing',
       title: t('common.backgroundTasks.title'),
-      body: tasks.map((task) => t(`common.backgroundTasks.${task}`)).join(' · '),
+      body: tasks.map(describeTask).join(' · '),
       withMob: true,
     });
   }
@@ -92,6 +101,7 @@ export function createBackgroundTasks(context: ServiceContext) {
     start(): void {
       subscribeToSelector(stores.backgroundTasks, ({ activeTasks }) => activeTasks, enqueueUpdate);
       subscribeToSelector(stores.permissions, (grants) => grants, enqueueUpdate);
+      subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, enqueueUpdate);
       subscribeToSelector(
         stores.device,
         (device) => device.foreground,

@@ -15,6 +15,8 @@ interface RecordFormat<Saved> {
   migrations?: Record<number, (data: unknown) => unknown>;
   /** Whether `current` is so close to `saved` that the difference can wait for a later write. */
   canDeferWrite?: (saved: Saved, current: Saved) => boolean;
+  /** The data can be rebuilt, so a record that cannot even be read is overwritten without a copy. */
+  isRebuildable?: boolean;
   /** For a record too large for the app's key-value storage. */
   storage?: StoragePort;
 }
@@ -94,7 +96,7 @@ function createPersistedRecord<State extends Saved, Saved extends object>(
       store.setState((state) => ({ ...state, ...data }));
       saved = pickFields(store.getState());
     } catch (error) {
-      needsQuarantine = true;
+      needsQuarantine = text !== null || !format.isRebuildable;
       // After an I/O error the record may be valid, so only a change to the store replaces it.
       needsWrite = text !== null;
       listener.onReadFailure(key, error);

@@ -2,9 +2,12 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { TrackLine } from '../domain/track/line';
-import { averageKn } from '../domain/track/totals';
+import { getAverageKn } from '../domain/track/totals';
 import { trackSchema, type Track } from '../domain/track/track';
+import type { LongGap } from '../domain/track/trackAggregator';
 import type { Persistence } from './persistence';
+
+export const TRACKS_RECORD_KEY = 'tracks';
 
 const schema = z.object({
   /** Newest first. A recording's figures are brought up to date here only when it stops. */
@@ -18,10 +21,12 @@ export interface TracksState extends z.infer<typeof schema> {
   line: TrackLine | null;
   /** Points are written as they come, and not held back as they are at rest. */
   underWay: boolean;
+  /** Set while the user has to choose between continuing and finishing at the last point. */
+  longGap: LongGap | null;
   /** A write has failed, and what it held waits in memory. */
   unsaved: boolean;
-  /** The GPX export in hand, and how far it has come, from 0 to 1. */
-  exporting: { id: string; share: number } | null;
+  /** The GPX export in progress. `progress` runs from 0 to 1. */
+  exporting: { id: string; progress: number } | null;
 }
 
 export const createTracksStore = (persistence: Persistence) =>
@@ -31,27 +36,37 @@ export const createTracksStore = (persistence: Persistence) =>
       recording: null,
       line: null,
       underWay: false,
+      longGap: null,
       unsaved: false,
       exporting: null,
     })),
-    { key: 'tracks', version: 1, schema },
+    // Version 2 adds optional fields and allows a null duration.
+    {
+      key: TRACKS_RECORD_KEY,
+      version: 2,
+      schema,
+      migrations: { 1: (data) => data },
+      isRebuildable: true,
+    },
   );
 
 export const findTrack = ({ recording, tracks }: TracksState, id: string): Track | undefined =>
   recording?.id === id ? recording : tracks.find((track) => track.id === id);
 
+const findLastRecorded = (tracks: Track[]) => tracks.find(({ importKey }) => !importKey);
+
 /** A figure of the recording, or else of the last track. It is unknown while the file is read. */
-const logged =
-  (figure: (track: Track) => number) =>
+const createFigureSelector =
+  (getFigure: (track: Track) => number) =>
   ({ recording, line, tracks }: TracksState): number | null => {
-    const track = recording ?? tracks[0];
+    const track = recording ?? findLastRecorded(tracks);
     if (recording && !line) return null;
-    return track ? figure(track) : 0;
+    return track ? getFigure(track) : 0;
   };
 
-export const loggedNm = logged((track) => track.distanceNm);
+export const selectLogNm = createFigureSelector((track) => track.distanceNm);
 
-export const loggedAverageKn = logged(averageKn);
+export const selectAverageKn = createFigureSelector(getAverageKn);
 
-export const logsLastTrack = ({ recording, tracks }: TracksState): boolean =>
-  !recording && tracks.length > 0;
+export const isShowingLastTrack = ({ recording, tracks }: TracksState): boolean =>
+  !recording && findLastRecorded(tracks) !== undefined;

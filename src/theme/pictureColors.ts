@@ -11,6 +11,16 @@ export const PICTURE_COLORS = {
   rose: '#C5DFEF',
 };
 
+/** From slow to fast. Lightness rises too, so the order holds without colour vision. */
+export const SPEED_COLORS = [
+  '#1E1B6B',
+  '#5B21A6',
+  '#9D1F8F',
+  '#D3305D',
+  '#EE6420',
+  '#F5A300',
+] as const;
+
 /** With no chart, the graticule is ruled over a compass rose on open water. */
 export const PICTURE_SHEET: ChartPalette = {
   ...CHART_PALETTES.day,

@@ -3,24 +3,20 @@ import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { t } from '../i18n';
-import { loggedAverageKn, logsLastTrack } from '../store/tracksStore';
+import { selectAverageKn } from '../store/tracksStore';
+import { useRecordingStatus } from './useRecordingStatus';
 
 export function AverageSpeedWidget() {
-  const { digits, unit } = useUnits().speed(useAppStore('tracks', loggedAverageKn));
-  const past = useAppStore('tracks', logsLastTrack);
+  const { digits, unit } = useUnits().speed(useAppStore('tracks', selectAverageKn));
+  const { note, label, color } = useRecordingStatus(t('instruments.average.label'));
   return (
     <InstrumentCard
       title={t('instruments.average.title')}
       icon="speedometer-medium"
+      note={note}
       testID="tile-average"
     >
-      <Reading
-        label={t(past ? 'tracks.lastTrack' : 'instruments.average.label')}
-        unit={unit}
-        digits={digits}
-        chars={5}
-        testID="average"
-      />
+      <Reading label={label} color={color} unit={unit} digits={digits} chars={5} testID="average" />
     </InstrumentCard>
   );
 }

@@ -3,20 +3,15 @@ import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { t } from '../i18n';
 import { formatMiles } from '../presentation/quantities';
-import { loggedNm, logsLastTrack } from '../store/tracksStore';
+import { selectLogNm } from '../store/tracksStore';
+import { useRecordingStatus } from './useRecordingStatus';
 
 export function LogWidget() {
-  const { digits, unit } = formatMiles(useAppStore('tracks', loggedNm));
-  const past = useAppStore('tracks', logsLastTrack);
+  const { digits, unit } = formatMiles(useAppStore('tracks', selectLogNm));
+  const { note, label, color } = useRecordingStatus(t('instruments.log.label'));
   return (
-    <InstrumentCard title={t('instruments.log.title')} icon="counter" testID="tile-log">
-      <Reading
-        label={t(past ? 'tracks.lastTrack' : 'instruments.log.label')}
-        unit={unit}
-        digits={digits}
-        chars={5}
-        testID="log"
-      />
+    <InstrumentCard title={t('instruments.log.title')} icon="counter" note={note} testID="tile-log">
+      <Reading label={label} color={color} unit={unit} digits={digits} chars={5} testID="log" />
     </InstrumentCard>
   );
 }

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 
 import { CHART_PALETTES } from '../../src/theme/chartPalette';
-import { PICTURE_COLORS } from '../../src/theme/pictureColors';
+import { PICTURE_COLORS, SPEED_COLORS } from '../../src/theme/pictureColors';
 import { expect, test, type Device } from './support';
 import { drawnBy, onChart } from './support/chart';
 import { downloadSharedFile } from './support/download';
@@ -12,7 +12,7 @@ const TRIP = { name: 'Round Alcatraz', startedAt: '2026-06-20T21:05:00.000Z', se
 
 const storedPoints = (device: Device) =>
   device.run(async ({ app }) => {
-    await app.services.tracks.settled();
+    await app.services.tracks.waitUntilIdle();
     const text = await app.adapters.files.read(app.stores.tracks.getState().tracks[0].pointsFile);
     return text.split('\n').filter((line) => line.startsWith('{"t"')).length;
   });
@@ -105,13 +105,14 @@ for (const [title, connected] of [
     await writeFile(test.info().outputPath('picture.png'), file.bytes);
 
     const png = PNG.sync.read(file.bytes);
-    const { water, land, track } = CHART_PALETTES.day;
+    const { water, land } = CHART_PALETTES.day;
     expect(file.name).toBe('2026-06-20 Round Alcatraz.png');
     expect(png.width).toBeGreaterThanOrEqual(1080);
     expect(png.height / png.width).toBeCloseTo(1.25, 2);
     expect(shareOf(png, water, 0, 0.65)).toBeGreaterThan(0.3);
     expect(shareOf(png, land, 0, 0.65) > 0.02).toBe(connected);
-    expect(shareOf(png, track, 0, 0.65)).toBeGreaterThan(0.005);
+    const trackShares = SPEED_COLORS.map((color) => shareOf(png, color, 0, 0.65));
+    expect(trackShares.reduce((sum, share) => sum + share)).toBeGreaterThan(0.005);
     expect(shareOf(png, PICTURE_COLORS.panel, 0.7, 1)).toBeGreaterThan(0.6);
     // The name, then the statistics.
     expect(shareOf(png, PICTURE_COLORS.text, 0.7, 0.8)).toBeGreaterThan(0.02);
@@ -174,6 +175,7 @@ test('stopping a recording that is over an hour old needs confirmation', async (
   const { page } = device;
   await device.press('Start');
   await device.restart(3600);
+  await device.press('Continue');
   await device.tab('Tracks');
 
   await device.press('Stop');
@@ -182,6 +184,31 @@ test('stopping a recording that is over an hour old needs confirmation', async (
 
   await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
   await expect(page.getByTestId('track-row')).toHaveCount(1);
+});
+
+test('a track started from the Average speed tile resumes after Stop and Undo', async ({
+  openDevice,
+}) => {
+  const device = await openDevice();
+  await expect(device.page.getByTestId('tile-average')).toContainText('Not recording');
+  await device.page.getByRole('button', { name: /Average/ }).click();
+  await device.press('Start');
+  const { id } = (await device.state('tracks')).recording;
+  await device.tab('Tracks');
+  await device.press('Stop');
+  await device.press('Undo');
+  await expect(device.page.getByTestId('recording')).toBeVisible();
+  expect((await device.state('tracks')).tracks).toMatchObject([{ id, state: 'recording' }]);
+});
+
+test('changing tab while the picture is drawn still gives a whole PNG', async ({ openDevice }) => {
+  const device = await openTrip(openDevice);
+  await device.press('Share image');
+  await device.tab('Instruments');
+  await device.tab('Tracks');
+  await device.page.getByTestId('picture').waitFor();
+  const png = PNG.sync.read((await downloadSharedFile(device, 'Share')).bytes);
+  expect(shareOf(png, CHART_PALETTES.day.water, 0, 0.65)).toBeGreaterThan(0.3);
 });
 
 test('a double tap on Start starts one recording', async ({ openDevice }) => {

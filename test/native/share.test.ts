@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { createShare } from '../../src/native/share';
 import { shareAsync } from './libraries/expoSharing';
 import { disk } from './libraries/reactNativeFs';
@@ -35,4 +37,18 @@ test('a picture is offered under its name, as often as the user likes', async ()
     '/app/Caches/snapshot.png',
     '/app/Caches/shared-picture/Fjörd.png',
   ]);
+});
+
+test('an empty capture is rejected', async () => {
+  disk.files.set('/app/Caches/empty.png', Buffer.alloc(0));
+  captureRef.mockResolvedValueOnce('/app/Caches/empty.png');
+  await expect(createShare().capture({})).rejects.toThrow('sizeBytes=0');
+});
+
+test('removePictures deletes the capture and its offered copy', async () => {
+  disk.files.clear();
+  const share = createShare();
+  await share.offerPicture(await share.capture({}), 'Race.png');
+  await share.removePictures();
+  expect([...disk.files.keys()]).toEqual([]);
 });

@@ -11,7 +11,13 @@ export function inspectFile(text) {
       return [];
     }
   });
+  let bridgeStart = null;
+  let bridgedM = 0;
   for (const line of lines) {
+    if (line.segment)
+      bridgeStart = line.isBridged ? segments.findLast((points) => points.length > 0).at(-1) : null;
+    if (line.t && bridgeStart) bridgedM += distanceM(bridgeStart, line);
+    if (line.t) bridgeStart = null;
     if (line.segment || (line.t && segments.length === 0)) segments.push([]);
     if (line.t) segments.at(-1).push(line);
   }
@@ -22,7 +28,7 @@ export function inspectFile(text) {
     lines,
     segments: segments.filter((points) => points.length > 0),
     points: segments.flat(),
-    lengthM: legsM.reduce((sum, legM) => sum + legM, 0),
+    lengthM: legsM.reduce((sum, legM) => sum + legM, bridgedM),
   };
 }
 
@@ -31,14 +37,14 @@ export async function startRecording(options?) {
   const harness = await startHarness(options);
   const track = () => harness.state('tracks').recording ?? harness.state('tracks').tracks[0];
   harness.services.tracks.startRecording();
-  await harness.services.tracks.settled();
+  await harness.services.tracks.waitUntilIdle();
 
   return Object.assign(harness, {
     track,
     file: async () => inspectFile(await harness.adapters.files.read(track().pointsFile)),
     async stop() {
       harness.services.tracks.stopRecording();
-      await harness.services.tracks.settled();
+      await harness.services.tracks.waitUntilIdle();
       return track();
     },
     async exportGpx() {

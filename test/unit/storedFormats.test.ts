@@ -36,7 +36,7 @@ test('every record key that the app reads has a fixture', async () => {
 
 test('the app starts on all version 1 fixtures together without a warning', async () => {
   const harness = await startHarnessWithFixtures();
-  await harness.services.tracks.settled();
+  await harness.services.tracks.waitUntilIdle();
   expect(harness.notices()).toEqual([]);
   expect(await harness.adapters.logger.readLog()).not.toContain(' error ');
 });

@@ -3,7 +3,8 @@ import { useNavigation } from 'expo-router';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
 import { formatMiles } from '../../presentation/quantities';
-import { loggedNm } from '../../store/tracksStore';
+import { lacksLocation } from '../../store/permissionsStore';
+import { selectLogNm } from '../../store/tracksStore';
 import { StatusChip } from '../molecules/StatusChip';
 
 /** Navigating by path would stack a second list on top of a track that is open. */
@@ -14,13 +15,15 @@ const backToList = () => ({
 
 export function RecordingChip() {
   const navigation = useNavigation();
-  const distance = useAppStore('tracks', (state) => formatMiles(loggedNm(state)).text);
+  const distance = useAppStore('tracks', (state) => formatMiles(selectLogNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);
-  const status = unsaved ? t('tracks.unsaved.chip') : distance;
+  const isPaused = useAppStore('permissions', lacksLocation);
+  const warning = unsaved ? t('tracks.unsaved.chip') : isPaused && t('tracks.recording.pausedChip');
+  const status = warning || distance;
   return (
     <StatusChip
-      icon={unsaved ? 'alert-outline' : 'record-circle-outline'}
-      tone={unsaved ? 'warning' : 'primary'}
+      icon={warning ? 'alert-outline' : 'record-circle-outline'}
+      tone={warning ? 'warning' : 'primary'}
       text={status}
       label={t('tracks.recording.chip', { status })}
       onPress={() => navigation.dispatch(backToList())}

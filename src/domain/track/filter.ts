@@ -1,85 +1,177 @@
-import { GOOD_ACCURACY_M, type FeedFix } from '../fix/fix';
+import { GOOD_ACCURACY_M } from '../fix/fix';
 import { distanceM, type LatLon } from '../geodesy';
 import type { Settings } from '../settings';
-import type { Entry, SegmentCause } from './pointsFile';
-import { createRestWatch, SWING_M } from './rest';
-import { toTrackPoint, type TrackPoint } from './track';
-
-const LONGEST_SILENCE_MS = 60_000;
+import { canBridgeGap, LONG_GAP_MS, MAX_FIX_INTERVAL_MS } from './gaps';
+import { createJumpQuarantine, type ReleasedFixes } from './jumpQuarantine';
+import { isClearlyUnderWay } from './movingWindow';
+import type { Entry, Metadata, SegmentCause } from './pointsFile';
+import { createStationaryDetector, type MovingFix } from './stationaryDetector';
+import { createSwingDetector, SWING_DIAMETER_M } from './swingDetector';
+import type { TrackFix } from './timeline';
+import { roundValue, toTrackPoint, type TrackPoint } from './track';
 
 /** A receiver's seconds are not exact: 4.99 s counts as an interval of 5. */
-const INTERVAL_SLACK_MS = 100;
+const INTERVAL_TOLERANCE_MS = 100;
 
-type Gates = Pick<Settings, 'trackIntervalS' | 'minMoveM'>;
-type Candidate = FeedFix & { point: TrackPoint };
+/** Closer points of a poorer accuracy would add their zigzag to the distance. */
+const POOR_ACCURACY = { fromM: 10, minMoveM: 15 };
 
-/** Turns fixes into the lines of a points file. Its first point begins a segment, for `cause`. */
-export function createTrackFilter(cause: SegmentCause) {
-  let segment: { last: Candidate; rest: ReturnType<typeof createRestWatch<Candidate>> } | null =
-    null;
-  let lastFixMs = 0;
-  let held: TrackPoint | null = null;
-  /** Where the boat has been stationary since before the current segment. */
-  let restPosition: LatLon | null = null;
-  /** The first point of a segment that began near `restPosition`. Written once the boat moves. */
-  let deferredStart: TrackPoint | null = null;
+/** Faster than a boat sheers on her anchor. */
+const MAX_SWING_KN = 2.4;
 
-  // With intermittent fixes at rest, the position noise between gaps must not add distance.
-  const isStationary = () =>
-    segment !== null &&
-    !segment.rest.isUnderWay(lastFixMs) &&
-    segment.rest.heldM() <= GOOD_ACCURACY_M;
+/** How often a stationary position is saved, so that a restart knows when recording ceased. */
+const HELD_INTERVAL_MS = 120_000;
 
-  function endSegment(nextCause: SegmentCause): Entry[] {
-    restPosition = segment && isStationary() ? (restPosition ?? segment.last) : null;
-    const finalPoints = held && !restPosition ? [held] : [];
-    cause = nextCause;
-    segment = held = deferredStart = null;
-    return finalPoints;
+/** How long a boat that shows no moving window must be outside her swinging circle to be adrift. */
+const MIN_DRIFT_MS = 30_000;
+
+export interface FilterOptions extends Pick<Settings, 'trackIntervalS' | 'minMoveM'> {
+  /** A recovery is slow and confined, and must not be taken for swinging at anchor. */
+  isMobActive?: boolean;
+}
+
+/** Where a segment ended. */
+export interface SegmentEnd {
+  lastPoint: LatLon;
+  /** The newest usable fix, which may be later than `lastPoint`. */
+  lastSeen: TrackPoint;
+  isUnderWay: boolean;
+}
+
+/** Turns good fixes into the lines of a points file. `resumeFrom` continues an existing file. */
+export function createTrackFilter(resumeFrom: SegmentEnd | null = null) {
+  const quarantine = createJumpQuarantine();
+  const isSwinging = createSwingDetector();
+  const output: Entry[] = [];
+  let detector = createStationaryDetector();
+  let pointCount = 0;
+  let lastFix: TrackFix | null = null;
+  let lastPoint = resumeFrom?.lastPoint ?? null;
+  /** From the newest point, or from `deferredStart`, to the newest moving fix. */
+  let leg: { from: TrackFix; movingMs: number; maxKn: number } | null = null;
+  /** The start of a segment that began at rest. It is written once the boat moves. */
+  let deferredStart: { metadata: Metadata; fix: TrackFix } | null = null;
+  let lastHeldMs = -Infinity;
+  let driftStartMs: number | null = null;
+
+  function writePoint(fix: TrackFix, movingMs = 0, maxKn = 0): void {
+    const measured = { movingS: roundValue(movingMs / 1000, 100), maxKn: roundValue(maxKn, 100) };
+    output.push({ ...toTrackPoint(fix, fix.hdgDeg), ...measured });
+    pointCount += 1;
+    lastPoint = fix;
+    leg = { from: fix, movingMs: 0, maxKn: 0 };
+    lastHeldMs = -Infinity;
+    driftStartMs = null;
   }
 
-  function writeOrDeferStart(point: TrackPoint): Entry {
-    if (restPosition && isStationary() && distanceM(restPosition, point) <= SWING_M) {
-      deferredStart = point;
-      return { held: point };
+  function endLeg(fix: TrackFix): void {
+    const { movingMs, maxKn } = leg ?? {};
+    if (deferredStart) {
+      output.push(deferredStart.metadata);
+      writePoint(deferredStart.fix);
+      deferredStart = null;
     }
-    restPosition = null;
-    return point;
+    writePoint(fix, movingMs, maxKn);
   }
 
-  function admit(fix: FeedFix, hdgDeg: number | null, gates: Gates): Entry[] {
-    if ((fix.accM ?? 0) > GOOD_ACCURACY_M) return [];
-    if (segment) {
-      const dueMs = segment.last.timeMs + gates.trackIntervalS * 1000 - INTERVAL_SLACK_MS;
-      if (fix.timeMs < dueMs || distanceM(segment.last, fix) < gates.minMoveM) return [];
-    }
+  /** Writes the newest fix, unless only noise separates it from the newest point. */
+  function endSegment(minMoveM: number): void {
+    if (!leg || !lastFix || leg.from === lastFix) return;
+    const hasMoved =
+      leg.movingMs > 0 && detector.isUnderWay()
+        ? distanceM(leg.from, lastFix) >= minMoveM
+        : distanceM(lastPoint ?? leg.from, lastFix) >= GOOD_ACCURACY_M;
+    if (hasMoved) endLeg(lastFix);
+  }
 
-    const candidate = { ...fix, point: toTrackPoint(fix, hdgDeg) };
-    if (!segment) {
-      segment = { last: candidate, rest: createRestWatch(candidate) };
-      return [{ segment: cause }, writeOrDeferStart(candidate.point)];
+  function beginSegment(fix: TrackFix, cause: SegmentCause, end: SegmentEnd, gapMs: number): void {
+    const isUnderWay = end.isUnderWay || isClearlyUnderWay(fix);
+    const isNearby = distanceM(end.lastPoint, fix) <= SWING_DIAMETER_M;
+    const metadata: Metadata = { segment: cause, gapS: roundValue(gapMs / 1000, 100) };
+    if (isUnderWay && canBridgeGap(end.lastSeen, fix, gapMs)) metadata.isBridged = true;
+    if (gapMs >= LONG_GAP_MS && !isNearby) output.push({ longGapAt: end.lastSeen.t });
+
+    detector = createStationaryDetector();
+    leg = { from: fix, movingMs: 0, maxKn: 0 };
+    // With intermittent fixes at rest, the position noise between gaps must add no points.
+    deferredStart = !isUnderWay && isNearby ? { metadata, fix } : null;
+    if (deferredStart) return;
+    output.push(metadata);
+    writePoint(fix);
+  }
+
+  function updateSegment(fix: TrackFix, followsJump: boolean): void {
+    if (lastFix && lastPoint) {
+      const gapMs = fix.trackMs - lastFix.trackMs;
+      const isClockStep = Math.abs(fix.timeMs - lastFix.timeMs - gapMs) > INTERVAL_TOLERANCE_MS;
+      const cause = followsJump || isClockStep ? 'baseline' : 'gap';
+      if (cause === 'gap' && gapMs <= MAX_FIX_INTERVAL_MS + INTERVAL_TOLERANCE_MS) return;
+      endSegment(0);
+      const lastSeen = toTrackPoint(lastFix, null);
+      beginSegment(fix, cause, { lastPoint, lastSeen, isUnderWay: detector.isUnderWay() }, gapMs);
+    } else if (resumeFrom) {
+      const { t } = resumeFrom.lastSeen;
+      beginSegment(fix, 'restart', resumeFrom, t ? Math.max(0, fix.timeMs - Date.parse(t)) : 0);
+    } else {
+      output.push({ segment: 'start' });
+      writePoint(fix);
     }
-    segment.last = candidate;
-    const released = segment.rest.take(candidate).map(({ point }) => point);
-    held = released.length > 0 ? null : candidate.point;
-    const entries: Entry[] = held ? [{ held }] : released;
-    if (deferredStart && (released.length > 0 || !isStationary())) {
-      entries.unshift(deferredStart);
-      deferredStart = restPosition = null;
-    }
-    return entries;
+  }
+
+  function addMovingFix({ fix, movingMs, speedKn }: MovingFix, options: FilterOptions): void {
+    if (!leg || fix.trackMs <= leg.from.trackMs) return;
+    leg.movingMs += movingMs;
+    leg.maxKn = Math.max(leg.maxKn, speedKn);
+    const dueMs = leg.from.trackMs + options.trackIntervalS * 1000 - INTERVAL_TOLERANCE_MS;
+    const noiseM = (fix.accM ?? 0) > POOR_ACCURACY.fromM ? POOR_ACCURACY.minMoveM : 0;
+    const minMoveM = Math.max(options.minMoveM, noiseM);
+    if (fix.trackMs >= dueMs && distanceM(leg.from, fix) >= minMoveM) endLeg(fix);
+  }
+
+  function addStationaryFix(fix: TrackFix): void {
+    const isOutside = leg !== null && distanceM(leg.from, fix) > SWING_DIAMETER_M;
+    driftStartMs = isOutside ? (driftStartMs ?? fix.trackMs) : null;
+    if (driftStartMs !== null && fix.trackMs - driftStartMs >= MIN_DRIFT_MS) return endLeg(fix);
+    if (fix === lastPoint || fix.trackMs - lastHeldMs < HELD_INTERVAL_MS) return;
+    lastHeldMs = fix.trackMs;
+    output.push({ held: toTrackPoint(fix, fix.hdgDeg) });
+  }
+
+  function discardFalseStart(): void {
+    output.push({ trim: { fromIndex: pointCount, toIndex: null } });
+    detector = createStationaryDetector();
+    lastFix = deferredStart = null;
+  }
+
+  function addReleasedFixes({ fixes, jump }: ReleasedFixes, options: FilterOptions): void {
+    if (jump === 'false-start' && !resumeFrom) discardFalseStart();
+    fixes.forEach((fix, index) => {
+      updateSegment(fix, index === 0 && jump !== null);
+      lastFix = fix;
+      const movement = detector.addFix(fix);
+      const isMoving =
+        movement &&
+        (movement.speedKn > MAX_SWING_KN ||
+          options.isMobActive ||
+          !movement.movingFixes.some((moving) => isSwinging(moving.fix)));
+      if (!isMoving) return addStationaryFix(fix);
+      for (const movingFix of movement.movingFixes) addMovingFix(movingFix, options);
+    });
   }
 
   return {
-    take(fix: FeedFix, hdgDeg: number | null, gates: Gates): Entry[] {
-      // The caller may have skipped the fix that carried `newBaseline`, so check the time too.
-      const isNewBaseline = fix.newBaseline || fix.timeMs < lastFixMs;
-      const isSegmentEnd =
-        segment && (isNewBaseline || fix.timeMs - lastFixMs > LONGEST_SILENCE_MS);
-      const finalPoints = isSegmentEnd ? endSegment(isNewBaseline ? 'baseline' : 'gap') : [];
-      lastFixMs = fix.timeMs;
-      return [...finalPoints, ...admit(fix, hdgDeg, gates)];
+    addFix(fix: TrackFix, options: FilterOptions): Entry[] {
+      addReleasedFixes(quarantine.addFix(fix), options);
+      return output.splice(0);
     },
-    isUnderWay: () => segment?.rest.isUnderWay(lastFixMs) ?? false,
+
+    /** Returns what remains to be written at Stop. */
+    flushEntries(options: FilterOptions): Entry[] {
+      addReleasedFixes(quarantine.flushFixes(), options);
+      endSegment(options.minMoveM);
+      return output.splice(0);
+    },
+
+    isUnderWay: () => detector.isUnderWay() && !quarantine.hasSuspects(),
   };
 }

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geodesy';
 import { isPoint, type Entry } from './pointsFile';
 import { removeLoneSurrogates } from './surrogates';
-import { hasLine, roundPosition, type Track, type Waypoint } from './track';
+import { hasLine, isWithinTrim, roundPosition, type Track, type TrackMobMark } from './track';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
@@ -17,21 +17,23 @@ const escapeXml = (text: string) =>
     .replace(/[&<>"]/g, (character) => ENTITIES[character] ?? character);
 
 /** GPX takes no exponent, which a plain number would have within a metre of the equator. */
-const place = ({ lat, lon }: LatLon) => `lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"`;
+const formatCoordinates = ({ lat, lon }: LatLon) =>
+  `lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"`;
 
-interface Wording {
+interface GpxTexts {
   creator: string;
-  describe(waypoint: Waypoint): { name: string; description: string };
+  describeMobMark(waypoint: TrackMobMark): { name: string; description: string };
 }
 
-/** Writes GPX 1.1 in parts: the head, the body for each run of a file's entries, then the foot. */
-export function createGpxWriter(track: Track, { creator, describe }: Wording) {
-  let inSegment = false;
-  let points = 0;
+/** Writes GPX 1.1 in parts: the header, each batch of a file's entries, then the footer. */
+export function createGpxWriter(track: Track, { creator, describeMobMark }: GpxTexts) {
+  let isSegmentOpen = false;
+  let nextIndex = 0;
+  let pointCount = 0;
 
-  function wpt(waypoint: Waypoint): string {
-    const { name, description } = describe(waypoint);
-    return `  <wpt ${place(roundPosition(waypoint))}>
+  function formatWaypoint(waypoint: TrackMobMark): string {
+    const { name, description } = describeMobMark(waypoint);
+    return `  <wpt ${formatCoordinates(roundPosition(waypoint))}>
     <time>${waypoint.at}</time>
     <name>${escapeXml(name)}</name>
     <desc>${escapeXml(description)}</desc>
@@ -41,32 +43,37 @@ export function createGpxWriter(track: Track, { creator, describe }: Wording) {
   }
 
   function closeSegment(): string {
-    const closing = inSegment ? '    </trkseg>\n' : '';
-    inSegment = false;
+    const closing = isSegmentOpen ? '    </trkseg>\n' : '';
+    isSegmentOpen = false;
     return closing;
   }
 
-  function element(entry: Entry): string {
+  function formatEntry(entry: Entry): string {
     if (!isPoint(entry)) return entry.segment ? closeSegment() : '';
-    const opening = inSegment ? '' : '    <trkseg>\n';
-    inSegment = true;
-    points += 1;
-    return `${opening}      <trkpt ${place(entry)}><time>${entry.t}</time></trkpt>\n`;
+    if (!isWithinTrim(nextIndex++, track.trim)) return '';
+    const opening = isSegmentOpen ? '' : '    <trkseg>\n';
+    isSegmentOpen = true;
+    pointCount += 1;
+    const time = entry.t ? `<time>${entry.t}</time>` : '';
+    return `${opening}      <trkpt ${formatCoordinates(entry)}>${time}</trkpt>\n`;
   }
 
   return {
-    head: () => `<?xml version="1.0" encoding="UTF-8"?>
+    getPointCount: () => pointCount,
+    formatHeader: () => `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="${escapeXml(creator)}" xmlns="${NAMESPACE}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${NAMESPACE} ${NAMESPACE}/gpx.xsd">
   <metadata>
     <name>${escapeXml(track.name)}</name>
     <time>${track.startedAt}</time>
   </metadata>
-${track.waypoints.map(wpt).join('')}  <trk>
+${track.waypoints.map(formatWaypoint).join('')}  <trk>
     <name>${escapeXml(track.name)}</name>
 `,
-    body: (entries: Entry[]) => entries.map(element).join(''),
-    foot(): string {
-      if (!hasLine({ points })) throw new Error('A GPX track needs two points');
+    formatEntries: (entries: Entry[]) => entries.map(formatEntry).join(''),
+    formatFooter(): string {
+      if (!hasLine({ points: pointCount })) {
+        throw new Error(`A GPX track needs 2 points, got pointCount=${pointCount}`);
+      }
       return `${closeSegment()}  </trk>\n</gpx>\n`;
     },
   };

@@ -4,71 +4,88 @@ import { lonNear } from '../chart/bounds';
 import { toMercator, type Point } from '../chart/mercator';
 import { EARTH_RADIUS_M, type LatLon } from '../geodesy';
 
-/** A track as it is drawn: unbroken stretches of two points or more. */
-export interface TrackLine {
-  /** Thinned. It stays the same array until the next block of points is added to it. */
-  settled: LatLon[][];
-  /** The newest points, all of them, going on from the end of `settled`. */
-  recent: LatLon[];
+/** A point, with its index in the file and the track's totals up to it. */
+export interface TrackProgress extends LatLon {
+  index: number;
+  timeMs: number | null;
+  distanceM: number;
+  movingMs: number;
 }
 
-type Vertex = LatLon & Point;
+type TrackVertex = TrackProgress & Point;
 
-const BLOCK_POINTS = 200;
-const MOST_BENDS = 3000;
+/** A track as it is drawn: polylines of two points or more. */
+export interface TrackLine {
+  /** It stays the same array until the next block of points is added to it. */
+  simplified: TrackVertex[][];
+  /** The newest points, all of them, continuing from the end of `simplified`. */
+  recent: TrackVertex[];
+  /** The straight lines across bridged gaps. */
+  bridges: TrackVertex[][];
+}
+
+/** How a bridged gap is drawn: dash and space, in line widths. */
+export const GAP_DASH: [number, number] = [2, 2];
+
+const BLOCK_SIZE = 200;
+const MAX_BEND_COUNT = 3000;
 
 /** One metre at the equator, in Mercator's units. */
 const FINEST_TOLERANCE = 1 / (2 * Math.PI * EARTH_RADIUS_M);
 
-/** Douglas-Peucker takes quadratic time on a beat to windward, so it is given short pieces. */
-const PIECE_POINTS = 50;
+/** Douglas-Peucker takes quadratic time on a beat to windward, so it is given short chunks. */
+const CHUNK_SIZE = 50;
 
 /** Leaves out the points that lie within `tolerance` of the line through the others. */
-export function thin<Kept extends Point>(points: Kept[], tolerance: number): Kept[] {
-  const kept = points.slice(0, 1);
-  for (let from = 0; from < points.length - 1; from += PIECE_POINTS) {
-    const piece = simplify(points.slice(from, from + PIECE_POINTS + 1), tolerance) as Kept[];
-    kept.push(...piece.slice(1));
+export function simplifyLine<Item extends Point>(points: Item[], tolerance: number): Item[] {
+  const result = points.slice(0, 1);
+  for (let from = 0; from < points.length - 1; from += CHUNK_SIZE) {
+    const chunk = simplify(points.slice(from, from + CHUNK_SIZE + 1), tolerance) as Item[];
+    result.push(...chunk.slice(1));
   }
-  return kept;
+  return result;
 }
 
 /** Keeps a track of any length as a few thousand points, at a steady cost for each one added. */
 export function createLine() {
-  let settled: Vertex[][] = [];
-  let recent: Vertex[] = [];
+  let simplified: TrackVertex[][] = [];
+  let recent: TrackVertex[] = [];
+  let bridges: TrackVertex[][] = [];
   let tolerance = FINEST_TOLERANCE;
-  let bends = 0;
+  let bendCount = 0;
   let lon: number | null = null;
 
-  function settle(): void {
+  function simplifyRecent(): void {
     if (recent.length < 2) return;
-    const block = thin(recent, tolerance);
-    const before = settled.at(-1);
-    const goesOn = before && before.at(-1) === block[0];
-    settled = goesOn
-      ? settled.slice(0, -1).concat([before.concat(block.slice(1))])
-      : settled.concat([block]);
-    bends += block.length - (goesOn ? 1 : 2);
-    if (bends <= MOST_BENDS) return;
+    const block = simplifyLine(recent, tolerance);
+    const previous = simplified.at(-1);
+    const isContinuation = previous && previous.at(-1) === block[0];
+    simplified = isContinuation
+      ? simplified.slice(0, -1).concat([previous.concat(block.slice(1))])
+      : simplified.concat([block]);
+    bendCount += block.length - (isContinuation ? 1 : 2);
+    if (bendCount <= MAX_BEND_COUNT) return;
     tolerance *= 2;
-    settled = settled.map((stretch) => thin(stretch, tolerance));
-    bends = settled.reduce((sum, stretch) => sum + stretch.length - 2, 0);
+    simplified = simplified.map((polyline) => simplifyLine(polyline, tolerance));
+    bendCount = simplified.reduce((sum, polyline) => sum + polyline.length - 2, 0);
   }
 
   return {
-    add(point: LatLon, beginsSegment: boolean): void {
-      if (beginsSegment || recent.length > BLOCK_POINTS) {
-        settle();
-        recent = beginsSegment ? [] : recent.slice(-1);
+    /** `connection` is how `point` joins the previous one. */
+    addPoint(point: TrackProgress, connection: 'measured' | 'bridged' | 'none'): void {
+      const previous = recent[recent.length - 1];
+      if (connection !== 'measured' || recent.length > BLOCK_SIZE) {
+        simplifyRecent();
+        recent = connection === 'measured' ? recent.slice(-1) : [];
       }
       lon = lonNear(point.lon, lon ?? point.lon);
-      const { x, y } = toMercator({ lat: point.lat, lon });
-      recent.push({ lat: point.lat, lon: point.lon, x, y });
+      const vertex = Object.assign(toMercator({ lat: point.lat, lon }), point);
+      recent.push(vertex);
+      if (previous && connection === 'bridged') bridges = [...bridges, [previous, vertex]];
     },
-    read: (): TrackLine => ({ settled, recent: recent.slice() }),
+    getLine: (): TrackLine => ({ simplified, recent: recent.slice(), bridges }),
   };
 }
 
-export const stretchesOf = ({ settled, recent }: TrackLine): LatLon[][] =>
-  recent.length < 2 ? settled : [...settled, recent];
+export const getPolylines = ({ simplified, recent }: TrackLine): TrackProgress[][] =>
+  recent.length < 2 ? simplified : [...simplified, recent];

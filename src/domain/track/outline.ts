@@ -1,24 +1,26 @@
 import { boundsOf } from '../chart/bounds';
 import { fitCamera, MAX_ZOOM, toScreen } from '../chart/camera';
-import { stretchesOf, thin, type TrackLine } from './line';
+import { getPolylines, simplifyLine, type TrackLine } from './line';
 
 export const OUTLINE_SIDE = 100;
-const MOST_POINTS = 48;
+const MAX_POINT_COUNT = 48;
 
 /** The side of a square in which the whole world fits at the chart's lowest zoom. */
 const DRAWN_SIDE_PX = 2048;
 
 /** A track's shape as a short SVG path, north up, centred in a square of 100. */
-export function outlineOf(line: TrackLine): string {
-  const stretches = stretchesOf(line);
-  const fit = boundsOf(stretches.flat());
+export function createOutlinePath(line: TrackLine): string {
+  const polylines = [...getPolylines(line), ...line.bridges].sort(
+    ([a], [b]) => (a?.index ?? 0) - (b?.index ?? 0),
+  );
+  const fit = boundsOf(polylines.flat());
   if (!fit) return '';
   const size = { width: DRAWN_SIDE_PX, height: DRAWN_SIDE_PX };
   const view = { ...size, ...fitCamera({ fit, paddingPx: 0, maxZoom: MAX_ZOOM }, size) };
   const unitPx = DRAWN_SIDE_PX / OUTLINE_SIDE;
 
-  // At this size a short gap cannot be seen, and closing it lets its two ends be thinned away.
-  let shapes = stretches.map((stretch) => stretch.map((point) => toScreen(view, point)));
+  // At this size a short gap cannot be seen, and closing it lets its two ends be simplified away.
+  let shapes = polylines.map((polyline) => polyline.map((point) => toScreen(view, point)));
   let tolerance = unitPx;
   do {
     const joined: typeof shapes = [];
@@ -28,9 +30,9 @@ export function outlineOf(line: TrackLine): string {
         joined.at(-1)?.push(...shape);
       } else joined.push(shape);
     }
-    shapes = joined.map((shape) => thin(shape, tolerance));
+    shapes = joined.map((shape) => simplifyLine(shape, tolerance));
     tolerance *= 1.5;
-  } while (shapes.flat().length > MOST_POINTS);
+  } while (shapes.flat().length > MAX_POINT_COUNT);
 
   return shapes
     .map((shape) => shape.map(({ x, y }) => `${Math.round(x / unitPx)} ${Math.round(y / unitPx)}`))

@@ -1,54 +1,74 @@
 import * as z from 'zod/mini';
 
-import { TRACKS_FOLDER, waypointSchema, type TrackPoint } from './track';
+import { mobMarkSchema, TRACKS_DIRECTORY, trimSchema, type TrackPoint } from './track';
 
-export const FILE_VERSION = 1;
+/** Version 2 only adds optional fields, so one reader serves both. */
+export const FILE_VERSION = 2;
+const READABLE_VERSIONS: unknown[] = [1, FILE_VERSION];
 const EXTENSION = '.jsonl';
 
-export const pointsFileOf = (id: string): string => `${TRACKS_FOLDER}/${id}${EXTENSION}`;
+export const getPointsFilePath = (id: string): string => `${TRACKS_DIRECTORY}/${id}${EXTENSION}`;
 
-export const trackIdOf = (fileName: string): string | null =>
+export const parseTrackId = (fileName: string): string | null =>
   fileName.endsWith(EXTENSION) ? fileName.slice(0, -EXTENSION.length) : null;
 
+const isOptionalNumber = (value: unknown) => typeof (value ?? 0) === 'number';
+
 /** Checked by hand, since a schema would take most of the time that a long track needs to open. */
-function isSoundPoint(value: unknown): value is TrackPoint {
-  const { t, lat, lon, sogKn } = (value ?? {}) as Record<string, unknown>;
+function isValidPoint(value: unknown): value is TrackPoint {
+  const { t, lat, lon, sogKn, movingS, maxKn } = (value ?? {}) as Record<string, unknown>;
   return (
-    typeof t === 'string' &&
     typeof lat === 'number' &&
     typeof lon === 'number' &&
-    (sogKn === null || typeof sogKn === 'number') &&
     Math.abs(lat) <= 90 &&
     Math.abs(lon) <= 180 &&
-    !Number.isNaN(Date.parse(t))
+    isOptionalNumber(sogKn) &&
+    isOptionalNumber(movingS) &&
+    isOptionalNumber(maxKn) &&
+    (t === undefined || (typeof t === 'string' && !Number.isNaN(Date.parse(t))))
   );
 }
 
 const segmentCauseSchema = z.enum(['start', 'restart', 'gap', 'baseline']);
 
-const noteSchema = z.partial(
+/** A later value of a field replaces an earlier one. */
+const metadataSchema = z.partial(
   z.object({
     version: z.number(),
     startedAt: z.iso.datetime(),
-    /** A later name replaces an earlier one. */
     name: z.string(),
+    importKey: z.string(),
     /** The next point begins a segment. */
     segment: segmentCauseSchema,
-    /** Not part of the track, but kept in case no point follows. */
-    held: z.custom<TrackPoint>(isSoundPoint),
-    /** Replaces an earlier one with the same id. */
-    mob: waypointSchema,
-    endedAt: z.iso.datetime(),
+    /** With `segment`: the time without a usable fix. */
+    gapS: z.number(),
+    /** With `segment`: the straight line across the gap counts as sailed. */
+    isBridged: z.boolean(),
+    /** The newest position of a stationary boat. It is not part of the track. */
+    held: z.custom<TrackPoint>(isValidPoint),
+    /** Replaces only an earlier one with the same id. */
+    mob: mobMarkSchema,
+    clockStepS: z.number(),
+    /** When a long gap began. Null once the user has chosen to continue. */
+    longGapAt: z.nullable(z.iso.datetime()),
+    trim: trimSchema,
+    hasLostPoints: z.boolean(),
+    /** Null undoes a Stop. */
+    endedAt: z.nullable(z.iso.datetime()),
   }),
 );
 
 export type SegmentCause = z.infer<typeof segmentCauseSchema>;
-export type Note = z.infer<typeof noteSchema>;
+
+export type Metadata = z.infer<typeof metadataSchema> & {
+  /** Stands for a line that could not be decoded. It is never written. */
+  isInvalid?: true;
+};
 
 /** One line of a points file. */
-export type Entry = TrackPoint | Note;
+export type Entry = TrackPoint | Metadata;
 
-export const isPoint = (entry: Entry): entry is TrackPoint => 't' in entry;
+export const isPoint = (entry: Entry): entry is TrackPoint => 'lat' in entry;
 
 const escapeUnit = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
@@ -61,23 +81,21 @@ export const encodeEntries = (entries: Entry[]): string =>
 
 function parseLine(line: string): { version?: unknown } | null {
   try {
-    return line ? (JSON.parse(line) as object | null) : null;
+    return JSON.parse(line) as object | null;
   } catch {
     return null;
   }
 }
 
-/** Skips torn and damaged lines. Throws on a file that a later release wrote. */
-export function decodeLines(lines: string[]): Entry[] {
-  const entries: Entry[] = [];
-  for (const line of lines) {
-    const value = parseLine(line);
-    if (!value) continue;
-    if ((value.version ?? FILE_VERSION) !== FILE_VERSION) {
-      throw new Error(`A points file has the unknown version ${value.version}`);
-    }
-    const entry = isSoundPoint(value) ? value : noteSchema.safeParse(value).data;
-    if (entry) entries.push(entry);
+function decodeLine(line: string): Entry {
+  const value = parseLine(line);
+  if (value?.version !== undefined && !READABLE_VERSIONS.includes(value.version)) {
+    throw new Error(`Points file has unknown version=${value.version}`);
   }
-  return entries;
+  if (isValidPoint(value)) return value;
+  const { data: metadata = {} } = metadataSchema.safeParse(value);
+  return Object.keys(metadata).length > 0 ? metadata : { isInvalid: true };
 }
+
+/** Throws on a file that a later release wrote. */
+export const decodeLines = (lines: string[]): Entry[] => lines.filter(Boolean).map(decodeLine);

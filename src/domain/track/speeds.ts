@@ -3,87 +3,93 @@ import type { LatLon } from '../geodesy';
 export interface SpeedSample {
   /** Since the track's first point. It never runs backward, even where the receiver's clock did. */
   elapsedMs: number;
+  /** The part of `elapsedMs` spent under way. */
+  movingMs: number;
   timeMs: number;
   kn: number;
   position: LatLon;
   segment: number;
 }
 
-/** One wild position makes two wild speeds, out and back, so it takes five to outvote them. */
-const NEIGHBOURS = 5;
+export type TimeAxis = 'elapsedMs' | 'movingMs';
 
-/** A gust or a wave adds no more than this to a boat's speed from one point to the next. */
-const surgeKn = (usualKn: number) => usualKn * 1.3 + 0.5;
+/** One wild position makes two wild speeds, out and back, so the median needs five. */
+export const SPIKE_WINDOW_SIZE = 5;
+
+/** The highest speed to which a gust or a wave takes a boat from one sample to the next. */
+export const getMaxSurgeKn = (usualKn: number): number => usualKn * 1.3 + 0.5;
+
+/** The lower of the two middle values for an even count, and 0 for none. */
+export const getMedian = (values: number[]): number =>
+  [...values].sort((a, b) => a - b)[(values.length - 1) >> 1] ?? 0;
 
 /**
- * Passes on each sample, with a spike replaced by the median of its neighbours. The first four wait
- * for the fifth.
+ * Emits each sample, with a spike replaced by the median of its window. The first four wait for the
+ * fifth. A sample that `isVerified` is never a spike.
  */
-export function createSpikeFilter(pass: (sample: SpeedSample) => void) {
+export function createSpikeFilter(emitSample: (sample: SpeedSample) => void) {
   const recentKn: number[] = [];
-  let waiting: SpeedSample[] | null = [];
+  let pending: [SpeedSample, boolean][] | null = [];
 
-  const medianKn = () => [...recentKn].sort((a, b) => a - b)[(recentKn.length - 1) >> 1] ?? 0;
-
-  function judge(sample: SpeedSample): void {
-    const spike = sample.kn > surgeKn(Math.min(...recentKn)) && sample.kn > surgeKn(medianKn());
-    pass(spike ? { ...sample, kn: medianKn() } : sample);
+  function removeSpike(sample: SpeedSample, isVerified: boolean): SpeedSample {
+    if (isVerified || sample.kn <= getMaxSurgeKn(Math.min(...recentKn))) return sample;
+    const medianKn = getMedian(recentKn);
+    return sample.kn > getMaxSurgeKn(medianKn) ? { ...sample, kn: medianKn } : sample;
   }
 
   return {
-    add(sample: SpeedSample): void {
-      if (recentKn.push(sample.kn) > NEIGHBOURS) recentKn.shift();
-      if (!waiting) return judge(sample);
-      if (waiting.push(sample) < NEIGHBOURS) return;
-      waiting.forEach(judge);
-      waiting = null;
+    addSample(sample: SpeedSample, isVerified: boolean): void {
+      if (recentKn.push(sample.kn) > SPIKE_WINDOW_SIZE) recentKn.shift();
+      if (!pending) return emitSample(removeSpike(sample, isVerified));
+      if (pending.push([sample, isVerified]) < SPIKE_WINDOW_SIZE) return;
+      for (const entry of pending) emitSample(removeSpike(...entry));
+      pending = null;
     },
-    /** The best guess at the speed of a track too short to have passed anything on. */
-    waitingKn: () => (waiting ? medianKn() : 0),
+
+    /** The samples of a track too short to fill the window. Unverified ones are held to its median. */
+    getPendingSamples: (): SpeedSample[] =>
+      (pending ?? []).map(([sample, isVerified]) =>
+        isVerified ? sample : { ...sample, kn: Math.min(sample.kn, getMedian(recentKn)) },
+      ),
   };
 }
 
-const MOST_SLOTS = 240;
+const MAX_BUCKET_COUNT = 240;
 
-interface Slot {
-  slowest: SpeedSample;
-  fastest: SpeedSample;
-}
-
-/** Thins samples to the two ends, and the slowest and fastest in each of at most 240 slots of time. */
-export function createSpeedTrace() {
-  let slots: Slot[] = [];
-  let slotMs = 1000;
-  let slotEndsMs = 0;
+/** Keeps the two end samples, and the slowest and fastest in each of at most 240 spans of `axis`. */
+export function createSpeedTrace(axis: TimeAxis) {
+  let buckets: { slowest: SpeedSample; fastest: SpeedSample }[] = [];
+  let bucketMs = 1000;
+  let bucketEndMs = 0;
   let first: SpeedSample | null = null;
   let last: SpeedSample | null = null;
 
-  function place(sample: SpeedSample): void {
-    const slot = slots[slots.length - 1];
-    if (!slot || sample.elapsedMs >= slotEndsMs) {
-      slots.push({ slowest: sample, fastest: sample });
-      slotEndsMs = (Math.floor(sample.elapsedMs / slotMs) + 1) * slotMs;
-    } else if (sample.kn > slot.fastest.kn) slot.fastest = sample;
-    else if (sample.kn <= slot.slowest.kn) slot.slowest = sample;
+  function addToBucket(sample: SpeedSample): void {
+    const bucket = buckets[buckets.length - 1];
+    if (!bucket || sample[axis] >= bucketEndMs) {
+      buckets.push({ slowest: sample, fastest: sample });
+      bucketEndMs = (Math.floor(sample[axis] / bucketMs) + 1) * bucketMs;
+    } else if (sample.kn > bucket.fastest.kn) bucket.fastest = sample;
+    else if (sample.kn <= bucket.slowest.kn) bucket.slowest = sample;
   }
 
-  const extremes = (): SpeedSample[] =>
-    slots.flatMap(({ slowest, fastest }) => {
+  const listExtremes = (): SpeedSample[] =>
+    buckets.flatMap(({ slowest, fastest }) => {
       if (slowest === fastest) return slowest;
       return slowest.elapsedMs < fastest.elapsedMs ? [slowest, fastest] : [fastest, slowest];
     });
 
   return {
-    samples: () => (first && last ? [...new Set([first, ...extremes(), last])] : []),
-    add(sample: SpeedSample): void {
+    getSamples: () => (first && last ? [...new Set([first, ...listExtremes(), last])] : []),
+    addSample(sample: SpeedSample): void {
       first ??= sample;
       last = sample;
-      place(sample);
-      while (slots.length > MOST_SLOTS) {
-        const kept = extremes();
-        slots = [];
-        slotMs *= 2;
-        kept.forEach(place);
+      addToBucket(sample);
+      while (buckets.length > MAX_BUCKET_COUNT) {
+        const extremes = listExtremes();
+        buckets = [];
+        bucketMs *= 2;
+        extremes.forEach(addToBucket);
       }
     },
   };

@@ -3,7 +3,7 @@ export const tracks = {
   stop: 'Stop',
   confirmStop: {
     title: 'Stop recording?',
-    body: 'The track is kept, but cannot be continued. Time at anchor adds nothing to the log, so you can leave it running overnight.',
+    body: 'The track is kept, but cannot be continued later. Time at anchor adds nothing to the log, so you can leave it running overnight.',
   },
   share: 'Share',
   ready: 'Your track is ready to share.',
@@ -23,9 +23,40 @@ export const tracks = {
     chip: 'Recording a track: {{status}}',
     underWay: 'Under way',
     atRest: 'At rest',
+    noLocation: 'Track paused: location is off',
+    pausedChip: 'Paused',
     poorFix: 'GPS too coarse',
   },
   lastTrack: 'Last track',
+  stopped: 'Recording stopped.',
+  notRecording: {
+    note: 'Not recording',
+    action: '{{title}}: not recording. Start a track',
+    title: 'Start recording?',
+    body: 'Log and Average speed count only while a track is recorded.',
+  },
+  longGap: {
+    title: 'Continue this track?',
+    body: '“{{name}}” has a long gap after {{time}}. If the trip ended then, finish it there. Where you are now is then left out.',
+    finish: 'Finish at last point',
+    continue: 'Continue',
+  },
+  gaps: {
+    title_one: '{{count}} gap',
+    title_other: '{{count}} gaps',
+    withDuration: '{{gaps}}: {{duration}} not recorded',
+    bridged: 'The distance includes {{distance}} of dashed straight line.',
+    notCounted: 'The distance counts nothing across a gap.',
+  },
+  noTimes: 'This track has no times, so it has no duration or speeds.',
+  trim: {
+    action: 'Trim',
+    title: 'Trim start or end',
+    kept: 'Keeps {{kept}} of {{total}}',
+    earlier: '{{end}} earlier',
+    later: '{{end}} later',
+    restore: 'Restore the whole track',
+  },
   points_one: '{{count}} point',
   points_other: '{{count}} points',
   figures: {
@@ -81,15 +112,22 @@ export const tracks = {
     hidden: 'The picture is in full colour',
     hiddenBody: 'Looking at it will spoil your night vision.',
     reveal: 'Show the picture',
+    showMob: 'Show MOB points',
+    underWay: 'Under way',
   },
   unsaved: {
     chip: 'Not saved',
     title: 'The track is not being saved',
     body: 'The phone may be full. Free some space and keep Lubberline running: it holds every point and keeps trying.',
-    notice:
-      'Could not save the track. The phone may be full: free some space. Lubberline keeps trying.',
+    alert: 'Could not save the track',
   },
-  trouble: {
+  lostPoints: {
+    title: 'Some points are lost',
+    body: 'The phone was full, or the file was damaged. The figures count only the points that remain.',
+    notice: 'Some points of “{{name}}” are lost. Its distance may be too short.',
+    diskFull: 'Lubberline closed while the phone was full. Free some space.',
+  },
+  errors: {
     unreadable: 'A track’s file could not be read. It has been left as it is.',
     notDeleted:
       'Could not delete the track’s file. The track will be listed again at the next start.',

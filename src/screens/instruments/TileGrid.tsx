@@ -11,6 +11,7 @@ import { LogWidget } from '../../widgets/LogWidget';
 import { SogWidget } from '../../widgets/SogWidget';
 import { TimeWidget } from '../../widgets/TimeWidget';
 import { PositionTile } from './PositionTile';
+import { TrackTileControl } from './TrackTileControl';
 import { UnitHold, type UnitHoldProps } from './UnitHold';
 
 type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
@@ -64,10 +65,15 @@ export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
         >
           {tiles.map((tile) => {
             const { Widget, changes } = TILES[tile];
+            const title = t(`instruments.${tile}.title`);
             return (
               <View key={tile} style={styles.tile}>
                 <Widget />
-                {changes && <UnitHold title={t(`instruments.${tile}.title`)} changes={changes} />}
+                {tile === 'log' || tile === 'average' ? (
+                  <TrackTileControl title={title} changes={changes} />
+                ) : (
+                  changes && <UnitHold title={title} changes={changes} />
+                )}
               </View>
             );
           })}

@@ -10,10 +10,11 @@ import { makeStyles, radius } from '../../theme';
 export interface UnitHoldProps {
   title: string;
   changes: 'speedUnit' | 'headingRef';
+  onTap?: () => void;
 }
 
 /** Lies over a tile, and steps to the next unit when it is held. */
-export function UnitHold({ title, changes }: UnitHoldProps) {
+export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
   const styles = useStyles();
   const { adapters, services, stores } = useApp();
   const [held, setHeld] = useState(false);
@@ -38,9 +39,12 @@ export function UnitHold({ title, changes }: UnitHoldProps) {
     .onBegin(() => setHeld(true))
     .onStart(nextUnit)
     .onFinalize(() => setHeld(false));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(() => onTap?.());
 
   return (
-    <GestureDetector gesture={hold} touchAction="pan-y">
+    <GestureDetector gesture={onTap ? Gesture.Exclusive(hold, tap) : hold} touchAction="pan-y">
       <View
         accessible
         collapsable={false}

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
+import { GroupRow } from '../../components/molecules/GroupRow';
 import { Screen } from '../../components/organisms/Screen';
 import { hasLine } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
@@ -10,30 +11,24 @@ import { t } from '../../i18n';
 import { Pending } from './Pending';
 import { PictureCard } from './picture/PictureCard';
 import { PicturePreview } from './picture/PicturePreview';
+import { usePictureCapture } from './picture/usePictureCapture';
 import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
 export const PictureScreen = withTrack(function TrackPicture(props) {
-  const { adapters, services } = useApp();
+  const { sharePicture } = useApp().services.tracks;
   // A recording goes on growing; its picture is of the moment when this screen opened.
   const [track] = useState(props.track);
   const { drawing, ...reading } = useDrawing(track);
   const card = useRef<View>(null);
-  const [stage, setStage] = useState<'drawing' | 'drawn' | 'failed'>('drawing');
-  const [uri, setUri] = useState<string | null>(null);
+  const { uri, isCardMounted, hasFailed, onDrawn, restartCapture } = usePictureCapture(card);
+  const [showsMob, setShowsMob] = useState(false);
+  const mobMarks = useMemo(() => (showsMob ? track.waypoints : []), [showsMob, track]);
 
-  useEffect(() => {
-    if (stage !== 'drawn') return;
-    // A native view is drawn in the frame after its layout is reported.
-    const frame = requestAnimationFrame(() => {
-      if (!card.current) return;
-      adapters.share.capture(card.current).then(setUri, (error: unknown) => {
-        adapters.logger.logError('tracks', 'capture share image', error);
-        setStage('failed');
-      });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [adapters, stage]);
+  function toggleMob(): void {
+    setShowsMob(!showsMob);
+    restartCapture();
+  }
 
   const dock = (
     <Button
@@ -42,7 +37,7 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
       icon="share-variant-outline"
       label={t('tracks.share')}
       disabled={!uri}
-      onPress={() => uri && services.tracks.sharePicture(track, uri)}
+      onPress={() => uri && sharePicture(track, uri)}
     />
   );
 
@@ -57,21 +52,31 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
       ) : uri ? (
         <PicturePreview uri={uri} name={track.name} />
       ) : drawing ? (
-        <View style={styles.studio}>
-          {stage !== 'failed' && (
-            <View aria-hidden style={styles.behind}>
+        <View style={styles.container}>
+          {isCardMounted && (
+            <View aria-hidden style={styles.covered}>
               <PictureCard
+                key={mobMarks.length}
                 ref={card}
                 track={track}
                 drawing={drawing}
-                onDrawn={() => setStage('drawn')}
+                mobMarks={mobMarks}
+                onDrawn={onDrawn}
               />
             </View>
           )}
-          <Pending work="drawing" failed={stage === 'failed'} retry={() => setStage('drawing')} />
+          <Pending work="drawing" failed={hasFailed} retry={restartCapture} />
         </View>
       ) : (
         <Pending work="reading" {...reading} />
+      )}
+      {track.waypoints.length > 0 && (
+        <GroupRow
+          icon="lifebuoy"
+          title={t('tracks.picture.showMob')}
+          checked={showsMob}
+          onPress={toggleMob}
+        />
       )}
     </Screen>
   );
@@ -79,6 +84,6 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
 
 /** A chart engine draws only on screen, so the card is there, under an opaque cover. */
 const styles = StyleSheet.create({
-  studio: { flex: 1 },
-  behind: { position: 'absolute', inset: 1, overflow: 'hidden', pointerEvents: 'none' },
+  container: { flex: 1 },
+  covered: { position: 'absolute', inset: 1, overflow: 'hidden', pointerEvents: 'none' },
 });

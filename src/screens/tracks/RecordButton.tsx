@@ -9,12 +9,12 @@ import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles } from '../../theme';
 
-/** A stopped track cannot be resumed, so stopping a longer recording needs confirmation. */
+/** Undo is offered only briefly, so stopping a longer recording needs confirmation. */
 const CONFIRM_STOP_AFTER_MS = 60 * 60_000;
 
 export function RecordButton() {
   const styles = useStyles();
-  const { services, adapters } = useApp();
+  const { services, stores, adapters } = useApp();
   const [isConfirmingStop, setConfirmingStop] = useState(false);
   const lastPressMs = useRef(-Infinity);
   const isLocationMissing = useAppStore('permissions', lacksLocation);
@@ -24,6 +24,14 @@ export function RecordButton() {
   );
   const isRecording = startedAt !== undefined;
 
+  function stopRecording(): void {
+    const id = stores.tracks.getState().recording?.id;
+    if (!id) return;
+    services.tracks.stopRecording();
+    const action = { label: t('common.undo'), run: () => services.tracks.undoStop(id) };
+    services.notify({ text: t('tracks.stopped'), action });
+  }
+
   function handlePress(): void {
     const pressMs = adapters.clock.monoMs();
     if (pressMs - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS) return;
@@ -32,7 +40,7 @@ export function RecordButton() {
     if (!isRecording) return services.tracks.startRecording();
     const elapsedMs = adapters.clock.nowMs() - Date.parse(startedAt);
     if (elapsedMs >= CONFIRM_STOP_AFTER_MS) setConfirmingStop(true);
-    else services.tracks.stopRecording();
+    else stopRecording();
   }
 
   return (
@@ -51,7 +59,7 @@ export function RecordButton() {
           title={t('tracks.confirmStop.title')}
           body={t('tracks.confirmStop.body')}
           confirmLabel={t('tracks.stop')}
-          onConfirm={services.tracks.stopRecording}
+          onConfirm={stopRecording}
           onClose={() => setConfirmingStop(false)}
         />
       )}

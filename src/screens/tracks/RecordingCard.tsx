@@ -5,24 +5,24 @@ import { AppIcon } from '../../components/atoms/AppIcon';
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
-import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
-import { outlineOf } from '../../domain/track/outline';
+import { createOutlinePath } from '../../domain/track/outline';
+import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useElapsed } from '../../hooks/useElapsed';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
 import { formatMiles } from '../../presentation/quantities';
-import { loggedAverageKn, loggedNm } from '../../store/tracksStore';
+import { selectAverageKn, selectLogNm } from '../../store/tracksStore';
 import { makeStyles, space } from '../../theme';
 import { Outline } from './Outline';
 import { ReadingRow } from './ReadingRow';
+import { useDurationText } from './TrackFigures';
 import { openTrack } from './TrackRow';
 
-function LiveFigures({ startedAt }: { startedAt: string }) {
-  const distance = formatMiles(useAppStore('tracks', loggedNm));
-  const average = useUnits().speed(useAppStore('tracks', loggedAverageKn));
-  const elapsed = useElapsed(startedAt);
+function LiveFigures({ track }: { track: Track }) {
+  const distance = formatMiles(useAppStore('tracks', selectLogNm));
+  const average = useUnits().speed(useAppStore('tracks', selectAverageKn));
+  const elapsed = useDurationText(track);
   return (
     <ReadingRow
       readings={[
@@ -40,11 +40,11 @@ export function RecordingCard() {
   const track = useAppStore('tracks', (tracks) => tracks.recording);
   const line = useAppStore('tracks', (tracks) => tracks.line);
   const underWay = useAppStore('tracks', (tracks) => tracks.underWay);
-  const trouble = useAppStore('position', ({ fix, live }) => {
+  const warningKey = useAppStore('position', ({ fix, live }) => {
     if (!live) return 'common.noFix';
-    return (fix?.accM ?? 0) > GOOD_ACCURACY_M ? 'tracks.recording.poorFix' : null;
+    return fix?.quality === 'coarse' ? 'tracks.recording.poorFix' : null;
   });
-  const outline = useMemo(() => (line ? outlineOf(line) : ''), [line]);
+  const outline = useMemo(() => (line ? createOutlinePath(line) : ''), [line]);
   if (!track) return null;
 
   return (
@@ -52,8 +52,8 @@ export function RecordingCard() {
       <InstrumentCard
         title={t('tracks.recording.title')}
         icon="record-circle-outline"
-        note={t(trouble ?? (underWay ? 'tracks.recording.underWay' : 'tracks.recording.atRest'))}
-        warn={trouble !== null}
+        note={t(warningKey ?? (underWay ? 'tracks.recording.underWay' : 'tracks.recording.atRest'))}
+        warn={warningKey !== null}
         style={styles.card}
       >
         <View style={styles.heading}>
@@ -67,7 +67,7 @@ export function RecordingCard() {
           </View>
           <AppIcon name="chevron-right" color="secondary" />
         </View>
-        <LiveFigures startedAt={track.startedAt} />
+        <LiveFigures track={track} />
       </InstrumentCard>
     </AppPressable>
   );

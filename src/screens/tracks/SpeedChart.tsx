@@ -31,10 +31,10 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
     () => plotSpeeds(speeds, speedUnit, size ?? { width: 0, height: 0 }, space.sm),
     [speeds, speedUnit, size],
   );
-  const at = chosen && plot.place(chosen);
-  const share = chosen ? plot.shareOf(chosen) : 0;
+  const at = chosen && plot.getSamplePixel(chosen);
+  const fraction = chosen ? plot.getSampleFraction(chosen) : 0;
   const follow = ({ nativeEvent }: GestureResponderEvent) =>
-    onChoose(plot.nearest(plot.shareAt(nativeEvent.locationX)));
+    onChoose(plot.findNearestSample(plot.getPixelFraction(nativeEvent.locationX)));
 
   function step(by: number): void {
     const index = (chosen ? speeds.indexOf(chosen) : 0) + by * Math.ceil(speeds.length / STEPS);
@@ -58,7 +58,7 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
           aria-label={t('tracks.speedChart.title')}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(100 * share)}
+          aria-valuenow={Math.round(100 * fraction)}
           aria-valuetext={reading}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -15,7 +15,7 @@ export function TrackActions({ track }: { track: Track }) {
   const styles = useStyles();
   const { sideways, tablet } = useTheme();
   const { exportGpx, cancelExport } = useApp().services.tracks;
-  const progress = useAppStore('tracks', ({ exporting }) => exporting?.share);
+  const progress = useAppStore('tracks', ({ exporting }) => exporting?.progress);
   const roomy = sideways || tablet;
 
   return progress === undefined ? (

@@ -2,21 +2,26 @@ import { secondsInDay } from 'date-fns/constants';
 
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import type { SpeedSample } from '../../domain/track/speeds';
-import { averageKn } from '../../domain/track/totals';
-import type { Track } from '../../domain/track/track';
+import { getAverageKn } from '../../domain/track/totals';
+import { getDurationS, hasTimes, type Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { t } from '../../i18n';
 import { formatDateTime, formatDayTime } from '../../presentation/dates';
-import { formatMiles } from '../../presentation/quantities';
+import { formatMiles, UNKNOWN } from '../../presentation/quantities';
 import { formatElapsed } from '../../presentation/time';
 import { ReadingRow } from './ReadingRow';
 import { SpeedChart } from './SpeedChart';
 
+export const useDurationText = (track: Track): string =>
+  useAppStore('time', ({ nowMs }) => {
+    const durationS = getDurationS(track, nowMs);
+    return durationS === null ? UNKNOWN : formatElapsed(durationS);
+  });
+
 export function PassageCard({ track }: { track: Track }) {
-  const durationS = useAppStore('time', ({ nowMs }) =>
-    track.endedAt ? track.durationS : (nowMs - Date.parse(track.startedAt)) / 1000,
-  );
+  const duration = useDurationText(track);
+  const moving = hasTimes(track) ? formatElapsed(track.movingS) : UNKNOWN;
   return (
     <InstrumentCard
       title={t('tracks.figures.passage')}
@@ -30,8 +35,8 @@ export function PassageCard({ track }: { track: Track }) {
             ...formatMiles(track.distanceNm),
             testID: 'track-distance',
           },
-          { label: t('tracks.figures.duration'), digits: formatElapsed(durationS) },
-          { label: t('tracks.figures.moving'), digits: formatElapsed(track.movingS) },
+          { label: t('tracks.figures.duration'), digits: duration },
+          { label: t('tracks.figures.moving'), digits: moving },
         ]}
       />
     </InstrumentCard>
@@ -48,7 +53,7 @@ interface SpeedProps {
 export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
   const { speed } = useUnits();
   // In a longer track a weekday may come twice.
-  const timeText = track.durationS > 6 * secondsInDay ? formatDateTime : formatDayTime;
+  const timeText = (track.durationS ?? 0) > 6 * secondsInDay ? formatDateTime : formatDayTime;
   const charted = speeds && speeds.length > 1;
   const reading = chosen
     ? t('tracks.speedChart.reading', {
@@ -75,7 +80,7 @@ export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
     >
       <ReadingRow
         readings={[
-          { label: t('tracks.figures.average'), ...speed(averageKn(track)) },
+          { label: t('tracks.figures.average'), ...speed(getAverageKn(track)) },
           { label: t('tracks.figures.maximum'), ...speed(track.maxSogKn) },
         ]}
       />

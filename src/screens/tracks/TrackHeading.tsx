@@ -16,7 +16,7 @@ import { showAllTracks } from './withTrack';
 /** A track's name and date, with Rename and Delete. */
 export function TrackHeading({ track: { id, name, startedAt, state } }: { track: Track }) {
   const styles = useStyles();
-  const { rename, remove } = useApp().services.tracks;
+  const { renameTrack, removeTrack } = useApp().services.tracks;
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
   const close = () => setSheet(null);
 
@@ -44,7 +44,7 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
           label={t('tracks.rename.label')}
           initial={name}
           schema={typedText()}
-          onSave={(typed) => rename(id, typed)}
+          onSave={(typed) => renameTrack(id, typed)}
           onClose={close}
         />
       )}
@@ -56,7 +56,7 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
           confirmLabel={t('common.delete')}
           onConfirm={() => {
             showAllTracks();
-            void remove(id);
+            void removeTrack(id);
           }}
           onClose={close}
         />

@@ -20,7 +20,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
   const { name } = track;
   const date = formatDateTime(track.startedAt);
   const distance = formatMiles(track.distanceNm).text;
-  const duration = formatDuration(track.durationS);
+  const duration = track.durationS === null ? '' : formatDuration(track.durationS);
   return (
     <AppPressable
       testID="track-row"
@@ -37,6 +37,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
             {distance}
           </AppText>
           <AppText color="secondary">{duration}</AppText>
+          {track.hasLostPoints && <AppIcon name="alert-outline" size={18} color="warning" />}
           {track.waypoints.length > 0 && <AppIcon name="lifebuoy" size={18} color="danger" />}
         </View>
       </View>

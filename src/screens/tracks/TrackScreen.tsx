@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Callout } from '../../components/molecules/Callout';
+import { Button } from '../../components/atoms/Button';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { Screen } from '../../components/organisms/Screen';
 import type { SpeedSample } from '../../domain/track/speeds';
-import { hasLine, type Waypoint } from '../../domain/track/track';
+import { hasTimes, NO_TRIM, type TrackMobMark } from '../../domain/track/track';
+import type { TrimRange } from '../../domain/track/trimPoints';
+import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { formatDayTime } from '../../presentation/dates';
 import { formatPosition } from '../../presentation/position';
@@ -16,10 +18,12 @@ import { TrackActions } from './TrackActions';
 import { PassageCard, SpeedCard } from './TrackFigures';
 import { TrackHeading } from './TrackHeading';
 import { TrackMap } from './TrackMap';
+import { TrackNotes } from './TrackNotes';
+import { TrimActions, TrimPanel } from './TrimPanel';
 import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
-const waypointRow = (waypoint: Waypoint) => (
+const renderMobRow = (waypoint: TrackMobMark) => (
   <GroupRow
     key={waypoint.id}
     icon="lifebuoy"
@@ -36,15 +40,31 @@ export const TrackScreen = withTrack(function TrackDetail({ track }) {
   const { width, height } = useFrame();
   const { drawing, ...reading } = useDrawing(track);
   const [chosen, setChosen] = useState<SpeedSample | null>(null);
+  const [trimRange, setTrimRange] = useState<TrimRange | null>(null);
+  const { trimTrack } = useApp().services.tracks;
   const wide = width > height;
+  const points = drawing?.trimPoints ?? [];
+  const [start, end] = [points[0], points.at(-1)];
+  const trimProps = trimRange && { track, points, range: trimRange, onChange: changeTrimRange };
+  const dock = trimProps ? <TrimActions {...trimProps} /> : <TrackActions track={track} />;
+
+  function changeTrimRange(range: TrimRange | null): void {
+    setChosen(null);
+    setTrimRange(range);
+  }
 
   return (
-    <Screen title={t('tracks.track')} back="/tracks" dock={<TrackActions track={track} />}>
+    <Screen title={t('tracks.track')} back="/tracks" dock={dock}>
       <View style={wide ? styles.abreast : styles.fill}>
         {track.points > 0 && (
           <View style={wide ? styles.mapBeside : styles.mapAbove}>
             {drawing ? (
-              <TrackMap drawing={drawing} waypoints={track.waypoints} marker={chosen?.position} />
+              <TrackMap
+                drawing={drawing}
+                track={track}
+                trimRange={trimRange}
+                marker={chosen?.position}
+              />
             ) : (
               <Pending work="reading" {...reading} />
             )}
@@ -52,24 +72,38 @@ export const TrackScreen = withTrack(function TrackDetail({ track }) {
         )}
         <View style={wide ? styles.fill : styles.panelBelow}>
           <ScrollView contentContainerStyle={styles.panel}>
-            <TrackHeading track={track} />
-            {!hasLine(track) && (
-              <Callout
-                tone="primary"
-                icon="information-outline"
-                title={t('tracks.tooShort.title')}
-                body={t('tracks.tooShort.body')}
-              />
-            )}
-            <PassageCard track={track} />
-            <SpeedCard
-              track={track}
-              speeds={drawing?.speeds}
-              chosen={chosen}
-              onChoose={setChosen}
-            />
-            {track.waypoints.length > 0 && (
-              <Group title={t('mob.points')}>{track.waypoints.map(waypointRow)}</Group>
+            {trimProps ? (
+              <TrimPanel {...trimProps} />
+            ) : (
+              <>
+                <TrackHeading track={track} />
+                <PassageCard track={track} />
+                <TrackNotes track={track} gaps={drawing?.gaps} />
+                {hasTimes(track) && (
+                  <SpeedCard
+                    track={track}
+                    speeds={drawing?.speeds}
+                    chosen={chosen}
+                    onChoose={setChosen}
+                  />
+                )}
+                {track.waypoints.length > 0 && (
+                  <Group title={t('mob.points')}>{track.waypoints.map(renderMobRow)}</Group>
+                )}
+                {track.state === 'done' && start && end && start !== end && (
+                  <Button
+                    icon="content-cut"
+                    label={t('tracks.trim.title')}
+                    onPress={() => changeTrimRange({ start, end })}
+                  />
+                )}
+                {track.state === 'done' && track.trim && (
+                  <Button
+                    label={t('tracks.trim.restore')}
+                    onPress={() => void trimTrack(track.id, NO_TRIM)}
+                  />
+                )}
+              </>
             )}
           </ScrollView>
         </View>

@@ -1,50 +1,89 @@
+import type { Feature } from 'geojson';
+
 import { boundsOf } from '../../domain/chart/bounds';
 import { lineFeature, pointFeature } from '../../domain/chart/features';
 import type { Overlay } from '../../domain/chart/overlay';
-import type { TrackDrawing } from '../../domain/track/digest';
-import { stretchesOf } from '../../domain/track/line';
-import type { Waypoint } from '../../domain/track/track';
+import type { LatLon } from '../../domain/geodesy';
+import { GAP_DASH, getPolylines } from '../../domain/track/line';
+import type { TrackMobMark } from '../../domain/track/track';
+import type { TrackDrawing } from '../../domain/track/trackAggregator';
 import { t } from '../../i18n';
 import type { ChartPalette } from '../../theme/chartPalette';
 
-export const boundsOfDrawing = ({ line, first, last }: TrackDrawing, waypoints: Waypoint[]) =>
-  first && last && boundsOf([first, ...stretchesOf(line).flat(), last, ...waypoints]);
+export const LABEL_SIZE_PX = 12;
+export const LABEL_OFFSETS_PX = { above: -18, below: 18 };
 
-/** The line, a ring at its start, a dot at its end, and its MOB points, all enlarged by `scale`. */
-export function overlaysOfDrawing(
-  { line, first, last }: TrackDrawing,
-  waypoints: Waypoint[],
-  { track, ink, danger, halo: haloColor }: ChartPalette,
-  scale = 1,
+export interface TrackMarker {
+  role: 'start' | 'end' | 'mob';
+  position: LatLon;
+  name: string;
+  /** Null leaves the marker unlabelled. */
+  labelSide: keyof typeof LABEL_OFFSETS_PX | null;
+}
+
+export const getDrawingBounds = ({ line, first, last }: TrackDrawing, mobMarks: TrackMobMark[]) =>
+  first &&
+  last &&
+  boundsOf([first, ...[...getPolylines(line), ...line.bridges].flat(), last, ...mobMarks]);
+
+/** The newest point of a recording is not its end, so it has no label. */
+export function listMarkers(
+  { first, last }: Record<'first' | 'last', LatLon | null>,
+  mobMarks: TrackMobMark[],
+  isRecording: boolean,
+): TrackMarker[] {
+  const markers = mobMarks.map((mark): TrackMarker => {
+    const name = t('mob.point', { number: mark.number });
+    return { role: 'mob', position: mark, name, labelSide: 'below' };
+  });
+  if (last && last !== first) {
+    const labelSide = isRecording ? null : 'above';
+    markers.unshift({ role: 'end', position: last, name: t('tracks.map.end'), labelSide });
+  }
+  if (first) {
+    markers.unshift({
+      role: 'start',
+      position: first,
+      name: t('tracks.map.start'),
+      labelSide: 'below',
+    });
+  }
+  return markers;
+}
+
+interface OverlayOptions {
+  palette: ChartPalette;
+  scale: number;
+  /** Replaces the plain line. Each has the role `measured` and a `color`. */
+  lines?: Feature[] | null;
+}
+
+/** The line with its gaps dashed, a ring at its start, a dot at its end, and its MOB points. */
+export function createTrackOverlays(
+  { line }: TrackDrawing,
+  markers: TrackMarker[],
+  { palette, scale, lines }: OverlayOptions,
 ): Overlay[] {
-  const label = {
-    type: 'label',
-    text: { get: 'name' },
-    sizePx: 12 * scale,
-    always: true,
-    haloColor,
-  } as const;
-  const end = (role: 'start' | 'end', point: TrackDrawing['first']) =>
-    point ? [pointFeature(point, { role, name: t(`tracks.map.${role}`) })] : [];
-
-  const spots = [
-    ...end('start', first),
-    ...end('end', last === first ? null : last),
-    ...waypoints.map((mob) =>
-      pointFeature(mob, { role: 'mob', name: t('mob.point', { number: mob.number }) }),
-    ),
+  const { track, ink, danger, halo: haloColor } = palette;
+  const color = { get: 'color' };
+  const features = [
+    ...(lines ??
+      getPolylines(line).map((points) => lineFeature(points, { role: 'measured', color: track }))),
+    ...line.bridges.map((points) => lineFeature(points, { role: 'gap' })),
+    ...markers.map(({ position, role }) => pointFeature(position, { role })),
   ];
 
-  // Here the track is the subject, so its level is over the sea marks. The names stand apart, so
-  // that the line never waits for a font that is out of reach.
+  // Here the track is the subject, so its level is over the sea marks. The labels are a separate
+  // overlay, so that the line never waits for a font that cannot be loaded.
   return [
     {
       id: 'track',
       level: 'anchor',
-      features: [...stretchesOf(line).map((stretch) => lineFeature(stretch)), ...spots],
+      features,
       layers: [
-        { type: 'line', color: haloColor, widthPx: 5 * scale },
-        { type: 'line', color: track, widthPx: 2.5 * scale },
+        { type: 'line', color: haloColor, widthPx: 5.5 * scale },
+        { type: 'line', role: 'gap', color: track, widthPx: 2.5 * scale, dash: GAP_DASH },
+        { type: 'line', role: 'measured', color, widthPx: 3 * scale },
         { type: 'dot', role: 'start', color: ink, radiusPx: 6 * scale, haloColor },
         { type: 'dot', role: 'start', color: haloColor, radiusPx: 3.5 * scale },
         { type: 'dot', role: 'end', color: ink, radiusPx: 5 * scale, haloColor },
@@ -55,12 +94,21 @@ export function overlaysOfDrawing(
     {
       id: 'track-names',
       level: 'mob',
-      features: spots,
-      layers: [
-        { ...label, role: 'start', color: ink, belowPx: 17 * scale },
-        { ...label, role: 'end', color: ink, belowPx: -16 * scale },
-        { ...label, role: 'mob', color: danger, belowPx: 20 * scale },
-      ],
+      features: markers.flatMap(({ position, role, name, labelSide }) =>
+        labelSide
+          ? pointFeature(position, { role: labelSide, name, color: role === 'mob' ? danger : ink })
+          : [],
+      ),
+      layers: Object.entries(LABEL_OFFSETS_PX).map(([role, offsetPx]) => ({
+        type: 'label',
+        role,
+        text: { get: 'name' },
+        color,
+        sizePx: LABEL_SIZE_PX * scale,
+        belowPx: offsetPx * scale,
+        always: true,
+        haloColor,
+      })),
     },
   ];
 }

@@ -1,27 +1,33 @@
 import type { Size } from '../../domain/chart/camera';
 import type { SpeedUnit } from '../../domain/settings';
-import type { SpeedSample } from '../../domain/track/speeds';
+import type { SpeedSample, TimeAxis } from '../../domain/track/speeds';
 import { convertSpeed } from '../../presentation/quantities';
 
-/** Lays speeds out over time as SVG paths, with a gap between segments. */
-export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, inset: number) {
+/** Lays speeds out along `axis` as SVG paths, with a gap between segments. */
+export function plotSpeeds(
+  speeds: SpeedSample[],
+  unit: SpeedUnit,
+  size: Size,
+  inset: number,
+  axis: TimeAxis = 'elapsedMs',
+) {
   const width = size.width - 2 * inset;
   const height = size.height - 2 * inset;
   const floor = inset + height;
-  const spanMs = speeds.at(-1)?.elapsedMs || 1;
+  const spanMs = speeds.at(-1)?.[axis] || 1;
   /** In the unit shown, and even, so that the middle rule is a whole number too. */
   const top = 2 * Math.ceil(convertSpeed(Math.max(1, ...speeds.map(({ kn }) => kn)), unit) / 2);
 
-  const shareOf = (sample: SpeedSample) => sample.elapsedMs / spanMs;
-  const place = (sample: SpeedSample) => ({
-    x: inset + width * shareOf(sample),
+  const getSampleFraction = (sample: SpeedSample) => sample[axis] / spanMs;
+  const getSamplePixel = (sample: SpeedSample) => ({
+    x: inset + width * getSampleFraction(sample),
     y: floor - (height * convertSpeed(sample.kn, unit)) / top,
   });
 
   let line = '';
   let area = '';
   speeds.forEach((sample, i) => {
-    const { x, y } = place(sample);
+    const { x, y } = getSamplePixel(sample);
     const point = `${x.toFixed(1)} ${y.toFixed(1)}`;
     const begins = speeds[i - 1]?.segment !== sample.segment;
     const ends = speeds[i + 1]?.segment !== sample.segment;
@@ -34,14 +40,14 @@ export function plotSpeeds(speeds: SpeedSample[], unit: SpeedUnit, size: Size, i
     line,
     area,
     grid: [0, 0.5, 1].map((level) => `M${inset} ${inset + level * height}h${width}`).join(''),
-    place,
+    getSamplePixel,
     /** How far along the chart a sample or an x lies, from 0 to 1. */
-    shareOf,
-    shareAt: (x: number) => (x - inset) / width,
-    nearest(share: number): SpeedSample | null {
-      const off = (sample: SpeedSample) => Math.abs(shareOf(sample) - share);
+    getSampleFraction,
+    getPixelFraction: (x: number) => (x - inset) / width,
+    findNearestSample(fraction: number): SpeedSample | null {
+      const getOffset = (sample: SpeedSample) => Math.abs(getSampleFraction(sample) - fraction);
       return speeds.reduce<SpeedSample | null>(
-        (best, sample) => (best && off(best) < off(sample) ? best : sample),
+        (best, sample) => (best && getOffset(best) < getOffset(sample) ? best : sample),
         null,
       );
     },

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
 
-import type { TrackDrawing } from '../../domain/track/digest';
+import type { TrackDrawing } from '../../domain/track/trackAggregator';
 import type { Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
 
 /** A track's line and speeds, kept up with a recording. Null until they are first read. */
-export function useDrawing({ id, points }: Track) {
+export function useDrawing({ id, points, trim }: Track) {
   const { adapters, services } = useApp();
-  const { draw } = services.tracks;
+  const { loadDrawing } = services.tracks;
   const [drawing, setDrawing] = useState<TrackDrawing | null>(null);
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
     if (failed) return;
     let isCurrent = true;
-    draw(id).then(
+    loadDrawing(id).then(
       (result) => {
         if (isCurrent) setDrawing(result);
       },
@@ -26,7 +26,7 @@ export function useDrawing({ id, points }: Track) {
     return () => {
       isCurrent = false;
     };
-  }, [adapters, draw, id, points, failed]);
+  }, [adapters, loadDrawing, id, points, trim?.fromIndex, failed]);
 
   return { drawing, failed, retry: () => setFailed(false) };
 }

@@ -142,6 +142,12 @@ const ALERT_TABLE = {
       body: t(`anchor.readinessIssue.${issue}.body`),
     }),
   },
+  'track-not-saved': {
+    ...WARNING,
+    priority: 15,
+    sound: null,
+    getText: () => ({ title: t('tracks.unsaved.alert'), body: t('tracks.unsaved.body') }),
+  },
 } as const satisfies { [Kind in AlertKind]: AlertDefinition<Extract<Alert, { kind: Kind }>> };
 
 export const ALERT_KINDS = Object.keys(ALERT_TABLE) as AlertKind[];

@@ -1,78 +1,146 @@
-import type { TrackDrawing } from '../../domain/track/digest';
-import { fileNameOf } from '../../domain/track/fileName';
+import { getExportFileName } from '../../domain/track/fileName';
 import { hasLine, type Track } from '../../domain/track/track';
+import type { TrackDrawing } from '../../domain/track/trackAggregator';
 import { t } from '../../i18n';
-import { findTrack } from '../../store/tracksStore';
+import { findTrack, TRACKS_RECORD_KEY } from '../../store/tracksStore';
+import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
+import { createDiskFlags } from './diskFlags';
 import { createGpxExport } from './gpxExport';
-import { createLogbook } from './logbook';
 import { createPointsFiles } from './pointsFiles';
 import { createRecorder } from './recorder';
 import { createShareSheet } from './shareSheet';
-import { createShelf } from './shelf';
+import { createTrackFile } from './trackFile';
+import { createTrackRepository } from './trackRepository';
 
-const RETRY_EVERY_MS = 10_000;
+const RETRY_INTERVAL_MS = 10_000;
 
-export function createTracks(context: FeatureContext) {
-  const { adapters, stores, notify, addCleanup } = context;
-  const files = createPointsFiles(context);
-  const shelf = createShelf(context, files);
-  const recorder = createRecorder(context, files, shelf);
-  const offer = createShareSheet(context);
-  const gpx = createGpxExport(context, files, offer);
+export function createTracks(context: FeatureContext, alarm: AlarmService) {
+  const { adapters, stores, persistence, logger, notify, subscribeToSelector, addCleanup } =
+    context;
+  const pointsFiles = createPointsFiles(context);
+  const diskFlags = createDiskFlags(context);
+  const repository = createTrackRepository(context, pointsFiles);
+  const recorder = createRecorder(context, pointsFiles, repository);
+  const openShareSheet = createShareSheet(context);
+  const gpxExport = createGpxExport(context, pointsFiles, openShareSheet);
 
-  const find = (id: string) => findTrack(stores.tracks.getState(), id);
+  const getTrack = (id: string) => findTrack(stores.tracks.getState(), id);
+  const isIndexSaved = () => !stores.storage.getState().unsavedKeys.includes(TRACKS_RECORD_KEY);
+
+  /** Makes a Stop or a Delete outlast a restart, on a full disk too. */
+  async function saveIndex(change: 'stop' | 'delete'): Promise<void> {
+    if (!(await persistence.rewriteRecord(TRACKS_RECORD_KEY))) await diskFlags.raiseFlag(change);
+  }
+
+  function clearObsoleteFlags(): void {
+    if (!stores.tracks.getState().unsaved) void diskFlags.clearFlags('points');
+    if (isIndexSaved()) void diskFlags.clearFlags('stop', 'delete');
+  }
+
+  function handleUnsavedChange(isUnsaved: boolean): void {
+    if (!isUnsaved) return alarm.clearAlert('track-not-saved');
+    alarm.raiseAlert({ kind: 'track-not-saved' });
+    void diskFlags.raiseFlag('points');
+  }
+
+  function stopRecording(): void {
+    if (!stores.tracks.getState().recording) return;
+    recorder.stopRecording();
+    void saveIndex('stop');
+  }
+
+  /** Damage that leaves a file's size unchanged shows only when its points are read. */
+  function verifyPointCount(id: string, pointCount: number): void {
+    if (getTrack(id)?.points !== pointCount) void repository.refreshEntry(id);
+  }
 
   return {
-    startRecording: recorder.begin,
-    stopRecording: recorder.end,
+    startRecording: recorder.startRecording,
+    stopRecording,
+    undoStop: recorder.undoStop,
+    continueAfterGap: recorder.continueAfterGap,
+    trimTrack: repository.trimTrack,
+    cancelExport: gpxExport.cancelExport,
 
-    rename(id: string, name: string): void {
-      const track = find(id);
-      if (!track) return;
-      shelf.put({ ...track, name });
-      if (track.state === 'recording') recorder.rename({ ...track, name });
-      else void shelf.noteName(id);
+    finishBeforeGap(): void {
+      if (!stores.tracks.getState().longGap) return;
+      recorder.finishBeforeGap();
+      void saveIndex('stop');
     },
 
-    remove(id: string): Promise<void> {
-      if (find(id)?.state === 'recording') recorder.end();
-      if (stores.tracks.getState().exporting?.id === id) gpx.cancel();
-      return shelf.remove(id);
+    renameTrack(id: string, name: string): void {
+      const track = getTrack(id);
+      if (!track) return;
+      repository.putEntries([{ ...track, name }]);
+      if (track.state === 'recording') recorder.renameRecording({ ...track, name });
+      else void repository.refreshEntry(id);
+    },
+
+    async removeTrack(id: string): Promise<void> {
+      if (getTrack(id)?.state === 'recording') stopRecording();
+      if (stores.tracks.getState().exporting?.id === id) gpxExport.cancelExport();
+      const fileRemoval = repository.removeTrack(id);
+      void saveIndex('delete');
+      await Promise.all([
+        fileRemoval,
+        gpxExport.removeFinishedExport(),
+        adapters.share
+          .removePictures()
+          .catch(logger.createErrorHandler('tracks', 'remove pictures')),
+      ]);
     },
 
     /** A track's line and speeds. Rejects if its points cannot be read. */
-    async draw(id: string): Promise<TrackDrawing> {
-      const live = recorder.draw(id);
-      if (live) return live;
-      const book = createLogbook(files, id);
-      await book.load();
-      const drawing = book.digest.drawing();
-      if (!drawing.first && find(id)?.points) throw new Error(`Track ${id} has lost its file`);
-      return drawing;
+    async loadDrawing(id: string): Promise<TrackDrawing> {
+      const liveDrawing = recorder.getDrawing(id);
+      if (liveDrawing) return liveDrawing;
+      const file = createTrackFile(pointsFiles, id);
+      await file.loadFile(getTrack(id)?.trim);
+      const { getFigures, getDrawing } = file.getAggregator();
+      const { points } = getFigures();
+      if (points === 0 && getTrack(id)?.points) throw new Error('Points file is missing or empty');
+      verifyPointCount(id, points);
+      return getDrawing();
     },
 
     async exportGpx(id: string): Promise<void> {
-      const track = find(id);
-      if (track && hasLine(track)) await gpx.run(track);
-      else notify({ text: t('tracks.gpx.tooShort'), tone: 'warning' });
+      const track = getTrack(id);
+      if (!track || !hasLine(track))
+        return notify({ text: t('tracks.gpx.tooShort'), tone: 'warning' });
+      const pointCount = await gpxExport.exportTrack(track);
+      if (pointCount !== null) verifyPointCount(id, pointCount);
     },
 
-    cancelExport: gpx.cancel,
-
     sharePicture: (track: Track, uri: string) =>
-      offer((share) => share.offerPicture(uri, fileNameOf(track, 'png'))),
+      openShareSheet((share) => share.offerPicture(uri, getExportFileName(track, 'png'))),
 
     /** Resolves once the files have been read and written as far as the disk allows. */
-    async settled(): Promise<void> {
-      await shelf.settled();
-      await files.flush();
+    async waitUntilIdle(): Promise<void> {
+      await repository.waitUntilIdle();
+      await pointsFiles.flushWrites();
     },
 
     start(): void {
-      recorder.start();
-      void shelf.takeStock();
-      addCleanup(adapters.clock.every(RETRY_EVERY_MS, () => void files.flush()));
+      const loadingFlags = diskFlags.loadFlags();
+      recorder.start(
+        loadingFlags.then((flags) => ({
+          wasStopped: flags.has('stop'),
+          hasLostPoints: flags.has('points'),
+        })),
+      );
+      void repository.enqueueTask('unreadable', async () => {
+        const flags = await loadingFlags;
+        if (flags.has('points')) notify({ text: t('tracks.lostPoints.diskFull'), tone: 'warning' });
+        await repository.reconcileIndex(flags.has('delete'));
+        // The flags may be cleared only once the index holds what they stood for.
+        if (flags.size > 0) await persistence.rewriteRecord(TRACKS_RECORD_KEY);
+        subscribeToSelector(stores.storage, isIndexSaved, clearObsoleteFlags);
+        subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, clearObsoleteFlags);
+        addCleanup(adapters.clock.every(RETRY_INTERVAL_MS, clearObsoleteFlags));
+      });
+      subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, handleUnsavedChange);
+      addCleanup(adapters.clock.every(RETRY_INTERVAL_MS, () => void pointsFiles.flushWrites()));
     },
   };
 }

@@ -1,58 +1,54 @@
 import { decodeLines, type Entry } from '../../domain/track/pointsFile';
-import { t } from '../../i18n';
 import type { ServiceContext } from '../serviceContext';
 
-/** About 400 points, which a slow phone digests between two frames. */
+/** About 400 points, which a slow phone parses between two frames. */
 const PART_BYTES = 48_000;
 
-/** Text that belongs at `atBytes` in a file, and is not known to be there yet. */
-interface Unwritten {
-  atBytes: number;
+/** Text that belongs at `startBytes` in a file, and is not known to be there yet. */
+interface PendingWrite {
+  startBytes: number;
   text: string;
-  failed: boolean;
+  hasFailed: boolean;
   writing: Promise<void> | null;
 }
 
-/** Appends to points files, each byte exactly once however often the disk refuses, and reads them. */
+/** Appends to points files, each byte exactly once however often a write fails, and reads them. */
 export function createPointsFiles({
   adapters: { files, clock },
   stores,
   logger,
-  notify,
   isStopped,
 }: ServiceContext) {
-  const unwritten = new Map<string, Unwritten>();
+  const pendingByPath = new Map<string, PendingWrite>();
 
-  function showTrouble(): void {
-    const unsaved = [...unwritten.values()].some(({ failed }) => failed);
-    if (unsaved === stores.tracks.getState().unsaved) return;
-    stores.tracks.setState({ unsaved });
-    if (unsaved) notify({ text: t('tracks.unsaved.notice'), tone: 'warning' });
+  function publishUnsaved(): void {
+    const unsaved = [...pendingByPath.values()].some(({ hasFailed }) => hasFailed);
+    if (unsaved !== stores.tracks.getState().unsaved) stores.tracks.setState({ unsaved });
   }
 
-  function advance(tail: Unwritten, bytes: number): void {
-    tail.atBytes += bytes;
-    tail.text = tail.text.slice(bytes);
+  function markWritten(pending: PendingWrite, bytes: number): void {
+    pending.startBytes += bytes;
+    pending.text = pending.text.slice(bytes);
   }
 
-  async function drain(path: string, tail: Unwritten): Promise<void> {
+  async function writePending(path: string, pending: PendingWrite): Promise<void> {
     try {
-      if (tail.failed) {
-        const landed = await files.readPart(path, tail.atBytes, PART_BYTES);
-        if (tail.text.startsWith(landed)) advance(tail, landed.length);
+      if (pending.hasFailed) {
+        const writtenText = await files.readPart(path, pending.startBytes, PART_BYTES);
+        if (pending.text.startsWith(writtenText)) markWritten(pending, writtenText.length);
       }
-      while (tail.text && !isStopped()) {
-        const part = tail.text.slice(0, PART_BYTES);
+      while (pending.text && !isStopped()) {
+        const part = pending.text.slice(0, PART_BYTES);
         await files.append(path, part);
-        advance(tail, part.length);
+        markWritten(pending, part.length);
       }
-      unwritten.delete(path);
+      pendingByPath.delete(path);
     } catch (error) {
       logger.logError('tracks', 'append points', error);
-      tail.failed = true;
+      pending.hasFailed = true;
     }
-    tail.writing = null;
-    showTrouble();
+    pending.writing = null;
+    publishUnsaved();
   }
 
   function readPartWithRetry(path: string, offsetBytes: number, lengthBytes: number) {
@@ -65,51 +61,60 @@ export function createPointsFiles({
 
   function decodeValidLines(lines: string[]): Entry[] {
     const entries = decodeLines(lines);
-    const lineCount = lines.filter((line) => line !== '').length - entries.length;
+    const lineCount = entries.filter((entry) => 'isInvalid' in entry).length;
     if (lineCount > 0) logger.logEvent('tracks', 'invalid lines skipped', { lineCount });
     return entries;
   }
 
   return {
-    /** `atBytes` is the file's length so far, counting what is still to be written. */
-    append(path: string, atBytes: number, text: string): void {
-      const tail = unwritten.get(path) ?? { atBytes, text: '', failed: false, writing: null };
-      unwritten.set(path, tail);
-      tail.text += text;
-      tail.writing ??= drain(path, tail);
+    /** `startBytes` is the file's length so far, counting what is still to be written. */
+    appendText(path: string, startBytes: number, text: string): void {
+      const pending = pendingByPath.get(path) ?? {
+        startBytes,
+        text: '',
+        hasFailed: false,
+        writing: null,
+      };
+      pendingByPath.set(path, pending);
+      pending.text += text;
+      pending.writing ??= writePending(path, pending);
     },
 
-    /** Tries again whatever failed, and resolves once no write is in hand. */
-    async flush(): Promise<void> {
-      await Promise.all([...unwritten].map(([path, tail]) => (tail.writing ??= drain(path, tail))));
+    /** Tries again whatever failed, and resolves once no write is in progress. */
+    async flushWrites(): Promise<void> {
+      await Promise.all(
+        [...pendingByPath].map(
+          ([path, pending]) => (pending.writing ??= writePending(path, pending)),
+        ),
+      );
     },
 
-    /** Hands over a file part by part, unwritten text included, letting other work run between. */
-    async read(path: string, onPart: (entries: Entry[], readBytes: number) => unknown) {
-      const { atBytes = Infinity, text = '' } = unwritten.get(path) ?? {};
-      const partAt = async (offset: number) =>
-        offset < atBytes
-          ? readPartWithRetry(path, offset, Math.min(PART_BYTES, atBytes - offset))
-          : text.slice(offset - atBytes, offset - atBytes + PART_BYTES);
+    /** Reads a file part by part, pending text included, letting other work run between. */
+    async readEntries(path: string, onPart: (entries: Entry[], readBytes: number) => unknown) {
+      const { startBytes = Infinity, text = '' } = pendingByPath.get(path) ?? {};
+      const readPart = async (offset: number) =>
+        offset < startBytes
+          ? readPartWithRetry(path, offset, Math.min(PART_BYTES, startBytes - offset))
+          : text.slice(offset - startBytes, offset - startBytes + PART_BYTES);
       let sizeBytes = 0;
-      let unended = '';
+      let partialLine = '';
 
-      for (let part = await partAt(0); part; part = await partAt(sizeBytes)) {
-        const lines = (unended + part).split('\n');
-        unended = lines.pop() ?? '';
+      for (let part = await readPart(0); part; part = await readPart(sizeBytes)) {
+        const lines = (partialLine + part).split('\n');
+        partialLine = lines.pop() ?? '';
         sizeBytes += part.length;
         await onPart(decodeValidLines(lines), sizeBytes);
         await clock.yieldToEventLoop();
       }
-      await onPart(decodeValidLines([unended]), sizeBytes);
-      return { sizeBytes, torn: unended !== '' };
+      await onPart(decodeValidLines([partialLine]), sizeBytes);
+      return { sizeBytes, isTorn: partialLine !== '' };
     },
 
-    async remove(path: string): Promise<void> {
-      const tail = unwritten.get(path);
-      unwritten.delete(path);
-      showTrouble();
-      await tail?.writing;
+    async removeFile(path: string): Promise<void> {
+      const pending = pendingByPath.get(path);
+      pendingByPath.delete(path);
+      publishUnsaved();
+      await pending?.writing;
       await files.remove(path);
     },
   };

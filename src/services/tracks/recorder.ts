@@ -1,175 +1,201 @@
 import { v4 as uuid } from 'uuid';
-import { shallow } from 'zustand/vanilla/shallow';
 
-import { trueFromMagnetic } from '../../domain/angles';
-import { STALE_AFTER_MS, type FeedFix } from '../../domain/fix/fix';
-import { createTrackFilter } from '../../domain/track/filter';
-import { isPoint, type Entry, type SegmentCause } from '../../domain/track/pointsFile';
-import { waypointSchema, type Track } from '../../domain/track/track';
+import type { FeedFix } from '../../domain/fix/fix';
+import { LONG_GAP_MS } from '../../domain/track/gaps';
+import type { Track } from '../../domain/track/track';
 import { lacksLocation } from '../../store/permissionsStore';
 import type { FeatureContext } from '../featureContext';
-import { coverFor, createLogbook, type Logbook } from './logbook';
 import type { PointsFiles } from './pointsFiles';
-import type { Shelf } from './shelf';
+import { createRecordingSession, type RecordingSession } from './recordingSession';
+import { createTrackFile, getDefaultName } from './trackFile';
+import type { TrackRepository } from './trackRepository';
 
-interface Recording {
-  book: Logbook;
-  filter: ReturnType<typeof createTrackFilter>;
-  sinceMonoMs: number;
-  sinceWallMs: number;
-  /** The ids of MOB points that were marked before the track began. */
-  earlierMobs: string[];
-  /** What the filter has passed while the file is read after a restart. */
-  backlog: Entry[] | null;
+interface ResumeOptions {
+  /** The user undid Stop. */
+  isUndo?: boolean;
+  /** The previous run stopped the track, but could not save that. */
+  wasStopped?: boolean;
+  /** The previous run ended with points in memory. */
+  hasLostPoints?: boolean;
 }
 
-export function createRecorder(context: FeatureContext, files: PointsFiles, shelf: Shelf) {
-  const { adapters, stores, feed, backgroundTasks, subscribeToSelector, addCleanup } = context;
-  const { clock } = adapters;
+/** Starts, stops and resumes the recording, and publishes its state. */
+export function createRecorder(
+  context: FeatureContext,
+  pointsFiles: PointsFiles,
+  repository: TrackRepository,
+) {
+  const { stores, feed, ticker, backgroundTasks, subscribeToSelector, addCleanup } = context;
+  const { clock } = context.adapters;
   const { getState, setState } = stores.tracks;
-  let current: Recording | null = null;
+  let current: RecordingSession | null = null;
 
-  const now = () => new Date(clock.nowMs()).toISOString();
+  const getIsoTime = () => new Date(clock.nowMs()).toISOString();
 
-  function open(id: string, cause: SegmentCause, startedAt?: string): Recording {
-    const { events } = stores.mob.getState();
+  function openSession(id: string, startedAt?: string): RecordingSession {
     backgroundTasks.setActive('track', true);
-    return (current = {
-      book: createLogbook(files, id),
-      filter: createTrackFilter(cause),
-      sinceMonoMs: clock.monoMs(),
-      sinceWallMs: clock.nowMs(),
-      earlierMobs: events.filter(({ at }) => !startedAt || at < startedAt).map((event) => event.id),
-      backlog: cause === 'restart' ? [] : null,
-    });
+    current = createRecordingSession(context, createTrackFile(pointsFiles, id), startedAt);
+    return current;
   }
 
-  function close(track: Track): void {
+  function closeSession(track: Track): void {
     current = null;
-    shelf.put(track);
-    setState({ recording: null, line: null, underWay: false });
+    repository.putEntries([track]);
+    setState({ recording: null, line: null, underWay: false, longGap: null });
     backgroundTasks.setActive('track', false);
   }
 
-  const show = ({ book }: Recording) =>
-    setState({ recording: book.track(), line: book.digest.line() });
-
-  function trueHeadingAt(fix: FeedFix): number | null {
-    const { hdgMagDeg, variationDeg } = stores.attitude.getState();
-    const late = clock.monoMs() - fix.monoMs > STALE_AFTER_MS;
-    return late || hdgMagDeg === null || variationDeg === null
-      ? null
-      : trueFromMagnetic(hdgMagDeg, variationDeg);
+  function publishState(): void {
+    if (!current?.isWriting()) return;
+    const { getLine, getLongGap } = current.file.getAggregator();
+    setState({ recording: current.file.getIndexEntry(), line: getLine(), longGap: getLongGap() });
   }
 
-  function predatesRecording(fix: FeedFix, { sinceMonoMs, sinceWallMs }: Recording): boolean {
-    // The monotonic clock stops in deep sleep, and wall time can be set back.
-    const elapsedMs = Math.max(clock.monoMs() - sinceMonoMs, clock.nowMs() - sinceWallMs);
-    return clock.monoMs() - fix.monoMs > elapsedMs + STALE_AFTER_MS;
+  function handleFix(fix: FeedFix): void {
+    if (!current) return;
+    if (current.addFix(fix)) publishState();
+    const underWay = current.isUnderWay();
+    if (underWay !== getState().underWay) setState({ underWay });
   }
 
-  function take(fix: FeedFix): void {
-    // A receiver may first repeat where it last was, hours ago, or a batch that is already logged.
-    if (!current || predatesRecording(fix, current)) return;
-    const { book, filter, backlog } = current;
-    const entries = filter.take(fix, trueHeadingAt(fix), stores.settings.getState());
-    if (filter.isUnderWay() !== getState().underWay) setState({ underWay: filter.isUnderWay() });
-    if (backlog) return void backlog.push(...entries);
-    book.write(entries);
-    if (entries.some(isPoint)) show(current);
-  }
-
-  function noteMobs({ book, earlierMobs }: Recording): void {
-    const { waypoints } = book.digest.figures();
-    for (const event of stores.mob.getState().events) {
-      const { data: mob } = waypointSchema.safeParse(event);
-      const noted = waypoints.some((waypoint) => shallow(waypoint, mob));
-      if (mob && !noted && !earlierMobs.includes(mob.id)) book.write([{ mob }]);
-    }
-  }
-
-  /** Does nothing while the file is being read: `resume` catches up afterwards. */
-  function amend(change: (recording: Recording) => void): void {
-    if (!current || current.backlog) return;
-    change(current);
-    show(current);
-  }
-
-  function begin(): void {
-    const recording = open(uuid(), 'start');
-    recording.book.cover(coverFor(now()));
-    shelf.put(recording.book.track());
-    show(recording);
+  function startNewTrack(): void {
+    const session = openSession(uuid());
+    const startedAt = getIsoTime();
+    session.file.writeHeader({ startedAt, name: getDefaultName(startedAt) });
+    session.startWriting(null);
+    repository.putEntries([session.file.getIndexEntry()]);
+    publishState();
     const { fix, live } = stores.position.getState();
-    if (fix && live) take(fix);
+    if (live && fix?.quality === 'good') handleFix(fix);
   }
 
-  function end(): void {
+  function stopRecording(): void {
     const { recording } = getState();
+    const endedAt = getIsoTime();
     if (!current || !recording) return;
-    if (current.backlog) return close({ ...recording, state: 'done', endedAt: now() });
-    current.book.end(now());
-    close(current.book.track());
+    // While the file is being read, `loadSession` writes the end afterwards.
+    if (!current.isWriting()) return closeSession({ ...recording, state: 'done', endedAt });
+    current.writeEnd(endedAt);
+    closeSession(current.file.getIndexEntry());
   }
 
-  async function resume(recording: Recording, id: string): Promise<void> {
-    const { book } = recording;
-    await book.load().catch((error: unknown) => {
-      // What follows must not be lost with it, so it goes into a new track.
-      if (current === recording) {
-        end();
-        begin();
+  function continueFile(session: RecordingSession, listed: Track, options: ResumeOptions): void {
+    const { file } = session;
+    const segmentEnd = file.closeSegment();
+    const lastSeenAt = segmentEnd?.lastSeen.t;
+    if (options.hasLostPoints && segmentEnd) file.appendEntries([{ hasLostPoints: true }]);
+    if (options.wasStopped)
+      return file.appendEntries([{ endedAt: lastSeenAt ?? listed.startedAt }]);
+    if (!options.isUndo && lastSeenAt && clock.nowMs() - Date.parse(lastSeenAt) >= LONG_GAP_MS) {
+      file.appendEntries([{ longGapAt: lastSeenAt }]);
+    }
+    session.startWriting(segmentEnd);
+    if (listed.endedAt) session.writeEnd(listed.endedAt);
+  }
+
+  async function loadSession(session: RecordingSession, track: Track, options: ResumeOptions) {
+    const { file } = session;
+    await file.loadFile(track.trim).catch((error: unknown) => {
+      // What follows must not be lost with the unreadable file, so it goes into a new track.
+      if (current === session) {
+        stopRecording();
+        startNewTrack();
       }
       throw error;
     });
 
     // Meanwhile the track may have been renamed, stopped or deleted.
-    const listed = shelf.find(id);
+    const listed = repository.findEntry(track.id);
     if (!listed) return;
-    book.cover(listed);
-    if (!book.digest.notes.endedAt) {
-      book.writeHeld();
-      book.write(recording.backlog ?? []);
-      noteMobs(recording);
+    if (options.wasStopped && file.getIndexEntry().sizeBytes === 0) {
+      if (current === session) stopRecording();
+      return;
     }
-    if (listed.endedAt) book.end(listed.endedAt);
-    recording.backlog = null;
+    const { metadata } = file.getAggregator();
+    file.writeHeader(listed);
+    if (options.isUndo) file.appendEntries([{ endedAt: null }]);
+    if (!metadata.endedAt) continueFile(session, listed, options);
 
-    if (current !== recording) shelf.put(book.track());
-    else if (book.digest.notes.endedAt) close(book.track());
-    else show(recording);
+    if (current === session && metadata.endedAt) return closeSession(file.getIndexEntry());
+    if (metadata.endedAt || metadata.hasLostPoints) repository.putEntries([file.getIndexEntry()]);
+    publishState();
+  }
+
+  /** Fixes are buffered from now on, while `options` and the file are read. */
+  function resumeTrack(track: Track, options: ResumeOptions | Promise<ResumeOptions>): void {
+    const session = openSession(track.id, track.startedAt);
+    setState({ recording: track });
+    void repository.enqueueTask('unreadable', async () =>
+      loadSession(session, track, await options),
+    );
   }
 
   return {
-    begin(): void {
-      if (!current && !lacksLocation(stores.permissions.getState())) begin();
+    startRecording(): void {
+      if (!current && !lacksLocation(stores.permissions.getState())) startNewTrack();
     },
 
-    end,
+    stopRecording,
 
-    /** The recording as far as it has come, without reading its file. */
-    draw: (id: string) =>
-      getState().recording?.id === id && current && !current.backlog
-        ? current.book.digest.drawing()
+    undoStop(id: string): void {
+      const listed = repository.findEntry(id);
+      // Points appended after a trimmed end would not be part of the track.
+      if (current || !listed || typeof listed.trim?.toIndex === 'number') return;
+      const track: Track = { ...listed, state: 'recording', endedAt: null };
+      repository.putEntries([track]);
+      resumeTrack(track, { isUndo: true });
+    },
+
+    continueAfterGap(): void {
+      if (!current || !getState().longGap) return;
+      current.file.appendEntries([{ longGapAt: null }]);
+      publishState();
+    },
+
+    /** Ends the track where the long gap began, and trims whatever was recorded since. */
+    finishBeforeGap(): void {
+      const { longGap, line } = getState();
+      if (!current || !longGap) return;
+      const { file } = current;
+      const trim = { ...file.getAggregator().getTrim(), toIndex: longGap.lastIndex };
+      const hasLaterPoints = line?.recent.at(-1)?.index !== longGap.lastIndex;
+      file.appendEntries([
+        { longGapAt: null, endedAt: longGap.lastSeenAt, ...(hasLaterPoints && { trim }) },
+      ]);
+      // A size of 0 makes the next start rebuild the entry, should the app be killed first.
+      const track = { ...file.getIndexEntry(), sizeBytes: 0 };
+      closeSession(track);
+      void repository.refreshEntry(track.id);
+    },
+
+    /** The recording so far, without reading its file. */
+    getDrawing: (id: string) =>
+      getState().recording?.id === id && current?.isWriting()
+        ? current.file.getAggregator().getDrawing()
         : null,
 
-    rename(track: Track): void {
+    renameRecording(track: Track): void {
       setState({ recording: track });
-      amend(({ book }) => book.cover(track));
+      if (current?.isWriting()) current.file.writeHeader(track);
+      publishState();
     },
 
-    start(): void {
+    start(options: Promise<ResumeOptions>): void {
       const unfinished = getState().tracks.find(({ state }) => state === 'recording');
-      if (unfinished) {
-        const recording = open(unfinished.id, 'restart', unfinished.startedAt);
-        setState({ recording: unfinished });
-        void shelf.inTurn('unreadable', () => resume(recording, unfinished.id));
-      }
-      addCleanup(feed.onFix(take));
+      if (unfinished) resumeTrack(unfinished, options);
+      addCleanup(feed.onGoodFix(handleFix));
+      addCleanup(
+        ticker.onTick(() => {
+          if (current?.writeClockStep()) publishState();
+        }),
+      );
       subscribeToSelector(
         stores.mob,
         ({ events }) => events,
-        () => amend(noteMobs),
+        () => {
+          current?.writeMobMarks();
+          publishState();
+        },
       );
     },
   };

@@ -4,20 +4,33 @@ import { readScenario } from '../../../dev/scenarios/fromDisk';
 import { createSimulator } from '../../../dev/simulator';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { createTrackFilter } from '../../../src/domain/track/filter';
-import { encodeEntries, pointsFileOf } from '../../../src/domain/track/pointsFile';
+import { encodeEntries, getPointsFilePath } from '../../../src/domain/track/pointsFile';
 import type { Device } from '.';
 
 /** Sails a scenario in Node, which is far quicker than sailing it on screen. */
-function pointsFile({ name, startedAt, fromS = 0, seconds, mobAtS = null, scenario = 'bay' }) {
+function pointsFile({
+  name,
+  startedAt,
+  fromS = 0,
+  seconds,
+  mobAtS = null,
+  gapS = [0, 0],
+  scenario = 'bay',
+}) {
   const clock = createManualClock(Date.parse(startedAt) - fromS * 1000);
   const fakeDevice = createFakeDevice(clock);
   const simulator = createSimulator(fakeDevice, readScenario(scenario));
-  const filter = createTrackFilter('start');
-  const entries: object[] = [{ version: 1, startedAt, name }];
+  const filter = createTrackFilter();
+  const entries: object[] = [{ version: 2, startedAt, name }];
   const now = () => new Date(clock.nowMs()).toISOString();
 
   clock.advance(fromS * 1000);
-  fakeDevice.gps.on(([fix]) => entries.push(...filter.take(fix, null, DEFAULT_SETTINGS)));
+  fakeDevice.gps.on(([fix]) => {
+    const trackMs = fix.timeMs - Date.parse(startedAt);
+    if (trackMs > gapS[0] * 1000 && trackMs < gapS[1] * 1000) return;
+    const trackFix = { ...fix, reportedSogKn: fix.sogKn, trackMs, hdgDeg: null };
+    entries.push(...filter.addFix(trackFix, DEFAULT_SETTINGS));
+  });
   if (mobAtS !== null) {
     clock.after(mobAtS * 1000, () => {
       const { lat, lon } = simulator.truth();
@@ -25,7 +38,7 @@ function pointsFile({ name, startedAt, fromS = 0, seconds, mobAtS = null, scenar
     });
   }
   clock.advance(seconds * 1000);
-  return [pointsFileOf(`${clock.nowMs()}`), encodeEntries([...entries, { endedAt: now() }])];
+  return [getPointsFilePath(`${clock.nowMs()}`), encodeEntries([...entries, { endedAt: now() }])];
 }
 
 /** Puts finished tracks on a device as a restored backup does: files that the index then finds. */

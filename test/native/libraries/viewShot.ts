@@ -6,6 +6,6 @@ import { CachesDirectoryPath, disk } from './reactNativeFs';
 
 export const captureRef = jest.fn(async () => {
   const path = `${CachesDirectoryPath}/snapshot.png`;
-  disk.files.set(path, Buffer.from('PNG'));
+  disk.files.set(path, Buffer.alloc(5000));
   return Platform.OS === 'android' ? `file://${path}` : path;
 });

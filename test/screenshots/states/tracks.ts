@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+
 import { chartDrawn } from '../../e2e/support/chart';
 import { restoreTracks } from '../../e2e/support/tracks';
 import type { ScreenState } from '../catalogue';
 
+const UNTIMED_TRACK_PATH = 'test/fixtures/stored/v1.1/files/tracks/imported.jsonl';
 const options = { path: '/tracks', startMs: Date.UTC(2026, 5, 21, 17, 5) };
 const ROUND = {
   name: 'Round Alcatraz',
@@ -47,6 +50,7 @@ export const states: ScreenState[] = [
     async reach(device) {
       await start(device);
       await device.restart(3600);
+      await device.press('Continue');
       await device.tab('Tracks');
       await device.press('Stop');
     },
@@ -91,12 +95,56 @@ export const states: ScreenState[] = [
     async reach(device) {
       await restoreTracks(device, ROUND);
       await device.run(async ({ app }) => {
-        await app.services.tracks.settled();
+        await app.services.tracks.waitUntilIdle();
         await app.adapters.files.remove(app.stores.tracks.getState().tracks[0].pointsFile);
       });
       await device.page.getByTestId('track-row').click();
       await device.page.getByText('cannot be read').waitFor();
     },
+  },
+  {
+    name: 'long gap',
+    options,
+    async reach(device) {
+      await start(device);
+      await device.advance(30);
+      await device.restart(3600);
+      await device.page.getByText('Continue this track?').waitFor();
+    },
+  },
+  {
+    name: 'start offer',
+    options: { ...options, path: '/' },
+    reach: (device) => device.press(/^Log: not recording/),
+  },
+  {
+    name: 'gap',
+    options,
+    reach: (device) => detail(device, { gapS: [2000, 2700] }),
+    settle: chartDrawn,
+  },
+  {
+    name: 'trim',
+    options,
+    async reach(device) {
+      await fromDetail('Trim start or end')(device);
+      await device.page.getByRole('slider', { name: 'End' }).click();
+    },
+    settle: chartDrawn,
+  },
+  {
+    name: 'no times',
+    options,
+    async reach(device) {
+      await device.run(
+        ({ app }, text) => app.adapters.files.write('tracks/plotter.jsonl', text),
+        readFileSync(UNTIMED_TRACK_PATH, 'utf8'),
+      );
+      await device.restart();
+      await device.tab('Tracks');
+      await device.page.getByTestId('track-row').click();
+    },
+    settle: chartDrawn,
   },
   { name: 'gone', options: { path: '/tracks/deleted' } },
   { name: 'rename', options, reach: fromDetail('Rename') },
@@ -107,7 +155,9 @@ export const states: ScreenState[] = [
     async reach(device) {
       await detail(device);
       await device.run(({ app: { stores } }) =>
-        stores.tracks.setState(({ tracks }) => ({ exporting: { id: tracks[0].id, share: 0.4 } })),
+        stores.tracks.setState(({ tracks }) => ({
+          exporting: { id: tracks[0].id, progress: 0.4 },
+        })),
       );
     },
   },

@@ -27,7 +27,7 @@ beforeAll(async () => {
   pair = await startPair();
   const { boat, watcher } = pair;
   boat.services.tracks.startRecording();
-  boat.services.tracks.rename(boat.state('tracks').recording.id, TRACK_NAME);
+  boat.services.tracks.renameTrack(boat.state('tracks').recording.id, TRACK_NAME);
   const { pairCode, secret } = boat.state('pairing');
   const { watchToken } = watcher.state('watcher').link;
   privateValues = [

@@ -1,4 +1,4 @@
-import { fileNameOf } from '../../../src/domain/track/fileName';
+import { getExportFileName } from '../../../src/domain/track/fileName';
 import { settle } from '../../support/harness';
 import { startRecording } from '../../support/tracks';
 
@@ -7,7 +7,7 @@ const count = (text, part) => text.split(part).length - 1;
 async function finished(seconds, { name = 'Race', from = null, cogDeg = 90 } = {}) {
   const harness = await startRecording();
   harness.services.settings.change({ trackIntervalS: 1, minMoveM: 1 });
-  harness.services.tracks.rename(harness.track().id, name);
+  harness.services.tracks.renameTrack(harness.track().id, name);
   harness.at = from ?? harness.at;
   harness.fix({ sogKn: 6 });
   await harness.sail(seconds, { cogDeg });
@@ -64,7 +64,10 @@ test.each([
   ['瀬戸内海', ' 瀬戸内海'],
   ['😀'.repeat(120), ` ${'😀'.repeat(55)}`],
 ])('the name %j makes a safe file name', (name, safe) => {
-  const fileName = fileNameOf({ name, startedAt: new Date(2026, 5, 20, 23).toISOString() }, 'gpx');
+  const fileName = getExportFileName(
+    { name, startedAt: new Date(2026, 5, 20, 23).toISOString() },
+    'gpx',
+  );
   expect(fileName).toBe(`2026-06-20${safe}.gpx`);
   expect(new TextEncoder().encode(fileName).length).toBeLessThanOrEqual(255);
 });
@@ -91,7 +94,7 @@ test.each([
 describe('a long export', () => {
   const midway = (harness, act) => {
     const stop = harness.app.stores.tracks.subscribe(({ exporting }) => {
-      if (!exporting?.share) return;
+      if (!exporting?.progress) return;
       stop();
       act();
     });
@@ -100,9 +103,11 @@ describe('a long export', () => {
   test('shows its progress, and comes out the same a second time', async () => {
     const harness = await finished(1000);
     const shares = new Set();
-    harness.app.stores.tracks.subscribe(({ exporting }) => shares.add(exporting?.share.toFixed(1)));
+    harness.app.stores.tracks.subscribe(({ exporting }) =>
+      shares.add(exporting?.progress.toFixed(1)),
+    );
     const gpx = await harness.exportGpx();
-    expect([...shares]).toEqual(['0.0', '0.4', '0.9', '1.0', undefined]);
+    expect([...shares]).toEqual(['0.0', '0.4', '0.7', '1.0', undefined]);
     expect(count(gpx, '<trkpt')).toBe(1001);
     expect(await harness.exportGpx()).toBe(gpx);
   });

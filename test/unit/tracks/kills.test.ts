@@ -99,7 +99,7 @@ test('1,000 kills and a filling disk lose no written point, and totals agree wit
     if (!life.dead && !unsaved) {
       await expectTotalsToAgree(life.app);
       for (const { id, pointsFile } of tracks.slice(3)) {
-        await life.app.services.tracks.remove(id);
+        await life.app.services.tracks.removeTrack(id);
         written.delete(pointsFile);
       }
     }

@@ -40,6 +40,8 @@ export interface ChartProps extends CameraListeners {
   interactive?: boolean;
   /** False where they would bury a small picture's subject. It is not to change once shown. */
   seamarks?: boolean;
+  /** False for a picture, which nobody steers by: areas without a chart are left plain. */
+  hatched?: boolean;
   onPress?(pick: ChartPick): void;
   onLongPress?(position: LatLon): void;
   /** The chart is at rest with all that it could load, so it can be captured. */
@@ -48,6 +50,7 @@ export interface ChartProps extends CameraListeners {
 
 export function SizedChart(props: ChartProps & { size: Size }) {
   const { label, overlays, camera, size, interactive = true, seamarks = true, onDrawn } = props;
+  const { hatched = true } = props;
   const { adapters, services } = useApp();
   const { chartCache } = services;
   const { target } = useTheme();
@@ -111,7 +114,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
             onDrawn={onDrawn}
             {...presses}
           >
-            <UnchartedAreas Source={engine.Source} view={view} />
+            {hatched && <UnchartedAreas Source={engine.Source} view={view} />}
             {overlays.map((overlay) => (
               <EngineOverlay key={overlay.id} Source={engine.Source} {...overlay} />
             ))}
@@ -119,7 +122,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
         )}
         {!ready && (
           <View style={StyleSheet.absoluteFill}>
-            <PlottingSheet overlays={overlays} view={view} palette={palette} hatched />
+            <PlottingSheet overlays={overlays} view={view} palette={palette} hatched={hatched} />
             {interactive && (
               <SheetTouches view={view} onPan={(to) => moveSheet(to, true)} {...presses} />
             )}

@@ -1,15 +1,15 @@
 import { useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TrackDrawing } from '../../../domain/track/digest';
-import type { Track } from '../../../domain/track/track';
+import type { TrackDrawing } from '../../../domain/track/trackAggregator';
+import type { Track, TrackMobMark } from '../../../domain/track/track';
 import { useMeasured } from '../../../hooks/useMeasured';
 import { ThemeContext } from '../../../theme';
-import { PICTURE_COLORS, PICTURE_SHEET } from '../../../theme/pictureColors';
+import { PICTURE_COLORS } from '../../../theme/pictureColors';
 import { createTheme } from '../../../theme/theme';
-import { boundsOfDrawing, overlaysOfDrawing } from '../overlays';
-import { Cartouche } from './Cartouche';
-import { CARD, UNIT } from './measures';
+import { getDrawingBounds } from '../overlays';
+import { ShareImageSummary, SpeedLegend } from './ShareImageSummary';
+import { CARD } from './measures';
 import { PictureChart } from './PictureChart';
 
 const DAYLIGHT = createTheme('day', 'phone', false);
@@ -18,27 +18,23 @@ interface Props {
   ref: Ref<View>;
   track: Track;
   drawing: TrackDrawing;
+  mobMarks: TrackMobMark[];
   onDrawn: () => void;
 }
 
 /** The view that is captured as the shared picture. */
-export function PictureCard({ ref, track, drawing, onDrawn }: Props) {
-  const { waypoints } = track;
+export function PictureCard({ ref, ...props }: Props) {
+  const { track, drawing, mobMarks } = props;
   const [size, onLayout] = useMeasured();
-  const fit = useMemo(() => boundsOfDrawing(drawing, waypoints), [drawing, waypoints]);
-  const overlays = useMemo(
-    () => overlaysOfDrawing(drawing, waypoints, PICTURE_SHEET, 0.85 * UNIT),
-    [drawing, waypoints],
-  );
+  const fit = useMemo(() => getDrawingBounds(drawing, mobMarks), [drawing, mobMarks]);
   return (
     <ThemeContext value={DAYLIGHT}>
       <View ref={ref} collapsable={false} style={styles.card}>
         <View onLayout={onLayout} style={styles.chart}>
-          {size && fit && (
-            <PictureChart overlays={overlays} fit={fit} size={size} onDrawn={onDrawn} />
-          )}
+          {size && fit && <PictureChart {...props} fit={fit} size={size} />}
+          {track.maxSogKn > 0 && <SpeedLegend maxKn={track.maxSogKn} />}
         </View>
-        <Cartouche track={track} speeds={drawing.speeds} />
+        <ShareImageSummary track={track} speeds={drawing.movingSpeeds} />
       </View>
     </ThemeContext>
   );

@@ -1,40 +1,56 @@
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ChartMargin } from '../../../components/organisms/chart/ChartMargin';
+import { ChartMargin, MARGIN_HEIGHT } from '../../../components/organisms/chart/ChartMargin';
 import { ChartView } from '../../../components/organisms/chart/ChartView';
 import { PlottingSheet } from '../../../components/organisms/chart/PlottingSheet';
 import type { Bounds } from '../../../domain/chart/bounds';
 import { fitCamera, viewportOf, type Size } from '../../../domain/chart/camera';
-import type { Overlay } from '../../../domain/chart/overlay';
 import { cellsOfView } from '../../../domain/chartCache/cells';
+import type { Track, TrackMobMark } from '../../../domain/track/track';
+import type { TrackDrawing } from '../../../domain/track/trackAggregator';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useInView } from '../../../hooks/useInView';
 import { t } from '../../../i18n';
 import { PICTURE_SHEET } from '../../../theme/pictureColors';
+import { createTrackOverlays, listMarkers } from '../overlays';
+import { placeLabels } from '../labelPlacement';
 import { UNIT } from './measures';
 import { Rose } from './Rose';
+import { createSpeedLines } from './speedLines';
 
 const CHART_TIMEOUT_MS = 15_000;
+const SCALE = 0.85 * UNIT;
+const PADDING_PX = Math.max(48 * UNIT, MARGIN_HEIGHT + 8 * UNIT);
 
 interface Props {
-  overlays: Overlay[];
+  track: Track;
+  drawing: TrackDrawing;
+  mobMarks: TrackMobMark[];
   fit: Bounds;
   size: Size;
   onDrawn: () => void;
 }
 
 /** The track on the chart, or on a plain graticule where no chart of it is at hand. */
-export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
+export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: Props) {
   const { clock } = useApp().adapters;
   const view = useMemo(
-    () => viewportOf(fitCamera({ fit, paddingPx: 52 * UNIT }, size), size),
+    () => viewportOf(fitCamera({ fit, paddingPx: PADDING_PX }, size), size),
     [fit, size],
   );
+  const overlays = useMemo(() => {
+    const markers = listMarkers(drawing, mobMarks, track.state === 'recording');
+    return createTrackOverlays(drawing, placeLabels(markers, view, SCALE, MARGIN_HEIGHT), {
+      palette: PICTURE_SHEET,
+      scale: SCALE,
+      lines: track.maxSogKn > 0 ? createSpeedLines(drawing.line, track.maxSogKn) : null,
+    });
+  }, [track, drawing, mobMarks, view]);
   const reach = useAppStore('chartCache', (cache) => cache.reach);
   const saved = useAppStore('chartCache', ({ packs }) => {
-    const cells = cellsOfView({ ...fit, zoom: view.zoom });
+    const cells = cellsOfView({ ...view.bounds, zoom: view.zoom });
     return cells.length > 0 && cells.every((cell) => cell in packs);
   });
   const [hasTimedOut, setTimedOut] = useState(false);
@@ -42,7 +58,7 @@ export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
 
   const atHand = { unknown: true, online: true, offline: saved, refused: saved, missing: false };
   return atHand[reach] && !hasTimedOut ? (
-    // Showing the chart is what asks the server, and until it answers the chart is hatched.
+    // Showing the chart is what asks the server, and until it answers the chart is empty.
     <ChartView
       key={reach}
       label={t('tracks.map.label')}
@@ -50,6 +66,8 @@ export function PictureChart({ overlays, fit, size, onDrawn }: Props) {
       camera={view}
       interactive={false}
       offlineBadge={false}
+      seamarks={false}
+      hatched={false}
       onDrawn={reach === 'unknown' && !saved ? undefined : onDrawn}
     />
   ) : (

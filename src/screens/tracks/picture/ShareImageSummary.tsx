@@ -3,21 +3,21 @@ import Svg, { Path } from 'react-native-svg';
 
 import { BrandMark } from '../../../components/atoms/BrandMark';
 import type { SpeedSample } from '../../../domain/track/speeds';
-import { averageKn } from '../../../domain/track/totals';
-import type { Track } from '../../../domain/track/track';
+import { getAverageKn } from '../../../domain/track/totals';
+import { hasTimes, type Track } from '../../../domain/track/track';
 import { useUnits } from '../../../hooks/useUnits';
 import { t } from '../../../i18n';
 import { formatDate } from '../../../presentation/dates';
 import { formatMiles } from '../../../presentation/quantities';
 import { formatDuration } from '../../../presentation/time';
 import { DIGIT_FONT } from '../../../theme';
-import { PICTURE_COLORS } from '../../../theme/pictureColors';
+import { PICTURE_COLORS, SPEED_COLORS } from '../../../theme/pictureColors';
 import { plotSpeeds } from '../speedPlot';
 import { CARD, UNIT } from './measures';
 
 const MARGIN = 18 * UNIT;
 const TRACE = { width: CARD.width - 2 * MARGIN, height: 28 * UNIT };
-const { text, secondary, accent, rule } = PICTURE_COLORS;
+const { text, secondary, accent, rule, panel } = PICTURE_COLORS;
 
 /** The picture is the same whatever text size the phone is set to. */
 const Print = (props: TextProps) => <Text allowFontScaling={false} {...props} />;
@@ -42,49 +42,85 @@ function Statistic({ label, value }: { label: string; value: string }) {
   );
 }
 
+/** The key to the line's colours. */
+export function SpeedLegend({ maxKn }: { maxKn: number }) {
+  const { speed } = useUnits();
+  return (
+    <View style={styles.legend}>
+      <Print style={styles.legendText}>0</Print>
+      {SPEED_COLORS.map((backgroundColor) => (
+        <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
+      ))}
+      <Print style={styles.legendText}>{speed(maxKn).text}</Print>
+    </View>
+  );
+}
+
 /** The picture's title block: name, date, mark, speed trace and statistics. */
-export function Cartouche({ track, speeds }: { track: Track; speeds: SpeedSample[] }) {
+export function ShareImageSummary({ track, speeds }: { track: Track; speeds: SpeedSample[] }) {
   const { speed, speedUnit } = useUnits();
-  const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT);
+  const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT, 'movingMs');
+  const isTimed = hasTimes(track);
   const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(formatDate));
   return (
-    <View style={styles.cartouche}>
+    <View style={styles.summary}>
       <View style={styles.head}>
         <View style={styles.title}>
           <Print style={[styles.name, sized(nameSize(track.name))]}>{track.name}</Print>
-          <Print style={styles.date}>{[...days].join(' – ')}</Print>
+          {isTimed && <Print style={styles.date}>{[...days].join(' – ')}</Print>}
         </View>
         <View style={styles.brand}>
           <BrandMark size={28 * UNIT} color={text} />
           <Print style={styles.brandName}>{t('common.appName')}</Print>
         </View>
       </View>
-      <Svg {...TRACE}>
-        <Path d={`M0 ${TRACE.height - UNIT}H${TRACE.width}`} stroke={rule} strokeWidth={UNIT} />
-        <Path d={trace.area} fill={rule} fillOpacity={0.5} />
-        <Path
-          d={trace.line}
-          fill="none"
-          stroke={accent}
-          strokeWidth={UNIT}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      {isTimed && (
+        <Svg {...TRACE}>
+          <Path d={`M0 ${TRACE.height - UNIT}H${TRACE.width}`} stroke={rule} strokeWidth={UNIT} />
+          <Path d={trace.area} fill={rule} fillOpacity={0.5} />
+          <Path
+            d={trace.line}
+            fill="none"
+            stroke={accent}
+            strokeWidth={UNIT}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
       <View style={styles.statistics}>
         <Statistic
           label={t('tracks.figures.distance')}
           value={formatMiles(track.distanceNm).text}
         />
-        <Statistic label={t('tracks.figures.duration')} value={formatDuration(track.durationS)} />
-        <Statistic label={t('tracks.figures.average')} value={speed(averageKn(track)).text} />
-        <Statistic label={t('tracks.figures.maximum')} value={speed(track.maxSogKn).text} />
+        {isTimed && (
+          <>
+            <Statistic label={t('tracks.picture.underWay')} value={formatDuration(track.movingS)} />
+            <Statistic
+              label={t('tracks.figures.average')}
+              value={speed(getAverageKn(track)).text}
+            />
+            <Statistic label={t('tracks.figures.maximum')} value={speed(track.maxSogKn).text} />
+          </>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cartouche: { gap: 8 * UNIT, paddingHorizontal: MARGIN, paddingVertical: 13 * UNIT },
+  summary: { gap: 8 * UNIT, paddingHorizontal: MARGIN, paddingVertical: 13 * UNIT },
+  legend: {
+    position: 'absolute',
+    top: 8 * UNIT,
+    right: 8 * UNIT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2 * UNIT,
+    borderRadius: 4 * UNIT,
+    backgroundColor: text,
+  },
+  legendText: { ...sized(8), paddingHorizontal: 4 * UNIT, color: panel, fontWeight: '700' },
+  swatch: { width: 9 * UNIT, height: 4 * UNIT },
   head: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 * UNIT },
   title: { flex: 1 },
   name: { color: text, fontWeight: '800' },

@@ -1,0 +1,23 @@
+import { MAX_SPEED_KN, UNDER_WAY_KN } from '../fix/fix';
+import { distanceM } from '../geodesy';
+import { speedKn } from '../units';
+import type { TrackPoint } from './track';
+
+/** A longer time without a usable fix is a gap, and begins a new segment. */
+export const MAX_FIX_INTERVAL_MS = 60_000;
+
+/** A gap this long is never bridged, and the user is asked whether the trip had ended. */
+export const LONG_GAP_MS = 30 * 60_000;
+
+/** Any boat may have averaged this, whatever her speed at the two ends of a gap. */
+const ALWAYS_PLAUSIBLE_KN = 8;
+const MAX_SPEED_RATIO = 1.75;
+
+/** Whether a boat under way could have sailed straight from `from` to `to` in `gapMs`. */
+export function canBridgeGap(from: TrackPoint, to: TrackPoint, gapMs: number): boolean {
+  if (gapMs <= 0 || gapMs >= LONG_GAP_MS) return false;
+  const impliedKn = speedKn(distanceM(from, to), gapMs);
+  const endKn = Math.max(from.sogKn ?? 0, to.sogKn ?? 0);
+  const maxKn = Math.min(MAX_SPEED_KN, Math.max(ALWAYS_PLAUSIBLE_KN, MAX_SPEED_RATIO * endKn));
+  return impliedKn >= UNDER_WAY_KN && impliedKn <= maxKn;
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppPressable } from '../../components/atoms/AppPressable';
+import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
+import { t } from '../../i18n';
+import { lacksLocation } from '../../store/permissionsStore';
+import { UnitHold, type UnitHoldProps } from './UnitHold';
+
+/** Lies over the Log or Average speed tile. With no recording, a tap offers to start one. */
+export function TrackTileControl({
+  title,
+  changes,
+}: {
+  title: string;
+  changes?: UnitHoldProps['changes'];
+}) {
+  const { startRecording } = useApp().services.tracks;
+  const isRecording = useAppStore('tracks', ({ recording }) => recording !== null);
+  const canStart = !useAppStore('permissions', lacksLocation) && !isRecording;
+  const [isOfferOpen, setOfferOpen] = useState(false);
+  const openOffer = () => setOfferOpen(canStart);
+
+  return (
+    <>
+      {changes && <UnitHold title={title} changes={changes} onTap={openOffer} />}
+      {!changes && canStart && (
+        <AppPressable
+          aria-label={t('tracks.notRecording.action', { title })}
+          onPress={openOffer}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {isOfferOpen && (
+        <ConfirmSheet
+          title={t('tracks.notRecording.title')}
+          body={t('tracks.notRecording.body')}
+          confirmLabel={t('tracks.start')}
+          onConfirm={startRecording}
+          onClose={() => setOfferOpen(false)}
+        />
+      )}
+    </>
+  );
+}

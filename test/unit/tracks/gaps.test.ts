@@ -1,0 +1,156 @@
+import { destination } from '../../../src/domain/geodesy';
+import { getDurationS, NO_TRIM } from '../../../src/domain/track/track';
+import { BAY } from '../../support/harness';
+import { startRecording } from '../../support/tracks';
+
+const HOME = destination(BAY, 0, 30_000);
+
+async function sailElsewhere(harness, durationS) {
+  harness.at = destination(harness.at, 0, 300_000);
+  await harness.sail(durationS);
+  harness.at = destination(harness.at, 180, 300_000);
+}
+
+test.each([
+  ['no fixes', { lat: NaN }],
+  ['coarse fixes', { accM: 500 }],
+])('five minutes of %s under way count as a stated straight line', async (_, fault) => {
+  const harness = await startRecording();
+  await harness.sail(151);
+  await harness.sail(299, fault);
+  await harness.sail(151);
+  const track = await harness.stop();
+  const { gaps, line } = await harness.services.tracks.loadDrawing(track.id);
+  expect(track).toMatchObject({ segments: 2, distanceNm: expect.closeTo(1, 3), movingS: 600 });
+  expect(gaps).toEqual({ count: 1, durationS: 300, bridgedNm: expect.closeTo(0.5, 3) });
+  expect(line.bridges).toHaveLength(1);
+});
+
+test.each([
+  [61, 10, 60],
+  [61, 120, 60],
+  [0, 10, 120],
+  [120, 10, 0],
+])(
+  '%i s of sailing, a %i s jump and %i s more leave no distant point',
+  async (beforeS, jumpS, afterS) => {
+    const harness = await startRecording();
+    await harness.sail(beforeS);
+    await sailElsewhere(harness, jumpS);
+    await harness.sail(afterS);
+    const { points } = await harness.stop();
+    expect((await harness.exportGpx()).match(/lat="\d+/g)).toEqual(Array(points).fill('lat="37'));
+  },
+);
+
+test.each([3600, 40, -60, -3600])(
+  'a clock step of %i s leaves the duration right',
+  async (stepS) => {
+    const harness = await startRecording();
+    await harness.sail(60);
+    harness.clock.setWall(harness.clock.nowMs() + stepS * 1000);
+    await harness.sail(60);
+    expect(getDurationS(harness.track(), harness.clock.nowMs())).toBe(120);
+    expect(await harness.stop()).toMatchObject({ durationS: 120, movingS: 119 });
+  },
+);
+
+test('two minutes at 9 kn are the maximum at a 60 s interval', async () => {
+  const harness = await startRecording();
+  harness.services.settings.change({ trackIntervalS: 60 });
+  await harness.sail(300, { sogKn: 5 });
+  await harness.sail(120, { sogKn: 9 });
+  await harness.sail(300, { sogKn: 5 });
+  expect((await harness.stop()).maxSogKn).toBe(9);
+});
+
+describe('opening the app at home after a flat battery', () => {
+  async function openAtHome() {
+    const harness = await startRecording();
+    await harness.sail(61);
+    await harness.restart(1900);
+    harness.at = HOME;
+    await harness.sail(10, { sogKn: 0 });
+    return harness;
+  }
+
+  test('keeps asking across a restart', async () => {
+    const harness = await openAtHome();
+    await harness.restart();
+    expect(harness.state('tracks').longGap.lastSeenAt).toBe('2026-06-20T18:01:01.000Z');
+  });
+
+  test('finishing at the last point leaves home out', async () => {
+    const harness = await openAtHome();
+    harness.services.tracks.finishBeforeGap();
+    await harness.services.tracks.waitUntilIdle();
+    expect(harness.track()).toMatchObject({ state: 'done', points: 13, durationS: 60 });
+    expect(await harness.exportGpx()).not.toContain('lat="38');
+  });
+
+  test('continuing counts nothing across the gap, and does not ask again', async () => {
+    const harness = await openAtHome();
+    harness.services.tracks.continueAfterGap();
+    await harness.restart();
+    expect(harness.state('tracks').longGap).toBeNull();
+    expect(harness.track()).toMatchObject({ points: 14, distanceNm: expect.closeTo(0.1, 3) });
+  });
+});
+
+test('a quick restart after an hour at anchor asks nothing', async () => {
+  const harness = await startRecording();
+  await harness.sail(3600, { sogKn: 0 });
+  await harness.restart(10);
+  expect(harness.state('tracks').longGap).toBeNull();
+});
+
+test('undoing Stop resumes the same track and loses no distance', async () => {
+  const harness = await startRecording();
+  await harness.sail(61);
+  const { id } = await harness.stop();
+  await harness.sail(4);
+  harness.services.tracks.undoStop(id);
+  await harness.sail(56);
+  await harness.restart();
+  expect(harness.track()).toMatchObject({
+    id,
+    state: 'recording',
+    distanceNm: expect.closeTo(0.2, 3),
+  });
+});
+
+describe('a trim', () => {
+  async function recordAndTrim() {
+    const harness = await startRecording();
+    await harness.sail(181);
+    const original = await harness.stop();
+    await harness.services.tracks.trimTrack(original.id, { fromIndex: 12, toIndex: 24 });
+    return { harness, original };
+  }
+
+  test('applies to the figures and the export', async () => {
+    const { harness } = await recordAndTrim();
+    expect(harness.track()).toMatchObject({
+      startedAt: '2026-06-20T18:01:01.000Z',
+      durationS: 60,
+      distanceNm: expect.closeTo(0.1, 3),
+    });
+    expect((await harness.exportGpx()).match(/<trkpt/g)).toHaveLength(13);
+    expect(harness.notices()).toEqual([]);
+  });
+
+  test('survives the loss of the index', async () => {
+    const { harness } = await recordAndTrim();
+    const trimmed = harness.track();
+    await harness.app.flush();
+    harness.adapters.storage.records.delete('tracks');
+    await harness.restart();
+    expect(harness.track()).toEqual(trimmed);
+  });
+
+  test('can be removed', async () => {
+    const { harness, original } = await recordAndTrim();
+    await harness.services.tracks.trimTrack(original.id, NO_TRIM);
+    expect(harness.track()).toEqual({ ...original, sizeBytes: expect.any(Number) });
+  });
+});
