@@ -14,6 +14,7 @@ import { createServiceStarter } from './services/diagnostics/serviceStarter';
 import { createBackgroundTasks } from './services/backgroundTasks';
 import { createFixFeed } from './services/fixFeed';
 import { createMob } from './services/mob';
+import { createRoutes, createWaypoints } from './services/navigation/savedItems';
 import { createPairing } from './services/pairing';
 import { createPermissions } from './services/permissions';
 import { createPositionSharing } from './services/positionSharing';
@@ -54,6 +55,8 @@ export function createApp(adapters: Adapters) {
     batteryMonitor: createBatteryMonitor(context, alarm),
     foregroundGuard: createForegroundGuard(context, alarm),
     tracks: createTracks(context, alarm),
+    waypoints: createWaypoints(context),
+    routes: createRoutes(context),
     bearings: createBearings(context, attitude),
     chart: createChart(context),
     chartCache: createChartCache(context),

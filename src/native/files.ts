@@ -12,6 +12,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 
+import { NAVIGATION_DIRECTORY } from '../domain/navigation/waypoint';
 import { TRACKS_DIRECTORY } from '../domain/track/track';
 import type { FilesPort } from '../ports/files';
 import { createSerialQueue } from '../services/serialQueue';
@@ -27,12 +28,14 @@ export async function unlinkIfThere(file: string): Promise<void> {
   if (await exists(file)) await unlink(file);
 }
 
-/** Tracks belong in the phone's backup; everything else can be fetched or made again. */
+/** These belong in the phone's backup; everything else can be fetched or made again. */
+const USER_DATA_DIRECTORIES = [TRACKS_DIRECTORY, NAVIGATION_DIRECTORY];
+
 async function createParentDirectory(path: string): Promise<void> {
   const directory = path.split('/').slice(0, -1).join('/');
   if (!directory) return;
   await mkdir(fullPath(directory), {
-    NSURLIsExcludedFromBackupKey: directory !== TRACKS_DIRECTORY,
+    NSURLIsExcludedFromBackupKey: !USER_DATA_DIRECTORIES.includes(directory),
   });
 }
 

@@ -1,9 +1,12 @@
+import type { Route } from '../domain/navigation/route';
+import type { Waypoint } from '../domain/navigation/waypoint';
 import { createAlarmStore } from './alarmStore';
 import { createAnchorStore } from './anchorStore';
 import { createAttitudeStore } from './attitudeStore';
 import { createBearingsStore } from './bearingsStore';
 import { createChartCacheStore } from './chartCacheStore';
 import { createChartStore } from './chartStore';
+import { createCollectionStore } from './collectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createBackgroundTasksStore } from './backgroundTasksStore';
 import { createMobStore } from './mobStore';
@@ -35,11 +38,13 @@ export const createStores = (persistence: Persistence) => ({
   permissions: createPermissionsStore(),
   position: createPositionStore(persistence),
   readiness: createReadinessStore(),
+  routes: createCollectionStore<Route>(),
   settings: createSettingsStore(persistence),
   storage: createStorageStore(),
   time: createTimeStore(),
   tracks: createTracksStore(persistence),
   watcher: createWatcherStore(persistence),
+  waypoints: createCollectionStore<Waypoint>(),
   weather: createWeatherStore(persistence),
 });
 

@@ -12,12 +12,14 @@ test('appends land in order, in a folder made for them', async () => {
   expect(await files.list('tracks')).toEqual([{ name: 'one', sizeBytes: 3 }]);
 });
 
-test('only tracks go into the backup', async () => {
+test('only tracks, waypoints and routes go into the backup', async () => {
   const files = createFiles();
   await files.append('tracks/one', 'a');
+  await files.write('navigation/waypoints.json', '{}');
   await files.write('weather/cache', 'Fjörd ⛵');
   expect(await files.read('weather/cache')).toBe('Fjörd ⛵');
   expect(disk.folders.get('/app/Documents/tracks').NSURLIsExcludedFromBackupKey).toBe(false);
+  expect(disk.folders.get('/app/Documents/navigation').NSURLIsExcludedFromBackupKey).toBe(false);
   expect(disk.folders.get('/app/Documents/weather').NSURLIsExcludedFromBackupKey).toBe(true);
 });
 

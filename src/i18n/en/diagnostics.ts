@@ -25,6 +25,7 @@ export const diagnostics = {
     diagnostics: 'Diagnostics',
     gps: 'GPS',
     mob: 'Man overboard',
+    navigation: 'Navigation',
     offlineCharts: 'Offline charts',
     pairing: 'Sending to a watcher',
     settings: 'Settings',

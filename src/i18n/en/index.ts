@@ -10,8 +10,10 @@ import { mob } from './mob';
 import { offline } from './offline';
 import { pairing } from './pairing';
 import { permissions } from './permissions';
+import { routes } from './routes';
 import { settings } from './settings';
 import { tracks } from './tracks';
+import { waypoints } from './waypoints';
 import { weather } from './weather';
 
 export const en = {
@@ -27,7 +29,9 @@ export const en = {
   offline,
   pairing,
   permissions,
+  routes,
   settings,
   tracks,
+  waypoints,
   weather,
 };

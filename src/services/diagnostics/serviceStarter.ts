@@ -24,9 +24,11 @@ const SERVICE_TABLE = {
   pairing: { feature: 'pairing', isCritical: false },
   readiness: { feature: 'warnings', isCritical: false },
   readinessWarnings: { feature: 'warnings', isCritical: false },
+  routes: { feature: 'navigation', isCritical: false },
   settings: { feature: 'settings', isCritical: false },
   soundTest: { feature: 'soundTest', isCritical: false },
   tracks: { feature: 'tracks', isCritical: false },
+  waypoints: { feature: 'navigation', isCritical: false },
   weather: { feature: 'weather', isCritical: false },
 } as const;
 
