@@ -10,6 +10,7 @@ import {
 } from '../domain/bearingSight';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
+import type { Notice } from '../store/noticeStore';
 import { getGoodFix } from '../store/positionSelectors';
 import type { Attitude } from './attitude';
 import type { FeatureContext } from './featureContext';
@@ -17,12 +18,13 @@ import type { FeatureContext } from './featureContext';
 const PUBLISH_INTERVAL_MS = 200;
 
 export function createBearings(
-  { adapters: { clock, haptics }, stores, ticker, notify }: FeatureContext,
+  { adapters: { clock, haptics }, stores, ticker, notify, dismissNotice }: FeatureContext,
   attitude: Attitude,
 ) {
   const { getState, setState } = stores.bearings;
   let samples: SightSample[] = [];
   let publishedMs = -Infinity;
+  let lastRemoval: { notice: Notice; bearings: Bearing[] } | null = null;
 
   function publishSight(): void {
     if (clock.monoMs() - publishedMs < PUBLISH_INTERVAL_MS) return;
@@ -53,15 +55,22 @@ export function createBearings(
     });
   }
 
+  /** While the previous removal's Undo is still offered, the new Undo includes it. */
   function removeWhere(predicate: (bearing: Bearing) => boolean): void {
     const { taken } = getState();
     const removed = taken.filter(predicate);
     if (removed.length === 0) return;
     setState({ taken: taken.filter((bearing) => !predicate(bearing)) });
-    notify({
+    if (lastRemoval && stores.notice.getState().waiting.includes(lastRemoval.notice)) {
+      removed.push(...lastRemoval.bearings);
+      dismissNotice(lastRemoval.notice);
+    }
+    const notice = {
       text: t('compass.bearings.deleted', { count: removed.length }),
       action: { label: t('common.undo'), run: () => restore(removed) },
-    });
+    };
+    lastRemoval = { notice, bearings: removed };
+    notify(notice);
   }
 
   return {

@@ -148,6 +148,21 @@ describe('Set level', () => {
     expect(harness.state('attitude').heelDeg).toBe(0);
   });
 
+  test('pressed twice, has an Undo that restores the level from before both', async () => {
+    const harness = await held();
+    await sense(harness, 2, crooked);
+    harness.services.attitude.setLevel();
+    harness.services.dismissNotice(harness.state('notice').waiting[0]);
+    const expectedMount = harness.state('attitude').mount;
+
+    await sense(harness, 2, { ...crooked, heelDeg: 15 });
+    harness.services.attitude.setLevel();
+    harness.services.attitude.setLevel();
+    harness.state('notice').waiting.at(-1).action.run();
+
+    expect(harness.state('attitude').mount).toEqual(expectedMount);
+  });
+
   test('is tipped neither by where the phone just was nor by the finger', async () => {
     const harness = await held();
     await sense(harness, 2, { heelDeg: -30 });

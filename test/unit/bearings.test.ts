@@ -116,6 +116,26 @@ test('Undo puts a bearing back in its place, once', async () => {
   expect(taken(harness)).toEqual([fourth, third, second, first]);
 });
 
+test('Undo after deleting two bearings restores both', async () => {
+  const harness = await aiming();
+  const [first, second] = [await take(harness, 10), await take(harness, 20)];
+  harness.services.bearings.remove(first.id);
+  harness.services.bearings.remove(second.id);
+  expect(harness.notices()).toEqual(['2 bearings deleted']);
+  undoOf(harness)();
+  expect(taken(harness)).toEqual([second, first]);
+});
+
+test('Undo does not restore a bearing whose toast has expired', async () => {
+  const harness = await aiming();
+  const [first, second] = [await take(harness, 10), await take(harness, 20)];
+  harness.services.bearings.remove(first.id);
+  harness.services.dismissNotice(harness.state('notice').waiting[0]);
+  harness.services.bearings.remove(second.id);
+  undoOf(harness)();
+  expect(taken(harness)).toEqual([second]);
+});
+
 test('a full list refuses a new bearing aloud and drops none', async () => {
   const harness = await aiming();
   const one = await take(harness, 10);

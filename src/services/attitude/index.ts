@@ -134,14 +134,21 @@ export function createAttitude(context: FeatureContext) {
     setState({ mount });
   }
 
-  /** With Undo, since a good level cannot be set again until the boat is upright. */
+  /**
+   * With Undo, since a good level cannot be set again until the boat is upright. A repeat while
+   * that Undo is still offered keeps it, so that it restores the level from before the first change.
+   */
   function changeMount(mount: Mount | null, text: string): void {
     const previousMount = getState().mount;
+    const pendingNotice = stores.notice.getState().waiting.find((notice) => notice.text === text);
     setMount(mount);
     notify({
       text,
       tone: 'good',
-      action: { label: t('common.undo'), run: () => setMount(previousMount) },
+      action: pendingNotice?.action ?? {
+        label: t('common.undo'),
+        run: () => setMount(previousMount),
+      },
     });
   }
 
