@@ -3,10 +3,12 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { createDoubleTapGuard, DoubleTapGuardContext } from './components/doubleTapGuard';
 import type { App } from './createApp';
 import { AppContext, useApp } from './hooks/useApp';
 import { useAppStore } from './hooks/useAppStore';
 import { useThemeName } from './hooks/useThemeName';
+import type { ClockPort } from './ports/clock';
 import { routes } from './routes';
 import { FrameContext, ThemeContext } from './theme';
 import { buildOf, createTheme, type Frame } from './theme/theme';
@@ -44,8 +46,15 @@ function Themed({ frame, fontScale, children }: Surroundings & { children: React
   );
 }
 
+interface Props extends Surroundings {
+  app: App;
+  /** Times double taps, where the app's own clock does not run in real time. */
+  gestureClock?: ClockPort;
+}
+
 /** The whole user interface. It draws nothing until the stored theme is known. */
-export function Root({ app, ...surroundings }: Surroundings & { app: App }) {
+export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }: Props) {
+  const doubleTapGuard = useMemo(() => createDoubleTapGuard(gestureClock), [gestureClock]);
   const [ready, setReady] = useState<App | null>(null);
   useEffect(() => {
     app.ready
@@ -57,7 +66,9 @@ export function Root({ app, ...surroundings }: Surroundings & { app: App }) {
     <AppContext value={app}>
       <Themed {...surroundings}>
         <GestureHandlerRootView>
-          <ExpoRoot context={routes} />
+          <DoubleTapGuardContext value={doubleTapGuard}>
+            <ExpoRoot context={routes} />
+          </DoubleTapGuardContext>
         </GestureHandlerRootView>
       </Themed>
     </AppContext>

@@ -102,6 +102,8 @@ export function createControls(setup: Setup) {
   return {
     ...simulator,
     fakeDevice,
+    /** Times double taps. It runs in real time at every simulator speed, unless a test pauses it. */
+    gestureClock: createPacedClock(0, 1),
     status,
     grant,
     open,

@@ -1,5 +1,6 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, CDPSession, Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/doubleTapGuard';
 import type { App } from '../../src/createApp';
 import type { Settings } from '../../src/domain/settings';
 import { MPS_PER_KN } from '../../src/domain/units';
@@ -10,8 +11,10 @@ import type { Controls } from './controls';
 import type { Setup } from './setup';
 
 export const SIZES = {
+  tiny: { width: 320, height: 568 },
   small: FRAMES.small,
   phone: FRAMES.phone,
+  short: turnedSideways(FRAMES.small),
   sideways: turnedSideways(FRAMES.phone),
   tablet: turnedSideways(FRAMES.tablet),
 };
@@ -46,8 +49,28 @@ function driveDevice(page: Page) {
     return inPage.evaluate<Result, unknown>(action as never, arg).finally(() => inPage.dispose());
   }
 
+  /** Makes the next tap a new one, with no wait in real time. */
+  const endDoubleTapInterval = () =>
+    page.evaluate((ms) => window.simulator.gestureClock.advance(ms), DOUBLE_TAP_INTERVAL_MS);
+
+  async function tapControl(control: Locator): Promise<void> {
+    await endDoubleTapInterval();
+    await control.click();
+    await endDoubleTapInterval();
+  }
+
+  // An override lasts only as long as the session that set it.
+  let cdpSession: CDPSession | undefined;
+  async function setSafeAreaInsets({ top = 0, bottom = 0, left = 0, right = 0 }): Promise<void> {
+    cdpSession ??= await page.context().newCDPSession(page);
+    const insets = { top, bottom, left, right };
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
   return {
     page,
+    endDoubleTapInterval,
+    setSafeAreaInsets,
     advance,
     place,
     run,
@@ -59,8 +82,8 @@ function driveDevice(page: Page) {
     restart: (downS = 0) => page.evaluate((s) => window.simulator.restart(s), downS),
     outputs: () => page.evaluate(() => window.simulator.fakeDevice.outputs.getState()),
     resize: (size: SizeName) => page.setViewportSize(SIZES[size]),
-    tab: (name: string) => page.getByRole('tab', { name }).click(),
-    press: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),
+    tab: (name: string) => tapControl(page.getByRole('tab', { name })),
+    press: (name: string | RegExp) => tapControl(page.getByRole('button', { name, exact: true })),
     changeSettings: (changes: Partial<Settings>) =>
       run(({ app }, to) => app.services.settings.change(to), changes),
     state: <Name extends keyof App['stores']>(store: Name) =>

@@ -29,11 +29,12 @@ export function Glass({ controls, width, height }: { controls: Controls } & Part
         <Root
           key={launches}
           app={app}
+          gestureClock={controls.gestureClock}
           fontScale={fontScale}
           frame={width && height ? { width, height } : undefined}
         />
       ),
-    [app, launches, width, height, fontScale],
+    [app, controls, launches, width, height, fontScale],
   );
 
   return (

@@ -1,10 +1,11 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { useReducer, type ReactNode } from 'react';
+import { useContext, useReducer, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DoubleTapGuardContext } from '../components/doubleTapGuard';
 import { LoggingErrorBoundary } from '../components/LoggingErrorBoundary';
 import { Crashed } from '../components/organisms/asRoute';
-import { DoubleTapGuard } from '../components/organisms/DoubleTapGuard';
+import { DoubleTapShield } from '../components/organisms/DoubleTapShield';
 import { MobButton } from '../components/organisms/MobButton';
 import { Toasts } from '../components/organisms/Toasts';
 import { useAppStore } from '../hooks/useAppStore';
@@ -14,13 +15,14 @@ import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
 import { LongGapSheet } from './tracks/LongGapSheet';
 
-/** Stacks the app's layers: tabs, sheets, an alarm or MOB, the MOB button, and toasts. */
+/** Stacks the app's layers: tabs, sheets, an alarm or MOB, toasts, and the MOB button over all. */
 export function AppShell({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [overlayCount, changeOverlayCount] = useReducer(
     (count: number, change: number) => count + change,
     0,
   );
+  const doubleTapGuard = useContext(DoubleTapGuardContext);
   const mobOnScreen = useAppStore('mob', (mob) => mob.showing === 'screen');
 
   return (
@@ -36,7 +38,6 @@ export function AppShell({ children }: { children: ReactNode }) {
             <LongGapSheet />
           </LoggingErrorBoundary>
           <PortalHost name="root" />
-          <DoubleTapGuard overlayCount={overlayCount} />
           {/* A person in the water comes first: the MOB screen shows an alarm as a strip. */}
           <LoggingErrorBoundary viewName="AlarmScreen" FallbackComponent={Crashed}>
             {!mobOnScreen && <AlarmScreen />}
@@ -46,10 +47,11 @@ export function AppShell({ children }: { children: ReactNode }) {
           </LoggingErrorBoundary>
         </PortalProvider>
       </CoverContext>
-      <MobButton />
       <LoggingErrorBoundary viewName="Toasts" fallback={null}>
         <Toasts />
       </LoggingErrorBoundary>
+      {doubleTapGuard && <DoubleTapShield guard={doubleTapGuard} />}
+      <MobButton />
     </View>
   );
 }

@@ -13,6 +13,9 @@ export function buildOf({ width, height }: Frame): Build {
   return width > height ? 'sideways' : 'phone';
 }
 
+/** The least distance from the MOB button to any other control. */
+export const MOB_CLEARANCE_PX = space.xl;
+
 export function createTheme(name: ThemeName, build: Build, glove: boolean, systemFontScale = 1) {
   const tablet = build === 'tablet';
   const sideways = build === 'sideways';
@@ -29,12 +32,16 @@ export function createTheme(name: ThemeName, build: Build, glove: boolean, syste
     target,
     /** Multiplies text and icon sizes. */
     scale: tablet ? 1.25 : 1,
-    /** The system's text size, from 1 to 2, which `Words` applies on top of `scale`. */
+    /** The system's text size, from 1 to 2, which `AppText` applies on top of `scale`. */
     fontScale: Math.max(1, Math.min(2, systemFontScale)),
+    headerHeight: sideways ? target : Math.max(target, 48),
     tabBarHeight: sideways ? target : Math.max(target, 52),
     mobSize,
-    /** The side of the square at a screen's bottom right that belongs to the MOB button. */
-    mobRoom: mobSize + 2 * space.sm,
+    /** The area at the right, directly above the tab bar, that holds no control except MOB. */
+    mobZone: {
+      width: MOB_CLEARANCE_PX + mobSize + space.sm,
+      height: mobSize + 2 * MOB_CLEARANCE_PX,
+    },
   };
 }
 

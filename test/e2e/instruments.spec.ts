@@ -93,7 +93,7 @@ test('a speed unit chosen in Settings applies to the SOG tile', async ({ openDev
   const device = await openDevice(STEADY);
   await device.press('Settings');
   await device.page.getByRole('combobox', { name: 'Speed' }).selectOption('m/s');
-  await device.press('Done');
+  await device.press('Back');
   await expect(device.page.getByTestId('sog')).toHaveText('4.7');
 });
 

@@ -97,7 +97,7 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   await device.press('Settings');
   await device.press('Clear cache');
   await device.press('Clear');
-  await device.press('Done');
+  await device.press('Back');
   await lookAt(device, ALCATRAZ, 16);
   await viewSaved(device);
   expect(await drawnBy(device, 'coast')).not.toEqual([]);

@@ -11,6 +11,8 @@ interface Props {
   /** Filled, for a mode that is on. */
   active?: boolean;
   disabled?: boolean;
+  /** Every tap counts, however quick. */
+  repeatable?: boolean;
 }
 
 export function RoundButton({ icon, label, raised, active, ...touch }: Props) {

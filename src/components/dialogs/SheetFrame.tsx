@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCovering } from '../../hooks/useCovering';
 import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
+import { AppPressable } from '../atoms/AppPressable';
 import { Button } from '../atoms/Button';
 import { RoundButton } from '../atoms/RoundButton';
 import { AppText } from '../atoms/AppText';
@@ -25,13 +26,16 @@ export interface SheetProps {
 /** A card over a scrim, within the thumb's reach and clear of the MOB button and the keyboard. */
 export function SheetFrame({ title, onClose, children, actions, dirty, insistent }: SheetProps) {
   const styles = useStyles();
-  const { sideways, tablet, tabBarHeight, mobRoom } = useTheme();
+  const { sideways, tablet, tabBarHeight, mobZone } = useTheme();
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const dismiss = insistent ? undefined : () => (dirty ? setAsking(true) : onClose());
-  const belowMob = !sideways && !tablet;
-  const marginBottom = insets.bottom + (belowMob ? tabBarHeight + mobRoom : space.sm);
-  const marginHorizontal = Math.max(insets.left, insets.right) + (belowMob ? space.sm : mobRoom);
+  const isAboveMob = !sideways && !tablet;
+  // The card's own bottom padding counts toward the clearance from MOB.
+  const marginBottom =
+    insets.bottom + (isAboveMob ? tabBarHeight + mobZone.height - space.sm : space.sm);
+  const marginHorizontal =
+    Math.max(insets.left, insets.right) + (isAboveMob ? space.sm : mobZone.width);
   useBackButton(dismiss);
   useCovering();
 
@@ -41,7 +45,13 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
       keyboardVerticalOffset={space.sm - marginBottom}
       style={styles.scrim}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <AppPressable
+        testID="sheet-backdrop"
+        aria-hidden
+        tabIndex={-1}
+        onPress={dismiss}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         style={[styles.place, { marginTop: insets.top + space.sm, marginBottom, marginHorizontal }]}
       >
@@ -66,7 +76,7 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
             </AppText>
           )}
           {asking ? (
-            <View style={styles.actions}>
+            <View testID="main-actions" style={styles.actions}>
               <Button grow kind="caution" label={t('common.discard.yes')} onPress={onClose} />
               <Button
                 grow
@@ -76,7 +86,9 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
               />
             </View>
           ) : actions ? (
-            <View style={styles.actions}>{actions}</View>
+            <View testID="main-actions" style={styles.actions}>
+              {actions}
+            </View>
           ) : null}
         </View>
       </View>

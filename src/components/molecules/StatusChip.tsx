@@ -1,3 +1,4 @@
+import { createContext, useContext, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radius, space, useTheme } from '../../theme';
@@ -5,9 +6,14 @@ import { AppIcon, type IconName } from '../atoms/AppIcon';
 import { AppPressable } from '../atoms/AppPressable';
 import { AppText } from '../atoms/AppText';
 
+/** True where width is short, so that a chip puts its icon and name above its text. */
+export const StackedChipContext = createContext(false);
+
 interface Props {
   icon: IconName;
-  /** About ten characters: three chips share a small phone's width. */
+  /** An abbreviation that says what `text` measures, such as "REC". */
+  name?: string;
+  /** At most about ten characters: three chips share a small phone's width. */
   text: string;
   /** For screen readers. */
   label: string;
@@ -16,18 +22,35 @@ interface Props {
   onPress: () => void;
 }
 
-/** Tells of something that is running, and opens its screen. */
-export function StatusChip({ icon, text, label, tone, onPress }: Props) {
+/** Shows the status of something that is running, and opens its screen. */
+export function StatusChip({ icon, name, text, label, tone, onPress }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const ink = tone === 'danger' ? 'onDanger' : tone;
+  const isStacked = useContext(StackedChipContext);
+  const color = tone === 'danger' ? 'onDanger' : tone;
+  const textProps = {
+    kind: 'small',
+    color,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: isStacked ? 1 : 1.2,
+    style: [styles.text, isStacked && styles.stackedText],
+  } satisfies ComponentProps<typeof AppText>;
+
   return (
-    <AppPressable aria-label={label} onPress={onPress}>
+    <AppPressable aria-label={label} testID="status-chip" onPress={onPress} style={styles.target}>
       <View
-        style={[styles.chip, { borderColor: colors[tone] }, tone === 'danger' && styles.filled]}
+        style={[
+          styles.chip,
+          isStacked ? styles.stacked : styles.inline,
+          { borderColor: colors[tone] },
+          tone === 'danger' && styles.filled,
+        ]}
       >
-        <AppIcon name={icon} size={16} color={ink} />
-        <AppText kind="small" color={ink} maxFontSizeMultiplier={1.2} style={styles.text}>
+        <View style={styles.heading}>
+          <AppIcon name={icon} size={isStacked ? 14 : 16} color={color} />
+          {name ? <AppText {...textProps}>{name}</AppText> : null}
+        </View>
+        <AppText {...textProps} adjustsFontSizeToFit>
           {text}
         </AppText>
       </View>
@@ -35,17 +58,24 @@ export function StatusChip({ icon, text, label, tone, onPress }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, scale }) => ({
+  target: { flexShrink: 1, paddingHorizontal: space.xs / 2 },
   chip: {
-    height: target - space.md,
-    flexDirection: 'row',
+    height: 36 * scale,
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.pill,
+    justifyContent: 'center',
     borderWidth: 1.5,
     backgroundColor: colors.surface,
   },
+  inline: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+  },
+  stacked: { paddingHorizontal: space.xs, borderRadius: radius.card },
   filled: { backgroundColor: colors.danger },
-  text: { fontVariant: ['tabular-nums'] },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  stackedText: { fontSize: 13 * scale, lineHeight: 15 * scale },
 }));

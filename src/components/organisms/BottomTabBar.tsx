@@ -54,10 +54,11 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       style={[
-        styles.rail,
+        styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
+      <View style={styles.divider} />
       {TABS.map((tab) => (
         <TabButton
           key={tab.route}
@@ -70,12 +71,15 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, tabBarHeight, sideways, tablet }) => ({
-  rail: {
-    flexDirection: 'row',
-    backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderColor: colors.border,
+const useStyles = makeStyles(({ colors, glove, tabBarHeight, sideways, tablet }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
   },
   tab: {
     flexGrow: 1,
@@ -85,7 +89,7 @@ const useStyles = makeStyles(({ colors, tabBarHeight, sideways, tablet }) => ({
   },
   mark: {
     position: 'absolute',
-    top: -1,
+    top: 0,
     left: space.md,
     right: space.md,
     height: 3,
@@ -93,5 +97,6 @@ const useStyles = makeStyles(({ colors, tabBarHeight, sideways, tablet }) => ({
     borderBottomRightRadius: radius.card,
     backgroundColor: colors.primary,
   },
-  name: { textTransform: 'none', letterSpacing: 0 },
+  // Five glove targets fill the narrowest phone, so the longest name must fit in one.
+  name: { textTransform: 'none', letterSpacing: glove ? -0.4 : 0 },
 }));

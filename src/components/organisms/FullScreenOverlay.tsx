@@ -17,8 +17,8 @@ interface Props {
 }
 
 /**
- * The whole screen, for MOB and alarms. The MOB button still floats over it, in the
- * `theme.mobRoom` square that lies `theme.tabBarHeight` above its bottom right corner.
+ * The whole screen, for MOB and alarms. The MOB button still floats over it, in
+ * `theme.mobZone`, which lies `theme.tabBarHeight` above its bottom right corner.
  */
 export function FullScreenOverlay({ label, ground = 'background', onBack, children }: Props) {
   const styles = useStyles();

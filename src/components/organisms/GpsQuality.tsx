@@ -9,7 +9,13 @@ import { makeStyles, space } from '../../theme';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppText } from '../atoms/AppText';
 
-export function GpsQuality() {
+interface Props {
+  /** Puts the text under the icon. */
+  isStacked: boolean;
+  hasText: boolean;
+}
+
+export function GpsQuality({ isStacked, hasText }: Props) {
   const styles = useStyles();
   const off = useAppStore('permissions', lacksLocation);
   const status = useAppStore('position', getFixStatus);
@@ -26,25 +32,29 @@ export function GpsQuality() {
       role="img"
       aria-label={t('common.gps.label', { quality })}
       testID="gps-quality"
-      style={styles.quality}
+      style={[styles.quality, !isStacked && styles.inline]}
     >
       <AppIcon
         name={good ? 'crosshairs-gps' : live ? 'crosshairs-question' : 'crosshairs-off'}
         size={16}
         color={color}
       />
-      <AppText kind="small" color={color} maxFontSizeMultiplier={1.1}>
-        {quality}
-      </AppText>
+      {hasText && (
+        <AppText
+          kind="small"
+          color={color}
+          maxFontSizeMultiplier={isStacked ? 1 : 1.1}
+          style={isStacked && styles.stackedText}
+        >
+          {quality}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  quality: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-  },
+const useStyles = makeStyles(({ scale }) => ({
+  quality: { alignItems: 'center', paddingHorizontal: space.xs },
+  inline: { flexDirection: 'row', gap: space.xs },
+  stackedText: { fontSize: 12 * scale, lineHeight: 15 * scale },
 }));

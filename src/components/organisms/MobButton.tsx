@@ -6,6 +6,7 @@ import { useTouchDownPress } from '../../hooks/useTouchDownPress';
 import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
+import { MOB_CLEARANCE_PX } from '../../theme/theme';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppPressable } from '../atoms/AppPressable';
 import { AppText } from '../atoms/AppText';
@@ -19,13 +20,17 @@ export function MobButton() {
   const pressHandlers = useTouchDownPress(mob.press);
   const unable = useAppStore('permissions', lacksLocation);
   const ink = unable ? 'danger' : 'onDanger';
-  const place = { right: insets.right + space.sm, bottom: insets.bottom + tabBarHeight + space.sm };
+  const positionStyle = {
+    right: insets.right + space.sm,
+    bottom: insets.bottom + tabBarHeight + MOB_CLEARANCE_PX,
+  };
   return (
     <AppPressable
       aria-label={t('mob.buttonLabel')}
       testID="mob-button"
+      repeatable
       {...pressHandlers}
-      style={[styles.button, unable && styles.unable, place]}
+      style={[styles.button, unable && styles.unable, positionStyle]}
     >
       <AppIcon name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />
       <AppText kind="strong" color={ink} allowFontScaling={false} style={styles.name}>

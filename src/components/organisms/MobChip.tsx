@@ -12,7 +12,8 @@ export function MobChip() {
     <StatusChip
       icon="lifebuoy"
       tone="danger"
-      text={`${t('mob.short')} ${elapsed}`}
+      name={t('mob.short')}
+      text={elapsed}
       label={t('mob.open', { elapsed })}
       onPress={mob.open}
     />

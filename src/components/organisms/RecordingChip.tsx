@@ -24,6 +24,7 @@ export function RecordingChip() {
     <StatusChip
       icon={warning ? 'alert-outline' : 'record-circle-outline'}
       tone={warning ? 'warning' : 'primary'}
+      name={t('tracks.recording.short')}
       text={status}
       label={t('tracks.recording.chip', { status })}
       onPress={() => navigation.dispatch(backToList())}

@@ -8,7 +8,7 @@ import { ScreenHeader } from './ScreenHeader';
 interface Props extends ComponentProps<typeof ScreenHeader> {
   /**
    * `fixed` and `scroll` keep the content clear of the MOB button. `bleed` gives it the whole area,
-   * and it must then leave the bottom right `theme.mobRoom` square free itself.
+   * and it must then leave `theme.mobZone` free itself.
    */
   layout?: 'fixed' | 'scroll' | 'bleed';
   /** The screen's main actions, in a row beside the MOB button. */
@@ -17,14 +17,14 @@ interface Props extends ComponentProps<typeof ScreenHeader> {
 }
 
 /** The frame of every screen. */
-export function Screen({ layout = 'fixed', dock, children, ...masthead }: Props) {
+export function Screen({ layout = 'fixed', dock, children, ...header }: Props) {
   const styles = useStyles();
   const { sideways } = useTheme();
   const insets = useSafeAreaInsets();
   const docked = layout !== 'bleed' && (Boolean(dock) || !sideways);
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...masthead} />
+      <ScreenHeader {...header} />
       <View
         style={[
           styles.fill,
@@ -44,16 +44,22 @@ export function Screen({ layout = 'fixed', dock, children, ...masthead }: Props)
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {docked && <View style={[styles.dock, layout === 'scroll' && styles.ruled]}>{dock}</View>}
+        {docked && (
+          <View style={[styles.dock, layout === 'scroll' && styles.ruled]}>
+            <View testID="main-actions" style={styles.actions}>
+              {dock}
+            </View>
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, mobRoom, sideways }) => ({
+const useStyles = makeStyles(({ colors, mobSize, mobZone, sideways }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  besideMob: { paddingRight: sideways ? mobRoom - space.sm : 0 },
+  besideMob: { paddingRight: sideways ? mobZone.width - space.sm : 0 },
   column: {
     flexGrow: 1,
     alignSelf: 'center',
@@ -64,11 +70,11 @@ const useStyles = makeStyles(({ colors, mobRoom, sideways }) => ({
   },
   ruled: { borderTopWidth: 1, borderColor: colors.border },
   dock: {
-    flexDirection: 'row',
-    gap: space.sm,
+    justifyContent: 'center',
     paddingLeft: space.sm,
     ...(sideways
       ? { paddingRight: space.sm, paddingVertical: space.xs }
-      : { paddingRight: mobRoom + space.sm, paddingVertical: space.md, minHeight: mobRoom }),
+      : { paddingRight: mobZone.width, paddingVertical: space.sm, minHeight: mobZone.height }),
   },
+  actions: { flexDirection: 'row', gap: space.sm, minHeight: sideways ? 0 : mobSize },
 }));

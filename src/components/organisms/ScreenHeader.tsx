@@ -5,17 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
-import { hasWatchTask } from '../../store/backgroundTasksStore';
-import { makeStyles, space, useFrame } from '../../theme';
+import { hasWatchTask, type BackgroundTask } from '../../store/backgroundTasksStore';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
 import { AppText } from '../atoms/AppText';
+import { StackedChipContext } from '../molecules/StatusChip';
 import { GpsQuality } from './GpsQuality';
+import { getHeaderLayout, MAX_HEADER_FONT_SCALE, type ChipKind } from './headerLayout';
 import { MobChip } from './MobChip';
 import { RecordingChip } from './RecordingChip';
 import { ThemeSwitch } from './ThemeSwitch';
 import { WatchChip } from './WatchChip';
-
-const WIDTH_FOR_INLINE_CHIPS = 800;
 
 interface Props {
   title: string;
@@ -24,50 +24,62 @@ interface Props {
   inSettings?: boolean;
 }
 
-export const goBack = (fallback: Href) =>
-  router.canGoBack() ? router.back() : router.replace(fallback);
+const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
-/** The header. Chips for whatever is running stand in it, or in a strip under it on a narrow screen. */
-export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings }: Props) {
+function getChipKinds(activeTasks: BackgroundTask[]): ChipKind[] {
+  const chips: ChipKind[] = [];
+  if (activeTasks.includes('mob')) chips.push('mob');
+  if (hasWatchTask(activeTasks)) chips.push('watch');
+  if (activeTasks.includes('track')) chips.push('track');
+  return chips;
+}
+
+/** One row of fixed height. Chips for what is running take the title's place when space is short. */
+export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings = false }: Props) {
   const styles = useStyles();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const inline = useFrame().width >= WIDTH_FOR_INLINE_CHIPS;
-  const activeTasks = useAppStore(
-    'backgroundTasks',
-    (backgroundTasks) => backgroundTasks.activeTasks,
-  );
-  const chips = activeTasks.length > 0 && (
-    <View style={styles.chips}>
-      {activeTasks.includes('mob') && <MobChip />}
-      {hasWatchTask(activeTasks) && <WatchChip />}
-      {activeTasks.includes('track') && <RecordingChip />}
-    </View>
+  const widthPx = useFrame().width - insets.left - insets.right - 2 * space.xs;
+  const chips = getChipKinds(useAppStore('backgroundTasks', (state) => state.activeTasks));
+  const layout = getHeaderLayout(
+    { title, chips, hasBackButton: Boolean(back), isInSettings: inSettings },
+    widthPx,
+    theme,
   );
 
   return (
     <View
+      testID="header"
       style={[
-        styles.masthead,
+        styles.header,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={styles.bar}>
+      <View style={styles.row}>
         {back && (
           <RoundButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />
         )}
-        <AppText
-          kind="title"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={[styles.title, !back && styles.first]}
-        >
-          {title}
-        </AppText>
-        {inline && chips}
-        <GpsQuality />
-        <ThemeSwitch />
-        {!inSettings && (
+        {layout.hasTitle && (
+          <AppText
+            kind="title"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={[styles.title, !back && styles.leadingTitle]}
+          >
+            {title}
+          </AppText>
+        )}
+        <View style={[styles.chips, !layout.hasTitle && styles.leadingChips]}>
+          <StackedChipContext value={layout.isStacked}>
+            {chips.includes('mob') && <MobChip />}
+            {chips.includes('watch') && <WatchChip />}
+            {chips.includes('track') && <RecordingChip />}
+          </StackedChipContext>
+        </View>
+        <GpsQuality isStacked={layout.isStacked} hasText={layout.hasGpsText} />
+        {layout.hasThemeSwitch && <ThemeSwitch />}
+        {layout.hasSettingsButton && (
           <RoundButton
             icon="cog-outline"
             label={t('settings.title')}
@@ -75,26 +87,30 @@ export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings
           />
         )}
       </View>
-      {!inline && chips && <View style={styles.strip}>{chips}</View>}
+      <View style={styles.divider} />
     </View>
   );
 });
 
-const useStyles = makeStyles(({ colors, sideways }) => ({
-  masthead: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
-  bar: {
+const useStyles = makeStyles(({ colors, headerHeight }) => ({
+  header: { backgroundColor: colors.surface },
+  row: {
+    height: headerHeight,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    paddingVertical: sideways ? 0 : 2,
   },
   title: { flex: 1 },
-  first: { paddingLeft: space.sm },
-  strip: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.inset },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.sm,
+  leadingTitle: { paddingLeft: space.sm },
+  chips: { flexShrink: 1, flexDirection: 'row' },
+  leadingChips: { flexGrow: 1 },
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.border,
+    pointerEvents: 'none',
   },
 }));

@@ -7,7 +7,7 @@ import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
 import type { Notice } from '../../store/noticeStore';
-import { makeStyles, radius, space, useTheme } from '../../theme';
+import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppText } from '../atoms/AppText';
@@ -23,14 +23,18 @@ const ICONS = {
 
 function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, mobZone, sideways } = useTheme();
+  const insets = useSafeAreaInsets();
+  // In landscape a toast reaches down to the MOB button.
+  const marginPx = Math.max(insets.left, insets.right) + (sideways ? mobZone.width : space.md);
+  const width = useFrame().width - 2 * marginPx;
   const color = tone ?? 'primary';
   const act = () => {
     action?.run();
     Toast.hide();
   };
   return (
-    <View role="alert" testID="toast" style={[styles.toast, { borderColor: colors[color] }]}>
+    <View role="alert" testID="toast" style={[styles.toast, { width, borderColor: colors[color] }]}>
       <AppIcon name={ICONS[color]} color={color} />
       <AppText kind="small" style={styles.text}>
         {text}
@@ -46,7 +50,7 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
  */
 export function Toasts() {
   const { services, stores } = useApp();
-  const { target } = useTheme();
+  const { headerHeight } = useTheme();
   const { top } = useSafeAreaInsets();
   const notice = useAppStore('notice', ({ waiting }) => waiting[0]);
   const isSuperseded = useAppStore(
@@ -75,7 +79,7 @@ export function Toasts() {
 
   return (
     <Toast
-      topOffset={top + target + space.md}
+      topOffset={top + headerHeight + space.xs}
       config={{ notice: () => notice && <NoticeCard notice={notice} /> }}
       type="notice"
     />
@@ -84,7 +88,6 @@ export function Toasts() {
 
 const useStyles = makeStyles(({ colors, target }) => ({
   toast: {
-    width: '94%',
     maxWidth: 560,
     minHeight: target + space.sm,
     flexDirection: 'row',

@@ -35,7 +35,14 @@ function useWatchStatus(): keyof typeof LOOKS | null {
   return cause ?? (paired ? 'idle' : null);
 }
 
-/** How the watch stands, in either role. While all is well aboard it gives the distance. */
+/** `25 / 55 m`. The distance has its own unit only where that differs from the radius's. */
+function formatDistanceAndRadius(distM: number, radiusM: number): string {
+  const distance = formatDistance(distM);
+  const radius = formatDistance(radiusM);
+  return `${distance.unit === radius.unit ? distance.digits : distance.text} / ${radius.text}`;
+}
+
+/** The status of the watch, in either role. On an armed boat it is the distance and the radius. */
 export function WatchChip() {
   const watchStatus = useWatchStatus();
   const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
@@ -44,17 +51,19 @@ export function WatchChip() {
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
   const distance = useAppStore('position', ({ fix, live }) =>
     status === 'armed' && watch && fix && live
-      ? ` ${formatDistance(distanceM(watch, fix)).text}`
-      : '',
+      ? formatDistanceAndRadius(distanceM(watch, fix), watch.radiusM)
+      : null,
   );
   if (!status) return null;
 
-  const text = t(`anchor.chip.${status}`) + distance;
+  const statusText = t(`anchor.chip.${status}`);
   return (
     <StatusChip
       {...LOOKS[status]}
-      text={text}
-      label={t('anchor.chip.label', { status: text })}
+      text={distance ?? statusText}
+      label={t('anchor.chip.label', {
+        status: distance ? `${statusText} ${distance}` : statusText,
+      })}
       onPress={() => router.navigate('/anchor')}
     />
   );

@@ -21,6 +21,7 @@ export const tracks = {
   recording: {
     title: 'Recording',
     chip: 'Recording a track: {{status}}',
+    short: 'REC',
     underWay: 'Under way',
     atRest: 'At rest',
     noLocation: 'Track paused: location is off',

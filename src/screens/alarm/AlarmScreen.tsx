@@ -96,8 +96,8 @@ export function AlarmScreen() {
   );
 }
 
-const useStyles = makeStyles(({ colors, mobRoom, scale, sideways, tabBarHeight }) => ({
-  scroll: { marginHorizontal: sideways ? mobRoom : space.lg },
+const useStyles = makeStyles(({ colors, mobZone, scale, sideways, tabBarHeight }) => ({
+  scroll: { marginHorizontal: sideways ? mobZone.width - space.lg : space.lg },
   message: {
     flexGrow: 1,
     flexDirection: sideways ? 'row' : 'column',
@@ -116,8 +116,8 @@ const useStyles = makeStyles(({ colors, mobRoom, scale, sideways, tabBarHeight }
   action: {
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: sideways ? mobRoom + space.sm : space.lg,
-    marginBottom: sideways ? space.md : tabBarHeight + mobRoom,
+    marginHorizontal: sideways ? mobZone.width : space.lg,
+    marginBottom: sideways ? space.md : tabBarHeight + mobZone.height - space.lg,
   },
   acknowledge: {
     width: '100%',

@@ -17,6 +17,7 @@ function ZoomButton({ steps }: { steps: number }) {
   return (
     <RoundButton
       raised
+      repeatable
       icon={steps > 0 ? 'plus' : 'minus'}
       label={t(steps > 0 ? 'chart.controls.zoomIn' : 'chart.controls.zoomOut')}
       disabled={atLimit}
@@ -48,24 +49,37 @@ const orientation = <OrientationButton key="orientation" />;
 const weather = <WeatherButton key="weather" />;
 const ALL = [weather, orientation, follow, zoomIn, zoomOut];
 
-/** The controls keep to the edges. Where panels leave little height, the least needed stand down. */
-function columnsFor(rows: number) {
-  if (rows >= ALL.length) return { left: [], right: ALL };
-  if (rows >= 3) return { left: [orientation, weather], right: [follow, zoomIn, zoomOut] };
-  if (rows === 2) return { left: [follow, weather], right: [zoomIn, zoomOut] };
+/** The controls that `slotCount` slots hold. The least needed are left out first. */
+function selectControls(slotCount: number) {
+  const byPriority =
+    slotCount >= 4
+      ? [weather, follow, zoomIn, zoomOut, orientation]
+      : [weather, follow, orientation];
+  const selected = byPriority.slice(0, Math.max(2, slotCount));
+  return ALL.filter((control) => selected.includes(control));
+}
+
+/** Upright, the controls stand in a column at each edge. */
+function getColumns(rowCount: number) {
+  if (rowCount >= ALL.length) return { left: [], right: ALL };
+  if (rowCount >= 3) return { left: [orientation, weather], right: [follow, zoomIn, zoomOut] };
+  if (rowCount === 2) return { left: [follow, weather], right: [zoomIn, zoomOut] };
   return { left: [weather], right: [follow] };
 }
 
-/** They fill the room that is left: above the MOB button, or sideways in a row beside it. */
+/** They fill the space that panels leave: above the MOB zone, or in landscape in rows beside it. */
 export const ChartControls = memo(function ChartControls() {
   const styles = useStyles();
   const { sideways, target } = useTheme();
-  const [room, onLayout] = useMeasured();
-  const columns = room && columnsFor(Math.floor((room.height + space.sm) / (target + space.sm)));
+  const [size, onLayout] = useMeasured();
+  const countSlots = (lengthPx: number) => Math.floor((lengthPx + space.sm) / (target + space.sm));
+  const columns = size && getColumns(countSlots(size.height));
   return (
-    <View onLayout={onLayout} style={styles.room}>
+    <View onLayout={onLayout} style={[styles.area, sideways && styles.besideMob]}>
       {sideways ? (
-        <View style={styles.row}>{ALL}</View>
+        <View style={styles.rows}>
+          {size && selectControls(countSlots(size.width) * countSlots(size.height))}
+        </View>
       ) : (
         <>
           <View style={styles.left}>{columns?.left}</View>
@@ -76,7 +90,7 @@ export const ChartControls = memo(function ChartControls() {
   );
 });
 
-const useStyles = makeStyles(({ mobRoom, mobSize, target }) => {
+const useStyles = makeStyles(({ mobSize, mobZone, target }) => {
   const group = {
     position: 'absolute',
     bottom: 0,
@@ -84,14 +98,14 @@ const useStyles = makeStyles(({ mobRoom, mobSize, target }) => {
     pointerEvents: 'box-none',
   } as const;
   return {
-    room: { flex: 1, minHeight: target, pointerEvents: 'box-none' },
+    area: { flex: 1, minHeight: target, pointerEvents: 'box-none' },
+    besideMob: { marginRight: mobZone.width - space.sm },
     left: { ...group, left: 0 },
     right: { ...group, right: (mobSize - target) / 2 },
-    row: {
+    rows: {
       ...group,
       left: 0,
-      right: mobRoom,
-      bottom: (mobRoom - target) / 2,
+      right: 0,
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',

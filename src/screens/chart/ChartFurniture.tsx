@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Callout } from '../../components/molecules/Callout';
-import { MARGIN_HEIGHT } from '../../components/organisms/chart/ChartMargin';
+import { CREDIT_HEIGHT, MARGIN_HEIGHT } from '../../components/organisms/chart/ChartMargin';
 import { OfflineBadge } from '../../components/organisms/chart/OfflineBadge';
 import type { Viewport } from '../../domain/chart/camera';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -47,6 +47,7 @@ export function ChartFurniture({ view, pressedLow }: Props) {
   const card = (roomForBoth || !pickerOpen) && asked;
   const advice = useChartAdvice();
   const advised = !card && (roomForBoth || !weatherOn) && advice;
+  const hasFullWidthControls = sideways && !card && !advised && !weatherOn;
   const status = (
     <View style={styles.status}>
       {area && <CacheStatus view={area} />}
@@ -56,7 +57,14 @@ export function ChartFurniture({ view, pressedLow }: Props) {
 
   return (
     <View style={styles.furniture}>
-      <View style={[styles.column, wide && styles.left, wide && advised && styles.broad]}>
+      <View
+        style={[
+          styles.column,
+          wide && styles.left,
+          wide && advised && styles.broad,
+          hasFullWidthControls && styles.floating,
+        ]}
+      >
         <View style={styles.top}>
           <GroundStrip />
           {!wide && status}
@@ -72,7 +80,7 @@ export function ChartFurniture({ view, pressedLow }: Props) {
         {(roomForBoth || !card) && <WeatherPanel />}
       </View>
       {wide && (
-        <View style={styles.column}>
+        <View style={[styles.column, styles.right]}>
           {status}
           <ChartControls />
         </View>
@@ -82,7 +90,7 @@ export function ChartFurniture({ view, pressedLow }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ mobRoom, sideways, tablet }) => {
+const useStyles = makeStyles(({ mobZone, sideways, tablet, target }) => {
   const clear = { gap: space.sm, pointerEvents: 'box-none' } as const;
   return {
     furniture: {
@@ -93,7 +101,10 @@ const useStyles = makeStyles(({ mobRoom, sideways, tablet }) => {
       paddingTop: space.sm,
       paddingHorizontal: space.sm,
     },
-    column: { ...clear, flex: 1, paddingBottom: sideways ? 0 : mobRoom + space.xs },
+    column: { ...clear, flex: 1, paddingBottom: sideways ? CREDIT_HEIGHT : mobZone.height },
+    right: { minWidth: 2 * target + mobZone.width },
+    // With no panel under the readings, the controls may take the whole width.
+    floating: { position: 'absolute', top: space.sm, left: space.sm },
     left: { flex: 2, maxWidth: tablet ? 440 : 340, paddingBottom: MARGIN_HEIGHT },
     top: { ...clear, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
     status: { ...clear, gap: space.xs, marginLeft: 'auto', alignItems: 'flex-end' },

@@ -19,14 +19,14 @@ import { TileGrid } from './TileGrid';
  * the digits, and with labels beside them.
  */
 const NEEDED = {
-  upright: { tall: 590, over: 450, beside: 410 },
+  upright: { tall: 610, over: 480, beside: 440 },
   wide: { tall: 400, over: 280, beside: 250 },
 };
 
 export function InstrumentsScreen() {
   const styles = useStyles();
   const { permissions } = useApp().services;
-  const { target, tabBarHeight, scale, fontScale } = useTheme();
+  const { headerHeight, tabBarHeight, scale, fontScale } = useTheme();
   const { width, height } = useFrame();
   const insets = useSafeAreaInsets();
   const remedy = useLocationRemedy();
@@ -36,8 +36,7 @@ export function InstrumentsScreen() {
 
   const wide = width > height;
   const needed = NEEDED[wide ? 'wide' : 'upright'];
-  // Upright, the strip of chips may come at any time.
-  const bars = insets.top + target * (wide ? 1 : 2) + tabBarHeight + insets.bottom + space.sm;
+  const bars = insets.top + headerHeight + tabBarHeight + insets.bottom + space.sm;
   const room = (height - bars) / (scale * fontScale);
   const scrolls = room < needed.beside || remedy !== null || approximate;
 

@@ -83,9 +83,9 @@ export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
   );
 });
 
-const useStyles = makeStyles(({ mobSize }) => ({
+const useStyles = makeStyles(({ mobZone }) => ({
   grid: { flexGrow: 1, gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   tile: { flex: 1 },
-  besideMob: { minHeight: mobSize, marginRight: mobSize + space.sm },
+  besideMob: { minHeight: mobZone.height - 2 * space.sm, marginRight: mobZone.width - space.sm },
 }));

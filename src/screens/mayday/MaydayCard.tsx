@@ -81,20 +81,20 @@ export function MaydayCard({ alarmStrip, onClose }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, mobRoom, sideways, tablet, tabBarHeight }) => {
+const useStyles = makeStyles(({ colors, mobZone, sideways, tablet, tabBarHeight }) => {
   // An upright phone has no width to spare, so there the buttons stand beside the MOB button.
   const hasGutter = sideways || tablet;
   return {
-    scroll: { marginRight: hasGutter ? mobRoom : 0 },
+    scroll: { marginRight: hasGutter ? mobZone.width - space.sm : 0 },
     content: { gap: space.sm, padding: tablet ? space.xl : space.sm },
     reminders: { padding: space.sm, borderRadius: radius.card, backgroundColor: colors.inset },
     footnote: { paddingTop: space.xs },
     actions: {
-      minHeight: hasGutter ? 0 : tabBarHeight + mobRoom,
+      minHeight: hasGutter ? 0 : tabBarHeight + mobZone.height,
       flexDirection: hasGutter ? 'row' : 'column',
       gap: space.sm,
       padding: space.sm,
-      paddingRight: mobRoom,
+      paddingRight: mobZone.width,
       borderTopWidth: 1,
       borderColor: colors.border,
     },

@@ -85,7 +85,7 @@ export function CasualtyPosition({ event }: { event: MobEvent }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, mobSize, mobRoom }) => {
+const useStyles = makeStyles(({ colors, mobSize, mobZone }) => {
   const framed = {
     paddingHorizontal: space.sm,
     borderWidth: 1,
@@ -100,7 +100,7 @@ const useStyles = makeStyles(({ colors, mobSize, mobRoom }) => {
     ruled: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.border },
     position: {
       ...framed,
-      minHeight: mobRoom - space.xs,
+      minHeight: mobZone.height - space.lg,
       marginTop: space.sm,
       marginBottom: space.xs,
       marginRight: mobSize + space.sm,

@@ -5,7 +5,6 @@ import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
 import { LoggingErrorBoundary } from '../../components/LoggingErrorBoundary';
-import { TouchBlocker } from '../../components/organisms/DoubleTapGuard';
 import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay';
 import type { MobEvent } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
@@ -105,8 +104,6 @@ export function MobScreen({ event }: { event: MobEvent }) {
           onCancelHeld={() => setCancelling(event)}
         />
       )}
-      {/* A double tap on Mayday or Close must not press the control that takes its position. */}
-      <TouchBlocker key={String(isMaydayOpen)} />
       {offered ? (
         <ConfirmSheet
           frame={SheetFrame}

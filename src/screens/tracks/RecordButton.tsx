@@ -1,8 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../components/organisms/DoubleTapGuard';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { t } from '../../i18n';
@@ -16,7 +15,6 @@ export function RecordButton() {
   const styles = useStyles();
   const { services, stores, adapters } = useApp();
   const [isConfirmingStop, setConfirmingStop] = useState(false);
-  const lastPressMs = useRef(-Infinity);
   const isLocationMissing = useAppStore('permissions', lacksLocation);
   const startedAt = useAppStore(
     'tracks',
@@ -33,9 +31,6 @@ export function RecordButton() {
   }
 
   function handlePress(): void {
-    const pressMs = adapters.clock.monoMs();
-    if (pressMs - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressMs.current = pressMs;
     adapters.haptics.tap();
     if (!isRecording) return services.tracks.startRecording();
     const elapsedMs = adapters.clock.nowMs() - Date.parse(startedAt);

@@ -50,6 +50,7 @@ function TrimSlider({ side, points, range, onChange }: Props & { side: keyof Tri
       </View>
       <View style={styles.controls}>
         <RoundButton
+          repeatable
           icon="minus"
           label={t('tracks.trim.earlier', { end: label })}
           onPress={() => selectStep(step - 1)}
@@ -63,6 +64,7 @@ function TrimSlider({ side, points, range, onChange }: Props & { side: keyof Tri
           onValueChange={selectStep}
         />
         <RoundButton
+          repeatable
           icon="plus"
           label={t('tracks.trim.later', { end: label })}
           onPress={() => selectStep(step + 1)}

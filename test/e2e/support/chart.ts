@@ -49,5 +49,6 @@ const pixelOf = (device: Device, position) =>
 export async function pressAt(device: Device, position, { holdMs = 0 } = {}) {
   await chartDrawn(device);
   const { x, y } = await pixelOf(device, position);
+  await device.endDoubleTapInterval();
   await device.page.mouse.click(x, y, { delay: holdMs });
 }

@@ -27,6 +27,7 @@ export function RadiusControl() {
     <View style={styles.row}>
       <View style={styles.stepper}>
         <RoundButton
+          repeatable
           icon="minus"
           label={t('anchor.radius.smaller')}
           disabled={radiusM <= RADIUS_RANGE_M.min}
@@ -45,6 +46,7 @@ export function RadiusControl() {
           </AppText>
         </AppPressable>
         <RoundButton
+          repeatable
           icon="plus"
           label={t('anchor.radius.larger')}
           disabled={radiusM >= RADIUS_RANGE_M.max}
