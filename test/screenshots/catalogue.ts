@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 
 import { SIZES, type Device, type DeviceOptions } from '../../dev/browser/device';
 import type { OpenDevice } from '../e2e/support';
+import type { Look } from './looks';
 
 /** One screen, state or dialog. Each file in states/ exports a list of these as `states`. */
 export interface ScreenState {
@@ -14,10 +15,15 @@ export interface ScreenState {
   reach?(device: Device, openDevice: OpenDevice): Promise<unknown>;
   /** Runs after each change of size or theme, for what takes time to redraw. */
   settle?(device: Device): Promise<unknown>;
+  /** Test IDs or control names that must be wholly in view, in place of the screen's usual ones. */
+  mainContent?: string[];
+  /** Names of controls to double-tap here, even if an earlier state has the same control. */
+  doubleTapControls?: string[];
 }
 
 const FOLDER = join(__dirname, 'states');
 const THEMES = ['day', 'night', 'red'];
+const COMPASS_WARNING_DELAY_S = 3;
 const SHOTS_TO_STAND_STILL = 8;
 
 export const allStates = (): ScreenState[] =>
@@ -39,17 +45,38 @@ export async function reachState(state: ScreenState, { openDevice, expectedMessa
   return device;
 }
 
+/** Shows at least two chips without starting their features, and disturbs a compass that is in use. */
+async function addChipsAndWarning(device: Device) {
+  const isCompassInUse = await device.run(({ simulator }) => {
+    const { motionIntervalMs } = simulator.fakeDevice.outputs.getState();
+    const { compass } = simulator.world.getState();
+    return motionIntervalMs !== null && compass !== 'none' && compass !== 'disturbed';
+  });
+  if (isCompassInUse) {
+    await device.set({ compass: 'disturbed' });
+    await device.advance(COMPASS_WARNING_DELAY_S);
+  }
+  await device.run(({ app }) =>
+    app.stores.backgroundTasks.setState(({ activeTasks }) => {
+      const otherTasks = activeTasks.filter((task) => task !== 'track');
+      return { activeTasks: [...(otherTasks.length > 0 ? otherTasks : ['mob']), 'track'] };
+    }),
+  );
+}
+
 /** Gives a device that is in the state another look, and returns its picture once it stands still. */
-export async function showLook(
-  device: Device,
-  state: ScreenState,
-  { size, fontScale = undefined, ...settings },
-) {
+export async function showLook(device: Device, state: ScreenState, look: Look) {
+  const { size, insets = {}, theme, gloveMode, fontScale } = look;
+  await device.setSafeAreaInsets(insets);
   await device.resize(size);
   if (fontScale) await device.set({ fontScale });
-  await device.changeSettings(settings);
+  await device.changeSettings({ theme, gloveMode });
+  if (look.isCrowded) await addChipsAndWarning(device);
   await device.page.evaluate(async () => {
     await document.fonts.ready;
+    // The safe-area library reads new insets at the end of a CSS transition.
+    const transitions = document.getAnimations().filter((each) => each instanceof CSSTransition);
+    await Promise.allSettled(transitions.map(({ finished }) => finished));
     // Layout is measured in one frame and applied in the next.
     for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
   });

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import { test } from '../e2e/support';
 import { allStates, LOOKS, reachState, showLook } from './catalogue';
+import { selectCheckLooks } from './looks';
 
 const FOLDER = resolve(__dirname, '../../build/screenshots');
 const wanted = new RegExp(process.env.STATE ?? '', 'i');
@@ -15,15 +16,16 @@ const listed = (list, value) =>
     .toLowerCase()
     .split(/[,\s]+/)
     .includes(value);
-const looks = LOOKS.filter(
+const listedLooks = LOOKS.filter(
   ({ size, theme }) => listed(process.env.SIZE, size) && listed(process.env.THEME, theme),
 ).flatMap((look) => [
   ...(listed(gloves, 'off') ? [look] : []),
   ...(listed(gloves, 'on') ? [{ ...look, gloveMode: true }] : []),
 ]);
+const looks = process.env.LOOK ? selectCheckLooks(process.env.LOOK) : listedLooks;
 if (looks.length === 0 || Number.isNaN(fontScale)) {
   throw new Error(
-    'SIZE takes small,phone,sideways,tablet; THEME day,night,red; GLOVE off,on; TEXT a number such as 1.5.',
+    'SIZE takes tiny,small,phone,short,sideways,tablet; THEME day,night,red; GLOVE off,on; TEXT a number such as 1.5.',
   );
 }
 
@@ -34,7 +36,8 @@ for (const state of allStates().filter(({ name }) => wanted.test(name))) {
     await mkdir(FOLDER, { recursive: true });
     for (const look of looks) {
       const extras = [look.gloveMode && 'glove', fontScale && `text${fontScale}`].filter(Boolean);
-      const file = [state.name, look.size, look.theme, ...extras, 'png'].join('.');
+      const lookName = look.name ?? [look.size, look.theme, ...extras].join('.');
+      const file = `${state.name}.${lookName}.png`;
       await writeFile(
         resolve(FOLDER, file),
         await showLook(device, state, { gloveMode, fontScale, ...look }),

@@ -10,6 +10,14 @@ async function sailAway(device) {
   await device.advance(20);
 }
 
+async function openCancelQuestion(device) {
+  await sailAway(device);
+  await holdUntil(
+    device.page.getByRole('button', { name: 'Cancel MOB' }),
+    device.page.getByRole('dialog'),
+  );
+}
+
 export const states: ScreenState[] = [
   { name: 'just-pressed', reach: pressMob },
   { name: 'active', reach: sailAway },
@@ -45,15 +53,14 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'no-position', options: { set: { receiver: 'lost' } }, reach: pressMob },
+  { name: 'cancelling', reach: openCancelQuestion },
   {
-    name: 'cancelling',
+    name: 'second-press-while-cancelling',
     async reach(device) {
-      await sailAway(device);
-      await holdUntil(
-        device.page.getByRole('button', { name: 'Cancel MOB' }),
-        device.page.getByRole('dialog'),
-      );
+      await openCancelQuestion(device);
+      await pressMob(device);
     },
+    doubleTapControls: ['Add MOB 2'],
   },
   { name: 'refused', options: { grants: { location: 'denied' } }, reach: pressMob },
 ];

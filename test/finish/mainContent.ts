@@ -1,0 +1,14 @@
+/**
+ * Each screen's main readings and main action, by test ID or by a control's name. Whichever of them
+ * a state renders must be wholly in view. A state's own `mainContent` replaces this list.
+ */
+export const MAIN_CONTENT_BY_SCREEN = {
+  docksAndSheets: ['main-actions'],
+  instruments: ['heading', 'sog', 'cog'],
+  compass: ['compass-heading', 'sight', 'Take bearing'],
+  chart: ['chart-sog', 'chart-cog'],
+  tracks: ['recording-distance'],
+  anchor: ['anchor-distance', 'remote-distance', 'pair-code', 'Start watching'],
+  mob: ['mob-arrow', 'mob-distance', 'mob-bearing', 'Cancel MOB'],
+  alarm: ['alarm-distance', 'Acknowledge'],
+};
