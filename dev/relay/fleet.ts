@@ -24,6 +24,8 @@ export async function runFleet(url: string, boats: number, runMs: number) {
   const afloat = new Agent({ keepAlive: true, maxSockets: 1000, maxFreeSockets: 1000 });
   const random = createRandom(boats);
   const fromMs = performance.now() + JOINING_MS;
+  /** When alarms are raised, in wall-clock time. */
+  const period = { startMs: Date.now() + JOINING_MS, endMs: Date.now() + JOINING_MS + runMs };
   const deliveriesMs: number[] = [];
   let errors = 0;
 
@@ -95,5 +97,5 @@ export async function runFleet(url: string, boats: number, runMs: number) {
   );
   ashore.destroy();
   afloat.destroy();
-  return { errors, deliveriesMs };
+  return { errors, deliveriesMs, period };
 }
