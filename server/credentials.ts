@@ -10,7 +10,7 @@ export interface Proof {
   boatId: string;
 }
 
-export const drawCode = (): string =>
+export const generatePairingCode = (): string =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
     '',
   );

@@ -8,14 +8,14 @@ import {
   type RelayErrorCode,
   type PairingCredentials,
 } from '../src/domain/relay/wire';
-import { drawCode, type Credentials, type Proof } from './credentials';
+import { generatePairingCode, type Credentials, type Proof } from './credentials';
 import type { Pairings } from './pairings';
-import { refuse } from './refuse';
+import { sendError } from './sendError';
 
 const MAX_BODY_BYTES = 2048;
 const WRONG_CODES_A_MINUTE = 20;
 
-const REFUSALS: Record<RelayErrorCode, [status: number, message: string]> = {
+const ERRORS: Record<RelayErrorCode, [status: number, message: string]> = {
   'bad-request': [400, 'Send a JSON object, as application/json.'],
   'wrong-secret': [401, 'This needs the secret of the code, as "Authorization: Bearer <secret>".'],
   'unknown-code': [404, 'Code not valid.'],
@@ -26,19 +26,19 @@ const REFUSALS: Record<RelayErrorCode, [status: number, message: string]> = {
   'relay-full': [503, 'The relay has no room for another pairing.'],
 };
 
-function decline(res: Response, refusal: RelayErrorCode, detail?: string): void {
-  const [status, message] = REFUSALS[refusal];
+function sendPairingError(res: Response, errorCode: RelayErrorCode, detail?: string): void {
+  const [status, message] = ERRORS[errorCode];
   if (status === 401) res.set('WWW-Authenticate', 'Bearer');
-  refuse(res, status, refusal, detail ?? message);
+  sendError(res, status, errorCode, detail ?? message);
 }
 
-const declineBadBody: ErrorRequestHandler = (error: { type?: string }, _req, res, next) => {
-  if (error.type === 'entity.too.large') decline(res, 'too-large');
-  else if (error.type === 'entity.parse.failed') decline(res, 'bad-request');
+const handleBodyError: ErrorRequestHandler = (error: { type?: string }, _req, res, next) => {
+  if (error.type === 'entity.too.large') sendPairingError(res, 'too-large');
+  else if (error.type === 'entity.parse.failed') sendPairingError(res, 'bad-request');
   else next(error);
 };
 
-const addressOf = (req: Request) => ipKeyGenerator(req.ip ?? '');
+const getClientKey = (req: Request) => ipKeyGenerator(req.ip ?? '');
 
 /** The code that a request names, and what its credential proves. */
 type Identified<Proven = Proof | null> = Response<unknown, { code: string; proof: Proven }>;
@@ -54,7 +54,7 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
 
   function boatOnly(_req: Request, res: Identified, next: () => void): void {
     if (res.locals.proof?.role === 'boat') next();
-    else decline(res, 'wrong-secret');
+    else sendPairingError(res, 'wrong-secret');
   }
 
   const guesses = new MemoryStore();
@@ -62,16 +62,16 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     store: guesses,
     windowMs: 60_000,
     limit: WRONG_CODES_A_MINUTE,
-    keyGenerator: addressOf,
+    keyGenerator: getClientKey,
     skip: (_req, res) => Boolean(res.locals.proof),
-    handler: (_req, res) => decline(res, 'too-many-tries'),
+    handler: (_req, res) => sendPairingError(res, 'too-many-tries'),
   });
 
   const router = Router().param('code', identify);
 
   router.post('/', (_req, res) => {
-    let code = drawCode();
-    while (pairings.find(code) !== 'unknown-code') code = drawCode();
+    let code = generatePairingCode();
+    while (pairings.findMessage(code) !== 'unknown-code') code = generatePairingCode();
     // Nothing is stored until the first PUT, which a proxy may well send to another relay.
     res
       .status(201)
@@ -82,33 +82,39 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     const message = boatMessageSchema.safeParse(req.body);
     if (!message.success) {
       const fields = message.error.issues.map(({ path }) => path.join('.')).join(', ');
-      return decline(res, 'bad-request', fields ? `Missing or not valid: ${fields}.` : undefined);
+      return sendPairingError(
+        res,
+        'bad-request',
+        fields ? `Missing or not valid: ${fields}.` : undefined,
+      );
     }
-    const receipt = pairings.put(res.locals.code, res.locals.proof.boatId, message.data);
-    if (typeof receipt === 'string') decline(res, receipt);
-    else res.json(receipt);
+    const result = pairings.putMessage(res.locals.code, res.locals.proof.boatId, message.data);
+    if (typeof result === 'string') sendPairingError(res, result);
+    else res.json(result);
   });
 
   router.get('/:code', limitGuesses, (req, res: Identified) => {
     const { code, proof } = res.locals;
     const { after } = req.query;
     // Forgiven now rather than with the answer, or held requests would count as wrong codes.
-    if (!proof && typeof pairings.find(code) !== 'string') void guesses.decrement(addressOf(req));
-    if (typeof after === 'object') return decline(res, 'bad-request', 'Give "after" only once.');
+    if (!proof && typeof pairings.findMessage(code) !== 'string')
+      void guesses.decrement(getClientKey(req));
+    if (typeof after === 'object')
+      return sendPairingError(res, 'bad-request', 'Give "after" only once.');
 
     const reader = { boatId: proof?.boatId, isWatcher: proof?.role !== 'boat', after };
-    const giveUp = pairings.read(code, reader, (found) => {
-      if (typeof found === 'string') return decline(res, found);
-      const watchToken = credentials.watchToken(code, found.boatId);
-      res.json({ ...found.message, ageS: found.ageS, watchToken } satisfies BoatReport);
+    const cancelRequest = pairings.readMessage(code, reader, (result) => {
+      if (typeof result === 'string') return sendPairingError(res, result);
+      const watchToken = credentials.watchToken(code, result.boatId);
+      res.json({ ...result.message, ageS: result.ageS, watchToken } satisfies BoatReport);
     });
-    res.on('close', giveUp);
+    if (cancelRequest) res.on('close', cancelRequest);
   });
 
   router.delete('/:code', boatOnly, (_req, res: Identified<Proof>) => {
-    pairings.end(res.locals.code, res.locals.proof.boatId);
+    pairings.endPairing(res.locals.code, res.locals.proof.boatId);
     res.status(204).end();
   });
 
-  return router.use(declineBadBody);
+  return router.use(handleBodyError);
 }

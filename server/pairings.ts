@@ -1,12 +1,12 @@
 import { RELAY_PERIOD_MS, type BoatMessage, type PublishResponse } from '../src/domain/relay/wire';
+import { DEFAULT_LIMITS, type LimitListener, type Limits } from './limits';
 
-const SILENT_FOR_MS = 24 * 3_600_000;
-const ENDED_FOR_MS = 10 * 60_000;
-const SWEEP_EVERY_MS = 60_000;
-
-const CAPS = { pairings: 50_000, held: 20_000, heldPerCode: 16 };
-
-export type Caps = typeof CAPS;
+const HOUR_MS = 3_600_000;
+/** Counted from the boat's last message. */
+const POSITION_TTL_MS = HOUR_MS;
+const PAIRING_TTL_MS = 24 * HOUR_MS;
+const ENDED_CODE_TTL_MS = 24 * HOUR_MS;
+const SWEEP_INTERVAL_MS = 60_000;
 
 export interface RelayClock {
   monoMs(): number;
@@ -15,12 +15,16 @@ export interface RelayClock {
 
 interface Pairing {
   boatId: string;
-  /** Null once the watch has ended. */
-  message: BoatMessage | null;
-  changedMs: number;
+  message: BoatMessage;
+  receivedMs: number;
   readMs: number | null;
-  /** Each of these answers one held request. */
-  held: Set<() => void>;
+  /** Each function responds to one held request. */
+  heldRequests: Set<() => void>;
+}
+
+interface EndedCode {
+  boatId: string;
+  endedMs: number;
 }
 
 interface Reader {
@@ -30,111 +34,180 @@ interface Reader {
   after?: string;
 }
 
-type Found = { message: BoatMessage; ageS: number; boatId: string } | 'unknown-code' | 'ended';
+type ReadResult = { message: BoatMessage; ageS: number; boatId: string } | 'unknown-code' | 'ended';
 
-/** The last message under each code. Callers have already proved who they are. */
-export function createPairings(clock: RelayClock, caps: Caps = CAPS) {
-  const byCode = new Map<string, Pairing>();
-  let heldCount = 0;
-  let closed = false;
+/** The state and `lastAlarm` stay, so that a watcher that returns late still learns of an alarm. */
+const removePosition = ({ anchor: _anchor, fixAgeS: _age, ...rest }: BoatMessage): BoatMessage => ({
+  ...rest,
+  pos: null,
+});
+
+/** The last message under each code. Callers have already authenticated `boatId`. */
+export function createPairings(
+  clock: RelayClock,
+  limits: Limits = DEFAULT_LIMITS,
+  onLimitExceeded?: LimitListener,
+) {
+  const pairings = new Map<string, Pairing>();
+  /** Oldest first. */
+  const endedCodes = new Map<string, EndedCode>();
+  let heldRequestCount = 0;
+  let isClosed = false;
   let cancelSweep: (() => void) | null = null;
 
-  const secondsSince = (thenMs: number) => Math.round(clock.monoMs() - thenMs) / 1000;
-  const answerHeld = ({ held }: Pairing) => [...held].forEach((answer) => answer());
+  const getAgeMs = (sinceMs: number) => clock.monoMs() - sinceMs;
+  const getAgeS = (sinceMs: number) => Math.round(getAgeMs(sinceMs)) / 1000;
 
-  function current(code: string): Pairing | undefined {
-    const pairing = byCode.get(code);
-    const keptMs = pairing?.message ? SILENT_FOR_MS : ENDED_FOR_MS;
-    if (pairing && clock.monoMs() - pairing.changedMs < keptMs) return pairing;
-    byCode.delete(code);
-    return undefined;
+  function flushHeldRequests({ heldRequests }: Pairing): void {
+    for (const respond of [...heldRequests]) respond();
   }
 
-  function sweep(): void {
-    for (const code of byCode.keys()) current(code);
-    cancelSweep = byCode.size > 0 ? clock.after(SWEEP_EVERY_MS, sweep) : null;
-  }
-
-  function add(code: string, boatId: string, message: BoatMessage | null): Pairing | undefined {
-    if (byCode.size >= caps.pairings) return undefined;
-    const changedMs = clock.monoMs();
-    const pairing: Pairing = { boatId, message, changedMs, readMs: null, held: new Set() };
-    byCode.set(code, pairing);
-    if (!closed) cancelSweep ??= clock.after(SWEEP_EVERY_MS, sweep);
+  /** Applies the time limits first, so that no result depends on when the sweep last ran. */
+  function getPairing(code: string): Pairing | undefined {
+    const pairing = pairings.get(code);
+    if (!pairing) return undefined;
+    const { message, receivedMs } = pairing;
+    if (getAgeMs(receivedMs) >= PAIRING_TTL_MS) {
+      pairings.delete(code);
+      return undefined;
+    }
+    if (getAgeMs(receivedMs) >= POSITION_TTL_MS && (message.pos || message.anchor))
+      pairing.message = removePosition(message);
     return pairing;
   }
 
-  function replace(pairing: Pairing, message: BoatMessage | null): void {
-    const isNews = message?.sentAt !== pairing.message?.sentAt;
-    pairing.message = message;
-    pairing.changedMs = clock.monoMs();
-    if (isNews) answerHeld(pairing);
+  function getEndedCode(code: string): EndedCode | undefined {
+    const ended = endedCodes.get(code);
+    if (ended && getAgeMs(ended.endedMs) < ENDED_CODE_TTL_MS) return ended;
+    endedCodes.delete(code);
+    return undefined;
   }
 
-  function find(code: string, boatId?: string): Found {
-    const pairing = current(code);
-    // A watcher must never be shown another boat that has since drawn the same code.
-    if (!pairing || (boatId && boatId !== pairing.boatId)) return 'unknown-code';
-    const { message, changedMs } = pairing;
-    return message ? { message, ageS: secondsSince(changedMs), boatId: pairing.boatId } : 'ended';
+  function scheduleSweep(): void {
+    if (isClosed || cancelSweep) return;
+    cancelSweep = clock.after(SWEEP_INTERVAL_MS, () => {
+      for (const code of pairings.keys()) getPairing(code);
+      for (const code of endedCodes.keys()) if (getEndedCode(code)) break;
+      cancelSweep = null;
+      if (pairings.size + endedCodes.size > 0) scheduleSweep();
+    });
+  }
+
+  function findMessage(code: string, boatId?: string): ReadResult {
+    const pairing = getPairing(code);
+    const ownerId = (pairing ?? getEndedCode(code))?.boatId;
+    // A watcher must never be shown another boat that has since been given the same code.
+    if (!ownerId || (boatId && boatId !== ownerId)) return 'unknown-code';
+    if (!pairing) return 'ended';
+    return { message: pairing.message, ageS: getAgeS(pairing.receivedMs), boatId: ownerId };
+  }
+
+  function addPairing(code: string, boatId: string, message: BoatMessage): Pairing | undefined {
+    if (pairings.size >= limits.pairings) {
+      onLimitExceeded?.('pairings');
+      return undefined;
+    }
+    const receivedMs = clock.monoMs();
+    const pairing: Pairing = { boatId, message, receivedMs, readMs: null, heldRequests: new Set() };
+    pairings.set(code, pairing);
+    scheduleSweep();
+    return pairing;
+  }
+
+  function addEndedCode(code: string, boatId: string): void {
+    endedCodes.set(code, { boatId, endedMs: clock.monoMs() });
+    scheduleSweep();
+    if (endedCodes.size <= limits.endedCodes) return;
+    const [oldestCode = code] = endedCodes.keys();
+    endedCodes.delete(oldestCode);
+    onLimitExceeded?.('endedCodes');
+  }
+
+  /** Returns a function that cancels the request, or null if a limit forbids holding it. */
+  function holdRequest({ heldRequests }: Pairing, onRelease: () => void): (() => void) | null {
+    if (heldRequests.size >= limits.heldRequestsPerCode) return null;
+    if (heldRequestCount >= limits.heldRequests) {
+      onLimitExceeded?.('heldRequests');
+      return null;
+    }
+    const cancelRequest = () => {
+      if (heldRequests.delete(releaseRequest)) heldRequestCount -= 1;
+      cancelTimer();
+    };
+    const releaseRequest = () => {
+      cancelRequest();
+      onRelease();
+    };
+    const cancelTimer = clock.after(RELAY_PERIOD_MS, releaseRequest);
+    heldRequests.add(releaseRequest);
+    heldRequestCount += 1;
+    return cancelRequest;
   }
 
   return {
-    find,
+    findMessage,
 
-    put(
+    putMessage(
       code: string,
       boatId: string,
       message: BoatMessage,
     ): PublishResponse | 'relay-full' | 'code-taken' | 'ended' {
-      const pairing = current(code) ?? add(code, boatId, message);
+      const ended = getEndedCode(code);
+      if (ended) return ended.boatId === boatId ? 'ended' : 'code-taken';
+      const pairing = getPairing(code) ?? addPairing(code, boatId, message);
       if (!pairing) return 'relay-full';
       if (pairing.boatId !== boatId) return 'code-taken';
-      if (!pairing.message) return 'ended';
-      const overtaken = (message.seq ?? Infinity) < (pairing.message.seq ?? 0);
-      if (!overtaken) replace(pairing, message);
+
+      const previous = pairing.message;
+      const isOutOfOrder = (message.seq ?? Infinity) < (previous.seq ?? 0);
+      if (!isOutOfOrder) {
+        pairing.message = message;
+        pairing.receivedMs = clock.monoMs();
+        if (message.sentAt !== previous.sentAt) flushHeldRequests(pairing);
+      }
       return {
-        watcherAgeS: pairing.readMs === null ? null : secondsSince(pairing.readMs),
+        watcherAgeS: pairing.readMs === null ? null : getAgeS(pairing.readMs),
         seq: pairing.message.seq ?? null,
       };
     },
 
-    /** Answers once, now or when there is news. Returns a way to give up a held request. */
-    read(code: string, reader: Reader, onAnswer: (found: Found) => void): () => void {
-      const found = find(code, reader.boatId);
-      const pairing = typeof found === 'string' ? undefined : current(code);
+    /** Calls `onResult` once. If the request is held, returns a function that cancels it. */
+    readMessage(
+      code: string,
+      reader: Reader,
+      onResult: (result: ReadResult) => void,
+    ): (() => void) | null {
+      const result = findMessage(code, reader.boatId);
+      const pairing = typeof result === 'string' ? undefined : pairings.get(code);
       if (pairing && reader.isWatcher) pairing.readMs = clock.monoMs();
-      const upToDate = pairing && String(pairing.message?.sentAt) === reader.after;
-      // Past a cap a watcher falls back to plain polling: it is never turned away.
-      if (!upToDate || closed || heldCount >= caps.held || pairing.held.size >= caps.heldPerCode) {
-        onAnswer(found);
-        return () => {};
-      }
-
-      const release = () => {
-        if (pairing.held.delete(answer)) heldCount -= 1;
-        cancelTimer();
-      };
-      const answer = () => {
-        release();
-        onAnswer(find(code, pairing.boatId));
-      };
-      const cancelTimer = clock.after(RELAY_PERIOD_MS, answer);
-      pairing.held.add(answer);
-      heldCount += 1;
-      return release;
+      const shouldHold = pairing && !isClosed && String(pairing.message.sentAt) === reader.after;
+      const cancelRequest = shouldHold
+        ? holdRequest(pairing, () => onResult(findMessage(code, pairing.boatId)))
+        : null;
+      // Past a limit a watcher falls back to plain polling: it is never rejected.
+      if (!cancelRequest) onResult(result);
+      return cancelRequest;
     },
 
-    end(code: string, boatId: string): void {
-      const pairing = current(code) ?? add(code, boatId, null);
-      if (pairing?.boatId === boatId && pairing.message) replace(pairing, null);
+    endPairing(code: string, boatId: string): void {
+      const pairing = getPairing(code);
+      if (getEndedCode(code) || (pairing && pairing.boatId !== boatId)) return;
+      pairings.delete(code);
+      addEndedCode(code, boatId);
+      if (pairing) flushHeldRequests(pairing);
     },
 
-    /** Answers every held request, and holds no more. */
+    getUsage: () => ({
+      pairings: pairings.size,
+      endedCodes: endedCodes.size,
+      heldRequests: heldRequestCount,
+    }),
+
+    /** Responds to every held request, and holds no more. */
     close(): void {
-      closed = true;
+      isClosed = true;
       cancelSweep?.();
-      byCode.forEach(answerHeld);
+      pairings.forEach(flushHeldRequests);
     },
   };
 }

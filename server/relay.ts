@@ -1,20 +1,24 @@
 import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
 
 import { createCredentials } from './credentials';
-import { createPairings, type Caps, type RelayClock } from './pairings';
+import { createHealthReport } from './health';
+import { createLimitLogger, DEFAULT_LIMITS, type Limits } from './limits';
+import type { Logger } from './logger';
+import { createPairings, type RelayClock } from './pairings';
 import { createPairRoutes } from './pairRoutes';
-import { refuse } from './refuse';
-import { weatherRoutes } from './weather/routes';
-import { forecastAgeS, type ForecastSource, type Log } from './weather/source';
+import { sendError } from './sendError';
+import { createWeatherQueue } from './weather/requestQueue';
+import { createWeatherRoutes } from './weather/routes';
+import { getForecastAgeS, type ForecastSource } from './weather/source';
 
 interface RelayOptions {
   key: string;
   /** How many proxies stand in front. */
   trustProxy?: number;
   forecasts: ForecastSource;
-  log: Log;
+  logger: Logger;
   clock?: RelayClock;
-  caps?: Caps;
+  limits?: Partial<Limits>;
 }
 
 const processClock: RelayClock = {
@@ -30,26 +34,35 @@ const noStore: RequestHandler = (_req, res, next) => {
   next();
 };
 
-/** Where it was thrown. Its message is left out, since that may quote the request. */
-function traceOf({ name, stack = '', message }: Error): string {
-  return name + stack.slice(stack.indexOf(message) + message.length);
+/** The stack without the error's message, which may quote the request. */
+function getStackFrames({ stack = '', message }: Error): string[] {
+  return stack
+    .replace(message, '')
+    .split('\n')
+    .slice(1)
+    .map((line) => line.trim())
+    .filter((line) => line.startsWith('at '));
 }
 
 export function createRelay(options: RelayOptions) {
-  const { key, trustProxy = 0, forecasts, log, clock = processClock, caps } = options;
-  const pairings = createPairings(clock, caps);
+  const { key, trustProxy = 0, forecasts, logger, clock = processClock } = options;
+  const limits = { ...DEFAULT_LIMITS, ...options.limits };
+  const logExceededLimit = createLimitLogger(logger, () => clock.monoMs());
+  const pairings = createPairings(clock, limits, logExceededLimit);
+  const weatherQueue = createWeatherQueue(limits, logExceededLimit);
 
-  const answerError: ErrorRequestHandler = (
+  const handleError: ErrorRequestHandler = (
     error: Error & { status?: number },
     _req,
     res,
     _next,
   ) => {
     const { status = 500 } = error;
-    if (status < 500) return refuse(res, status, 'bad-request', 'The request could not be read.');
-    log(`A request failed: ${traceOf(error)}`);
+    if (status < 500)
+      return sendError(res, status, 'bad-request', 'The request could not be read.');
+    logger.error({ errorName: error.name, stack: getStackFrames(error) }, 'Request failed');
     if (res.headersSent) res.destroy();
-    else refuse(res, 500, 'relay-fault', 'The relay could not answer.');
+    else sendError(res, 500, 'relay-fault', 'The relay could not answer.');
   };
 
   const app = express()
@@ -58,11 +71,12 @@ export function createRelay(options: RelayOptions) {
     .set('trust proxy', trustProxy)
     .use('/pair', noStore, createPairRoutes(pairings, createCredentials(key)))
     .get('/health', noStore, (_req, res) => {
-      res.json({ status: 'ok', forecastAgeS: forecastAgeS(forecasts, Date.now()) });
+      const usage = { ...pairings.getUsage(), weatherRequests: weatherQueue.getRequestCount() };
+      res.json(createHealthReport(usage, limits, getForecastAgeS(forecasts, Date.now())));
     })
-    .use(weatherRoutes(forecasts, Date.now))
-    .use((_req, res) => refuse(res, 404, 'not-found', 'The relay has no such call.'))
-    .use(answerError);
+    .use(createWeatherRoutes(forecasts, Date.now, weatherQueue))
+    .use((_req, res) => sendError(res, 404, 'not-found', 'The relay has no such call.'))
+    .use(handleError);
 
   return {
     app,

@@ -9,7 +9,7 @@ export function readSettings<Settings>(
   const parsed = schema.safeParse(Object.fromEntries(trimmed.filter(([, value]) => value)));
   if (parsed.success) return parsed.data;
   const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-  throw new Error(faults.join('\n'));
+  throw new Error(faults.join('; '));
 }
 
 const wholeUpTo = (max: number, error: string) =>

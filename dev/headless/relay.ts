@@ -26,18 +26,18 @@ export function createRelayStandIn(clock: RelayClock) {
     async send(ticket, message) {
       if (!isGenuine(ticket)) return refused('wrong-secret');
       const { data } = boatMessageSchema.safeParse(message);
-      return answer(data ? pairings.put(ticket.code, ticket.secret, data) : 'bad-request');
+      return answer(data ? pairings.putMessage(ticket.code, ticket.secret, data) : 'bad-request');
     },
     read: (code, { after } = {}) =>
       new Promise((resolve) => {
-        pairings.read(code, { isWatcher: true, after: after?.toString() }, (found) => {
+        pairings.readMessage(code, { isWatcher: true, after: after?.toString() }, (found) => {
           if (typeof found === 'string') return resolve(refused(found));
           resolve(answer({ ...found.message, ageS: found.ageS, watchToken: `token-of-${code}` }));
         });
       }),
     async end(ticket) {
       if (!isGenuine(ticket)) return refused('wrong-secret');
-      pairings.end(ticket.code, ticket.secret);
+      pairings.endPairing(ticket.code, ticket.secret);
       return answer({});
     },
   };

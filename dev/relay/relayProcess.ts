@@ -29,7 +29,7 @@ export async function spawnRelay(bundle: string, settings: Record<string, string
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text: string) => {
         output += text;
-        const address = /listening on (\S+)\n/.exec(output)?.[1];
+        const address = /listening on ([^"]+)"/.exec(output)?.[1];
         if (address) listening(address);
       });
     }

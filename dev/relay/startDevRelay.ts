@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 
+import { createLogger } from '../../server/logger';
 import { createRelay } from '../../server/relay';
 import { serve, type Serving } from '../../server/serve';
 import { openForecastSource } from '../../server/weather/open';
@@ -12,10 +13,9 @@ const LOCAL_PAGES = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 /** The real relay on loopback. Unlike a phone, a page on another port needs its leave to call it. */
 export function startDevRelay(port: number): Promise<Serving> {
   const { env } = process;
-  const forecasts = env.FORECAST_DIR
-    ? openForecastSource(env, console.log)
-    : createMadeUpForecast();
-  const relay = createRelay({ key: TEST_RELAY_KEY, forecasts, log: console.error });
+  const logger = createLogger();
+  const forecasts = env.FORECAST_DIR ? openForecastSource(env, logger) : createMadeUpForecast();
+  const relay = createRelay({ key: TEST_RELAY_KEY, forecasts, logger });
   const app = express().use(cors({ origin: LOCAL_PAGES, maxAge: 600 }), relay.app);
   return serve({ ...relay, app }, '127.0.0.1', port);
 }

@@ -34,7 +34,7 @@ export function sampleAnswer(
     windFromDeg: wrap360(hundredths(found.windFromDeg)),
     gustKn: found.gustKn && hundredths(found.gustKn),
     waveM: found.waveM && hundredths(found.waveM),
-    tempC: hundredths(found.tempC),
+    tempC: found.tempC && hundredths(found.tempC),
     pressureHpa: found.pressureHpa && hundredths(found.pressureHpa),
     issuedAt: iso(reading.runMs),
     fetchedAt: iso(nowMs),

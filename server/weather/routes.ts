@@ -1,12 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
-
 import compression from 'compression';
 import { Router, type RequestHandler } from 'express';
 import * as z from 'zod/mini';
 
 import { MAX_AREA_NODES } from '../../src/domain/weather/area';
-import { refuse } from '../refuse';
+import { WEATHER_RETRY_AFTER_S } from '../../src/domain/weather/wire';
+import { sendError } from '../sendError';
 import { gridAnswer, sampleAnswer } from './answers';
+import { createWeatherQueue, type WeatherQueue } from './requestQueue';
 import type { Forecast, ForecastSource } from './source';
 
 const NUMBER_FORMS = { number: /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, 'whole number': /^\d+$/ };
@@ -63,36 +63,63 @@ const gridQuery = z
     ),
   );
 
+/** Returns null where the forecast has no coverage. */
+type BodyBuilder<Query> = (
+  forecast: Forecast,
+  query: Query,
+  yieldToEventLoop: () => Promise<void>,
+) => object | null | Promise<object | null>;
+
 /** `GET /weather` and `GET /weather/grid`. */
-export function weatherRoutes(source: ForecastSource, nowMs: () => number): Router {
-  const answering =
-    <Query>(
-      schema: z.ZodMiniType<Query>,
-      answer: (forecast: Forecast, query: Query) => object | null | Promise<object | null>,
-    ): RequestHandler =>
+export function createWeatherRoutes(
+  source: ForecastSource,
+  nowMs: () => number,
+  queue: WeatherQueue = createWeatherQueue(),
+): Router {
+  const admitRequest: RequestHandler = (_req, res, next) => {
+    // The phone keeps its own cache, and must be able to tell how old a response is.
+    res.set('Cache-Control', 'no-store');
+    if (queue.admitRequest()) return next();
+    res.set('Retry-After', String(WEATHER_RETRY_AFTER_S));
+    sendError(res, 503, 'weather-busy', 'Too many weather requests. Try again shortly.');
+  };
+
+  const createHandler =
+    <Query>(schema: z.ZodMiniType<Query>, buildBody: BodyBuilder<Query>): RequestHandler =>
     async (req, res) => {
-      // The phone keeps its own cache, and must be able to tell how old an answer is.
-      res.set('Cache-Control', 'no-store');
       const query = schema.safeParse(req.query);
       if (!query.success)
-        return refuse(res, 400, 'bad-request', query.error.issues[0]?.message ?? '');
-      const body = await source.consult((forecast) => answer(forecast, query.data));
-      if (body) res.json(body);
-      else refuse(res, 404, 'no-coverage', 'No forecast covers that place and time.');
+        return sendError(res, 400, 'bad-request', query.error.issues[0]?.message ?? '');
+
+      const disconnection = new AbortController();
+      res.on('close', () => disconnection.abort());
+      try {
+        const body = await queue.runTask(
+          (yieldToEventLoop) =>
+            source.consult((forecast) => buildBody(forecast, query.data, yieldToEventLoop)),
+          disconnection.signal,
+        );
+        if (body) res.json(body);
+        else sendError(res, 404, 'no-coverage', 'No forecast covers that place and time.');
+      } catch (error) {
+        if (error !== disconnection.signal.reason) throw error;
+      }
     };
 
   return Router()
     .get(
       '/weather',
-      answering(sampleQuery, (forecast, { time = nowMs(), ...place }) =>
-        sampleAnswer(forecast, place, time, nowMs()),
+      admitRequest,
+      createHandler(sampleQuery, (forecast, { time = nowMs(), ...position }) =>
+        sampleAnswer(forecast, position, time, nowMs()),
       ),
     )
     .get(
       '/weather/grid',
+      admitRequest,
       compression({ level: 4 }),
-      answering(gridQuery, (forecast, { time = nowMs(), ...area }) =>
-        gridAnswer(forecast, area, time, setImmediate),
+      createHandler(gridQuery, (forecast, { time = nowMs(), ...area }, yieldToEventLoop) =>
+        gridAnswer(forecast, area, time, yieldToEventLoop),
       ),
     );
 }

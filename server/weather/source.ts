@@ -11,7 +11,7 @@ interface Reading {
 export interface Forecast {
   /** The times of its steps for these places, ascending. It may leave out those far from `nearMs`. */
   stepTimes(places: Places, nearMs: number): number[];
-  /** Null if none of the places has wind and temperature at that time. */
+  /** Null if none of the places has wind at that time. */
   read(places: Places, timeMs: number): Reading | null;
 }
 
@@ -22,16 +22,14 @@ export interface ForecastSource {
   close(): Promise<void>;
 }
 
-export type Log = (line: string) => void;
-
 /** Seconds since the newest model run began, or null with no forecast. */
-export function forecastAgeS(source: ForecastSource, nowMs: number): number | null {
+export function getForecastAgeS(source: ForecastSource, nowMs: number): number | null {
   const runMs = source.newestRunMs(nowMs);
   return runMs === null ? null : Math.round((nowMs - runMs) / 1000);
 }
 
 /** An error's own words, or those of its cause: `fetch` only says that it failed. */
-export function reasonOf(error: unknown): string {
+export function getErrorReason(error: unknown): string {
   const { message, cause } = error as Error;
-  return (cause ? reasonOf(cause) : '') || message;
+  return (cause ? getErrorReason(cause) : '') || message;
 }

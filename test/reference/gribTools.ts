@@ -7,29 +7,30 @@ import express from 'express';
 import request from 'supertest';
 
 import { decodeGrib } from '../../server/weather/grib/decode';
-import { weatherRoutes } from '../../server/weather/routes';
-import { watchForecastFolder } from '../../server/weather/store/folder';
-import { createShelf } from '../../server/weather/store/shelf';
+import { createWeatherRoutes } from '../../server/weather/routes';
+import { watchForecastDirectory } from '../../server/weather/store/directoryWatcher';
+import { createForecastStore } from '../../server/weather/store/forecastStore';
+import { createTestLogger } from '../support/relayLogger';
 
 export const decode = (path) => decodeGrib(path, new AbortController().signal);
 
 const cleanUps = [];
 afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 
-/** An empty forecast folder, served over HTTP. `load` takes in whatever the test has put there. */
+/** An empty forecast directory, served over HTTP. `load` takes in whatever the test has put there. */
 export function forecastFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'forecasts-'));
-  const lines = [];
-  const shelf = createShelf();
-  const files = watchForecastFolder(folder, shelf, decode, (line) => lines.push(line));
-  const server = express().use(weatherRoutes(shelf, Date.now)).listen(0, '127.0.0.1');
+  const directory = mkdtempSync(join(tmpdir(), 'forecasts-'));
+  const { logger, messages: lines } = createTestLogger();
+  const store = createForecastStore();
+  const files = watchForecastDirectory(directory, store, decode, logger);
+  const server = express().use(createWeatherRoutes(store, Date.now)).listen(0, '127.0.0.1');
   cleanUps.push(async () => {
     server.close();
-    await shelf.close();
-    rmSync(folder, { recursive: true });
+    await store.close();
+    rmSync(directory, { recursive: true });
   });
   return {
-    path: (name = '') => join(folder, name),
+    path: (name = '') => join(directory, name),
     lines,
     ask: (query) => request(server).get('/weather').query(query),
     async load() {

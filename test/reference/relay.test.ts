@@ -1,8 +1,8 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { globalAgent } from 'node:https';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -10,12 +10,16 @@ import { setTimeout } from 'node:timers/promises';
 import { buildRelay, spawnRelay } from '../../dev/relay/relayProcess';
 import { createPhone, setWatch } from '../../dev/soak/phone';
 import { destination } from '../../src/domain/geodesy';
+import { request } from '../../src/services/http';
 import { createRelayClient } from '../../src/services/relayClient';
 import { BAY } from '../support/harness';
 
 const BOATS = 24;
 
-let folder, bundle, nginx;
+const settings = { TRUST_PROXY: '1' };
+
+let directory, bundle, nginx, nginxUrl, relay, weatherServer;
+let weatherRequestCount = 0;
 let relays = [];
 let fleet = [];
 
@@ -33,30 +37,31 @@ async function startNginx() {
   const certificate =
     'req -x509 -newkey rsa:2048 -nodes -days 1 -keyout privkey.pem -out fullchain.pem ' +
     '-subj /CN=relay -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', certificate.split(' '), { cwd: folder, stdio: 'pipe' });
-  globalAgent.options.ca = await readFile(join(folder, 'fullchain.pem'));
+  execFileSync('openssl', certificate.split(' '), { cwd: directory, stdio: 'pipe' });
+  globalAgent.options.ca = await readFile(join(directory, 'fullchain.pem'));
 
   const sample = (await readFile(join(__dirname, '../../server/nginx.conf'), 'utf8'))
     .replace('listen 443', `listen 127.0.0.1:${port}`)
     .replace('127.0.0.1:8787', new URL(relays[0].url).host)
     .replace('127.0.0.1:8788', new URL(relays[1].url).host)
-    .replaceAll('/etc/ssl/lubberline', folder);
+    .replace('127.0.0.1:8789', `127.0.0.1:${weatherServer.address().port}`)
+    .replaceAll('/etc/ssl/lubberline', directory);
   const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
     .map((kind) => `${kind}_temp_path ${kind};`)
     .join('');
   await writeFile(
-    join(folder, 'nginx.conf'),
+    join(directory, 'nginx.conf'),
     `daemon off; worker_processes 2; pid nginx.pid; error_log nginx.log; events {}
      http { access_log nginx.log; ${temporary} ${sample} }`,
   );
-  nginx = spawn('nginx', ['-p', folder, '-c', 'nginx.conf', '-e', 'stderr'], {
+  nginx = spawn('nginx', ['-p', directory, '-c', 'nginx.conf', '-e', 'stderr'], {
     stdio: 'inherit',
     env: { PATH: `${process.env.PATH}:/usr/sbin` },
   });
 
-  const relay = createRelayClient(`https://127.0.0.1:${port}`);
+  nginxUrl = `https://127.0.0.1:${port}`;
+  relay = createRelayClient(nginxUrl);
   while (!(await relay.open()).ok && nginx.exitCode === null) await setTimeout(50);
-  return relay;
 }
 
 /** Lets the phones' seconds pass until it is so for every pair, which must be before "Link lost". */
@@ -89,20 +94,46 @@ async function boatsOn({ url }) {
   return answers.filter(({ ok }) => ok).length;
 }
 
+beforeAll(async () => {
+  directory = await mkdtemp(join(tmpdir(), 'lubberline-nginx-'));
+  bundle = await buildRelay(directory);
+  relays = [await spawnRelay(bundle, settings), await spawnRelay(bundle, settings)];
+  weatherServer = createServer((_req, res) => {
+    weatherRequestCount += 1;
+    res.end();
+  });
+  await once(weatherServer.listen(0, '127.0.0.1'), 'listening');
+  await startNginx();
+});
+
 afterAll(async () => {
   for (const { boat, watcher } of fleet) [boat, watcher].forEach((phone) => phone.killApp());
   if (nginx?.kill()) await once(nginx, 'close');
-  await Promise.all(relays.map((relay) => relay.stop()));
+  await Promise.all(relays.map(({ stop }) => stop()));
+  weatherServer.close();
   delete globalAgent.options.ca;
-  await rm(folder, { recursive: true });
+  await rm(directory, { recursive: true });
+});
+
+const requestGrid = () => request({ url: `${nginxUrl}/weather/grid` });
+
+test('nginx sends weather to its own process', async () => {
+  expect((await requestGrid()).status).toBe(200);
+  expect(weatherRequestCount).toBe(1);
+});
+
+test('nginx answers a flood of weather requests with 503 and Retry-After', async () => {
+  let response;
+  for (let count = 0; count < 200 && response?.status !== 503; count += 1)
+    response = await requestGrid();
+  expect(response).toMatchObject({
+    status: 503,
+    headers: { 'retry-after': '5' },
+    data: { error: 'weather-busy' },
+  });
 });
 
 test('behind nginx, no watcher loses its boat when one of two relays stops or returns', async () => {
-  folder = await mkdtemp(join(tmpdir(), 'lubberline-nginx-'));
-  bundle = await buildRelay(folder);
-  const settings = { TRUST_PROXY: '1' };
-  relays = [await spawnRelay(bundle, settings), await spawnRelay(bundle, settings)];
-  const relay = await startNginx();
   fleet = Array.from({ length: BOATS }, () => ({
     boat: createPhone({ relay }),
     watcher: createPhone({ relay }),
@@ -125,5 +156,5 @@ test('behind nginx, no watcher loses its boat when one of two relays stops or re
 
   await relays[1].stop('SIGKILL');
   await until(({ watcher }) => watcher.getSound() === 'dragging', 60);
-  expect(await readFile(join(folder, 'nginx.log'), 'utf8')).not.toMatch(/pair|client/);
+  expect(await readFile(join(directory, 'nginx.log'), 'utf8')).not.toMatch(/pair|client/);
 });

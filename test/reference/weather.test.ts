@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 import { openForecastSource } from '../../server/weather/open';
 import { turnDeg } from '../../src/domain/angles';
 import { onePlace } from '../../src/domain/weather/lattice';
+import { createTestLogger } from '../support/relayLogger';
 import { referencePath } from './data';
 import { decode, forecastFolder, gribSet } from './gribTools';
 
@@ -107,7 +108,7 @@ test('unusable files are named, and a file cut short leaves its last good foreca
 
 test('a source opened from its settings notices a new file by itself', async () => {
   const folder = forecastFolder();
-  const source = openForecastSource({ FORECAST_DIR: folder.path() }, () => {});
+  const source = openForecastSource({ FORECAST_DIR: folder.path() }, createTestLogger().logger);
   await setTimeout(300);
   copyFileSync(sample(PACIFIC), folder.path(PACIFIC));
   while (source.newestRunMs(0) === null) await setTimeout(100);

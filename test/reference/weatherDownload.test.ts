@@ -35,7 +35,7 @@ test.each([
         'UGRD:10 m above ground',
         'VGRD:10 m above ground',
       ]);
-      expect(statSync(join(mirror.folder, path)).size).toBeLessThan(5e6);
+      expect(statSync(join(mirror.directory, path)).size).toBeLessThan(5e6);
     }
   },
 );

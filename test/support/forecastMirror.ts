@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { createDownloader } from '../../server/weather/download/downloader';
 import { createMirror } from '../../server/weather/download/mirror';
+import { createTestLogger } from './relayLogger';
 
 /** The bytes that an inventory describes: GRIB 2 envelopes, each holding its field's name. */
 function* bytesOf(inventory, from, to) {
@@ -27,12 +28,20 @@ function* bytesOf(inventory, from, to) {
   }
 }
 
+const createShortTemplates = (baseUrl) => ({
+  gfs: [`${baseUrl}/gfs/{date}{hour}/{step}`],
+  gfswave: [`${baseUrl}/gfswave/{date}{hour}/{step}`],
+});
+
 /**
- * A downloader with an empty folder, and a mirror for it on a loopback port. `lastSteps` says how far
+ * A downloader with an empty directory, and a mirror for it on a loopback port. `lastSteps` says how far
  * each run is published; `fault(req, res)` may answer in the mirror's place and return true.
  */
-export async function startMirror(inventories, timeoutMs = 20_000) {
-  const folder = mkdtempSync(join(tmpdir(), 'forecasts-'));
+export async function startMirror(
+  inventories,
+  { timeoutMs = 20_000, requestIntervalMs = 0, createTemplates = createShortTemplates } = {},
+) {
+  const directory = mkdtempSync(join(tmpdir(), 'forecasts-'));
   const server = createServer((req, res) => {
     mirror.requests.push(req.url);
     if (mirror.fault?.(req, res)) return;
@@ -46,32 +55,31 @@ export async function startMirror(inventories, timeoutMs = 20_000) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const template = (product) =>
-    `http://127.0.0.1:${server.address().port}/${product}/{date}{hour}/{step}`;
+  const { logger, messages } = createTestLogger();
   const downloader = createDownloader(
-    { folder, templates: { gfs: template('gfs'), gfswave: template('gfswave') } },
-    createMirror(timeoutMs, new AbortController().signal),
-    (line) => mirror.logged.push(line),
+    { directory, templates: createTemplates(`http://127.0.0.1:${server.address().port}`) },
+    createMirror({ timeoutMs, requestIntervalMs, signal: new AbortController().signal }),
+    logger,
   );
   const mirror = {
-    folder,
+    directory,
     lastSteps: {},
     ignoresRange: false,
     fault: null,
     requests: [],
-    logged: [],
+    logged: messages,
     refresh: () => downloader.refresh(Date.UTC(2026, 5, 20, 17)),
-    /** How many files each folder shows to the forecast store. */
+    /** How many files each directory shows to the forecast store. */
     shown: () =>
       Object.fromEntries(
-        readdirSync(folder)
-          .map((run) => [run, readdirSync(join(folder, run)).filter((f) => f[0] !== '.').length])
+        readdirSync(directory)
+          .map((run) => [run, readdirSync(join(directory, run)).filter((f) => f[0] !== '.').length])
           .filter(([, count]) => count > 0),
       ),
-    fieldsIn: (path) => readFileSync(join(folder, path), 'latin1').match(/(?<=<<)[^>]+(?=>>)/g),
+    fieldsIn: (path) => readFileSync(join(directory, path), 'latin1').match(/(?<=<<)[^>]+(?=>>)/g),
     close() {
       server.close().closeAllConnections();
-      rmSync(folder, { recursive: true });
+      rmSync(directory, { recursive: true });
     },
   };
   return mirror;

@@ -3,6 +3,7 @@ import { TEST_RELAY_KEY } from '../../dev/relay/testKey';
 import { createRelay } from '../../server/relay';
 import { serve } from '../../server/serve';
 import { openForecastSource } from '../../server/weather/open';
+import { createTestLogger } from './relayLogger';
 
 /** A boat's message. Each `seq` has a `sentAt` of its own. */
 export const boatMessage = (seq, fields = {}) => ({
@@ -37,13 +38,13 @@ export function createRelayClock() {
 /** The real relay on a free loopback port, with a clock that the test moves. */
 export async function startTestRelay({ port = 0, ...options } = {}) {
   const clock = createRelayClock();
-  const logged = [];
+  const { logger, entries } = createTestLogger();
   const relay = createRelay({
     key: TEST_RELAY_KEY,
-    forecasts: openForecastSource({}, () => {}),
-    log: (line) => logged.push(line),
+    forecasts: openForecastSource({}, createTestLogger().logger),
+    logger,
     clock,
     ...options,
   });
-  return { ...(await serve(relay, '127.0.0.1', port)), clock, logged };
+  return { ...(await serve(relay, '127.0.0.1', port)), clock, logEntries: entries };
 }

@@ -1,18 +1,9 @@
 import { HOUR_MS } from '../../../src/domain/weather/frame';
-import { reasonOf, type Log } from '../source';
-import type { WantedFields } from './inventory';
-import type { Mirror } from './mirror';
-import { runFolder, runsOnDisk } from './runFolder';
-
-const PRODUCTS = {
-  gfs: {
-    required: ['UGRD:10 m above ground', 'VGRD:10 m above ground', 'TMP:2 m above ground'],
-    optional: ['PRMSL:mean sea level', 'GUST:surface'],
-  },
-  gfswave: { required: ['HTSGW:surface'], optional: [] },
-} satisfies Record<string, WantedFields>;
-
-type Product = keyof typeof PRODUCTS;
+import type { Logger } from '../../logger';
+import { getErrorReason } from '../source';
+import { MirrorBlockedError, type Mirror } from './mirror';
+import { PRODUCTS, type Product } from './products';
+import { openRunDirectory, runsOnDisk } from './runDirectory';
 
 /** Forecast hours: five days, three-hourly. */
 const STEPS = Array.from({ length: 41 }, (_, step) => String(step * 3).padStart(3, '0'));
@@ -22,7 +13,7 @@ const RUNS_TO_TRY = 8;
 const CHECK_EVERY_MS = 10 * 60_000;
 const FIRST_RETRY_MS = 2000;
 
-const fileOf = (step: string) => `f${step}.grib2`;
+const getFileName = (step: string) => `f${step}.grib2`;
 
 /** As YYYYMMDDHH, newest first. */
 const recentRuns = (nowMs: number) =>
@@ -34,64 +25,93 @@ const recentRuns = (nowMs: number) =>
   );
 
 interface DownloadSettings {
-  folder: string;
-  /** Each product's address, with `{date}`, `{hour}` and `{step}` to fill in. */
-  templates: Record<Product, string>;
+  directory: string;
+  /** Each product's possible URLs, with `{date}`, `{hour}` and `{step}` to fill in. */
+  templates: Record<Product, string[]>;
 }
 
-/** Keeps the newest whole runs of GFS and GFS-Wave in a folder. */
+/** Keeps the newest whole runs of GFS and GFS-Wave in a directory. */
 export function createDownloader(
-  { folder, templates }: DownloadSettings,
+  { directory, templates }: DownloadSettings,
   mirror: Mirror,
-  log: Log,
+  logger: Logger,
 ) {
   let failuresInARow = 0;
 
-  /** Stops at the first step that the mirror lacks, and tells how many are on disk before it. */
-  async function fetchSteps(product: Product, run: string, steps: string[]): Promise<number> {
-    const files = runFolder(folder, product, run);
-    for (const [done, step] of steps.entries()) {
-      if (files.has(fileOf(step))) continue;
-      const url = templates[product]
+  /** The template that last led to a file. It is tried first. */
+  const preferredTemplates = new Map<Product, string>();
+
+  async function fetchStep(product: Product, run: string, step: string): Promise<Buffer | null> {
+    const preferred = preferredTemplates.get(product);
+    const others = templates[product].filter((template) => template !== preferred);
+    for (const template of preferred ? [preferred, ...others] : others) {
+      const url = template
         .replaceAll('{date}', run.slice(0, 8))
         .replaceAll('{hour}', run.slice(8))
         .replaceAll('{step}', step);
-      const bytes = await mirror.fetchFields(url, run, PRODUCTS[product]);
+      const bytes = await mirror.fetchFields(url, run, PRODUCTS[product].fields);
+      if (!bytes) continue;
+      preferredTemplates.set(product, template);
+      return bytes;
+    }
+    return null;
+  }
+
+  /** Stops at the first step that the mirror lacks, and tells how many are on disk before it. */
+  async function fetchSteps(product: Product, run: string, steps: string[]): Promise<number> {
+    const files = openRunDirectory(directory, product, run);
+    for (const [done, step] of steps.entries()) {
+      if (files.has(getFileName(step))) continue;
+      const bytes = await fetchStep(product, run, step);
       if (!bytes) return done;
-      await files.add(fileOf(step), bytes);
+      await files.add(getFileName(step), bytes);
       failuresInARow = 0;
     }
     return steps.length;
   }
 
   async function publish(product: Product, run: string, kept?: string): Promise<void> {
-    await runFolder(folder, product, run).publish();
-    for (const other of await runsOnDisk(folder, product))
-      if (other < run && other !== kept) await runFolder(folder, product, other).remove();
+    await openRunDirectory(directory, product, run).publish();
+    for (const other of await runsOnDisk(directory, product))
+      if (other < run && other !== kept) await openRunDirectory(directory, product, other).remove();
   }
 
   async function update(product: Product, nowMs: number): Promise<void> {
-    const held = (await runsOnDisk(folder, product)).find((run) =>
-      STEPS.map(fileOf).every(runFolder(folder, product, run).shows),
+    const held = (await runsOnDisk(directory, product)).find((run) =>
+      STEPS.map(getFileName).every(openRunDirectory(directory, product, run).shows),
     );
     const newer = recentRuns(nowMs).filter((run) => run > (held ?? ''));
 
-    // Steps appear in order, so starting from the last costs an unfinished run one request.
+    // Steps appear in order, so starting from the last costs an unfinished run one request a URL.
     for (const run of newer) {
       if ((await fetchSteps(product, run, [...STEPS].reverse())) < STEPS.length) continue;
       await publish(product, run);
-      return log(`Downloaded the ${product} run ${run}.`);
+      return logger.info({ product, run }, `Downloaded the ${product} run ${run}.`);
     }
+    if (mirror.hasOnlyForbidden())
+      logger.warn(
+        { product, status: 403 },
+        'The mirror answers 403 to every request. It may be blocking this host.',
+      );
+    else if (newer.length > 0 && held)
+      logger.info({ product }, `The ${product} run after ${held} is not published yet.`);
     if (newer.length < RUNS_TO_TRY) return;
 
     // With no recent whole run to be had, the first days of one are better than nothing.
     for (const run of newer) {
-      const steps = await fetchSteps(product, run, STEPS);
-      if (steps === 0) continue;
+      const stepCount = await fetchSteps(product, run, STEPS);
+      if (stepCount === 0) continue;
       await publish(product, run, held);
-      return log(`The mirror has ${steps} of ${STEPS.length} steps of the ${product} run ${run}.`);
+      return logger.warn(
+        { product, run, stepCount },
+        `The mirror has ${stepCount} of ${STEPS.length} steps of the ${product} run ${run}.`,
+      );
     }
-    log(`The mirror has no ${product} run of the last two days. Check FORECAST_SOURCE_URL.`);
+    if (!mirror.hasOnlyForbidden())
+      logger.warn(
+        { product },
+        `The mirror has no ${product} run of the last two days. Check FORECAST_SOURCE_URL.`,
+      );
   }
 
   return {
@@ -99,10 +119,17 @@ export function createDownloader(
     async refresh(nowMs: number): Promise<number> {
       let failed = false;
       for (const product of Object.keys(PRODUCTS) as Product[]) {
-        await update(product, nowMs).catch((error: unknown) => {
-          log(`Could not download ${product}, and will try again: ${reasonOf(error)}.`);
+        try {
+          await update(product, nowMs);
+        } catch (error) {
+          logger.warn(
+            { product },
+            `Could not download ${product}, and will try again: ${getErrorReason(error)}.`,
+          );
+          // More requests would prolong the block.
+          if (error instanceof MirrorBlockedError) return CHECK_EVERY_MS;
           failed = true;
-        });
+        }
       }
       failuresInARow = failed ? failuresInARow + 1 : 0;
       return Math.min(

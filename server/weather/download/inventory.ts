@@ -5,30 +5,30 @@ export interface ByteRange {
 }
 
 /** Fields as an inventory names them, `NAME:level`. */
-export interface WantedFields {
+export interface FieldSelection {
   required: string[];
   optional: string[];
 }
 
 /**
- * The parts of a GRIB file that hold the wanted fields, from its `.idx` inventory, whose lines read
+ * The parts of a GRIB file that hold the selected fields, from its `.idx` inventory, whose lines read
  * `number:byteOffset:d=YYYYMMDDHH:NAME:level:step:`. Null if the run lacks a required one.
  */
 export function rangesFor(
   inventory: string,
   runStamp: string,
-  { required, optional }: WantedFields,
+  { required, optional }: FieldSelection,
 ): ByteRange[] | null {
   const lines = [...inventory.matchAll(/^[\d.]+:(\d+):d=(\d{10})\d*:([^:\n]+:[^:\n]+):/gm)].map(
     ([, offset, run, field = '']) => ({ start: Number(offset), run, field }),
   );
-  const wanted = lines.filter(
+  const selected = lines.filter(
     ({ run, field }) => run === runStamp && [...required, ...optional].includes(field),
   );
-  if (!required.every((name) => wanted.some(({ field }) => field === name))) return null;
+  if (!required.every((name) => selected.some(({ field }) => field === name))) return null;
 
   const ranges: ByteRange[] = [];
-  for (const { start } of wanted) {
+  for (const { start } of selected) {
     // Two fields of one message share an offset.
     const end = lines.find((line) => line.start > start)?.start ?? Infinity;
     const previous = ranges.at(-1);

@@ -1,36 +1,40 @@
 import type { DecodedFile, Field } from '../store/field';
 import { openScratch, toStored } from '../store/scratch';
+import { assertNotCompressed } from './compression';
 import { listMessages, readValues } from './ecCodes';
-import { gridTrouble, labelOf, nodeIndex, quantityOf, valueIn } from './messages';
+import { createFieldLabel, getGridError, getNodeIndex } from './messages';
+import { convertValue, identifyParameter } from './parameters';
 
 /** Decodes a GRIB file's weather fields to disk. An error's message says what is wrong with it. */
 export async function decodeGrib(path: string, signal: AbortSignal): Promise<DecodedFile> {
+  await assertNotCompressed(path);
   const messages = await listMessages(path, signal);
-  const leftOut = messages.map(gridTrouble).find(Boolean) ?? null;
-  const wanted = messages.flatMap((message) => {
-    const quantity = quantityOf(message);
-    return quantity && !gridTrouble(message) ? [{ message, quantity }] : [];
+  const leftOut = messages.map(getGridError).find(Boolean) ?? null;
+  const selected = messages.flatMap((message) => {
+    const parameter = identifyParameter(message);
+    return parameter && !getGridError(message) ? [{ message, parameter }] : [];
   });
-  if (wanted.length === 0)
+  if (selected.length === 0)
     throw new Error(leftOut ?? 'it holds no surface wind, temperature, pressure or waves');
 
   const scratch = await openScratch();
-  const counts = wanted.map(({ message }) => message.count);
+  const counts = selected.map(({ message }) => message.count);
   const batches = readValues(path, counts, signal);
-  const misfit = () => new Error('its values do not fit its grid');
+  const createSizeError = () => new Error('its values do not fit its grid');
   try {
     const fields: Field[] = [];
-    for (const { message, quantity } of wanted) {
+    for (const { message, parameter } of selected) {
+      const { quantity } = parameter;
       const nodes = new Int16Array(message.Ni * message.Nj);
       for (let nth = 0; nth < nodes.length;) {
         const { value: batch } = await batches.next();
-        if (!batch || nth + batch.length > nodes.length) throw misfit();
+        if (!batch || nth + batch.length > nodes.length) throw createSizeError();
         for (const printed of batch)
-          nodes[nodeIndex(message, nth++)] = toStored(quantity, valueIn(quantity, printed));
+          nodes[getNodeIndex(message, nth++)] = toStored(quantity, convertValue(quantity, printed));
       }
-      fields.push(await scratch.add(labelOf(message, quantity), nodes));
+      fields.push(await scratch.add(createFieldLabel(message, parameter), nodes));
     }
-    if (!(await batches.next()).done) throw misfit();
+    if (!(await batches.next()).done) throw createSizeError();
     return { fields, leftOut, close: scratch.close };
   } catch (error) {
     await Promise.all([batches.return(), scratch.close()]);

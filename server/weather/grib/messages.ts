@@ -1,10 +1,8 @@
 import { wrap180, wrap360 } from '../../../src/domain/angles';
-import { MPS_PER_KN } from '../../../src/domain/units';
-import { QUANTITIES, type Quantity } from '../../../src/domain/weather/frame';
 import type { Lattice } from '../../../src/domain/weather/lattice';
 import type { FieldLabel } from '../store/field';
 
-const TEXT_KEYS = ['shortName', 'typeOfLevel', 'stepType', 'gridType', 'centre'] as const;
+const TEXT_KEYS = ['stepType', 'gridType'] as const;
 const NUMBER_KEYS = [
   'count',
   'level',
@@ -23,82 +21,45 @@ const NUMBER_KEYS = [
   'alternativeRowScanning',
 ] as const;
 
-const EDITION_1_KEYS = ['table2Version', 'indicatorOfParameter'] as const;
+/** Entries of code tables. A key of the other edition, or of another template, is `not_found`. */
+const CODE_KEYS = [
+  'edition',
+  'centre',
+  'subCentre',
+  'table2Version',
+  'indicatorOfParameter',
+  'indicatorOfTypeOfLevel',
+  'discipline',
+  'parameterCategory',
+  'parameterNumber',
+  'typeOfFirstFixedSurface',
+  'productDefinitionTemplateNumber',
+  'derivedForecast',
+] as const;
 
-export const MESSAGE_KEYS = [...TEXT_KEYS, ...NUMBER_KEYS, ...EDITION_1_KEYS];
+/** The suffix `:i` makes ecCodes print a code's number instead of its name. */
+export const MESSAGE_KEYS = [...TEXT_KEYS, ...NUMBER_KEYS, ...CODE_KEYS.map((key) => `${key}:i`)];
 
 /** A field's description, under ecCodes' own key names. */
 export type Message = Record<(typeof TEXT_KEYS)[number], string> &
   Record<(typeof NUMBER_KEYS)[number], number> &
-  Record<(typeof EDITION_1_KEYS)[number], number | 'not_found'>;
-
-interface Parameter {
-  names: string[];
-  /** Its name in tables that tell heights apart only by the level. */
-  nameAtAnyHeight?: string;
-  heightM: number;
-  fromSi(value: number): number;
-}
-
-const knots = (mps: number) => mps / MPS_PER_KN;
-
-const PARAMETERS: Record<Quantity, Parameter> = {
-  eastwardKn: { names: ['10u'], nameAtAnyHeight: 'u', heightM: 10, fromSi: knots },
-  northwardKn: { names: ['10v'], nameAtAnyHeight: 'v', heightM: 10, fromSi: knots },
-  gustKn: { names: ['gust', 'i10fg', '10fg', '10fg3'], heightM: 10, fromSi: knots },
-  waveM: { names: ['swh'], heightM: 0, fromSi: (metres) => metres },
-  tempC: { names: ['2t'], nameAtAnyHeight: 't', heightM: 2, fromSi: (kelvin) => kelvin - 273.15 },
-  pressureHpa: { names: ['prmsl', 'msl'], heightM: 0, fromSi: (pascals) => pascals / 100 },
-};
-
-/** What ecCodes prints where a field has no value. */
-const MISSING = 9999;
-
-export const valueIn = (quantity: Quantity, printed: number): number =>
-  printed === MISSING ? NaN : PARAMETERS[quantity].fromSi(printed);
-
-/** ecCodes has no short name for GUST, parameter 180 of NCEP's edition 1 table 2. */
-const isNcepGust = ({ centre, table2Version, indicatorOfParameter }: Message): boolean =>
-  centre === 'kwbc' && table2Version === 2 && indicatorOfParameter === 180;
-
-/** Some models encode sea-level pressure as generic pressure at a sea-level surface. */
-const isPressureAtSeaLevel = ({ shortName, typeOfLevel, level }: Message): boolean =>
-  shortName === 'pres' && ['meanSea', 'heightAboveSea'].includes(typeOfLevel) && level === 0;
-
-function resolveShortName(message: Message): string {
-  if (isNcepGust(message)) return 'gust';
-  return isPressureAtSeaLevel(message) ? 'msl' : message.shortName;
-}
-
-/** Null for another parameter, another height, or a mean or extreme over time. */
-export function quantityOf(message: Message): Quantity | null {
-  const { typeOfLevel, level, stepType } = message;
-  const shortName = resolveShortName(message);
-  const matches = (quantity: Quantity) => {
-    const { names, nameAtAnyHeight, heightM } = PARAMETERS[quantity];
-    if (stepType !== 'instant' && quantity !== 'gustKn') return false;
-    return typeOfLevel.startsWith('heightAbove')
-      ? level === heightM && [...names, nameAtAnyHeight].includes(shortName)
-      : ['surface', 'meanSea'].includes(typeOfLevel) && names.includes(shortName);
-  };
-  return QUANTITIES.find(matches) ?? null;
-}
+  Record<(typeof CODE_KEYS)[number], number | 'not_found'>;
 
 /** A global grid of 0.04°. */
 const MAX_NODES = 41_000_000;
 
 /** Why a field's grid cannot be used, or null if it can. */
-export function gridTrouble(message: Message): string | null {
+export function getGridError(message: Message): string | null {
   const { gridType, Ni, Nj } = message;
   if (gridType !== 'regular_ll')
     return `the grid type ${gridType} is unsupported; only regular latitude-longitude grids are read`;
-  return Ni >= 2 && Nj >= 2 && Ni * Nj <= MAX_NODES && latticeOf(message).latStepDeg > 0
+  return Ni >= 2 && Nj >= 2 && Ni * Nj <= MAX_NODES && getLattice(message).latStepDeg > 0
     ? null
     : `a grid of ${Ni} by ${Nj} points is unsupported`;
 }
 
 /** Spacing comes from the corners, since the stated increments are rounded or left out. */
-function latticeOf(message: Message): Lattice {
+function getLattice(message: Message): Lattice {
   const { Ni: cols, Nj: rows, iScansNegatively } = message;
   const firstLat = message.latitudeOfFirstGridPointInDegrees;
   const lastLat = message.latitudeOfLastGridPointInDegrees;
@@ -125,15 +86,19 @@ const utcMs = (date: number, time: number) =>
     time % 100,
   );
 
-export const labelOf = (message: Message, quantity: Quantity): FieldLabel => ({
+export const createFieldLabel = (
+  message: Message,
+  { quantity, isFallback }: Pick<FieldLabel, 'quantity' | 'isFallback'>,
+): FieldLabel => ({
   quantity,
-  lattice: latticeOf(message),
+  isFallback,
+  lattice: getLattice(message),
   runMs: utcMs(message.dataDate, message.dataTime),
   validMs: utcMs(message.validityDate, message.validityTime),
 });
 
 /** Where the nth value of a field belongs on its lattice, for every GRIB scanning mode. */
-export function nodeIndex(message: Message, nth: number): number {
+export function getNodeIndex(message: Message, nth: number): number {
   const { Ni: cols, Nj: rows, jPointsAreConsecutive: byColumn } = message;
   const lineLength = byColumn ? rows : cols;
   const line = Math.floor(nth / lineLength);

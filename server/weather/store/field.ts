@@ -1,8 +1,13 @@
 import type { Quantity } from '../../../src/domain/weather/frame';
 import type { Lattice, Places } from '../../../src/domain/weather/lattice';
 
+/** Some models give gusts as components, which the store combines into `gustKn`. */
+export type FieldQuantity = Quantity | 'gustEastwardKn' | 'gustNorthwardKn';
+
 export interface FieldLabel {
-  quantity: Quantity;
+  quantity: FieldQuantity;
+  /** Used only where no other run has a value. */
+  isFallback: boolean;
   lattice: Lattice;
   runMs: number;
   validMs: number;

@@ -10,6 +10,7 @@ import {
 import { reaches, type Lattice, type Places } from '../../../src/domain/weather/lattice';
 import type { Forecast } from '../source';
 import type { Field } from './field';
+import { normalizeGusts, type ServedField } from './gusts';
 
 /** One quantity of one run on one lattice, through time. */
 interface Series {
@@ -35,27 +36,32 @@ interface SelectedRun {
   selections: Record<Quantity, Selection>;
 }
 
-const ESSENTIALS = ['eastwardKn', 'northwardKn', 'tempC'] as const;
+const WIND_COMPONENTS = ['eastwardKn', 'northwardKn'] as const;
 
-export const hasEssentialFields = (fields: Field[]): boolean =>
-  ESSENTIALS.every((essential) => fields.some(({ quantity }) => quantity === essential));
+export const hasWind = (fields: Field[]): boolean =>
+  WIND_COMPONENTS.every((component) => fields.some(({ quantity }) => quantity === component));
 
 const cellSize = ({ lattice }: Field) => lattice.latStepDeg * lattice.lonStepDeg;
 
-/** Newest first. */
-function sortIntoRuns(fields: Field[]): Run[] {
-  const runs = new Map<number, Run>();
+/** Newest first. Fallback fields form runs of their own, after all others. */
+function sortIntoRuns(fields: ServedField[]): Run[] {
+  const runs = new Map<string, Run>();
   const allSeries = new Map<string, Series>();
   const sorted = [...fields].sort(
-    (a, b) => b.runMs - a.runMs || cellSize(a) - cellSize(b) || a.validMs - b.validMs,
+    (a, b) =>
+      Number(a.isFallback) - Number(b.isFallback) ||
+      b.runMs - a.runMs ||
+      cellSize(a) - cellSize(b) ||
+      a.validMs - b.validMs,
   );
   for (const field of sorted) {
-    const { runMs, quantity, lattice, validMs } = field;
-    const key = JSON.stringify([runMs, quantity, lattice]);
-    const run = runs.get(runMs) ?? { runMs, series: byQuantity((): Series[] => []) };
+    const { runMs, isFallback, quantity, lattice, validMs } = field;
+    const runKey = JSON.stringify([runMs, isFallback]);
+    const key = JSON.stringify([runKey, quantity, lattice]);
+    const run = runs.get(runKey) ?? { runMs, series: byQuantity((): Series[] => []) };
     const series = allSeries.get(key) ?? { lattice, timesMs: [], fields: [] };
     if (!allSeries.has(key)) run.series[quantity].push(series);
-    runs.set(runMs, run);
+    runs.set(runKey, run);
     allSeries.set(key, series);
     if (series.timesMs.at(-1) === validMs) continue;
     series.timesMs.push(validMs);
@@ -86,10 +92,10 @@ const selectSeries = (run: Run, positions: Places): SelectedRun => ({
   }),
 });
 
-/** Moves the runs that have wind and temperature at `timeMs` to the front. */
+/** Moves the runs that have wind at `timeMs` to the front. */
 function sortByPreference(runs: SelectedRun[], timeMs: number): SelectedRun[] {
   const completeRuns = runs.filter(({ selections }) =>
-    ESSENTIALS.every((quantity) => stepsAround(selections[quantity].timesMs, timeMs)),
+    WIND_COMPONENTS.every((quantity) => stepsAround(selections[quantity].timesMs, timeMs)),
   );
   return [...new Set([...completeRuns, ...runs])];
 }
@@ -130,11 +136,11 @@ function fillWind(frame: Frame, read: (quantity: Quantity) => Float32Array): boo
 
 /**
  * One forecast from any mix of runs, regions and files. Each place takes the newest run that has a
- * value there. A run that lacks wind or temperature, such as one of waves alone or one that is still
- * arriving, only fills what the others leave open.
+ * value there. A run that lacks wind, such as one of waves alone, only fills what the others leave
+ * open.
  */
 export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number | null } {
-  const runs = sortIntoRuns(fields);
+  const runs = sortIntoRuns(normalizeGusts(fields));
   /** A grid request reads the same `Places` object at every step. */
   const selectionCache = new WeakMap<Places, SelectedRun[]>();
 

@@ -4,22 +4,21 @@ import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { Quantity } from '../../../src/domain/weather/frame';
 import { resample } from '../../../src/domain/weather/lattice';
-import type { Field, FieldLabel } from './field';
+import type { Field, FieldLabel, FieldQuantity } from './field';
 
 const UNKNOWN = -32_768;
 
 /** Lets 16 bits reach 400 on either side of the origin. */
 const SCALE = 1638;
 
-const originOf = (quantity: Quantity) => (quantity === 'pressureHpa' ? 1000 : 0);
+const originOf = (quantity: FieldQuantity) => (quantity === 'pressureHpa' ? 1000 : 0);
 
 /**
  * A value in 16 bits, as its signed square root. That is good to 0.01 in a hurricane and far finer
  * near zero, so that the faintest breeze keeps its direction.
  */
-export function toStored(quantity: Quantity, value: number): number {
+export function toStored(quantity: FieldQuantity, value: number): number {
   const offset = value - originOf(quantity);
   const root = Math.round(Math.sqrt(Math.abs(offset)) * SCALE);
   return root < -UNKNOWN ? Math.sign(offset) * root : UNKNOWN;

@@ -25,7 +25,7 @@ export interface Conditions {
   windFromDeg: number;
   gustKn: number | null;
   waveM: number | null;
-  tempC: number;
+  tempC: number | null;
   pressureHpa: number | null;
 }
 
@@ -38,24 +38,23 @@ export function knownAt(values: Float32Array, index: number): number | null {
   return Number.isNaN(value) ? null : value;
 }
 
-/** Null outside coverage, which is wherever wind or temperature is unknown. */
+/** Null outside coverage, which is wherever wind is unknown. */
 export function conditionsAt(frame: Frame, index: number): Conditions | null {
   const eastward = knownAt(frame.eastwardKn, index);
   const northward = knownAt(frame.northwardKn, index);
-  const tempC = knownAt(frame.tempC, index);
-  if (eastward === null || northward === null || tempC === null) return null;
+  if (eastward === null || northward === null) return null;
   return {
     windKn: Math.hypot(eastward, northward),
     windFromDeg: windFromDeg(eastward, northward),
     gustKn: knownAt(frame.gustKn, index),
     waveM: knownAt(frame.waveM, index),
-    tempC,
+    tempC: knownAt(frame.tempC, index),
     pressureHpa: knownAt(frame.pressureHpa, index),
   };
 }
 
 export const hasCoverage = (frame: Frame): boolean =>
-  frame.tempC.some((_, index) => conditionsAt(frame, index));
+  frame.eastwardKn.some((_, index) => conditionsAt(frame, index));
 
 export const HOUR_MS = 3_600_000;
 

@@ -2,6 +2,9 @@ import * as z from 'zod/mini';
 
 import { byQuantity, QUANTITIES, type Frame, type Quantity } from './frame';
 
+/** The `Retry-After` of a relay that answers 503 because its weather queue is full. */
+export const WEATHER_RETRY_AFTER_S = 5;
+
 /** Packed values count in these parts of their unit. */
 const PARTS: Record<Quantity, number> = {
   eastwardKn: 10,

@@ -1,9 +1,10 @@
 import { createRelayStandIn } from '../../../dev/headless/relay';
 import { parseCode } from '../../../src/domain/relay/pairCode';
+import { createRemoteWatch } from '../../../src/domain/relay/remoteWatch';
 import { createRelayClient } from '../../../src/services/relayClient';
 import { boatMessage, createRelayClock, startTestRelay } from '../../support/relay';
 
-const MINUTE_MS = 60_000;
+const HOUR_MS = 3_600_000;
 
 async function overHttp() {
   let server = await startTestRelay();
@@ -68,6 +69,10 @@ describe.each([
       fixAgeS: 61,
       batteryPct: 0,
       charging: false,
+      sector: { fromDeg: 350, toDeg: 20 },
+      inSector: false,
+      maxDistM: 32.5,
+      alarmAgeS: 12,
     });
     await relay.send(ticket, message);
     clock.advance(42_500);
@@ -105,20 +110,48 @@ describe.each([
     expect(await read({ after: boatMessage(0).sentAt })).toMatchObject({ seq: 1, ageS: 0 });
   });
 
-  test('an ended watch says so at once and for ten minutes, then is unknown', async () => {
+  test('an ended watch says so at once and for 24 hours, then is unknown', async () => {
     const { answer } = await holdRead();
     expect((await relay.end(ticket)).ok).toBe(true);
     expect((await answer).failure).toBe('ended');
     expect((await relay.send(ticket, boatMessage(2))).failure).toBe('ended');
-    clock.advance(10 * MINUTE_MS - 1);
+    clock.advance(24 * HOUR_MS - 1);
     expect((await relay.end(ticket)).ok).toBe(true);
     expect(await failureOfRead()).toBe('ended');
     clock.advance(1);
     expect(await failureOfRead()).toBe('unknown-code');
   });
 
+  describe('after an hour of silence', () => {
+    const anchor = { lat: 37.8312, lon: -122.4421 };
+    beforeEach(async () => {
+      await relay.send(ticket, boatMessage(2, { anchor, state: 'alarm', fixAgeS: 1 }));
+      clock.advance(HOUR_MS);
+    });
+
+    test('the positions of the boat and the anchor are gone', async () => {
+      const expected = boatMessage(2, { pos: null, state: 'alarm' });
+      expect(await read()).toEqual({ ...expected, ageS: 3600, watchToken: expect.any(String) });
+    });
+
+    test('a watcher still rings for the alarm and for the lost link', async () => {
+      const watch = createRemoteWatch(await read(), 0);
+      expect(watch).toMatchObject({ ringing: 'dragging', isLinkAlarmRinging: true });
+    });
+
+    test('the boat can come back', async () => {
+      await relay.send(ticket, boatMessage(3, { anchor }));
+      expect(await read()).toMatchObject(boatMessage(3, { anchor, ageS: 0 }));
+    });
+  });
+
+  test('keeps the position during the first hour of silence', async () => {
+    clock.advance(HOUR_MS - 1);
+    expect(await read()).toMatchObject(boatMessage(1));
+  });
+
   test('drops a pairing that has been silent for 24 hours, watched or not', async () => {
-    clock.advance(24 * 60 * MINUTE_MS - 1);
+    clock.advance(24 * HOUR_MS - 1);
     expect(await read()).toMatchObject({ seq: 1 });
     clock.advance(1);
     expect(await failureOfRead()).toBe('unknown-code');

@@ -92,7 +92,6 @@ test('odd addresses get a JSON error', async () => {
     .get('/pair/not-a-code')
     .expect(404, /Code not valid/);
   await api().get('/elsewhere').expect(404).expect('Content-Type', /json/);
-  await api().get('/health').expect(200, { status: 'ok', forecastAgeS: null });
 });
 
 describe('wrong codes', () => {
@@ -148,21 +147,65 @@ describe('wrong codes', () => {
   });
 });
 
-describe('caps', () => {
-  const caps = { pairings: 3, held: 2, heldPerCode: 1 };
+describe('limits', () => {
+  const limits = { pairings: 3, endedCodes: 2, heldRequests: 2, heldRequestsPerCode: 1 };
+  const getHealth = async () => (await api().get('/health').expect(200)).body;
+  const endPairing = ({ code, secret }) => api().delete(`/pair/${code}`).set(bearer(secret));
+  const fillRelay = async () => [await startPaired({ limits }), await pair(), await pair()];
 
-  test('a full relay refuses new boats, serves its own, and has room again later', async () => {
-    const [ticket] = [await startPaired({ caps }), await pair(), await pair()];
+  test('/health counts pairings and held requests', async () => {
+    const credentials = await startPaired({ limits });
+    await relay.clock.hold(() => getAfterFirst(credentials));
+    expect(await getHealth()).toEqual({
+      status: 'ok',
+      pairings: 1,
+      endedCodes: 0,
+      heldRequests: 1,
+      weatherRequests: 0,
+      saturation: { pairings: 1 / 3, heldRequests: 0.5, weatherRequests: 0 },
+      forecastAgeS: null,
+    });
+  });
+
+  test('/health is not ok on a full relay', async () => {
+    await fillRelay();
+    expect(await getHealth()).toMatchObject({ status: 'full', saturation: { pairings: 1 } });
+  });
+
+  test('a full relay logs its rejections at most once a minute', async () => {
+    await fillRelay();
+    const { body: credentials } = await api().post('/pair');
+    for (const delayMs of [0, 59_999, 1]) {
+      relay.clock.advance(delayMs);
+      await put(credentials, boatMessage(1)).expect(503);
+    }
+    const entry = {
+      level: 'warn',
+      time: expect.any(String),
+      msg: 'Limit exceeded',
+      limit: 'pairings',
+    };
+    expect(relay.logEntries).toEqual([1, 3].map((totalCount) => ({ ...entry, totalCount })));
+  });
+
+  test('past the limit of ended codes, the oldest is forgotten', async () => {
+    const pairings = await fillRelay();
+    for (const credentials of pairings) await endPairing(credentials);
+    const responses = await Promise.all(pairings.map(get));
+    expect(responses.map(({ status }) => status)).toEqual([404, 410, 410]);
+  });
+
+  test('a full relay refuses new boats, serves its own, and has room once one ends', async () => {
+    const [ticket] = [await startPaired({ limits }), await pair(), await pair()];
     const { body: late } = await api().post('/pair');
     await put(late, boatMessage(1)).expect(503, /relay-full/);
     await put(ticket, boatMessage(2)).expect(200);
-    await api().delete(`/pair/${ticket.code}`).set(bearer(ticket.secret));
-    relay.clock.advance(11 * 60_000);
+    await endPairing(ticket);
     await put(late, boatMessage(1)).expect(200);
   });
 
   test('a request that cannot be held is answered at once', async () => {
-    const [first, second, third] = [await startPaired({ caps }), await pair(), await pair()];
+    const [first, second, third] = [await startPaired({ limits }), await pair(), await pair()];
     await relay.clock.hold(() => getAfterFirst(first));
     await getAfterFirst(first).expect(200);
     await relay.clock.hold(() => getAfterFirst(second));

@@ -27,7 +27,7 @@ async function startPaired() {
 test.each([
   [{ RELAY_KEY: '' }, /RELAY_KEY: .*32 characters/],
   [{ RELAY_KEY: 'k'.repeat(31) }, /RELAY_KEY: .*32 characters/],
-  [{ PORT: '70000', TRUST_PROXY: 'true' }, /PORT: .*65535\nTRUST_PROXY: .*number of proxies/],
+  [{ PORT: '70000', TRUST_PROXY: 'true' }, /PORT: .*65535; TRUST_PROXY: .*number of proxies/],
 ])('the built relay does not start with %j, and says why', async (settings, why) => {
   const starting = spawnRelay(bundle, settings);
   await expect(starting).rejects.toThrow(why);
@@ -68,4 +68,19 @@ test('requests, good or bad, put no position, code, secret or address in the log
   const { code, secret } = ticket;
   for (const word of ['37.83121', '122.44213', code, 'ZZZZZZ', secret, watchToken, '192.0.2.7'])
     expect(relay.output()).not.toContain(word);
+});
+
+test('every log line is JSON with a level, a time and a message', async () => {
+  await startPaired();
+  await relay.stop();
+  const entries = relay
+    .output()
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(entries.at(-1)).toEqual({
+    level: 'info',
+    time: expect.stringMatching(/^\d{4}-.*Z$/),
+    msg: 'Relay stopped',
+  });
 });

@@ -2,6 +2,7 @@ import { cpSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { rangesFor } from '../../../server/weather/download/inventory';
+import { createUrlTemplates } from '../../../server/weather/download/products';
 import { startMirror } from '../../support/forecastMirror';
 
 const GFS = `
@@ -53,9 +54,9 @@ test('a half-published run waits; once whole, it replaces only what the relay do
   expect(await mirror.refresh()).toBe(600_000);
   expect(mirror.requests).toHaveLength(2);
 
-  mkdirSync(join(mirror.folder, 'lubberline-gfs-2026061900'));
-  writeFileSync(join(mirror.folder, 'lubberline-gfs-2026061900/f000.grib2'), 'mine');
-  writeFileSync(join(mirror.folder, 'lubberline-gfs-2026062006/f001.grib2'), 'mine');
+  mkdirSync(join(mirror.directory, 'lubberline-gfs-2026061900'));
+  writeFileSync(join(mirror.directory, 'lubberline-gfs-2026061900/f000.grib2'), 'mine');
+  writeFileSync(join(mirror.directory, 'lubberline-gfs-2026062006/f001.grib2'), 'mine');
   mirror.lastSteps[2026062012] = 120;
   await mirror.refresh();
   expect(mirror.shown()).toEqual({
@@ -90,22 +91,83 @@ test.each([
 ])('%s is never kept as a forecast', async (_, answer) => {
   mirror.fault = (req, res) => !req.url.endsWith('.idx') && answer(res);
   await mirror.refresh();
-  expect(readdirSync(mirror.folder)).toEqual([]);
+  expect(readdirSync(mirror.directory)).toEqual([]);
   expect(mirror.logged[0]).toMatch(/Check FORECAST_SOURCE_URL/);
 });
 
 test('a mirror that falls silent in the middle of an answer times out', async () => {
   mirror.close();
-  mirror = await startMirror(INVENTORIES, 100);
+  mirror = await startMirror(INVENTORIES, { timeoutMs: 100 });
   mirror.fault = (_req, res) => res.write('1:0');
   expect(await mirror.refresh()).toBe(2000);
   expect(mirror.logged[0]).toMatch(/no answer for 0.1 s/);
 });
 
 test('a run downloaded by version 1 is recognised and removed', async () => {
-  cpSync(join(__dirname, '../../fixtures/stored/v1/forecasts'), mirror.folder, { recursive: true });
-  writeFileSync(join(mirror.folder, 'lubberline-gfs-2026061918/f120.grib2'), 'old');
+  cpSync(join(__dirname, '../../fixtures/stored/v1/forecasts'), mirror.directory, {
+    recursive: true,
+  });
+  writeFileSync(join(mirror.directory, 'lubberline-gfs-2026061918/f120.grib2'), 'old');
   mirror.lastSteps = { 2026062006: 0 };
   await mirror.refresh();
-  expect(readdirSync(mirror.folder)).toEqual(Object.keys(whole(2026062006)));
+  expect(readdirSync(mirror.directory)).toEqual(Object.keys(whole(2026062006)));
+});
+
+test('requests are paced', async () => {
+  mirror.close();
+  mirror = await startMirror(INVENTORIES, { requestIntervalMs: 25 });
+  const startMs = performance.now();
+  await mirror.refresh();
+  const meanIntervalMs = (performance.now() - startMs) / (mirror.requests.length - 1);
+  expect(meanIntervalMs).toBeGreaterThan(23);
+});
+
+test.each([403, 429])(
+  'a block with status %i is logged, and pauses the download',
+  async (status) => {
+    mirror.fault = (_req, res) => mirror.requests.length > 20 && res.writeHead(status).end();
+    expect(await mirror.refresh()).toBe(600_000);
+    expect(mirror.logged).toEqual([
+      expect.stringContaining(`blocking this host (HTTP status ${status})`),
+    ]);
+    expect(mirror.requests.length).toBeLessThanOrEqual(22);
+  },
+);
+
+test('a block from the first request is not logged as a missing run', async () => {
+  mirror.fault = (_req, res) => res.writeHead(403).end();
+  await mirror.refresh();
+  expect(mirror.logged).toEqual(Array(2).fill(expect.stringMatching(/403.*blocking this host/)));
+});
+
+test('a 403 for one run alone is logged as not published', async () => {
+  mirror.fault = (req, res) => req.url.includes('2026062012') && res.writeHead(403).end();
+  await mirror.refresh();
+  await mirror.refresh();
+  expect(mirror.logged).toEqual([
+    'Downloaded the gfs run 2026062006.',
+    'Downloaded the gfswave run 2026062006.',
+    'The gfs run after 2026062006 is not published yet.',
+    'The gfswave run after 2026062006 is not published yet.',
+  ]);
+});
+
+test("a mirror with only GFS v17's paths is found without a setting", async () => {
+  const v17Paths = {
+    gfs: '/gfs.20260620/06/products/atmos/grib2/0p25/gfs.t06z.pres_a.0p25.f',
+    gfswave: '/gfs.20260620/06/products/wave/gridded/global.0p25/gfs.t06z.global.0p25.f',
+  };
+  mirror.close();
+  mirror = await startMirror(INVENTORIES, {
+    createTemplates: (url) => createUrlTemplates(url, {}),
+  });
+  mirror.lastSteps = { 2026062006: 120 };
+  mirror.fault = (req) => {
+    for (const [product, path] of Object.entries(v17Paths))
+      req.url = req.url.replace(new RegExp(`${path}(\\d{3}).grib2`), `/${product}/2026062006/$1`);
+  };
+  await mirror.refresh();
+  expect(mirror.shown()).toEqual(whole(2026062006));
+  // One for each run that was tried, not one for each step.
+  expect(mirror.requests.filter((url) => url.includes('pgrb2'))).toHaveLength(2);
 });

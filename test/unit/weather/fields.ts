@@ -14,10 +14,14 @@ export const CALIFORNIA = {
 export const BREEZE = { eastwardKn: 10, northwardKn: 0, tempC: 15 };
 
 /** A run's fields in memory. A value is a number, or a function of row, column and hour. */
-export const runOf = (values, { run = 0, hours = [0, 3, 6], lattice = CALIFORNIA } = {}) =>
+export const runOf = (
+  values,
+  { run = 0, hours = [0, 3, 6], lattice = CALIFORNIA, isFallback = false } = {},
+) =>
   hours.flatMap((at) =>
     Object.entries(values).map(([quantity, value]) => ({
       quantity,
+      isFallback,
       lattice,
       runMs: hour(run),
       validMs: hour(at),

@@ -3,9 +3,9 @@ import request from 'supertest';
 
 import { createMadeUpForecast } from '../../../dev/weather/madeUpForecast';
 import { gridAnswer } from '../../../server/weather/answers';
-import { weatherRoutes } from '../../../server/weather/routes';
+import { createWeatherRoutes } from '../../../server/weather/routes';
 import { forecastFrom } from '../../../server/weather/store/runs';
-import { createShelf } from '../../../server/weather/store/shelf';
+import { createForecastStore } from '../../../server/weather/store/forecastStore';
 import { openForecast, weatherAt } from '../../../src/domain/weather/forecast';
 import { weatherGridSchema } from '../../../src/domain/weather/wire';
 import { BREEZE, CALIFORNIA, hour, runOf } from './fields';
@@ -14,7 +14,7 @@ const iso = (hours) => new Date(hour(hours)).toISOString();
 const AREA = { south: 36, west: -124, stepDeg: 0.5, rows: 3, cols: 4 };
 
 function clientOf(source) {
-  const app = express().use(weatherRoutes(source, () => hour(4)));
+  const app = express().use(createWeatherRoutes(source, () => hour(4)));
   return {
     get: (path) => request(app).get(path),
     point: (lat = 35, lon = -125, hours = 3) =>
@@ -29,9 +29,9 @@ function clientOf(source) {
 }
 
 function serving(...runs) {
-  const shelf = createShelf();
-  void shelf.swap(runs.map((fields) => ({ fields })));
-  return clientOf(shelf);
+  const store = createForecastStore();
+  void store.swap(runs.map((fields) => ({ fields })));
+  return clientOf(store);
 }
 
 describe('GET /weather', () => {
@@ -72,13 +72,31 @@ describe('GET /weather', () => {
     for (const lon of [180, -180]) expect((await relay.point(90, lon)).body.tempC).toBe(18);
   });
 
-  test('is 404 outside the area, outside the steps, and without temperature', async () => {
+  test('is 404 outside the area and outside the steps', async () => {
     const relay = serving(runOf(BREEZE, { hours: [0, 3, 48] }));
     expect((await relay.point(41, -125).expect(404)).body.error).toBe('no-coverage');
     for (const hours of [-1, 20, 49]) await relay.point(35, -125, hours).expect(404);
-    await serving(runOf({ eastwardKn: 5, northwardKn: 5 }))
-      .point()
-      .expect(404);
+  });
+
+  test('needs only wind', async () => {
+    const relay = serving(runOf({ eastwardKn: 5, northwardKn: 0 }));
+    expect((await relay.point()).body).toMatchObject({ windKn: 5, windFromDeg: 270, tempC: null });
+  });
+
+  test('combines gust components from different files', async () => {
+    const relay = serving(runOf({ ...BREEZE, gustEastwardKn: -12 }), runOf({ gustNorthwardKn: 9 }));
+    expect((await relay.point()).body.gustKn).toBe(15);
+  });
+
+  test('gives no gust from one component', async () => {
+    const relay = serving(runOf({ ...BREEZE, gustEastwardKn: 12 }));
+    expect((await relay.point()).body.gustKn).toBeNull();
+  });
+
+  test('does not interpolate from a gust of 0 at hour 0', async () => {
+    const relay = serving(runOf({ ...BREEZE, gustKn: (_row, _col, hours) => (hours ? 15 : 0) }));
+    expect((await relay.point(35, -125, 1)).body.gustKn).toBeNull();
+    expect((await relay.point(35, -125, 3)).body.gustKn).toBe(15);
   });
 
   test.each([
@@ -115,9 +133,25 @@ describe('among several runs', () => {
     expect((await relay.point(35, -125, 8)).body).toMatchObject({ windKn: 10, gustKn: 12 });
   });
 
-  test('one that has only half arrived does not mix into a whole one', async () => {
-    const relay = serving(older, runOf({ eastwardKn: 30, northwardKn: 0, waveM: 4 }));
+  test('one without both wind components does not mix into a whole one', async () => {
+    const relay = serving(older, runOf({ eastwardKn: 30, waveM: 4 }));
     expect((await relay.point()).body).toMatchObject({ windKn: 10, waveM: 1 });
+  });
+
+  test('a newer wind-only run keeps the older temperature, which a 1.0 app needs', async () => {
+    const relay = serving(older, runOf({ eastwardKn: 30, northwardKn: 0 }));
+    const [step] = (await relay.grid({ rows: 1, cols: 1 })).body.steps;
+    expect(step).toMatchObject({ eastwardKn: [300], tempC: [150] });
+  });
+
+  test("a wave model's wind is used only where no other run has any", async () => {
+    const fallback = runOf(
+      { eastwardKn: 30, northwardKn: 0 },
+      { hours: [0, 12], isFallback: true },
+    );
+    const relay = serving(older, fallback);
+    expect((await relay.point()).body).toMatchObject({ windKn: 10, gustKn: 12 });
+    expect((await relay.point(35, -125, 12)).body.windKn).toBe(30);
   });
 
   test('one that changes its grid is interpolated across the change', async () => {
@@ -150,6 +184,13 @@ describe('GET /weather/grid', () => {
     const found = weatherAt(forecast, sample, hour(48));
     for (const [name, value] of Object.entries(found))
       expect(Math.abs(value - sample[name])).toBeLessThan(name === 'windFromDeg' ? 1 : 0.1);
+  });
+
+  test('carries gusts, and is readable without temperature', async () => {
+    const { body } = await serving(runOf({ eastwardKn: 10, northwardKn: 0, gustKn: 16 })).grid();
+    const forecast = openForecast(weatherGridSchema.parse(body), 0);
+    const conditions = weatherAt(forecast, { lat: 36.5, lon: -123 }, hour(4));
+    expect(conditions).toMatchObject({ windKn: 10, gustKn: 16, tempC: null });
   });
 
   test('yields to the event loop after each step', async () => {

@@ -2,14 +2,14 @@ import type { ForecastSource } from '../source';
 import type { DecodedFile } from './field';
 import { forecastFrom } from './runs';
 
-export interface Shelf extends ForecastSource {
+export interface ForecastStore extends ForecastSource {
   holds(file: DecodedFile): boolean;
   /** Serves these files from now on, and closes the others once nothing reads them. */
   swap(files: DecodedFile[]): Promise<void>;
 }
 
 /** Holds the forecast in service; at first, an empty one. */
-export function createShelf(): Shelf {
+export function createForecastStore(): ForecastStore {
   const consultations = new Set<Promise<unknown>>();
   let served: DecodedFile[] = [];
   let forecast = forecastFrom([]);

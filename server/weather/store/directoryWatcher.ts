@@ -1,13 +1,14 @@
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { reasonOf, type Log } from '../source';
-import type { DecodedFile } from './field';
+import type { Logger } from '../../logger';
+import { getErrorReason } from '../source';
+import type { DecodedFile, Field } from './field';
 import { listForecastFiles, stampOf } from './listing';
-import { hasEssentialFields } from './runs';
-import type { Shelf } from './shelf';
+import { hasWind } from './runs';
+import type { ForecastStore } from './forecastStore';
 
-/** Changes go into service together, once the folder has been left alone for this many scans. */
+/** Changes go into service together, once the directory has been left alone for this many scans. */
 const QUIET_SCANS = 2;
 
 /** The maximum number of scans by which a continuously changing file delays the swap. */
@@ -16,12 +17,19 @@ const MAX_DELAY_SCANS = 120;
 /** For a failure that is not the file's fault, such as a full disk. */
 const RETRY_AFTER_SCANS = 300;
 
-/** Keeps a shelf in step with a folder of forecast files. Call `scan` about once a second. */
-export function watchForecastFolder(
-  folder: string,
-  shelf: Shelf,
+/** Whether `next` lacks wind, or has only fallback wind, where `previous` had better. */
+function losesWind(previous: Field[], next: Field[]): boolean {
+  const isPrimary = ({ isFallback }: Field) => !isFallback;
+  if (hasWind(previous.filter(isPrimary))) return !hasWind(next.filter(isPrimary));
+  return hasWind(previous) && !hasWind(next);
+}
+
+/** Keeps a store in step with a directory of forecast files. Call `scan` about once a second. */
+export function watchForecastDirectory(
+  directory: string,
+  store: ForecastStore,
   decode: (path: string) => Promise<DecodedFile>,
-  log: Log,
+  logger: Logger,
 ) {
   /** Each file's last readable version. */
   const decoded = new Map<string, DecodedFile>();
@@ -29,6 +37,7 @@ export function watchForecastFolder(
   let lastListing = new Map<string, string>();
   let unlistable = false;
   let scans = 0;
+  let servedFields: Field[] = [];
   let changes: { firstScan: number; lastScan: number; failed: boolean } | null = null;
 
   function noteChange(failed = false): void {
@@ -40,30 +49,31 @@ export function watchForecastFolder(
   async function forget(name: string): Promise<void> {
     const file = decoded.get(name);
     decoded.delete(name);
-    if (file && !shelf.holds(file)) await file.close();
+    if (file && !store.holds(file)) await file.close();
   }
 
   async function load(name: string, stamp: string): Promise<void> {
-    const path = join(folder, name);
+    const path = join(directory, name);
     tried.set(name, { stamp, retryAtScan: Infinity });
     try {
       const file = await decode(path);
       if ((await stampOf(path)) !== stamp) return await file.close();
-      if (file.leftOut) log(`Skipped part of the forecast file ${name}: ${file.leftOut}.`);
+      if (file.leftOut)
+        logger.warn({ file: name }, `Skipped part of the forecast file ${name}: ${file.leftOut}.`);
       await forget(name);
       decoded.set(name, file);
       noteChange();
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code)
         tried.set(name, { stamp, retryAtScan: scans + RETRY_AFTER_SCANS });
-      log(`Skipped the forecast file ${name}: ${reasonOf(error)}.`);
+      logger.warn({ file: name }, `Skipped the forecast file ${name}: ${getErrorReason(error)}.`);
       noteChange(true);
     }
   }
 
   async function list(): Promise<Map<string, string> | null> {
-    const listing = await listForecastFiles(folder).catch((error: unknown) => {
-      if (!unlistable) log(`Cannot read FORECAST_DIR: ${reasonOf(error)}.`);
+    const listing = await listForecastFiles(directory).catch((error: unknown) => {
+      if (!unlistable) logger.error(`Cannot read FORECAST_DIR: ${getErrorReason(error)}.`);
       return null;
     });
     unlistable = !listing;
@@ -76,13 +86,14 @@ export function watchForecastFolder(
     if (scans - lastScan < QUIET_SCANS && scans - firstScan < MAX_DELAY_SCANS) return;
     changes = null;
     const files = [...decoded.values()].reverse();
-    const isUsable = hasEssentialFields(files.flatMap((file) => file.fields));
+    const fields = files.flatMap((file) => file.fields);
     // The only forecast was replaced by a file that cannot be read: the last good one stays.
-    if (failed && !isUsable) return;
-    await shelf.swap(files);
-    log(`Forecast files in service: ${decoded.size}.`);
-    if (files.length > 0 && !isUsable)
-      log('Weather answers 404 until the forecast files contain all of 10u, 10v and 2t.');
+    if (failed && losesWind(servedFields, fields)) return;
+    servedFields = fields;
+    await store.swap(files);
+    logger.info({ fileCount: files.length }, `Forecast files in service: ${files.length}.`);
+    if (files.length > 0 && !hasWind(fields))
+      logger.warn('Weather answers 404 until the forecast files contain both U and V of the wind.');
   }
 
   return {

@@ -6,21 +6,21 @@ import * as z from 'zod/mini';
 
 const RECEIPT = '.downloaded.json';
 
-/** Lists what the relay downloaded into a folder. It removes nothing that is not listed. */
+/** Lists what the relay downloaded into a directory. It removes nothing that is not listed. */
 const receiptSchema = z.object({
   version: z.literal(1),
   files: z.array(z.string().check(z.regex(/^f\d{3}\.grib2$/))),
 });
 
-/** One product of one run, in a folder of its own. Its files are hidden until it is published. */
-export function runFolder(root: string, product: string, runStamp: string) {
-  const folder = join(root, `lubberline-${product}-${runStamp}`);
-  const shown = (name: string) => join(folder, name);
-  const hidden = (name: string) => join(folder, `.${name}`);
+/** One product of one run, in a directory of its own. Its files are hidden until it is published. */
+export function openRunDirectory(root: string, product: string, runStamp: string) {
+  const directory = join(root, `lubberline-${product}-${runStamp}`);
+  const shown = (name: string) => join(directory, name);
+  const hidden = (name: string) => join(directory, `.${name}`);
   const unfinished = hidden('part');
 
   async function writeWhole(path: string, data: string | Buffer): Promise<void> {
-    await mkdir(folder, { recursive: true });
+    await mkdir(directory, { recursive: true });
     await writeFile(unfinished, data, { flush: true });
     await rename(unfinished, path);
   }
@@ -50,12 +50,12 @@ export function runFolder(root: string, product: string, runStamp: string) {
       if (names.length === 0) return;
       for (const path of [...names.map(shown), ...names.map(hidden), unfinished, shown(RECEIPT)])
         await rm(path, { force: true });
-      if ((await readdir(folder)).length === 0) await rmdir(folder);
+      if ((await readdir(directory)).length === 0) await rmdir(directory);
     },
   };
 }
 
-/** The runs of a product that have a folder, newest first. */
+/** The runs of a product that have a directory, newest first. */
 export async function runsOnDisk(root: string, product: string): Promise<string[]> {
   await mkdir(root, { recursive: true });
   const pattern = new RegExp(`^lubberline-${product}-(\\d{10})$`);
