@@ -3,9 +3,10 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppProvider } from './components/AppProvider';
 import { createDoubleTapGuard, DoubleTapGuardContext } from './components/doubleTapGuard';
 import type { App } from './createApp';
-import { AppContext, useApp } from './hooks/useApp';
+import { useApp } from './hooks/useApp';
 import { useAppStore } from './hooks/useAppStore';
 import { useThemeName } from './hooks/useThemeName';
 import type { ClockPort } from './ports/clock';
@@ -63,7 +64,7 @@ export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }
   }, [app]);
   if (ready !== app) return null;
   return (
-    <AppContext value={app}>
+    <AppProvider app={app}>
       <Themed {...surroundings}>
         <GestureHandlerRootView>
           <DoubleTapGuardContext value={doubleTapGuard}>
@@ -71,6 +72,6 @@ export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }
           </DoubleTapGuardContext>
         </GestureHandlerRootView>
       </Themed>
-    </AppContext>
+    </AppProvider>
   );
 }

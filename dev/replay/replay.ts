@@ -1,6 +1,6 @@
 import type { LatLon } from '../../src/domain/geodesy';
 import { getAverageKn } from '../../src/domain/track/totals';
-import { formatSpeed, formatTrueDirection } from '../../src/presentation/quantities';
+import { formatSpeed, formatConvertedDirection } from '../../src/presentation/quantities';
 import type { PositionState } from '../../src/store/positionStore';
 import { createHeadlessAdapters } from '../headless';
 import { createFakeDevice } from '../headless/fakeDevice';
@@ -26,7 +26,7 @@ function formatReading({ fix }: PositionState) {
     cogDeg:
       cogDeg === null
         ? ''
-        : String(parseInt(formatTrueDirection(cogDeg, 'true', 'true', 0).digits)),
+        : String(parseInt(formatConvertedDirection(cogDeg, 'true', 'true', 0).digits)),
   };
 }
 

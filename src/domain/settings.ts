@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 import { boatDetailsSchema, EMPTY_BOAT_DETAILS } from './boatDetails';
 
 export const SPEED_UNITS = ['kn', 'km/h', 'm/s'] as const;
+export const LENGTH_UNITS = ['m', 'ft'] as const;
+export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
 export const NORTH_REFS = ['magnetic', 'true'] as const;
 export const THEME_CHOICES = ['day', 'night', 'red', 'auto'] as const;
 
@@ -24,9 +26,13 @@ const within = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max))
 
 export const settingsSchema = z.object({
   speedUnit: z.enum(SPEED_UNITS),
+  lengthUnit: z.enum(LENGTH_UNITS),
+  temperatureUnit: z.enum(TEMPERATURE_UNITS),
   headingRef: z.enum(NORTH_REFS),
   /** Positive east; null takes it from the World Magnetic Model. */
   variationDeg: z.nullable(within(SETTING_RANGES.variationDeg)),
+  /** The manual `variationDeg` from before the last switch to automatic. */
+  lastManualVariationDeg: z.nullable(within(SETTING_RANGES.variationDeg)),
   trackIntervalS: within(SETTING_RANGES.trackIntervalS),
   minMoveM: within(SETTING_RANGES.minMoveM),
   cacheLimitMb: within(SETTING_RANGES.cacheLimitMb),
@@ -40,11 +46,17 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type SpeedUnit = Settings['speedUnit'];
+export type LengthUnit = Settings['lengthUnit'];
+export type TemperatureUnit = Settings['temperatureUnit'];
+export type Units = Pick<Settings, 'speedUnit' | 'lengthUnit' | 'temperatureUnit'>;
 
 export const DEFAULT_SETTINGS: Settings = {
   speedUnit: 'kn',
+  lengthUnit: 'm',
+  temperatureUnit: 'celsius',
   headingRef: 'magnetic',
   variationDeg: null,
+  lastManualVariationDeg: null,
   trackIntervalS: 5,
   minMoveM: 5,
   cacheLimitMb: 500,

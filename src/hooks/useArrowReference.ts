@@ -1,10 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { turnDeg } from '../domain/angles';
 import {
   getArrowSource,
   getTrustedHeadingDeg,
   isCompassUnusable,
 } from '../domain/attitude/headingQuality';
-import { t } from '../i18n';
 import { getLiveCogDeg } from '../store/positionSelectors';
 import { useAppStore } from './useAppStore';
 
@@ -13,6 +14,7 @@ import { useAppStore } from './useAppStore';
  * `warning` beside the arrow: it says why the compass is not in use.
  */
 export function useArrowReference() {
+  const { t } = useTranslation();
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const hasCog = useAppStore('position', (position) => getLiveCogDeg(position) !== null);
   const warning = isCompassUnusable(quality)

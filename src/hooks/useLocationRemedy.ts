@@ -1,10 +1,12 @@
-import { t } from '../i18n';
+import { useTranslation } from 'react-i18next';
+
 import { lacksLocation } from '../store/permissionsStore';
 import { useApp } from './useApp';
 import { useAppStore } from './useAppStore';
 
 /** Why no fix can come and the button that mends it, or null when location is in order. */
 export function useLocationRemedy() {
+  const { t } = useTranslation();
   const { permissions } = useApp().services;
   const location = useAppStore('permissions', (grants) => lacksLocation(grants) && grants.location);
   if (!location) return null;

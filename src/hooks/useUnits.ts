@@ -1,22 +1,39 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { formatTrueDirection, formatSpeed } from '../presentation/quantities';
+import {
+  formatConvertedDirection,
+  formatDistance,
+  formatLength,
+  formatSpeed,
+  type OptionalNumber,
+} from '../presentation/quantities';
 import { useAppStore } from './useAppStore';
 
-type Maybe = number | null | undefined;
-
-/** The formats that depend on the user's choice of units. */
+/** The user's units, and formatters bound to them. The result changes with a unit or the language. */
 export function useUnits() {
+  const { language } = useTranslation().i18n;
   const speedUnit = useAppStore('settings', (settings) => settings.speedUnit);
+  const lengthUnit = useAppStore('settings', (settings) => settings.lengthUnit);
+  const temperatureUnit = useAppStore('settings', (settings) => settings.temperatureUnit);
   const headingRef = useAppStore('settings', (settings) => settings.headingRef);
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
   return useMemo(
     () => ({
+      language,
       speedUnit,
-      speed: (kn: Maybe, decimals?: number) => formatSpeed(kn, speedUnit, decimals),
-      fromTrue: (deg: Maybe) => formatTrueDirection(deg, 'true', headingRef, variationDeg),
-      fromMagnetic: (deg: Maybe) => formatTrueDirection(deg, 'magnetic', headingRef, variationDeg),
+      lengthUnit,
+      temperatureUnit,
+      formatSpeed: (speedKn: OptionalNumber, decimals?: number) =>
+        formatSpeed(speedKn, speedUnit, decimals),
+      formatDistance: (distanceM: OptionalNumber) => formatDistance(distanceM, lengthUnit),
+      formatLength: (lengthM: OptionalNumber, decimals?: number) =>
+        formatLength(lengthM, lengthUnit, decimals),
+      formatTrueDirection: (trueDeg: OptionalNumber) =>
+        formatConvertedDirection(trueDeg, 'true', headingRef, variationDeg),
+      formatMagneticDirection: (magneticDeg: OptionalNumber) =>
+        formatConvertedDirection(magneticDeg, 'magnetic', headingRef, variationDeg),
     }),
-    [speedUnit, headingRef, variationDeg],
+    [language, speedUnit, lengthUnit, temperatureUnit, headingRef, variationDeg],
   );
 }

@@ -8,22 +8,22 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+const resources = { en: { translation: en } };
+
+export type Language = keyof typeof resources;
+
+export const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  resources,
   initAsync: false,
   // Text goes to native views and notifications, never into markup.
   interpolation: { escapeValue: false },
 });
 
-const translate = i18n.t as (key: string, options?: object) => string;
-const textByKey = new Map<string, string>();
+export const getLanguage = () => i18n.resolvedLanguage as Language;
 
-/** Translates `key`. Texts without options are cached, because every render looks up dozens. */
-export const t = ((key: string, options?: object) => {
-  if (options) return translate(key, options);
-  if (!textByKey.has(key)) textByKey.set(key, translate(key));
-  return textByKey.get(key);
-}) as typeof i18n.t;
+/** Translates into the current language outside React. Views use `useTranslation`. */
+export const { t } = i18n;

@@ -22,6 +22,9 @@ export const RADIO_PHRASES = {
   over: 'OVER',
 };
 
+/** The language of the call's numbers and units. */
+export const RADIO_LANGUAGE = 'en';
+
 export const HEMISPHERE_NAMES: Record<string, string> = {
   N: 'North',
   S: 'South',

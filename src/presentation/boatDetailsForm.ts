@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { CALL_SIGN_PATTERN, MMSI_PATTERN, PEOPLE_RANGE } from '../domain/boatDetails';
 import { t } from '../i18n';
-import { typedNumber, typedText } from './typedInput';
+import { createNumberSchema, createTextSchema } from './typedInput';
 
 /** A blank field is null. Anything else must satisfy `schema`. */
 const allowBlank = <Value>(schema: z.ZodMiniType<Value, string>) =>
@@ -27,8 +27,8 @@ const createCodeSchema = (pattern: RegExp, getMessage: () => string) =>
 
 /** Converts typed text to `BoatDetails`. */
 export const boatDetailsFormSchema = z.object({
-  name: allowBlank(typedText()),
+  name: allowBlank(createTextSchema()),
   callSign: allowBlank(createCodeSchema(CALL_SIGN_PATTERN, () => t('mayday.boat.badCallSign'))),
   mmsi: allowBlank(createCodeSchema(MMSI_PATTERN, () => t('mayday.boat.badMmsi'))),
-  peopleAboard: allowBlank(typedNumber(PEOPLE_RANGE, { whole: true })),
+  peopleAboard: allowBlank(createNumberSchema(PEOPLE_RANGE, { whole: true })),
 });

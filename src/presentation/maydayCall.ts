@@ -2,7 +2,12 @@ import type { BoatDetails } from '../domain/boatDetails';
 import type { LatLon } from '../domain/geodesy';
 import { mobPosition, type MobEvent } from '../domain/mob';
 import { t } from '../i18n';
-import { HEMISPHERE_NAMES, RADIO_PHRASES, SPELLING_WORDS } from '../i18n/radioPhrases';
+import {
+  HEMISPHERE_NAMES,
+  RADIO_LANGUAGE,
+  RADIO_PHRASES,
+  SPELLING_WORDS,
+} from '../i18n/radioPhrases';
 import type { PositionState } from '../store/positionStore';
 import { formatLatitude, formatLongitude, formatPosition } from './position';
 import { formatDistance } from './quantities';
@@ -32,7 +37,7 @@ const formatUtcMinutes = (timeMs: number) => formatUtcClock(timeMs).slice(0, 5);
 const formatApproximate = (errorM: number | null) =>
   errorM === null
     ? RADIO_PHRASES.approximate
-    : RADIO_PHRASES.approximateWithin(formatDistance(errorM).text);
+    : RADIO_PHRASES.approximateWithin(formatDistance(errorM, 'm', RADIO_LANGUAGE).text);
 
 function createBoatReport({ position, nowMs }: MaydaySituation): PositionReport {
   const { fix, fixWallMs, live, lastKnown } = position;
@@ -46,7 +51,7 @@ function createBoatReport({ position, nowMs }: MaydaySituation): PositionReport 
   }
   const warnings: string[] = [];
   if (!live) {
-    const age = formatDuration((nowMs - measuredMs) / 1000);
+    const age = formatDuration((nowMs - measuredMs) / 1000, RADIO_LANGUAGE);
     warnings.push(RADIO_PHRASES.positionAge(formatUtcMinutes(measuredMs), age));
   }
   if (fix && fix.quality !== 'good') {
@@ -93,8 +98,8 @@ const createReportLines = ({ introduction, point, warnings }: PositionReport) =>
   ...createLines('warning', ...warnings),
   ...createLines(
     'coordinate',
-    point && spellHemisphere(formatLatitude(point.lat)),
-    point && spellHemisphere(formatLongitude(point.lon)),
+    point && spellHemisphere(formatLatitude(point.lat, RADIO_LANGUAGE)),
+    point && spellHemisphere(formatLongitude(point.lon, RADIO_LANGUAGE)),
   ),
 ];
 
@@ -134,7 +139,12 @@ export function formatSharedPosition(situation: MaydaySituation): string | null 
   if (reports.every(({ point }) => point === null)) return null;
   const lines = reports.flatMap(({ introduction, point, warnings }) => [
     ...introduction,
-    ...(point ? [formatPosition(point), `(${point.lat.toFixed(5)}, ${point.lon.toFixed(5)})`] : []),
+    ...(point
+      ? [
+          formatPosition(point, RADIO_LANGUAGE),
+          `(${point.lat.toFixed(5)}, ${point.lon.toFixed(5)})`,
+        ]
+      : []),
     ...warnings,
   ]);
   // A message is read later, so a live position needs its time too.

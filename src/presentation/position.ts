@@ -1,24 +1,31 @@
 import type { LatLon } from '../domain/geodesy';
-import { UNKNOWN } from './quantities';
+import { getLanguage, t, type Language } from '../i18n';
+import { formatNumber } from './numbers';
+import { UNKNOWN, type OptionalNumber } from './quantities';
 
 const STEPS_PER_DEG = 60_000;
 
+const AXES = {
+  latitude: { degreeDigits: 2, positive: 'N', negative: 'S' },
+  longitude: { degreeDigits: 3, positive: 'E', negative: 'W' },
+} as const;
+
 /** Rounds once, to a thousandth of a minute, so that minutes never read 60. */
-function degreesAndMinutes(
-  deg: number | null | undefined,
-  width: number,
-  [plus, minus]: string,
-): string {
+function formatCoordinate(deg: OptionalNumber, axis: keyof typeof AXES, language: Language) {
   if (deg == null) return UNKNOWN;
+  const { degreeDigits, positive, negative } = AXES[axis];
   const steps = Math.round(Math.abs(deg) * STEPS_PER_DEG);
-  const degrees = String(Math.floor(steps / STEPS_PER_DEG)).padStart(width, '0');
-  const minutes = ((steps % STEPS_PER_DEG) / 1000).toFixed(3).padStart(6, '0');
-  return `${degrees}° ${minutes}′ ${deg < 0 && steps > 0 ? minus : plus}`;
+  const degrees = String(Math.floor(steps / STEPS_PER_DEG)).padStart(degreeDigits, '0');
+  const minutes = formatNumber((steps % STEPS_PER_DEG) / 1000, 3, language).padStart(6, '0');
+  const hemisphere = deg < 0 && steps > 0 ? negative : positive;
+  return `${degrees}° ${minutes}′ ${t(`formats.compassPoint.${hemisphere}`, { lng: language })}`;
 }
 
-export const formatLatitude = (lat: number | null | undefined) => degreesAndMinutes(lat, 2, 'NS');
+export const formatLatitude = (lat: OptionalNumber, language = getLanguage()): string =>
+  formatCoordinate(lat, 'latitude', language);
 
-export const formatLongitude = (lon: number | null | undefined) => degreesAndMinutes(lon, 3, 'EW');
+export const formatLongitude = (lon: OptionalNumber, language = getLanguage()): string =>
+  formatCoordinate(lon, 'longitude', language);
 
-export const formatPosition = ({ lat, lon }: LatLon) =>
-  `${formatLatitude(lat)}  ${formatLongitude(lon)}`;
+export const formatPosition = ({ lat, lon }: LatLon, language = getLanguage()): string =>
+  `${formatLatitude(lat, language)}  ${formatLongitude(lon, language)}`;

@@ -1,72 +1,137 @@
 import { magneticFromTrue, trueFromMagnetic, wrap360, type NorthRef } from '../domain/angles';
-import type { SpeedUnit } from '../domain/settings';
-import { M_PER_NM, MPS_PER_KN } from '../domain/units';
+import type { LengthUnit, SpeedUnit, TemperatureUnit } from '../domain/settings';
+import { convertFromMetres, M_PER_NM, MPS_PER_KN } from '../domain/units';
+import { getLanguage, t } from '../i18n';
+import { formatNumber } from './numbers';
 
 export const UNKNOWN = '---';
 
-type Maybe = number | null | undefined;
+export type OptionalNumber = number | null | undefined;
 
-/** A value ready to show: its parts for a card, and `text` for a sentence. */
+/** Units that no setting changes. */
+export type FixedUnit = 'nm' | 'hPa' | 's' | 'MB' | 'GB' | '%';
+
+type Unit = FixedUnit | LengthUnit | SpeedUnit | TemperatureUnit;
+
+/** `digits` and `unit` are for a card, and `text` is for a sentence. */
 export interface FormattedValue {
   digits: string;
   unit: string;
   text: string;
 }
 
-export function formatValue(value: Maybe, decimals: number, unit: string): FormattedValue {
-  if (value == null || !Number.isFinite(value)) return { digits: UNKNOWN, unit, text: UNKNOWN };
-  // Parsing it again turns "-0.0" into "0.0".
-  const digits = Number(value.toFixed(decimals)).toFixed(decimals);
-  return { digits, unit, text: `${digits} ${unit}` };
+export const getUnitSymbol = (unit: Unit, language = getLanguage()): string =>
+  t(`formats.unit.${unit}`, { lng: language });
+
+function formatQuantity(
+  value: OptionalNumber,
+  decimals: number,
+  unit: Unit,
+  language = getLanguage(),
+): FormattedValue {
+  const symbol = getUnitSymbol(unit, language);
+  if (value == null || !Number.isFinite(value)) {
+    return { digits: UNKNOWN, unit: symbol, text: UNKNOWN };
+  }
+  const digits = formatNumber(value, decimals, language);
+  return { digits, unit: symbol, text: `${digits} ${symbol}` };
 }
 
-const PER_KNOT: Record<SpeedUnit, number> = { kn: 1, 'km/h': M_PER_NM / 1000, 'm/s': MPS_PER_KN };
+/** Accepts no length, speed or temperature: their formatters require the user's unit. */
+export const formatValue = (value: OptionalNumber, decimals: number, unit: FixedUnit) =>
+  formatQuantity(value, decimals, unit);
 
-export const convertSpeed = (kn: number, unit: SpeedUnit): number => kn * PER_KNOT[unit];
+const SPEED_PER_KNOT: Record<SpeedUnit, number> = {
+  kn: 1,
+  'km/h': M_PER_NM / 1000,
+  'm/s': MPS_PER_KN,
+};
 
-export const formatSpeed = (kn: Maybe, unit: SpeedUnit, decimals = 1): FormattedValue =>
-  formatValue(kn == null ? null : convertSpeed(kn, unit), decimals, unit);
+export const convertSpeed = (speedKn: number, unit: SpeedUnit): number =>
+  speedKn * SPEED_PER_KNOT[unit];
 
-export const formatMiles = (nm: Maybe): FormattedValue =>
-  formatValue(nm, (nm ?? 0) < 99.995 ? 2 : 1, 'nm');
+export const formatSpeed = (speedKn: OptionalNumber, unit: SpeedUnit, decimals = 1) =>
+  formatQuantity(speedKn == null ? null : convertSpeed(speedKn, unit), decimals, unit);
 
-/** Metres below one nautical mile, then miles. */
-export const formatDistance = (m: Maybe): FormattedValue =>
-  m != null && m >= M_PER_NM ? formatMiles(m / M_PER_NM) : formatValue(m, 0, 'm');
+const convertTemperature = (tempC: number, unit: TemperatureUnit) =>
+  unit === 'fahrenheit' ? tempC * 1.8 + 32 : tempC;
 
-/** From 000 to 359, with M or T: `045°M`. */
-export function formatDirection(deg: Maybe, ref: NorthRef): FormattedValue {
-  const unit = ref === 'true' ? 'T' : 'M';
+export const formatTemperature = (tempC: OptionalNumber, unit: TemperatureUnit, decimals = 0) =>
+  formatQuantity(tempC == null ? null : convertTemperature(tempC, unit), decimals, unit);
+
+/** A height, depth or radius: always in metres or feet. */
+export const formatLength = (
+  lengthM: OptionalNumber,
+  unit: LengthUnit,
+  decimals = 0,
+  language = getLanguage(),
+) =>
+  formatQuantity(
+    lengthM == null ? null : convertFromMetres(lengthM, unit),
+    decimals,
+    unit,
+    language,
+  );
+
+export const formatMiles = (distanceNm: OptionalNumber, language = getLanguage()) =>
+  formatQuantity(distanceNm, (distanceNm ?? 0) < 99.995 ? 2 : 1, 'nm', language);
+
+/** In metres or feet below one nautical mile, then in miles. */
+export const formatDistance = (
+  distanceM: OptionalNumber,
+  unit: LengthUnit,
+  language = getLanguage(),
+) =>
+  distanceM != null && distanceM >= M_PER_NM
+    ? formatMiles(distanceM / M_PER_NM, language)
+    : formatLength(distanceM, unit, 0, language);
+
+/** From 000 to 359, with the letter of `reference`: `045°M`. */
+export function formatDirection(deg: OptionalNumber, reference: NorthRef): FormattedValue {
+  const unit = t(`formats.northReference.${reference}`);
   if (deg == null) return { digits: UNKNOWN, unit, text: UNKNOWN };
   const digits = `${String(wrap360(Math.round(deg))).padStart(3, '0')}°`;
   return { digits, unit, text: digits + unit };
 }
 
-/** A direction in the wanted reference, or in its own where variation is unknown. */
-export function formatTrueDirection(
-  deg: Maybe,
-  own: NorthRef,
-  wanted: NorthRef,
+/** Converts `deg` from `source` to `target`. It stays in `source` if `variationDeg` is unknown. */
+export function formatConvertedDirection(
+  deg: OptionalNumber,
+  source: NorthRef,
+  target: NorthRef,
   variationDeg: number | null,
 ): FormattedValue {
-  if (variationDeg === null || own === wanted) return formatDirection(deg, own);
-  const convert = wanted === 'true' ? trueFromMagnetic : magneticFromTrue;
-  return formatDirection(deg == null ? null : convert(deg, variationDeg), wanted);
+  if (variationDeg === null || source === target) return formatDirection(deg, source);
+  const convertDirection = target === 'true' ? trueFromMagnetic : magneticFromTrue;
+  return formatDirection(deg == null ? null : convertDirection(deg, variationDeg), target);
+}
+
+// prettier-ignore
+const COMPASS_POINTS = [
+  'N', 'NNE', 'NE', 'ENE', 'E', 'ESE', 'SE', 'SSE', 'S', 'SSW', 'SW', 'WSW', 'W', 'WNW', 'NW', 'NNW',
+] as const;
+
+/** The nearest of the 16 points: `WSW`. */
+export function formatCompassPoint(deg: number): string {
+  const index = Math.round((wrap360(deg) / 360) * COMPASS_POINTS.length);
+  return t(`formats.compassPoint.${COMPASS_POINTS[index] ?? 'N'}`);
 }
 
 /** `13.0° E` */
-export const formatVariation = (deg: Maybe): string =>
-  deg == null ? UNKNOWN : `${Math.abs(deg).toFixed(1)}° ${deg < 0 ? 'W' : 'E'}`;
+export function formatVariation(deg: OptionalNumber): string {
+  if (deg == null) return UNKNOWN;
+  return `${formatNumber(Math.abs(deg), 1)}° ${t(`formats.compassPoint.${deg < 0 ? 'W' : 'E'}`)}`;
+}
 
 /** Signed whole degrees, positive to starboard, and the side that is down. */
-export function formatHeel(deg: Maybe): {
+export function formatHeel(deg: OptionalNumber): {
   digits: string;
   side: 'port' | 'starboard' | 'level' | null;
 } {
   if (deg == null) return { digits: UNKNOWN, side: null };
-  const whole = Math.round(Math.abs(deg));
-  if (whole === 0) return { digits: '0°', side: 'level' };
+  const wholeDeg = Math.round(Math.abs(deg));
+  if (wholeDeg === 0) return { digits: '0°', side: 'level' };
   return deg < 0
-    ? { digits: `-${whole}°`, side: 'port' }
-    : { digits: `+${whole}°`, side: 'starboard' };
+    ? { digits: `-${wholeDeg}°`, side: 'port' }
+    : { digits: `+${wholeDeg}°`, side: 'starboard' };
 }

@@ -1,52 +1,102 @@
 import * as z from 'zod/mini';
 
-import type { Range } from '../domain/settings';
+import type { LengthUnit, Range } from '../domain/settings';
+import {
+  clampToRange,
+  convertFromMetres,
+  convertRangeFromMetres,
+  convertToMetres,
+} from '../domain/units';
 import { t } from '../i18n';
+import { formatShortNumber } from './numbers';
 
 const MAX_TEXT_LENGTH = 120;
 
-const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
-const MAYBE_THOUSANDS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const GROUPED_THOUSANDS = /^[+-]?[1-9]\d{0,2}[., ]\d{3}$/;
 
-/** The schema of a number field. It takes a decimal comma and stray spaces. */
-export const typedNumber = ({ min, max }: Range, { whole = false } = {}) =>
+const formatRangeLimits = ({ min, max }: Range) => ({
+  min: formatShortNumber(min),
+  max: formatShortNumber(max),
+});
+
+/** `From 10 to 500 m` */
+export const formatRangeHint = (range: Range, unitSymbol: string): string =>
+  t('common.input.range', { ...formatRangeLimits(range), unit: unitSymbol });
+
+/** Keeps a space only between two digits, where it changes the meaning. */
+const normalizeNumber = (input: string) =>
+  input
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([^\d ]) ?/g, '$1')
+    .trim();
+
+/** The schema of a number field. It accepts a decimal point or comma, and refuses ambiguous input. */
+export const createNumberSchema = (range: Range, { whole = false } = {}) =>
   z.pipe(
     z.string(),
     z.transform((input, context) => {
-      const refuse = (message: string) => {
+      const addIssue = (message: string) => {
         context.issues.push({ code: 'custom', message, input });
         return z.NEVER;
       };
-      const fits = (value: number) =>
-        value >= min && value <= max && (!whole || Number.isInteger(value));
-      const typed = input.normalize('NFKC').replace(/\s/g, '').replace('−', '-');
-      const decimal = DECIMAL.test(typed) ? Number(typed.replace(',', '.')) : NaN;
-      const plain = MAYBE_THOUSANDS.test(typed) ? Number(typed.replace(/[.,]/, '')) : NaN;
+      const isValid = (value: number) =>
+        value >= range.min && value <= range.max && (!whole || Number.isInteger(value));
+      const typed = normalizeNumber(input);
+      const asDecimal = DECIMAL_NUMBER.test(typed) ? Number(typed.replace(',', '.')) : NaN;
+      const asThousands = GROUPED_THOUSANDS.test(typed) ? Number(typed.replace(/[., ]/, '')) : NaN;
 
-      if (fits(plain) && fits(decimal))
-        return refuse(t('common.input.grouped', { typed, plain, decimal }));
-      return (
-        [decimal, plain].find(fits) ??
-        refuse(t(whole ? 'common.input.whole' : 'common.input.number', { min, max }))
+      if (isValid(asDecimal) && isValid(asThousands)) {
+        const decimal = formatShortNumber(asDecimal);
+        return addIssue(t('common.input.grouped', { typed, plain: asThousands, decimal }));
+      }
+      if (isValid(asDecimal)) return asDecimal;
+      if (isValid(asThousands)) return asThousands;
+      if (typed.includes(' ')) return addIssue(t('common.input.innerSpace', { typed }));
+      return addIssue(
+        t(whole ? 'common.input.whole' : 'common.input.number', formatRangeLimits(range)),
       );
     }),
   );
 
-/** What a reader counts as one character: a flag, or a symbol with its accents and joined parts. */
-const CHARACTER =
+/** The schema of a length that is typed in `unit`. Its messages use `unit`; its output is metres. */
+export const createLengthSchema = (rangeM: Range, unit: LengthUnit, { whole = false } = {}) =>
+  z.pipe(
+    createNumberSchema(convertRangeFromMetres(rangeM, unit), { whole }),
+    z.transform((length) => clampToRange(convertToMetres(length, unit), rangeM)),
+  );
+
+/** The initial text of a length field. */
+export const formatLengthInput = (
+  lengthM: number | undefined,
+  unit: LengthUnit,
+  maxDecimals = 2,
+) =>
+  lengthM === undefined ? '' : formatShortNumber(convertFromMetres(lengthM, unit), maxDecimals);
+
+/** One user-perceived character: a flag, or a symbol with its accents and joined parts. */
+const GRAPHEME =
   /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
 
-/** The schema of a name or a label, in any script. */
-export const typedText = ({ required = true } = {}) =>
+/** Anything but spaces, controls, zero-width characters, fillers and the blank Braille pattern. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const isBlankText = (text: string): boolean => !VISIBLE_CHARACTER.test(text);
+
+/** The schema of a name or a label, in any script. Text with no visible character is empty. */
+export const createTextSchema = ({ required = true } = {}) =>
   z.pipe(
     z.string(),
     z.transform((input, context) => {
-      const text = input.replace(/\s+/g, ' ').trim();
-      const length = text.match(CHARACTER)?.length ?? 0;
-      const refuse = (message: string) => context.issues.push({ code: 'custom', message, input });
-      if (required && length === 0) refuse(t('common.input.empty'));
-      if (length > MAX_TEXT_LENGTH)
-        refuse(t('common.input.tooLong', { max: MAX_TEXT_LENGTH, length }));
+      const text = isBlankText(input) ? '' : input.replace(/\s+/g, ' ').trim();
+      const length = text.match(GRAPHEME)?.length ?? 0;
+      const addIssue = (message: string) => context.issues.push({ code: 'custom', message, input });
+      if (required && length === 0) addIssue(t('common.input.empty'));
+      if (length > MAX_TEXT_LENGTH) {
+        addIssue(t('common.input.tooLong', { max: MAX_TEXT_LENGTH, length }));
+      }
       return text;
     }),
   );

@@ -17,7 +17,8 @@ export function createServiceContext(adapters: Adapters) {
     onReadRetry: (key, error) => logger.logError('storage', `first read of record ${key}`, error),
     onReadFailure(key, error) {
       logger.logError('storage', `read record ${key}`, error);
-      notify({ text: t('common.storage.readFailed', { key }), tone: 'warning' });
+      const record = t(`common.storage.records.${key}`, { defaultValue: key });
+      notify({ text: t('common.storage.readFailed', { record }), tone: 'warning' });
     },
     onWriteFailure(key, error) {
       logger.logError('storage', `write record ${key}`, error);

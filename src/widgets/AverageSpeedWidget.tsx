@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
-import { t } from '../i18n';
 import { selectAverageKn } from '../store/tracksStore';
 import { useRecordingStatus } from './useRecordingStatus';
 
 export function AverageSpeedWidget() {
-  const { digits, unit } = useUnits().speed(useAppStore('tracks', selectAverageKn));
+  const { t } = useTranslation();
+  const { digits, unit } = useUnits().formatSpeed(useAppStore('tracks', selectAverageKn));
   const { note, label, color } = useRecordingStatus(t('instruments.average.label'));
   return (
     <InstrumentCard

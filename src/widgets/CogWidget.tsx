@@ -1,16 +1,19 @@
 import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
-import { t } from '../i18n';
-import { formatTrueDirection } from '../presentation/quantities';
+import { formatConvertedDirection } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
 import { TallTilesContext } from './tallTiles';
 
 function Cog() {
-  const { digits, unit } = useUnits().fromTrue(useAppStore('position', ({ fix }) => fix?.cogDeg));
+  const { t } = useTranslation();
+  const { digits, unit } = useUnits().formatTrueDirection(
+    useAppStore('position', ({ fix }) => fix?.cogDeg),
+  );
   return (
     <Reading
       label={t('instruments.cog.label')}
@@ -30,12 +33,13 @@ function OtherNorth() {
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
   const digits = useAppStore(
     'position',
-    ({ fix }) => formatTrueDirection(fix?.cogDeg, 'true', ref, variationDeg).text,
+    ({ fix }) => formatConvertedDirection(fix?.cogDeg, 'true', ref, variationDeg).text,
   );
   return <LesserReading label="" digits={digits} />;
 }
 
 export function CogWidget() {
+  const { t } = useTranslation();
   return (
     <InstrumentCard
       title={t('instruments.cog.title')}

@@ -1,17 +1,18 @@
 import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
-import { t } from '../i18n';
 import { formatVariation } from '../presentation/quantities';
 import { TallTilesContext } from './tallTiles';
 
 function Heading() {
+  const { t } = useTranslation();
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
-  const { digits, unit } = useUnits().fromMagnetic(hdgMagDeg);
+  const { digits, unit } = useUnits().formatMagneticDirection(hdgMagDeg);
   return (
     <Reading
       label={t('instruments.heading.label')}
@@ -25,6 +26,7 @@ function Heading() {
 }
 
 function Variation() {
+  const { t } = useTranslation();
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
   return (
     <LesserReading
@@ -35,6 +37,7 @@ function Variation() {
 }
 
 export function HeadingWidget() {
+  const { t } = useTranslation();
   const tall = useContext(TallTilesContext);
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const warning = quality !== 'good' && quality !== 'waiting' && (

@@ -1,15 +1,16 @@
 import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { formatHeel, UNKNOWN } from '../presentation/quantities';
 import { TallTilesContext } from './tallTiles';
 
 const COLORS = { port: 'danger', starboard: 'good', level: 'text' } as const;
 
 function Heel({ testID }: { testID: string }) {
+  const { t } = useTranslation();
   const { digits, side } = formatHeel(useAppStore('attitude', (attitude) => attitude.heelDeg));
   return (
     <Reading
@@ -23,11 +24,13 @@ function Heel({ testID }: { testID: string }) {
 }
 
 function Side() {
+  const { t } = useTranslation();
   const side = useAppStore('attitude', ({ heelDeg }) => formatHeel(heelDeg).side);
   return <LesserReading label="" digits={side ? t(`instruments.heel.toward.${side}`) : UNKNOWN} />;
 }
 
 export function HeelWidget({ testID = 'heel' }) {
+  const { t } = useTranslation();
   const offMount = useAppStore('attitude', (attitude) => attitude.offMount);
   return (
     <InstrumentCard

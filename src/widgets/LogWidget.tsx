@@ -1,12 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { formatMiles } from '../presentation/quantities';
 import { selectLogNm } from '../store/tracksStore';
 import { useRecordingStatus } from './useRecordingStatus';
 
 export function LogWidget() {
+  const { t } = useTranslation();
   const { digits, unit } = formatMiles(useAppStore('tracks', selectLogNm));
   const { note, label, color } = useRecordingStatus(t('instruments.log.label'));
   return (

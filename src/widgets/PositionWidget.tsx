@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { formatLatitude, formatLongitude } from '../presentation/position';
 import { makeStyles, space, useFrame } from '../theme';
 import { useFixStatus } from './useFixStatus';
@@ -11,6 +11,7 @@ import { useFixStatus } from './useFixStatus';
 const TEXT = { lat: formatLatitude, lon: formatLongitude };
 
 function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
+  const { t } = useTranslation();
   const digits = useAppStore('position', ({ fix }) => TEXT[axis](fix?.[axis]));
   const { color } = useFixStatus();
   return (
@@ -27,6 +28,7 @@ function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
 }
 
 export function PositionWidget({ linkLabel }: { linkLabel: string }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
   return (

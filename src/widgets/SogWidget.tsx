@@ -1,17 +1,18 @@
 import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
-import { t } from '../i18n';
 import { formatSpeed } from '../presentation/quantities';
 import { useFixStatus } from './useFixStatus';
 import { TallTilesContext } from './tallTiles';
 
 function Sog() {
-  const { speed, speedUnit } = useUnits();
-  const digits = useAppStore('position', ({ fix }) => speed(fix?.sogKn).digits);
+  const { t } = useTranslation();
+  const { formatSpeed, speedUnit } = useUnits();
+  const digits = useAppStore('position', ({ fix }) => formatSpeed(fix?.sogKn).digits);
   const { color } = useFixStatus();
   return (
     <Reading
@@ -32,6 +33,7 @@ function OtherUnit() {
 }
 
 export function SogWidget() {
+  const { t } = useTranslation();
   return (
     <InstrumentCard
       title={t('instruments.sog.title')}

@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { formatClock, formatUtcClock } from '../presentation/time';
 
 function Local() {
+  const { t } = useTranslation();
   const digits = useAppStore('time', ({ nowMs }) => formatClock(nowMs));
   return (
     <Reading
@@ -18,11 +20,13 @@ function Local() {
 }
 
 function Utc() {
+  const { t } = useTranslation();
   const digits = useAppStore('time', ({ nowMs }) => formatUtcClock(nowMs));
   return <LesserReading label={t('instruments.time.utc')} digits={digits} testID="utc" />;
 }
 
 export function TimeWidget() {
+  const { t } = useTranslation();
   return (
     <InstrumentCard
       title={t('instruments.time.title')}

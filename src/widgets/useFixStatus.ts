@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { getFixStatus } from '../store/positionSelectors';
 
 const APPEARANCES = {
@@ -12,6 +13,7 @@ const APPEARANCES = {
 
 /** The note and the digit colour of a tile that reads the GPS. Only a good, live fix has no note. */
 export function useFixStatus() {
+  const { t } = useTranslation();
   const { noteKey, color } = APPEARANCES[useAppStore('position', getFixStatus)];
   return { card: { note: noteKey && t(noteKey), warn: true }, color };
 }

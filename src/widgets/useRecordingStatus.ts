@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAppStore } from '../hooks/useAppStore';
-import { t } from '../i18n';
 import { isShowingLastTrack } from '../store/tracksStore';
 
 /** How a tile that reads the track looks: dimmed, and marked "Not recording", unless one runs. */
 export function useRecordingStatus(liveLabel: string) {
+  const { t } = useTranslation();
   const isRecording = useAppStore('tracks', ({ recording }) => recording !== null);
   return {
     note: !isRecording && t('tracks.notRecording.note'),

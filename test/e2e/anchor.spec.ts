@@ -75,11 +75,11 @@ test('the anchor is set afterwards off the bow, and arming outside or disarming 
   await expect(page.getByRole('dialog')).toContainText('The boat is outside the circle');
   await device.press('Cancel');
   await device.press('Suggest');
-  await page.getByLabel('Rode out').fill('50');
+  await page.getByLabel('Chain or rope out').fill('50');
   await page.getByLabel('Depth').fill('80');
   await page.getByLabel('Boat length').fill('10');
   await device.press('Use it');
-  await expect(page.getByText('The rode must be longer than the depth')).toBeVisible();
+  await expect(page.getByText('Must be more than the depth')).toBeVisible();
   await page.getByLabel('Depth').fill('8');
   await device.press('Use it');
   await expect.poll(() => watchOf(device)).toMatchObject({ state: 'idle', radiusM: 70 });

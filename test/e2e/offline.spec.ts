@@ -84,7 +84,7 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   const release = await stallHarbourPacks(device);
   await cacheStatus(device).click();
   await expect(page.getByText(/nm · about [\d.]+ MB/)).toBeVisible();
-  await device.press('Keep this area');
+  await device.press('Download for offline use');
   await expect(page.getByText(/Downloading: [1-9]\d%/)).toBeVisible();
   await device.press('Cancel');
   await expect(page.getByText(/Stopped at [1-9]\d%/)).toBeVisible();
@@ -115,7 +115,7 @@ test('a refused token gives the badge and a toast, and MOB still works', async (
 }) => {
   expectedMessages.push(/Unable to load glyph range/);
   const device = await openDevice({ ...ON_CHART, set: { chartToken: 'refused' } });
-  await expect(device.page.getByText(/Mapbox refused/)).toBeVisible();
+  await expect(device.page.getByText(/chart server refused/)).toBeVisible();
   await expect(badge(device)).toBeVisible();
   await device.page.getByTestId('mob-button').click();
   await expect(device.page.getByTestId('mob-distance')).toHaveText('0');

@@ -20,7 +20,7 @@ test('About shares the diagnostics log', async ({ openDevice }) => {
 
 test('About states what reaches Mapbox and the relay', async ({ openDevice }) => {
   const { page } = await openDevice({ path: '/settings/about' });
-  await expect(page.getByText(/chart areas that you view.*Telemetry is off/)).toBeVisible();
+  await expect(page.getByText(/chart areas that you view.*Usage reports are off/)).toBeVisible();
   await expect(
     page.getByText(/While a watcher is paired.*never your exact position/),
   ).toBeVisible();

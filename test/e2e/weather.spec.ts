@@ -78,6 +78,6 @@ test('one request serves the slider, a tap and a restart offline, until it expir
   await device.tab('Chart');
   await expect(page.getByText('The phone is offline.')).toBeVisible();
   await device.press('Show the forecast from 4 h ago');
-  await expect(page.getByText('Expired forecast, saved 4 h ago')).toBeVisible();
+  await expect(page.getByText('Old forecast, saved 4 h ago')).toBeVisible();
   expect(requests).toHaveLength(1);
 });

@@ -39,7 +39,7 @@ async function pinChartArea(boat) {
   await boat.press('Understood');
   await viewSaved(boat);
   await cacheStatus(boat).click();
-  await boat.press('Keep this area');
+  await boat.press('Download for offline use');
   await expect(boat.page.getByText(/Saved today/)).toBeVisible();
   await boat.press('Done');
 }

@@ -9,7 +9,7 @@ import { ChartView } from '../../src/components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../src/components/organisms/chart/overlays/useBoatOverlay';
 import { useMobOverlay } from '../../src/components/organisms/chart/overlays/useMobOverlay';
 import { pointFeature } from '../../src/domain/chart/features';
-import { AppContext } from '../../src/hooks/useApp';
+import { AppProvider } from '../../src/components/AppProvider';
 import { createNativeChart } from '../../src/native/chart';
 import { BAY, settle, startHarness } from '../support/harness';
 
@@ -43,7 +43,7 @@ const source = (id) =>
 async function openChart(account = ACCOUNT, props = {}) {
   const harness = await startHarness({ adapters: () => ({ chart: createNativeChart(account) }) });
   await harness.sail(3);
-  const wrapper = ({ children }) => <AppContext value={harness.app}>{children}</AppContext>;
+  const wrapper = ({ children }) => <AppProvider app={harness.app}>{children}</AppProvider>;
   render(<Chart {...props} />, { wrapper });
   fireEvent(screen.root, 'layout', LAYOUT);
   await act(settle);

@@ -6,8 +6,8 @@ import { madeUpRun } from '../../dev/weather/madeUpForecast';
 import { gridAnswer } from '../../server/weather/answers';
 import { viewportOf } from '../../src/domain/chart/camera';
 import { HOUR_MS } from '../../src/domain/weather/frame';
-import { AppContext } from '../../src/hooks/useApp';
-import { detailLines } from '../../src/screens/chart/markWords';
+import { AppProvider } from '../../src/components/AppProvider';
+import { formatMarkDetails } from '../../src/presentation/seamarks';
 import { WeatherPanel } from '../../src/screens/chart/weather/WeatherPanel';
 import { BAY, settle, startHarness } from '../support/harness';
 
@@ -36,9 +36,9 @@ test('the time controls stay available when the chosen hour has no coverage', as
   await settle();
   await harness.wait(1);
   render(
-    <AppContext value={harness.app}>
+    <AppProvider app={harness.app}>
       <WeatherPanel />
-    </AppContext>,
+    </AppProvider>,
   );
 
   act(() => harness.app.stores.weather.setState({ chosenMs: endMs + 6 * HOUR_MS }));
@@ -49,5 +49,5 @@ test('the time controls stay available when the chosen hour has no coverage', as
 
 test('a lateral mark lists a category that has no translation among its details', () => {
   const mark = { kind: 'lateral', type: 'buoy_lateral', category: 'channel_left_bank' };
-  expect(detailLines(mark)).toEqual(['Channel left bank']);
+  expect(formatMarkDetails(mark, 'm')).toEqual(['Channel left bank']);
 });

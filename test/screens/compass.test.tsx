@@ -3,7 +3,7 @@ import '../support/viewLibraries';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { AppContext } from '../../src/hooks/useApp';
+import { AppProvider } from '../../src/components/AppProvider';
 import { BearingMode } from '../../src/screens/compass/BearingMode';
 import { SteeringMode } from '../../src/screens/compass/SteeringMode';
 import { sampleOf } from '../support/motion';
@@ -12,7 +12,7 @@ import { startHarness } from '../support/harness';
 async function show(view) {
   const harness = await startHarness();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  render(<AppContext value={harness.app}>{view}</AppContext>);
+  render(<AppProvider app={harness.app}>{view}</AppProvider>);
   return (hdgMagDeg) =>
     act(() => {
       harness.clock.advance(50);

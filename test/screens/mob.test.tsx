@@ -3,22 +3,22 @@ import '../support/viewLibraries';
 import { render, screen } from '@testing-library/react-native';
 
 import { createMobEvent } from '../../src/domain/mob';
-import { AppContext } from '../../src/hooks/useApp';
+import { AppProvider } from '../../src/components/AppProvider';
 import { MobCautions } from '../../src/screens/mob/MobCautions';
 import { BAY, startHarness } from '../support/harness';
 
 test.each([
-  [{}, /the first fix will mark the spot/],
+  [{}, /The first GPS fix will mark the position/],
   [BAY, /^Approximate: GPS has not confirmed this position/],
-  [{ ...BAY, errorM: 120 }, /^Approximate: the point may be up to 120\sm out/],
+  [{ ...BAY, errorM: 120 }, /^Approximate: the point may be wrong by 120\sm/],
 ])('a MOB point with %j states why it is approximate', async (fields, expectedText) => {
   const { app } = await startHarness();
   const event = { ...createMobEvent('id', 1, 0), ...fields };
 
   render(
-    <AppContext value={app}>
+    <AppProvider app={app}>
       <MobCautions event={event} />
-    </AppContext>,
+    </AppProvider>,
   );
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -98,7 +98,7 @@ describe('the MOB screen', () => {
     await act(() => harness.wait(40));
     pressMob();
     expect(getText('mob-distance')).toBe('---');
-    expect(screen.getByText(/may be up to \d+\sm out/)).toBeOnTheScreen();
+    expect(screen.getByText(/may be wrong by \d+\sm/)).toBeOnTheScreen();
 
     harness.at = destination(harness.at, 90, 76 * SPEED_MPS);
     await act(() => harness.wait(36));
@@ -162,7 +162,7 @@ describe('the MOB screen', () => {
     const harness = await renderSailingApp();
     pressMob();
     await act(() => harness.sail(35, { accM: 800 }));
-    expect(screen.getByText(/your own position may be 800\sm out/)).toBeOnTheScreen();
+    expect(screen.getByText(/your position may be wrong by 800\sm/)).toBeOnTheScreen();
     expect(getText('mob-turn')).not.toMatch(/Turn/);
   });
 });

@@ -33,7 +33,7 @@ test('a code that leads nowhere is refused with its cause, and stays in the fiel
   await expectRefusal('7ku-2mx', /no code has “U”/);
   await expectRefusal('7kq-2mx', /^Code not valid/);
   relay.stop();
-  await expectRefusal('7kq-2mx', /^Could not reach the relay/);
+  await expectRefusal('7kq-2mx', /^Cannot reach the server/);
 });
 
 test('scanning asks for the camera, then shows the boat as it was reported', async () => {
@@ -56,5 +56,5 @@ test('a denied camera leads to Settings, and one that will not start says so', a
   expect(watcher.outputs.settingsOpened).toBe('camera');
   await act(() => watcher.grant({ camera: 'granted' }));
   act(watcher.adapters.scanner.fail);
-  expect(screen.getByText('The camera would not start')).toBeOnTheScreen();
+  expect(screen.getByText('Could not start the camera')).toBeOnTheScreen();
 });

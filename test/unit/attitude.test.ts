@@ -178,7 +178,7 @@ describe('Set level', () => {
     await sense(harness, 1, crooked);
     await harness.wait(3);
     harness.services.attitude.setLevel();
-    expect(harness.notices()).toEqual([expect.stringContaining('was not set')]);
+    expect(harness.notices()).toEqual([expect.stringContaining('Level not set')]);
     expect(harness.state('attitude').mount).toBeNull();
   });
 

@@ -85,7 +85,7 @@ test.each([
   await fail(harness);
   harness.services.bearings.take();
   expect(harness.state('bearings')).toEqual({ sight: null, taken: [] });
-  expect(harness.notices()).toEqual([expect.stringContaining('No compass reading')]);
+  expect(harness.notices()).toEqual([expect.stringContaining('no compass reading')]);
 });
 
 test.each([
@@ -143,7 +143,7 @@ test('a full list refuses a new bearing aloud and drops none', async () => {
   harness.app.stores.bearings.setState({ taken: full });
   await take(harness, 20);
   expect(taken(harness)).toBe(full);
-  expect(harness.notices()).toEqual([expect.stringContaining('holds 2000 bearings')]);
+  expect(harness.notices()).toEqual([expect.stringContaining('full (2000 bearings)')]);
 
   harness.services.bearings.removeAll();
   expect(taken(harness)).toEqual([]);

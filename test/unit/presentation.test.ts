@@ -1,12 +1,12 @@
 import { formatLatitude, formatLongitude } from '../../src/presentation/position';
 import {
-  formatTrueDirection,
+  formatConvertedDirection,
   formatDistance,
   formatHeel,
   formatSpeed,
 } from '../../src/presentation/quantities';
 import { formatDuration, formatElapsed } from '../../src/presentation/time';
-import { typedNumber, typedText } from '../../src/presentation/typedInput';
+import { createNumberSchema, createTextSchema } from '../../src/presentation/typedInput';
 
 test.each([
   [formatLatitude, 41.4807, '41° 28.842′ N'],
@@ -28,7 +28,7 @@ test('a speed is converted once', () => {
 });
 
 test('a distance is in metres below a mile', () => {
-  expect([0, 1851, 1852, 200_000].map((m) => formatDistance(m).text)).toEqual([
+  expect([0, 1851, 1852, 200_000].map((m) => formatDistance(m, 'm').text)).toEqual([
     '0 m',
     '1851 m',
     '1.00 nm',
@@ -44,7 +44,7 @@ test.each([
   [45, 'magnetic', 'true', null, '045°M'],
   [45, 'true', 'magnetic', null, '045°T'],
 ])('%p° %s, wanted %s with variation %p, reads %s', (deg, own, wanted, variationDeg, text) => {
-  expect(formatTrueDirection(deg, own, wanted, variationDeg).text).toBe(text);
+  expect(formatConvertedDirection(deg, own, wanted, variationDeg).text).toBe(text);
 });
 
 test('heel has a sign and a side', () => {
@@ -57,7 +57,7 @@ test('heel has a sign and a side', () => {
 
 test('timers and durations', () => {
   expect([-5, 59.9, 3599, 3600].map(formatElapsed)).toEqual(['00:00', '00:59', '59:59', '1:00:00']);
-  expect([59, 60, 3900, 187_200].map(formatDuration)).toEqual([
+  expect([59, 60, 3900, 187_200].map((durationS) => formatDuration(durationS))).toEqual([
     '59 s',
     '1 min',
     '1 h 05 min',
@@ -74,21 +74,27 @@ describe('a number field', () => {
   test.each(['12.5', '12,5', ' 12 , 5 ', '+12.50', '１２．５', '12,500'])(
     'reads %p as 12.5',
     (typed) => {
-      expect(outcome(typedNumber({ min: 10, max: 500 }), typed)).toBe(12.5);
+      expect(outcome(createNumberSchema({ min: 10, max: 500 }), typed)).toBe(12.5);
     },
   );
 
   test.each(['', '9', '501', 'forty', '1e2', '0x20', '1,2,3'])(
     'names its range for %p',
     (typed) => {
-      expect(outcome(typedNumber({ min: 10, max: 500 }), typed)).toBe(
+      expect(outcome(createNumberSchema({ min: 10, max: 500 }), typed)).toBe(
         'Enter a number from 10 to 500',
       );
     },
   );
 
+  test.each(['1 30', ' 1  30 ', '1\u00A030'])('says that %p is ambiguous', (typed) => {
+    expect(outcome(createNumberSchema({ min: 0, max: 180 }), typed)).toBe(
+      '“1 30” is not clear. Remove the space, or use a decimal point',
+    );
+  });
+
   test('takes grouped thousands only where nothing else could be meant', () => {
-    const limit = typedNumber({ min: 1, max: 10_000 }, { whole: true });
+    const limit = createNumberSchema({ min: 1, max: 10_000 }, { whole: true });
     expect(['1 000', '1,500', '1.500'].map((typed) => outcome(limit, typed))).toEqual([
       1000, 1500, 1500,
     ]);
@@ -100,13 +106,20 @@ describe('a number field', () => {
 test.each(['a', '船', 'é', '⛵', '👩🏽‍✈️', '🇳🇴'])(
   'a name may be 120 of %s, and no more',
   (character) => {
-    expect(outcome(typedText(), ` ${character.repeat(120)}\n`)).toBe(character.repeat(120));
-    expect(outcome(typedText(), character.repeat(121))).toBe(
+    expect(outcome(createTextSchema(), ` ${character.repeat(120)}\n`)).toBe(character.repeat(120));
+    expect(outcome(createTextSchema(), character.repeat(121))).toBe(
       'Use at most 120 characters; this has 121',
     );
   },
 );
 
-test('a blank name is refused', () => {
-  expect(outcome(typedText(), ' \n')).toBe('Enter a name');
+test.each([' \n', '\u200B', '\u200D\uFE0F', '\u2060 \u00AD', '\u3164', '\u2800', '\u202E\u0007'])(
+  'a required name of only %j is refused',
+  (typed) => {
+    expect(outcome(createTextSchema(), typed)).toBe('Enter a name');
+  },
+);
+
+test('an optional label of only invisible characters is empty', () => {
+  expect(outcome(createTextSchema({ required: false }), '\u200B\u200E')).toBe('');
 });

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
 import { AppText } from '../atoms/AppText';
 import { Sheet } from './Sheet';
@@ -23,19 +23,20 @@ interface Props {
 export function ConfirmSheet({
   body,
   confirmLabel,
-  cancelLabel = t('common.cancel'),
+  cancelLabel,
   danger,
   onConfirm,
   frame: Frame = Sheet,
   ...sheet
 }: Props) {
+  const { t } = useTranslation();
   const confirm = () => {
     onConfirm();
     sheet.onClose();
   };
   const actions = (
     <>
-      <Button grow label={cancelLabel} onPress={sheet.onClose} />
+      <Button grow label={cancelLabel ?? t('common.cancel')} onPress={sheet.onClose} />
       <Button grow kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} />
     </>
   );

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
 import { Field } from '../molecules/Field';
 import { Sheet } from './Sheet';
@@ -14,7 +14,7 @@ interface Props<Value> {
   unit?: string;
   hint?: string;
   initial: string;
-  /** From `typedNumber` or `typedText`. */
+  /** From `createNumberSchema` or `createTextSchema`. */
   schema: z.ZodMiniType<Value, string>;
   inputMode?: 'decimal' | 'numeric';
   onSave: (value: Value) => void;
@@ -33,6 +33,7 @@ export function ValueSheet<Value>({
   children,
   ...field
 }: Props<Value>) {
+  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { value: initial },
     resolver: zodResolver(z.object({ value: schema })),

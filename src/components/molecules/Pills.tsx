@@ -8,7 +8,8 @@ import { AppText } from '../atoms/AppText';
 interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
-import { formatDistance } from '../../presentation/quantities';
+import { useUnits } from '../../hooks/useUnits';
 import { lacksLocation } from '../../store/permissionsStore';
 import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles, space } from '../../theme';
@@ -16,6 +16,8 @@ interface Props {
 }
 
 export function GpsQuality({ isStacked, hasText }: Props) {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const styles = useStyles();
   const off = useAppStore('permissions', lacksLocation);
   const status = useAppStore('position', getFixStatus);

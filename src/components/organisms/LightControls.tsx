@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SETTING_RANGES, THEME_CHOICES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { Fader } from '../atoms/Fader';
 import { AppIcon } from '../atoms/AppIcon';
@@ -13,6 +13,7 @@ import { Pills } from '../molecules/Pills';
 
 /** The theme and the dimmer. */
 export function LightControls() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { change } = useApp().services.settings;
   const theme = useAppStore('settings', (settings) => settings.theme);

@@ -1,44 +1,83 @@
 import { useState } from 'react';
+import type * as z from 'zod/mini';
 
 import type { Range } from '../../domain/settings';
-import { t } from '../../i18n';
-import { typedNumber } from '../../presentation/typedInput';
+import { convertRangeFromMetres } from '../../domain/units';
+import { useUnits } from '../../hooks/useUnits';
+import { formatValue, type FixedUnit, type FormattedValue } from '../../presentation/quantities';
+import {
+  createLengthSchema,
+  createNumberSchema,
+  formatRangeHint,
+} from '../../presentation/typedInput';
 import { ValueSheet } from '../dialogs/ValueSheet';
 import { GroupRow } from '../molecules/GroupRow';
 
-interface Props {
+interface RowProps {
   title: string;
   hint?: string;
-  unit: string;
-  value: number;
-  range: Range;
   onChange: (value: number) => void;
 }
 
-/** A row that shows a whole number and opens a sheet to change it. */
-export function NumberRow({ title, hint, unit, value, range, onChange }: Props) {
-  const [editing, setEditing] = useState(false);
+interface EditableRowProps extends RowProps {
+  value: FormattedValue;
+  /** In the displayed unit. */
+  range: Range;
+  schema: z.ZodMiniType<number, string>;
+}
+
+function EditableRow({ title, hint, value, range, schema, onChange }: EditableRowProps) {
+  const [isEditing, setEditing] = useState(false);
   return (
     <>
-      <GroupRow
-        title={title}
-        hint={hint}
-        value={`${value} ${unit}`}
-        onPress={() => setEditing(true)}
-      />
-      {editing && (
+      <GroupRow title={title} hint={hint} value={value.text} onPress={() => setEditing(true)} />
+      {isEditing && (
         <ValueSheet
           title={title}
           label={title}
-          unit={unit}
-          hint={t('common.input.range', { ...range, unit })}
-          initial={String(value)}
+          unit={value.unit}
+          hint={formatRangeHint(range, value.unit)}
+          initial={value.digits}
           inputMode="numeric"
-          schema={typedNumber(range, { whole: true })}
+          schema={schema}
           onSave={onChange}
           onClose={() => setEditing(false)}
         />
       )}
     </>
+  );
+}
+
+/** A row that shows a whole number and opens a sheet to change it. */
+export function NumberRow({
+  value,
+  unit,
+  range,
+  ...row
+}: RowProps & { value: number; unit: FixedUnit; range: Range }) {
+  return (
+    <EditableRow
+      {...row}
+      value={formatValue(value, 0, unit)}
+      range={range}
+      schema={createNumberSchema(range, { whole: true })}
+    />
+  );
+}
+
+/** A `NumberRow` in the user's length unit. `onChange` receives metres. */
+export function LengthRow({
+  valueM,
+  rangeM,
+  ...row
+}: RowProps & { valueM: number; rangeM: Range }) {
+  const { formatLength, lengthUnit } = useUnits();
+  return (
+    <EditableRow
+      {...row}
+      value={formatLength(valueM)}
+      range={convertRangeFromMetres(rangeM, lengthUnit)}
+      schema={createLengthSchema(rangeM, lengthUnit, { whole: true })}
+    />
   );
 }

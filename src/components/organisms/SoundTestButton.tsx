@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
 
 /** Where it shares a row, it leaves out its icon to keep its label on one line. */
 export function SoundTestButton({ grow }: { grow?: boolean }) {
+  const { t } = useTranslation();
   const { soundTest } = useApp().services;
   const testing = useAppStore('alarm', ({ activeAlerts }) =>
     activeAlerts.some(({ kind }) => kind === 'sound-test'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { t } from '../../i18n';
 import { useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
 import { Sheet } from '../dialogs/Sheet';
@@ -10,6 +10,7 @@ const ICONS = { day: 'white-balance-sunny', night: 'weather-night', red: 'eye-ou
 
 /** Opens the themes and the dimmer. It does not cycle: one stray tap in Red would be a white screen. */
 export function ThemeSwitch() {
+  const { t } = useTranslation();
   const { name } = useTheme();
   const [open, setOpen] = useState(false);
   return (

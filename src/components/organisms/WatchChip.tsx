@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { distanceM } from '../../domain/geodesy';
 import { getBoatAlarmCause, isLinkLost } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
-import { formatDistance } from '../../presentation/quantities';
+import { useUnits } from '../../hooks/useUnits';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
 
@@ -44,6 +44,8 @@ function formatDistanceAndRadius(distM: number, radiusM: number): string {
 
 /** The status of the watch, in either role. On an armed boat it is the distance and the radius. */
 export function WatchChip() {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const watchStatus = useWatchStatus();
   const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
   const isHealthy = watchStatus === 'armed' || watchStatus === 'watching';

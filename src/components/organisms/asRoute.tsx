@@ -1,16 +1,17 @@
 import { useFocusEffect } from 'expo-router';
 import { memo, useCallback, useState, type ComponentType } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand/vanilla';
 
 import { useApp } from '../../hooks/useApp';
 import { InViewContext } from '../../hooks/useVisibility';
-import { t } from '../../i18n';
 import { Button } from '../atoms/Button';
 import { LoggingErrorBoundary } from '../LoggingErrorBoundary';
 import { EmptyState } from '../molecules/EmptyState';
 
 export function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
   return (
     <EmptyState icon="alert-outline" title={t('common.crash.title')} body={t('common.crash.body')}>
       <Button

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import type { Range } from '../settings';
+import type { LengthUnit, Range } from '../settings';
+import { clampToRange, convertFromMetres, convertToMetres } from '../units';
 import { RADIUS_RANGE_M } from './watch';
 
 export const groundTackleSchema = z.object({
@@ -18,25 +19,34 @@ export const TACKLE_RANGES = {
   boatLengthM: { min: 2, max: 100 },
 } satisfies Record<keyof GroundTackle, Range>;
 
-const STEP_M = 5;
-const LEAST_GPS_MARGIN_M = 10;
+const RADIUS_STEP: Record<LengthUnit, number> = { m: 5, ft: 10 };
+const MIN_GPS_MARGIN_M = 10;
 
-const withinRange = (radiusM: number) =>
-  Math.min(RADIUS_RANGE_M.max, Math.max(RADIUS_RANGE_M.min, radiusM));
+const convertStepsToRadiusM = (stepCount: number, unit: LengthUnit) =>
+  clampToRange(convertToMetres(stepCount * RADIUS_STEP[unit], unit), RADIUS_RANGE_M);
 
-/** The next multiple of 5 m, up or down. */
-export const stepRadius = (radiusM: number, direction: 1 | -1): number =>
-  withinRange(direction * (Math.floor((direction * radiusM) / STEP_M) + 1) * STEP_M);
+/** The next multiple of 5 m or 10 ft from the displayed radius, in metres. */
+export function stepRadius(radiusM: number, direction: 1 | -1, unit: LengthUnit): number {
+  const stepCount = Math.round(convertFromMetres(radiusM, unit)) / RADIUS_STEP[unit];
+  const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  return convertStepsToRadiusM(nextStepCount, unit);
+}
 
 /**
  * The furthest that a phone at the stern can seem to be from a holding anchor: the reach of a taut
  * rode, the boat's length, and the GPS error twice, once in the anchor's position and once in the
  * boat's. Null if the rode does not reach the bottom.
  */
-export function suggestRadius({ rodeM, depthM, boatLengthM }: GroundTackle, accM: number | null) {
+export function suggestRadius(
+  { rodeM, depthM, boatLengthM }: GroundTackle,
+  accM: number | null,
+  unit: LengthUnit,
+) {
   if (rodeM <= depthM) return null;
   const reachM = Math.sqrt(rodeM ** 2 - depthM ** 2);
-  const gpsM = Math.max(LEAST_GPS_MARGIN_M, 2 * (accM ?? 0));
-  const radiusM = withinRange(Math.ceil((reachM + boatLengthM + gpsM) / STEP_M) * STEP_M);
-  return { radiusM, reachM, gpsM };
+  const gpsM = Math.max(MIN_GPS_MARGIN_M, 2 * (accM ?? 0));
+  const stepCount = Math.ceil(
+    convertFromMetres(reachM + boatLengthM + gpsM, unit) / RADIUS_STEP[unit],
+  );
+  return { radiusM: convertStepsToRadiusM(stepCount, unit), reachM, gpsM, scope: rodeM / depthM };
 }

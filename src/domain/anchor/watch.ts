@@ -19,18 +19,22 @@ export interface SwingCircle extends LatLon {
   radiusM: number;
 }
 
-export const radiusSchema = z.int().check(z.gte(RADIUS_RANGE_M.min), z.lte(RADIUS_RANGE_M.max));
+const RADIUS_CHECKS = [z.gte(RADIUS_RANGE_M.min), z.lte(RADIUS_RANGE_M.max)];
+
+export const radiusSchema = z.int().check(...RADIUS_CHECKS);
+export const exactRadiusSchema = z.number().check(...RADIUS_CHECKS);
 
 export const anchorWatchSchema = z.object({
   id: z.string(),
   lat: z.number().check(z.gte(-90), z.lte(90)),
   lon: z.number().check(z.gte(-180), z.lte(180)),
+  /** Rounded to whole metres. Displays and comparisons use `getExactRadiusM`. */
   radiusM: radiusSchema,
   armedAt: z.nullable(z.iso.datetime()),
   state: z.enum(WATCH_STATES),
   /** Why it rings, or rang before it was acknowledged. */
   cause: z.nullable(z.enum(WATCH_CAUSES)),
-  /** The furthest that the boat has been from this anchor point since arming, in whole metres. */
+  /** The boat's greatest distance from this anchor point since arming, to a whole metre or foot. */
   maxDistM: z.number(),
 });
 

@@ -7,11 +7,11 @@ export const anchor = {
   moved: 'Anchor point moved to the boat',
   undoArmed: 'The watch is armed. Drag the pin to move the anchor point.',
   weighed: 'Anchor point removed',
-  needsFix: 'No fix. Move the phone to where it can see the sky.',
-  coarseDrop: 'GPS is only good to {{accuracy}} here. Check the anchor point.',
+  needsFix: 'No fix. Move the phone under open sky.',
+  coarseDrop: 'GPS may be wrong by {{accuracy}}. Check the anchor point.',
   waiting: {
     title: 'Waiting for GPS',
-    body: 'The anchor watch needs a position. Move the phone to where it can see the sky.',
+    body: 'The anchor watch needs a position. Move the phone under open sky.',
   },
   chart: 'The anchor, its circle and the boat',
   pin: 'Anchor point. Drag to move it.',
@@ -25,33 +25,33 @@ export const anchor = {
   figures: { distance: 'Distance', max: 'Max', bearing: 'Bearing' },
   quiet: {
     dragging: 'Acknowledged. Rings again if still outside.',
-    'no-fix': 'Acknowledged. Rings again if GPS stays lost.',
+    'no-fix': 'Acknowledged. Rings again if there is still no GPS.',
   },
   radius: {
     title: 'Radius',
-    change: 'Radius {{radiusM}} m. Change it',
+    change: 'Radius {{radius}}. Change it',
     smaller: 'Smaller radius',
     larger: 'Larger radius',
   },
   suggest: {
     open: 'Suggest',
     title: 'Suggest a radius',
-    rodeM: 'Rode out',
+    rodeM: 'Chain or rope out',
     depthM: 'Depth',
     boatLengthM: 'Boat length',
-    hint: 'Give the depth at low water, when the boat swings widest.',
-    shortRode: 'The rode must be longer than the depth',
-    result: 'Suggested radius: {{radiusM}} m',
-    sum: 'The rode reaches {{reach}}, the boat adds {{boat}} and GPS error {{gps}}.',
+    hint: 'Enter the depth at low tide. The boat swings widest then.',
+    shortRode: 'Must be more than the depth',
+    result: 'Suggested radius: {{radius}}',
+    sum: 'Swing {{swing}} + boat {{boat}} + GPS {{gps}}. Scope {{scope}}:1',
     use: 'Use it',
   },
   offset: {
     invite: 'Anchor already down?',
-    inviteHint: 'Give its distance, or drag the pin',
+    inviteHint: 'Enter its distance, or drag the pin',
     title: 'Set by distance and bearing',
     distance: 'Distance to the anchor',
     bearing: 'Bearing to the anchor',
-    fromBow: 'Filled in with the bow’s heading, since a boat lies toward her anchor.',
+    fromBow: 'This is your heading. The bow usually points to the anchor.',
     confirm: 'Set anchor',
   },
   move: {
@@ -61,22 +61,22 @@ export const anchor = {
   },
   outside: {
     title: 'The boat is outside the circle',
-    body: 'It is {{distance}} from the anchor and the radius is {{radiusM}} m, so the alarm will ring.',
+    body: 'It is {{distance}} from the anchor and the radius is {{radius}}, so the alarm will ring.',
     confirm: 'Arm anyway',
   },
   disarming: {
     title: 'Disarm the anchor watch?',
-    body: 'No alarm will ring if the boat drags.',
-    paired: 'No alarm will ring if the boat drags, and the watcher’s code expires.',
+    body: 'No alarm will ring if the anchor drags.',
+    paired: 'No alarm will ring if the anchor drags. The watcher’s code stops working.',
     keep: 'Keep watch',
   },
   readiness: {
     title: 'Will you hear the alarm?',
-    armed: 'The watch is armed, but this could keep you from hearing it.',
-    summary: 'The alarm may not be heard',
+    armed: 'The watch is armed, but you may not hear the alarm.',
+    summary: 'You may not hear the alarm',
     more: '{{first}}, and {{count}} more',
-    none: 'Nothing on this phone stands in the alarm’s way',
-    noneHint: 'Leave it on charge, with no headphones connected.',
+    none: 'Alarm ready',
+    noneHint: 'Keep the phone charging. Do not connect headphones.',
   },
   readinessIssue: {
     notSaved: {
@@ -85,7 +85,7 @@ export const anchor = {
     },
     preciseLocation: {
       title: 'Precise location is off',
-      body: 'An approximate position cannot show the anchor dragging.',
+      body: 'Without it, the phone cannot tell if the anchor drags.',
       remedy: 'Allow precise location',
     },
     backgroundLocation: {
@@ -95,12 +95,12 @@ export const anchor = {
     },
     notifications: {
       title: 'Notifications are off',
-      body: 'The alarm is sound-only, and nothing tells you if the phone closes the app.',
+      body: 'The alarm is sound-only. You get no warning if the phone closes the app.',
       remedy: 'Allow notifications',
     },
     mediaVolume: {
       title: 'The volume is low',
-      body: 'The alarm tries to turn it up, but the phone may refuse.',
+      body: 'The alarm may be too quiet to wake you.',
       remedy: 'Turn it up',
     },
     alarmVolume: {
@@ -114,7 +114,7 @@ export const anchor = {
     },
     doNotDisturb: {
       title: 'Do Not Disturb may be on',
-      body: 'It can mute the alarm. Turn it off, and set the phone to ring or vibrate.',
+      body: 'It can silence the alarm. Turn it off, and set the phone to ring or vibrate.',
       remedy: 'Open sound settings',
     },
     exactAlarms: {
@@ -124,12 +124,12 @@ export const anchor = {
     },
     batteryOptimisation: {
       title: 'Battery optimisation is on',
-      body: 'The phone may put the watch to sleep in the night.',
+      body: 'The phone may stop the anchor watch at night.',
       remedy: 'Open battery settings',
     },
-    battery: { title: 'The battery is low', body: 'Put the phone on charge.' },
+    battery: { title: 'The battery is low', body: 'Charge the phone.' },
     backgroundRefused: {
-      title: 'The phone refused to run it in the background',
+      title: 'Cannot run in the background',
       body: 'The anchor watch only works with the screen on. Keep Lubberline open.',
     },
   },
@@ -145,8 +145,9 @@ export const anchor = {
   },
   settings: {
     title: 'Anchor alarm',
-    testHint: 'The real siren at full volume, with vibration and a notification',
+    testHint: 'The real alarm at full volume, with vibration and a notification',
     confirm: 'Confirmation time',
-    confirmHint: 'How long the boat must stay outside before it rings. Try 15 s if GPS wanders.',
+    confirmHint:
+      'Time outside the circle before the alarm rings. Try 15 s if you get false alarms.',
   },
 } as const;

@@ -4,7 +4,7 @@ export const compass = {
   caution: {
     interference: {
       title: 'Magnetic interference',
-      body: 'Keep the phone clear of magnets and steel, then wave it in a figure of eight.',
+      body: 'Move the phone away from magnets and steel. Then wave it in the shape of an 8.',
     },
     followsCog: {
       title: 'No compass: following COG',
@@ -12,7 +12,7 @@ export const compass = {
     },
     noDirection: {
       title: 'No compass',
-      body: 'The ball follows COG once there is a fix and the boat is under way.',
+      body: 'The ball follows COG when there is a fix and the boat is moving.',
     },
     cannotSight: {
       title: 'No compass',
@@ -20,7 +20,7 @@ export const compass = {
     },
     offMount: {
       title: 'Moved since Set level',
-      body: 'Heading and heel are those of the phone as it is held now.',
+      body: 'Heading and heel now show the phone, not the boat. Put the phone back.',
     },
     turned: {
       title: 'Phone turned since Set level?',
@@ -28,7 +28,7 @@ export const compass = {
     },
     cogMismatch: {
       title: 'Heading is far from COG',
-      body: 'Check that the phone points at the bow and is clear of magnets.',
+      body: 'Point the phone at the bow and keep it away from magnets.',
     },
     noFix: { title: 'No fix', body: 'Bearings are saved without a position.' },
     poorFix: { title: 'No good fix', body: 'Bearings are saved without a position.' },
@@ -52,7 +52,7 @@ export const compass = {
   sight: {
     title: 'Hand bearing',
     label: 'BRG',
-    hint: 'Hold the phone flat and sight along the arrow.',
+    hint: 'Hold the phone flat and look along the arrow.',
     steady: 'Steady',
     wavering: 'Almost steady',
     swinging: 'Hold steady',
@@ -73,19 +73,19 @@ export const compass = {
     delete: 'Delete bearing',
     deleteAll: 'Delete all',
     deleteAllQuestion: 'Delete all {{count}} bearings?',
-    deleteAllBody: 'Their labels, times and positions go with them.',
+    deleteAllBody: 'Their labels, times and positions are also deleted.',
     deleted_one: 'Bearing deleted',
     deleted_other: '{{count}} bearings deleted',
-    noReading: 'No compass reading, so no bearing was taken.',
-    full: 'Not saved: the list holds {{max}} bearings. Delete some first.',
+    noReading: 'Bearing not saved: no compass reading. Try again.',
+    full: 'Not saved: the list is full ({{max}} bearings). Delete some first.',
   },
   settings: {
     variation: 'Magnetic variation',
     auto: 'Automatic',
     manual: 'Manual',
-    modelled: '{{variation}} here, by the World Magnetic Model 2025.',
+    modelled: '{{variation}} here (World Magnetic Model 2025).',
     expired:
-      '{{variation}} here at the end of 2029, when the built-in model ran out. Update Lubberline, or enter the variation from a current chart.',
+      '{{variation}} here in 2029. This is out of date. Update Lubberline, or enter the variation from a current chart.',
     unknown: 'The automatic value comes with the first fix.',
     fromChart: 'From the compass rose on your chart: 4° 30′ is 4.5.',
     manualValue: 'Manual variation',
@@ -98,11 +98,11 @@ export const compass = {
     title: 'Level',
     set: 'Set level',
     reset: 'Reset level',
-    how: 'Fix the phone in its mount, square to the boat, and set this while she lies upright.',
-    unset: 'Not set: the screen is taken to face aft or up.',
+    how: 'Put the phone in its holder, in line with the boat. Tap Set level when the boat is level.',
+    unset: 'Not calibrated',
     setAt: 'Set on {{when}}.',
     wasSet: 'Level set',
     wasReset: 'Level reset',
-    failed: 'The motion sensors give no reading, so the level was not set.',
+    failed: 'Level not set: no reading from the phone’s sensors. Try again.',
   },
 } as const;

@@ -8,11 +8,11 @@ export const diagnostics = {
     failed: 'Could not share the diagnostics. Try again.',
   },
   startFailed: {
-    title: '{{features}} did not start',
+    title: 'Did not start: {{features}}',
     body: 'The anchor alarm may not ring. Close Lubberline and open it again.',
-    toast: '{{features}} did not start. Close Lubberline and open it again.',
+    toast: 'Did not start: {{features}}. Close Lubberline and open it again.',
     criticalToast:
-      '{{features}} did not start. The anchor alarm may not ring. Close Lubberline and open it again.',
+      'Did not start: {{features}}. The anchor alarm may not ring. Close Lubberline and open it again.',
     silence: 'Silence',
   },
   features: {

@@ -4,6 +4,7 @@ import { chart } from './chart';
 import { common } from './common';
 import { compass } from './compass';
 import { diagnostics } from './diagnostics';
+import { formats } from './formats';
 import { instruments } from './instruments';
 import { mayday } from './mayday';
 import { mob } from './mob';
@@ -11,6 +12,7 @@ import { offline } from './offline';
 import { pairing } from './pairing';
 import { permissions } from './permissions';
 import { routes } from './routes';
+import { seamarks } from './seamarks';
 import { settings } from './settings';
 import { tracks } from './tracks';
 import { waypoints } from './waypoints';
@@ -23,6 +25,7 @@ export const en = {
   common,
   compass,
   diagnostics,
+  formats,
   instruments,
   mayday,
   mob,
@@ -30,6 +33,7 @@ export const en = {
   pairing,
   permissions,
   routes,
+  seamarks,
   settings,
   tracks,
   waypoints,

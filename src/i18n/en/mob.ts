@@ -11,15 +11,15 @@ export const mob = {
   elapsed: 'Elapsed',
   arrow: 'Arrow to the person in the water',
   approximate: {
-    error: 'Approximate: the point may be up to {{distance}} out',
+    error: 'Approximate: the point may be wrong by {{distance}}',
     unconfirmed: 'Approximate: GPS has not confirmed this position',
   },
   waitingForGps: 'Waiting for GPS',
   casualty: 'Casualty: {{point}} at {{time}}',
-  noPosition: 'The time, {{time}}, is recorded; the first fix will mark the spot.',
+  noPosition: 'Time saved: {{time}}. The first GPS fix will mark the position.',
   noFix: 'No fix: distance and bearing are from your last position',
   noRange: 'No fix since the press: no distance or bearing yet',
-  coarseFix: 'Weak GPS: your own position may be {{distance}} out',
+  coarseFix: 'Weak GPS: your position may be wrong by {{distance}}',
   cancel: {
     label: 'Cancel MOB',
     hint: 'Hold for 2 s',
@@ -30,7 +30,7 @@ export const mob = {
   },
   offer: {
     title: 'Add a new MOB point?',
-    body: 'Your position at {{time}} is captured. Add it as {{point}} and steer to it?',
+    body: 'Add your position at {{time}} as {{point}} and steer to it?',
     approximateBody:
       'There was no good fix at {{time}}, so this point would be approximate. Add it if someone else has gone overboard.',
     confirm: 'Add {{point}}',
@@ -38,6 +38,6 @@ export const mob = {
   },
   refusal: {
     title: 'MOB cannot work without location',
-    advice: 'Keep the person in sight, throw a lifebuoy and call Mayday on VHF channel 16.',
+    advice: 'Watch the person, throw a lifebuoy and call Mayday on VHF channel 16.',
   },
 } as const;

@@ -1,6 +1,6 @@
 export const pairing = {
   pairWatcher: 'Pair watcher',
-  invitation: 'Ring a second phone as well',
+  invitation: 'Get the alarm on a second phone',
   gettingCode: 'Getting a code…',
   code: 'Pairing code',
   codeSpelled: 'Pairing code: {{spelled}}',
@@ -12,10 +12,10 @@ export const pairing = {
   unpair: {
     label: 'Unpair',
     question: 'Unpair the watcher?',
-    body: 'The code expires and no other phone will ring. This phone’s own alarm is not affected.',
+    body: 'The code stops working and no other phone will ring. This phone still rings.',
   },
   status: {
-    waiting: { title: 'No watcher yet', body: 'The code expires when you disarm.' },
+    waiting: { title: 'No watcher yet', body: 'The code works until you disarm.' },
     listening: { title: 'Watcher is listening', body: 'It rings for an alarm or a lost link.' },
     silent: { title: 'Watcher is not listening', body: 'Last seen {{age}} ago.' },
     unreachable: {
@@ -26,10 +26,9 @@ export const pairing = {
   },
   noCode: {
     title: 'Could not get a code',
-    offline: 'Pairing needs the internet. This phone’s own alarm works without it.',
-    relay:
-      'The relay does not answer. Check the connection. This phone’s own alarm works without it.',
-    full: 'The relay is full just now. This phone’s own alarm works without it.',
+    offline: 'Pairing needs the internet. The alarm on this phone still works.',
+    relay: 'Cannot reach the server. Check the connection. The alarm on this phone still works.',
+    full: 'The server is busy. Try again later. The alarm on this phone still works.',
   },
 
   join: {
@@ -45,24 +44,24 @@ export const pairing = {
     notValid: 'Code not valid. Check it on the boat’s phone.',
     expired: 'Code not valid: that watch has ended',
     tooManyTries: 'Too many wrong codes. Wait a minute, then try again.',
-    unreachable: 'Could not reach the relay. Check the connection, then try again.',
+    unreachable: 'Cannot reach the server. Check the connection, then try again.',
   },
   camera: {
     needed: 'Camera needed',
-    why: 'It only reads the code. You can also type the code instead.',
+    why: 'It only reads the code. You can also type the code.',
     allow: 'Allow camera',
     settings: 'Open Settings',
-    failed: 'The camera would not start',
+    failed: 'Could not start the camera',
     typeInstead: 'Close this and type the code instead.',
   },
   watching: {
     idle: { title: 'Not armed', body: 'Press Arm on the boat’s phone.' },
-    armed: { title: 'Armed', body: 'This phone rings if the boat drags or goes silent.' },
+    armed: { title: 'Armed', body: 'This phone rings if the anchor drags or the link is lost.' },
     alarm: 'The boat’s phone is ringing.',
     acknowledged: 'Acknowledged on the boat’s phone.',
     waiting: 'Waiting for the boat',
-    late: 'This phone rings after a minute with no word.',
-    lost: 'The boat may be dragging unseen.',
+    late: 'This phone rings after one minute with no message.',
+    lost: 'The anchor may be dragging. Check the boat.',
     offline: 'This phone has no network.',
     noPosition: 'No position from the boat yet',
     distance: 'Distance',
@@ -76,21 +75,21 @@ export const pairing = {
   leave: {
     label: 'Stop watching',
     question: 'Stop watching?',
-    body: 'This phone will no longer ring. The watch on the boat carries on.',
+    body: 'This phone will no longer ring. The watch on the boat continues.',
   },
 
   notArmed: {
     title: 'The anchor watch is not armed',
     boat: 'This phone is paired, but no alarm can ring until you press Arm.',
-    watcher: 'No dragging alarm can ring until someone presses Arm on the boat’s phone.',
+    watcher: 'No anchor alarm can ring. Press Arm on the boat’s phone.',
   },
   watcherGone: {
     title: 'The watcher is not listening',
-    body: 'An alarm would ring on this phone only. Check the other phone and the network.',
+    body: 'Only this phone will ring. Check the other phone and the network.',
   },
   boatBattery: {
-    title: 'The boat’s phone is down to {{pct}}%',
-    body: 'Put it on charge, or the anchor watch will stop.',
+    title: 'The boat phone’s battery is at {{pct}}%',
+    body: 'Charge it, or the anchor watch will stop.',
   },
   screenOn: {
     title: 'Keep Lubberline on screen',

@@ -14,7 +14,7 @@ export const permissions = {
   },
   approximate: {
     title: 'Position is only approximate',
-    body: 'Allow precise location for true speed, course and MOB.',
+    body: 'Allow precise location for correct speed, course and MOB.',
     action: 'Open Settings',
   },
 } as const;

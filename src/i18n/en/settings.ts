@@ -5,9 +5,9 @@ export const settings = {
   theme: { title: 'Theme', day: 'Day', night: 'Night', red: 'Red', auto: 'Auto' },
   themeHint: {
     day: 'Strong contrast for sunlight.',
-    night: 'Dark, for dusk and below decks.',
+    night: 'Dark, for the evening and the cabin.',
     red: 'Red on black keeps your night vision.',
-    auto: 'Day until sunset where the boat is, Night in twilight, then Red.',
+    auto: 'Day until sunset, then Night. Red when it is dark.',
   },
   dimmer: {
     title: 'Dimmer',
@@ -18,6 +18,21 @@ export const settings = {
   glove: { title: 'Glove mode', hint: 'Larger buttons for gloves and wet hands' },
   units: 'Units',
   speedUnit: { title: 'Speed', kn: 'Knots (kn)', 'km/h': 'km/h', 'm/s': 'm/s' },
+  region: {
+    title: 'Region',
+    hint: 'Sets speed, length and temperature',
+    custom: 'You use your own mix of units',
+    europe: 'Europe',
+    uk: 'UK',
+    us: 'US',
+  },
+  lengthUnit: {
+    title: 'Length',
+    hint: 'For short distances, depths and heights',
+    m: 'Metres (m)',
+    ft: 'Feet (ft)',
+  },
+  temperatureUnit: { title: 'Temperature', celsius: 'Celsius (°C)', fahrenheit: 'Fahrenheit (°F)' },
   headingRef: {
     title: 'Heading reference',
     hint: 'For heading, course and every bearing',
@@ -35,8 +50,8 @@ export const settings = {
         body: 'The chart has no depths, and sea marks may be missing or out of date. It does not replace an official chart.',
       },
       alarm: {
-        title: 'An aid to keeping watch',
-        body: 'A phone can run flat, lose its fix or be stopped by its system. Keep it charging and test the sound before you sleep.',
+        title: 'Do not rely on the phone alone',
+        body: 'A phone can lose power, lose GPS or stop the app. Keep it charging and test the sound before you sleep.',
       },
     },
     privacy: {
@@ -46,12 +61,12 @@ export const settings = {
         body: 'There are no accounts, adverts or analytics. Tracks, bearings and settings stay here unless you share them. On Android, Google’s ML Kit reads a scanned code on the phone, with its usage reports removed.',
       },
       mapbox: {
-        title: 'What reaches Mapbox',
-        body: 'Requests for the chart areas that you view or keep, with your IP address. Telemetry is off, but Mapbox still counts active installations for billing.',
+        title: 'Sent to Mapbox',
+        body: 'Requests for the chart areas that you view or download, with your IP address. Usage reports are off, but Mapbox still counts active installations for billing.',
       },
       relay: {
-        title: 'What reaches our relay',
-        body: 'While a watcher is paired: the boat’s position, anchor, radius, alarm state and battery level. The last message is held in memory until you disarm, or for 24 hours of silence. For weather: the grid cell in view, never your exact position. The relay sees your IP address and does not log it.',
+        title: 'Sent to our server',
+        body: 'While a watcher is paired: the boat’s position, anchor, radius, alarm state and battery level. The server keeps the last message in memory until you disarm, or for at most 24 hours. For weather: the area in view, never your exact position. The server sees your IP address and does not log it.',
       },
     },
     credits: {

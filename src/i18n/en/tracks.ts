@@ -10,7 +10,7 @@ export const tracks = {
   track: 'Track',
   empty: {
     title: 'No tracks yet — tap Start to record.',
-    body: 'Leave it running for the whole trip. It goes on with the screen off, and time at anchor adds nothing to the log.',
+    body: 'Leave it running for the whole trip. It works with the screen off. Time at anchor adds no distance.',
   },
   defaultName: {
     morning: 'Morning sail',
@@ -26,7 +26,7 @@ export const tracks = {
     atRest: 'At rest',
     noLocation: 'Track paused: location is off',
     pausedChip: 'Paused',
-    poorFix: 'GPS too coarse',
+    poorFix: 'Weak GPS',
   },
   lastTrack: 'Last track',
   stopped: 'Recording stopped.',
@@ -38,7 +38,7 @@ export const tracks = {
   },
   longGap: {
     title: 'Continue this track?',
-    body: '“{{name}}” has a long gap after {{time}}. If the trip ended then, finish it there. Where you are now is then left out.',
+    body: '“{{name}}” has a long gap after {{time}}. If the trip ended then, finish the track there.',
     finish: 'Finish at last point',
     continue: 'Continue',
   },
@@ -46,8 +46,8 @@ export const tracks = {
     title_one: '{{count}} gap',
     title_other: '{{count}} gaps',
     withDuration: '{{gaps}}: {{duration}} not recorded',
-    bridged: 'The distance includes {{distance}} of dashed straight line.',
-    notCounted: 'The distance counts nothing across a gap.',
+    bridged: 'The distance includes {{distance}} in a straight line (dashed).',
+    notCounted: 'Gaps are not included in the distance.',
   },
   noTimes: 'This track has no times, so it has no duration or speeds.',
   trim: {
@@ -86,7 +86,7 @@ export const tracks = {
   reading: {
     busy: 'Opening the track',
     failed: 'This track’s points cannot be read',
-    cause: 'Its file is missing or damaged, or a newer Lubberline wrote it.',
+    cause: 'Its file is missing, damaged or from a newer version of Lubberline.',
   },
   drawing: {
     busy: 'Drawing the picture',
@@ -103,7 +103,7 @@ export const tracks = {
     action: 'Export GPX',
     progress: 'Exporting GPX',
     tooShort: 'A track with fewer than two points cannot be exported.',
-    failed: 'Could not export the track. The phone may be full, or the track’s file damaged.',
+    failed: 'Could not export the track. The phone may be full, or the file may be damaged.',
     approximateMob: 'Man overboard (approximate position)',
   },
   picture: {
@@ -111,7 +111,7 @@ export const tracks = {
     preview: 'Picture of {{name}}, as it will be shared',
     title: 'Preview',
     hidden: 'The picture is in full colour',
-    hiddenBody: 'Looking at it will spoil your night vision.',
+    hiddenBody: 'It is too bright for your night vision.',
     reveal: 'Show the picture',
     showMob: 'Show MOB points',
     underWay: 'Under way',
@@ -119,7 +119,7 @@ export const tracks = {
   unsaved: {
     chip: 'Not saved',
     title: 'The track is not being saved',
-    body: 'The phone may be full. Free some space and keep Lubberline running: it holds every point and keeps trying.',
+    body: 'The phone may be full. Free some space. Do not close Lubberline, or the newest points are lost.',
     alert: 'Could not save the track',
   },
   lostPoints: {
@@ -129,13 +129,13 @@ export const tracks = {
     diskFull: 'Lubberline closed while the phone was full. Free some space.',
   },
   errors: {
-    unreadable: 'A track’s file could not be read. It has been left as it is.',
+    unreadable: 'A track’s file could not be read. The file is not changed.',
     notDeleted:
-      'Could not delete the track’s file. The track will be listed again at the next start.',
-    notShared: 'Could not open the share sheet. Try again.',
+      'Could not delete the track’s file. The track will come back when Lubberline restarts.',
+    notShared: 'Could not share. Try again.',
   },
   notifications: {
-    title: 'Keep MOB at hand with the screen off',
+    title: 'Use MOB from the lock screen',
     body: 'Allow notifications, and a MOB button stays on the lock screen while you record.',
     allow: 'Allow notifications',
   },

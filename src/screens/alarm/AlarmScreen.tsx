@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
@@ -9,8 +10,7 @@ import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay'
 import type { AnchorAlarm } from '../../domain/alert';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
-import { formatDistance } from '../../presentation/quantities';
+import { useUnits } from '../../hooks/useUnits';
 import {
   getAlarmCause,
   getAlertDefinition,
@@ -22,6 +22,8 @@ import { makeStyles, radius, space, useFrame } from '../../theme';
 const INK = { color: 'onDanger', center: true, maxFontSizeMultiplier: 1.3 } as const;
 
 function Distance({ alarm }: { alarm: AnchorAlarm }) {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const { distM, radiusM } = alarm;
   const { width, height } = useFrame();
   const fontSize = Math.round(Math.min(width / 5, height / (width > height ? 6 : 10)));
@@ -41,13 +43,16 @@ function Distance({ alarm }: { alarm: AnchorAlarm }) {
       <AppText {...INK} kind="strong">
         {t(getAlarmCause(alarm) === 'dragging' ? 'alarm.fromAnchor' : 'alarm.whenLastSeen')}
       </AppText>
-      {radiusM !== null && <AppText {...INK}>{t('alarm.radius', { radiusM })}</AppText>}
+      {radiusM !== null && (
+        <AppText {...INK}>{t('alarm.radius', { radius: formatDistance(radiusM).text })}</AppText>
+      )}
     </View>
   );
 }
 
 /** Covers every tab for as long as an alarm rings. */
 export function AlarmScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { alarm } = useApp().services;
   const activeAlerts = useAppStore('alarm', (state) => state.activeAlerts);

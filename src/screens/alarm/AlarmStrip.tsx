@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -6,12 +7,12 @@ import { AppText } from '../../components/atoms/AppText';
 import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { getAlarmCause, getAlertText, isAnchorAlarm } from '../../services/alarm/alertTable';
 import { makeStyles, radius, space } from '../../theme';
 
 /** An alarm in one line, for a screen that matters more. */
 export function AlarmStrip() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { alarm } = useApp().services;
   const alarms = useAppStore('alarm', ({ activeAlerts }) => activeAlerts).filter(isAnchorAlarm);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
 import { fromScreen, toScreen, type Viewport } from '../../domain/chart/camera';
 import type { LatLon } from '../../domain/geodesy';
-import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 
 /** The knob stands this far from the anchor, so that a finger does not hide it. */
@@ -24,6 +24,7 @@ interface Props {
 
 /** A handle on the anchor point. Both the knob and the anchor under it can be dragged. */
 export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { target } = useTheme();
   const point = toScreen(view, at);

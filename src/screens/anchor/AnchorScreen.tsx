@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 
 import { Screen } from '../../components/organisms/Screen';
 import { SoundTestButton } from '../../components/organisms/SoundTestButton';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { BoatActions } from './boat/BoatActions';
 import { BoatPanel } from './boat/BoatPanel';
@@ -12,6 +12,7 @@ import { StopWatching } from './watcher/StopWatching';
 import { WatcherPanel } from './watcher/WatcherPanel';
 
 export function AnchorScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const role = useAppStore('anchor', (anchor) => anchor.role);
   const watching = useAppStore('watcher', ({ link }) => link !== null);

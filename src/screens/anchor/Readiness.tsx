@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -10,7 +11,6 @@ import { Callout } from '../../components/molecules/Callout';
 import { SoundTestButton } from '../../components/organisms/SoundTestButton';
 import type { ReadinessIssue } from '../../domain/anchor/readinessIssues';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { hasRemedy } from '../../services/watch/readiness';
 import { makeStyles, radius, space } from '../../theme';
 import { useReadinessIssues } from './useReadinessIssues';
@@ -38,6 +38,7 @@ interface SheetProps {
 
 /** Each thing that could keep the alarm from being heard, with its remedy, and the sound test. */
 export function ReadinessSheet({ readinessIssues, intro, onClose }: SheetProps) {
+  const { t } = useTranslation();
   const { readiness } = useApp().services;
   const getRemedyAction = (issue: ReadinessIssue) =>
     hasRemedy(issue)
@@ -80,6 +81,7 @@ export function ReadinessSheet({ readinessIssues, intro, onClose }: SheetProps) 
 
 /** A warning that stays for as long as the alarm might not be heard, and opens the remedies. */
 export function Readiness() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const readinessIssues = useReadinessIssues();
   const [isOpen, setOpen] = useState(false);

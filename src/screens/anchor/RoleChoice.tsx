@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { Pills } from '../../components/molecules/Pills';
 import { isWatching, ROLES } from '../../domain/anchor/watch';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 
 const ICONS = { boat: 'sail-boat', watcher: 'binoculars' } as const;
 
 /** It gives its room to the chart once the phone is armed, paired or watching. */
 export function RoleChoice() {
+  const { t } = useTranslation();
   const { anchor } = useApp().services;
   const role = useAppStore('anchor', (state) => state.role);
   const armed = useAppStore('anchor', ({ watch }) => isWatching(watch));

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartView } from '../../components/organisms/chart/ChartView';
@@ -11,7 +12,6 @@ import {
   useSwingOverlays,
   type Swing,
 } from '../../components/organisms/chart/overlays/useSwingOverlays';
-import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { AnchorPin } from './AnchorPin';
 
@@ -44,6 +44,7 @@ export function SwingChart({
   onMoveAnchor,
   children,
 }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [view, setView] = useState<Viewport | null>(null);
   const [dragged, setDragged] = useState<LatLon | null>(null);

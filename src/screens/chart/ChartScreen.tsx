@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
@@ -13,12 +14,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useTrackOverlays } from '../../hooks/useTrackOverlays';
-import { t } from '../../i18n';
 import { ChartFurniture } from './ChartFurniture';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
 
 function Plotter() {
+  const { t } = useTranslation();
   const { chart, weather } = useApp().services;
   const [view, setView] = useState<Viewport | null>(null);
   const [pressedLow, setPressedLow] = useState(false);
@@ -66,6 +67,7 @@ function Plotter() {
 }
 
 export function ChartScreen() {
+  const { t } = useTranslation();
   useScreenAwake('chart');
   return (
     <Screen title={t('common.tabs.chart')} layout="bleed">

@@ -1,18 +1,19 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { useFixStatus } from '../../widgets/useFixStatus';
 import { ChartFigure } from './ChartFigure';
 
 /** Speed and course over the ground. */
 export const GroundStrip = memo(function GroundStrip() {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { speed, fromTrue } = useUnits();
+  const { formatSpeed, formatTrueDirection } = useUnits();
   const { fix, live } = useAppStore('position', (position) => position);
   const { note } = useFixStatus().card;
   return (
@@ -20,14 +21,14 @@ export const GroundStrip = memo(function GroundStrip() {
       <View style={styles.figures}>
         <ChartFigure
           label={t('instruments.sog.label')}
-          value={speed(fix?.sogKn)}
+          value={formatSpeed(fix?.sogKn)}
           live={live}
           testID="chart-sog"
         />
         <View style={styles.rule} />
         <ChartFigure
           label={t('instruments.cog.label')}
-          value={fromTrue(fix?.cogDeg)}
+          value={formatTrueDirection(fix?.cogDeg)}
           live={live}
           testID="chart-cog"
         />

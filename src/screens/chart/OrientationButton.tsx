@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
@@ -5,11 +6,11 @@ import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, radius } from '../../theme';
 
 /** Its needle points north, and its letters say what is up. */
 export function OrientationButton() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { chart } = useApp().services;
   const orientation = useAppStore('chart', (state) => state.orientation);

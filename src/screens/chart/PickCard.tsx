@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
@@ -11,26 +12,25 @@ import type { ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { formatLatitude, formatLongitude, formatPosition } from '../../presentation/position';
-import { formatDistance } from '../../presentation/quantities';
+import { formatMarkDetails, formatMarkKind } from '../../presentation/seamarks';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { ChartFigure } from './ChartFigure';
-import { detailLines, kindText } from './markWords';
 
 const PICTURE_PX = 44;
 
 /** A tapped sea mark or a held place, with its live range and bearing from the boat. */
 export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { scale } = useTheme();
   const palette = useChartPalette();
   const { chart } = useApp().services;
-  const { fromTrue } = useUnits();
+  const { formatDistance, formatTrueDirection, lengthUnit } = useUnits();
   const { fix, live } = useAppStore('position', (state) => state);
-  const kind = mark ? kindText(mark) : t('chart.card.place');
+  const kind = mark ? formatMarkKind(mark) : t('chart.card.place');
   const details = [
-    ...(mark ? detailLines(mark) : []),
+    ...(mark ? formatMarkDetails(mark, lengthUnit) : []),
     ...(mark?.light ? [formatPosition(position)] : []),
   ];
 
@@ -79,7 +79,7 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
           <View style={styles.divider} />
           <ChartFigure
             label={t('chart.card.bearing')}
-            value={fromTrue(fix && bearingDeg(fix, position))}
+            value={formatTrueDirection(fix && bearingDeg(fix, position))}
             live={live}
             testID="chart-bearing"
           />

@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
-import { t } from '../../i18n';
 
 /** On first use, what the chart is not. After that, why the boat is missing, if she is. */
 export function useChartAdvice() {
+  const { t } = useTranslation();
   const { chart } = useApp().services;
   const noticeRead = useAppStore('chart', (state) => state.noticeRead);
   const remedy = useLocationRemedy();

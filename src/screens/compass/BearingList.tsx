@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
@@ -7,7 +8,6 @@ import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { BearingRow } from './BearingRow';
 import { BearingSheet } from './BearingSheet';
@@ -17,6 +17,7 @@ import { BearingCaution } from './Cautions';
 const DELETE_ALL_FROM = 4;
 
 export function BearingList() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { bearings } = useApp().services;
   const taken = useAppStore('bearings', (state) => state.taken);

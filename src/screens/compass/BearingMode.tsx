@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -6,7 +7,6 @@ import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
-import { t } from '../../i18n';
 import { makeStyles, space, useFrame } from '../../theme';
 import { BearingList } from './BearingList';
 import { SightCard } from './SightCard';
@@ -17,6 +17,7 @@ const CARD_SHARE = 0.23;
 
 /** Take bearing is pressed with the eyes on a landmark, so it is large and far from MOB. */
 export function BearingMode({ foot }: { foot: ReactNode }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { bearings } = useApp().services;
   const { width, height } = useFrame();

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -8,11 +9,10 @@ import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import type { Bearing } from '../../domain/bearing';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
+import { formatBearingDirection, formatBearingPosition } from '../../presentation/bearings';
 import { formatDateTime } from '../../presentation/dates';
 import { formatClock } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
-import { degreesText, placeText } from './bearingWords';
 
 const SWIPE_TO_DELETE = 96;
 const SLIDE = { mass: 1, stiffness: 500, damping: 35 };
@@ -25,6 +25,7 @@ interface Props {
 
 /** A swipe either way deletes it. A tap opens its label, and a Delete button that needs no swipe. */
 export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const takenMs = Date.parse(bearing.takenAt);
   const today = useAppStore('time', ({ nowMs }) => isSameDay(takenMs, nowMs));
@@ -66,7 +67,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
             maxFontSizeMultiplier={1.4}
             style={styles.degrees}
           >
-            {degreesText(bearing)}
+            {formatBearingDirection(bearing)}
           </AppText>
           <AppText kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
             {bearing.label ?? t('compass.bearings.addLabel')}
@@ -80,7 +81,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
         )}
         <View style={styles.details}>
           <AppText kind="caption">{today ? formatClock(takenMs) : formatDateTime(takenMs)}</AppText>
-          <AppText kind="caption">{placeText(bearing)}</AppText>
+          <AppText kind="caption">{formatBearingPosition(bearing)}</AppText>
         </View>
       </AppPressable>
     </Swipeable>

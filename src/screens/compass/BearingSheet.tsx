@@ -1,14 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/atoms/Button';
 import { ValueSheet } from '../../components/dialogs/ValueSheet';
 import { Callout } from '../../components/molecules/Callout';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
+import { formatBearingDirection, formatBearingPosition } from '../../presentation/bearings';
 import { formatDateTime } from '../../presentation/dates';
-import { typedText } from '../../presentation/typedInput';
-import { degreesText, placeText } from './bearingWords';
+import { createTextSchema } from '../../presentation/typedInput';
 
 export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: () => void }) {
+  const { t } = useTranslation();
   const { bearings } = useApp().services;
   const remove = () => {
     bearings.remove(bearing.id);
@@ -16,11 +18,11 @@ export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: 
   };
   return (
     <ValueSheet
-      title={t('compass.bearings.edit', { degrees: degreesText(bearing) })}
+      title={t('compass.bearings.edit', { degrees: formatBearingDirection(bearing) })}
       label={t('compass.bearings.label')}
-      hint={`${formatDateTime(bearing.takenAt)}\n${placeText(bearing)}`}
+      hint={`${formatDateTime(bearing.takenAt)}\n${formatBearingPosition(bearing)}`}
       initial={bearing.label ?? ''}
-      schema={typedText({ required: false })}
+      schema={createTextSchema({ required: false })}
       onSave={(label) => bearings.setLabel(bearing.id, label)}
       onClose={onClose}
     >

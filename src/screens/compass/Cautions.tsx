@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../components/molecules/Callout';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { getFixStatus } from '../../store/positionSelectors';
 import { useBallSource } from './useBallSource';
 
@@ -23,16 +23,20 @@ interface Props extends Pick<ComponentProps<typeof Callout>, 'action'> {
   kind: keyof typeof ICONS;
 }
 
-const Caution = ({ kind, action }: Props) => (
-  <Callout
-    icon={ICONS[kind]}
-    title={t(`compass.caution.${kind}.title`)}
-    body={t(`compass.caution.${kind}.body`)}
-    action={action}
-  />
-);
+const Caution = ({ kind, action }: Props) => {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      icon={ICONS[kind]}
+      title={t(`compass.caution.${kind}.title`)}
+      body={t(`compass.caution.${kind}.body`)}
+      action={action}
+    />
+  );
+};
 
 export function SteeringCaution() {
+  const { t } = useTranslation();
   const { confirmHeading } = useApp().services.attitude;
   const source = useBallSource();
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);

@@ -1,16 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
 import { useMotion } from '../../hooks/useMotion';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
-import { t } from '../../i18n';
 import { makeStyles, useTheme } from '../../theme';
 import { BearingMode } from './BearingMode';
 import { SteeringMode } from './SteeringMode';
 
 export function CompassScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { sideways } = useTheme();
   const [mode, setMode] = useState<'steering' | 'bearing'>('steering');

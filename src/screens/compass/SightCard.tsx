@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -5,7 +6,6 @@ import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 
 const CUES = {
@@ -17,6 +17,7 @@ const CUES = {
 } as const;
 
 function Steadiness() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const steadiness = useAppStore('bearings', ({ sight }) => sight?.steadiness ?? 'waiting');
@@ -40,12 +41,16 @@ function Steadiness() {
 }
 
 function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
-  const { fromMagnetic } = useUnits();
-  const digits = useAppStore('bearings', ({ sight }) => fromMagnetic(sight?.magDeg).digits);
+  const { t } = useTranslation();
+  const { formatMagneticDirection } = useUnits();
+  const digits = useAppStore(
+    'bearings',
+    ({ sight }) => formatMagneticDirection(sight?.magDeg).digits,
+  );
   return (
     <Reading
       label={t('compass.sight.label')}
-      unit={fromMagnetic(null).unit}
+      unit={formatMagneticDirection(null).unit}
       digits={digits}
       chars={4}
       color={isDisturbed ? 'warning' : 'text'}
@@ -56,6 +61,7 @@ function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
 
 /** The bearing that a press would save, and how still the phone is being held. */
 export function SightCard({ style }: { style: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
   const isDisturbed = useAppStore('bearings', ({ sight }) => sight?.steadiness === 'disturbed');
   return (
     <InstrumentCard

@@ -1,11 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { LesserReading, Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { getLiveCogDeg } from '../../store/positionSelectors';
 
 function Direction({ of }: { of: 'heading' | 'cog' }) {
+  const { t } = useTranslation();
   const units = useUnits();
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
   const cogDeg = useAppStore('position', (position) =>
@@ -13,7 +15,8 @@ function Direction({ of }: { of: 'heading' | 'cog' }) {
   );
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const isUnreliable = hdgMagDeg !== null && quality !== 'good';
-  const { digits, unit } = of === 'cog' ? units.fromTrue(cogDeg) : units.fromMagnetic(hdgMagDeg);
+  const { digits, unit } =
+    of === 'cog' ? units.formatTrueDirection(cogDeg) : units.formatMagneticDirection(hdgMagDeg);
   return (
     <Reading
       label={t(`instruments.${of}.label`)}
@@ -27,12 +30,14 @@ function Direction({ of }: { of: 'heading' | 'cog' }) {
 }
 
 function Cog() {
-  const { digits, unit } = useUnits().fromTrue(useAppStore('position', getLiveCogDeg));
+  const { t } = useTranslation();
+  const { digits, unit } = useUnits().formatTrueDirection(useAppStore('position', getLiveCogDeg));
   return <LesserReading label={t('instruments.cog.label')} unit={unit} digits={digits} />;
 }
 
 /** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
 export function SteeringCard() {
+  const { t } = useTranslation();
   const of = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) =>
     hdgMagDeg === null && headingQuality !== 'waiting' ? 'cog' : 'heading',
   );

@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppPressable } from '../../components/atoms/AppPressable';
-import { t } from '../../i18n';
 import { makeStyles } from '../../theme';
 import { PositionWidget } from '../../widgets/PositionWidget';
 import { MaydayPortal } from '../mayday/MaydayPortal';
 
 /** The position, as a button that opens the Mayday card. */
 export function PositionTile() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [isMaydayOpen, setMaydayOpen] = useState(false);
   return (

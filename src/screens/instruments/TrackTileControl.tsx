@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { UnitHold, type UnitHoldProps } from './UnitHold';
 
@@ -17,6 +17,7 @@ export function TrackTileControl({
   title: string;
   changes?: UnitHoldProps['changes'];
 }) {
+  const { t } = useTranslation();
   const { startRecording } = useApp().services.tracks;
   const isRecording = useAppStore('tracks', ({ recording }) => recording !== null);
   const canStart = !useAppStore('permissions', lacksLocation) && !isRecording;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SPEED_UNITS } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
+import { getUnitSymbol } from '../../presentation/quantities';
 import { makeStyles, radius } from '../../theme';
 
 export interface UnitHoldProps {
@@ -15,6 +16,7 @@ export interface UnitHoldProps {
 
 /** Lies over a tile, and steps to the next unit when it is held. */
 export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { adapters, services, stores } = useApp();
   const [held, setHeld] = useState(false);
@@ -24,7 +26,7 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
     if (changes === 'speedUnit') {
       const speedUnit = SPEED_UNITS[SPEED_UNITS.indexOf(settings.speedUnit) + 1] ?? SPEED_UNITS[0];
       services.settings.change({ speedUnit });
-      services.notify({ text: t('instruments.nowSpeed', { unit: speedUnit }) });
+      services.notify({ text: t('instruments.nowSpeed', { unit: getUnitSymbol(speedUnit) }) });
     } else {
       const headingRef = settings.headingRef === 'true' ? 'magnetic' : 'true';
       services.settings.change({ headingRef });

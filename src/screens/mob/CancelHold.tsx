@@ -1,16 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Easing } from 'react-native';
 
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 
 const HOLD_MS = 2000;
 
 /** Acts only when held, and fills a bar meanwhile. */
 export function CancelHold({ onHeld }: { onHeld: () => void }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useApp().adapters;
   const [progress] = useState(() => new Animated.Value(0));

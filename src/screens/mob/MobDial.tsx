@@ -1,4 +1,5 @@
 import { memo, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
@@ -9,13 +10,13 @@ import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useArrowReference } from '../../hooks/useArrowReference';
 import { useSmoothHeading } from '../../hooks/useSmoothHeading';
-import { t } from '../../i18n';
+import { formatCompassPoint } from '../../presentation/quantities';
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import { useRangeTo } from './useRangeTo';
 
 const VIEW_BOX = '-100 -100 200 200';
 const RIM = 90;
-const LABELS = ['N', '030', '060', 'E', '120', '150', 'S', '210', '240', 'W', '300', '330'];
+const LABEL_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
 
 const point = (deg: number, r: number) =>
   `${(r * Math.sin(toRad(deg))).toFixed(2)} ${(-r * Math.cos(toRad(deg))).toFixed(2)}`;
@@ -34,21 +35,21 @@ const Ring = memo(function Ring({ size }: { size: number }) {
       <Circle r={62} fill={colors.inset} stroke={colors.border} strokeWidth={0.6} />
       <Path d={ticks(5, 3.5)} stroke={colors.secondary} strokeWidth={0.6} />
       <Path d={ticks(30, 8)} stroke={colors.text} strokeWidth={1.5} />
-      {LABELS.map((label, i) => {
-        const cardinal = label.length === 1;
+      {LABEL_ANGLES_DEG.map((deg) => {
+        const cardinal = deg % 90 === 0;
         const fontSize = cardinal ? Math.max(15, small) : small;
         if (!cardinal && small > 14) return null;
         return (
           <Text
-            key={label}
-            transform={`rotate(${i * 30})`}
+            key={deg}
+            transform={`rotate(${deg})`}
             y={-72 + 0.36 * fontSize}
             textAnchor="middle"
             fontFamily={DIGIT_FONT}
             fontSize={fontSize}
             fill={cardinal ? colors.text : colors.secondary}
           >
-            {label}
+            {cardinal ? formatCompassPoint(deg) : String(deg).padStart(3, '0')}
           </Text>
         );
       })}
@@ -72,6 +73,7 @@ const Arrow = memo(function Arrow({ size, color }: { size: number; color: string
 
 /** The arrow to the point, inside a compass ring. The top of the dial is dead ahead. */
 export function MobDial({ event, size }: { event: MobEvent; size: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const live = useAppStore('position', (position) => position.live);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -7,23 +8,25 @@ import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMobElapsed } from '../../hooks/useMobElapsed';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
+import { formatMobEvent } from '../../presentation/mob';
 import { formatLatitude, formatLongitude } from '../../presentation/position';
-import { formatDistance } from '../../presentation/quantities';
 import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
-import { mobWords } from './mobWords';
 import { useRangeTo } from './useRangeTo';
 
 export function MobFigures({ event }: { event: MobEvent }) {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
   const stacked = useTheme().tablet && width > height;
   const range = useRangeTo(event);
   const distance = formatDistance(range?.distM);
   const units = useUnits();
-  const bearing = units.fromTrue(range?.trueDeg);
-  const sog = units.speed(useAppStore('position', ({ fix, live }) => (live ? fix?.sogKn : null)));
+  const bearing = units.formatTrueDirection(range?.trueDeg);
+  const sog = units.formatSpeed(
+    useAppStore('position', ({ fix, live }) => (live ? fix?.sogKn : null)),
+  );
   const large = {
     chars: 4,
     minHeight: height / 12,
@@ -72,12 +75,13 @@ export function MobFigures({ event }: { event: MobEvent }) {
 
 /** Where the person fell, large enough to read out on the VHF. It stands beside the MOB button. */
 export function CasualtyPosition({ event }: { event: MobEvent }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const color = event.approximate ? 'warning' : 'text';
   return (
     <View testID="mob-position" style={styles.position}>
       <AppText kind="small" color="danger" maxFontSizeMultiplier={1.1}>
-        {t('mob.casualty', mobWords(event))}
+        {t('mob.casualty', formatMobEvent(event))}
       </AppText>
       <FittedDigits digits={formatLatitude(event.lat)} chars={14} color={color} />
       <FittedDigits digits={formatLongitude(event.lon)} chars={14} color={color} />

@@ -1,14 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/atoms/Button';
 import { AppText } from '../../components/atoms/AppText';
 import { SheetFrame } from '../../components/dialogs/SheetFrame';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
-import { t } from '../../i18n';
 import { followedMob } from '../../store/mobStore';
 import { MobScreen } from './MobScreen';
 
 function Refusal() {
+  const { t } = useTranslation();
   const { mob } = useApp().services;
   const remedy = useLocationRemedy();
   if (!remedy) return null;

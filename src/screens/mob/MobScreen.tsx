@@ -12,6 +12,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useMotion } from '../../hooks/useMotion';
 import { t } from '../../i18n';
+import { formatMobEvent } from '../../presentation/mob';
 import { makeStyles, space, useFrame } from '../../theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
 import { MaydayCard } from '../mayday/MaydayCard';
@@ -20,7 +21,6 @@ import { EmergencyBanner } from './EmergencyBanner';
 import { MobCautions } from './MobCautions';
 import { MobDial } from './MobDial';
 import { CasualtyPosition, MobFigures } from './MobFigures';
-import { mobWords } from './mobWords';
 import { PointChoice } from './PointChoice';
 import { TurnInstruction } from './TurnInstruction';
 
@@ -112,9 +112,9 @@ export function MobScreen({ event }: { event: MobEvent }) {
           title={t('mob.offer.title')}
           body={t(
             offered.approximate ? 'mob.offer.approximateBody' : 'mob.offer.body',
-            mobWords(offered),
+            formatMobEvent(offered),
           )}
-          confirmLabel={t('mob.offer.confirm', mobWords(offered))}
+          confirmLabel={t('mob.offer.confirm', formatMobEvent(offered))}
           cancelLabel={t('mob.offer.drop')}
           onConfirm={mob.addOffered}
           onClose={mob.dropOffered}
@@ -123,9 +123,9 @@ export function MobScreen({ event }: { event: MobEvent }) {
         <ConfirmSheet
           frame={SheetFrame}
           danger
-          title={t('mob.cancel.title', mobWords(cancelling))}
-          body={t('mob.cancel.body', mobWords(cancelling))}
-          confirmLabel={t('mob.cancel.confirm', mobWords(cancelling))}
+          title={t('mob.cancel.title', formatMobEvent(cancelling))}
+          body={t('mob.cancel.body', formatMobEvent(cancelling))}
+          confirmLabel={t('mob.cancel.confirm', formatMobEvent(cancelling))}
           cancelLabel={t('mob.cancel.keep')}
           onConfirm={() => mob.cancel(cancelling.id)}
           onClose={() => setCancelling(null)}

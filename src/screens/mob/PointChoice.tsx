@@ -1,20 +1,21 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Pills } from '../../components/molecules/Pills';
 import { isActive } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
-import { mobWords } from './mobWords';
+import { formatMobEvent } from '../../presentation/mob';
 
 /** Chooses which point the arrow leads to, when there are several. The newest comes first. */
 export function PointChoice({ followedId }: { followedId: string }) {
+  const { t } = useTranslation();
   const { mob } = useApp().services;
   const active = useAppStore('mob', (state) => state.events).filter(isActive);
   if (active.length < 2) return null;
   const options = active
     .reverse()
-    .map((event) => ({ value: event.id, label: mobWords(event).point }));
+    .map((event) => ({ value: event.id, label: formatMobEvent(event).point }));
   return (
     <ScrollView
       horizontal

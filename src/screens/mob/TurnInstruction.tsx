@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import { AppText } from '../../components/atoms/AppText';
 import type { MobEvent } from '../../domain/mob';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTurnDeg } from '../../hooks/useArrowReference';
-import { t } from '../../i18n';
 import { formatTurn } from '../../presentation/turn';
 import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles } from '../../theme';
@@ -10,6 +11,7 @@ import { useRangeTo } from './useRangeTo';
 
 /** Which way to steer. The line keeps its height when empty, so that the dial does not resize. */
 export function TurnInstruction({ event }: { event: MobEvent }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const hasGoodFix = useAppStore('position', getFixStatus) === 'good';
   const turnDeg = useTurnDeg(useRangeTo(event)?.trueDeg ?? null);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { version } from '../../../package.json';
@@ -6,7 +7,6 @@ import { AppText } from '../../components/atoms/AppText';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 import { SettingsPage } from './SettingsPage';
 
@@ -17,6 +17,7 @@ const SECTIONS = [
 ] as const;
 
 export function AboutScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { diagnostics } = useApp().services;

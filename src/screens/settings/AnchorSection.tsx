@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { NumberRow } from '../../components/organisms/NumberRow';
@@ -5,9 +7,9 @@ import { SoundTestButton } from '../../components/organisms/SoundTestButton';
 import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 
 export function AnchorSection() {
+  const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const confirmS = useAppStore('settings', (settings) => settings.anchorConfirmS);
   return (

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { Field } from '../../components/molecules/Field';
 import type { BoatDetails } from '../../domain/boatDetails';
-import { t } from '../../i18n';
 import { boatDetailsFormSchema } from '../../presentation/boatDetailsForm';
 
 const FIELDS = [
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function BoatDetailsSheet({ initial, onSave, onClose }: Props) {
+  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       name: initial.name ?? '',

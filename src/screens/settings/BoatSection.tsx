@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { BoatDetailsSheet } from './BoatDetailsSheet';
 
 export function BoatSection() {
+  const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const boat = useAppStore('settings', (settings) => settings.boat);
   const [isEditing, setEditing] = useState(false);

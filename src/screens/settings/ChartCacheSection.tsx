@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Meter } from '../../components/atoms/Meter';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
@@ -10,27 +11,27 @@ import { totalsOf } from '../../domain/chartCache/ledger';
 import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
-import { showTotals, sizeText } from '../chart/offline/cacheWords';
+import { formatByteSize, formatCacheTotals } from '../../presentation/chartCache';
 import { KeptAreas } from '../chart/offline/KeptAreas';
 import { useLedger } from '../chart/offline/useLedger';
 
 export function ChartCacheSection() {
+  const { t } = useTranslation();
   const { chartCache, settings } = useApp().services;
   const limitMb = useAppStore('settings', (state) => state.cacheLimitMb);
   const { packs, limitBytes, keptBytes, full } = useLedger();
   const { sizeBytes } = totalsOf(packs);
   const [clearing, setClearing] = useState(false);
   const usage = t('offline.cache.usage', {
-    size: sizeText(sizeBytes),
-    limit: sizeText(limitBytes),
+    size: formatByteSize(sizeBytes),
+    limit: formatByteSize(limitBytes),
   });
 
   return (
     <>
       <Group title={t('offline.cache.title')}>
         <GroupRow
-          title={t('offline.cache.totals', showTotals(packs))}
+          title={t('offline.cache.totals', formatCacheTotals(packs))}
           hint={t('offline.cache.hint')}
         >
           <Meter share={sizeBytes / limitBytes} label={usage} />
@@ -53,7 +54,7 @@ export function ChartCacheSection() {
           title={t('offline.cache.clearTitle')}
           body={
             sizeBytes > keptBytes
-              ? t('offline.cache.clearBody', { size: sizeText(sizeBytes - keptBytes) })
+              ? t('offline.cache.clearBody', { size: formatByteSize(sizeBytes - keptBytes) })
               : t('offline.cache.clearLittleBody')
           }
           confirmLabel={t('offline.cache.clearConfirm')}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { Pills } from '../../components/molecules/Pills';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { formatVariation } from '../../presentation/quantities';
 import { LevelRow } from './LevelRow';
 import { VariationSheet } from './VariationSheet';
@@ -13,8 +13,10 @@ import { VariationSheet } from './VariationSheet';
 const SOURCES = ['auto', 'manual'] as const;
 
 export function CompassSection() {
+  const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const manualDeg = useAppStore('settings', (settings) => settings.variationDeg);
+  const lastManualDeg = useAppStore('settings', (settings) => settings.lastManualVariationDeg);
   const earth = useAppStore('attitude', (attitude) => attitude.earth);
   const [editing, setEditing] = useState(false);
 
@@ -24,6 +26,13 @@ export function CompassSection() {
       })
     : t('compass.settings.unknown');
 
+  const modelledDeg = earth && Math.round(earth.variationDeg * 10) / 10;
+
+  function selectSource(source: (typeof SOURCES)[number]): void {
+    if (source === 'manual') setEditing(true);
+    else if (manualDeg !== null) change({ variationDeg: null, lastManualVariationDeg: manualDeg });
+  }
+
   return (
     <>
       <Group title={t('common.tabs.compass')}>
@@ -32,9 +41,7 @@ export function CompassSection() {
             label={t('compass.settings.variation')}
             options={SOURCES.map((value) => ({ value, label: t(`compass.settings.${value}`) }))}
             value={manualDeg === null ? 'auto' : 'manual'}
-            onChange={(source) =>
-              source === 'auto' ? change({ variationDeg: null }) : setEditing(true)
-            }
+            onChange={selectSource}
           />
         </GroupRow>
         {manualDeg !== null && (
@@ -48,7 +55,7 @@ export function CompassSection() {
       </Group>
       {editing && (
         <VariationSheet
-          initialDeg={manualDeg ?? earth?.variationDeg ?? null}
+          initialDeg={manualDeg ?? lastManualDeg ?? modelledDeg}
           onSave={(variationDeg) => change({ variationDeg })}
           onClose={() => setEditing(false)}
         />

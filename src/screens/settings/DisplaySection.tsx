@@ -1,11 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { LightControls } from '../../components/organisms/LightControls';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 
 export function DisplaySection() {
+  const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const gloveMode = useAppStore('settings', (settings) => settings.gloveMode);
   return (

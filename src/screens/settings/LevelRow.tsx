@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -6,12 +7,12 @@ import { GroupRow } from '../../components/molecules/GroupRow';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMotion } from '../../hooks/useMotion';
-import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
 import { formatHeel } from '../../presentation/quantities';
 import { makeStyles, space } from '../../theme';
 
 function HeelNow() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const heelDeg = useAppStore('attitude', (attitude) => attitude.heelDeg);
   useMotion('digits');
@@ -26,6 +27,7 @@ function HeelNow() {
 }
 
 export function LevelRow() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { setLevel, resetLevel } = useApp().services.attitude;
   const setAt = useAppStore('attitude', ({ mount }) => mount?.setAt);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
-import { t } from '../../i18n';
 import { AnchorSection } from './AnchorSection';
 import { BoatSection } from './BoatSection';
 import { ChartCacheSection } from './ChartCacheSection';
@@ -13,6 +13,7 @@ import { UnitsSection } from './UnitsSection';
 import { SettingsPage } from './SettingsPage';
 
 export function SettingsScreen() {
+  const { t } = useTranslation();
   return (
     <SettingsPage title={t('settings.title')} back="/">
       <DisplaySection />

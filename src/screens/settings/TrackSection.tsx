@@ -1,11 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { Group } from '../../components/molecules/Group';
-import { NumberRow } from '../../components/organisms/NumberRow';
+import { LengthRow, NumberRow } from '../../components/organisms/NumberRow';
 import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 
 export function TrackSection() {
+  const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const intervalS = useAppStore('settings', (settings) => settings.trackIntervalS);
   const moveM = useAppStore('settings', (settings) => settings.minMoveM);
@@ -19,12 +21,11 @@ export function TrackSection() {
         range={SETTING_RANGES.trackIntervalS}
         onChange={(trackIntervalS) => change({ trackIntervalS })}
       />
-      <NumberRow
+      <LengthRow
         title={t('tracks.settings.drift')}
         hint={t('tracks.settings.driftHint')}
-        unit="m"
-        value={moveM}
-        range={SETTING_RANGES.minMoveM}
+        valueM={moveM}
+        rangeM={SETTING_RANGES.minMoveM}
         onChange={(minMoveM) => change({ minMoveM })}
       />
     </Group>

@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
 
 /** Asks, on any tab, whether a recording continues after a long gap. */
 export function LongGapSheet() {
+  const { t } = useTranslation();
   const { continueAfterGap, finishBeforeGap } = useApp().services.tracks;
   const lastSeenAt = useAppStore('tracks', ({ longGap }) => longGap?.lastSeenAt);
   const name = useAppStore('tracks', ({ recording }) => recording?.name ?? '');

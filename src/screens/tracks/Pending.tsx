@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Callout } from '../../components/molecules/Callout';
-import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 
 interface Props {
@@ -13,6 +13,7 @@ interface Props {
 
 /** Stands where a map or a picture will be, or tells why it is not. */
 export function Pending({ work, failed, retry }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const busy = t(`tracks.${work}.busy`);

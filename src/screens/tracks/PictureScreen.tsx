@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -7,7 +8,6 @@ import { GroupRow } from '../../components/molecules/GroupRow';
 import { Screen } from '../../components/organisms/Screen';
 import { hasLine } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { Pending } from './Pending';
 import { PictureCard } from './picture/PictureCard';
 import { PicturePreview } from './picture/PicturePreview';
@@ -16,6 +16,7 @@ import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
 export const PictureScreen = withTrack(function TrackPicture(props) {
+  const { t } = useTranslation();
   const { sharePicture } = useApp().services.tracks;
   // A recording goes on growing; its picture is of the moment when this screen opened.
   const [track] = useState(props.track);

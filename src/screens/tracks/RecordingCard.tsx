@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
@@ -9,7 +10,6 @@ import { createOutlinePath } from '../../domain/track/outline';
 import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
 import { formatMiles } from '../../presentation/quantities';
 import { selectAverageKn, selectLogNm } from '../../store/tracksStore';
@@ -20,8 +20,9 @@ import { useDurationText } from './TrackFigures';
 import { openTrack } from './TrackRow';
 
 function LiveFigures({ track }: { track: Track }) {
+  const { t } = useTranslation();
   const distance = formatMiles(useAppStore('tracks', selectLogNm));
-  const average = useUnits().speed(useAppStore('tracks', selectAverageKn));
+  const average = useUnits().formatSpeed(useAppStore('tracks', selectAverageKn));
   const elapsed = useDurationText(track);
   return (
     <ReadingRow
@@ -36,6 +37,7 @@ function LiveFigures({ track }: { track: Track }) {
 
 /** The track being recorded, with its live figures. */
 export function RecordingCard() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const track = useAppStore('tracks', (tracks) => tracks.recording);
   const line = useAppStore('tracks', (tracks) => tracks.line);

@@ -1,13 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Callout } from '../../components/molecules/Callout';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
-import { t } from '../../i18n';
 
 /** Whatever stands in the way of a good recording, each with its remedy. */
 export function RecordingCautions({ recording }: { recording: boolean }) {
+  const { t } = useTranslation();
   const { remedy } = useApp().services.permissions;
   const location = useLocationRemedy();
   const unsaved = useAppStore('tracks', (tracks) => tracks.unsaved);

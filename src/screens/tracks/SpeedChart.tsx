@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import { AppText } from '../../components/atoms/AppText';
 import type { SpeedSample } from '../../domain/track/speeds';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
+import { formatShortNumber } from '../../presentation/numbers';
 import { makeStyles, space, useTheme } from '../../theme';
 import { plotSpeeds } from './speedPlot';
 
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { speedUnit } = useUnits();
@@ -47,7 +49,7 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
         <View aria-hidden style={styles.scale}>
           {[plot.top, plot.top / 2, 0].map((speed) => (
             <AppText key={speed} kind="caption" allowFontScaling={false}>
-              {speed}
+              {formatShortNumber(speed)}
             </AppText>
           ))}
         </View>

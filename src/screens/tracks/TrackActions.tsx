@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -7,11 +8,11 @@ import { AppText } from '../../components/atoms/AppText';
 import { hasLine, type Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 
 /** Export GPX and Share image, which give way to the progress of an export. */
 export function TrackActions({ track }: { track: Track }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { sideways, tablet } = useTheme();
   const { exportGpx, cancelExport } = useApp().services.tracks;

@@ -1,4 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import type { SpeedSample } from '../../domain/track/speeds';
@@ -6,7 +7,6 @@ import { getAverageKn } from '../../domain/track/totals';
 import { getDurationS, hasTimes, type Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { t } from '../../i18n';
 import { formatDateTime, formatDayTime } from '../../presentation/dates';
 import { formatMiles, UNKNOWN } from '../../presentation/quantities';
 import { formatElapsed } from '../../presentation/time';
@@ -20,6 +20,7 @@ export const useDurationText = (track: Track): string =>
   });
 
 export function PassageCard({ track }: { track: Track }) {
+  const { t } = useTranslation();
   const duration = useDurationText(track);
   const moving = hasTimes(track) ? formatElapsed(track.movingS) : UNKNOWN;
   return (
@@ -51,13 +52,14 @@ interface SpeedProps {
 }
 
 export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
-  const { speed } = useUnits();
+  const { t } = useTranslation();
+  const { formatSpeed } = useUnits();
   // In a longer track a weekday may come twice.
   const timeText = (track.durationS ?? 0) > 6 * secondsInDay ? formatDateTime : formatDayTime;
   const charted = speeds && speeds.length > 1;
   const reading = chosen
     ? t('tracks.speedChart.reading', {
-        speed: speed(chosen.kn).text,
+        speed: formatSpeed(chosen.kn).text,
         time: timeText(chosen.timeMs),
       })
     : t('tracks.speedChart.hint');
@@ -80,8 +82,8 @@ export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
     >
       <ReadingRow
         readings={[
-          { label: t('tracks.figures.average'), ...speed(getAverageKn(track)) },
-          { label: t('tracks.figures.maximum'), ...speed(track.maxSogKn) },
+          { label: t('tracks.figures.average'), ...formatSpeed(getAverageKn(track)) },
+          { label: t('tracks.figures.maximum'), ...formatSpeed(track.maxSogKn) },
         ]}
       />
     </InstrumentCard>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
@@ -7,14 +8,14 @@ import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { ValueSheet } from '../../components/dialogs/ValueSheet';
 import type { Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
-import { typedText } from '../../presentation/typedInput';
+import { createTextSchema } from '../../presentation/typedInput';
 import { makeStyles, space } from '../../theme';
 import { showAllTracks } from './withTrack';
 
 /** A track's name and date, with Rename and Delete. */
 export function TrackHeading({ track: { id, name, startedAt, state } }: { track: Track }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { renameTrack, removeTrack } = useApp().services.tracks;
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
@@ -43,7 +44,7 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
           title={t('tracks.rename.title')}
           label={t('tracks.rename.label')}
           initial={name}
-          schema={typedText()}
+          schema={createTextSchema()}
           onSave={(typed) => renameTrack(id, typed)}
           onClose={close}
         />

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
@@ -14,7 +15,6 @@ import { getPolylines } from '../../domain/track/line';
 import type { Track } from '../../domain/track/track';
 import { getKeptPolylines, type TrimRange } from '../../domain/track/trimPoints';
 import { useMeasured } from '../../hooks/useMeasured';
-import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 import { placeLabels } from './labelPlacement';
 import { createTrackOverlays, getDrawingBounds, listMarkers } from './overlays';
@@ -29,6 +29,7 @@ interface Props {
 }
 
 export function TrackMap({ track, drawing, marker, trimRange }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { scale } = useTheme();
   const palette = useChartPalette();
@@ -48,11 +49,23 @@ export function TrackMap({ track, drawing, marker, trimRange }: Props) {
       ...createLines(getKeptPolylines(drawing.line, trimRange), palette.track),
     ];
     const ends = trimRange ? { first: trimRange.start, last: trimRange.end } : drawing;
-    const markers = listMarkers(ends, waypoints, isRecording);
+    const markers = listMarkers(ends, waypoints, isRecording, t);
     const view = fit && size && !isMoved && viewportOf(fitCamera({ fit, paddingPx }, size), size);
     const placedMarkers = view ? placeLabels(markers, view, scale, MARGIN_HEIGHT) : markers;
     return createTrackOverlays(drawing, placedMarkers, { palette, scale, lines });
-  }, [drawing, waypoints, isRecording, trimRange, palette, scale, fit, size, isMoved, paddingPx]);
+  }, [
+    drawing,
+    waypoints,
+    isRecording,
+    trimRange,
+    palette,
+    scale,
+    fit,
+    size,
+    isMoved,
+    paddingPx,
+    t,
+  ]);
   const features = useMemo(() => (marker ? [pointFeature(marker)] : []), [marker]);
   const layers = useMemo(
     (): OverlayLayer[] => [

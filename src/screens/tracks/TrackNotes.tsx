@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { Callout } from '../../components/molecules/Callout';
 import type { GapSummary } from '../../domain/track/totals';
 import { hasLine, hasTimes, type Track } from '../../domain/track/track';
-import { t } from '../../i18n';
 import { formatMiles } from '../../presentation/quantities';
 import { formatDuration } from '../../presentation/time';
 
 const INFORMATION = { tone: 'primary', icon: 'information-outline' } as const;
 
 function GapNote({ count, durationS, bridgedNm }: GapSummary) {
+  const { t } = useTranslation();
   const gaps = t('tracks.gaps.title', { count });
   const duration = formatDuration(durationS);
   const distance = formatMiles(bridgedNm).text;
@@ -22,6 +24,7 @@ function GapNote({ count, durationS, bridgedNm }: GapSummary) {
 
 /** Whatever qualifies a track's figures. */
 export function TrackNotes({ track, gaps }: { track: Track; gaps?: GapSummary }) {
+  const { t } = useTranslation();
   return (
     <>
       {track.hasLostPoints && (

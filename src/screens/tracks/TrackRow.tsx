@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import type { Track } from '../../domain/track/track';
-import { t } from '../../i18n';
 import { formatDateTime } from '../../presentation/dates';
 import { formatMiles } from '../../presentation/quantities';
 import { formatDuration } from '../../presentation/time';
@@ -16,6 +16,7 @@ import { Outline } from './Outline';
 export const openTrack = (id: string) => router.navigate(`/tracks/${id}`);
 
 export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { name } = track;
   const date = formatDateTime(track.startedAt);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -9,7 +10,6 @@ import type { SpeedSample } from '../../domain/track/speeds';
 import { hasTimes, NO_TRIM, type TrackMobMark } from '../../domain/track/track';
 import type { TrimRange } from '../../domain/track/trimPoints';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { formatDayTime } from '../../presentation/dates';
 import { formatPosition } from '../../presentation/position';
 import { makeStyles, radius, space, useFrame } from '../../theme';
@@ -23,19 +23,22 @@ import { TrimActions, TrimPanel } from './TrimPanel';
 import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
-const renderMobRow = (waypoint: TrackMobMark) => (
-  <GroupRow
-    key={waypoint.id}
-    icon="lifebuoy"
-    title={t(waypoint.approximate ? 'tracks.waypoint.approximate' : 'tracks.waypoint.exact', {
-      point: t('mob.point', { number: waypoint.number }),
-      time: formatDayTime(waypoint.at),
-    })}
-    hint={formatPosition(waypoint)}
-  />
-);
+function MobMarkRow({ waypoint }: { waypoint: TrackMobMark }) {
+  const { t } = useTranslation();
+  return (
+    <GroupRow
+      icon="lifebuoy"
+      title={t(waypoint.approximate ? 'tracks.waypoint.approximate' : 'tracks.waypoint.exact', {
+        point: t('mob.point', { number: waypoint.number }),
+        time: formatDayTime(waypoint.at),
+      })}
+      hint={formatPosition(waypoint)}
+    />
+  );
+}
 
 export const TrackScreen = withTrack(function TrackDetail({ track }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
   const { drawing, ...reading } = useDrawing(track);
@@ -88,7 +91,11 @@ export const TrackScreen = withTrack(function TrackDetail({ track }) {
                   />
                 )}
                 {track.waypoints.length > 0 && (
-                  <Group title={t('mob.points')}>{track.waypoints.map(renderMobRow)}</Group>
+                  <Group title={t('mob.points')}>
+                    {track.waypoints.map((waypoint) => (
+                      <MobMarkRow key={waypoint.id} waypoint={waypoint} />
+                    ))}
+                  </Group>
                 )}
                 {track.state === 'done' && start && end && start !== end && (
                   <Button

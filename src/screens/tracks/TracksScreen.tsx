@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Screen } from '../../components/organisms/Screen';
 import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { RecordButton } from './RecordButton';
 import { RecordingCard } from './RecordingCard';
@@ -15,6 +15,7 @@ import { TrackRow } from './TrackRow';
 const renderRow = ({ item }: { item: Track }) => <TrackRow track={item} />;
 
 export function TracksScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const tracks = useAppStore('tracks', (state) => state.tracks);
   const recording = useAppStore('tracks', (state) => state.recording !== null);

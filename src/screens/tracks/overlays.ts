@@ -1,4 +1,5 @@
 import type { Feature } from 'geojson';
+import type { TFunction } from 'i18next';
 
 import { boundsOf } from '../../domain/chart/bounds';
 import { lineFeature, pointFeature } from '../../domain/chart/features';
@@ -7,7 +8,6 @@ import type { LatLon } from '../../domain/geodesy';
 import { GAP_DASH, getPolylines } from '../../domain/track/line';
 import type { TrackMobMark } from '../../domain/track/track';
 import type { TrackDrawing } from '../../domain/track/trackAggregator';
-import { t } from '../../i18n';
 import type { ChartPalette } from '../../theme/chartPalette';
 
 export const LABEL_SIZE_PX = 12;
@@ -31,6 +31,7 @@ export function listMarkers(
   { first, last }: Record<'first' | 'last', LatLon | null>,
   mobMarks: TrackMobMark[],
   isRecording: boolean,
+  t: TFunction,
 ): TrackMarker[] {
   const markers = mobMarks.map((mark): TrackMarker => {
     const name = t('mob.point', { number: mark.number });

@@ -1,5 +1,6 @@
 import type { Alert } from '../../domain/alert';
 import { LOW_VOLUME } from '../../domain/anchor/readinessIssues';
+import type { LengthUnit } from '../../domain/settings';
 import { t } from '../../i18n';
 import { VOLUME_STREAMS, type VolumeStream } from '../../ports/alarm';
 import type { Notification } from '../../ports/notifications';
@@ -12,7 +13,7 @@ const NOTIFICATION_ID = 'alarm';
 /** iOS plays a notification's sound once, and Android stops it when the tray is opened. */
 const NOTIFICATION_PERIOD_MS = 10_000;
 
-function createAlarmNotification(alert: Alert): Notification {
+function createAlarmNotification(alert: Alert, lengthUnit: LengthUnit): Notification {
   const { title, body } = getAlertText(alert);
   const notification = { id: NOTIFICATION_ID, kind: 'alarm', title, body, withMob: true } as const;
   if (!isAnchorAlarm(alert)) return notification;
@@ -20,9 +21,9 @@ function createAlarmNotification(alert: Alert): Notification {
   const siren = getAlarmCause(alert);
   if (alert.distM === null) return { ...notification, siren };
   const distanceText = t(siren === 'dragging' ? 'alarm.distance' : 'alarm.lastDistance', {
-    distance: formatDistance(alert.distM).text,
+    distance: formatDistance(alert.distM, lengthUnit).text,
   });
-  return { ...notification, siren, body: `${body} ${distanceText}.` };
+  return { ...notification, siren, body: `${body} ${distanceText}` };
 }
 
 /** Holds one stream at full volume during a sound, and restores the user's level afterwards. */
@@ -78,7 +79,11 @@ export function createAlarmOutputController(context: FeatureContext) {
     const elapsedMs = elapsedClock.getElapsedMs();
     if (posted?.kind === alert.kind && elapsedMs - posted.atMs < NOTIFICATION_PERIOD_MS) return;
     posted = { kind: alert.kind, atMs: elapsedMs };
-    sendNotificationCommand(() => notifications.show(createAlarmNotification(alert)));
+    sendNotificationCommand(() =>
+      notifications.show(
+        createAlarmNotification(alert, context.stores.settings.getState().lengthUnit),
+      ),
+    );
   }
 
   return {

@@ -6,6 +6,7 @@ import {
   type AnchorAlarmState,
 } from '../../domain/anchor/rule';
 import { WATCH_CAUSES } from '../../domain/anchor/watch';
+import { getExactRadiusM } from '../../store/anchorStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { applyTimeout } from '../timeout';
@@ -27,7 +28,8 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
     const { watch } = getState();
     const ringingCause = current?.state === 'alarm' ? current.cause : null;
     if (watch && current && ringingCause) {
-      alarm.raiseAlert({ kind: ringingCause, distM: current.distM, radiusM: watch.radiusM });
+      const radiusM = getExactRadiusM(stores.anchor.getState());
+      alarm.raiseAlert({ kind: ringingCause, distM: current.distM, radiusM });
     }
     for (const cause of WATCH_CAUSES) {
       if (cause !== ringingCause) alarm.clearAlert(cause);

@@ -9,10 +9,17 @@ import {
   createArmedState,
 } from '../../domain/anchor/rule';
 import { extendTrail } from '../../domain/anchor/trail';
-import { anchorWatchSchema, isWatching, radiusSchema, type Role } from '../../domain/anchor/watch';
+import {
+  anchorWatchSchema,
+  exactRadiusSchema,
+  isWatching,
+  type Role,
+} from '../../domain/anchor/watch';
 import { wrap180 } from '../../domain/angles';
 import { GOOD_ACCURACY_M, type FeedFix } from '../../domain/fix/fix';
 import { distanceM, type LatLon } from '../../domain/geodesy';
+import { roundToLengthUnit } from '../../domain/units';
+import { getExactRadiusM } from '../../store/anchorStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createAnchorAlarmController } from './anchorAlarmController';
@@ -44,7 +51,8 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
   function evaluateFix(fix: FeedFix): void {
     const { watch } = getState();
     if (!watch) return;
-    const { lat, lon, radiusM } = watch;
+    const { lat, lon } = watch;
+    const radiusM = getExactRadiusM(getState());
     const confirmS = stores.settings.getState().anchorConfirmS;
     controller.applyTransition((current) => {
       const next = applyFix(current, { lat, lon, radiusM, confirmS }, fix);
@@ -57,9 +65,10 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
   function updateTrail(fix: FeedFix): void {
     const { watch, trail: previous } = getState();
     if (!watch || (fix.accM ?? 0) > GOOD_ACCURACY_M) return;
-    const distM = Math.round(distanceM(watch, fix));
+    const distM = roundToLengthUnit(distanceM(watch, fix), stores.settings.getState().lengthUnit);
     if (isArmed() && distM > watch.maxDistM) setState({ watch: { ...watch, maxDistM: distM } });
-    const trail = isArmed() || distM <= watch.radiusM ? extendTrail(previous, fix) : previous;
+    const isInside = distM <= getExactRadiusM(getState());
+    const trail = isArmed() || isInside ? extendTrail(previous, fix) : previous;
     if (trail !== previous) setState({ trail });
   }
 
@@ -76,11 +85,13 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
       return true;
     },
 
-    /** Takes whole metres within the range, and throws otherwise. */
-    setRadius(radiusM: number, tackle: GroundTackle | null = getState().tackle): void {
+    /** Throws if `exactRadiusM` is outside `RADIUS_RANGE_M`. */
+    setRadius(exactRadiusM: number, tackle: GroundTackle | null = getState().tackle): void {
       const { watch } = getState();
+      const radiusM = Math.round(exactRadiusSchema.parse(exactRadiusM));
       setState({
-        radiusM: radiusSchema.parse(radiusM),
+        radiusM,
+        unroundedRadiusM: exactRadiusM,
         tackle,
         watch: watch && { ...watch, radiusM },
       });

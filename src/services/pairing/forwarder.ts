@@ -6,6 +6,7 @@ import {
   type PairingCredentials,
 } from '../../domain/relay/wire';
 import type { RelayResponse } from '../../ports/relay';
+import { getExactRadiusM } from '../../store/anchorStore';
 import { MAX_UNSAVED_SEQ_COUNT } from '../../store/pairingStore';
 import type { FeatureContext } from '../featureContext';
 
@@ -18,7 +19,7 @@ function describeBoat({
   stores,
   adapters: { clock },
 }: FeatureContext): Omit<BoatMessage, 'sentAt' | 'seq'> {
-  const { watch, evaluatedFix, radiusM } = stores.anchor.getState();
+  const { watch, evaluatedFix } = stores.anchor.getState();
   const { lastAlarm } = stores.pairing.getState();
   const { battery } = stores.device.getState();
   // An alarm shows the fix that raised it. Until then, spikes stay off the watcher's chart.
@@ -28,7 +29,7 @@ function describeBoat({
   const wallAgeMs = fix === filteredFix && fixWallMs !== null ? clock.nowMs() - fixWallMs : 0;
   return {
     pos: fix && { lat: fix.lat, lon: fix.lon, accM: fix.accM },
-    radius: watch?.radiusM ?? radiusM,
+    radius: getExactRadiusM(stores.anchor.getState()),
     state: watch?.state ?? 'idle',
     ...(watch && { anchor: { lat: watch.lat, lon: watch.lon } }),
     ...(watch?.cause && { cause: watch.cause }),

@@ -1,9 +1,9 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { t } from '../../i18n';
 import type { CompassColors } from '../../theme/compassColors';
 import { BallBody } from './BallBody';
 import { Bezel, HEEL_SCALE_DEG } from './Bezel';
@@ -23,6 +23,7 @@ interface Props {
 
 /** A direct-read ball compass. It moves on the UI thread and renders only when its look changes. */
 export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg, colors }: Props) {
+  const { t } = useTranslation();
   const diameter = (size * BALL_RADIUS) / BEZEL_RADIUS;
   const level = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-(heelDeg?.get() ?? 0)}deg` }],

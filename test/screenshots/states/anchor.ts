@@ -2,6 +2,7 @@ import { advanceInBackground } from '../../e2e/support/background';
 import type { ScreenState } from '../catalogue';
 
 const options = { path: '/anchor', scenario: 'wind-shift' };
+const IN_FEET = { ...options, settings: { lengthUnit: 'ft' } };
 const HINDERED = {
   ...options,
   set: { volume: 0.2, exactAlarms: false, batteryOptimised: true },
@@ -53,13 +54,25 @@ export const states: ScreenState[] = [
   },
   { name: 'offset', options, reach: thenPress(drop, 'Set by distance and bearing') },
   { name: 'radius', options, reach: thenPress(drop, 'Radius 40 m. Change it') },
+  { name: 'armed-feet', options: IN_FEET, reach: arm },
+  { name: 'radius-feet', options: IN_FEET, reach: thenPress(drop, 'Radius 131 ft. Change it') },
+  {
+    name: 'suggest-feet',
+    options: IN_FEET,
+    async reach(device) {
+      await device.press('Suggest');
+      await device.page.getByLabel('Chain or rope out').fill('100');
+      await device.page.getByLabel('Depth').fill('20');
+      await device.page.getByLabel('Boat length').fill('36');
+    },
+  },
   { name: 'suggest-errors', options, reach: thenPress(thenPress(drop, 'Suggest'), 'Use it') },
   {
     name: 'suggest',
     options,
     async reach(device) {
       await device.press('Suggest');
-      await device.page.getByLabel('Rode out').fill('35');
+      await device.page.getByLabel('Chain or rope out').fill('35');
       await device.page.getByLabel('Depth').fill('6,5');
       await device.page.getByLabel('Boat length').fill('11');
     },

@@ -14,7 +14,7 @@ const onChart = (zoom = 12, set = {}) => ({
 async function keepArea(device: Device, until = /Saved today/) {
   await viewSaved(device);
   await cacheStatus(device).click();
-  await device.press('Keep this area');
+  await device.press('Download for offline use');
   await device.page.getByText(until).waitFor();
 }
 
@@ -59,7 +59,7 @@ export const states: ScreenState[] = [
     ...onChart(12, { chartToken: 'refused' }),
     async reach(device) {
       await cacheStatus(device).click();
-      await device.press('Keep this area');
+      await device.press('Download for offline use');
     },
   },
   { name: 'settings empty', options: { path: '/settings' }, settle: showSection },

@@ -4,6 +4,12 @@ import type { ScreenState } from '../catalogue';
 export const states: ScreenState[] = [
   { name: 'top', options: { path: '/settings' } },
   {
+    name: 'units-feet',
+    options: { path: '/settings' },
+    reach: (device) => device.page.getByRole('radio', { name: 'US', exact: true }).click(),
+    settle: (device) => device.page.getByText('Fahrenheit').scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'end',
     options: { path: '/settings' },
     settle: (device) => device.page.getByText('About and privacy').scrollIntoViewIfNeeded(),

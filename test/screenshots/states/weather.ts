@@ -33,6 +33,10 @@ export const states: ScreenState[] = [
     state(`${layer.toLowerCase()}-harbour`, showing(layer)),
     state(`${layer.toLowerCase()}-ocean`, showing(layer), { view: OCEAN }),
   ]),
+  state('waves-feet', showing('Waves'), { settings: { lengthUnit: 'ft' } }),
+  state('temperature-fahrenheit', showing('Temperature'), {
+    settings: { temperatureUnit: 'fahrenheit' },
+  }),
   state(
     'point',
     showing('Wind', (device) => pressAt(device, { lat: 37.8205, lon: -122.4325 })),

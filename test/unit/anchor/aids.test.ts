@@ -17,7 +17,7 @@ test.each([
 ])(
   'rode %s, depth %s, boat %s, GPS %s suggest %s m',
   (rodeM, depthM, boatLengthM, accM, radiusM) => {
-    expect(suggestRadius({ rodeM, depthM, boatLengthM }, accM)?.radiusM).toBe(radiusM);
+    expect(suggestRadius({ rodeM, depthM, boatLengthM }, accM, 'm')?.radiusM).toBe(radiusM);
   },
 );
 
@@ -27,7 +27,7 @@ test.each([
   [10, 10, 15],
   [500, 495, 500],
 ])('a radius of %s m steps to %s and %s', (radiusM, down, up) => {
-  expect([stepRadius(radiusM, -1), stepRadius(radiusM, 1)]).toEqual([down, up]);
+  expect([stepRadius(radiusM, -1, 'm'), stepRadius(radiusM, 1, 'm')]).toEqual([down, up]);
 });
 
 test('the trail of a restless night stays small and still reaches back to its start', () => {

@@ -6,7 +6,7 @@ import { fitCamera, fromScreen, toScreen, viewportOf } from '../../../src/domain
 import { circleFeature, lineFeature } from '../../../src/domain/chart/features';
 import { graticuleOf } from '../../../src/domain/chart/graticule';
 import { MAX_CHART_LAT, toMercator } from '../../../src/domain/chart/mercator';
-import { scaleBarOf } from '../../../src/domain/chart/scale';
+import { getScaleBar } from '../../../src/domain/chart/scale';
 import { boundsOutside } from '../../../src/domain/chart/uncharted';
 import { bearingDeg, destination, distanceM } from '../../../src/domain/geodesy';
 
@@ -90,20 +90,23 @@ test('with east up, east is at the top and the bounds are wider than tall', () =
   expect(graticuleOf(view).lons).toContain(180);
 });
 
-test('the scale bar is a round length, and as long as it says', () => {
-  fc.assert(
-    fc.property(place, between(6, 20), (center, zoom) => {
-      const view = { center, zoom, bearingDeg: 0, width: 0, height: 0 };
-      const { length, unit, widthPx } = scaleBarOf(view, 120);
-      const spannedM = distanceM(center, fromScreen(view, { x: widthPx, y: 0 }));
-      expect(spannedM / (length * (unit === 'nm' ? 1852 : 1))).toBeCloseTo(1, 1.6);
-      expect(String(length)).toMatch(/^(0\.0*)?[125]0*$/);
-      expect(widthPx).toBeGreaterThanOrEqual(48);
-      expect(widthPx).toBeLessThanOrEqual(120);
-    }),
-    SEEDED,
-  );
-});
+test.each(['m', 'ft'])(
+  'the scale bar in %s is a round length, and as long as it says',
+  (lengthUnit) => {
+    fc.assert(
+      fc.property(place, between(6, 20), (center, zoom) => {
+        const view = { center, zoom, bearingDeg: 0, width: 0, height: 0 };
+        const { length, unit, widthPx } = getScaleBar(view, 120, lengthUnit);
+        const spannedM = distanceM(center, fromScreen(view, { x: widthPx, y: 0 }));
+        expect(spannedM / (length * { nm: 1852, m: 1, ft: 0.3048 }[unit])).toBeCloseTo(1, 1.6);
+        expect(String(length)).toMatch(/^(0\.0*)?[125]0*$/);
+        expect(widthPx).toBeGreaterThanOrEqual(48);
+        expect(widthPx).toBeLessThanOrEqual(120);
+      }),
+      SEEDED,
+    );
+  },
+);
 
 test('every place is either in a saved cell or under exactly one blank', () => {
   const index = fc.tuple(fc.integer({ min: -3, max: 2 }), fc.integer({ min: -2, max: 1 }));

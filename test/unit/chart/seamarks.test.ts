@@ -1,7 +1,7 @@
 import { pointFeature } from '../../../src/domain/chart/features';
 import { seamarkFromOsm } from '../../../src/domain/seamarks/fromOsm';
 import { pickAt } from '../../../src/domain/seamarks/pick';
-import { detailLines, kindText } from '../../../src/screens/chart/markWords';
+import { formatMarkDetails, formatMarkKind } from '../../../src/presentation/seamarks';
 
 /** `own` are the attributes of the mark's type; `others` are any more of its `seamark:` tags. */
 const osm = (
@@ -68,7 +68,7 @@ test('where the main channel is to starboard, the junction mark is a banded port
     pattern: 'band',
     topmark: 'can',
   });
-  expect(kindText(junction)).toBe('Junction buoy, main channel to starboard');
+  expect(formatMarkKind(junction)).toBe('Junction buoy, main channel to starboard');
 });
 
 test.each([
@@ -82,7 +82,7 @@ test.each([
   const bare = mark(type, { category });
   expect(bare.topmark).toBe(topmark);
   expect(`${bare.colour} ${bare.secondColour} ${bare.pattern}`).toBe(paint);
-  expect(kindText(bare)).toBe(words);
+  expect(formatMarkKind(bare)).toBe(words);
 });
 
 test.each([
@@ -101,7 +101,7 @@ test.each([
   ['constructor', { category: '__proto__' }, 'plain', 'Constructor'],
 ])('%s %j is drawn as %s', (type, own, symbol, words) => {
   expect(mark(type, own).symbol).toBe(symbol);
-  expect(kindText(mark(type, own))).toBe(words);
+  expect(formatMarkKind(mark(type, own))).toBe(words);
 });
 
 test.each([
@@ -132,9 +132,9 @@ test('the sectors of a light make one character, and the card lists their limits
     },
   );
   expect(sectored).toMatchObject({ kind: 'light', light: 'Oc WRG 6s', minZoom: 6 });
-  expect(detailLines(sectored)).toEqual([
+  expect(formatMarkDetails(sectored, 'm')).toEqual([
     'Visible 16 nm',
-    'Sectors, true from seaward:\nG 350°–005.5°, W 005.5°–020°, R 020°–090°',
+    'Sectors (true bearings from the sea):\nG 350°–005.5°, W 005.5°–020°, R 020°–090°',
   ]);
 });
 
@@ -220,4 +220,12 @@ test('a finger over two marks picks the nearer, and over none picks the place', 
     position: { lon: expect.closeTo(-179.9999, 6) },
   });
   expect(pickAt(touched, [pointFeature(touched)])).toEqual({ position: touched, mark: null });
+});
+
+test.each([
+  ['m', 'Height 12.5 m'],
+  ['ft', 'Height 41 ft'],
+])('the card gives the height of a light in %s', (lengthUnit, expected) => {
+  const tower = mark('light_minor', {}, light({ character: 'Fl', height: '12.5' }));
+  expect(formatMarkDetails(tower, lengthUnit)).toEqual([expected]);
 });

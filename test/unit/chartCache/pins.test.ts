@@ -56,7 +56,7 @@ test('cancel stops the download, even over a restart, and resume fetches only th
   await harness.wait(5);
   expect(harness.server.downloads).toEqual([A, 'harbour-654-1582']);
   expect(harness.saved()).toEqual(KEPT);
-  expect(harness.notices()).toEqual(['“Area 1” is saved for use offline']);
+  expect(harness.notices()).toEqual(['“Area 1” is saved for offline use']);
 });
 
 test('an area kept with no network downloads when there is one', async () => {

@@ -55,8 +55,8 @@ test('a slow download is waited for, and one that never ends makes way for the o
 });
 
 test.each([
-  ['refused', 'Mapbox refused'],
-  ['missing', 'no Mapbox access token'],
+  ['refused', 'chart server refused'],
+  ['missing', 'no Mapbox token'],
 ])(
   'a %s token gives one toast, loses nothing and stops nothing else',
   async (chartToken, words) => {

@@ -26,15 +26,15 @@ test('a start failure is logged with its cause', async () => {
 
 test('a feature that no alarm depends on is named without a sound', async () => {
   const harness = await startWithFailingService('chartCache');
-  expect(harness.notices()).toEqual([expect.stringContaining('Offline charts did not start')]);
+  expect(harness.notices()).toEqual([expect.stringContaining('Did not start: Offline charts')]);
   expect(harness.outputs.sound).toBeNull();
 });
 
 test.each([
-  ['anchor', 'Anchor watch did not start'],
-  ['watcher', 'Watching a boat did not start'],
-  ['alarm', 'Alarms did not start'],
-  ['feed', 'GPS did not start'],
+  ['anchor', 'Did not start: Anchor watch'],
+  ['watcher', 'Did not start: Watching a boat'],
+  ['alarm', 'Did not start: Alarms'],
+  ['feed', 'Did not start: GPS'],
 ])('a start failure of %s still sounds after two minutes', async (name, title) => {
   const harness = await startWithFailingService(name);
   await harness.wait(120);
@@ -45,7 +45,7 @@ test.each([
 test('the toast returns while the alarm sounds', async () => {
   const harness = await startWithFailingService('anchor');
   harness.services.dismissNotice(harness.state('notice').waiting[0]);
-  expect(harness.notices()).toEqual([expect.stringContaining('Anchor watch did not start')]);
+  expect(harness.notices()).toEqual([expect.stringContaining('Did not start: Anchor watch')]);
 });
 
 test('Silence ends the sound and the toast', async () => {

@@ -289,7 +289,7 @@ test("the boat's battery under 20% and not charging warns on both phones, once",
   await boat.set({ battery: { pct: 19.6, charging: false } });
   await pass(60);
   expect(sounds).toEqual([['warning'], ['warning']]);
-  expect(trayOf(watcher)).toContain('The boat’s phone is down to 19%');
+  expect(trayOf(watcher)).toContain('The boat phone’s battery is at 19%');
 });
 
 test('a boat that has lost its watch without a Disarm warns the watcher at once', async () => {

@@ -1,4 +1,5 @@
 import { fromScreen, viewportOf } from '../../../src/domain/chart/camera';
+import { t } from '../../../src/i18n';
 import { listMarkers } from '../../../src/screens/tracks/overlays';
 import { placeLabels } from '../../../src/screens/tracks/labelPlacement';
 import { createSpeedLines } from '../../../src/screens/tracks/picture/speedLines';
@@ -15,7 +16,7 @@ test.each([
   ['a recording', 150, 60, true, ['below', null]],
 ])('labels are placed clear for %s', (_, startY, endY, isRecording, expectedSides) => {
   const [first, last] = [startY, endY].map((y) => fromScreen(VIEW, { x: 100, y }));
-  const markers = placeLabels(listMarkers({ first, last }, [], isRecording), VIEW, 1, 48);
+  const markers = placeLabels(listMarkers({ first, last }, [], isRecording, t), VIEW, 1, 48);
   expect(markers.map(({ labelSide }) => labelSide)).toEqual(expectedSides);
 });
 

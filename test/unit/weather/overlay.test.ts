@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { toDeg, turnDeg } from '../../../src/domain/angles';
 import { toScreen, viewportOf } from '../../../src/domain/chart/camera';
 import { destination } from '../../../src/domain/geodesy';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { areaFor, encloses, MAX_AREA_NODES, nodesOf } from '../../../src/domain/weather/area';
 import { bandsOf, ringArea } from '../../../src/domain/weather/bands';
 import { canvasFor } from '../../../src/domain/weather/canvas';
@@ -10,7 +11,9 @@ import { openForecast } from '../../../src/domain/weather/forecast';
 import { byQuantity } from '../../../src/domain/weather/frame';
 import { isobarsOf, pressureCentres } from '../../../src/domain/weather/isobars';
 import { packFrame } from '../../../src/domain/weather/wire';
-import { daysBetween, formatForecastAge, formatWind } from '../../../src/presentation/weather';
+import { t } from '../../../src/i18n';
+import { UNIT_PRESETS } from '../../../src/presentation/unitPresets';
+import { splitIntoDays, formatForecastAge, formatWind } from '../../../src/presentation/weather';
 import {
   markFeatures,
   shadingFeatures,
@@ -40,25 +43,30 @@ test.each([
   ['course-up heading into it, to the bottom', 270, 180],
 ])('a west wind flies downwind: %s', (_, bearingDeg, onScreenDeg) => {
   const view = viewOf({ bearingDeg });
-  const [arrow] = markFeatures(sceneOf('wind', BREEZE, view), 'kn');
+  const [arrow] = markFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t);
   const tail = toScreen(view, placeOf(arrow));
   const head = toScreen(view, destination(placeOf(arrow), arrow.properties.downwindDeg, 100));
   expect(turnDeg(onScreenDeg, toDeg(Math.atan2(head.x - tail.x, tail.y - head.y)))).toBeCloseTo(0);
 });
 
 test('speeds follow the chosen unit, and a calm has no arrow', () => {
-  expect(markFeatures(sceneOf('wind', BREEZE), 'km/h')[0].properties.figure).toBe('19');
-  const [calm] = markFeatures(sceneOf('wind', { ...BREEZE, eastwardKn: 0.2 }), 'kn');
+  expect(
+    markFeatures(sceneOf('wind', BREEZE), { ...DEFAULT_SETTINGS, speedUnit: 'km/h' }, t)[0]
+      .properties.figure,
+  ).toBe('19');
+  const [calm] = markFeatures(sceneOf('wind', { ...BREEZE, eastwardKn: 0.2 }), DEFAULT_SETTINGS, t);
   expect(calm.properties).toEqual({ role: 'figure', figure: '0' });
 });
 
 test('null waves draw nothing, while a flat sea reads 0.0', () => {
   const inland = sceneOf('waves', BREEZE);
-  expect([...markFeatures(inland, 'kn'), ...shadingFeatures(inland, 'day')]).toEqual([]);
-  expect(showsAnything(inland)).toBe(false);
-  expect(markFeatures(sceneOf('waves', { waveM: 0 }), 'kn')[0].properties.figure).toBe(
-    'waves 0.0 m',
+  expect([...markFeatures(inland, DEFAULT_SETTINGS, t), ...shadingFeatures(inland, 'day')]).toEqual(
+    [],
   );
+  expect(showsAnything(inland)).toBe(false);
+  expect(
+    markFeatures(sceneOf('waves', { waveM: 0 }), DEFAULT_SETTINGS, t)[0].properties.figure,
+  ).toBe('waves 0.0 m');
 });
 
 const cameras = fc.record({
@@ -76,7 +84,7 @@ const cameras = fc.record({
 test('a screen holds about as many arrows at any zoom, place and rotation', () => {
   const even = fc.property(cameras, (camera) => {
     const view = viewOf(camera);
-    const onScreen = markFeatures(sceneOf('wind', BREEZE, view), 'kn')
+    const onScreen = markFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t)
       .map((arrow) => toScreen(view, placeOf(arrow)))
       .filter(({ x, y }) => x >= 0 && x < PHONE.width && y >= 0 && y < PHONE.height);
     return onScreen.length >= 45 && onScreen.length <= 91;
@@ -152,8 +160,17 @@ test('words: where the wind comes from, ages, and local days', () => {
   const winds = [270, 355, 12].map((deg) => formatWind(10, deg));
   expect(winds).toEqual(['Wind from W', 'Wind from N', 'Wind from NNE']);
   expect([5, 52].map((hours) => formatForecastAge(hours * 3_600_000))).toEqual(['5 h', '2 d 4 h']);
-  expect(daysBetween(+new Date(2026, 5, 20, 18), +new Date(2026, 5, 21, 18))).toEqual([
-    { name: 'Sat', share: 0.25 },
-    { name: 'Sun', share: 0.75 },
+  expect(splitIntoDays(+new Date(2026, 5, 20, 18), +new Date(2026, 5, 21, 18))).toEqual([
+    { name: 'Sat', fraction: 0.25 },
+    { name: 'Sun', fraction: 0.75 },
   ]);
+});
+
+test.each([
+  ['waves', { waveM: 2 }, 'waves 6.6 ft'],
+  ['temperature', { tempC: 20 }, '68.0°'],
+])('the %s labels use US units', (layer, values, expected) => {
+  expect(markFeatures(sceneOf(layer, values), UNIT_PRESETS.us, t)[0].properties.figure).toBe(
+    expected,
+  );
 });

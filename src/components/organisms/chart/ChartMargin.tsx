@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import type { Viewport } from '../../../domain/chart/camera';
-import { scaleBarOf } from '../../../domain/chart/scale';
-import { t } from '../../../i18n';
+import { getScaleBar } from '../../../domain/chart/scale';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatShortNumber } from '../../../presentation/numbers';
+import { getUnitSymbol } from '../../../presentation/quantities';
 import { makeStyles, space } from '../../../theme';
 import { CHART_PALETTES } from '../../../theme/chartPalette';
 
@@ -21,10 +24,13 @@ interface Props {
 
 /** The scale bar and the credit, in the bottom left corner. The bar follows any logo. */
 export function ChartMargin({ view, logoWidthPx }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { length, unit, widthPx } = scaleBarOf(
+  const { lengthUnit } = useUnits();
+  const { length, unit, widthPx } = getScaleBar(
     view,
     Math.min(LONGEST_BAR_PX, (view.width - (logoWidthPx ?? 0)) / 3),
+    lengthUnit,
   );
   return (
     <View style={styles.margin}>
@@ -33,7 +39,7 @@ export function ChartMargin({ view, logoWidthPx }: Props) {
           <View style={styles.half} />
         </View>
         <Text testID="chart-scale" allowFontScaling={false} style={[styles.text, styles.length]}>
-          {length} {unit}
+          {formatShortNumber(length)} {getUnitSymbol(unit)}
         </Text>
       </View>
       {logoWidthPx !== null && (

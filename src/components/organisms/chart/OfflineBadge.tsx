@@ -1,14 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../atoms/AppIcon';
 import { AppText } from '../../atoms/AppText';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { outOfReach } from '../../../store/chartCacheStore';
 import { makeStyles, radius, space } from '../../../theme';
 
 /** Shows over a chart while only saved areas can be drawn. */
 export function OfflineBadge() {
+  const { t } = useTranslation();
   const styles = useStyles();
   if (!useAppStore('chartCache', outOfReach)) return null;
   return (

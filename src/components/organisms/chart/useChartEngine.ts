@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
 import type { ChartEngine } from '../../../ports/chart';
 
 /** Undefined while the engine loads, and null if there is none. */
 export function useChartEngine(): ChartEngine | null | undefined {
+  const { t } = useTranslation();
   const { adapters, services } = useApp();
   const [engine, setEngine] = useState<ChartEngine | null>();
   useEffect(() => {
@@ -14,6 +15,6 @@ export function useChartEngine(): ChartEngine | null | undefined {
       services.notify({ text: t('chart.engineFailed'), tone: 'warning' });
       setEngine(null);
     });
-  }, [adapters, services]);
+  }, [adapters, services, t]);
   return engine;
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
@@ -8,24 +9,27 @@ import { GOOD_ACCURACY_M } from '../../../domain/fix/fix';
 import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
-import { formatDistance } from '../../../presentation/quantities';
+import { useUnits } from '../../../hooks/useUnits';
+import { getExactRadiusM } from '../../../store/anchorStore';
 import { lacksLocation } from '../../../store/permissionsStore';
 import { ReadinessSheet } from '../Readiness';
 import { useReadinessIssues } from '../useReadinessIssues';
 
 /** Drop, Arm and Disarm, with the questions that they raise. */
 export function BoatActions() {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const { adapters, services, stores } = useApp();
   const { anchor, notify } = services;
   const watch = useAppStore('anchor', (state) => state.watch);
+  const radiusM = useAppStore('anchor', getExactRadiusM);
   const disabled = useAppStore('permissions', lacksLocation);
   const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
   const distM = useAppStore('position', ({ fix }) => (watch && fix ? distanceM(watch, fix) : 0));
   const readinessIssues = useReadinessIssues();
   const [asking, setAsking] = useState<'outside' | 'disarm' | null>(null);
   const [listing, setListing] = useState(false);
-  const outside = watch !== null && distM > watch.radiusM;
+  const outside = watch !== null && distM > radiusM;
 
   function undoDrop(previousAnchor: LatLon): void {
     // The toast can outlast Arm, and an armed anchor point moves only after a confirmation.
@@ -95,7 +99,7 @@ export function BoatActions() {
           title={t('anchor.outside.title')}
           body={t('anchor.outside.body', {
             distance: formatDistance(distM).text,
-            radiusM: watch.radiusM,
+            radius: formatDistance(radiusM).text,
           })}
           confirmLabel={t('anchor.outside.confirm')}
           onConfirm={arm}

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -7,15 +8,17 @@ import { isWatching } from '../../../domain/anchor/watch';
 import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
-import { formatDistance } from '../../../presentation/quantities';
+import { useUnits } from '../../../hooks/useUnits';
+import { getExactRadiusM } from '../../../store/anchorStore';
 import { SwingChart } from '../SwingChart';
 
 /** Until an anchor is set, the circle goes along with the boat to show the room she would need. */
 export function BoatChart({ children }: { children: ReactNode }) {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const { placeAnchor } = useApp().services.anchor;
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
-  const radiusM = useAppStore('anchor', (anchor) => anchor.radiusM);
+  const radiusM = useAppStore('anchor', getExactRadiusM);
   const trail = useAppStore('anchor', (anchor) => anchor.trail);
   const boat = useAppStore('position', (position) => position.fix);
   const boatOverlay = useBoatOverlay();

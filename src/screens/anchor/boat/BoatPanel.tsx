@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { RoundButton } from '../../../components/atoms/RoundButton';
@@ -12,7 +13,6 @@ import type { LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
-import { t } from '../../../i18n';
 import { PairingWarning } from '../pairing/PairingWarning';
 import { PairWatcher } from '../pairing/PairWatcher';
 import { Readiness } from '../Readiness';
@@ -24,6 +24,7 @@ import { RadiusControl } from './RadiusControl';
 import { WatchFigures } from './WatchFigures';
 
 export function BoatPanel() {
+  const { t } = useTranslation();
   const { services, stores } = useApp();
   const { anchor, notify } = services;
   const watch = useAppStore('anchor', (state) => state.watch);

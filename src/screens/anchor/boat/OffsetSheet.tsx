@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
@@ -10,19 +11,27 @@ import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
 import { trueFromMagnetic } from '../../../domain/angles';
 import { getTrustedHeadingDeg } from '../../../domain/attitude/headingQuality';
 import { destination, type LatLon } from '../../../domain/geodesy';
+import type { LengthUnit } from '../../../domain/settings';
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
-import { formatDirection, formatTrueDirection } from '../../../presentation/quantities';
-import { typedNumber } from '../../../presentation/typedInput';
+import { useUnits } from '../../../hooks/useUnits';
+import {
+  formatDirection,
+  formatConvertedDirection,
+  getUnitSymbol,
+} from '../../../presentation/quantities';
+import { createLengthSchema, createNumberSchema } from '../../../presentation/typedInput';
 
-const schema = z.object({
-  distM: typedNumber({ min: 0, max: RADIUS_RANGE_M.max }),
-  bearingDeg: typedNumber({ min: 0, max: 360 }),
-});
+const createOffsetSchema = (lengthUnit: LengthUnit) =>
+  z.object({
+    distM: createLengthSchema({ min: 0, max: RADIUS_RANGE_M.max }, lengthUnit),
+    bearingDeg: createNumberSchema({ min: 0, max: 360 }),
+  });
 
 /** Sets the anchor afterwards, from where the boat lay and how she headed as this was opened. */
 export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => void }) {
+  const { t } = useTranslation();
   const { services, stores } = useApp();
+  const { lengthUnit } = useUnits();
   const [attitude] = useState(stores.attitude.getState);
   const { hdgMagDeg, variationDeg } = attitude;
   const hdgTrueDeg = getTrustedHeadingDeg(attitude);
@@ -31,11 +40,11 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
   const bow =
     hdgTrueDeg === null
       ? ''
-      : formatTrueDirection(hdgTrueDeg, 'true', north, variationDeg).digits.replace('°', '');
+      : formatConvertedDirection(hdgTrueDeg, 'true', north, variationDeg).digits.replace('°', '');
   const emptyHint = hdgMagDeg === null ? undefined : t('compass.notPrefilled');
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { distM: '', bearingDeg: bow },
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createOffsetSchema(lengthUnit)),
   });
 
   const place = handleSubmit(({ distM, bearingDeg }) => {
@@ -62,7 +71,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
         control={control}
         name="distM"
         label={t('anchor.offset.distance')}
-        unit="m"
+        unit={getUnitSymbol(lengthUnit)}
         inputMode="decimal"
         autoFocus
         onSubmitEditing={submit}

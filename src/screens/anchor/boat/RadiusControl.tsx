@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -8,18 +9,24 @@ import { AppText } from '../../../components/atoms/AppText';
 import { ValueSheet } from '../../../components/dialogs/ValueSheet';
 import { stepRadius } from '../../../domain/anchor/radius';
 import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
+import { convertFromMetres, convertRangeFromMetres } from '../../../domain/units';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
-import { formatDistance } from '../../../presentation/quantities';
-import { typedNumber } from '../../../presentation/typedInput';
+import { useUnits } from '../../../hooks/useUnits';
+import { createLengthSchema, formatRangeHint } from '../../../presentation/typedInput';
+import { getExactRadiusM } from '../../../store/anchorStore';
 import { makeStyles, radius, space } from '../../../theme';
 import { SuggestSheet } from './SuggestSheet';
 
 export function RadiusControl() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { setRadius } = useApp().services.anchor;
-  const radiusM = useAppStore('anchor', (anchor) => anchor.radiusM);
+  const radiusM = useAppStore('anchor', getExactRadiusM);
+  const { formatLength, lengthUnit } = useUnits();
+  const { digits, unit, text } = formatLength(radiusM);
+  const range = convertRangeFromMetres(RADIUS_RANGE_M, lengthUnit);
+  const displayedRadius = Math.round(convertFromMetres(radiusM, lengthUnit));
   const [sheet, setSheet] = useState<'type' | 'suggest' | null>(null);
   const close = () => setSheet(null);
 
@@ -30,11 +37,11 @@ export function RadiusControl() {
           repeatable
           icon="minus"
           label={t('anchor.radius.smaller')}
-          disabled={radiusM <= RADIUS_RANGE_M.min}
-          onPress={() => setRadius(stepRadius(radiusM, -1))}
+          disabled={displayedRadius <= range.min}
+          onPress={() => setRadius(stepRadius(radiusM, -1, lengthUnit))}
         />
         <AppPressable
-          aria-label={t('anchor.radius.change', { radiusM })}
+          aria-label={t('anchor.radius.change', { radius: text })}
           onPress={() => setSheet('type')}
           style={styles.value}
         >
@@ -42,15 +49,15 @@ export function RadiusControl() {
             {t('anchor.radius.title')}
           </AppText>
           <AppText kind="digits" color="primary" maxFontSizeMultiplier={1.4} style={styles.digits}>
-            {formatDistance(radiusM).text}
+            {text}
           </AppText>
         </AppPressable>
         <RoundButton
           repeatable
           icon="plus"
           label={t('anchor.radius.larger')}
-          disabled={radiusM >= RADIUS_RANGE_M.max}
-          onPress={() => setRadius(stepRadius(radiusM, 1))}
+          disabled={displayedRadius >= range.max}
+          onPress={() => setRadius(stepRadius(radiusM, 1, lengthUnit))}
         />
       </View>
       <Button
@@ -64,11 +71,11 @@ export function RadiusControl() {
         <ValueSheet
           title={t('anchor.radius.title')}
           label={t('anchor.radius.title')}
-          unit="m"
-          hint={t('common.input.range', { ...RADIUS_RANGE_M, unit: 'm' })}
-          initial={String(radiusM)}
+          unit={unit}
+          hint={formatRangeHint(range, unit)}
+          initial={digits}
           inputMode="numeric"
-          schema={typedNumber(RADIUS_RANGE_M, { whole: true })}
+          schema={createLengthSchema(RADIUS_RANGE_M, lengthUnit, { whole: true })}
           onSave={setRadius}
           onClose={close}
         />

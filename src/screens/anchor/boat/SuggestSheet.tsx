@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 
@@ -10,43 +11,49 @@ import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
 import { Field } from '../../../components/molecules/Field';
 import { suggestRadius, TACKLE_RANGES } from '../../../domain/anchor/radius';
+import type { LengthUnit } from '../../../domain/settings';
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
-import { formatDistance } from '../../../presentation/quantities';
-import { typedNumber } from '../../../presentation/typedInput';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatShortNumber } from '../../../presentation/numbers';
+import { getUnitSymbol } from '../../../presentation/quantities';
+import { createLengthSchema, formatLengthInput } from '../../../presentation/typedInput';
 import { makeStyles, space } from '../../../theme';
 
 const FIELDS = ['rodeM', 'depthM', 'boatLengthM'] as const;
 
-const schema = z
-  .object({
-    rodeM: typedNumber(TACKLE_RANGES.rodeM),
-    depthM: typedNumber(TACKLE_RANGES.depthM),
-    boatLengthM: typedNumber(TACKLE_RANGES.boatLengthM),
-  })
-  .check(
-    z.refine((tackle) => suggestRadius(tackle, null) !== null, {
-      path: ['rodeM'],
-      error: t('anchor.suggest.shortRode'),
-    }),
-  );
+const createTackleSchema = (lengthUnit: LengthUnit, shortRodeMessage: string) =>
+  z
+    .object({
+      rodeM: createLengthSchema(TACKLE_RANGES.rodeM, lengthUnit),
+      depthM: createLengthSchema(TACKLE_RANGES.depthM, lengthUnit),
+      boatLengthM: createLengthSchema(TACKLE_RANGES.boatLengthM, lengthUnit),
+    })
+    .check(
+      z.refine((tackle) => suggestRadius(tackle, null, lengthUnit) !== null, {
+        path: ['rodeM'],
+        error: shortRodeMessage,
+      }),
+    );
 
 export function SuggestSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { services, stores } = useApp();
+  const { formatLength, lengthUnit } = useUnits();
+  const schema = createTackleSchema(lengthUnit, t('anchor.suggest.shortRode'));
   // Read once, so that the suggestion does not change under the user's finger.
   const [accM] = useState(() => stores.position.getState().fix?.accM ?? null);
   const last = stores.anchor.getState().tackle;
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
-      rodeM: String(last?.rodeM ?? ''),
-      depthM: String(last?.depthM ?? ''),
-      boatLengthM: String(last?.boatLengthM ?? ''),
+      rodeM: formatLengthInput(last?.rodeM, lengthUnit),
+      depthM: formatLengthInput(last?.depthM, lengthUnit),
+      boatLengthM: formatLengthInput(last?.boatLengthM, lengthUnit),
     },
     resolver: zodResolver(schema),
   });
   const tackle = schema.safeParse(useWatch({ control })).data;
-  const suggestion = tackle && suggestRadius(tackle, accM);
+  const suggestion = tackle && suggestRadius(tackle, accM, lengthUnit);
 
   const use = handleSubmit(() => {
     if (suggestion) services.anchor.setRadius(suggestion.radiusM, tackle);
@@ -73,7 +80,7 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
               control={control}
               name={name}
               label={t(`anchor.suggest.${name}`)}
-              unit="m"
+              unit={getUnitSymbol(lengthUnit)}
               inputMode="decimal"
             />
           </View>
@@ -83,11 +90,12 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
         <Callout
           tone="primary"
           icon="radius-outline"
-          title={t('anchor.suggest.result', suggestion)}
+          title={t('anchor.suggest.result', { radius: formatLength(suggestion.radiusM).text })}
           body={t('anchor.suggest.sum', {
-            reach: formatDistance(suggestion.reachM).text,
-            boat: formatDistance(tackle.boatLengthM).text,
-            gps: formatDistance(suggestion.gpsM).text,
+            swing: formatLength(suggestion.reachM).digits,
+            boat: formatLength(tackle.boatLengthM).digits,
+            gps: formatLength(suggestion.gpsM).digits,
+            scope: formatShortNumber(suggestion.scope, 1),
           })}
         />
       ) : (

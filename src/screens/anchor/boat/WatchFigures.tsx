@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
@@ -7,8 +8,6 @@ import { GOOD_ACCURACY_M } from '../../../domain/fix/fix';
 import { bearingDeg, distanceM } from '../../../domain/geodesy';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
-import { t } from '../../../i18n';
-import { formatDistance } from '../../../presentation/quantities';
 import { formatDuration, formatElapsed } from '../../../presentation/time';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 
@@ -20,10 +19,11 @@ const ICONS = {
 } as const;
 
 export function WatchFigures({ watch }: { watch: AnchorWatch }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
   const stacked = useTheme().tablet && width > height;
-  const { fromTrue } = useUnits();
+  const { formatDistance, formatTrueDirection } = useUnits();
   const { state, armedAt, maxDistM } = watch;
   const fix = useAppStore('position', (position) => position.fix);
   const live = useAppStore('position', (position) => position.live);
@@ -39,7 +39,7 @@ export function WatchFigures({ watch }: { watch: AnchorWatch }) {
     ['distance', formatDistance(distM)],
     ['max', formatDistance(armedAt || maxDistM > 0 ? maxDistM : null)],
     // Within the fix's own error, the anchor could lie in any direction.
-    ['bearing', fromTrue(fix && (distM ?? 0) > accM ? bearingDeg(fix, watch) : null)],
+    ['bearing', formatTrueDirection(fix && (distM ?? 0) > accM ? bearingDeg(fix, watch) : null)],
   ] as const;
   const accuracy = accM > 0 && t('anchor.status.accuracy', { accuracy: formatDistance(accM).text });
 

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
@@ -6,7 +7,6 @@ import { Callout } from '../../../components/molecules/Callout';
 import { formatCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import { useInView } from '../../../hooks/useInView';
-import { t } from '../../../i18n';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 import { PairQr } from './PairQr';
 import { usePairingStatus } from './usePairingStatus';
@@ -16,6 +16,7 @@ const TALL_FROM = 760;
 
 /** The code, to read and to scan, and whether anyone has taken it up. */
 export function Invitation({ code }: { code: string }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { adapters, services } = useApp();
   const { sideways } = useTheme();

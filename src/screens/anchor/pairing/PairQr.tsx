@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
 import { AppPressable } from '../../../components/atoms/AppPressable';
 import { AppText } from '../../../components/atoms/AppText';
-import { t } from '../../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 
 /** Six characters make a symbol of 21 modules, and a scanner wants four blank ones around it. */
@@ -13,6 +13,7 @@ const QUIET_SHARE = 4 / 21;
 
 /** Black on white in every theme, as cameras need. In Red it waits for a tap, to spare the eyes. */
 export function PairQr({ code, size }: { code: string; size: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { name } = useTheme();
   const [revealed, setRevealed] = useState(false);

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -8,12 +9,12 @@ import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import type { RelayFailure } from '../../../ports/relay';
 import { useTheme } from '../../../theme';
 import { Invitation } from './Invitation';
 
 function NoCode({ failure }: { failure: RelayFailure }) {
+  const { t } = useTranslation();
   const connected = useAppStore('device', (device) => device.connected);
   const cause = failure === 'relay-full' ? 'full' : connected ? 'relay' : 'offline';
   return (
@@ -27,6 +28,7 @@ function NoCode({ failure }: { failure: RelayFailure }) {
 
 /** Opening it gets a code, if the boat has none. */
 export function PairSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
   const { pairing } = useApp().services;
   const { colors } = useTheme();
   const code = useAppStore('pairing', ({ pairCode }) => pairCode);

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { formatDuration } from '../../../presentation/time';
 
 const LOOKS = {
@@ -12,6 +13,7 @@ const LOOKS = {
 
 /** Whether a watcher would hear this boat's alarm, in words. */
 export function usePairingStatus() {
+  const { t } = useTranslation();
   const status = useAppStore('pairing', (pairing) => pairing.status);
   const seen = useAppStore(
     'pairing',

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import * as z from 'zod/mini';
 
@@ -11,27 +13,35 @@ import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
 import { CODE_LENGTH, strayCharacter, tidyCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
+import type { RelayFailure } from '../../../ports/relay';
 import { DIGIT_FONT, makeStyles, space, useFrame, useTheme } from '../../../theme';
-import { joinFailureText } from './joinWords';
 import { ScanSheet } from './ScanSheet';
 
-const schema = z.object({
-  code: z.string().check(
-    z.overwrite(tidyCode),
-    z.superRefine((code, context) => {
-      const character = strayCharacter(code);
-      const { length } = code;
-      if (character) context.addIssue(t('pairing.join.stray', { character }));
-      else if (length !== CODE_LENGTH) context.addIssue(t('pairing.join.length', { length }));
-    }),
-  ),
-});
+/** An unreachable relay says nothing about whether the code is valid. */
+function getFailureKey(failure: RelayFailure) {
+  if (failure === 'unknown-code') return 'pairing.join.notValid';
+  if (failure === 'ended') return 'pairing.join.expired';
+  return failure === 'too-many-tries' ? 'pairing.join.tooManyTries' : 'pairing.join.unreachable';
+}
+
+const createJoinSchema = (t: TFunction) =>
+  z.object({
+    code: z.string().check(
+      z.overwrite(tidyCode),
+      z.superRefine((code, context) => {
+        const character = strayCharacter(code);
+        const { length } = code;
+        if (character) context.addIssue(t('pairing.join.stray', { character }));
+        else if (length !== CODE_LENGTH) context.addIssue(t('pairing.join.length', { length }));
+      }),
+    ),
+  });
 
 /** Minimum frame height at which the icon and the code field both fit above an open keyboard. */
 const MIN_HEIGHT_FOR_ICON = 800;
 
 function Introduction() {
+  const { t } = useTranslation();
   const title = t('pairing.join.title');
   const body = t('pairing.join.body');
   return useFrame().height >= MIN_HEIGHT_FOR_ICON ? (
@@ -48,17 +58,18 @@ function Introduction() {
 
 /** Takes the boat's code, typed or scanned. */
 export function JoinForm({ onJoined }: { onJoined: () => void }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { sideways } = useTheme();
   const { services, stores } = useApp();
   const [scanning, setScanning] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: { code: '' },
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createJoinSchema(t)),
   });
   const join = handleSubmit(async ({ code }) => {
     const failure = await services.watcher.startWatching(code);
-    if (failure) setError('code', { message: joinFailureText(failure) });
+    if (failure) setError('code', { message: t(getFailureKey(failure)) });
     else onJoined();
   });
 

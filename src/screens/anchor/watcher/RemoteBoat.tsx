@@ -1,12 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { Callout } from '../../../components/molecules/Callout';
 import { EmptyState } from '../../../components/molecules/EmptyState';
-import { boatOverlay } from '../../../components/organisms/chart/overlays/boatOverlay';
-import { useChartPalette } from '../../../components/organisms/chart/useChartPalette';
+import {
+  createBoatOverlay,
+  useBoatLayers,
+} from '../../../components/organisms/chart/overlays/boatOverlay';
 import { isLate, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
 import { hasLiveFix } from '../../../domain/relay/message';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
-import { t } from '../../../i18n';
 import { Readiness } from '../Readiness';
 import { SwingChart } from '../SwingChart';
 import { SwingLayout } from '../SwingLayout';
@@ -14,9 +17,10 @@ import { RemoteFigures } from './RemoteFigures';
 import { RemoteState } from './RemoteState';
 
 export function RemoteBoat({ remoteWatch }: { remoteWatch: RemoteWatchState }) {
+  const { t } = useTranslation();
   const { message } = remoteWatch;
   const { pos, anchor = pos, radius, state } = message;
-  const palette = useChartPalette();
+  const boatLayers = useBoatLayers();
   const location = useLocationRemedy();
   const trail = useAppStore('watcher', (watcher) => watcher.trail);
   const needsScreenOn = useAppStore('watcher', (watcher) => watcher.needsScreenOn);
@@ -44,7 +48,7 @@ export function RemoteBoat({ remoteWatch }: { remoteWatch: RemoteWatchState }) {
       state={late && state === 'armed' ? 'idle' : state}
       trail={trail}
       boat={pos}
-      boatOverlays={[boatOverlay(boat, palette)]}
+      boatOverlays={[createBoatOverlay(boat, boatLayers)]}
     />
   ) : (
     <EmptyState icon="crosshairs-question" title={t('pairing.watching.noPosition')} />

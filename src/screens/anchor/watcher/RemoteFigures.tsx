@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
@@ -7,14 +8,9 @@ import { distanceM } from '../../../domain/geodesy';
 import { getMessageAgeMs, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
 import { getBoatBattery, getDistanceFromAnchorM, hasLiveFix } from '../../../domain/relay/message';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
+import { useUnits } from '../../../hooks/useUnits';
 import { formatPosition } from '../../../presentation/position';
-import {
-  formatDistance,
-  formatValue,
-  UNKNOWN,
-  type FormattedValue,
-} from '../../../presentation/quantities';
+import { formatValue, UNKNOWN, type FormattedValue } from '../../../presentation/quantities';
 import { formatDuration } from '../../../presentation/time';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 import type { ColorRole } from '../../../theme/palettes';
@@ -27,6 +23,8 @@ export function RemoteFigures({
   remoteWatch: RemoteWatchState;
   late: boolean;
 }) {
+  const { formatDistance } = useUnits();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
   const isLandscapeTablet = useTheme().tablet && width > height;

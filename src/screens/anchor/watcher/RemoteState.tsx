@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
@@ -9,9 +11,8 @@ import {
 } from '../../../domain/relay/remoteWatch';
 import type { BoatMessage } from '../../../domain/relay/wire';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 
-function describe(message: BoatMessage): ComponentProps<typeof Callout> {
+function getCalloutProps(message: BoatMessage, t: TFunction): ComponentProps<typeof Callout> {
   const cause = getBoatAlarmCause(message);
   if (cause) {
     const title = t(`alarm.title.${cause}`);
@@ -35,10 +36,11 @@ export function RemoteState({
   remoteWatch: RemoteWatchState;
   late: boolean;
 }) {
+  const { t } = useTranslation();
   const lost = useAppStore('time', ({ monoMs }) => isLinkLost(remoteWatch, monoMs));
   const connected = useAppStore('device', (device) => device.connected);
 
-  if (!late) return <Callout {...describe(remoteWatch.message)} />;
+  if (!late) return <Callout {...getCalloutProps(remoteWatch.message, t)} />;
   return (
     <Callout
       icon={CAUSE_ICONS['link-lost']}

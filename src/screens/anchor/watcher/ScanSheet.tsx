@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
@@ -7,7 +8,6 @@ import { Callout } from '../../../components/molecules/Callout';
 import { parseCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { makeStyles, radius, useFrame } from '../../../theme';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function ScanSheet({ onCode, onClose }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { adapters, services } = useApp();
   const { Viewfinder } = adapters.scanner;

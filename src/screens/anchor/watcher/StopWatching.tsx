@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
 
 export function StopWatching() {
+  const { t } = useTranslation();
   const { watcher } = useApp().services;
   const [asking, setAsking] = useState(false);
   const label = t('pairing.leave.label');

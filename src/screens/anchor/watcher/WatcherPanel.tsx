@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { formatDayTime } from '../../../presentation/dates';
 import { makeStyles, space } from '../../../theme';
 import { ReadinessSheet } from '../Readiness';
@@ -15,6 +15,7 @@ import { RemoteBoat } from './RemoteBoat';
 
 /** The whole body of the watcher role. It fills its parent and scrolls by itself. */
 export function WatcherPanel() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { watcher } = useApp().services;
   const remoteWatch = useAppStore('watcher', (state) => state.remoteWatch);

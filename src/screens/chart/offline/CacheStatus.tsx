@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
@@ -7,18 +8,18 @@ import { AppText } from '../../../components/atoms/AppText';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
 import { pinProgress } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
-import { t } from '../../../i18n';
+import { formatCacheTotals } from '../../../presentation/chartCache';
 import { makeStyles, radius, space } from '../../../theme';
-import { showTotals } from './cacheWords';
 import { useLedger } from './useLedger';
 import { useViewState, VIEW_LOOKS } from './useViewState';
 
 /** The count and size of the saved tiles, and whether this view is among them. */
 export function CacheStatus({ view }: { view: ViewedArea }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { chartCache } = useApp().services;
   const { packs, pins } = useLedger();
-  const totals = useMemo(() => showTotals(packs), [packs]);
+  const totals = useMemo(() => formatCacheTotals(packs), [packs]);
   const keeping = useMemo(
     () => pins.some((pin) => !pin.paused && pinProgress(packs, pin).share < 1),
     [packs, pins],

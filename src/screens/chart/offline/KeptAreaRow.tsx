@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -13,14 +14,18 @@ import type { Pin } from '../../../domain/chartCache/ledger';
 import { pinProgress } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
-import { typedText } from '../../../presentation/typedInput';
+import {
+  formatAreaCenter,
+  formatAreaExtent,
+  formatByteSize,
+} from '../../../presentation/chartCache';
+import { createTextSchema } from '../../../presentation/typedInput';
 import { outOfReach } from '../../../store/chartCacheStore';
 import { makeStyles, space } from '../../../theme';
-import { extentText, middleText, sizeText } from './cacheWords';
 import { useLedger } from './useLedger';
 
 function useStatusText(pin: Pin, progress: ReturnType<typeof pinProgress>, full: boolean): string {
+  const { t } = useTranslation();
   const { share, fetchedAtMs } = progress;
   const ageDays = useAppStore('time', ({ nowMs }) =>
     fetchedAtMs === null ? null : differenceInCalendarDays(nowMs, fetchedAtMs),
@@ -37,6 +42,7 @@ function useStatusText(pin: Pin, progress: ReturnType<typeof pinProgress>, full:
 }
 
 export function KeptAreaRow({ pin }: { pin: Pin }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { chartCache } = useApp().services;
   const { packs, full } = useLedger();
@@ -66,12 +72,12 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
     <>
       <GroupRow
         title={name}
-        hint={`${status} · ${sizeText(progress.sizeBytes)}`}
+        hint={`${status} · ${formatByteSize(progress.sizeBytes)}`}
         end={complete && tools}
       >
         {complete ? (
           <AppText kind="caption" style={styles.place}>
-            {`${extentText(bounds)} · ${middleText(bounds)}`}
+            {`${formatAreaExtent(bounds)} · ${formatAreaCenter(bounds)}`}
           </AppText>
         ) : (
           <>
@@ -102,7 +108,7 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
           title={t('offline.pins.renameTitle')}
           label={t('offline.pins.nameLabel')}
           initial={name}
-          schema={typedText()}
+          schema={createTextSchema()}
           onSave={(typed) => chartCache.renamePin(id, typed)}
           onClose={close}
         />

@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { KeptAreaRow } from './KeptAreaRow';
 
 export function KeptAreas() {
+  const { t } = useTranslation();
   const pins = useAppStore('chartCache', (cache) => cache.pins);
   return (
     <Group title={t('offline.pins.title')}>

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -9,15 +10,15 @@ import type { ViewedArea } from '../../../domain/chartCache/cells';
 import { cellsToKeep, estimatePin, pinnedCells } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
+import { formatAreaExtent, formatByteSize } from '../../../presentation/chartCache';
 import { outOfReach } from '../../../store/chartCacheStore';
-import { extentText, sizeText } from './cacheWords';
 import { KeptAreas } from './KeptAreas';
 import { useLedger } from './useLedger';
 import { useViewState, VIEW_LOOKS } from './useViewState';
 
 /** Says why a view is not saved; or, when `inFull`, how far its being saved goes. */
 function ViewNote({ view, inFull }: { view: ViewedArea; inFull: boolean }) {
+  const { t } = useTranslation();
   const state = useViewState(view);
   const trouble = useAppStore('chartCache', (cache) => {
     const reach = outOfReach(cache);
@@ -31,6 +32,7 @@ function ViewNote({ view, inFull }: { view: ViewedArea; inFull: boolean }) {
 }
 
 function AreaOffer({ view }: { view: ViewedArea }) {
+  const { t } = useTranslation();
   const { chartCache } = useApp().services;
   const { packs, pins, limitBytes } = useLedger();
   const { sizeBytes, refusal } = estimatePin({ packs, pins }, view, limitBytes);
@@ -38,9 +40,9 @@ function AreaOffer({ view }: { view: ViewedArea }) {
   const kept = refusal !== 'tooWide' && cellsToKeep(view).every((cell) => pinned.has(cell));
   const canKeep = !kept && !refusal;
   const figures = {
-    size: sizeText(sizeBytes),
-    limit: sizeText(limitBytes),
-    extent: extentText(view),
+    size: formatByteSize(sizeBytes),
+    limit: formatByteSize(limitBytes),
+    extent: formatAreaExtent(view),
   };
 
   const onClose = () => chartCache.offerArea(null);

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
 import { AppText } from '../../../components/atoms/AppText';
 import { issuedMs } from '../../../domain/weather/forecast';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { formatDayTime } from '../../../presentation/dates';
 import { formatForecastAge } from '../../../presentation/weather';
 import { makeStyles, space } from '../../../theme';
@@ -12,6 +12,7 @@ import type { WeatherScene } from './features';
 import { useMinuteMs } from './useWeatherScene';
 
 export function ExpiredMark({ fetchedMs }: { fetchedMs: number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useMinuteMs();
   return (
@@ -26,6 +27,7 @@ export function ExpiredMark({ fetchedMs }: { fetchedMs: number }) {
 
 /** The time that the chart shows, and how old the forecast is. */
 export function ForecastHeading({ forecast, timeMs }: WeatherScene) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useMinuteMs();
   const expired = useAppStore('weather', (weather) => weather.inView.expired);

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
@@ -7,9 +8,8 @@ import { AppText } from '../../../components/atoms/AppText';
 import { HOUR_MS } from '../../../domain/weather/frame';
 import { useApp } from '../../../hooks/useApp';
 import { useMeasured } from '../../../hooks/useMeasured';
-import { t } from '../../../i18n';
 import { formatDayTime } from '../../../presentation/dates';
-import { daysBetween } from '../../../presentation/weather';
+import { splitIntoDays } from '../../../presentation/weather';
 import { makeStyles, space, useTheme } from '../../../theme';
 import type { WeatherScene } from './features';
 import { useMinuteMs } from './useWeatherScene';
@@ -23,9 +23,9 @@ const DayScale = memo(function DayScale({ fromMs, toMs }: { fromMs: number; toMs
   const [size, onLayout] = useMeasured();
   return (
     <View aria-hidden onLayout={onLayout} style={styles.days}>
-      {daysBetween(fromMs, toMs).map(({ name, share }, i) => (
-        <View key={i} style={[{ flex: share }, i > 0 && styles.midnight]}>
-          {size && size.width * share >= DAY_NAME_PX * scale && (
+      {splitIntoDays(fromMs, toMs).map(({ name, fraction }, i) => (
+        <View key={i} style={[{ flex: fraction }, i > 0 && styles.midnight]}>
+          {size && size.width * fraction >= DAY_NAME_PX * scale && (
             <AppText kind="caption" center allowFontScaling={false} style={styles.dayName}>
               {name}
             </AppText>
@@ -38,6 +38,7 @@ const DayScale = memo(function DayScale({ fromMs, toMs }: { fromMs: number; toMs
 
 /** Its first stop is now, and the others are the whole hours up to the forecast's end. */
 export function ForecastSlider({ forecast, timeMs }: WeatherScene) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { weather } = useApp().services;
   const nowMs = useMinuteMs();

@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import type { IconName } from '../../../components/atoms/AppIcon';
 import { RoundButton } from '../../../components/atoms/RoundButton';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import type { WeatherChoice } from '../../../store/weatherStore';
 
 export const LAYER_ICONS: Record<WeatherChoice, IconName> = {
@@ -15,6 +16,7 @@ export const LAYER_ICONS: Record<WeatherChoice, IconName> = {
 
 /** Opens the layer picker, and wears the icon of the layer that is on. */
 export function WeatherButton() {
+  const { t } = useTranslation();
   const { weather } = useApp().services;
   const layer = useAppStore('weather', (state) => state.layer);
   return (

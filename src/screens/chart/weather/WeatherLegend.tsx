@@ -1,10 +1,10 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { isobarIntervalHpa } from '../../../domain/weather/isobars';
 import { useUnits } from '../../../hooks/useUnits';
-import { t } from '../../../i18n';
 import { formatWeatherLevel } from '../../../presentation/weather';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 import { CHART_PALETTES } from '../../../theme/chartPalette';
@@ -16,12 +16,13 @@ const BAR_STRENGTH = 1.7;
 
 /** Each colour above the value that it stands for. */
 const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme().name;
-  const { speedUnit } = useUnits();
+  const units = useUnits();
   const scale = WEATHER_SCALES[layer];
-  const figures = scale.map((value) => formatWeatherLevel(layer, value, speedUnit).digits);
-  const { unit } = formatWeatherLevel(layer, 0, speedUnit);
+  const figures = scale.map((value) => formatWeatherLevel(layer, value, units).digits);
+  const { unit } = formatWeatherLevel(layer, 0, units);
   const name = t(`weather.layers.${layer}`);
   return (
     <View
@@ -64,12 +65,13 @@ const ColourScale = memo(function ColourScale({ layer }: { layer: ShadedLayer })
 });
 
 export function WeatherLegend(scene: WeatherScene) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { speedUnit } = useUnits();
+  const units = useUnits();
   const { layer, canvas } = scene;
   const lacking = (layer === 'waves' || layer === 'pressure') && !showsAnything(scene);
   if (!lacking && layer !== 'pressure') return <ColourScale layer={layer} />;
-  const interval = formatWeatherLevel('pressure', isobarIntervalHpa(canvas.zoom), speedUnit).text;
+  const interval = formatWeatherLevel('pressure', isobarIntervalHpa(canvas.zoom), units).text;
   return (
     <View style={styles.row}>
       {!lacking && <View style={[styles.lead, styles.isobar]} />}

@@ -1,11 +1,11 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Pills } from '../../../components/molecules/Pills';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { WEATHER_CHOICES } from '../../../store/weatherStore';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 import { showsAnything } from './features';
@@ -18,6 +18,7 @@ import { WeatherUnavailable } from './WeatherUnavailable';
 
 /** The layer picker; or the chosen layer's time, slider and legend; or why there is no weather. */
 export const WeatherPanel = memo(function WeatherPanel() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { weather } = useApp().services;

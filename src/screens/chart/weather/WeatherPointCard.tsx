@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
@@ -11,7 +12,6 @@ import type { Conditions } from '../../../domain/weather/frame';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
-import { t } from '../../../i18n';
 import { formatDayTime } from '../../../presentation/dates';
 import { formatWeather, formatWind } from '../../../presentation/weather';
 import { usableForecast } from '../../../store/weatherStore';
@@ -20,15 +20,16 @@ import { ExpiredMark } from './ForecastHeading';
 import { useWeatherScene } from './useWeatherScene';
 
 function Readings({ windKn, gustKn, windFromDeg, waveM, tempC, pressureHpa }: Conditions) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { speed, speedUnit, fromTrue } = useUnits();
+  const units = useUnits();
   const readings = [
-    ['wind', speed(windKn, 0)],
-    ['gusts', speed(gustKn, 0)],
-    ['from', fromTrue(windFromDeg)],
-    ['waves', formatWeather('waves', waveM, speedUnit, 1)],
-    ['air', formatWeather('temperature', tempC, speedUnit, 1)],
-    ['pressure', formatWeather('pressure', pressureHpa, speedUnit, 1)],
+    ['wind', units.formatSpeed(windKn, 0)],
+    ['gusts', units.formatSpeed(gustKn, 0)],
+    ['from', units.formatTrueDirection(windFromDeg)],
+    ['waves', formatWeather('waves', waveM, units, 1)],
+    ['air', formatWeather('temperature', tempC, units, 1)],
+    ['pressure', formatWeather('pressure', pressureHpa, units, 1)],
   ] as const;
   return (
     <View style={styles.readings}>
@@ -49,6 +50,7 @@ function Readings({ windKn, gustKn, windFromDeg, waveM, tempC, pressureHpa }: Co
 
 /** Every value at the point that was tapped, for the time on the slider. */
 export const WeatherPointCard = memo(function WeatherPointCard() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { weather } = useApp().services;
   const scene = useWeatherScene();

@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
 import { Callout } from '../../../components/molecules/Callout';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { t } from '../../../i18n';
 import { formatForecastAge } from '../../../presentation/weather';
 import type { WeatherTrouble } from '../../../store/weatherStore';
 import { useMinuteMs } from './useWeatherScene';
 
 /** Says why there is no weather, and offers an expired forecast or another try where either helps. */
 export function WeatherUnavailable({ cause }: { cause: WeatherTrouble }) {
+  const { t } = useTranslation();
   const { weather } = useApp().services;
   const nowMs = useMinuteMs();
   const onOffer = useAppStore('weather', ({ inView, acceptsExpired }) =>

@@ -1,8 +1,9 @@
 import type { Feature } from 'geojson';
+import type { TFunction } from 'i18next';
 
 import { wrap180, wrap360 } from '../../../domain/angles';
 import { pointFeature } from '../../../domain/chart/features';
-import type { SpeedUnit } from '../../../domain/settings';
+import type { Units } from '../../../domain/settings';
 import { nodesOf } from '../../../domain/weather/area';
 import { bandsOf } from '../../../domain/weather/bands';
 import { meshOn, placesOn, type Canvas } from '../../../domain/weather/canvas';
@@ -10,7 +11,8 @@ import { valuesAt, type AreaForecast } from '../../../domain/weather/forecast';
 import { knownAt, windFromDeg } from '../../../domain/weather/frame';
 import { isobarIntervalHpa, isobarsOf, pressureCentres } from '../../../domain/weather/isobars';
 import type { Places } from '../../../domain/weather/lattice';
-import { t } from '../../../i18n';
+import { formatNumber } from '../../../presentation/numbers';
+import { convertSpeed } from '../../../presentation/quantities';
 import { CALM_KN, formatWeatherLevel, formatWeather } from '../../../presentation/weather';
 import type { WeatherLayer } from '../../../store/weatherStore';
 import type { ThemeName } from '../../../theme/palettes';
@@ -64,7 +66,7 @@ export function shadingFeatures(scene: WeatherScene, theme: ThemeName): Feature[
 }
 
 /** Traced on the forecast's own nodes, so that lines and labels hold still as the chart pans. */
-function isobarFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
+function isobarFeatures(scene: WeatherScene, units: Units, t: TFunction): Feature[] {
   const { area } = scene.forecast;
   // One more column closes an area that circles the globe.
   const nodes = nodesOf({ ...area, cols: area.cols + 1 });
@@ -76,28 +78,34 @@ function isobarFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
         type: 'Feature',
         properties: {
           role: 'isobar',
-          figure: formatWeatherLevel('pressure', hpa, speedUnit).digits,
+          figure: formatWeatherLevel('pressure', hpa, units).digits,
         },
         geometry: { type: 'LineString', coordinates },
       })),
     ),
     ...pressureCentres(values, nodes).map(({ kind, hpa, ...at }) => {
-      const figure = formatWeather('pressure', hpa, speedUnit, 0).digits;
+      const figure = formatWeather('pressure', hpa, units, 0).digits;
       return pointFeature(at, { role: 'centre', letter: t(`weather.${kind}`), figure });
     }),
   ];
 }
 
-function figureText({ layer, canvas }: WeatherScene, value: number, speedUnit: SpeedUnit): string {
-  const whole = layer === 'wind' || (layer === 'temperature' && canvas.zoom < COASTAL_ZOOM);
-  const { digits, text } = formatWeather(layer, value, speedUnit, whole ? 0 : 1);
+function figureText(
+  { layer, canvas }: WeatherScene,
+  value: number,
+  units: Units,
+  t: TFunction,
+): string {
+  if (layer === 'wind') return formatNumber(convertSpeed(value, units.speedUnit), 0);
+  const whole = layer === 'temperature' && canvas.zoom < COASTAL_ZOOM;
+  const { digits, text } = formatWeather(layer, value, units, whole ? 0 : 1);
   if (layer !== 'waves') return layer === 'temperature' ? `${digits}°` : digits;
-  // On a chart, bare metres would be taken for a sounding.
+  // On a chart, a bare height would be taken for a sounding.
   return canvas.zoom < PILOTAGE_ZOOM ? text : t('weather.waveFigure', { height: text });
 }
 
 /** Wind has an arrow in every cell of the canvas; the others have a figure in every fourth. */
-function cellFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
+function cellFeatures(scene: WeatherScene, units: Units, t: TFunction): Feature[] {
   const { canvas } = scene;
   const places = placesOn(canvas, 1, 0.5);
   const { values, fromDeg } = fieldOf(scene, places);
@@ -108,7 +116,7 @@ function cellFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
       if (value === null || (!fromDeg && (2 * (canvas.left + x) + canvas.top + y) % 4 !== 0))
         return [];
       const at = { lat, lon: wrap180(lon) };
-      const figure = figureText(scene, value, speedUnit);
+      const figure = figureText(scene, value, units, t);
       if (!fromDeg || value < CALM_KN) return pointFeature(at, { role: 'figure', figure });
       const downwindDeg = wrap360(Math.round(fromDeg(index)) + 180);
       const scale = 0.8 + Math.min(Math.round(value), 40) / 80;
@@ -118,8 +126,8 @@ function cellFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
 }
 
 /** Arrows, figures or isobars. Close in, an isobar may be off the screen, so figures join them. */
-export function markFeatures(scene: WeatherScene, speedUnit: SpeedUnit): Feature[] {
-  if (scene.layer !== 'pressure') return cellFeatures(scene, speedUnit);
-  const figures = scene.canvas.zoom < PILOTAGE_ZOOM ? [] : cellFeatures(scene, speedUnit);
-  return [...isobarFeatures(scene, speedUnit), ...figures];
+export function markFeatures(scene: WeatherScene, units: Units, t: TFunction): Feature[] {
+  if (scene.layer !== 'pressure') return cellFeatures(scene, units, t);
+  const figures = scene.canvas.zoom < PILOTAGE_ZOOM ? [] : cellFeatures(scene, units, t);
+  return [...isobarFeatures(scene, units, t), ...figures];
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Viewport } from '../../../domain/chart/camera';
 import { boundsFeature, pointFeature } from '../../../domain/chart/features';
@@ -6,6 +7,7 @@ import type { Overlay, OverlayLayer } from '../../../domain/chart/overlay';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useInView } from '../../../hooks/useInView';
+import { useUnits } from '../../../hooks/useUnits';
 import { useTheme } from '../../../theme';
 import { CHART_PALETTES, type ChartPalette } from '../../../theme/chartPalette';
 import { markFeatures, PILOTAGE_ZOOM, shadingFeatures } from './features';
@@ -42,9 +44,10 @@ function markLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
 
 /** The chosen weather layer, for a chart that shows this view. */
 export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
+  const { t } = useTranslation();
   const { weather } = useApp().services;
   const theme = useTheme().name;
-  const speedUnit = useAppStore('settings', (settings) => settings.speedUnit);
+  const units = useUnits();
   const point = useAppStore('weather', (state) => state.point);
   const scene = useWeatherScene();
   const pilotage = scene !== null && scene.canvas.zoom >= PILOTAGE_ZOOM;
@@ -66,12 +69,12 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
   return useMemo((): Overlay[] => {
     if (!scene) return [];
     const shading = shadingFeatures(scene, theme);
-    const features = markFeatures(scene, speedUnit);
+    const features = markFeatures(scene, units, t);
     if (point) features.push(pointFeature(point, { role: 'point' }));
     return [
       ...(shading.length > 0 ? [landOverlay] : []),
       { id: 'weatherShading', level: 'shading', features: shading, layers: SHADING_LAYERS },
       { id: 'weather', level: 'weather', features, layers },
     ];
-  }, [scene, theme, speedUnit, point, layers, landOverlay]);
+  }, [scene, theme, units, point, layers, landOverlay, t]);
 }

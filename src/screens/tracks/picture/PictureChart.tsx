@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartMargin, MARGIN_HEIGHT } from '../../../components/organisms/chart/ChartMargin';
@@ -12,7 +13,6 @@ import type { TrackDrawing } from '../../../domain/track/trackAggregator';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useInView } from '../../../hooks/useInView';
-import { t } from '../../../i18n';
 import { PICTURE_SHEET } from '../../../theme/pictureColors';
 import { createTrackOverlays, listMarkers } from '../overlays';
 import { placeLabels } from '../labelPlacement';
@@ -35,19 +35,20 @@ interface Props {
 
 /** The track on the chart, or on a plain graticule where no chart of it is at hand. */
 export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: Props) {
+  const { t } = useTranslation();
   const { clock } = useApp().adapters;
   const view = useMemo(
     () => viewportOf(fitCamera({ fit, paddingPx: PADDING_PX }, size), size),
     [fit, size],
   );
   const overlays = useMemo(() => {
-    const markers = listMarkers(drawing, mobMarks, track.state === 'recording');
+    const markers = listMarkers(drawing, mobMarks, track.state === 'recording', t);
     return createTrackOverlays(drawing, placeLabels(markers, view, SCALE, MARGIN_HEIGHT), {
       palette: PICTURE_SHEET,
       scale: SCALE,
       lines: track.maxSogKn > 0 ? createSpeedLines(drawing.line, track.maxSogKn) : null,
     });
-  }, [track, drawing, mobMarks, view]);
+  }, [track, drawing, mobMarks, view, t]);
   const reach = useAppStore('chartCache', (cache) => cache.reach);
   const saved = useAppStore('chartCache', ({ packs }) => {
     const cells = cellsOfView({ ...view.bounds, zoom: view.zoom });

@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { EmptyState } from '../../../components/molecules/EmptyState';
-import { t } from '../../../i18n';
 import { makeStyles, space, useTheme } from '../../../theme';
 
 /** The PNG itself. In Red it waits for a tap, since its colours would spoil night vision. */
 export function PicturePreview({ uri, name }: { uri: string; name: string }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -6,7 +7,6 @@ import type { SpeedSample } from '../../../domain/track/speeds';
 import { getAverageKn } from '../../../domain/track/totals';
 import { hasTimes, type Track } from '../../../domain/track/track';
 import { useUnits } from '../../../hooks/useUnits';
-import { t } from '../../../i18n';
 import { formatDate } from '../../../presentation/dates';
 import { formatMiles } from '../../../presentation/quantities';
 import { formatDuration } from '../../../presentation/time';
@@ -44,21 +44,22 @@ function Statistic({ label, value }: { label: string; value: string }) {
 
 /** The key to the line's colours. */
 export function SpeedLegend({ maxKn }: { maxKn: number }) {
-  const { speed } = useUnits();
+  const { formatSpeed } = useUnits();
   return (
     <View style={styles.legend}>
       <Print style={styles.legendText}>0</Print>
       {SPEED_COLORS.map((backgroundColor) => (
         <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
       ))}
-      <Print style={styles.legendText}>{speed(maxKn).text}</Print>
+      <Print style={styles.legendText}>{formatSpeed(maxKn).text}</Print>
     </View>
   );
 }
 
 /** The picture's title block: name, date, mark, speed trace and statistics. */
 export function ShareImageSummary({ track, speeds }: { track: Track; speeds: SpeedSample[] }) {
-  const { speed, speedUnit } = useUnits();
+  const { t } = useTranslation();
+  const { formatSpeed, speedUnit } = useUnits();
   const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT, 'movingMs');
   const isTimed = hasTimes(track);
   const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(formatDate));
@@ -97,9 +98,12 @@ export function ShareImageSummary({ track, speeds }: { track: Track; speeds: Spe
             <Statistic label={t('tracks.picture.underWay')} value={formatDuration(track.movingS)} />
             <Statistic
               label={t('tracks.figures.average')}
-              value={speed(getAverageKn(track)).text}
+              value={formatSpeed(getAverageKn(track)).text}
             />
-            <Statistic label={t('tracks.figures.maximum')} value={speed(track.maxSogKn).text} />
+            <Statistic
+              label={t('tracks.figures.maximum')}
+              value={formatSpeed(track.maxSogKn).text}
+            />
           </>
         )}
       </View>

@@ -1,9 +1,15 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { boatFeatures, type BoatPlot } from '../../../../domain/chart/boat';
 import type { Overlay, OverlayLayer } from '../../../../domain/chart/overlay';
-import { t } from '../../../../i18n';
 import type { ChartPalette } from '../../../../theme/chartPalette';
+import { useChartPalette } from '../useChartPalette';
 
-const drawBoat = ({ boat: color, halo: haloColor, ink, paints }: ChartPalette): OverlayLayer[] => [
+const createBoatLayers = (
+  { boat: color, halo: haloColor, ink, paints }: ChartPalette,
+  lastPositionLabel: string,
+): OverlayLayer[] => [
   { type: 'fill', role: 'accuracy', color, opacity: 0.12 },
   { type: 'line', role: 'accuracy', color, widthPx: 1, opacity: 0.5 },
   { type: 'line', role: 'vector', color: haloColor, widthPx: 4, opacity: 0.6 },
@@ -24,7 +30,7 @@ const drawBoat = ({ boat: color, halo: haloColor, ink, paints }: ChartPalette): 
   {
     type: 'label',
     role: 'last',
-    text: t('chart.lastPosition'),
+    text: lastPositionLabel,
     sizePx: 12,
     belowPx: 20,
     always: true,
@@ -33,11 +39,13 @@ const drawBoat = ({ boat: color, halo: haloColor, ink, paints }: ChartPalette): 
   },
 ];
 
-/** The same layers each time, so that a moving boat sends the engine nothing but its features. */
-const layersByPalette = new WeakMap<ChartPalette, OverlayLayer[]>();
+/** Memoized, so that a moving boat sends the engine nothing but its features. */
+export function useBoatLayers(): OverlayLayer[] {
+  const { t } = useTranslation();
+  const palette = useChartPalette();
+  return useMemo(() => createBoatLayers(palette, t('chart.lastPosition')), [palette, t]);
+}
 
-export function boatOverlay(boat: BoatPlot | null, palette: ChartPalette): Overlay {
-  const layers = layersByPalette.get(palette) ?? drawBoat(palette);
-  layersByPalette.set(palette, layers);
+export function createBoatOverlay(boat: BoatPlot | null, layers: OverlayLayer[]): Overlay {
   return { id: 'boat', level: 'boat', features: boat ? boatFeatures(boat) : [], layers };
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { lineFeature, pointFeature } from '../../../../domain/chart/features';
 import type { Overlay, OverlayLayer } from '../../../../domain/chart/overlay';
 import { isActive, mobPosition } from '../../../../domain/mob';
 import { useAppStore } from '../../../../hooks/useAppStore';
-import { t } from '../../../../i18n';
 import { followedMob } from '../../../../store/mobStore';
 import type { ChartPalette } from '../../../../theme/chartPalette';
 import { useChartPalette } from '../useChartPalette';
@@ -27,6 +27,7 @@ const mobLayers = ({ danger: color, halo: haloColor }: ChartPalette): OverlayLay
 
 /** Each person in the water, with a line to the boat: a bold one for the person being steered to. */
 export function useMobOverlay(): Overlay {
+  const { t } = useTranslation();
   const palette = useChartPalette();
   const events = useAppStore('mob', (mob) => mob.events);
   const followed = useAppStore('mob', followedMob);
@@ -45,7 +46,7 @@ export function useMobOverlay(): Overlay {
           ...(boat ? [lineFeature([spot, boat], { widthPx })] : []),
         ];
       }),
-    [events, followed, boat],
+    [events, followed, boat, t],
   );
   const layers = useMemo(() => mobLayers(palette), [palette]);
   return { id: 'mob', level: 'mob', features, layers };

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { getExactRadiusM } from '../../../../store/anchorStore';
 import { useChartPalette } from '../useChartPalette';
 import { trailBetween, type TrailPoint } from '../../../../domain/anchor/trail';
 import type { SwingCircle, WatchState } from '../../../../domain/anchor/watch';
@@ -85,5 +86,7 @@ export function useSwingOverlays({ circle, state, trail }: Swing): Overlay[] {
 export function useAnchorOverlays(): Overlay[] {
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
   const trail = useAppStore('anchor', (anchor) => anchor.trail);
-  return useSwingOverlays({ circle: watch, state: watch?.state ?? 'idle', trail });
+  const radiusM = useAppStore('anchor', getExactRadiusM);
+  const circle = watch && { lat: watch.lat, lon: watch.lon, radiusM };
+  return useSwingOverlays({ circle, state: watch?.state ?? 'idle', trail });
 }

@@ -12,7 +12,7 @@ import { SheetText } from './SheetText';
 const LABEL = { size: 12, width: 100, height: 20, gap: 4 };
 
 /** `37° 49.500′ N` becomes `37°49.5′N`. */
-const terse = (text: string) => text.replace(/\.?0{1,3}′/, '′').replaceAll(' ', '');
+const shortenCoordinate = (text: string) => text.replace(/[.,]?0{1,3}′/, '′').replaceAll(' ', '');
 
 interface Props {
   view: Viewport;
@@ -57,7 +57,7 @@ export const Graticule = memo(function Graticule({ view, palette, namesFromPx }:
           color={palette.graticuleName}
           haloColor={palette.blank}
         >
-          {terse(name)}
+          {shortenCoordinate(name)}
         </SheetText>
       )}
     </G>
