@@ -36,15 +36,48 @@ const NOT_DOMAIN = ban(
 const BEYOND_DOMAIN = ban('/src/(?!domain/)', 'The relay imports only domain/ from src.');
 const HEAVY = ban('^(zod|date-fns)$', 'Import zod/mini, or one date-fns function by its path.');
 
+const banSyntax = (selector, message) => ({ selector, message });
+
+const RESTRICTED_SYNTAX = [
+  banSyntax("Identifier[name='NODE_ENV']", 'Hand in an adapter instead.'),
+  banSyntax(
+    'CallExpression[callee.name=/^(t|getUnitSymbol|format[A-Z].*)$/]:not(:function *)',
+    'A module-level text ignores a change of language: call this inside a function.',
+  ),
+  banSyntax(
+    'MemberExpression[property.name=/^toLocale(Date|Time)?String$/]',
+    'Use presentation/numbers or presentation/dates.',
+  ),
+];
+
+const TEXT_PROP =
+  'JSXAttribute[name.name=/^(title|label|body|hint|text|note|placeholder|aria-label|accessibilityHint|.+Label)$/]';
+
+const RESTRICTED_VIEW_SYNTAX = [
+  banSyntax(
+    'ImportDeclaration[source.value=/i18n$/] > ImportSpecifier[imported.name="t"]',
+    'A view gets t from useTranslation, and passes it to its helper functions.',
+  ),
+  banSyntax(
+    `JSXText[value=/[A-Za-z]/], ${TEXT_PROP} > Literal[value=/[A-Za-z]/]`,
+    'Put this text in src/i18n.',
+  ),
+  banSyntax(
+    'JSXAttribute[name.name="unit"] Literal[value=/^(m|ft|kn|°C|°F)$/]',
+    'Take the unit from useUnits.',
+  ),
+  banSyntax(
+    'ImportDeclaration[source.value=/^date-fns.(format|lightFormat|intlFormat)/]',
+    'Use presentation/dates or presentation/time.',
+  ),
+];
+
 const wall = (files, ...patterns) => ({
   files,
   rules: {
     '@typescript-eslint/no-restricted-imports': ['error', { patterns: [STAND_INS, ...patterns] }],
     'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand in an adapter instead.' }],
-    'no-restricted-syntax': [
-      'error',
-      { selector: "Identifier[name='NODE_ENV']", message: 'Hand in an adapter instead.' },
-    ],
+    'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
   },
 });
 
@@ -82,4 +115,8 @@ module.exports = defineConfig([
   wall(['src/domain/**/*.ts'], HEAVY, NATIVE, DEVICE, REACT, VIEWS, NOT_DOMAIN),
   wall(['index.ts', 'src/native/**/*.{ts,tsx}'], HEAVY),
   wall(['server/**/*.ts'], BEYOND_DOMAIN),
+  {
+    files: ['app/**/*.tsx', 'src/{screens,widgets,components,hooks}/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, ...RESTRICTED_VIEW_SYNTAX] },
+  },
 ]);

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCovering } from '../../hooks/useCovering';
-import { t } from '../../i18n';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { AppPressable } from '../atoms/AppPressable';
 import { Button } from '../atoms/Button';
@@ -25,6 +25,7 @@ export interface SheetProps {
 
 /** A card over a scrim, within the thumb's reach and clear of the MOB button and the keyboard. */
 export function SheetFrame({ title, onClose, children, actions, dirty, insistent }: SheetProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { sideways, tablet, tabBarHeight, mobZone } = useTheme();
   const insets = useSafeAreaInsets();

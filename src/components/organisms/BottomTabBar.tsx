@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { t } from '../../i18n';
 import { makeStyles, radius, space } from '../../theme';
 import { AppIcon } from '../atoms/AppIcon';
 import { AppPressable } from '../atoms/AppPressable';
@@ -24,6 +24,7 @@ interface TabButtonProps {
 }
 
 const TabButton = memo(function TabButton({ tab, activeRouteKey, navigation }: TabButtonProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isSelected = activeRouteKey !== null;
   const color = isSelected ? 'primary' : 'secondary';

@@ -16,8 +16,8 @@ interface Props {
 }
 
 export function GpsQuality({ isStacked, hasText }: Props) {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const styles = useStyles();
   const off = useAppStore('permissions', lacksLocation);
   const status = useAppStore('position', getFixStatus);

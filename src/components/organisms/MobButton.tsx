@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTouchDownPress } from '../../hooks/useTouchDownPress';
-import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { MOB_CLEARANCE_PX } from '../../theme/theme';
@@ -13,6 +13,7 @@ import { AppText } from '../atoms/AppText';
 
 /** Floats in the same place over every screen, sheet and alarm. */
 export function MobButton() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { tabBarHeight } = useTheme();
   const insets = useSafeAreaInsets();

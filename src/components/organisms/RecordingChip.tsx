@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { formatMiles } from '../../presentation/quantities';
 import { lacksLocation } from '../../store/permissionsStore';
 import { selectLogNm } from '../../store/tracksStore';
@@ -14,6 +14,7 @@ const backToList = () => ({
 });
 
 export function RecordingChip() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const distance = useAppStore('tracks', (state) => formatMiles(selectLogNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);

@@ -1,10 +1,10 @@
 import { router, type Href } from 'expo-router';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { hasWatchTask, type BackgroundTask } from '../../store/backgroundTasksStore';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
@@ -36,6 +36,7 @@ function getChipKinds(activeTasks: BackgroundTask[]): ChipKind[] {
 
 /** One row of fixed height. Chips for what is running take the title's place when space is short. */
 export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings = false }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
   const insets = useSafeAreaInsets();

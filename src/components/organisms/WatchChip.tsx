@@ -5,6 +5,8 @@ import { distanceM } from '../../domain/geodesy';
 import { getBoatAlarmCause, isLinkLost } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
+import type { FormattedValue } from '../../presentation/quantities';
+import { getExactRadiusM } from '../../store/anchorStore';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
 
@@ -36,24 +38,23 @@ function useWatchStatus(): keyof typeof LOOKS | null {
 }
 
 /** `25 / 55 m`. The distance has its own unit only where that differs from the radius's. */
-function formatDistanceAndRadius(distM: number, radiusM: number): string {
-  const distance = formatDistance(distM);
-  const radius = formatDistance(radiusM);
+function formatDistanceAndRadius(distance: FormattedValue, radius: FormattedValue): string {
   return `${distance.unit === radius.unit ? distance.digits : distance.text} / ${radius.text}`;
 }
 
 /** The status of the watch, in either role. On an armed boat it is the distance and the radius. */
 export function WatchChip() {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const watchStatus = useWatchStatus();
   const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
   const isHealthy = watchStatus === 'armed' || watchStatus === 'watching';
   const status = isHealthy && isUnsaved ? 'not-saved' : watchStatus;
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
+  const radius = formatDistance(useAppStore('anchor', getExactRadiusM));
   const distance = useAppStore('position', ({ fix, live }) =>
     status === 'armed' && watch && fix && live
-      ? formatDistanceAndRadius(distanceM(watch, fix), watch.radiusM)
+      ? formatDistanceAndRadius(formatDistance(distanceM(watch, fix)), radius)
       : null,
   );
   if (!status) return null;
@@ -63,9 +64,11 @@ export function WatchChip() {
     <StatusChip
       {...LOOKS[status]}
       text={distance ?? statusText}
-      label={t('anchor.chip.label', {
-        status: distance ? `${statusText} ${distance}` : statusText,
-      })}
+      label={
+        distance
+          ? t('anchor.chip.armedLabel', { distance })
+          : t('anchor.chip.label', { status: statusText })
+      }
       onPress={() => router.navigate('/anchor')}
     />
   );

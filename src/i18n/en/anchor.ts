@@ -135,6 +135,7 @@ export const anchor = {
   },
   chip: {
     label: 'Anchor watch: {{status}}',
+    armedLabel: 'Anchor watch: Armed {{distance}}',
     idle: 'Not armed',
     armed: 'Armed',
     watching: 'Watching',

@@ -22,8 +22,8 @@ import { makeStyles, radius, space, useFrame } from '../../theme';
 const INK = { color: 'onDanger', center: true, maxFontSizeMultiplier: 1.3 } as const;
 
 function Distance({ alarm }: { alarm: AnchorAlarm }) {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const { distM, radiusM } = alarm;
   const { width, height } = useFrame();
   const fontSize = Math.round(Math.min(width / 5, height / (width > height ? 6 : 10)));

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
@@ -6,12 +7,12 @@ import { clampZoom } from '../../domain/chart/camera';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
-import { t } from '../../i18n';
 import { makeStyles, space, useTheme } from '../../theme';
 import { OrientationButton } from './OrientationButton';
 import { WeatherButton } from './weather/WeatherButton';
 
 function ZoomButton({ steps }: { steps: number }) {
+  const { t } = useTranslation();
   const { chart } = useApp().services;
   const atLimit = useAppStore('chart', ({ zoom }) => clampZoom(zoom + steps) === zoom);
   return (
@@ -27,6 +28,7 @@ function ZoomButton({ steps }: { steps: number }) {
 }
 
 function FollowButton() {
+  const { t } = useTranslation();
   const { chart } = useApp().services;
   const onBoat = useAppStore('chart', (state) => !state.pannedTo);
   const located = useAppStore('position', ({ fix, lastKnown }) => Boolean(fix ?? lastKnown));

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +10,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
 import { useMotion } from '../../hooks/useMotion';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
-import { t } from '../../i18n';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { TallTilesContext } from '../../widgets/tallTiles';
 import { TileGrid } from './TileGrid';
@@ -24,6 +24,7 @@ const NEEDED = {
 };
 
 export function InstrumentsScreen() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { permissions } = useApp().services;
   const { headerHeight, tabBarHeight, scale, fontScale } = useTheme();

@@ -1,7 +1,7 @@
 import { memo, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { t } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
 import { CogWidget } from '../../widgets/CogWidget';
@@ -51,6 +51,7 @@ interface Props {
 }
 
 export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.grid}>

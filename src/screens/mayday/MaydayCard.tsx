@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -7,7 +8,6 @@ import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay'
 import { isActive } from '../../domain/mob';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { createMaydayCall, formatSharedPosition } from '../../presentation/maydayCall';
 import { makeStyles, radius, space } from '../../theme';
 import { EmergencyBanner } from '../mob/EmergencyBanner';
@@ -21,6 +21,7 @@ interface Props {
 
 /** The distress call to read out, with the casualty's position during a MOB and the boat's otherwise. */
 export function MaydayCard({ alarmStrip, onClose }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { copyPosition, sharePosition } = useApp().services.positionSharing;
   const boat = useAppStore('settings', (settings) => settings.boat);

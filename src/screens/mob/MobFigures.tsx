@@ -15,8 +15,8 @@ import { makeStyles, radius, space, useFrame, useTheme } from '../../theme';
 import { useRangeTo } from './useRangeTo';
 
 export function MobFigures({ event }: { event: MobEvent }) {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const styles = useStyles();
   const { width, height } = useFrame();
   const stacked = useTheme().tablet && width > height;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
@@ -11,7 +12,6 @@ import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useMotion } from '../../hooks/useMotion';
-import { t } from '../../i18n';
 import { formatMobEvent } from '../../presentation/mob';
 import { makeStyles, space, useFrame } from '../../theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
@@ -37,6 +37,7 @@ interface GuidanceProps {
 }
 
 function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { mob } = useApp().services;
   const { width, height } = useFrame();
@@ -83,6 +84,7 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
 }
 
 export function MobScreen({ event }: { event: MobEvent }) {
+  const { t } = useTranslation();
   const { mob } = useApp().services;
   const offered = useAppStore('mob', (state) => state.offered);
   const [cancelling, setCancelling] = useState<MobEvent | null>(null);

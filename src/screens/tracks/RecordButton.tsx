@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { t } from '../../i18n';
 import { lacksLocation } from '../../store/permissionsStore';
 import { makeStyles } from '../../theme';
 
@@ -12,6 +12,7 @@ import { makeStyles } from '../../theme';
 const CONFIRM_STOP_AFTER_MS = 60 * 60_000;
 
 export function RecordButton() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { services, stores, adapters } = useApp();
   const [isConfirmingStop, setConfirmingStop] = useState(false);

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -10,7 +11,6 @@ import type { Track } from '../../domain/track/track';
 import type { TrimRange } from '../../domain/track/trimPoints';
 import { M_PER_NM } from '../../domain/units';
 import { useApp } from '../../hooks/useApp';
-import { t } from '../../i18n';
 import { formatDayTime } from '../../presentation/dates';
 import { formatMiles } from '../../presentation/quantities';
 import { makeStyles, space } from '../../theme';
@@ -27,6 +27,7 @@ interface Props {
 }
 
 function TrimSlider({ side, points, range, onChange }: Props & { side: keyof TrimRange }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const findStep = (point: TrackProgress) => points.findIndex(({ index }) => index >= point.index);
   const { timeMs, distanceM } = range[side];
@@ -52,7 +53,7 @@ function TrimSlider({ side, points, range, onChange }: Props & { side: keyof Tri
         <RoundButton
           repeatable
           icon="minus"
-          label={t('tracks.trim.earlier', { end: label })}
+          label={t(`tracks.trim.earlier.${side}`)}
           onPress={() => selectStep(step - 1)}
         />
         <Fader
@@ -66,7 +67,7 @@ function TrimSlider({ side, points, range, onChange }: Props & { side: keyof Tri
         <RoundButton
           repeatable
           icon="plus"
-          label={t('tracks.trim.later', { end: label })}
+          label={t(`tracks.trim.later.${side}`)}
           onPress={() => selectStep(step + 1)}
         />
       </View>
@@ -75,6 +76,7 @@ function TrimSlider({ side, points, range, onChange }: Props & { side: keyof Tri
 }
 
 export function TrimPanel(props: Props) {
+  const { t } = useTranslation();
   const kept = formatLength(props.range.end.distanceM - props.range.start.distanceM);
   const total = formatMiles(props.track.distanceNm).text;
   return (
@@ -90,6 +92,7 @@ export function TrimPanel(props: Props) {
 }
 
 export function TrimActions({ track, points, range, onChange }: Props) {
+  const { t } = useTranslation();
   const { trimTrack } = useApp().services.tracks;
 
   function saveTrim(): void {

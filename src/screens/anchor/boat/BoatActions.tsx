@@ -17,8 +17,8 @@ import { useReadinessIssues } from '../useReadinessIssues';
 
 /** Drop, Arm and Disarm, with the questions that they raise. */
 export function BoatActions() {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const { adapters, services, stores } = useApp();
   const { anchor, notify } = services;
   const watch = useAppStore('anchor', (state) => state.watch);

@@ -14,8 +14,8 @@ import { SwingChart } from '../SwingChart';
 
 /** Until an anchor is set, the circle goes along with the boat to show the room she would need. */
 export function BoatChart({ children }: { children: ReactNode }) {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const { placeAnchor } = useApp().services.anchor;
   const watch = useAppStore('anchor', (anchor) => anchor.watch);
   const radiusM = useAppStore('anchor', getExactRadiusM);

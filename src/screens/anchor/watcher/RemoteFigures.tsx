@@ -23,8 +23,8 @@ export function RemoteFigures({
   remoteWatch: RemoteWatchState;
   late: boolean;
 }) {
-  const { formatDistance } = useUnits();
   const { t } = useTranslation();
+  const { formatDistance } = useUnits();
   const styles = useStyles();
   const { width, height } = useFrame();
   const isLandscapeTablet = useTheme().tablet && width > height;
