@@ -22,6 +22,7 @@ const VOICES: { sound: Sound; fromHz: number; toHz: number; bars: number }[] = [
   { sound: 'link-lost', fromHz: 1500, toHz: 1900, bars: 4 },
   { sound: 'warning', fromHz: 1320, toHz: 1320, bars: 1 },
   { sound: 'mob', fromHz: 1800, toHz: 2200, bars: 1 },
+  { sound: 'arrival', fromHz: 880, toHz: 880, bars: 1 },
 ];
 
 function blast(length: number, fromHz: number, toHz: number): number[] {

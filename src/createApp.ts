@@ -14,6 +14,7 @@ import { createServiceStarter } from './services/diagnostics/serviceStarter';
 import { createBackgroundTasks } from './services/backgroundTasks';
 import { createFixFeed } from './services/fixFeed';
 import { createMob } from './services/mob';
+import { createNavigation } from './services/navigation';
 import { createRoutes, createWaypoints } from './services/navigation/savedItems';
 import { createPairing } from './services/pairing';
 import { createPermissions } from './services/permissions';
@@ -57,6 +58,7 @@ export function createApp(adapters: Adapters) {
     tracks: createTracks(context, alarm),
     waypoints: createWaypoints(context),
     routes: createRoutes(context),
+    navigation: createNavigation(context, alarm),
     bearings: createBearings(context, attitude),
     chart: createChart(context),
     chartCache: createChartCache(context),

@@ -7,4 +7,5 @@ export const SOUND_ASSETS: Record<Sound, number> = {
   'link-lost': require('./link_lost.wav'),
   warning: require('./warning.wav'),
   mob: require('./mob.wav'),
+  arrival: require('./arrival.wav'),
 };

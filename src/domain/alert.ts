@@ -1,5 +1,6 @@
 import type { ReadinessIssue } from './anchor/readinessIssues';
 import type { Role } from './anchor/watch';
+import type { ArrivalKind } from './navigation/activeRoute';
 
 interface AnchorDistance {
   /** From the anchor to the boat's last known position. */
@@ -17,9 +18,18 @@ export type AnchorAlarm = AnchorDistance &
     | { kind: 'link-lost' }
   );
 
+export interface ArrivalAlert {
+  kind: 'arrival';
+  arrivalKind: ArrivalKind;
+  name: string;
+  /** Null at the destination. */
+  nextName: string | null;
+}
+
 /** A condition that needs the user's attention. At most one of each `kind` is active. */
 export type Alert =
   | AnchorAlarm
+  | ArrivalAlert
   | { kind: 'start-failed'; features: string }
   | { kind: 'mob' }
   | { kind: 'sound-test' }

@@ -1,6 +1,6 @@
 import { Platform, Vibration } from 'react-native';
 
-import { ALARM_PATTERNS_MS, type Sound } from '../domain/anchor/alarmPatterns';
+import { ALARM_PATTERNS_MS, isLoopingSound, type Sound } from '../domain/anchor/alarmPatterns';
 import type { AlarmPort } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
 import type { LoggerPort } from '../ports/logger';
@@ -29,7 +29,7 @@ export function createNativeAlarm(clock: ClockPort, logger: LoggerPort): AlarmPo
     async setVibration(sound) {
       if (vibration?.sound !== sound) Vibration.cancel();
       else if (clock.monoMs() - vibration.startedAtMs < VIBRATION_RENEWAL_MS) return;
-      if (sound) Vibration.vibrate(getVibrationPattern(sound), true);
+      if (sound) Vibration.vibrate(getVibrationPattern(sound), isLoopingSound(sound));
       vibration = sound && { sound, startedAtMs: clock.monoMs() };
     },
   };

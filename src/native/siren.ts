@@ -2,7 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { Platform } from 'react-native';
 
 import { SOUND_ASSETS } from '../../assets/sounds';
-import type { Sound } from '../domain/anchor/alarmPatterns';
+import { isLoopingSound, type Sound } from '../domain/anchor/alarmPatterns';
 import type { AlarmPort } from '../ports/alarm';
 import type { ClockPort } from '../ports/clock';
 import type { LoggerPort } from '../ports/logger';
@@ -22,7 +22,7 @@ export function createSiren(clock: ClockPort, logger: LoggerPort): AlarmPort['se
 
   function load(sound: Sound) {
     const player = createAudioPlayer(SOUND_ASSETS[sound], { keepAudioSessionActive: true });
-    player.loop = true;
+    player.loop = isLoopingSound(sound);
     return { sound, player, heardAtMs: clock.monoMs() };
   }
 

@@ -10,8 +10,8 @@ export type VolumeStream = (typeof VOLUME_STREAMS)[number];
 
 export interface AlarmPort {
   /**
-   * Loops a sound, in silent mode and in the background too; null stops it. Passing the current
-   * sound again resumes it after an interruption, and otherwise does nothing.
+   * Plays a sound, in silent mode and in the background too, and loops it if `isLoopingSound`. Null
+   * stops it. Passing the current sound again only resumes it after an interruption.
    */
   setSound(sound: Sound | null): Promise<void>;
   /** The same, for vibration in that sound's pattern. */

@@ -1,7 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 /** What must keep running with the screen off, in order of priority. */
-export const BACKGROUND_TASKS = ['mob', 'anchor', 'pairing', 'watcher', 'track'] as const;
+export const BACKGROUND_TASKS = [
+  'mob',
+  'anchor',
+  'pairing',
+  'watcher',
+  'track',
+  'navigation',
+] as const;
 
 export type BackgroundTask = (typeof BACKGROUND_TASKS)[number];
 

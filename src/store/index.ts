@@ -10,6 +10,7 @@ import { createCollectionStore } from './collectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createBackgroundTasksStore } from './backgroundTasksStore';
 import { createMobStore } from './mobStore';
+import { createNavigationStore } from './navigationStore';
 import { createNoticeStore } from './noticeStore';
 import { createPairingStore } from './pairingStore';
 import { createPermissionsStore } from './permissionsStore';
@@ -33,6 +34,7 @@ export const createStores = (persistence: Persistence) => ({
   device: createDeviceStore(),
   backgroundTasks: createBackgroundTasksStore(),
   mob: createMobStore(persistence),
+  navigation: createNavigationStore(),
   notice: createNoticeStore(),
   pairing: createPairingStore(persistence),
   permissions: createPermissionsStore(),

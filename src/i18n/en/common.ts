@@ -55,6 +55,7 @@ export const common = {
     title: 'Lubberline is running',
     track: 'Recording a track',
     mob: 'Man overboard',
+    navigation: 'Going to a destination',
     anchor: 'Anchor watch',
     pairing: 'Sending to a watcher',
     watcher: 'Watching a boat',

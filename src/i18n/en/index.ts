@@ -8,6 +8,7 @@ import { formats } from './formats';
 import { instruments } from './instruments';
 import { mayday } from './mayday';
 import { mob } from './mob';
+import { navigation } from './navigation';
 import { offline } from './offline';
 import { pairing } from './pairing';
 import { permissions } from './permissions';
@@ -29,6 +30,7 @@ export const en = {
   instruments,
   mayday,
   mob,
+  navigation,
   offline,
   pairing,
   permissions,

@@ -17,6 +17,8 @@ interface AlertDefinition<Subject extends Alert> {
   screen: 'alarm' | 'toast' | null;
   /** `alarm` repeats with the siren while the alert is heard. `news` stays until it is cleared. */
   notification: 'alarm' | 'news' | null;
+  /** The toast's tone, if it is not a warning. */
+  tone?: 'good';
   getText(alert: Subject): AlertText;
 }
 
@@ -147,6 +149,19 @@ const ALERT_TABLE = {
     priority: 15,
     sound: null,
     getText: () => ({ title: t('tracks.unsaved.alert'), body: t('tracks.unsaved.body') }),
+  },
+  arrival: {
+    ...WARNING,
+    priority: 5,
+    sound: 'arrival',
+    soundDurationMs: 1200,
+    tone: 'good',
+    getText: ({ arrivalKind, name, nextName }) => ({
+      title: t(`navigation.arrival.${arrivalKind}`, { name }),
+      body: nextName
+        ? t('navigation.arrival.next', { name: nextName })
+        : t('navigation.arrival.last'),
+    }),
   },
 } as const satisfies { [Kind in AlertKind]: AlertDefinition<Extract<Alert, { kind: Kind }>> };
 

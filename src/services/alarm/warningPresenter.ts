@@ -10,7 +10,7 @@ import { getAlertDefinition, getAlertText, type AlertText } from './alertTable';
 export function startWarningPresenter(context: FeatureContext, kind: AlertKind): void {
   const { adapters, stores, notify, withdrawNotice, subscribeToSelector } = context;
   const { notifications } = adapters;
-  const { screen, notification } = getAlertDefinition(kind);
+  const { screen, notification, tone = 'warning' } = getAlertDefinition(kind);
   if (screen !== 'toast' && notification !== 'news') return;
   const sendCommand = createLatestCommandQueue(context, `update ${kind} notification`);
   let previousText: AlertText | null = null;
@@ -18,7 +18,7 @@ export function startWarningPresenter(context: FeatureContext, kind: AlertKind):
   function updateToast(text: AlertText | null): void {
     const isNew = previousText === null;
     const wasWaiting = previousText !== null && withdrawNotice(previousText.title);
-    if (text && (isNew || wasWaiting)) notify({ text: text.title, tone: 'warning' });
+    if (text && (isNew || wasWaiting)) notify({ text: text.title, tone });
   }
 
   function updateNotification(text: AlertText | null): void {

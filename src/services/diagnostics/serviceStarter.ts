@@ -21,6 +21,7 @@ const SERVICE_TABLE = {
   diagnostics: { feature: 'diagnostics', isCritical: false },
   foregroundGuard: { feature: 'warnings', isCritical: false },
   mob: { feature: 'mob', isCritical: false },
+  navigation: { feature: 'navigation', isCritical: false },
   pairing: { feature: 'pairing', isCritical: false },
   readiness: { feature: 'warnings', isCritical: false },
   readinessWarnings: { feature: 'warnings', isCritical: false },
