@@ -83,7 +83,7 @@ const GRAPHEME =
 /** Anything but spaces, controls, zero-width characters, fillers and the blank Braille pattern. */
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
-export const isBlankText = (text: string): boolean => !VISIBLE_CHARACTER.test(text);
+const isBlankText = (text: string): boolean => !VISIBLE_CHARACTER.test(text);
 
 /** The schema of a name or a label, in any script. Text with no visible character is empty. */
 export const createTextSchema = ({ required = true } = {}) =>
