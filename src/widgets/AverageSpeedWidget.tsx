@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../components/atoms/AppText';
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
@@ -15,7 +16,13 @@ export function AverageSpeedWidget() {
     <InstrumentCard
       title={t('instruments.average.title')}
       icon="speedometer-medium"
-      note={note}
+      lesser={
+        note && (
+          <AppText kind="caption" center maxFontSizeMultiplier={1.2}>
+            {note}
+          </AppText>
+        )
+      }
       testID="tile-average"
     >
       <Reading label={label} color={color} unit={unit} digits={digits} chars={5} testID="average" />

@@ -55,6 +55,7 @@ test('acceptance 2: a walk of 300 m makes one track, and the Log matches', async
 test('acceptance 3: five minutes at rest add at most three points', async ({ openDevice }) => {
   const device = await openDevice({ path: '/tracks', scenario: 'at-rest' });
   await device.press('Start');
+  await device.advance(2);
   expect(await storedPoints(device)).toBe(1);
   await device.advance(300);
   await expect(device.page.getByTestId('recording')).toContainText('At rest');
@@ -174,6 +175,7 @@ test('stopping a recording that is over an hour old needs confirmation', async (
   const device = await openDevice({ path: '/tracks' });
   const { page } = device;
   await device.press('Start');
+  await device.advance(2);
   await device.restart(3600);
   await device.press('Continue');
   await device.tab('Tracks');

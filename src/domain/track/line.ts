@@ -79,7 +79,9 @@ export function createLine() {
         recent = connection === 'measured' ? recent.slice(-1) : [];
       }
       lon = lonNear(point.lon, lon ?? point.lon);
-      const vertex = Object.assign(toMercator({ lat: point.lat, lon }), point);
+      const { lat, index, timeMs, distanceM, movingMs } = point;
+      const { x, y } = toMercator({ lat, lon });
+      const vertex = { lat, lon: point.lon, index, timeMs, distanceM, movingMs, x, y };
       recent.push(vertex);
       if (previous && connection === 'bridged') bridges = [...bridges, [previous, vertex]];
     },

@@ -81,8 +81,14 @@ export function createTotals() {
   }
 
   /** A leg of which only the two ends are known: imported, or recorded in version 1. */
-  function addPlainLeg(from: TrackPoint, to: TrackPoint, timeMs: number, legMs: number): void {
-    const legKn = legMs > 0 ? speedKn(distanceM(from, to), legMs) : 0;
+  function addPlainLeg(
+    from: TrackPoint,
+    to: TrackPoint,
+    timeMs: number,
+    legMs: number,
+    legM: number,
+  ): void {
+    const legKn = legMs > 0 ? speedKn(legM, legMs) : 0;
     const isMoving = legKn >= UNDER_WAY_KN;
     if (isMoving) movingMs += legMs;
     else addSample(from, timeMs - legMs, legKn, false);
@@ -106,9 +112,10 @@ export function createTotals() {
           addSample(point, timeMs, point.sogKn ?? 0, false);
         }
       } else {
-        logM += distanceM(last, point);
+        const legM = distanceM(last, point);
+        logM += legM;
         const addLeg = point.movingS === undefined ? addPlainLeg : addMeasuredLeg;
-        if (timeMs !== null) addLeg(last, point, timeMs, legMs);
+        if (timeMs !== null) addLeg(last, point, timeMs, legMs, legM);
       }
 
       pointCount += 1;

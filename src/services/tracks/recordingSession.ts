@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { trueFromMagnetic } from '../../domain/angles';
+import { getTrustedHeadingDeg } from '../../domain/attitude/headingQuality';
 import { STALE_AFTER_MS, type FeedFix } from '../../domain/fix/fix';
 import { createTrackFilter, type FilterOptions, type SegmentEnd } from '../../domain/track/filter';
 import { createTimeline, MIN_CLOCK_STEP_MS, type TrackFix } from '../../domain/track/timeline';
@@ -37,11 +37,8 @@ export function createRecordingSession(
   }
 
   function getTrueHeading(fix: FeedFix): number | null {
-    const { hdgMagDeg, variationDeg } = stores.attitude.getState();
     const isLate = clock.monoMs() - fix.monoMs > STALE_AFTER_MS;
-    return isLate || hdgMagDeg === null || variationDeg === null
-      ? null
-      : trueFromMagnetic(hdgMagDeg, variationDeg);
+    return isLate ? null : getTrustedHeadingDeg(stores.attitude.getState());
   }
 
   function writeFix(fix: TrackFix): boolean {

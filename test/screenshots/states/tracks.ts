@@ -49,6 +49,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await start(device);
+      await device.advance(2);
       await device.restart(3600);
       await device.press('Continue');
       await device.tab('Tracks');

@@ -35,13 +35,16 @@ test('each point is in the file as soon as it is accepted, with the screen off t
   expect(harness.outputs).toMatchObject({ backgroundGps: 'off', notifications: [] });
 });
 
-test('a point carries the true heading', async () => {
+test.each([
+  ['good', 3],
+  ['interference', null],
+])('with headingQuality=%s a point has hdgDeg=%s', async (headingQuality, hdgDeg) => {
   const harness = await startRecording();
   harness.services.settings.change({ variationDeg: 13 });
   harness.fix({ timeMs: harness.clock.nowMs() - 1000 });
-  harness.app.stores.attitude.setState({ hdgMagDeg: 350 });
+  harness.app.stores.attitude.setState({ hdgMagDeg: 350, headingQuality });
   harness.fix();
-  expect((await harness.file()).points).toMatchObject([{ hdgDeg: 3 }]);
+  expect((await harness.file()).points).toMatchObject([{ hdgDeg }]);
 });
 
 test.each([
