@@ -14,7 +14,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useTrackOverlays } from '../../hooks/useTrackOverlays';
-import { ChartFurniture } from './ChartFurniture';
+import { ChartControlsLayer } from './ChartControlsLayer';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
 
@@ -61,7 +61,7 @@ function Plotter() {
       onPress={(pick) => ask(pick, false)}
       onLongPress={(position) => ask({ position, mark: null }, true)}
     >
-      <ChartFurniture view={view} pressedLow={pressedLow} />
+      <ChartControlsLayer view={view} pressedLow={pressedLow} />
     </ChartView>
   );
 }

@@ -29,7 +29,7 @@ interface Props {
  * All that floats over the chart. On an upright phone the panels span it, with the controls between
  * them; otherwise they keep to the left.
  */
-export function ChartFurniture({ view, pressedLow }: Props) {
+export function ChartControlsLayer({ view, pressedLow }: Props) {
   const styles = useStyles();
   const { sideways, tablet } = useTheme();
   const pick = useAppStore('chart', (chart) => chart.pick);
@@ -56,7 +56,7 @@ export function ChartFurniture({ view, pressedLow }: Props) {
   );
 
   return (
-    <View style={styles.furniture}>
+    <View style={styles.layer}>
       <View
         style={[
           styles.column,
@@ -93,7 +93,7 @@ export function ChartFurniture({ view, pressedLow }: Props) {
 const useStyles = makeStyles(({ mobZone, sideways, tablet, target }) => {
   const clear = { gap: space.sm, pointerEvents: 'box-none' } as const;
   return {
-    furniture: {
+    layer: {
       ...clear,
       position: 'absolute',
       inset: 0,
