@@ -9,7 +9,7 @@ export function createControlFinder() {
   function getName(element) {
     if (element.matches(BACKDROP)) return 'Backdrop';
     const textWithoutIcons = element.innerText.replace(/\p{Private_Use}/gu, '');
-    return (element.ariaLabel ?? textWithoutIcons).trim().split('\n')[0];
+    return (element.ariaLabel ?? textWithoutIcons).trim().split('\n')[0].replace(/\s/g, ' ');
   }
 
   /** The part of the app that a control belongs to, whichever state shows it. */

@@ -1,3 +1,5 @@
+import { appendFileSync, mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import { expect, test } from '../e2e/support';
@@ -10,7 +12,16 @@ const REPEATABLE_NAME = /^Zoom (in|out)$|^(Smaller|Larger) radius$| (earlier|lat
 /** Long enough for a request or a chart that the first tap started. */
 const RETRY_QUIET_MS = 2000;
 
-const exercisedKeys = new Set();
+/** Returns true once per run for each `key`. A file outlasts the worker restart after a failure. */
+function claimControl(key) {
+  const { outputDir } = test.info().project;
+  const path = join(outputDir, 'double-tapped-controls.txt');
+  const line = `${JSON.stringify(key)}\n`;
+  mkdirSync(outputDir, { recursive: true });
+  const isNew = !readFileSync(path, { encoding: 'utf8', flag: 'a+' }).includes(line);
+  if (isNew) appendFileSync(path, line);
+  return isNew;
+}
 
 for (const state of allStates()) {
   test(state.name, async ({ openDevice, expectedMessages }) => {
@@ -37,8 +48,7 @@ for (const state of allStates()) {
     );
 
     for (const control of controls) {
-      if (exercisedKeys.has(control.key) && !requiredNames.includes(control.name)) continue;
-      exercisedKeys.add(control.key);
+      if (!claimControl(control.key) && !requiredNames.includes(control.name)) continue;
 
       await test.step(control.key, async () => {
         const point =

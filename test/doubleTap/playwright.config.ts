@@ -2,5 +2,13 @@ import { defineConfig } from '@playwright/test';
 
 import screenshots from '../screenshots/playwright.config';
 
-// One worker, so that the same state exercises a recurring control in every run.
-export default defineConfig({ ...screenshots, testDir: '.', workers: 1 });
+export default defineConfig({
+  ...screenshots,
+  testDir: '.',
+  // With one worker, the same state exercises a recurring control in every run.
+  workers: 1,
+  use: {
+    ...screenshots.use,
+    launchOptions: { ...screenshots.use.launchOptions, args: ['--disable-gpu-compositing'] },
+  },
+});

@@ -26,8 +26,10 @@ function skipWebGlDrawing() {
  * late it comes, so one page gives the outcomes of both a single and a double tap.
  */
 export async function openSession(state: ScreenState, { openDevice, expectedMessages }) {
-  async function openTrackedDevice(options) {
-    const device = await openDevice({ size: 'small', ...options });
+  async function openTrackedDevice(options = {}) {
+    // The anchor screen has the same controls without the chart engine, which is slow to start.
+    const set = { ...(options.path === '/anchor' && { chartToken: 'missing' }), ...options.set };
+    const device = await openDevice({ size: 'small', ...options, set });
     await device.page.evaluate(trackLastPress);
     await device.page.evaluate(skipWebGlDrawing);
     return device;
