@@ -41,7 +41,9 @@ test('acceptance 2: a walk of 300 m makes one track, and the Log matches', async
   await expect(page.getByText('No tracks yet — tap Start to record.')).toBeVisible();
   await device.press('Start');
   await device.sail({ distanceM: 300, headingDeg: 97, speedKn: 2.7 });
-  await expect(page.getByRole('button', { name: /^Recording a track: 0\.1\d nm/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Recording a track: REC 0\.1\d nm/ }),
+  ).toBeVisible();
   await device.press('Stop');
 
   await expect(page.getByTestId('track-row')).toHaveText([/0\.1[5-8] nm/]);

@@ -9,6 +9,6 @@ export const MAIN_CONTENT_BY_SCREEN = {
   chart: ['chart-sog', 'chart-cog'],
   tracks: ['recording-distance'],
   anchor: ['anchor-distance', 'remote-distance', 'pair-code', 'Start watching'],
-  mob: ['mob-arrow', 'mob-distance', 'mob-bearing', 'Cancel MOB'],
+  mob: ['mob-distance', 'mob-bearing', 'Cancel MOB'],
   alarm: ['alarm-distance', 'Acknowledge'],
 };

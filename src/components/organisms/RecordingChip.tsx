@@ -21,13 +21,14 @@ export function RecordingChip() {
   const isPaused = useAppStore('permissions', lacksLocation);
   const warning = unsaved ? t('tracks.unsaved.chip') : isPaused && t('tracks.recording.pausedChip');
   const status = warning || distance;
+  const name = t('tracks.recording.short');
   return (
     <StatusChip
       icon={warning ? 'alert-outline' : 'record-circle-outline'}
       tone={warning ? 'warning' : 'primary'}
-      name={t('tracks.recording.short')}
+      name={name}
       text={status}
-      label={t('tracks.recording.chip', { status })}
+      label={t('tracks.recording.chip', { status: `${name} ${status}` })}
       onPress={() => navigation.dispatch(backToList())}
     />
   );

@@ -19,6 +19,9 @@ import { WeatherPointCard } from './weather/WeatherPointCard';
 /** A chart this tall still shows some sea between a card and the weather panel. */
 const TWO_PANELS_PX = 600;
 
+/** A lower chart cannot stack the readings and a panel, so the readings replace the cache status. */
+const READINGS_AND_PANEL_PX = 240;
+
 interface Props {
   view: Viewport | null;
   /** The last press was in the lower half of the chart, so its card goes above it. */
@@ -48,9 +51,11 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const advice = useChartAdvice();
   const advised = !card && (roomForBoth || !weatherOn) && advice;
   const hasFullWidthControls = sideways && !card && !advised && !weatherOn;
+  const hasReadingsAtRight =
+    sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
   const status = (
     <View style={styles.status}>
-      {area && <CacheStatus view={area} />}
+      {hasReadingsAtRight ? <GroundStrip /> : area && <CacheStatus view={area} />}
       <OfflineBadge />
     </View>
   );
@@ -66,7 +71,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
         ]}
       >
         <View style={styles.top}>
-          <GroundStrip />
+          {!hasReadingsAtRight && <GroundStrip />}
           {!wide && status}
         </View>
         {advised && (
