@@ -8,6 +8,8 @@ type Role = 'boat' | 'watcher';
 export interface Proof {
   role: Role;
   boatId: string;
+  /** The verified secret or token itself. */
+  credential: string;
 }
 
 export const generatePairingCode = (): string =>
@@ -32,7 +34,7 @@ export function createCredentials(key: string) {
       const given = Buffer.from(credential);
       const signed = Buffer.from(sign(code, role, boatId));
       const genuine = given.length === signed.length && timingSafeEqual(given, signed);
-      return genuine ? { role, boatId } : null;
+      return genuine ? { role, boatId, credential } : null;
     },
   };
 }

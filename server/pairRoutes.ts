@@ -10,7 +10,7 @@ import {
 } from '../src/domain/relay/wire';
 import { generatePairingCode, type Credentials, type Proof } from './credentials';
 import type { Pairings } from './pairings';
-import { sendError } from './sendError';
+import { sendError, sendJson } from './responses';
 
 const MAX_BODY_BYTES = 2048;
 const WRONG_CODES_A_MINUTE = 20;
@@ -90,7 +90,7 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     }
     const result = pairings.putMessage(res.locals.code, res.locals.proof.boatId, message.data);
     if (typeof result === 'string') sendPairingError(res, result);
-    else res.json(result);
+    else sendJson(res, 200, result);
   });
 
   router.get('/:code', limitGuesses, (req, res: Identified) => {
@@ -105,8 +105,9 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     const reader = { boatId: proof?.boatId, isWatcher: proof?.role !== 'boat', after };
     const cancelRequest = pairings.readMessage(code, reader, (result) => {
       if (typeof result === 'string') return sendPairingError(res, result);
-      const watchToken = credentials.watchToken(code, result.boatId);
-      res.json({ ...result.message, ageS: result.ageS, watchToken } satisfies BoatReport);
+      const watchToken =
+        proof?.role === 'watcher' ? proof.credential : credentials.watchToken(code, result.boatId);
+      sendJson(res, 200, { ...result.message, ageS: result.ageS, watchToken } satisfies BoatReport);
     });
     if (cancelRequest) res.on('close', cancelRequest);
   });

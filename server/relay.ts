@@ -1,3 +1,5 @@
+import type { RequestListener } from 'node:http';
+
 import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
 
 import { createCredentials } from './credentials';
@@ -6,9 +8,9 @@ import { createLimitLogger, DEFAULT_LIMITS, type Limits } from './limits';
 import type { Logger } from './logger';
 import { createPairings, type RelayClock } from './pairings';
 import { createPairRoutes } from './pairRoutes';
-import { sendError } from './sendError';
+import { sendError } from './responses';
 import { createWeatherQueue } from './weather/requestQueue';
-import { createWeatherRoutes } from './weather/routes';
+import { createWeatherRoutes, rejectIfQueueFull } from './weather/routes';
 import { getForecastAgeS, type ForecastSource } from './weather/source';
 
 interface RelayOptions {
@@ -65,7 +67,7 @@ export function createRelay(options: RelayOptions) {
     else sendError(res, 500, 'relay-fault', 'The relay could not answer.');
   };
 
-  const app = express()
+  const expressApp = express()
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
@@ -77,6 +79,12 @@ export function createRelay(options: RelayOptions) {
     .use(createWeatherRoutes(forecasts, Date.now, weatherQueue))
     .use((_req, res) => sendError(res, 404, 'not-found', 'The relay has no such call.'))
     .use(handleError);
+
+  // An alarm waits for every connection ahead of its own, so excess weather is shed before routing.
+  const app: RequestListener = (req, res) => {
+    if (req.url?.startsWith('/weather') && rejectIfQueueFull(weatherQueue, res)) return;
+    expressApp(req, res);
+  };
 
   return {
     app,

@@ -1,5 +1,4 @@
 import { Agent, request } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 
 import {
@@ -36,7 +35,12 @@ export async function runFleet(url: string, boats: number, runMs: number) {
       const timeout = HTTP_TIMEOUT_MS + (method === 'GET' ? RELAY_PERIOD_MS : 0);
       const sent = request({ host, port, method, path, headers, agent, timeout }, (response) => {
         if ((response.statusCode ?? 500) >= 300) reject(new Error(`Status ${response.statusCode}`));
-        text(response).then((json) => resolve(JSON.parse(json || 'null') as Answer), reject);
+        let json = '';
+        response
+          .setEncoding('utf8')
+          .on('data', (chunk: string) => (json += chunk))
+          .on('end', () => resolve(JSON.parse(json || 'null') as Answer))
+          .on('error', reject);
       });
       sent
         .on('timeout', () => sent.destroy())

@@ -1,10 +1,9 @@
 // The benchmark preloads this into a relay process. On exit it writes a `ProbeReport`.
 import { writeFileSync } from 'node:fs';
 
-import { startStallMonitor, type Stall } from './stallMonitor';
+import { startStallMonitor, type StallReport } from './stallMonitor';
 
-export interface ProbeReport {
-  stalls: Stall[];
+export interface ProbeReport extends StallReport {
   peakMemoryMb: number;
 }
 
@@ -12,7 +11,7 @@ const stopStallMonitor = startStallMonitor();
 
 process.on('exit', () => {
   const report: ProbeReport = {
-    stalls: stopStallMonitor(),
+    ...stopStallMonitor(),
     peakMemoryMb: (process.resourceUsage().maxRSS * 1024) / 1e6,
   };
   writeFileSync(process.env.PROBE_REPORT_PATH ?? '', JSON.stringify(report));

@@ -12,15 +12,24 @@ export interface Stall {
   cpuWaitMs: number;
 }
 
-/** The main thread's total time on Linux's run queue. */
-const readCpuWaitMs = () =>
-  Number(readFileSync('/proc/self/schedstat', 'utf8').split(' ')[1]) / 1e6;
+export interface StallReport {
+  stalls: Stall[];
+  /** The main thread's CPU time as a percentage of the elapsed time. */
+  cpuPct: number;
+}
 
-/** Records this process's event-loop stalls. The returned function stops it and lists them. */
-export function startStallMonitor(): () => Stall[] {
+/** The total time for which a process's main thread has run, and has waited to run. Linux only. */
+export function readSchedulerTimes(pid = process.pid) {
+  const [cpuNs, cpuWaitNs] = readFileSync(`/proc/${pid}/schedstat`, 'utf8').split(' ');
+  return { cpuMs: Number(cpuNs) / 1e6, cpuWaitMs: Number(cpuWaitNs) / 1e6 };
+}
+
+/** Records this process's event-loop stalls until the returned function is called. */
+export function startStallMonitor(): () => StallReport {
   const stalls: Stall[] = [];
-  const takeSample = () => ({ monoMs: performance.now(), cpuWaitMs: readCpuWaitMs() });
-  let previous = takeSample();
+  const takeSample = () => ({ monoMs: performance.now(), ...readSchedulerTimes() });
+  const first = takeSample();
+  let previous = first;
 
   const timer = setInterval(() => {
     const sample = takeSample();
@@ -32,6 +41,7 @@ export function startStallMonitor(): () => Stall[] {
 
   return () => {
     clearInterval(timer);
-    return stalls;
+    const last = takeSample();
+    return { stalls, cpuPct: (100 * (last.cpuMs - first.cpuMs)) / (last.monoMs - first.monoMs) };
   };
 }

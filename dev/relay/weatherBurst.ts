@@ -3,6 +3,7 @@ import { connect } from 'node:net';
 
 import type { BoatMessage } from '../../src/domain/relay/wire';
 import { createRelayClient } from '../../src/services/relayClient';
+import { readSchedulerTimes } from './stallMonitor';
 
 const SOCKET_TIMEOUT_MS = 60_000;
 
@@ -42,7 +43,7 @@ const createMessage = (state: BoatMessage['state'], seq: number): BoatMessage =>
  * Requests all of `gridPaths` at once, each on its own connection. Then a boat sends an alarm on a
  * new connection, which is the last in the relay's accept queue.
  */
-export async function runWeatherBurst(relayUrl: string, gridPaths: string[]) {
+export async function runWeatherBurst(relayUrl: string, relayPid: number, gridPaths: string[]) {
   const url = new URL(relayUrl);
   const relay = createRelayClient(relayUrl);
   const credentials = await relay.open();
@@ -57,18 +58,21 @@ export async function runWeatherBurst(relayUrl: string, gridPaths: string[]) {
   await Promise.all(grids.map(({ sent }) => sent));
 
   const startMs = performance.now();
+  const startCpuMs = readSchedulerTimes(relayPid).cpuMs;
   const alarm = sendRawRequest(url, {
     method: 'PUT',
     path: `/pair/${code}`,
     headers: [`Authorization: Bearer ${secret}`, 'Content-Type: application/json'],
     body: JSON.stringify(createMessage('alarm', 2)),
   });
-  const [alarmDelayMs, statuses] = await Promise.all([
-    heldRequest.then((report) =>
-      report.ok && report.value.state === 'alarm' ? performance.now() - startMs : Infinity,
-    ),
+  const [delivery, statuses] = await Promise.all([
+    heldRequest.then((report) => ({
+      alarmDelayMs:
+        report.ok && report.value.state === 'alarm' ? performance.now() - startMs : Infinity,
+      relayCpuMs: readSchedulerTimes(relayPid).cpuMs - startCpuMs,
+    })),
     Promise.all(grids.map(({ status }) => status)),
     alarm.status,
   ]);
-  return { alarmDelayMs, statuses };
+  return { ...delivery, statuses };
 }

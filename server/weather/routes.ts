@@ -1,10 +1,12 @@
+import type { ServerResponse } from 'node:http';
+
 import compression from 'compression';
 import { Router, type RequestHandler } from 'express';
 import * as z from 'zod/mini';
 
 import { MAX_AREA_NODES } from '../../src/domain/weather/area';
 import { WEATHER_RETRY_AFTER_S } from '../../src/domain/weather/wire';
-import { sendError } from '../sendError';
+import { sendError } from '../responses';
 import { gridAnswer, sampleAnswer } from './answers';
 import { createWeatherQueue, type WeatherQueue } from './requestQueue';
 import type { Forecast, ForecastSource } from './source';
@@ -63,6 +65,14 @@ const gridQuery = z
     ),
   );
 
+/** Answers 503 and returns true if `queue` has no room. */
+export function rejectIfQueueFull(queue: WeatherQueue, res: ServerResponse): boolean {
+  if (queue.admitRequest()) return false;
+  res.setHeader('Retry-After', WEATHER_RETRY_AFTER_S);
+  sendError(res, 503, 'weather-busy', 'Too many weather requests. Try again shortly.');
+  return true;
+}
+
 /** Returns null where the forecast has no coverage. */
 type BodyBuilder<Query> = (
   forecast: Forecast,
@@ -79,9 +89,7 @@ export function createWeatherRoutes(
   const admitRequest: RequestHandler = (_req, res, next) => {
     // The phone keeps its own cache, and must be able to tell how old a response is.
     res.set('Cache-Control', 'no-store');
-    if (queue.admitRequest()) return next();
-    res.set('Retry-After', String(WEATHER_RETRY_AFTER_S));
-    sendError(res, 503, 'weather-busy', 'Too many weather requests. Try again shortly.');
+    if (!rejectIfQueueFull(queue, res)) next();
   };
 
   const createHandler =
@@ -92,7 +100,9 @@ export function createWeatherRoutes(
         return sendError(res, 400, 'bad-request', query.error.issues[0]?.message ?? '');
 
       const disconnection = new AbortController();
-      res.on('close', () => disconnection.abort());
+      res.on('close', () => {
+        if (!res.writableEnded) disconnection.abort();
+      });
       try {
         const body = await queue.runTask(
           (yieldToEventLoop) =>
