@@ -14,6 +14,7 @@ const ES_MODULES = [
   'pbf',
   'p-queue',
   'p-timeout',
+  '@exodus',
 ];
 const PHONE_MODULES = [
   '.*react-native.*',

@@ -1,0 +1,31 @@
+export type ImportErrorCode =
+  | 'empty'
+  | 'tooLarge'
+  | 'notGpx'
+  | 'encoding'
+  | 'malformed'
+  | 'truncated'
+  | 'tooManyWaypoints'
+  | 'tooManyRoutePoints'
+  | 'tooManyTracks'
+  | 'notBackup'
+  | 'damagedBackup'
+  | 'newerBackup'
+  | 'unreadable'
+  | 'writeFailed';
+
+/** Why a file was refused. `line` goes with `malformed`, and `encoding` with `encoding`. */
+export interface ImportFailure {
+  code: ImportErrorCode;
+  line?: number;
+  encoding?: string;
+}
+
+export class ImportError extends Error {
+  readonly failure: ImportFailure;
+
+  constructor(failure: ImportFailure, cause?: unknown) {
+    super(`Import failed with code=${failure.code}`, { cause });
+    this.failure = failure;
+  }
+}
