@@ -1,6 +1,14 @@
-import { clampZoom, type Camera, type Size, type Viewport } from '../domain/chart/camera';
-import { courseUpDeg, isPan, WHOLE_OCEAN } from '../domain/chart/follow';
+import { clampZoom, type Camera, type Size } from '../domain/chart/camera';
+import {
+  cameraFor,
+  getBoatShiftPx,
+  getCourseUpDeg,
+  isPan,
+  isSameZoom,
+  type ChartGesture,
+} from '../domain/chart/follow';
 import { getTargetZoom } from '../domain/chart/targetZoom';
+import type { ChartLayout } from '../domain/chart/uncoveredPoint';
 import { mobPosition } from '../domain/mob';
 import type { ChartPick } from '../domain/seamarks/pick';
 import { t } from '../i18n';
@@ -13,30 +21,92 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
   const { getState, setState } = stores.chart;
   /** The chart's size while its zoom tracks the MOB point, and otherwise null. */
   let mobFitSize: Size | null = null;
+  let layout: ChartLayout = { width: 0, height: 0, coveredRects: [] };
+  let activeGesture: ChartGesture | null = null;
 
-  function steer(): void {
+  function updateCourseUp(): void {
     const { fix, live } = stores.position.getState();
     const { orientation, upDeg } = getState();
     if (orientation === 'northUp' || !fix || !live) return;
-    const nextUpDeg = courseUpDeg(upDeg, fix);
+    const nextUpDeg = getCourseUpDeg(upDeg, fix);
     if (nextUpDeg !== upDeg) setState({ upDeg: nextUpDeg });
   }
 
-  function boat() {
+  function getBoatPosition() {
     const { fix, lastKnown } = stores.position.getState();
     return fix ?? lastKnown;
   }
 
-  const hasNowhereToLook = () => !(getState().pannedTo ?? boat());
+  const hasCenter = () => Boolean(getState().pannedTo ?? getBoatPosition());
 
   function updateMobFit(): void {
     if (!mobFitSize) return;
     const event = followedMob(stores.mob.getState());
     const point = event && mobPosition(event);
-    const boatPosition = boat();
+    const boatPosition = getBoatPosition();
     if (!point || !boatPosition) return;
-    const zoom = getTargetZoom(boatPosition, point, mobFitSize, getState().zoom);
+    const { x, y } = getState().boatShiftPx;
+    const sizeAroundBoat = {
+      width: mobFitSize.width - 2 * Math.abs(x),
+      height: mobFitSize.height - 2 * Math.abs(y),
+    };
+    const zoom = getTargetZoom(boatPosition, point, sizeAroundBoat, getState().zoom);
     if (zoom !== getState().zoom) setState({ zoom });
+  }
+
+  function updateBoatShift(): void {
+    const { orientation, boatShiftPx } = getState();
+    const { x, y } = getBoatShiftPx(orientation, layout);
+    if (x === boatShiftPx.x && y === boatShiftPx.y) return;
+    setState({ boatShiftPx: { x, y } });
+    updateMobFit();
+  }
+
+  function applyGesture(from: Camera, to: Camera & Size): void {
+    activeGesture = null;
+    mobFitSize = null;
+    const zoom = clampZoom(to.zoom);
+    const isDrag = isSameZoom(from, to) && isPan(from, to);
+    if (!hasCenter() && !isDrag) {
+      setState({ noPositionCamera: { center: to.center, zoom, bearingDeg: 0 } });
+      return;
+    }
+    const keepsFollowing = !getState().pannedTo && !isPan(from, to);
+    setState({ zoom, pannedTo: keepsFollowing ? null : to.center });
+  }
+
+  /** A button acts on the chart as the user sees it, so an unfinished gesture is applied first. */
+  function runCameraCommand(command: () => void): void {
+    if (activeGesture) applyGesture(activeGesture.from, activeGesture.to);
+    command();
+    setState(({ cameraCommandCount }) => ({ cameraCommandCount: cameraCommandCount + 1 }));
+  }
+
+  function zoomBy(steps: number): void {
+    mobFitSize = null;
+    const { zoom, noPositionCamera } = getState();
+    const addSteps = (fromZoom: number) => clampZoom(Math.round(fromZoom + steps));
+    if (hasCenter()) setState({ zoom: addSteps(zoom) });
+    else
+      setState({
+        noPositionCamera: { ...noPositionCamera, zoom: addSteps(noPositionCamera.zoom) },
+      });
+  }
+
+  function toggleFollowing(): void {
+    mobFitSize = null;
+    const boatPosition = getBoatPosition();
+    if (!boatPosition) return notify({ text: t('chart.noBoat') });
+    const { center } = cameraFor(getState(), boatPosition, layout.height);
+    setState({ pannedTo: getState().pannedTo ? null : center });
+    updateCourseUp();
+  }
+
+  function toggleOrientation(): void {
+    const wasNorthUp = getState().orientation === 'northUp';
+    setState({ orientation: wasNorthUp ? 'courseUp' : 'northUp', upDeg: null });
+    updateCourseUp();
+    updateBoatShift();
   }
 
   return {
@@ -56,33 +126,21 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
       };
     },
 
+    setLayout(nextLayout: ChartLayout): void {
+      layout = nextLayout;
+      updateBoatShift();
+    },
+
+    setActiveGesture(gesture: ChartGesture | null): void {
+      activeGesture = gesture;
+    },
+
     /** The user has finished a pan or a pinch. */
-    noteHandMove(from: Camera, to: Viewport): void {
-      mobFitSize = null;
-      const staysOnBoat = !getState().pannedTo && !hasNowhereToLook() && !isPan(from, to);
-      setState({ zoom: clampZoom(to.zoom), pannedTo: staysOnBoat ? null : to.center });
-    },
-
-    zoomBy(steps: number): void {
-      mobFitSize = null;
-      if (hasNowhereToLook()) setState({ pannedTo: WHOLE_OCEAN.center, zoom: WHOLE_OCEAN.zoom });
-      setState(({ zoom }) => ({ zoom: clampZoom(Math.round(zoom + steps)) }));
-    },
-
-    /** Goes back to the boat, or else leaves the chart where she is now. */
-    toggleFollowing(): void {
-      mobFitSize = null;
-      const here = boat();
-      if (!here) return notify({ text: t('chart.noBoat') });
-      setState({ pannedTo: getState().pannedTo ? null : { lat: here.lat, lon: here.lon } });
-      steer();
-    },
-
-    toggleOrientation(): void {
-      const wasNorthUp = getState().orientation === 'northUp';
-      setState({ orientation: wasNorthUp ? 'courseUp' : 'northUp', upDeg: 0 });
-      steer();
-    },
+    applyGesture,
+    zoomBy: (steps: number) => runCameraCommand(() => zoomBy(steps)),
+    /** Goes back to the boat, or else leaves the chart where it is now. */
+    toggleFollowing: () => runCameraCommand(toggleFollowing),
+    toggleOrientation: () => runCameraCommand(toggleOrientation),
 
     pick: (pick: ChartPick | null) => setState({ pick }),
 
@@ -92,13 +150,17 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
     },
 
     start(): void {
+      if (!getState().pannedTo) setState({ upDeg: null });
       subscribeToSelector(stores.position, (position) => position.fix, updateMobFit);
       subscribeToSelector(stores.mob, followedMob, updateMobFit);
-      // A chart that has been panned away lies still to be read.
+      // A panned chart rotates to the first course only, and then stays still to be read.
       subscribeToSelector(
         stores.position,
         ({ fix, live }) => live && fix,
-        () => getState().pannedTo ?? steer(),
+        () => {
+          const { pannedTo, upDeg } = getState();
+          if (!pannedTo || upDeg === null) updateCourseUp();
+        },
       );
     },
   };

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { ORIENTATIONS, type Outlook } from '../domain/chart/follow';
+import { ORIENTATIONS, WHOLE_OCEAN, type ChartViewState } from '../domain/chart/follow';
 import type { ChartPick } from '../domain/seamarks/pick';
 import type { Persistence } from './persistence';
 
@@ -13,9 +14,12 @@ const schema = z.object({
   zoom: z.number(),
   pannedTo: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
   noticeRead: z.boolean(),
+  upDeg: z.nullable(z.number()),
 });
 
-interface ChartState extends Outlook {
+interface ChartState extends ChartViewState {
+  /** Counts presses of the camera buttons, each of which cancels an active gesture. */
+  cameraCommandCount: number;
   /** The user has read that the chart has no depths. */
   noticeRead: boolean;
   pick: ChartPick | null;
@@ -28,8 +32,18 @@ export const createChartStore = (persistence: Persistence) =>
       zoom: PILOTAGE_ZOOM,
       pannedTo: null,
       noticeRead: false,
-      upDeg: 0,
+      upDeg: null,
+      boatShiftPx: { x: 0, y: 0 },
+      noPositionCamera: WHOLE_OCEAN,
+      cameraCommandCount: 0,
       pick: null,
     })),
-    { key: 'chart', version: 1, schema },
+    {
+      key: 'chart',
+      version: 1,
+      schema,
+      // Only a panned chart needs its `upDeg` after a restart.
+      canDeferWrite: (saved, current) =>
+        !current.pannedTo && shallow({ ...saved, upDeg: current.upDeg }, current),
+    },
   );

@@ -12,8 +12,10 @@ export const chart = {
     release: 'Stop following the boat',
     northUp: 'N, north up. Switch to course up',
     courseUp: 'COG, course up. Switch to north up',
+    noCourse: 'COG? No course yet, so north is up. Switch to north up',
     northUpShort: 'N',
     courseUpShort: 'COG',
+    noCourseShort: 'COG?',
   },
   notice: {
     hint: 'Tap a mark for details. Hold anywhere for distance and bearing.',

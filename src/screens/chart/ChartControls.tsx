@@ -8,6 +8,7 @@ import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { makeStyles, space, useTheme } from '../../theme';
+import { ChartCover } from './ChartCoverage';
 import { OrientationButton } from './OrientationButton';
 import { WeatherButton } from './weather/WeatherButton';
 
@@ -79,13 +80,13 @@ export const ChartControls = memo(function ChartControls() {
   return (
     <View onLayout={onLayout} style={[styles.area, sideways && styles.besideMob]}>
       {sideways ? (
-        <View style={styles.rows}>
+        <ChartCover style={styles.rows}>
           {size && selectControls(countSlots(size.width) * countSlots(size.height))}
-        </View>
+        </ChartCover>
       ) : (
         <>
-          <View style={styles.left}>{columns?.left}</View>
-          <View style={styles.right}>{columns?.right}</View>
+          <ChartCover style={styles.left}>{columns?.left}</ChartCover>
+          <ChartCover style={styles.right}>{columns?.right}</ChartCover>
         </>
       )}
     </View>

@@ -8,6 +8,7 @@ import type { Viewport } from '../../domain/chart/camera';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, space, useTheme } from '../../theme';
 import { ChartControls } from './ChartControls';
+import { ChartCover, ChartCoverageRoot, ChartPanelGap } from './ChartCoverage';
 import { GroundStrip } from './GroundStrip';
 import { CacheStatus } from './offline/CacheStatus';
 import { OfflineSheet } from './offline/OfflineSheet';
@@ -30,7 +31,7 @@ interface Props {
 
 /**
  * All that floats over the chart. On an upright phone the panels span it, with the controls between
- * them; otherwise they keep to the left.
+ * them; otherwise they keep to the left. The followed boat stays clear of any panel in that column.
  */
 export function ChartControlsLayer({ view, pressedLow }: Props) {
   const styles = useStyles();
@@ -54,14 +55,14 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
   const status = (
-    <View style={styles.status}>
+    <ChartCover style={styles.status}>
       {hasReadingsAtRight ? <GroundStrip /> : area && <CacheStatus view={area} />}
       <OfflineBadge />
-    </View>
+    </ChartCover>
   );
 
   return (
-    <View style={styles.layer}>
+    <ChartCoverageRoot style={styles.layer}>
       <View
         style={[
           styles.column,
@@ -80,7 +81,9 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           </ScrollView>
         )}
         {pressedLow && card}
-        {wide ? <View style={styles.gap} /> : <ChartControls />}
+        <ChartPanelGap style={wide ? styles.gap : styles.controlsGap}>
+          {!wide && <ChartControls />}
+        </ChartPanelGap>
         {!pressedLow && card}
         {(roomForBoth || !card) && <WeatherPanel />}
       </View>
@@ -91,7 +94,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
         </View>
       )}
       <OfflineSheet />
-    </View>
+    </ChartCoverageRoot>
   );
 }
 
@@ -115,6 +118,7 @@ const useStyles = makeStyles(({ mobZone, sideways, tablet, target }) => {
     status: { ...clear, gap: space.xs, marginLeft: 'auto', alignItems: 'flex-end' },
     broad: { maxWidth: 440 },
     advice: { flexGrow: 0 },
+    controlsGap: { ...clear, flex: 1, minHeight: target },
     gap: { ...clear, flex: 1, marginTop: -space.sm },
   };
 });

@@ -23,7 +23,7 @@ function Plotter() {
   const { chart, weather } = useApp().services;
   const [view, setView] = useState<Viewport | null>(null);
   const [pressedLow, setPressedLow] = useState(false);
-  const outlook = useAppStore('chart', (state) => state);
+  const viewState = useAppStore('chart', (state) => state);
   const boat = useAppStore('position', ({ fix, lastKnown }) => fix ?? lastKnown);
   const overlays = [
     ...useWeatherOverlays(view),
@@ -54,10 +54,12 @@ function Plotter() {
     <ChartView
       label={t('chart.label')}
       overlays={overlays}
-      camera={cameraFor(outlook, boat, height)}
+      camera={cameraFor(viewState, boat, height)}
       offlineBadge={false}
       onView={(shown) => setView(shown)}
-      onHandMove={chart.noteHandMove}
+      cameraCommandCount={viewState.cameraCommandCount}
+      onGestureChange={chart.setActiveGesture}
+      onHandMove={chart.applyGesture}
       onPress={(pick) => ask(pick, false)}
       onLongPress={(position) => ask({ position, mark: null }, true)}
     >

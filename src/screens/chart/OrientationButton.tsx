@@ -15,17 +15,18 @@ export function OrientationButton() {
   const { chart } = useApp().services;
   const orientation = useAppStore('chart', (state) => state.orientation);
   const upDeg = useAppStore('chart', (state) => state.upDeg);
+  const mode = orientation === 'courseUp' && upDeg === null ? 'noCourse' : orientation;
   return (
     <AppPressable
-      aria-label={t(`chart.controls.${orientation}`)}
+      aria-label={t(`chart.controls.${mode}`)}
       onPress={chart.toggleOrientation}
       style={styles.button}
     >
-      <View style={{ transform: [{ rotate: `${-upDeg}deg` }] }}>
+      <View style={{ transform: [{ rotate: `${-(upDeg ?? 0)}deg` }] }}>
         <AppIcon name="navigation" size={18} color="danger" />
       </View>
       <AppText kind="label" color="text" allowFontScaling={false} style={styles.letters}>
-        {t(`chart.controls.${orientation}Short`)}
+        {t(`chart.controls.${mode}Short`)}
       </AppText>
     </AppPressable>
   );

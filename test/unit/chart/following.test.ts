@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { watchCamera } from '../../../src/components/organisms/chart/cameraWatch';
 import { fromScreen, toScreen, viewportOf } from '../../../src/domain/chart/camera';
 import { cameraFor, glideMs } from '../../../src/domain/chart/follow';
 import { BAY, startHarness } from '../../support/harness';
@@ -17,7 +16,7 @@ const moved = (from, { rightPx = 0, zoomBy = 0 }) => ({
 });
 
 const moveByHand = (harness, move) =>
-  harness.services.chart.noteHandMove(viewOf(harness), moved(viewOf(harness), move));
+  harness.services.chart.applyGesture(viewOf(harness), moved(viewOf(harness), move));
 
 async function underWay() {
   const harness = await startHarness();
@@ -84,20 +83,49 @@ test('with no position it shows the ocean and says why, then goes to the first f
   expect(viewOf(harness)).toMatchObject({ center: harness.at, zoom: 13 });
 });
 
-test('the view and the first-use notice are stored as the frozen sample is, and open again', async () => {
-  const sample = readFileSync('test/fixtures/stored/v1/records/chart.json', 'utf8');
-  const harness = await startHarness();
-  harness.fix();
+const readSample = (release) =>
+  readFileSync(`test/fixtures/stored/${release}/records/chart.json`, 'utf8');
+
+test('the view and the first-use notice are stored as the frozen sample is', async () => {
+  const harness = await underWay();
   const { chart } = harness.services;
   chart.toggleOrientation();
+  chart.applyGesture(viewOf(harness), { ...viewOf(harness), center: { lat: 37.8, lon: -122.4 } });
   chart.zoomBy(2);
-  chart.toggleFollowing();
   chart.acceptNotice();
   await harness.app.flush();
-  expect(await harness.adapters.storage.get('chart')).toBe(sample);
+  expect(await harness.adapters.storage.get('chart')).toBe(readSample('v1.1'));
+});
 
-  const later = await startHarness({ records: { chart: sample } });
-  expect(later.state('chart')).toMatchObject(JSON.parse(sample).data);
+test.each(['v1', 'v1.1'])('the chart record of %s opens whole', async (release) => {
+  const harness = await startHarness({ records: { chart: readSample(release) } });
+  expect(harness.state('chart')).toMatchObject(JSON.parse(readSample(release)).data);
+});
+
+test('a panned course-up chart has the same course up after a restart', async () => {
+  const harness = await underWay();
+  harness.services.chart.toggleOrientation();
+  moveByHand(harness, { rightPx: 100 });
+  await harness.app.flush();
+  await harness.restart();
+  expect(viewOf(harness).bearingDeg).toBe(90);
+});
+
+test('a panned course-up chart stored without its course rotates to the first one', async () => {
+  const harness = await startHarness({ records: { chart: readSample('v1') } });
+  await harness.sail(3);
+  expect(viewOf(harness).bearingDeg).toBe(90);
+});
+
+test.each([
+  ['button', (harness) => harness.services.chart.zoomBy(1)],
+  ['pinch', (harness) => moveByHand(harness, { rightPx: 120, zoomBy: 1 })],
+])('a chart zoomed by %s before the first fix centres on that fix', async (_method, zoomIn) => {
+  const harness = await startHarness();
+  zoomIn(harness);
+  expect(viewOf(harness).zoom).toBe(3);
+  await harness.sail(1);
+  expect(viewOf(harness)).toMatchObject({ center: harness.at, zoom: 13 });
 });
 
 test('small steps and far leaps are made at once, and other moves glide', () => {
@@ -107,21 +135,4 @@ test('small steps and far leaps are made at once, and other moves glide', () => 
   expect(glideMs(from, moved(from, { rightPx: 200 }))).toBe(300);
   expect(glideMs(from, moved(from, { zoomBy: 1 }))).toBe(300);
   expect(glideMs(from, { ...from, bearingDeg: 20 })).toBe(300);
-});
-
-test('a drag and the glide after it are one move, reported a few times a second', () => {
-  jest.useFakeTimers();
-  const at = (lon) => ({ center: { lat: 0, lon }, zoom: 5, bearingDeg: 0 });
-  const listeners = { onCamera: jest.fn(), onHandMove: jest.fn() };
-  const watch = watchCamera(at(150), listeners);
-  for (let frame = 1; frame <= 60; frame += 1) {
-    watch.moved(at(150 + frame), frame <= 30);
-    jest.advanceTimersByTime(16);
-  }
-  expect(watch.isInHand()).toBe(true);
-  jest.runAllTimers();
-  jest.useRealTimers();
-  expect(listeners.onHandMove.mock.calls).toEqual([[at(150), at(-150)]]);
-  expect(listeners.onCamera).toHaveBeenLastCalledWith(at(-150), true);
-  expect(listeners.onCamera).toHaveBeenCalledTimes(8);
 });

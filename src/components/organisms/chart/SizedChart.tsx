@@ -24,14 +24,14 @@ import { chartStyle } from './style/chartStyle';
 import { MARK_LAYER_IDS } from './style/seamarkLayers';
 import images from './symbols/images.json';
 import { UnchartedAreas } from './UnchartedAreas';
-import { useChartCamera, type CameraListeners } from './useChartCamera';
+import { useChartCamera, type CameraOptions } from './useChartCamera';
 import { useChartEngine } from './useChartEngine';
 import { useChartPalette } from './useChartPalette';
 
 /** A tap reaches far enough around it to make even this mark as large as any other control. */
 const SMALLEST_MARK_PX = 14;
 
-export interface ChartProps extends CameraListeners {
+export interface ChartProps extends CameraOptions {
   /** For screen readers. */
   label: string;
   overlays: Overlay[];

@@ -9,69 +9,85 @@ import {
 } from 'react';
 
 import { viewportOf, type Camera, type Size, type Viewport } from '../../../domain/chart/camera';
-import { glideMs, isSameCamera } from '../../../domain/chart/follow';
+import { glideMs, isSameCamera, type ChartGesture } from '../../../domain/chart/follow';
 import type { SurfaceHandle } from '../../../ports/chart';
-import { watchCamera } from './cameraWatch';
+import { createCameraTracker } from './cameraTracker';
 
-export interface CameraListeners {
+export interface CameraOptions {
+  /** A change cancels the active gesture, so that the chart goes to its camera at once. */
+  cameraCommandCount?: number;
   /** On layout, a few times a second while the chart moves, and when it stops. */
-  onView?(view: Viewport, byHand: boolean): void;
+  onView?(view: Viewport, isGesture: boolean): void;
+  /** For every frame of a pan or a pinch, and with null if that is cancelled. */
+  onGestureChange?(gesture: ChartGesture | null): void;
   /** The user has finished a pan or a pinch. */
   onHandMove?(from: Camera, to: Viewport): void;
 }
 
 /**
- * Moves the surface, or the plotting sheet where there is none, whenever the wanted camera changes.
- * It never takes the chart out of the user's hand.
+ * Moves `surface`, or the plotting sheet where there is none, whenever `target` changes. Only a new
+ * `cameraCommandCount` interrupts a gesture.
  */
 export function useChartCamera(
-  wanted: Camera,
+  target: Camera,
   size: Size,
   surface: RefObject<SurfaceHandle | null> | null,
-  { onView, onHandMove }: CameraListeners,
+  { cameraCommandCount, onView, onGestureChange, onHandMove }: CameraOptions,
 ) {
-  const [first] = useState(wanted);
-  const [seen, setSeen] = useState({ camera: first, byHand: false });
-  const watch = useRef<ReturnType<typeof watchCamera>>(null);
+  const [initialCamera] = useState(target);
+  const [reported, setReported] = useState({ camera: initialCamera, isGesture: false });
+  const tracker = useRef<ReturnType<typeof createCameraTracker>>(null);
 
-  const tellHandMove = useEffectEvent((from: Camera, to: Camera) =>
+  const emitGestureMove = useEffectEvent((from: Camera, to: Camera) =>
+    onGestureChange?.({ from, to: { ...to, ...size } }),
+  );
+  const emitGestureEnd = useEffectEvent((from: Camera, to: Camera) =>
     onHandMove?.(from, viewportOf(to, size)),
   );
   useEffect(() => {
-    watch.current = watchCamera(first, {
-      onCamera: (camera, byHand) => setSeen({ camera, byHand }),
-      onHandMove: (from, to) => tellHandMove(from, to),
+    tracker.current = createCameraTracker(initialCamera, {
+      onCamera: (camera, isGesture) => setReported({ camera, isGesture }),
+      onGestureMove: (from, to) => emitGestureMove(from, to),
+      onGestureEnd: (from, to) => emitGestureEnd(from, to),
     });
-    return watch.current.stop;
-  }, [first]);
+    return tracker.current.dispose;
+  }, [initialCamera]);
 
   // An engine that is still starting reports a camera of its own, at 0°, 0°.
   const onMove = useCallback(
-    (to: Camera, byHand: boolean) => void (surface && watch.current?.moved(to, byHand)),
+    (to: Camera, isGesture: boolean) =>
+      void (surface && tracker.current?.handleMove(to, isGesture)),
     [surface],
   );
-  const currentView = () => ({ ...(watch.current?.camera() ?? first), ...size });
+  const currentView = () => ({ ...(tracker.current?.getCamera() ?? initialCamera), ...size });
 
-  function moveSheet(to: Camera, byHand: boolean): void {
-    watch.current?.moved(to, byHand);
-    watch.current?.report();
+  function moveSheet(to: Camera, isGesture: boolean): void {
+    tracker.current?.handleMove(to, isGesture);
+    tracker.current?.reportCamera();
   }
 
-  const goToWanted = useEffectEvent(() => {
+  const handledCommandCount = useRef(cameraCommandCount);
+  const moveToTarget = useEffectEvent(() => {
     const from = currentView();
-    // Even a move to the same place would end a drag in which the finger has paused.
-    if (watch.current?.isInHand() || isSameCamera(from, wanted)) return;
-    if (surface) surface.current?.moveTo(wanted, glideMs(from, wanted));
-    else moveSheet(wanted, false);
+    const isCommand = cameraCommandCount !== handledCommandCount.current;
+    handledCommandCount.current = cameraCommandCount;
+    if (tracker.current?.isGestureActive()) {
+      // Even a move to the same place would end a drag in which the finger has paused.
+      if (!isCommand) return;
+      tracker.current.cancelGesture();
+      onGestureChange?.(null);
+    } else if (isSameCamera(from, target)) return;
+    if (surface) surface.current?.moveTo(target, glideMs(from, target));
+    else moveSheet(target, false);
   });
   const takeOverFromSheet = useEffectEvent(() => surface?.current?.moveTo(currentView(), 0));
   useEffect(() => void takeOverFromSheet(), [surface]);
-  const { center, zoom, bearingDeg } = wanted;
-  useEffect(() => goToWanted(), [center.lat, center.lon, zoom, bearingDeg]);
+  const { center, zoom, bearingDeg } = target;
+  useEffect(() => moveToTarget(), [center.lat, center.lon, zoom, bearingDeg, cameraCommandCount]);
 
-  const view = useMemo(() => viewportOf(seen.camera, size), [seen.camera, size]);
-  const tellView = useEffectEvent(() => onView?.(view, seen.byHand));
-  useEffect(() => void tellView(), [view]);
+  const view = useMemo(() => viewportOf(reported.camera, size), [reported.camera, size]);
+  const emitView = useEffectEvent(() => onView?.(view, reported.isGesture));
+  useEffect(() => void emitView(), [view]);
 
   return { view, currentView, onMove, moveSheet };
 }
