@@ -94,6 +94,19 @@ export function formatDirection(deg: OptionalNumber, reference: NorthRef): Forma
   return { digits, unit, text: digits + unit };
 }
 
+/** Where a card writes `unit`. A north reference follows the digits, since "(M)" reads as metres. */
+export function getUnitPlacement(
+  digits: string,
+  unit?: string,
+): { labelUnit?: string; suffix?: string } {
+  const northSymbols: string[] = [
+    t('formats.northReference.magnetic'),
+    t('formats.northReference.true'),
+  ];
+  if (!unit || !northSymbols.includes(unit)) return { labelUnit: unit };
+  return digits === UNKNOWN ? {} : { suffix: unit };
+}
+
 /** Converts `deg` from `source` to `target`. It stays in `source` if `variationDeg` is unknown. */
 export function formatConvertedDirection(
   deg: OptionalNumber,

@@ -11,6 +11,9 @@ export const createPermissionsStore = () => createStore<Grants>(() => ({}));
 export const lacksLocation = ({ location, locationServices }: Grants): boolean =>
   location === 'denied' || location === 'unasked' || locationServices === 'denied';
 
+/** The first launch: the user has not yet been asked for location, so its absence is no fault. */
+export const isLocationUnasked = ({ location }: Grants): boolean => location === 'unasked';
+
 /** False until `kind` has been checked. */
 export const lacksPermission = (grants: Grants, kind: PermissionKind): boolean =>
   (grants[kind] ?? 'granted') !== 'granted';

@@ -26,3 +26,11 @@ function getAdvance(character: string): number {
 /** An upper bound for the width of `text` in the digit font, in em. */
 export const getDigitTextWidth = (text: string): number =>
   [...text].reduce((width, character) => width + getAdvance(character), 0);
+
+/** The size of a reading's suffix as a fraction of its digits' size. */
+export const SUFFIX_SCALE = 0.45;
+
+export const MIN_SUFFIX_FONT_SIZE = 14;
+
+export const getSuffixFontSize = (digitFontSize: number): number =>
+  Math.max(MIN_SUFFIX_FONT_SIZE, Math.floor(digitFontSize * SUFFIX_SCALE));

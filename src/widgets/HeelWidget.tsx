@@ -1,47 +1,31 @@
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { LesserReading, Reading } from '../components/molecules/Reading';
+import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
-import { formatHeel, UNKNOWN } from '../presentation/quantities';
-import { TallTilesContext } from './tallTiles';
-
-const COLORS = { port: 'danger', starboard: 'good', level: 'text' } as const;
+import { formatHeel } from '../presentation/quantities';
+import { MAIN_READING_CHARS, type InstrumentProps } from './instrumentProps';
 
 function Heel({ testID }: { testID: string }) {
-  const { t } = useTranslation();
-  const { digits, side } = formatHeel(useAppStore('attitude', (attitude) => attitude.heelDeg));
-  return (
-    <Reading
-      label={t(`instruments.heel.${side ?? 'title'}`)}
-      digits={digits}
-      chars={4}
-      color={COLORS[side ?? 'level']}
-      testID={testID}
-    />
-  );
+  const digits = useAppStore('attitude', ({ heelDeg }) => formatHeel(heelDeg).digits);
+  return <Reading digits={digits} chars={MAIN_READING_CHARS} testID={testID} />;
 }
 
-function Side() {
+export function HeelWidget({ testIDPrefix = '' }: InstrumentProps) {
   const { t } = useTranslation();
+  const isOffMount = useAppStore('attitude', (attitude) => attitude.offMount);
   const side = useAppStore('attitude', ({ heelDeg }) => formatHeel(heelDeg).side);
-  return <LesserReading label="" digits={side ? t(`instruments.heel.toward.${side}`) : UNKNOWN} />;
-}
-
-export function HeelWidget({ testID = 'heel' }) {
-  const { t } = useTranslation();
-  const offMount = useAppStore('attitude', (attitude) => attitude.offMount);
+  const hasSide = !isOffMount && side !== null && side !== 'level';
   return (
     <InstrumentCard
       title={t('instruments.heel.title')}
+      unit={hasSide ? t(`instruments.heel.${side}`) : undefined}
       icon="angle-acute"
-      note={offMount && t('instruments.heel.offMount')}
+      note={isOffMount && t('instruments.heel.offMount')}
       warn
-      testID={`tile-${testID}`}
-      lesser={useContext(TallTilesContext) && <Side />}
+      testID={`tile-${testIDPrefix}heel`}
     >
-      <Heel testID={testID} />
+      <Heel testID={`${testIDPrefix}heel`} />
     </InstrumentCard>
   );
 }

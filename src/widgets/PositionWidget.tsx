@@ -4,13 +4,22 @@ import { View } from 'react-native';
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
+import { useMeasured } from '../hooks/useMeasured';
 import { formatLatitude, formatLongitude } from '../presentation/position';
-import { makeStyles, space, useFrame } from '../theme';
+import { DIGIT_ADVANCE, makeStyles, space, useFrame, useTheme } from '../theme';
+import type { InstrumentProps } from './instrumentProps';
 import { useFixStatus } from './useFixStatus';
 
 const TEXT = { lat: formatLatitude, lon: formatLongitude };
 
-function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
+const COORDINATE_CHARS = 12;
+const MIN_DIGIT_HEIGHT_PX = 22;
+const LABEL_WIDTH_PX = 32;
+/** The width in which both coordinates fit side by side. */
+const MIN_ROW_WIDTH_PX =
+  2 * (LABEL_WIDTH_PX + COORDINATE_CHARS * DIGIT_ADVANCE * MIN_DIGIT_HEIGHT_PX) + space.xxl;
+
+function Coordinate({ axis, testID }: { axis: 'lat' | 'lon'; testID: string }) {
   const { t } = useTranslation();
   const digits = useAppStore('position', ({ fix }) => TEXT[axis](fix?.[axis]));
   const { color } = useFixStatus();
@@ -19,29 +28,35 @@ function Coordinate({ axis }: { axis: 'lat' | 'lon' }) {
       inline
       label={t(`instruments.position.${axis}`)}
       digits={digits}
-      chars={14}
-      minHeight={22}
+      chars={COORDINATE_CHARS}
+      minHeight={MIN_DIGIT_HEIGHT_PX}
       color={color}
-      testID={axis}
+      testID={testID}
     />
   );
 }
 
-export function PositionWidget({ linkLabel }: { linkLabel: string }) {
+export function PositionWidget({
+  linkLabel,
+  testIDPrefix = '',
+}: InstrumentProps & { linkLabel: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useFrame();
+  const { scale } = useTheme();
+  const frame = useFrame();
+  const [box, onLayout] = useMeasured();
+  const isRow = frame.width > frame.height && (box ?? frame).width >= MIN_ROW_WIDTH_PX * scale;
   return (
     <InstrumentCard
       title={t('instruments.position.title')}
       icon="map-marker-outline"
       linkLabel={linkLabel}
-      testID="tile-position"
+      testID={`tile-${testIDPrefix}position`}
       {...useFixStatus().card}
     >
-      <View style={[styles.pair, width > height && styles.abreast]}>
-        <Coordinate axis="lat" />
-        <Coordinate axis="lon" />
+      <View onLayout={onLayout} style={[styles.pair, isRow && styles.row]}>
+        <Coordinate axis="lat" testID={`${testIDPrefix}lat`} />
+        <Coordinate axis="lon" testID={`${testIDPrefix}lon`} />
       </View>
     </InstrumentCard>
   );
@@ -49,5 +64,5 @@ export function PositionWidget({ linkLabel }: { linkLabel: string }) {
 
 const useStyles = makeStyles(() => ({
   pair: { flexGrow: 1 },
-  abreast: { flexDirection: 'row', gap: space.xxl },
+  row: { flexDirection: 'row', gap: space.xxl },
 }));

@@ -1,48 +1,31 @@
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { LesserReading, Reading } from '../components/molecules/Reading';
+import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
-import { formatSpeed } from '../presentation/quantities';
+import { getUnitSymbol } from '../presentation/quantities';
+import { MAIN_READING_CHARS, type InstrumentProps } from './instrumentProps';
 import { useFixStatus } from './useFixStatus';
-import { TallTilesContext } from './tallTiles';
 
-function Sog() {
-  const { t } = useTranslation();
-  const { formatSpeed, speedUnit } = useUnits();
+function Sog({ testID }: { testID: string }) {
+  const { formatSpeed } = useUnits();
   const digits = useAppStore('position', ({ fix }) => formatSpeed(fix?.sogKn).digits);
   const { color } = useFixStatus();
-  return (
-    <Reading
-      label={t('instruments.sog.label')}
-      unit={speedUnit}
-      digits={digits}
-      chars={4}
-      color={color}
-      testID="sog"
-    />
-  );
+  return <Reading digits={digits} chars={MAIN_READING_CHARS} color={color} testID={testID} />;
 }
 
-function OtherUnit() {
-  const unit = useUnits().speedUnit === 'kn' ? 'km/h' : 'kn';
-  const digits = useAppStore('position', ({ fix }) => formatSpeed(fix?.sogKn, unit).text);
-  return <LesserReading label="" digits={digits} />;
-}
-
-export function SogWidget() {
+export function SogWidget({ testIDPrefix = '' }: InstrumentProps) {
   const { t } = useTranslation();
   return (
     <InstrumentCard
       title={t('instruments.sog.title')}
+      unit={getUnitSymbol(useUnits().speedUnit)}
       icon="speedometer"
-      testID="tile-sog"
-      lesser={useContext(TallTilesContext) && <OtherUnit />}
+      testID={`tile-${testIDPrefix}sog`}
       {...useFixStatus().card}
     >
-      <Sog />
+      <Sog testID={`${testIDPrefix}sog`} />
     </InstrumentCard>
   );
 }

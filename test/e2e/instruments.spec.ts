@@ -63,17 +63,17 @@ test('holding a tile changes its unit, which survives a restart', async ({ openD
   const device = await openDevice(STEADY);
   const { page } = device;
   await holdUntil(
-    page.getByRole('button', { name: /^Speed: hold/ }),
+    page.getByRole('button', { name: /^SOG: hold/ }),
     page.getByText('Speeds are now in km/h'),
   );
   await holdUntil(
-    page.getByRole('button', { name: /^Course: hold/ }),
+    page.getByRole('button', { name: /^COG: hold/ }),
     page.getByText('Directions are now true'),
   );
   await device.restart();
   await device.advance(2);
-  await expect(page.getByTestId('tile-sog')).toContainText('(km/h)17.0');
-  await expect(page.getByTestId('tile-heading')).toContainText('(T)090°');
+  await expect(page.getByTestId('tile-sog')).toContainText('km/h17.0');
+  await expect(page.getByTestId('tile-heading')).toContainText('090°T');
 });
 
 test('the screen stays awake and the sensors run only while Instruments is in view', async ({

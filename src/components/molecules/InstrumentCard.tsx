@@ -7,6 +7,8 @@ import { AppText } from '../atoms/AppText';
 
 interface Props {
   title: string;
+  /** The unit of a card's only reading. It ends the title strip, over the digits. */
+  unit?: string;
   icon: IconName;
   /** A word at the end of the title strip, such as "No fix". */
   note?: string | false | null;
@@ -25,6 +27,7 @@ interface Props {
 /** The frame of every instrument and statistic. */
 export function InstrumentCard({
   title,
+  unit,
   icon,
   note,
   warn,
@@ -38,14 +41,16 @@ export function InstrumentCard({
   return (
     <View testID={testID} style={[styles.card, style]}>
       <View style={styles.strip}>
-        <AppIcon
-          name={note && warn ? 'alert-outline' : icon}
-          size={16}
-          color={note && warn ? 'warning' : 'secondary'}
-        />
-        <AppText kind="small" maxFontSizeMultiplier={1.4} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.heading}>
+          <AppIcon
+            name={note && warn ? 'alert-outline' : icon}
+            size={16}
+            color={note && warn ? 'warning' : 'secondary'}
+          />
+          <AppText kind="small" maxFontSizeMultiplier={1.2} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
         {note ? (
           <AppText
             kind="caption"
@@ -54,6 +59,11 @@ export function InstrumentCard({
             style={styles.note}
           >
             {note}
+          </AppText>
+        ) : null}
+        {unit ? (
+          <AppText kind="small" maxFontSizeMultiplier={1.2}>
+            {unit}
           </AppText>
         ) : null}
         {linkLabel ? (
@@ -74,6 +84,7 @@ export function InstrumentCard({
 const useStyles = makeStyles(({ colors, tablet }) => {
   const side = tablet ? space.lg : space.sm;
   const above = tablet ? space.sm : 2;
+  const gap = tablet ? space.sm : space.xs;
   return {
     card: {
       flexGrow: 1,
@@ -85,7 +96,9 @@ const useStyles = makeStyles(({ colors, tablet }) => {
     strip: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: tablet ? space.sm : space.xs,
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      columnGap: gap,
       paddingHorizontal: side,
       paddingVertical: above,
       borderTopLeftRadius: radius.card - 1,
@@ -94,7 +107,8 @@ const useStyles = makeStyles(({ colors, tablet }) => {
       borderColor: colors.border,
       backgroundColor: colors.inset,
     },
-    title: { flex: 1 },
+    heading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap },
+    title: { flexShrink: 1 },
     note: { fontWeight: '600' },
     link: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
     body: { flexGrow: 1, paddingHorizontal: side, paddingVertical: above },

@@ -1,6 +1,7 @@
 import { createContext, memo, useContext } from 'react';
 import { View } from 'react-native';
 
+import { getUnitPlacement } from '../../presentation/quantities';
 import { makeStyles, space } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
 import { FittedDigits, type DigitsProps } from '../atoms/FittedDigits';
@@ -30,19 +31,23 @@ const Legend = memo(function Legend({ label, unit, gap = ' ' }: Named & { gap?: 
   );
 });
 
-/** A card's main figure, under its label and unit, or after them when `inline`. */
+/**
+ * A card's main figure. Where a card has several, each has a `label`, which stands with the unit
+ * over the digits, or before them when `inline`.
+ */
 export function Reading({
   label,
   unit,
   inline,
-  ...digits
-}: Named & DigitsProps & { inline?: boolean }) {
+  ...digitsProps
+}: Partial<Named> & DigitsProps & { inline?: boolean }) {
   const styles = useStyles();
-  const beside = useContext(ShortCardContext) || inline;
+  const isInline = useContext(ShortCardContext) || inline;
+  const { labelUnit, suffix } = getUnitPlacement(digitsProps.digits, unit);
   return (
-    <View style={beside ? styles.beside : styles.under}>
-      <Legend label={label} unit={unit} gap={beside ? '\n' : ' '} />
-      <FittedDigits {...digits} />
+    <View style={isInline ? styles.beside : styles.under}>
+      {label ? <Legend label={label} unit={labelUnit} gap={isInline ? '\n' : ' '} /> : null}
+      <FittedDigits suffix={suffix} {...digitsProps} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
-import { lacksLocation } from '../../store/permissionsStore';
+import { isLocationUnasked, lacksLocation } from '../../store/permissionsStore';
 import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles, space } from '../../theme';
 import { AppIcon } from '../atoms/AppIcon';
@@ -24,7 +24,8 @@ export function GpsQuality({ isStacked, hasText }: Props) {
   const live = status !== 'stale' && !off;
   const accM = useAppStore('position', ({ fix }) => (fix?.accM ? Math.ceil(fix.accM) : null));
   const good = live && status === 'good';
-  const color = good ? 'good' : 'warning';
+  const isUnasked = useAppStore('permissions', isLocationUnasked);
+  const color = isUnasked ? 'secondary' : good ? 'good' : 'warning';
   const accuracy = accM === null ? t('common.gps.on') : `±${formatDistance(accM).text}`;
   const liveQuality = status === 'unconfirmed' ? t('instruments.fix.unconfirmed') : accuracy;
   const quality = live ? liveQuality : t(off ? 'common.gps.off' : 'common.noFix');

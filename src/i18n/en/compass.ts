@@ -51,7 +51,6 @@ export const compass = {
   },
   sight: {
     title: 'Hand bearing',
-    label: 'BRG',
     hint: 'Hold the phone flat and look along the arrow.',
     steady: 'Steady',
     wavering: 'Almost steady',

@@ -1,5 +1,7 @@
 export const permissions = {
   locationNeeded: 'Location needed',
+  welcome:
+    'Welcome to Lubberline. Allow location to see your position and speed. You need no account, and the instruments work offline.',
   unasked: {
     body: 'Lubberline uses your position for the instruments, man overboard, tracks and the anchor watch.',
     action: 'Allow location',

@@ -39,6 +39,7 @@ export const settings = {
     magnetic: 'Magnetic (M)',
     true: 'True (T)',
   },
+  advanced: 'Advanced',
   about: {
     title: 'About',
     row: 'About and privacy',

@@ -20,14 +20,14 @@ export const GroundStrip = memo(function GroundStrip() {
     <View style={styles.strip}>
       <View style={styles.figures}>
         <ChartFigure
-          label={t('instruments.sog.label')}
+          label={t('instruments.sog.title')}
           value={formatSpeed(fix?.sogKn)}
           live={live}
           testID="chart-sog"
         />
         <View style={styles.rule} />
         <ChartFigure
-          label={t('instruments.cog.label')}
+          label={t('instruments.cog.title')}
           value={formatTrueDirection(fix?.cogDeg)}
           live={live}
           testID="chart-cog"

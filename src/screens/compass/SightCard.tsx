@@ -7,6 +7,7 @@ import { Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { makeStyles, radius, space, useTheme } from '../../theme';
+import { MAIN_READING_CHARS } from '../../widgets/instrumentProps';
 
 const CUES = {
   steady: { bars: 3, color: 'good' },
@@ -41,7 +42,6 @@ function Steadiness() {
 }
 
 function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
-  const { t } = useTranslation();
   const { formatMagneticDirection } = useUnits();
   const digits = useAppStore(
     'bearings',
@@ -49,10 +49,9 @@ function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
   );
   return (
     <Reading
-      label={t('compass.sight.label')}
       unit={formatMagneticDirection(null).unit}
       digits={digits}
-      chars={4}
+      chars={MAIN_READING_CHARS}
       color={isDisturbed ? 'warning' : 'text'}
       testID="sight"
     />

@@ -5,9 +5,10 @@ import { LesserReading, Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { getLiveCogDeg } from '../../store/positionSelectors';
+import { MAIN_READING_CHARS } from '../../widgets/instrumentProps';
+import { useHeadingWarning } from '../../widgets/useHeadingWarning';
 
 function Direction({ of }: { of: 'heading' | 'cog' }) {
-  const { t } = useTranslation();
   const units = useUnits();
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
   const cogDeg = useAppStore('position', (position) =>
@@ -19,10 +20,9 @@ function Direction({ of }: { of: 'heading' | 'cog' }) {
     of === 'cog' ? units.formatTrueDirection(cogDeg) : units.formatMagneticDirection(hdgMagDeg);
   return (
     <Reading
-      label={t(`instruments.${of}.label`)}
       unit={unit}
       digits={digits}
-      chars={4}
+      chars={MAIN_READING_CHARS}
       color={isUnreliable ? 'warning' : 'text'}
       testID="compass-heading"
     />
@@ -31,8 +31,8 @@ function Direction({ of }: { of: 'heading' | 'cog' }) {
 
 function Cog() {
   const { t } = useTranslation();
-  const { digits, unit } = useUnits().formatTrueDirection(useAppStore('position', getLiveCogDeg));
-  return <LesserReading label={t('instruments.cog.label')} unit={unit} digits={digits} />;
+  const { text } = useUnits().formatTrueDirection(useAppStore('position', getLiveCogDeg));
+  return <LesserReading label={t('instruments.cog.title')} digits={text} />;
 }
 
 /** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
@@ -45,6 +45,8 @@ export function SteeringCard() {
     <InstrumentCard
       title={t(`instruments.${of}.title`)}
       icon="compass-outline"
+      note={useHeadingWarning()}
+      warn
       lesser={of === 'heading' && <Cog />}
       testID="tile-compass-heading"
     >

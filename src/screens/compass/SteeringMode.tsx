@@ -65,7 +65,7 @@ export function SteeringMode({ foot }: { foot: ReactNode }) {
                 <SteeringCard />
               </View>
               <View style={stacked ? styles.grow : styles.narrower}>
-                <HeelWidget testID="compass-heel" />
+                <HeelWidget testIDPrefix="compass-" />
               </View>
             </ShortCardContext>
           </View>

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { makeStyles } from '../../theme';
+import type { InstrumentProps } from '../../widgets/instrumentProps';
 import { PositionWidget } from '../../widgets/PositionWidget';
 import { MaydayPortal } from '../mayday/MaydayPortal';
 
 /** The position, as a button that opens the Mayday card. */
-export function PositionTile() {
+export function PositionTile({ testIDPrefix }: InstrumentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMaydayOpen, setMaydayOpen] = useState(false);
@@ -18,7 +19,7 @@ export function PositionTile() {
         onPress={() => setMaydayOpen(true)}
         style={styles.tile}
       >
-        <PositionWidget linkLabel={t('mayday.button')} />
+        <PositionWidget linkLabel={t('mayday.button')} testIDPrefix={testIDPrefix} />
       </AppPressable>
       {isMaydayOpen && <MaydayPortal onClose={() => setMaydayOpen(false)} />}
     </>

@@ -1,92 +1,63 @@
-import { memo, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { makeStyles, space } from '../../theme';
-import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
-import { CogWidget } from '../../widgets/CogWidget';
-import { HeadingWidget } from '../../widgets/HeadingWidget';
-import { HeelWidget } from '../../widgets/HeelWidget';
-import { LogWidget } from '../../widgets/LogWidget';
-import { SogWidget } from '../../widgets/SogWidget';
-import { TimeWidget } from '../../widgets/TimeWidget';
-import { PositionTile } from './PositionTile';
-import { TrackTileControl } from './TrackTileControl';
-import { UnitHold, type UnitHoldProps } from './UnitHold';
+import { useMeasured } from '../../hooks/useMeasured';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
+import { Tile } from './Tile';
+import { getRowWeight, getTileRows } from './tileLayout';
+import { useShownTiles, type TileDefinition } from './tileRegistry';
 
-type Tile = 'position' | 'heading' | 'sog' | 'cog' | 'heel' | 'log' | 'average' | 'time';
-
-const TILES: Record<Tile, { Widget: ComponentType; changes?: UnitHoldProps['changes'] }> = {
-  position: { Widget: PositionTile },
-  heading: { Widget: HeadingWidget, changes: 'headingRef' },
-  sog: { Widget: SogWidget, changes: 'speedUnit' },
-  cog: { Widget: CogWidget, changes: 'headingRef' },
-  heel: { Widget: HeelWidget },
-  log: { Widget: LogWidget },
-  average: { Widget: AverageSpeedWidget, changes: 'speedUnit' },
-  time: { Widget: TimeWidget },
-};
-
-/** `share` is a row's part of the height that is left once every row has its least. */
-type Rows = { share: number; tiles: Tile[] }[];
-
-const UPRIGHT: Rows = [
-  { share: 2, tiles: ['position'] },
-  { share: 4, tiles: ['heading', 'sog'] },
-  { share: 4, tiles: ['cog', 'heel'] },
-  { share: 2, tiles: ['log', 'average'] },
-  { share: 1, tiles: ['time'] },
-];
-
-const ABREAST: Rows = [
-  { share: 2, tiles: ['position'] },
-  { share: 4, tiles: ['heading', 'sog', 'cog', 'heel'] },
-  { share: 2, tiles: ['log', 'average', 'time'] },
-];
-
-interface Props {
-  wide: boolean;
-  /** The last row stops short of the MOB button. */
-  besideMob: boolean;
-}
-
-export const TileGrid = memo(function TileGrid({ wide, besideMob }: Props) {
-  const { t } = useTranslation();
+function TileRow({ tiles, style }: { tiles: TileDefinition[]; style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   return (
-    <View style={styles.grid}>
-      {(wide ? ABREAST : UPRIGHT).map(({ share, tiles }, i, rows) => (
-        <View
-          key={i}
-          style={[
-            styles.row,
-            { flexGrow: share },
-            besideMob && i === rows.length - 1 && styles.besideMob,
-          ]}
-        >
-          {tiles.map((tile) => {
-            const { Widget, changes } = TILES[tile];
-            const title = t(`instruments.${tile}.title`);
-            return (
-              <View key={tile} style={styles.tile}>
-                <Widget />
-                {tile === 'log' || tile === 'average' ? (
-                  <TrackTileControl title={title} changes={changes} />
-                ) : (
-                  changes && <UnitHold title={title} changes={changes} />
-                )}
-              </View>
-            );
-          })}
-        </View>
+    <View style={[styles.row, { flexGrow: getRowWeight(tiles) }, style]}>
+      {tiles.map((tile) => (
+        <Tile key={tile.id} definition={tile} style={styles.tile} />
       ))}
     </View>
   );
-});
+}
 
-const useStyles = makeStyles(({ mobZone }) => ({
-  grid: { flexGrow: 1, gap: space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
-  tile: { flex: 1 },
-  besideMob: { minHeight: mobZone.height - 2 * space.sm, marginRight: mobZone.width - space.sm },
-}));
+/**
+ * Fills its area with the registered tiles, under `header`, and scrolls if they need more. The last
+ * row stays beside the MOB button, so that nothing scrolls under it. Sideways, MOB has a gutter.
+ */
+export function TileGrid({ header }: { header: ReactNode }) {
+  const styles = useStyles();
+  const { sideways } = useTheme();
+  const frame = useFrame();
+  const [area, onLayout] = useMeasured();
+  const rows = getTileRows(useShownTiles(), area ?? frame);
+  const scrollingRows = sideways ? rows : rows.slice(0, -1);
+  const fixedRow = rows[scrollingRows.length];
+  const scrollingWeight = scrollingRows.reduce((sum, row) => sum + getRowWeight(row), 0);
+
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        style={{ flexGrow: scrollingWeight }}
+        contentContainerStyle={styles.rows}
+      >
+        {header}
+        {scrollingRows.map((row) => (
+          <TileRow key={row[0]?.id} tiles={row} />
+        ))}
+      </ScrollView>
+      {fixedRow && <TileRow tiles={fixedRow} style={styles.besideMob} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ mobZone, sideways }) => {
+  const gap = sideways ? space.xs : space.sm;
+  return {
+    grid: { flex: 1, marginRight: sideways ? mobZone.width - gap : 0 },
+    rows: { flexGrow: 1, gap, padding: gap, paddingBottom: sideways ? gap : 0 },
+    row: { flexDirection: 'row', gap },
+    tile: { flex: 1 },
+    besideMob: { minHeight: mobZone.height - 2 * gap, margin: gap, marginRight: mobZone.width },
+  };
+});

@@ -61,7 +61,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
         />
         <View style={styles.ruled}>
           <LesserReading
-            label={t('instruments.sog.label')}
+            label={t('instruments.sog.title')}
             unit={sog.unit}
             digits={sog.digits}
             color="text"

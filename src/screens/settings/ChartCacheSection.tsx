@@ -6,19 +6,15 @@ import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { Callout } from '../../components/molecules/Callout';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
-import { NumberRow } from '../../components/organisms/NumberRow';
 import { totalsOf } from '../../domain/chartCache/ledger';
-import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
-import { useAppStore } from '../../hooks/useAppStore';
 import { formatByteSize, formatCacheTotals } from '../../presentation/chartCache';
 import { KeptAreas } from '../chart/offline/KeptAreas';
 import { useLedger } from '../chart/offline/useLedger';
 
 export function ChartCacheSection() {
   const { t } = useTranslation();
-  const { chartCache, settings } = useApp().services;
-  const limitMb = useAppStore('settings', (state) => state.cacheLimitMb);
+  const { chartCache } = useApp().services;
   const { packs, limitBytes, keptBytes, full } = useLedger();
   const { sizeBytes } = totalsOf(packs);
   const [clearing, setClearing] = useState(false);
@@ -37,14 +33,6 @@ export function ChartCacheSection() {
           <Meter share={sizeBytes / limitBytes} label={usage} />
           {full && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
         </GroupRow>
-        <NumberRow
-          title={t('offline.cache.limit')}
-          hint={t('offline.cache.limitHint')}
-          unit="MB"
-          value={limitMb}
-          range={SETTING_RANGES.cacheLimitMb}
-          onChange={(cacheLimitMb) => settings.change({ cacheLimitMb })}
-        />
         <GroupRow title={t('offline.cache.clear')} onPress={() => setClearing(true)} />
       </Group>
       <KeptAreas />

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
+import { AdvancedSection } from './AdvancedSection';
 import { AnchorSection } from './AnchorSection';
 import { BoatSection } from './BoatSection';
 import { ChartCacheSection } from './ChartCacheSection';
 import { CompassSection } from './CompassSection';
 import { DisplaySection } from './DisplaySection';
-import { TrackSection } from './TrackSection';
 import { UnitsSection } from './UnitsSection';
 import { SettingsPage } from './SettingsPage';
 
@@ -20,7 +20,6 @@ export function SettingsScreen() {
       <UnitsSection />
       <BoatSection />
       <CompassSection />
-      <TrackSection />
       <AnchorSection />
       <ChartCacheSection />
       <Group>
@@ -30,6 +29,7 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/settings/about')}
         />
       </Group>
+      <AdvancedSection />
     </SettingsPage>
   );
 }

@@ -6,13 +6,15 @@ import { SETTING_RANGES } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 
-export function TrackSection() {
+export function AdvancedSection() {
   const { t } = useTranslation();
   const { change } = useApp().services.settings;
   const intervalS = useAppStore('settings', (settings) => settings.trackIntervalS);
   const moveM = useAppStore('settings', (settings) => settings.minMoveM);
+  const confirmS = useAppStore('settings', (settings) => settings.anchorConfirmS);
+  const limitMb = useAppStore('settings', (settings) => settings.cacheLimitMb);
   return (
-    <Group title={t('common.tabs.tracks')}>
+    <Group title={t('settings.advanced')}>
       <NumberRow
         title={t('tracks.settings.interval')}
         hint={t('tracks.settings.intervalHint')}
@@ -27,6 +29,22 @@ export function TrackSection() {
         valueM={moveM}
         rangeM={SETTING_RANGES.minMoveM}
         onChange={(minMoveM) => change({ minMoveM })}
+      />
+      <NumberRow
+        title={t('anchor.settings.confirm')}
+        hint={t('anchor.settings.confirmHint')}
+        unit="s"
+        value={confirmS}
+        range={SETTING_RANGES.anchorConfirmS}
+        onChange={(anchorConfirmS) => change({ anchorConfirmS })}
+      />
+      <NumberRow
+        title={t('offline.cache.limit')}
+        hint={t('offline.cache.limitHint')}
+        unit="MB"
+        value={limitMb}
+        range={SETTING_RANGES.cacheLimitMb}
+        onChange={(cacheLimitMb) => change({ cacheLimitMb })}
       />
     </Group>
   );

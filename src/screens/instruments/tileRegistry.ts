@@ -1,0 +1,74 @@
+import type { ComponentType } from 'react';
+
+import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
+import { CogWidget } from '../../widgets/CogWidget';
+import { HeadingWidget } from '../../widgets/HeadingWidget';
+import { HeelWidget } from '../../widgets/HeelWidget';
+import type { InstrumentProps } from '../../widgets/instrumentProps';
+import { LogWidget } from '../../widgets/LogWidget';
+import { SogWidget } from '../../widgets/SogWidget';
+import { TimeWidget } from '../../widgets/TimeWidget';
+import { PositionTile } from './PositionTile';
+import type { TileShape } from './tileLayout';
+import type { UnitHoldProps } from './UnitHold';
+
+export interface TileDefinition extends TileShape {
+  id: string;
+  Widget: ComponentType<InstrumentProps>;
+  /** The control that lies over the tile. */
+  control?: {
+    titleKey: `instruments.${'heading' | 'sog' | 'cog' | 'log' | 'average'}.title`;
+    /** The setting that a long press changes. */
+    changes?: UnitHoldProps['changes'];
+    /** A tap offers to start a recording. */
+    offersRecording?: boolean;
+  };
+  /** A tablet also shows the tile beside the chart. */
+  isBesideChart?: boolean;
+}
+
+/** Every instrument, in reading order. */
+export const TILE_DEFINITIONS: TileDefinition[] = [
+  { id: 'position', Widget: PositionTile, isWide: true, heightWeight: 2, isBesideChart: true },
+  {
+    id: 'heading',
+    Widget: HeadingWidget,
+    heightWeight: 5,
+    control: { titleKey: 'instruments.heading.title', changes: 'headingRef' },
+    isBesideChart: true,
+  },
+  {
+    id: 'sog',
+    Widget: SogWidget,
+    heightWeight: 5,
+    control: { titleKey: 'instruments.sog.title', changes: 'speedUnit' },
+    isBesideChart: true,
+  },
+  {
+    id: 'cog',
+    Widget: CogWidget,
+    heightWeight: 5,
+    control: { titleKey: 'instruments.cog.title', changes: 'headingRef' },
+    isBesideChart: true,
+  },
+  { id: 'heel', Widget: HeelWidget, heightWeight: 5 },
+  {
+    id: 'log',
+    Widget: LogWidget,
+    heightWeight: 2,
+    control: { titleKey: 'instruments.log.title', offersRecording: true },
+  },
+  {
+    id: 'average',
+    Widget: AverageSpeedWidget,
+    heightWeight: 2,
+    control: { titleKey: 'instruments.average.title', changes: 'speedUnit', offersRecording: true },
+  },
+  { id: 'time', Widget: TimeWidget, heightWeight: 0 },
+];
+
+/** The tiles to show now. A conditional tile has an entry in `isShownById`. */
+export function useShownTiles(): TileDefinition[] {
+  const isShownById: Record<string, boolean> = {};
+  return TILE_DEFINITIONS.filter(({ id }) => isShownById[id] ?? true);
+}

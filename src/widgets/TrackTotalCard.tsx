@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../components/atoms/AppIcon';
+import { AppText } from '../components/atoms/AppText';
+import { InstrumentCard } from '../components/molecules/InstrumentCard';
+import { Reading } from '../components/molecules/Reading';
+import { useAppStore } from '../hooks/useAppStore';
+import type { FormattedValue } from '../presentation/quantities';
+import { isShowingLastTrack } from '../store/tracksStore';
+import { useTheme } from '../theme';
+
+interface Props {
+  title: string;
+  icon: IconName;
+  value: FormattedValue;
+  testID: string;
+}
+
+/** A figure of the current track. It is dimmed and marked "Not recording" unless one runs. */
+export function TrackTotalCard({ title, icon, value, testID }: Props) {
+  const { t } = useTranslation();
+  const { sideways } = useTheme();
+  const isRecording = useAppStore('tracks', ({ recording }) => recording !== null);
+  const isLastTrack = useAppStore('tracks', isShowingLastTrack);
+  const note = !isRecording && (
+    <AppText kind="caption" center maxFontSizeMultiplier={1.2}>
+      {t('tracks.notRecording.note')}
+    </AppText>
+  );
+  return (
+    <InstrumentCard
+      title={title}
+      unit={value.unit}
+      icon={icon}
+      lesser={note}
+      testID={`tile-${testID}`}
+    >
+      <Reading
+        inline={sideways}
+        label={isLastTrack ? t('tracks.lastTrack') : undefined}
+        color={isRecording ? 'text' : 'stale'}
+        digits={value.digits}
+        chars={5}
+        testID={testID}
+      />
+    </InstrumentCard>
+  );
+}
