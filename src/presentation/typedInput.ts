@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { LengthUnit, Range } from '../domain/settings';
+import { collapseWhitespace, MAX_NAME_LENGTH, splitGraphemes } from '../domain/text';
 import {
   clampToRange,
   convertFromMetres,
@@ -9,8 +10,6 @@ import {
 } from '../domain/units';
 import { t } from '../i18n';
 import { formatShortNumber } from './numbers';
-
-const MAX_TEXT_LENGTH = 120;
 
 const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_THOUSANDS = /^[+-]?[1-9]\d{0,2}[., ]\d{3}$/;
@@ -76,26 +75,27 @@ export const formatLengthInput = (
 ) =>
   lengthM === undefined ? '' : formatShortNumber(convertFromMetres(lengthM, unit), maxDecimals);
 
-/** One user-perceived character: a flag, or a symbol with its accents and joined parts. */
-const GRAPHEME =
-  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
-
 /** Anything but spaces, controls, zero-width characters, fillers and the blank Braille pattern. */
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 const isBlankText = (text: string): boolean => !VISIBLE_CHARACTER.test(text);
 
-/** The schema of a name or a label, in any script. Text with no visible character is empty. */
-export const createTextSchema = ({ required = true } = {}) =>
+/** The schema of a name, a label or a note, in any script. Text with no visible character is empty. */
+export const createTextSchema = ({
+  required = true,
+  maxLength = MAX_NAME_LENGTH,
+  isMultiline = false,
+} = {}) =>
   z.pipe(
     z.string(),
     z.transform((input, context) => {
-      const text = isBlankText(input) ? '' : input.replace(/\s+/g, ' ').trim();
-      const length = text.match(GRAPHEME)?.length ?? 0;
+      const trimmed = isMultiline ? input.trim() : collapseWhitespace(input);
+      const text = isBlankText(input) ? '' : trimmed;
+      const length = splitGraphemes(text).length;
       const addIssue = (message: string) => context.issues.push({ code: 'custom', message, input });
       if (required && length === 0) addIssue(t('common.input.empty'));
-      if (length > MAX_TEXT_LENGTH) {
-        addIssue(t('common.input.tooLong', { max: MAX_TEXT_LENGTH, length }));
+      if (length > maxLength) {
+        addIssue(t('common.input.tooLong', { max: maxLength, length }));
       }
       return text;
     }),

@@ -10,7 +10,8 @@ import {
 import { getTargetZoom } from '../domain/chart/targetZoom';
 import type { ChartLayout } from '../domain/chart/uncoveredPoint';
 import { mobPosition } from '../domain/mob';
-import type { ChartPick } from '../domain/seamarks/pick';
+import type { Waypoint } from '../domain/navigation/waypoint';
+import { createWaypointPick, type ChartPick } from '../domain/seamarks/pick';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
 import { followedMob } from '../store/mobStore';
@@ -109,6 +110,17 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
     updateBoatShift();
   }
 
+  const pickWaypoint = (waypoint: Waypoint): void =>
+    setState(({ pick }) => ({ pick: createWaypointPick(waypoint, pick) }));
+
+  function updateWaypointPick(waypoints: Waypoint[]): void {
+    const picked = getState().pick?.waypoint;
+    if (!picked) return;
+    const current = waypoints.find(({ id }) => id === picked.id);
+    if (!current) setState({ pick: null });
+    else if (current !== picked) pickWaypoint(current);
+  }
+
   return {
     /**
      * During a MOB, keeps the boat and the point on a chart of `size` until the user moves or zooms
@@ -143,6 +155,18 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
     toggleOrientation: () => runCameraCommand(toggleOrientation),
 
     pick: (pick: ChartPick | null) => setState({ pick }),
+    pickWaypoint,
+
+    /** Centres the chart on `waypoint` and opens its card. */
+    showWaypoint(waypoint: Waypoint): void {
+      const pick = createWaypointPick(waypoint, null);
+      setState({ pick, pannedTo: pick.position });
+    },
+
+    /** Closes any card and follows the boat, if its position is known. */
+    showBoat(): void {
+      setState(getBoatPosition() ? { pick: null, pannedTo: null } : { pick: null });
+    },
 
     acceptNotice(): void {
       setState({ noticeRead: true });
@@ -153,6 +177,7 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
       if (!getState().pannedTo) setState({ upDeg: null });
       subscribeToSelector(stores.position, (position) => position.fix, updateMobFit);
       subscribeToSelector(stores.mob, followedMob, updateMobFit);
+      subscribeToSelector(stores.waypoints, ({ items }) => items, updateWaypointPick);
       // A panned chart rotates to the first course only, and then stays still to be read.
       subscribeToSelector(
         stores.position,

@@ -19,6 +19,7 @@ const day = {
   roseLit: '#E9CF94',
   roseShaded: '#94753A',
   lubber: '#F4511E',
+  target: '#D926C8',
   plumb: '#FBBF24',
   glint: '#CFE8FF',
   /** How strongly the glass reflects, from 0 to 1. */
@@ -48,6 +49,7 @@ const night: CompassColors = {
   roseLit: '#A8966C',
   roseShaded: '#5A4C2E',
   lubber: '#FB6A3C',
+  target: '#E879F9',
   plumb: '#FBBF24',
   glint: '#A9C4E8',
   gloss: 0.6,
@@ -74,6 +76,7 @@ const red: CompassColors = {
   roseLit: '#B01414',
   roseShaded: '#5C0909',
   lubber: '#FF4A3D',
+  target: '#FF3B30',
   plumb: '#FF3B30',
   glint: '#F01818',
   gloss: 0.5,

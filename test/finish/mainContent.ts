@@ -7,6 +7,7 @@ export const MAIN_CONTENT_BY_SCREEN = {
   instruments: ['heading', 'sog', 'cog'],
   compass: ['compass-heading', 'sight', 'Take bearing'],
   chart: ['chart-sog', 'chart-cog'],
+  navigation: ['guidance-bearing', 'guidance-distance', 'guidance-xte', 'guidance-eta'],
   tracks: ['recording-distance'],
   anchor: ['anchor-distance', 'remote-distance', 'pair-code', 'Start watching'],
   mob: ['mob-distance', 'mob-bearing', 'Cancel MOB'],

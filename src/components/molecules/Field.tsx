@@ -50,7 +50,13 @@ export function Field<Typed extends FieldValues, Parsed>({
         selectionColor={theme.colors.stale}
         placeholderTextColor={theme.colors.secondary}
         {...input}
-        style={[styles.input, focused && styles.focused, error && styles.wrong, style]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          focused && styles.focused,
+          error && styles.wrong,
+          style,
+        ]}
       />
       {error ? (
         <View role="alert" style={styles.error}>
@@ -78,6 +84,7 @@ const useStyles = makeStyles(({ colors, target, scale }) => ({
     color: colors.text,
     fontSize: 18 * scale,
   },
+  multiline: { minHeight: 88 * scale, paddingVertical: space.sm, verticalAlign: 'top' },
   focused: {
     borderColor: colors.primary,
     outlineColor: colors.primary,

@@ -40,3 +40,9 @@ export function boundsAround(center: LatLon, radiusM: number, ...others: LatLon[
   const rim = [0, 90, 180, 270].map((trueDeg) => destination(center, trueDeg, radiusM));
   return boundsOf([center, ...rim, ...others]);
 }
+
+export function isWithinBounds({ lat, lon }: LatLon, bounds: Bounds): boolean {
+  if (lat < bounds.south || lat > bounds.north) return false;
+  const nearLon = lonNear(lon, (bounds.west + bounds.east) / 2);
+  return nearLon >= bounds.west && nearLon <= bounds.east;
+}

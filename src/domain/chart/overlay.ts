@@ -81,6 +81,8 @@ export interface Overlay {
   features: Feature[];
   /** From the bottom up. */
   layers: OverlayLayer[];
+  /** The fallback chart makes a view of each point, so it draws only this many of those in sight. */
+  maxFallbackPoints?: number;
 }
 
 /** The types of geometry that a layer draws, with their `Multi` forms. */

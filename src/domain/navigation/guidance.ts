@@ -28,7 +28,7 @@ const UNKNOWN_GUIDANCE: Guidance = {
   timeToGoS: null,
 };
 
-/** `liveFix` is null if the fix is stale. A fix that is not good gives only bearing and distance. */
+/** `liveFix` is null if the fix is stale. A coarse fix gives only bearing and distance. */
 export function computeGuidance(
   route: ActiveRoute | null,
   liveFix: FeedFix | null,
@@ -37,8 +37,9 @@ export function computeGuidance(
   const target = route && getTarget(route);
   if (!target || !liveFix) return UNKNOWN_GUIDANCE;
   const range = { bearingDeg: bearingDeg(liveFix, target), distanceM: distanceM(liveFix, target) };
-  const leg = liveFix.quality === 'good' && !route.finish && getActiveLeg(route);
-  if (!leg) return { ...UNKNOWN_GUIDANCE, ...range };
+  const leg = getActiveLeg({ ...route, origin: route.origin ?? liveFix });
+  if (!leg || route.finish || liveFix.quality === 'coarse')
+    return { ...UNKNOWN_GUIDANCE, ...range };
 
   const { xteM, remainingM } = getLegOffset(leg, liveFix);
   const isHeadingAway =

@@ -2,7 +2,7 @@ import type { LatLon } from '../geodesy';
 
 export type Axis = keyof LatLon;
 
-export const MAX_COORDINATE_DEG = { lat: 90, lon: 180 } as const;
+const MAX_COORDINATE_DEG = { lat: 90, lon: 180 } as const;
 
 const MAX_INPUT_LENGTH = 100;
 

@@ -32,6 +32,7 @@ export const common = {
     empty: 'Enter a name',
     range: 'From {{min}} to {{max}} {{unit}}',
   },
+  search: { clear: 'Clear the search', none: 'Nothing found', advice: 'Try fewer letters.' },
   storage: {
     saveFailed: 'Could not save. The phone may be full: free some space. Lubberline keeps trying.',
     readFailed: 'Some saved data ({{record}}) could not be read. A copy is kept on this phone.',

@@ -4,13 +4,10 @@ export const waypoints = {
   new: 'New waypoint',
   edit: 'Edit',
   editTitle: 'Edit waypoint',
-  saveAs: 'Save as waypoint',
-  showOnChart: 'Show on chart',
+  showOnChart: 'Show {{name}} on the chart',
   defaultName: 'Waypoint {{number}}',
   switchLabel: 'List to show',
   search: 'Search waypoints',
-  clearSearch: 'Clear the search',
-  noMatch: { title: 'Nothing found', body: 'Try fewer letters.' },
   empty: {
     title: 'No waypoints yet',
     body: 'Tap New waypoint to save where the boat is. Or hold a place on the chart and tap Save.',
@@ -18,7 +15,7 @@ export const waypoints = {
   order: {
     good: 'Nearest first',
     coarse: 'Nearest first. GPS is weak: distances are not exact.',
-    stale: 'No GPS fix. Distances are from the last position.',
+    stale: 'No GPS fix. Nearest to the last position first.',
     name: 'No GPS fix. Sorted by name.',
   },
   form: {
@@ -26,8 +23,9 @@ export const waypoints = {
     note: 'Note',
     lat: 'Latitude',
     lon: 'Longitude',
-    pasteHint: 'You can paste both coordinates into one field.',
-    fromBoat: '{{distance}} from the boat',
+    pasteHint: 'Type the position, or paste both coordinates into one field.',
+    atBoat: 'At the boat',
+    fromBoat: '{{distance}} from the boat, at {{bearing}}',
     errors: {
       lat: {
         format: 'Type it like 37 49.008 N or 37.8168',
@@ -43,7 +41,7 @@ export const waypoints = {
       },
     },
   },
-  saved: 'Waypoint saved: {{name}}',
+  saved: 'Waypoint saved',
   deleted: 'Waypoint deleted: {{name}}',
   full: 'Not saved. The limit is {{max}} waypoints. Delete some first.',
 } as const;

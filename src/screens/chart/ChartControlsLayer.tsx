@@ -10,6 +10,7 @@ import { makeStyles, space, useTheme } from '../../theme';
 import { ChartControls } from './ChartControls';
 import { ChartCover, ChartCoverageRoot, ChartPanelGap } from './ChartCoverage';
 import { GroundStrip } from './GroundStrip';
+import { ChartGuidance } from './navigation/ChartGuidance';
 import { CacheStatus } from './offline/CacheStatus';
 import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
@@ -54,6 +55,9 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const hasFullWidthControls = sideways && !card && !advised && !weatherOn;
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
+  const guidance = (
+    <ChartGuidance view={view} hasCard={Boolean(card)} hasPanel={Boolean(advised) || weatherOn} />
+  );
   const status = (
     <ChartCover style={styles.status}>
       {hasReadingsAtRight ? <GroundStrip /> : area && <CacheStatus view={area} />}
@@ -75,6 +79,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           {!hasReadingsAtRight && <GroundStrip />}
           {!wide && status}
         </View>
+        {!sideways && guidance}
         {advised && (
           <ScrollView style={styles.advice}>
             <Callout {...advised} />
@@ -89,6 +94,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
       </View>
       {wide && (
         <View style={[styles.column, styles.right]}>
+          {sideways && guidance}
           {status}
           <ChartControls />
         </View>

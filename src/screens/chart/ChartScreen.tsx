@@ -5,6 +5,7 @@ import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
 import { useMobOverlay } from '../../components/organisms/chart/overlays/useMobOverlay';
 import { useAnchorOverlays } from '../../components/organisms/chart/overlays/useSwingOverlays';
+import { useWaypointOverlay } from '../../components/organisms/chart/overlays/useWaypointOverlay';
 import { Screen } from '../../components/organisms/Screen';
 import { toScreen, type Viewport } from '../../domain/chart/camera';
 import { cameraFor } from '../../domain/chart/follow';
@@ -14,7 +15,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { useTrackOverlays } from '../../hooks/useTrackOverlays';
+import { useWaypointSnap } from '../../hooks/useWaypointSnap';
 import { ChartControlsLayer } from './ChartControlsLayer';
+import { useActiveRouteOverlay } from './navigation/useActiveRouteOverlay';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
 
@@ -25,10 +28,14 @@ function Plotter() {
   const [pressedLow, setPressedLow] = useState(false);
   const viewState = useAppStore('chart', (state) => state);
   const boat = useAppStore('position', ({ fix, lastKnown }) => fix ?? lastKnown);
+  const snapToWaypoint = useWaypointSnap(view);
+  const isPickCentered = viewState.pick?.position === viewState.pannedTo;
   const overlays = [
     ...useWeatherOverlays(view),
     ...useTrackOverlays(),
     ...useAnchorOverlays(),
+    useActiveRouteOverlay(),
+    useWaypointOverlay(),
     usePickOverlay(),
     useMobOverlay(),
     useBoatOverlay(),
@@ -42,9 +49,9 @@ function Plotter() {
     ),
   );
 
-  /** A mark or a held place gets our card. A tap on anything else asks for the weather there. */
+  /** A mark, a waypoint or a held place gets our card. Any other tap asks for the weather there. */
   function ask(pick: ChartPick, held: boolean): void {
-    const ours = held || pick.mark !== null;
+    const ours = held || pick.mark !== null || pick.waypoint !== undefined;
     if (view) setPressedLow(toScreen(view, pick.position).y > view.height / 2);
     chart.pick(ours ? pick : null);
     weather.inspect(ours ? null : pick.position);
@@ -60,10 +67,10 @@ function Plotter() {
       cameraCommandCount={viewState.cameraCommandCount}
       onGestureChange={chart.setActiveGesture}
       onHandMove={chart.applyGesture}
-      onPress={(pick) => ask(pick, false)}
+      onPress={(pick, touched) => ask(snapToWaypoint(pick, touched), false)}
       onLongPress={(position) => ask({ position, mark: null }, true)}
     >
-      <ChartControlsLayer view={view} pressedLow={pressedLow} />
+      <ChartControlsLayer view={view} pressedLow={pressedLow || isPickCentered} />
     </ChartView>
   );
 }

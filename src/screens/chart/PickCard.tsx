@@ -12,15 +12,18 @@ import type { ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
+import { shortenName } from '../../presentation/navigation';
 import { formatLatitude, formatLongitude, formatPosition } from '../../presentation/position';
 import { formatMarkDetails, formatMarkKind } from '../../presentation/seamarks';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { ChartFigure } from './ChartFigure';
+import { PickActions } from './PickActions';
 
 const PICTURE_PX = 44;
 
-/** A tapped sea mark or a held place, with its live range and bearing from the boat. */
-export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
+/** A tapped sea mark or waypoint, or a held place, with its live range and bearing from the boat. */
+export const PickCard = memo(function PickCard(pick: ChartPick) {
+  const { position, mark, waypoint } = pick;
   const { t } = useTranslation();
   const styles = useStyles();
   const { scale } = useTheme();
@@ -28,8 +31,13 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
   const { chart } = useApp().services;
   const { formatDistance, formatTrueDirection, lengthUnit } = useUnits();
   const { fix, live } = useAppStore('position', (state) => state);
-  const kind = mark ? formatMarkKind(mark) : t('chart.card.place');
+  const kind = mark
+    ? formatMarkKind(mark)
+    : t(waypoint ? 'waypoints.waypoint' : 'chart.card.place');
+  const name = waypoint ? shortenName(waypoint.name) : mark?.name;
   const details = [
+    ...(waypoint && waypoint.name !== name ? [waypoint.name] : []),
+    ...(waypoint?.note ? [waypoint.note] : []),
     ...(mark ? formatMarkDetails(mark, lengthUnit) : []),
     ...(mark?.light ? [formatPosition(position)] : []),
   ];
@@ -41,14 +49,14 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
           {mark ? (
             <SeamarkPicture mark={mark} palette={palette} size={PICTURE_PX * scale} />
           ) : (
-            <AppIcon name="crosshairs" />
+            <AppIcon name={waypoint ? 'map-marker-outline' : 'crosshairs'} />
           )}
         </View>
         <View style={styles.grow}>
           <AppText kind="strong" role="heading" maxFontSizeMultiplier={1.3}>
-            {mark?.name ?? kind}
+            {name ?? kind}
           </AppText>
-          {mark?.name ? (
+          {name ? (
             <AppText kind="caption" maxFontSizeMultiplier={1.3}>
               {kind}
             </AppText>
@@ -89,6 +97,7 @@ export const PickCard = memo(function PickCard({ position, mark }: ChartPick) {
             {t(fix ? 'chart.card.fromLastFix' : 'chart.card.noBoat')}
           </AppText>
         )}
+        <PickActions {...pick} />
         {details.length > 0 && <AppText kind="caption">{details.join('\n')}</AppText>}
       </ScrollView>
     </View>

@@ -2,14 +2,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useActiveRoute } from '../../hooks/useGuidance';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
 
-/** On first use, what the chart is not. After that, why the boat is missing, if she is. */
+/** On first use, what a leg and the chart are not. After that, why the boat is missing, if she is. */
 export function useChartAdvice() {
   const { t } = useTranslation();
-  const { chart } = useApp().services;
+  const { chart, navigation } = useApp().services;
   const noticeRead = useAppStore('chart', (state) => state.noticeRead);
   const remedy = useLocationRemedy();
+  const hasRoute = useActiveRoute() !== null;
+  const hasReadLegNotice = useAppStore('navigation', (state) => state.hasReadNotice);
+  if (hasRoute && !hasReadLegNotice) {
+    return {
+      title: t('navigation.notice.title'),
+      body: t('navigation.notice.body'),
+      action: { label: t('chart.notice.accept'), onPress: navigation.acceptNotice },
+    };
+  }
   if (noticeRead) return remedy;
   return {
     title: t('settings.about.safety.chart.title'),

@@ -11,7 +11,9 @@ import { CompassBall } from '../../widgets/compassBall/CompassBall';
 import { HeelWidget } from '../../widgets/HeelWidget';
 import { SteeringCaution } from './Cautions';
 import { SteeringCard } from './SteeringCard';
+import { TargetStrip } from './TargetStrip';
 import { useBallSource } from './useBallSource';
+import { useTargetMarkerDeg } from './useTargetMarkerDeg';
 
 /** Of the screen's height, when it is upright. */
 const CARDS_SHARE = 0.2;
@@ -25,6 +27,7 @@ function Binnacle() {
   const source = useBallSource();
   const { headingDeg, heelDeg } = useSmoothHeading('bow', headingRef, source);
   const hasHeel = useAppStore('attitude', (attitude) => attitude.heelDeg !== null);
+  const targetDeg = useTargetMarkerDeg();
   return (
     <View onLayout={onLayout} style={styles.binnacle} testID="binnacle">
       {box && (
@@ -32,6 +35,7 @@ function Binnacle() {
           size={Math.floor(Math.min(box.width, box.height))}
           headingDeg={source && headingDeg}
           heelDeg={hasHeel ? heelDeg : null}
+          targetDeg={targetDeg}
           colors={COMPASS_COLORS[name]}
         />
       )}
@@ -69,6 +73,7 @@ export function SteeringMode({ foot }: { foot: ReactNode }) {
               </View>
             </ShortCardContext>
           </View>
+          <TargetStrip />
         </ScrollView>
         {foot}
       </View>

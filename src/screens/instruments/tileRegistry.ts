@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 
+import { useActiveRoute } from '../../hooks/useGuidance';
 import { AverageSpeedWidget } from '../../widgets/AverageSpeedWidget';
 import { CogWidget } from '../../widgets/CogWidget';
+import { GuidanceWidget } from '../../widgets/guidance/GuidanceWidget';
 import { HeadingWidget } from '../../widgets/HeadingWidget';
 import { HeelWidget } from '../../widgets/HeelWidget';
 import type { InstrumentProps } from '../../widgets/instrumentProps';
@@ -29,6 +31,7 @@ export interface TileDefinition extends TileShape {
 
 /** Every instrument, in reading order. */
 export const TILE_DEFINITIONS: TileDefinition[] = [
+  { id: 'guidance', Widget: GuidanceWidget, isWide: true, heightWeight: 2 },
   { id: 'position', Widget: PositionTile, isWide: true, heightWeight: 2, isBesideChart: true },
   {
     id: 'heading',
@@ -69,6 +72,6 @@ export const TILE_DEFINITIONS: TileDefinition[] = [
 
 /** The tiles to show now. A conditional tile has an entry in `isShownById`. */
 export function useShownTiles(): TileDefinition[] {
-  const isShownById: Record<string, boolean> = {};
+  const isShownById: Record<string, boolean> = { guidance: useActiveRoute() !== null };
   return TILE_DEFINITIONS.filter(({ id }) => isShownById[id] ?? true);
 }

@@ -1,12 +1,15 @@
-import { useMemo } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { EmptyState } from '../../components/molecules/EmptyState';
+import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
 import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, space } from '../../theme';
+import { RoutesScreen } from '../routes/RoutesScreen';
+import { WaypointsScreen } from '../waypoints/WaypointsScreen';
 import { RecordButton } from './RecordButton';
 import { RecordingCard } from './RecordingCard';
 import { RecordingCautions } from './RecordingCautions';
@@ -14,7 +17,7 @@ import { TrackRow } from './TrackRow';
 
 const renderRow = ({ item }: { item: Track }) => <TrackRow track={item} />;
 
-export function TracksScreen() {
+function TrackListScreen({ listSwitch }: { listSwitch: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const tracks = useAppStore('tracks', (state) => state.tracks);
@@ -33,6 +36,7 @@ export function TracksScreen() {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
+            {listSwitch}
             {recording && <RecordingCard />}
             <RecordingCautions recording={recording} />
           </>
@@ -49,6 +53,28 @@ export function TracksScreen() {
       />
     </Screen>
   );
+}
+
+const LIST_SCREENS = { tracks: TrackListScreen, waypoints: WaypointsScreen, routes: RoutesScreen };
+
+/** The Tracks tab: one of three lists, under the switch that chooses it. */
+export function TracksScreen() {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState<keyof typeof LIST_SCREENS>('tracks');
+  const ListScreen = LIST_SCREENS[listName];
+  const listSwitch = (
+    <Pills
+      label={t('waypoints.switchLabel')}
+      options={[
+        { value: 'tracks', label: t('common.tabs.tracks') },
+        { value: 'waypoints', label: t('waypoints.title') },
+        { value: 'routes', label: t('routes.title') },
+      ]}
+      value={listName}
+      onChange={setListName}
+    />
+  );
+  return <ListScreen listSwitch={listSwitch} />;
 }
 
 const useStyles = makeStyles(() => ({

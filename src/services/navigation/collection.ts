@@ -9,6 +9,8 @@ import {
   type SavedItemDraft,
 } from '../../domain/navigation/waypoint';
 import { t } from '../../i18n';
+import { shortenName } from '../../presentation/navigation';
+import { formatCount } from '../../presentation/numbers';
 import type { CollectionState } from '../../store/collectionStore';
 import type { ServiceContext } from '../serviceContext';
 
@@ -80,12 +82,18 @@ export function createCollection<Draft extends SavedItemDraft, Item extends Save
   }
 
   function notifyLimitExceeded(): void {
-    notify({ text: t(`${format.name}.full`, { max: format.maxSize }), tone: 'warning' });
+    notify({
+      text: t(`${format.name}.full`, { max: formatCount(format.maxSize) }),
+      tone: 'warning',
+    });
   }
 
   return {
     /** Await this before reading the store outside a view. */
     waitUntilLoaded,
+
+    /** Completes a draft without saving it. */
+    createItem,
 
     /** Resolves to the saved item, or to null if the limit is reached. A failed write is retried. */
     async addItem(draft: Draft): Promise<Item | null> {
@@ -137,7 +145,7 @@ export function createCollection<Draft extends SavedItemDraft, Item extends Save
       if (!item) return;
       discardItems([item]);
       notify({
-        text: t(`${format.name}.deleted`, { name: item.name }),
+        text: t(`${format.name}.deleted`, { name: shortenName(item.name) }),
         action: { label: t('common.undo'), run: () => restoreItem(item, index) },
       });
     },

@@ -15,6 +15,7 @@ import {
 } from '../../domain/navigation/route';
 import { NAVIGATION_DIRECTORY } from '../../domain/navigation/waypoint';
 import { t } from '../../i18n';
+import { followedMob } from '../../store/mobStore';
 import { navigationRecordSchema } from '../../store/navigationStore';
 import { getGoodFix } from '../../store/positionSelectors';
 import type { AlarmService } from '../alarm';
@@ -44,6 +45,7 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
       finish: null,
     });
     if (previous && previous.targetIndex > 0) offerUndo(t('navigation.replaced'), previous);
+    if (followedMob(stores.mob.getState())) context.notify({ text: t('navigation.paused') });
   }
 
   function offerUndo(text: string, previous: ActiveRoute): void {

@@ -18,11 +18,19 @@ interface Props {
   /** With no direction to show the ball is blank, so that it cannot be steered by. */
   headingDeg: DerivedValue<number> | null;
   heelDeg: DerivedValue<number> | null;
+  /** The reading that leads to the destination, which gets a marker. */
+  targetDeg: number | null;
   colors: CompassColors;
 }
 
 /** A direct-read ball compass. It moves on the UI thread and renders only when its look changes. */
-export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg, colors }: Props) {
+export const CompassBall = memo(function CompassBall({
+  size,
+  headingDeg,
+  heelDeg,
+  targetDeg,
+  colors,
+}: Props) {
   const { t } = useTranslation();
   const diameter = (size * BALL_RADIUS) / BEZEL_RADIUS;
   const level = useAnimatedStyle(() => ({
@@ -42,7 +50,14 @@ export const CompassBall = memo(function CompassBall({ size, headingDeg, heelDeg
       <Bezel size={size} colors={colors} />
       <Animated.View style={[styles.ball, level]} testID="compass-ball">
         <BallBody diameter={diameter} colors={colors} />
-        {headingDeg && <TurningCard diameter={diameter} headingDeg={headingDeg} colors={colors} />}
+        {headingDeg && (
+          <TurningCard
+            diameter={diameter}
+            headingDeg={headingDeg}
+            targetDeg={targetDeg}
+            colors={colors}
+          />
+        )}
       </Animated.View>
       <Dome size={size} colors={colors} />
       <Animated.View style={[styles.plumb, plumb, !heelDeg && styles.unknown]}>

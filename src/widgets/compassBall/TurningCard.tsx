@@ -7,7 +7,7 @@ import Animated, {
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import type { CompassColors } from '../../theme/compassColors';
-import { CARD } from './card';
+import { CARD, createTargetMarker } from './card';
 import { BALL_RADIUS, project, type Figure } from './sphere';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -28,11 +28,12 @@ function Pen({ figures, headingDeg, ...paint }: PenProps) {
 interface Props {
   diameter: number;
   headingDeg: DerivedValue<number>;
+  targetDeg: number | null;
   colors: CompassColors;
 }
 
 /** A phone repaints a whole Svg for any change in it, so this one holds only what turns. */
-export function TurningCard({ diameter, headingDeg, colors }: Props) {
+export function TurningCard({ diameter, headingDeg, targetDeg, colors }: Props) {
   const steppedDeg = useDerivedValue(
     () => Math.round(headingDeg.get() * STEPS_A_DEGREE) / STEPS_A_DEGREE,
   );
@@ -59,6 +60,17 @@ export function TurningCard({ diameter, headingDeg, colors }: Props) {
         strokeWidth={160}
         testID="compass-north"
       />
+      {targetDeg !== null && (
+        <Pen
+          figures={createTargetMarker(targetDeg)}
+          headingDeg={steppedDeg}
+          {...round}
+          fill={colors.target}
+          stroke={colors.shadow}
+          strokeWidth={50}
+          testID="compass-target-marker"
+        />
+      )}
     </Svg>
   );
 }

@@ -42,3 +42,12 @@ export const CARD = {
     engrave(name, 45 + 90 * i, INTERCARDINALS),
   ),
 };
+
+/** A pointer that rises from below the scale to the reading `cardDeg`. */
+export function createTargetMarker(cardDeg: number): Figure[] {
+  const tip: Step = ['L', cardDeg, SCALE_LAT_DEG.top - 2];
+  const baseLatDeg = SCALE_LAT_DEG.bottom - 3;
+  return [
+    onBall(line([tip, ['L', cardDeg - 5.5, baseLatDeg], ['L', cardDeg + 5.5, baseLatDeg], tip])),
+  ];
+}

@@ -35,7 +35,7 @@ export const drawnBy = (device: Device, prefix: string) =>
   );
 
 /** Where on the page a position is drawn. */
-const pixelOf = (device: Device, position) =>
+export const getPagePoint = (device: Device, position) =>
   onChart(
     device,
     (element, { lat, lon }) => {
@@ -48,7 +48,7 @@ const pixelOf = (device: Device, position) =>
 
 export async function pressAt(device: Device, position, { holdMs = 0 } = {}) {
   await chartDrawn(device);
-  const { x, y } = await pixelOf(device, position);
+  const { x, y } = await getPagePoint(device, position);
   await device.endDoubleTapInterval();
   await device.page.mouse.click(x, y, { delay: holdMs });
 }

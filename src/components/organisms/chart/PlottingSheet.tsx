@@ -42,8 +42,8 @@ export function PlottingSheet({ overlays, view, palette, hatched }: Props) {
         namesFromPx={hatched ? height * UNDER_READINGS : 0}
       />
       {SHEET_LEVELS.flatMap((level) => overlays.filter((overlay) => overlay.level === level)).map(
-        ({ id, features, layers }) => (
-          <SheetOverlay key={id} features={features} layers={layers} view={view} />
+        ({ id, ...overlay }) => (
+          <SheetOverlay key={id} {...overlay} view={view} />
         ),
       )}
     </Svg>

@@ -42,7 +42,8 @@ export interface ChartProps extends CameraOptions {
   seamarks?: boolean;
   /** False for a picture, which nobody steers by: areas without a chart are left plain. */
   hatched?: boolean;
-  onPress?(pick: ChartPick): void;
+  /** `touched` is under the finger, and `pick` is any sea mark within its reach. */
+  onPress?(pick: ChartPick, touched: LatLon): void;
   onLongPress?(position: LatLon): void;
   /** The chart is at rest with all that it could load, so it can be captured. */
   onDrawn?(): void;
@@ -91,7 +92,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
           ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
           .catch(adapters.logger.createErrorHandler('chart', 'query rendered features'))
       : [];
-    props.onPress?.(pickAt(touched, drawn ?? []));
+    props.onPress?.(pickAt(touched, drawn ?? []), touched);
   }
   const presses = {
     onPress: (pixel: Point) => void press(pixel),

@@ -2,7 +2,7 @@ import type { Feature, Geometry, Position } from 'geojson';
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { lonNear } from '../../../../domain/chart/bounds';
+import { isWithinBounds, lonNear } from '../../../../domain/chart/bounds';
 import { project, type Viewport } from '../../../../domain/chart/camera';
 import type { Point } from '../../../../domain/chart/mercator';
 import {
@@ -107,9 +107,24 @@ function drawFeature(layer: OverlayLayer, { geometry, properties }: Feature, vie
   });
 }
 
-type Props = Pick<Overlay, 'features' | 'layers'> & { view: Viewport };
+type Props = Pick<Overlay, 'features' | 'layers' | 'maxFallbackPoints'> & { view: Viewport };
 
-export const SheetOverlay = memo(function SheetOverlay({ features, layers, view }: Props) {
+function selectFeatures({ features, view, maxFallbackPoints }: Props): Feature[] {
+  if (maxFallbackPoints === undefined) return features;
+  let pointCount = 0;
+  return features.filter(({ geometry }) => {
+    if (geometry.type !== 'Point') return true;
+    if (pointCount >= maxFallbackPoints) return false;
+    const [lon = 0, lat = 0] = geometry.coordinates;
+    const isInSight = isWithinBounds({ lat, lon }, view.bounds);
+    if (isInSight) pointCount += 1;
+    return isInSight;
+  });
+}
+
+export const SheetOverlay = memo(function SheetOverlay(props: Props) {
+  const { layers, view } = props;
+  const features = selectFeatures(props);
   return layers.map((layer, layerIndex) => (
     <G key={layerIndex} fillOpacity={layer.opacity} strokeOpacity={layer.opacity}>
       {features.map(

@@ -1,0 +1,44 @@
+import type { Size } from '../../../domain/chart/camera';
+import { useActiveRoute } from '../../../hooks/useGuidance';
+import { makeStyles, space, useTheme } from '../../../theme';
+import { GuidanceWidget } from '../../../widgets/guidance/GuidanceWidget';
+import { ChartCover } from '../ChartCoverage';
+
+const MIN_HEIGHT_WITH_CARD_PX = 780;
+const MIN_HEIGHT_WITH_PANEL_PX = 520;
+/** In landscape, a card or panel stands beside the guidance. */
+const MIN_SHARED_WIDTH_PX = 740;
+
+interface Props {
+  view: Size | null;
+  /** The card of something that the user has picked is open. */
+  hasCard: boolean;
+  /** Advice or the weather panel is open. */
+  hasPanel: boolean;
+}
+
+/** The guidance over the chart. On a small chart it gives way to what the user has opened. */
+export function ChartGuidance({ view, hasCard, hasPanel }: Props) {
+  const styles = useStyles();
+  const { sideways, tablet, glove } = useTheme();
+  const route = useActiveRoute();
+  if (!route || !view) return null;
+  const canShare = sideways
+    ? !glove && view.width >= MIN_SHARED_WIDTH_PX
+    : tablet || view.height >= (hasCard ? MIN_HEIGHT_WITH_CARD_PX : MIN_HEIGHT_WITH_PANEL_PX);
+  if ((hasCard || hasPanel) && !canShare) return null;
+  return (
+    <ChartCover style={sideways && styles.landscape}>
+      <GuidanceWidget />
+    </ChartCover>
+  );
+}
+
+const useStyles = makeStyles(({ glove, mobZone }) => ({
+  landscape: {
+    alignSelf: 'flex-end',
+    width: '100%',
+    maxWidth: 336,
+    marginRight: glove ? mobZone.width - space.sm : 0,
+  },
+}));

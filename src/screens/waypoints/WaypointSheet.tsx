@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/atoms/Button';
+import { RoundButton } from '../../components/atoms/RoundButton';
+import { Sheet } from '../../components/dialogs/Sheet';
+import { Field } from '../../components/molecules/Field';
+import { findUnusedName } from '../../domain/navigation/search';
+import type { Waypoint } from '../../domain/navigation/waypoint';
+import { useApp } from '../../hooks/useApp';
+import { createWaypointFormSchema, formatCoordinateInputs } from '../../presentation/waypointForm';
+import { CoordinateFields } from './CoordinateFields';
+
+interface Props {
+  /** With an `id`, that saved waypoint is edited. Without a `name`, one is suggested. */
+  initial: Partial<Waypoint>;
+  onSaved?: (waypoint: Waypoint) => void;
+  onClose: () => void;
+}
+
+/** The form for a new or saved waypoint. */
+export function WaypointSheet({ onSaved, onClose, ...props }: Props) {
+  const { t } = useTranslation();
+  const { services, stores } = useApp();
+  const [initial] = useState(props.initial);
+  const [defaultValues] = useState(() => ({
+    name:
+      initial.name ??
+      findUnusedName(stores.waypoints.getState().items, (number) =>
+        t('waypoints.defaultName', { number }),
+      ),
+    note: initial.note ?? '',
+    ...formatCoordinateInputs(initial),
+  }));
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues,
+    resolver: zodResolver(createWaypointFormSchema(initial)),
+  });
+  const { id } = initial;
+
+  const saveWaypoint = handleSubmit(async (fields) => {
+    const saved = id
+      ? services.waypoints.updateItem(id, fields)
+      : await services.waypoints.addItem(fields);
+    if (!saved) return;
+    if (!id) services.notify({ text: t('waypoints.saved'), tone: 'good' });
+    onClose();
+    onSaved?.(saved);
+  });
+
+  function deleteWaypoint(savedId: string): void {
+    onClose();
+    services.waypoints.deleteItem(savedId);
+  }
+
+  const actions = (
+    <>
+      {id && (
+        <RoundButton
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          onPress={() => deleteWaypoint(id)}
+        />
+      )}
+      <Button grow label={t('common.cancel')} onPress={onClose} />
+      <Button grow kind="primary" label={t('common.save')} onPress={() => void saveWaypoint()} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t(id ? 'waypoints.editTitle' : 'waypoints.new')}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      actions={actions}
+    >
+      <Field
+        control={control}
+        name="name"
+        label={t('waypoints.form.name')}
+        selectTextOnFocus={!id}
+      />
+      <CoordinateFields control={control} initial={initial} />
+      <Field control={control} name="note" label={t('waypoints.form.note')} multiline />
+    </Sheet>
+  );
+}
