@@ -7,7 +7,7 @@ import express from 'express';
 import { BANDS, bandOf, gridTileOf, isCell, type Cell } from '../../src/domain/chartCache/cells';
 import { PACK_FONTS } from '../../src/domain/chartCache/packStyle';
 import { drawGlyphRange } from './glyphs';
-import { loadMarkLayers } from './markLayers';
+import { loadMarkLayers, matchesRecipe } from './markLayers';
 import { NAME_LAYERS } from './names';
 import { TEST_TOKEN, type Bundle } from './protocol';
 import { cutTileset, type Tileset } from './tileset';
@@ -38,7 +38,7 @@ function bundleCell(cell: Cell, tilesets: Map<string, Tileset>): Bundle {
 export async function startTileServer(port: number) {
   const tilesets = new Map([
     ['base', cutTileset({ water: waterFeatures(), ...NAME_LAYERS })],
-    ['seamarks', cutTileset(await loadMarkLayers())],
+    ['seamarks', cutTileset(await loadMarkLayers(), matchesRecipe)],
   ]);
   const drawnRanges = new Map<string, Buffer>();
 

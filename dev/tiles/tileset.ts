@@ -18,8 +18,19 @@ function hideSeam(feature: geojsonvt.Feature, z: number, column: number) {
   return { ...feature, geometry: rings.map((ring) => ring.map(([x, y]) => [hide(x), y])) };
 }
 
-/** A feature with a `minZoom` is left out of the tiles below that zoom. */
-export function cutTileset(layers: Record<string, Feature[]>): Tileset {
+/** Whether the tiles of `layer` at `zoom` hold a feature. */
+export type FeaturePredicate = (
+  layer: string,
+  zoom: number,
+  properties: Record<string, unknown>,
+) => boolean;
+
+const matchesMinZoom: FeaturePredicate = (_layer, zoom, { minZoom = 0 }) => zoom >= Number(minZoom);
+
+export function cutTileset(
+  layers: Record<string, Feature[]>,
+  isIncluded = matchesMinZoom,
+): Tileset {
   const indexes = Object.entries(layers).map(([name, features]) => ({
     name,
     index: geojsonvt({ type: 'FeatureCollection', features }, { maxZoom: MAX_TILE_ZOOM }),
@@ -29,7 +40,7 @@ export function cutTileset(layers: Record<string, Feature[]>): Tileset {
     const drawn = indexes.flatMap(({ name, index }) => {
       const features = index
         .getTile(z, x, y)
-        ?.features.filter(({ tags }) => z >= (tags?.minZoom ?? 0))
+        ?.features.filter(({ tags }) => isIncluded(name, z, tags ?? {}))
         .map((feature) => hideSeam(feature, z, x));
       return features?.length ? [[name, { features }]] : [];
     });

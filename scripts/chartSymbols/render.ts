@@ -3,8 +3,8 @@ import { PNG } from 'pngjs';
 
 import {
   DEFAULT_STROKE_WIDTH,
-  HATCH,
   type Drawing,
+  type PatternDrawing,
 } from '../../src/components/organisms/chart/symbols/drawing';
 import type { ChartImage } from '../../src/ports/chart';
 
@@ -75,7 +75,9 @@ export function renderSymbol(drawing: Drawing): ChartImage {
   return { url: dataUrl(PNG.sync.write(png, packing)), scale: SCALE, sdf: true };
 }
 
-export function renderHatch(ink: string): ChartImage {
-  const png = open([0, 0, HATCH.side, HATCH.side], HATCH, SCALE, ink).render().asPng();
-  return { url: dataUrl(png), scale: SCALE, sdf: false };
+/** An image for `fill-pattern` or `line-pattern`, which a layer cannot recolour. */
+export function renderPattern(pattern: PatternDrawing, ink: string): ChartImage {
+  const png = open(pattern.viewBox, pattern, SCALE, ink).render().asPng();
+  const packing = { filterType: 0, deflateStrategy: 0 } as const;
+  return { url: dataUrl(PNG.sync.write(PNG.sync.read(png), packing)), scale: SCALE, sdf: false };
 }

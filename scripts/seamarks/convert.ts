@@ -3,7 +3,8 @@ import { rename, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { seamarkFromOsm } from '../../src/domain/seamarks/fromOsm';
+import { convertOsmFeature } from '../../src/domain/seamarks/fromOsm';
+import { createDuplicateFilter } from './duplicateFilter';
 import { createReport, type Report } from './report';
 import { createFeatureSplitter } from './splitFeatures';
 
@@ -15,15 +16,17 @@ function decodeChunk(decoder: TextDecoder, chunk: Buffer): string {
   }
 }
 
-async function* toLines(bytes: AsyncIterable<Buffer>, report: Report): AsyncIterable<string> {
+async function* convertChunks(bytes: AsyncIterable<Buffer>, report: Report): AsyncIterable<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const splitter = createFeatureSplitter();
+  const filterDuplicate = createDuplicateFilter();
   for await (const chunk of bytes) {
     let lines = '';
     for (const osm of splitter.push(decodeChunk(decoder, chunk))) {
-      const outcome = seamarkFromOsm(osm);
-      report.count(outcome);
-      if ('feature' in outcome) lines += `${JSON.stringify(outcome.feature)}\n`;
+      const conversion = filterDuplicate(convertOsmFeature(osm));
+      report.addConversion(conversion);
+      if ('skipped' in conversion) continue;
+      for (const feature of conversion.features) lines += `${JSON.stringify(feature)}\n`;
     }
     yield lines;
   }
@@ -40,17 +43,17 @@ export async function convertSeamarks(input: string, output: string): Promise<st
     throw new Error(`the output directory ${dirname(output)} does not exist`);
 
   const report = createReport();
-  const draft = `${output}.${process.pid}.part`;
+  const temporaryPath = `${output}.${process.pid}.part`;
   try {
     await pipeline(
       createReadStream(input),
-      (bytes) => toLines(bytes, report),
-      createWriteStream(draft),
+      (bytes) => convertChunks(bytes, report),
+      createWriteStream(temporaryPath),
     );
-    if (report.isEmpty()) throw new Error(`it holds no sea marks\n${report.text()}`);
-    await rename(draft, output);
-    return report.text();
+    if (report.isEmpty()) throw new Error(`it holds no sea marks\n${report.formatText()}`);
+    await rename(temporaryPath, output);
+    return report.formatText();
   } finally {
-    await rm(draft, { force: true });
+    await rm(temporaryPath, { force: true });
   }
 }

@@ -1,53 +1,57 @@
-import type { seamarkFromOsm, SkipReason } from '../../src/domain/seamarks/fromOsm';
+import type { Conversion, SkipReason } from '../../src/domain/seamarks/fromOsm';
 
 const REASONS: Record<SkipReason, string> = {
   notAFeature: 'not a GeoJSON feature (from Overpass, export GeoJSON, not its own JSON)',
   notASeamark: 'no seamark:type tag',
-  closedLine: 'a closed line (osmium also exports it as an area, which is counted separately)',
-  lineOrZone: 'a line or zone, which one symbol would misplace',
-  badPosition: 'no longitude and latitude in degrees',
+  duplicate: 'a second copy (osmium exports a closed way both as a line and as an area)',
+  notDrawn: 'a line or area of a type that the chart does not draw',
+  badGeometry: 'no point, line or area with longitude and latitude in degrees',
 };
 
-/** How many there were of each description, and the place in the file of the first. */
-type Tally = Map<string, { count: number; first: number }>;
+/** The number of features with each description, and the 1-based index of the first. */
+type Counts = Map<string, { count: number; firstIndex: number }>;
 
-const figure = (count: number) => count.toLocaleString('en');
+const formatCount = (count: number) => count.toLocaleString('en');
 
-function section(title: string, tally: Tally, withFirst: boolean): string[] {
-  const rows = [...tally].sort(([, a], [, b]) => b.count - a.count);
+function formatSection(title: string, counts: Counts, showsFirstIndex: boolean): string[] {
+  const rows = [...counts].sort(([, a], [, b]) => b.count - a.count);
   return [
-    `${title}: ${figure(rows.reduce((sum, [, { count }]) => sum + count, 0))}`,
-    ...rows.map(
-      ([what, { count, first }]) =>
-        `${figure(count).padStart(10)}  ${what}${withFirst ? `; first at feature ${first}` : ''}`,
-    ),
+    `${title}: ${formatCount(rows.reduce((sum, [, { count }]) => sum + count, 0))}`,
+    ...rows.map(([description, { count, firstIndex }]) => {
+      const suffix = showsFirstIndex ? `; first at feature ${firstIndex}` : '';
+      return `${formatCount(count).padStart(10)}  ${description}${suffix}`;
+    }),
   ];
 }
 
 export function createReport() {
-  const converted: Tally = new Map();
-  const skipped: Tally = new Map();
-  let seen = 0;
+  const converted: Counts = new Map();
+  const skipped: Counts = new Map();
+  let featureCount = 0;
 
-  function add(tally: Tally, what: string): void {
-    const row = tally.get(what);
+  function incrementCount(counts: Counts, description: string): void {
+    const row = counts.get(description);
     if (row) row.count += 1;
-    else tally.set(what, { count: 1, first: seen });
+    else counts.set(description, { count: 1, firstIndex: featureCount });
   }
 
   return {
-    count(outcome: ReturnType<typeof seamarkFromOsm>): void {
-      seen += 1;
-      if ('feature' in outcome) {
-        const { type, symbol } = outcome.feature.properties;
-        add(converted, symbol === 'plain' ? `${type} (plain symbol)` : type);
+    addConversion(conversion: Conversion): void {
+      featureCount += 1;
+      if ('features' in conversion) {
+        const isPlain = conversion.features[0]?.properties?.symbol === 'plain';
+        incrementCount(converted, isPlain ? `${conversion.type} (plain symbol)` : conversion.type);
       } else {
-        add(skipped, `${outcome.type ? `${outcome.type}: ` : ''}${REASONS[outcome.skipped]}`);
+        const prefix = conversion.type ? `${conversion.type}: ` : '';
+        incrementCount(skipped, prefix + REASONS[conversion.skipped]);
       }
     },
     isEmpty: () => converted.size === 0,
-    text: () =>
-      [...section('Converted', converted, false), ...section('Skipped', skipped, true)].join('\n'),
+    formatText: () =>
+      [
+        ...formatSection('Converted', converted, false),
+        ...formatSection('Skipped', skipped, true),
+      ].join('\n'),
   };
 }
 

@@ -15,6 +15,13 @@ const formatLocalTime = (time: Timestamp, pattern: string) =>
 /** `Sat 20 Jun 2026` */
 export const formatDate = (time: Timestamp) => formatLocalTime(time, t('formats.date.date'));
 
+/** `20 Jun` */
+export const formatDayMonth = (time: Timestamp) =>
+  formatLocalTime(time, t('formats.date.dayMonth'));
+
+/** `June` */
+export const formatMonth = (time: Timestamp) => formatLocalTime(time, t('formats.date.month'));
+
 /** `20 Jun 2026, 18:05` */
 export const formatDateTime = (time: Timestamp) =>
   formatLocalTime(time, t('formats.date.dateTime'));

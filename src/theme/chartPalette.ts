@@ -19,6 +19,8 @@ export interface ChartPalette {
   halo: string;
   /** The chart maker's magenta: anchorages, and what the user has picked. */
   accent: string;
+  /** Cables, pipelines, traffic schemes and the limits of areas. */
+  zone: string;
   boat: string;
   track: string;
   anchor: string;
@@ -46,6 +48,7 @@ const day: ChartPalette = {
   ink: '#0F172A',
   halo: '#FFFFFF',
   accent: '#A21CAF',
+  zone: '#B83A9B',
   boat: '#0369A1',
   track: '#C2410C',
   anchor: '#047857',
@@ -79,6 +82,7 @@ const night: ChartPalette = {
   ink: '#CBD5E1',
   halo: '#070E1A',
   accent: '#DD8AE8',
+  zone: '#B565A7',
   boat: '#7DD3FC',
   track: '#FB923C',
   anchor: '#6EE7B7',
@@ -113,6 +117,7 @@ const red: ChartPalette = {
   ink: '#FF3B30',
   halo: '#000000',
   accent: '#FF3B30',
+  zone: '#C81414',
   boat: '#FF3B30',
   track: '#C81414',
   anchor: '#F01818',

@@ -184,6 +184,10 @@ test('a tap asks for the marks in a box given as top, left, bottom, right', asyn
   await act(async () =>
     mapView().props.onPress({ properties: { screenPointX: 200, screenPointY: 310 } }),
   );
-  expect(query).toHaveBeenCalledWith([295, 185, 325, 215], [], ['seamark-body', 'seamark-sign']);
+  expect(query).toHaveBeenCalledWith(
+    [295, 185, 325, 215],
+    [],
+    expect.arrayContaining(['seamark-body', 'seamark-sign', 'zone-cable', 'sector-arc']),
+  );
   expect(onPress).toHaveBeenCalledWith({ position: BAY, mark: rock });
 });

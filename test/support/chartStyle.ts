@@ -1,6 +1,6 @@
 import { expression, featureFilter } from '@mapbox/mapbox-gl-style-spec';
 
-import { seamarkLayers } from '../../src/components/organisms/chart/style/seamarkLayers';
+import { createSeamarkLayers } from '../../src/components/organisms/chart/style/seamarkLayers';
 
 export const TILES = {
   base: { type: 'vector', url: 'mapbox://mapbox.mapbox-streets-v8' },
@@ -16,14 +16,18 @@ export function drawnParts(properties, palette, zoom = 14) {
       ? expression.createExpression(value).value.evaluate({ zoom }, feature)
       : value;
   return Object.fromEntries(
-    seamarkLayers(palette)
+    createSeamarkLayers(palette)
       .filter(({ type, minzoom = 0 }) => type === 'symbol' && zoom >= minzoom)
       .filter(({ filter }) => featureFilter(filter).filter({ zoom }, feature))
       .map(({ id, layout, paint }) => [
         id.replace('seamark-', ''),
         layout['text-field']
           ? evaluate(layout['text-field'])
-          : { image: evaluate(layout['icon-image']), color: evaluate(paint['icon-color']) },
+          : {
+              image: evaluate(layout['icon-image']),
+              color: evaluate(paint['icon-color']),
+              size: evaluate(layout['icon-size']),
+            },
       ]),
   );
 }

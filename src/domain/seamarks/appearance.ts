@@ -1,12 +1,14 @@
-import type { Body, MarkColour, MarkKind, Seamark, Sign, Topmark } from './seamark';
-import { byTagValue, keysFor, wordOf, wordsOf, type Tags } from './tags';
+import { resolveQuadrant } from './cardinal';
+import type { Light } from './lightTags';
+import type { Body, MarkColour, Seamark, Sign, Topmark } from './seamark';
+import { createKeyLookup, createValueLookup, readWord, readWords, type Tags } from './tags';
 
 type Appearance = Pick<Seamark, 'symbol'> & Partial<Seamark>;
-type Identity = Pick<Seamark, 'kind' | 'type' | 'category'>;
+type Identity = Pick<Seamark, 'kind' | 'type' | 'category' | 'waterLevel'> & { light?: Light };
 
-const keysOf = keysFor('shape', 'colour', 'colour_pattern', 'water_level');
+const getKeys = createKeyLookup('shape', 'colour', 'colour_pattern');
 
-const colourOf = byTagValue<MarkColour>({
+const getColour = createValueLookup<MarkColour>({
   white: ['white'],
   black: ['black'],
   red: ['red'],
@@ -16,7 +18,7 @@ const colourOf = byTagValue<MarkColour>({
   orange: ['orange', 'amber'],
 });
 
-const buoyBodyOf = byTagValue<Body>({
+const getBuoyBody = createValueLookup<Body>({
   can: ['can', 'cylinder', 'cylindrical'],
   cone: ['conical', 'cone', 'nun'],
   sphere: ['spherical', 'sphere'],
@@ -25,7 +27,7 @@ const buoyBodyOf = byTagValue<Body>({
   float: ['super-buoy', 'super_buoy'],
 });
 
-const topmarkOf = byTagValue<Topmark>({
+const getTopmark = createValueLookup<Topmark>({
   can: ['cylinder', 'square', 'cube', 'board', 'rectangle, horizontal', 'rectangle, vertical'],
   coneUp: ['cone, point up', 'triangle, point up'],
   coneDown: ['cone, point down', 'triangle, point down'],
@@ -41,106 +43,130 @@ const topmarkOf = byTagValue<Topmark>({
 });
 
 /** These shapes mean the same in both IALA regions. The lateral colours do not. */
-const handOf = byTagValue<Topmark>({
+const getLateralTopmark = createValueLookup<Topmark>({
   can: ['port', 'preferred_channel_starboard'],
   coneUp: ['starboard', 'preferred_channel_port'],
 });
 
-const quadrantOf = byTagValue<Topmark>({
-  north: ['north'],
-  east: ['east'],
-  south: ['south'],
-  west: ['west'],
-});
-
-const KIND_TOPMARKS: Partial<Record<MarkKind, Topmark>> = {
-  isolatedDanger: 'twoSpheres',
-  safeWater: 'sphere',
-  special: 'saltire',
-};
-
-/** The colours that IALA gives, the world over, to the marks that carry these topmarks. */
-const STANDARD_COLOURS: Partial<Record<Topmark, MarkColour[]>> = {
+/** The colours that IALA gives these marks in both regions. */
+const STANDARD_COLOURS = {
   north: ['black', 'yellow'],
   east: ['black', 'yellow', 'black'],
   south: ['yellow', 'black'],
   west: ['yellow', 'black', 'yellow'],
-  twoSpheres: ['black', 'red', 'black'],
-  sphere: ['red', 'white'],
+  isolatedDanger: ['black', 'red', 'black'],
+  safeWater: ['red', 'white'],
 };
 
-/** The topmark that says what a mark is for. */
-function meaningOf({ kind, category }: Identity): Topmark | undefined {
-  if (kind === 'lateral') return handOf(category);
-  return kind === 'cardinal' ? quadrantOf(category) : KIND_TOPMARKS[kind];
-}
-
-function bodyOf(type: string, shape: string | undefined): Body | null {
+function getBody(type: string, shape: string | undefined): Body | null {
   if (type === 'light_float' || type === 'light_vessel') return 'float';
-  if (type.startsWith('buoy')) return buoyBodyOf(shape) ?? 'pillar';
+  if (type.startsWith('buoy')) return getBuoyBody(shape) ?? 'pillar';
   if (type.startsWith('beacon'))
     return shape === 'tower' || shape === 'lattice' ? 'tower' : 'stake';
   return null;
 }
 
-function paint(colours: string[], striped: boolean): Partial<Seamark> {
-  const [colour = 'grey', ...others] = colours.map((name) => colourOf(name) ?? 'grey');
+function describePaint(colours: string[], isStriped: boolean): Partial<Seamark> {
+  const [colour = 'grey', ...others] = colours.map((name) => getColour(name) ?? 'grey');
   const secondColour = others.find((other) => other !== colour);
   if (!secondColour) return { colour };
   const banding = colours.length === 2 ? 'foot' : 'band';
-  return { colour, secondColour, pattern: striped ? 'stripe' : banding };
+  return { colour, secondColour, pattern: isStriped ? 'stripe' : banding };
 }
 
-/**
- * A mark with no topmark of its own is drawn with that of its kind, unless its body already has the
- * shape, so that no two kinds differ by colour alone.
- */
-function dress(body: Body, identity: Identity, tags: Tags): Appearance {
-  const standardTopmark = meaningOf(identity);
-  const taggedColours = wordsOf(tags, keysOf(identity.type).colour);
-  const colours =
-    taggedColours.length > 0
-      ? taggedColours
-      : ((standardTopmark && STANDARD_COLOURS[standardTopmark]) ?? []);
-  const [pattern] = wordsOf(tags, keysOf(identity.type).colour_pattern);
-  const painted = paint(colours, pattern ? pattern === 'vertical' : identity.kind === 'safeWater');
+/** What tells a sailor by day how to pass a mark. */
+interface DaySignal {
+  colours: string[];
+  topmark?: Topmark;
+  /** Replaces the mapped category. */
+  category?: string;
+  hasConflict?: boolean;
+}
 
-  const topmarkPrefix = wordOf(tags, 'seamark:topmark:shape') ? 'topmark' : 'daymark';
-  const taggedTopmark = topmarkOf(wordOf(tags, keysOf(topmarkPrefix).shape));
-  const bodyMatchesTopmark = standardTopmark === (body === 'cone' ? 'coneUp' : body);
-  const alwaysBlack = identity.kind === 'cardinal' || identity.kind === 'isolatedDanger';
-  // The category overrides the tagged shape: Norway tags port-hand beacons with a starboard triangle.
-  const hasStandardShape = alwaysBlack || identity.kind === 'lateral';
-  const correctedTopmark =
-    taggedTopmark && hasStandardShape ? (standardTopmark ?? taggedTopmark) : taggedTopmark;
-  const topmark = correctedTopmark ?? (bodyMatchesTopmark ? undefined : standardTopmark);
-  const topmarkColour = alwaysBlack
+/** Only cardinal and isolated danger marks, which always carry a topmark, get an unmapped one. */
+function resolveDaySignal({ kind, category, light }: Identity, mapped: DaySignal): DaySignal {
+  const { colours, topmark } = mapped;
+  const hasColours = colours.length > 0;
+  switch (kind) {
+    case 'cardinal': {
+      const resolved = resolveQuadrant({ category, topmark, colours, light });
+      const { quadrant, hasConflict, hasWrongColours } = resolved;
+      if (!quadrant) return mapped;
+      return {
+        colours: hasColours && !hasWrongColours ? colours : STANDARD_COLOURS[quadrant],
+        topmark: quadrant,
+        category: quadrant,
+        hasConflict,
+      };
+    }
+    case 'isolatedDanger':
+      return { colours: hasColours ? colours : STANDARD_COLOURS[kind], topmark: 'twoSpheres' };
+    case 'safeWater':
+      return { colours: hasColours ? colours : STANDARD_COLOURS[kind], topmark };
+    case 'lateral': {
+      // Norway's port-hand beacons are tagged with a triangle, which would read as starboard-hand.
+      const expected = getLateralTopmark(category);
+      const isLateralShape = topmark === 'can' || topmark === 'coneUp';
+      const hasConflict = isLateralShape && expected !== undefined && topmark !== expected;
+      return hasConflict ? { colours, hasConflict } : mapped;
+    }
+    default:
+      return mapped;
+  }
+}
+
+function describeBody(body: Body, identity: Identity, tags: Tags): Appearance {
+  const keys = getKeys(identity.type);
+  const topmarkKeys = getKeys(readWord(tags, 'seamark:topmark:shape') ? 'topmark' : 'daymark');
+  const mappedColours = readWords(tags, keys.colour);
+  const { colours, topmark, category, hasConflict } = resolveDaySignal(identity, {
+    colours: mappedColours,
+    topmark: getTopmark(
+      readWord(tags, topmarkKeys.shape)
+        ?.replace(',', ', ')
+        .replace(/[\s_]+/g, ' '),
+    ),
+  });
+  const [pattern] = readWords(tags, keys.colour_pattern);
+  const isStriped = pattern ? pattern === 'vertical' : identity.kind === 'safeWater';
+  const paint = describePaint(colours, isStriped);
+  const hasBlackTopmark = identity.kind === 'cardinal' || identity.kind === 'isolatedDanger';
+  const topmarkColour = hasBlackTopmark
     ? 'black'
-    : colourOf(wordsOf(tags, keysOf(topmarkPrefix).colour)[0]);
+    : getColour(readWords(tags, topmarkKeys.colour)[0]);
   return {
     symbol: body,
-    colour: painted.colour,
-    secondColour: painted.secondColour,
-    pattern: painted.pattern,
+    category,
+    hasConflict,
+    colour: paint.colour,
+    secondColour: paint.secondColour,
+    pattern: paint.pattern,
     topmark,
-    topmarkColour: topmark && (topmarkColour ?? painted.colour),
-    colours: taggedColours.join(';') || undefined,
+    topmarkColour: topmark && (topmarkColour ?? paint.colour),
+    colours: mappedColours.join(';') || undefined,
   };
 }
 
-/** A wreck or rock of which nothing more is known is drawn as the dangerous, hidden sort. */
-function signOf({ kind, type, category }: Identity, tags: Tags): Sign {
-  const level = wordOf(tags, keysOf(type).water_level) ?? '';
-  const shows = ['covers', 'dry', 'always_dry', 'part-submerged'].includes(level);
+const EXPOSED_WATER_LEVELS = ['covers', 'dry', 'part-submerged'];
+
+/** Where category and water level disagree, the wreck is drawn as the dangerous, hidden sort. */
+function describeWreck({ category, waterLevel = '' }: Identity): Appearance {
+  if (EXPOSED_WATER_LEVELS.includes(waterLevel)) return { symbol: 'visibleWreck' };
+  const hasConflict =
+    (category === 'hull_showing' && waterLevel === 'submerged') ||
+    (category === 'non-dangerous' && waterLevel === 'awash');
+  if (hasConflict) return { symbol: 'dangerousWreck', hasConflict };
+  if (category === 'hull_showing') return { symbol: 'visibleWreck' };
+  return { symbol: category === 'non-dangerous' ? 'wreck' : 'dangerousWreck' };
+}
+
+function getSign({ kind, type, category, waterLevel = '' }: Identity): Sign {
   switch (kind) {
     case 'light':
       return type === 'light_major' ? 'majorLight' : 'minorLight';
-    case 'wreck':
-      if (shows || category === 'hull_showing') return 'visibleWreck';
-      return category === 'non-dangerous' ? 'wreck' : 'dangerousWreck';
     case 'rock':
-      if (shows) return 'dryingRock';
-      return level === 'awash' ? 'rockAwash' : 'rock';
+      if (EXPOSED_WATER_LEVELS.includes(waterLevel)) return 'dryingRock';
+      return waterLevel === 'awash' ? 'rockAwash' : 'rock';
     case 'mooring':
       return !category || category === 'buoy' ? 'mooringBuoy' : 'mooringPost';
     case 'obstruction':
@@ -153,6 +179,7 @@ function signOf({ kind, type, category }: Identity, tags: Tags): Sign {
 
 /** How a mark is drawn. */
 export function describeAppearance(identity: Identity, tags: Tags): Appearance {
-  const body = bodyOf(identity.type, wordOf(tags, keysOf(identity.type).shape));
-  return body ? dress(body, identity, tags) : { symbol: signOf(identity, tags) };
+  if (identity.kind === 'wreck') return describeWreck(identity);
+  const body = getBody(identity.type, readWord(tags, getKeys(identity.type).shape));
+  return body ? describeBody(body, identity, tags) : { symbol: getSign(identity) };
 }

@@ -1,146 +1,135 @@
+import { hasDirection, isObscured, isSector, type Light, type SectorLight } from './lightTags';
 import type { Flare, Seamark } from './seamark';
-import { byTagValue, keysFor, numberOf, textOf, wordOf, wordsOf, type Tags } from './tags';
+import { createValueLookup, joinItems } from './tags';
+import { roundToDecimals } from './units';
 
-const keysOf = keysFor(
-  'character',
-  'group',
-  'multiple',
-  'colour',
-  'period',
-  'height',
-  'range',
-  'sector_start',
-  'sector_end',
-  'visibility',
-  'category',
-  'exhibition',
-);
-
-type LightKeys = ReturnType<typeof keysOf>;
-
-/** The abbreviations of the international chart legend, INT 1, section P. */
-const letterOf = byTagValue({
-  W: ['white'],
-  R: ['red'],
-  G: ['green'],
-  Bu: ['blue'],
-  Vi: ['violet'],
-  Y: ['yellow'],
-  Or: ['orange'],
-  Am: ['amber'],
+/** The abbreviations of the international chart legend, INT 1, section P, in its order. */
+const COLOUR_LETTERS = Object.entries({
+  white: 'W',
+  red: 'R',
+  green: 'G',
+  blue: 'Bu',
+  violet: 'Vi',
+  yellow: 'Y',
+  orange: 'Or',
+  amber: 'Am',
 });
-const LETTER_ORDER = ['W', 'R', 'G', 'Bu', 'Vi', 'Y', 'Or', 'Am'] as const;
 
-const flareOf = byTagValue<Flare>({ red: ['R'], green: ['G'], yellow: ['W', 'Y', 'Or', 'Am'] });
+const getVisibilitySuffix = createValueLookup({
+  '(faint)': ['faint', 'low'],
+  '(intens)': ['intensified'],
+  '(unintens)': ['unintensified'],
+  '(part obscd)': ['part_obscured', 'partially_obscured'],
+});
 
-/** The rhythm with its group, which belongs to the first part: `Q+LFl` and 6 are `Q(6)+LFl`. */
-function rhythmOf(tags: Tags, keys: LightKeys): string {
-  const character = textOf(tags, keys.character);
-  if (!character) return '';
-  const group = textOf(tags, keys.group)?.replace(/[()\s]/g, '');
-  const count = numberOf(tags, keys.multiple) ?? 1;
-  const grouped = group && group !== '1' && !character.includes('(');
-  const rhythm = grouped ? character.replace(/(?=\+)|$/, () => `(${group})`) : character;
-  return count > 1 ? `${count}${rhythm}` : rhythm;
+const getArrangementSuffix = createValueLookup({ '(vert)': ['vertical'], '(hor)': ['horizontal'] });
+
+const getSingleColourFlare = createValueLookup<Flare>({
+  red: ['R'],
+  green: ['G'],
+  yellow: ['W', 'Y', 'Or', 'Am'],
+});
+
+/** The categories that the card names. */
+const LISTED_CATEGORIES = ['directional', 'leading', 'front', 'rear', 'aero', 'floodlight'];
+
+const joinWords = (...words: (string | undefined)[]) => words.filter(Boolean).join(' ');
+
+/** Such as `WRG`. */
+export function formatColourLetters(lights: Light[]): string {
+  let letters = '';
+  for (const [colour, letter] of COLOUR_LETTERS)
+    if (lights.some(({ colours }) => colours.includes(colour))) letters += letter;
+  return letters;
 }
 
-/** Values of `category` and `exhibition` for lights that do not identify the mark on a clear night. */
-const AUXILIARY_CATEGORIES = ['floodlight', 'air_obstruction', 'emergency', 'fog_detector'];
-const AUXILIARY_EXHIBITIONS = ['day', 'fog', 'storm'];
+export const getFlare = (lights: Light[]): Flare =>
+  getSingleColourFlare(formatColourLetters(lights)) ?? 'mixed';
 
-const isAuxiliary = (tags: Tags, keys: LightKeys): boolean =>
-  wordsOf(tags, keys.category).some((category) => AUXILIARY_CATEGORIES.includes(category)) ||
-  AUXILIARY_EXHIBITIONS.includes(wordOf(tags, keys.exhibition) ?? '');
+/** Such as `047.5°`. */
+export const formatBearing = (trueDeg: number): string =>
+  `${String(trueDeg).replace(/^\d+/, (degrees) => degrees.padStart(3, '0'))}°`;
 
-function readLight(tags: Tags, keys: LightKeys) {
-  const rhythm = rhythmOf(tags, keys);
-  const colours = wordsOf(tags, keys.colour);
-  if (!rhythm && colours.length === 0) return null;
-  return {
-    rhythm,
-    letters: colours.map(letterOf),
-    periodS: numberOf(tags, keys.period),
-    heightM: numberOf(tags, keys.height),
-    rangeNm: numberOf(tags, keys.range),
-    fromDeg: numberOf(tags, keys.sector_start),
-    toDeg: numberOf(tags, keys.sector_end),
-    obscured: wordOf(tags, keys.visibility) === 'obscured',
-    auxiliary: isAuxiliary(tags, keys),
-  };
-}
+const isDirectional = (light: Light) => light.categories.includes('directional');
 
-type Light = NonNullable<ReturnType<typeof readLight>>;
-
-/** Each N of the `seamark:light:N:*` keys, ascending. The numbering may have gaps. */
-function findLightNumbers(tags: Tags): number[] {
-  const numbers = new Set<number>();
-  for (const key in tags) {
-    const match = /^seamark:light:(\d+):/.exec(key);
-    if (match) numbers.add(Number(match[1]));
-  }
-  return [...numbers].sort((a, b) => a - b);
-}
-
-/** A numbered light without a character inherits the rhythm of the unnumbered light. */
-function readLights(tags: Tags): Light[] {
-  const unnumbered = readLight(tags, keysOf('light'));
-  const lights = unnumbered ? [unnumbered] : [];
-  for (const number of findLightNumbers(tags)) {
-    const light = readLight(tags, keysOf(`light:${number}`));
-    if (!light) continue;
-    if (unnumbered && !light.rhythm) {
-      light.rhythm = unnumbered.rhythm;
-      light.periodS ??= unnumbered.periodS;
-    }
-    lights.push(light);
-  }
-  return lights;
-}
-
-function lettersOf(lights: Light[]): string {
-  let text = '';
-  for (const letter of LETTER_ORDER)
-    if (lights.some(({ letters }) => letters.includes(letter))) text += letter;
-  return text;
-}
-
-const greatest = (lights: Light[], field: 'heightM' | 'rangeNm') =>
-  lights.reduce((most, light) => Math.max(most, light[field] ?? 0), 0) || undefined;
-
-/** Sectors that share a rhythm are one light. As on a chart, white alone goes unwritten. */
-function characterOf(lights: Light[]): string {
+/** Sectors that share a rhythm are one light. As on a chart, white alone is omitted. */
+function formatCharacter(lights: Light[]): string {
   const characters = lights.map(({ rhythm, periodS }) => {
-    const letters = lettersOf(
-      lights.filter((other) => other.rhythm === rhythm && other.periodS === periodS),
+    const group = lights.filter((other) => other.rhythm === rhythm && other.periodS === periodS);
+    const letters = formatColourLetters(group);
+    const arranged = group.find(({ categories }) => categories.some(getArrangementSuffix));
+    return joinWords(
+      group.every(isDirectional) && !rhythm.startsWith('Dir') ? 'Dir' : '',
+      rhythm,
+      letters === 'W' && rhythm ? '' : letters,
+      periodS ? `${periodS}s` : '',
+      arranged?.categories.map(getArrangementSuffix).find(Boolean),
     );
-    const parts = [rhythm, letters === 'W' && rhythm ? '' : letters, periodS && `${periodS}s`];
-    return parts.filter(Boolean).join(' ');
   });
-  return [...new Set(characters)].join(' & ');
+  return [...new Set(characters)].filter(Boolean).join(' & ');
 }
 
-const limit = (trueDeg: number) => `${String(trueDeg).replace(/^\d+/, (n) => n.padStart(3, '0'))}°`;
+const formatSector = (sector: SectorLight): string =>
+  joinWords(
+    isObscured(sector) ? 'Obscd' : formatColourLetters([sector]),
+    `${formatBearing(sector.startDeg)}–${formatBearing(sector.endDeg)}`,
+    getVisibilitySuffix(sector.visibility),
+  );
 
-const sectorsOf = (lights: Light[]): string =>
+/** A direction has its colour before it where the mark has more than one light. */
+const formatDirections = (lights: Light[]): string =>
   lights
-    .flatMap(({ letters, obscured, fromDeg, toDeg }) =>
-      fromDeg === undefined || toDeg === undefined
-        ? []
-        : `${obscured ? 'Obscd' : letters.join('')} ${limit(fromDeg)}–${limit(toDeg)}`.trim(),
+    .filter(hasDirection)
+    .map((light) =>
+      joinWords(
+        lights.length > 1 ? formatColourLetters([light]) : '',
+        formatBearing(light.directionDeg),
+      ),
     )
     .join(', ');
 
-/** What a chart says about a mark's light; nothing for an unlit mark. */
-export function describeLight(tags: Tags): Partial<Seamark> {
-  const allLights = readLights(tags);
-  if (allLights.length === 0) return {};
-  const mainLights = allLights.filter((light) => !light.auxiliary);
-  const lights = mainLights.length > 0 ? mainLights : allLights;
+/** Lists of equal length pair by index: `white;red` and `8;6`. */
+function getColourRangesNm({ colours, rangesNm }: Light, colour: string): number[] {
+  if (colours.length !== rangesNm.length) return colours.includes(colour) ? rangesNm : [];
+  return rangesNm.filter((_, index) => colours[index] === colour);
+}
+
+/** Undefined if `greatestRangeNm` holds for every colour. A colour with no range is omitted. */
+function formatRangesByColour(lights: Light[], greatestRangeNm: number): string | undefined {
+  const hasOtherRange = ({ colours, rangesNm }: Light) =>
+    colours.length > 0 && Math.min(...rangesNm) !== greatestRangeNm;
+  if (!lights.some(hasOtherRange)) return undefined;
+  return joinItems(
+    COLOUR_LETTERS.flatMap(([colour]) => {
+      const rangesNm = lights.flatMap((light) => getColourRangesNm(light, colour));
+      const limitsNm = new Set([Math.min(...rangesNm), Math.max(...rangesNm)]);
+      return rangesNm.length > 0 ? `${colour}:${[...limitsNm].join('-')}` : [];
+    }),
+  );
+}
+
+const findGreatest = (lights: Light[], field: 'heightsM' | 'rangesNm') =>
+  lights.reduce((greatest, light) => Math.max(greatest, ...light[field]), 0) || undefined;
+
+/** What a chart says about a mark's lights; nothing for an unlit mark. */
+export function describeLights(lights: Light[]): Partial<Seamark> {
+  if (lights.length === 0) return {};
+  // A light that is mapped with only its obscured sector shows everywhere else.
+  const visibleLights = lights.every(isObscured)
+    ? lights
+    : lights.filter((light) => !isObscured(light));
+  const heightM = findGreatest(visibleLights, 'heightsM');
+  const rangeNm = findGreatest(visibleLights, 'rangesNm');
   return {
-    flare: flareOf(lettersOf(lights)) ?? 'mixed',
-    light: characterOf(lights) || undefined,
-    lightHeightM: greatest(lights, 'heightM'),
-    lightRangeNm: greatest(lights, 'rangeNm'),
-    sectors: sectorsOf(lights) || undefined,
+    flare: getFlare(visibleLights),
+    light: formatCharacter(visibleLights) || undefined,
+    lightCategories: joinItems(
+      LISTED_CATEGORIES.filter((name) => lights.some((light) => light.categories.includes(name))),
+    ),
+    lightHeightM: heightM && roundToDecimals(heightM, 1),
+    lightRangeNm: rangeNm,
+    lightRangesNm: rangeNm ? formatRangesByColour(visibleLights, rangeNm) : undefined,
+    lightDirections: formatDirections(visibleLights) || undefined,
+    sectors: lights.filter(isSector).map(formatSector).join(', ') || undefined,
   };
 }

@@ -1,44 +1,70 @@
-/** A feature's OpenStreetMap tags. They are read here forgiving the spacing and case of values. */
+/** A feature's OpenStreetMap tags. The readers ignore the spacing and case of values. */
 export type Tags = Record<string, unknown>;
 
-export function textOf(tags: Tags, key: string): string | undefined {
+export function readText(tags: Tags, key: string): string | undefined {
   const value = tags[key];
   if (typeof value === 'number') return String(value);
   return typeof value === 'string' ? value.trim() || undefined : undefined;
 }
 
-export const wordOf = (tags: Tags, key: string) => textOf(tags, key)?.toLowerCase();
+/** The value of the first of `keys` that has one. */
+export function readFirstText(tags: Tags, keys: readonly string[]): string | undefined {
+  for (const key of keys) {
+    const text = readText(tags, key);
+    if (text) return text;
+  }
+  return undefined;
+}
 
-export const wordsOf = (tags: Tags, key: string): string[] =>
-  wordOf(tags, key)?.match(/[^;,\s]+/g) ?? [];
+export const readWord = (tags: Tags, key: string) => readText(tags, key)?.toLowerCase();
 
-/** Takes a decimal comma, and ignores a unit after the number. */
-export function numberOf(tags: Tags, key: string): number | undefined {
-  const text = textOf(tags, key);
+export const readWords = (tags: Tags, key: string): string[] =>
+  readWord(tags, key)?.match(/[^;,\s]+/g) ?? [];
+
+/** The list items of all `keys`. A space within an item is read as `_`, as in `no anchoring`. */
+export function readItems(tags: Tags, keys: readonly string[]): string[] {
+  const items: string[] = [];
+  for (const key of keys) {
+    const text = readWord(tags, key);
+    if (text) items.push(...text.split(/[;,]/).map((item) => item.trim().replace(/\s+/g, '_')));
+  }
+  return items;
+}
+
+/** Tiles have no arrays, so a list is stored as its distinct items joined by `;`. */
+export const joinItems = (items: string[]): string | undefined =>
+  items.length > 0 ? [...new Set(items)].filter(Boolean).join(';') || undefined : undefined;
+
+/** Accepts a decimal comma and ignores a suffix. For a value that has a choice of units, see units.ts. */
+export function readNumber(tags: Tags, key: string): number | undefined {
+  const text = readText(tags, key);
   const value = text ? parseFloat(text.replace(',', '.')) : NaN;
   return Number.isFinite(value) ? value : undefined;
 }
 
 /**
- * Gives the keys `seamark:<object>:<attribute>` of an object such as `light` or `buoy_lateral`.
- * Each is spelled once: building keys anew for every mark is most of the cost of a large extract.
+ * Memoizes the keys of an object such as `light:2` or `buoy_lateral`; `prefix` is
+ * `seamark:<object>`. Building them for every feature would dominate the cost of a large extract.
  */
-export function keysFor<Attribute extends string>(...attributes: Attribute[]) {
-  const spelled = new Map<string, Record<Attribute, string>>();
-  return (object: string) => {
-    let keys = spelled.get(object);
-    if (!keys) {
-      const entries = attributes.map((name) => [name, `seamark:${object}:${name}`]);
-      spelled.set(object, (keys = Object.fromEntries(entries) as Record<Attribute, string>));
-    }
+export function memoizeKeys<Keys>(buildKeys: (prefix: string) => Keys) {
+  const cache = new Map<string, Keys>();
+  return (object: string): Keys => {
+    let keys = cache.get(object);
+    if (!keys) cache.set(object, (keys = buildKeys(`seamark:${object}`)));
     return keys;
   };
 }
 
-/** Turns lists of the tag values that mean each thing into a look-up by value. */
-export function byTagValue<Meaning extends string>(values: Partial<Record<Meaning, string[]>>) {
-  const meanings = new Map<string | undefined, Meaning>();
-  for (const meaning in values)
-    for (const value of values[meaning] ?? []) meanings.set(value, meaning);
-  return (value: string | undefined) => meanings.get(value);
+/** Returns a function that gives an object's keys `seamark:<object>:<attribute>` by attribute. */
+export const createKeyLookup = <Attribute extends string>(...attributes: Attribute[]) =>
+  memoizeKeys((prefix) => {
+    const entries = attributes.map((attribute) => [attribute, `${prefix}:${attribute}`]);
+    return Object.fromEntries(entries) as Record<Attribute, string>;
+  });
+
+/** Inverts a table of the tag values that map to each result. */
+export function createValueLookup<Result extends string>(table: Partial<Record<Result, string[]>>) {
+  const results = new Map<string | undefined, Result>();
+  for (const result in table) for (const value of table[result] ?? []) results.set(value, result);
+  return (value: string | undefined) => results.get(value);
 }

@@ -9,7 +9,7 @@ import { useWaypointOverlay } from '../../components/organisms/chart/overlays/us
 import { Screen } from '../../components/organisms/Screen';
 import { toScreen, type Viewport } from '../../domain/chart/camera';
 import { cameraFor } from '../../domain/chart/follow';
-import type { ChartPick } from '../../domain/seamarks/pick';
+import { hasPickCard, type ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
@@ -20,6 +20,7 @@ import { ChartControlsLayer } from './ChartControlsLayer';
 import { useActiveRouteOverlay } from './navigation/useActiveRouteOverlay';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
+import { useWeatherScene } from './weather/useWeatherScene';
 
 function Plotter() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ function Plotter() {
   const boat = useAppStore('position', ({ fix, lastKnown }) => fix ?? lastKnown);
   const snapToWaypoint = useWaypointSnap(view);
   const isPickCentered = viewState.pick?.position === viewState.pannedTo;
+  const isWeatherShown = useWeatherScene() !== null;
   const overlays = [
     ...useWeatherOverlays(view),
     ...useTrackOverlays(),
@@ -49,9 +51,9 @@ function Plotter() {
     ),
   );
 
-  /** A mark, a waypoint or a held place gets our card. Any other tap asks for the weather there. */
+  /** A mark, zone, waypoint or held place gets our card. Any other tap asks for the weather there. */
   function ask(pick: ChartPick, held: boolean): void {
-    const ours = held || pick.mark !== null || pick.waypoint !== undefined;
+    const ours = held || hasPickCard(pick, isWeatherShown) || pick.waypoint !== undefined;
     if (view) setPressedLow(toScreen(view, pick.position).y > view.height / 2);
     chart.pick(ours ? pick : null);
     weather.inspect(ours ? null : pick.position);

@@ -6,6 +6,7 @@ import { AppIcon } from '../../components/atoms/AppIcon';
 import { RoundButton } from '../../components/atoms/RoundButton';
 import { AppText } from '../../components/atoms/AppText';
 import { SeamarkPicture } from '../../components/organisms/chart/symbols/SeamarkPicture';
+import { ZonePicture } from '../../components/organisms/chart/symbols/ZonePicture';
 import { useChartPalette } from '../../components/organisms/chart/useChartPalette';
 import { bearingDeg, distanceM } from '../../domain/geodesy';
 import type { ChartPick } from '../../domain/seamarks/pick';
@@ -13,17 +14,17 @@ import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useUnits } from '../../hooks/useUnits';
 import { shortenName } from '../../presentation/navigation';
-import { formatLatitude, formatLongitude, formatPosition } from '../../presentation/position';
-import { formatMarkDetails, formatMarkKind } from '../../presentation/seamarks';
+import { formatLatitude, formatLongitude } from '../../presentation/position';
+import { formatPick } from '../../presentation/seamarks';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { ChartFigure } from './ChartFigure';
 import { PickActions } from './PickActions';
 
 const PICTURE_PX = 44;
 
-/** A tapped sea mark or waypoint, or a held place, with its live range and bearing from the boat. */
+/** A tapped mark, zone or waypoint, or a held place, with its live range and bearing. */
 export const PickCard = memo(function PickCard(pick: ChartPick) {
-  const { position, mark, waypoint } = pick;
+  const { position, mark, waypoint, zones } = pick;
   const { t } = useTranslation();
   const styles = useStyles();
   const { scale } = useTheme();
@@ -31,15 +32,13 @@ export const PickCard = memo(function PickCard(pick: ChartPick) {
   const { chart } = useApp().services;
   const { formatDistance, formatTrueDirection, lengthUnit } = useUnits();
   const { fix, live } = useAppStore('position', (state) => state);
-  const kind = mark
-    ? formatMarkKind(mark)
-    : t(waypoint ? 'waypoints.waypoint' : 'chart.card.place');
-  const name = waypoint ? shortenName(waypoint.name) : mark?.name;
+  const { warnings, ...texts } = formatPick(pick, lengthUnit);
+  const kind = waypoint && !mark ? t('waypoints.waypoint') : texts.kind;
+  const name = waypoint ? shortenName(waypoint.name) : texts.name;
   const details = [
     ...(waypoint && waypoint.name !== name ? [waypoint.name] : []),
     ...(waypoint?.note ? [waypoint.note] : []),
-    ...(mark ? formatMarkDetails(mark, lengthUnit) : []),
-    ...(mark?.light ? [formatPosition(position)] : []),
+    ...texts.details,
   ];
 
   return (
@@ -48,6 +47,8 @@ export const PickCard = memo(function PickCard(pick: ChartPick) {
         <View aria-hidden style={[styles.picture, { backgroundColor: palette.water }]}>
           {mark ? (
             <SeamarkPicture mark={mark} palette={palette} size={PICTURE_PX * scale} />
+          ) : zones?.[0] ? (
+            <ZonePicture zone={zones[0]} palette={palette} size={PICTURE_PX * scale} />
           ) : (
             <AppIcon name={waypoint ? 'map-marker-outline' : 'crosshairs'} />
           )}
@@ -65,6 +66,11 @@ export const PickCard = memo(function PickCard(pick: ChartPick) {
         <RoundButton icon="close" label={t('common.close')} onPress={() => chart.pick(null)} />
       </View>
       <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.body}>
+        {warnings.length > 0 && (
+          <AppText kind="caption" color="warning">
+            {warnings.join(' ')}
+          </AppText>
+        )}
         <View style={styles.figures}>
           <View style={styles.grow}>
             <AppText kind="label" maxFontSizeMultiplier={1.2}>

@@ -11,7 +11,7 @@ import {
 import type { Point } from '../../../domain/chart/mercator';
 import type { Overlay } from '../../../domain/chart/overlay';
 import type { LatLon } from '../../../domain/geodesy';
-import { pickAt, type ChartPick } from '../../../domain/seamarks/pick';
+import { resolvePick, type ChartPick } from '../../../domain/seamarks/pick';
 import { useApp } from '../../../hooks/useApp';
 import { useInView } from '../../../hooks/useInView';
 import type { SurfaceHandle } from '../../../ports/chart';
@@ -92,7 +92,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
           ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
           .catch(adapters.logger.createErrorHandler('chart', 'query rendered features'))
       : [];
-    props.onPress?.(pickAt(touched, drawn ?? []), touched);
+    props.onPress?.(resolvePick(touched, drawn ?? []), touched);
   }
   const presses = {
     onPress: (pixel: Point) => void press(pixel),

@@ -4,7 +4,9 @@ import type { OverlayLevel } from '../../../../domain/chart/overlay';
 import type { ChartTiles } from '../../../../ports/chart';
 import type { ChartPalette } from '../../../../theme/chartPalette';
 import { nameLayers, shoreLayers, UNCHARTED, waterLayer } from './baseLayers';
-import { seamarkLayers } from './seamarkLayers';
+import { createSeamarkLayers } from './seamarkLayers';
+import { createSectorLayers } from './sectorLayers';
+import { createZoneLayers } from './zoneLayers';
 
 type Level = OverlayLevel | typeof UNCHARTED;
 
@@ -35,10 +37,11 @@ export const chartStyle = (
     ceiling(UNCHARTED),
     ceiling('shading'),
     ...shoreLayers(palette),
+    ...(seamarks ? [...createZoneLayers(palette), ...createSectorLayers(palette)] : []),
     ...nameLayers(palette),
     ceiling('weather'),
     ceiling('track'),
-    ...(seamarks ? seamarkLayers(palette) : []),
+    ...(seamarks ? createSeamarkLayers(palette) : []),
     ceiling('anchor'),
     ceiling('mob'),
     ceiling('boat'),

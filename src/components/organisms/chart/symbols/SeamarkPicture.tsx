@@ -4,7 +4,7 @@ import { isBody, type Body, type Seamark } from '../../../../domain/seamarks/sea
 import { topmarkPaints, type ChartPalette } from '../../../../theme/chartPalette';
 import { drawBody, leanDeg, topmarkRise } from './bodies';
 import { disc, OUTLINE_WIDTH, POSITION_RING } from './drawing';
-import { PART_DRAWINGS, SIGN_DRAWINGS, TOPMARK_DRAWINGS } from './drawings';
+import { ISLET_DRAWING, PART_DRAWINGS, SIGN_DRAWINGS, TOPMARK_DRAWINGS } from './drawings';
 import { Inked } from './Inked';
 
 interface Props {
@@ -19,6 +19,7 @@ export function SeamarkPicture({ mark, palette, size }: Props) {
   const { colour = 'grey', secondColour = 'grey', topmarkColour = 'grey' } = mark;
   const { ink, accent, halo, paints, flares } = palette;
   const rim = { color: ink, width: OUTLINE_WIDTH };
+  const isIslet = mark.kind === 'rock' && mark.waterLevel === 'dry';
 
   const standing = (body: Body) => (
     <>
@@ -44,7 +45,10 @@ export function SeamarkPicture({ mark, palette, size }: Props) {
       {isBody(symbol) ? (
         standing(symbol)
       ) : (
-        <Inked drawing={SIGN_DRAWINGS[symbol]} color={symbol === 'anchorage' ? accent : ink} />
+        <Inked
+          drawing={isIslet ? ISLET_DRAWING : SIGN_DRAWINGS[symbol]}
+          color={symbol === 'anchorage' ? accent : ink}
+        />
       )}
     </Svg>
   );

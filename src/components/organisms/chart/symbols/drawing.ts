@@ -6,6 +6,11 @@ export interface Drawing {
   strokeWidth?: number;
 }
 
+/** A drawing whose `viewBox` repeats across an area or along a line. */
+export interface PatternDrawing extends Drawing {
+  viewBox: [x: number, y: number, width: number, height: number];
+}
+
 export const DEFAULT_STROKE_WIDTH = 1.6;
 
 export const polygon = (corners: (readonly [x: number, y: number])[]): string =>

@@ -39,7 +39,7 @@ const dangerLine = (halfWidth: number, halfHeight: number, dots: number) =>
 const SUNKEN_HULL = 'M-8 0h16M0 -5v10M-4.6 -3v6M4.6 -3v6';
 const ROCK = 'M-5.5 0h11M0 -5.5v11';
 const ROCK_DOTS = [-3.4, 3.4].flatMap((x) => [-3.4, 3.4].map((y) => disc(x, y, 1.2))).join('');
-const ANCHOR = `${disc(0, -8, 2)}M0 -6v15M-4.5 -3h9M-8 3q1.5 6 8 6q6.5 0 8 -6`;
+export const ANCHOR = `${disc(0, -8, 2)}M0 -6v15M-4.5 -3h9M-8 3q1.5 6 8 6q6.5 0 8 -6`;
 
 /** After INT 1, sections K, N, P and Q. */
 export const SIGN_DRAWINGS: Record<Sign, Drawing> = {
@@ -61,6 +61,9 @@ export const SIGN_DRAWINGS: Record<Sign, Drawing> = {
   anchorage: { stroke: ANCHOR, strokeWidth: 1.8 },
   plain: { stroke: disc(0, 0, 5), fill: disc(0, 0, 1.5) },
 };
+
+/** A rock that is always dry. Tiles give it the symbol `dryingRock`, which every release can draw. */
+export const ISLET_DRAWING: Drawing = { fill: 'M-6 2l1.5 -5l4 -2l5 1.5l2 4.5l-3 4h-6Z' };
 
 /** The parts that buoys, beacons and lights share. */
 export const PART_DRAWINGS = {
