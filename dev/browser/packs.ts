@@ -4,42 +4,51 @@ import { isCell } from '../../src/domain/chartCache/cells';
 import type { PacksPort } from '../../src/ports/packs';
 import { HTTP_TIMEOUT_MS } from '../../src/services/http';
 import { refuseIfFull } from '../headless/fakeDevice';
-import { reachOf } from '../headless/packs';
+import { getReachability } from '../headless/packs';
 import type { Bundle } from '../tiles/protocol';
 import type { BrowserFakeDevice } from './browserFakeDevice';
-import { askTileServer, GLYPH_PACK, shelfOf } from './packsShelf';
+import { fetchFromTileServer, GLYPH_PACK, getChartDatabase } from './packsStorage';
 
-const sizeBytesOf = (bundle: Bundle) => JSON.stringify(bundle).length;
+const PROBE_TILES = ['base/10/150/640.pbf', 'seamarks/10/150/640.pbf'];
+
+const getBundleBytes = (bundle: Bundle) => JSON.stringify(bundle).length;
 
 /** Packs from the stand-in tile server, kept in IndexedDB. */
 export function createBrowserPacks(fakeDevice: BrowserFakeDevice): PacksPort {
-  const shelf = shelfOf(fakeDevice, 'packs');
+  const database = getChartDatabase(fakeDevice, 'packs');
 
-  async function save(name: string, signal: AbortSignal): Promise<number> {
-    const bundle: Bundle = await (await askTileServer(fakeDevice, `packs/${name}`, signal)).json();
+  async function saveBundle(name: string, signal: AbortSignal): Promise<number> {
+    const bundle: Bundle = await (
+      await fetchFromTileServer(fakeDevice, `packs/${name}`, signal)
+    ).json();
     refuseIfFull(fakeDevice);
-    await set(name, bundle, shelf);
-    return sizeBytesOf(bundle);
+    await set(name, bundle, database);
+    return getBundleBytes(bundle);
   }
 
   return {
+    hasAccessToken: () => getReachability(fakeDevice) !== 'missing',
     async probe(signal) {
-      if (reachOf(fakeDevice) !== 'online') return reachOf(fakeDevice);
-      const patience = AbortSignal.any([signal, AbortSignal.timeout(HTTP_TIMEOUT_MS)]);
-      return askTileServer(fakeDevice, 'style', patience).then(
+      if (getReachability(fakeDevice) !== 'online') return getReachability(fakeDevice);
+      const timeoutSignal = AbortSignal.any([signal, AbortSignal.timeout(HTTP_TIMEOUT_MS)]);
+      return Promise.all(
+        PROBE_TILES.map((path) => fetchFromTileServer(fakeDevice, path, timeoutSignal)),
+      ).then(
         () => 'online',
         () => 'offline',
       );
     },
     list: async () =>
-      (await entries<string, Bundle>(shelf)).flatMap(([cell, bundle]) =>
-        isCell(cell) ? [{ cell, sizeBytes: sizeBytesOf(bundle), complete: true }] : [],
+      (await entries<string, Bundle>(database)).flatMap(([cell, bundle]) =>
+        isCell(cell) ? [{ cell, sizeBytes: getBundleBytes(bundle), complete: true }] : [],
       ),
-    async download(cell, { signal }) {
-      if (!(await keys(shelf)).includes(GLYPH_PACK)) await save(GLYPH_PACK, signal);
-      return { sizeBytes: await save(cell, signal), fetched: true };
+    async download(cell, { signal, onProgress }) {
+      if (!(await keys(database)).includes(GLYPH_PACK)) await saveBundle(GLYPH_PACK, signal);
+      const sizeBytes = await saveBundle(cell, signal);
+      onProgress(sizeBytes);
+      return { sizeBytes, fetched: true };
     },
-    remove: (cells) => delMany(cells, shelf),
-    clearAmbient: () => clear(shelfOf(fakeDevice, 'ambient')),
+    remove: (cells) => delMany(cells, database),
+    clearAmbient: () => clear(getChartDatabase(fakeDevice, 'ambient')),
   };
 }

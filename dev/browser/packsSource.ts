@@ -2,11 +2,11 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { get, set } from 'idb-keyval';
 import Pbf from 'pbf';
 
-import { BANDS, bandAt } from '../../src/domain/chartCache/cells';
+import { BANDS, getZoomBand } from '../../src/domain/chartCache/cells';
 import type { Bundle } from '../tiles/protocol';
 import { cutTileset } from '../tiles/tileset';
 import type { BrowserFakeDevice } from './browserFakeDevice';
-import { askTileServer, GLYPH_PACK, shelfOf } from './packsShelf';
+import { fetchFromTileServer, GLYPH_PACK, getChartDatabase } from './packsStorage';
 
 interface Tile {
   tileset: string;
@@ -29,10 +29,10 @@ async function packedTile(
   fakeDevice: BrowserFakeDevice,
   tile: Tile,
 ): Promise<ArrayBuffer | undefined> {
-  const band = bandAt(tile.z);
+  const band = getZoomBand(tile.z);
   if (!band) return;
   const { x, y } = ancestorOf(tile, BANDS[band].gridZoom);
-  const bundle = await get<Bundle>(`${band}-${x}-${y}`, shelfOf(fakeDevice, 'packs'));
+  const bundle = await get<Bundle>(`${band}-${x}-${y}`, getChartDatabase(fakeDevice, 'packs'));
   return bundle && bytesOf(bundle[`${tile.tileset}/${tile.z}/${tile.x}/${tile.y}.pbf`] ?? '');
 }
 
@@ -41,7 +41,7 @@ async function enlargedTile(
   fakeDevice: BrowserFakeDevice,
   tile: Tile,
 ): Promise<ArrayBuffer | undefined> {
-  if (bandAt(tile.z) !== 'harbour') return;
+  if (getZoomBand(tile.z) !== 'harbour') return;
   const coastal = ancestorOf(tile, BANDS.coastal.maxZoom);
   const bytes = await packedTile(fakeDevice, coastal);
   if (!bytes) return;
@@ -63,23 +63,23 @@ export async function loadChartResource(
   path: string,
   signal?: AbortSignal,
 ): Promise<ArrayBuffer> {
-  const download = async () => (await askTileServer(fakeDevice, path, signal)).arrayBuffer();
+  const download = async () => (await fetchFromTileServer(fakeDevice, path, signal)).arrayBuffer();
   const [tileset = '', ...numbers] = path.split('/');
   const [z = NaN, x = NaN, y = NaN] = numbers.map((number) => parseInt(number, 10));
   const tile = { tileset, z, x, y };
 
   // A tile that belongs in a pack is kept nowhere else, so that a missing pack always shows.
-  if (bandAt(z)) {
+  if (getZoomBand(z)) {
     const enlarge = async (error: unknown) =>
       (await enlargedTile(fakeDevice, tile)) ?? Promise.reject(error);
     return (await packedTile(fakeDevice, tile)) ?? download().catch(enlarge);
   }
 
-  const glyphs = await get<Bundle>(GLYPH_PACK, shelfOf(fakeDevice, 'packs'));
+  const glyphs = await get<Bundle>(GLYPH_PACK, getChartDatabase(fakeDevice, 'packs'));
   const packedRange = glyphs?.[decodeURIComponent(path)];
   if (packedRange) return bytesOf(packedRange);
 
-  const ambient = shelfOf(fakeDevice, 'ambient');
+  const ambient = getChartDatabase(fakeDevice, 'ambient');
   const seen = await get<ArrayBuffer>(path, ambient);
   if (seen) return seen;
   const bytes = await download();

@@ -8,6 +8,7 @@ import type { Notification } from '../../src/ports/notifications';
 import type { Grant, PermissionKind } from '../../src/ports/permissions';
 import type { BackgroundGps } from '../../src/ports/position';
 import { createEmitter } from '../../src/services/emitter';
+import type { TileFault } from '../tiles/protocol';
 import { createSleepingClock, type WakePattern } from './sleepingClock';
 
 /** What the world does to the phone. Tests and the simulator's panel set these. */
@@ -16,6 +17,8 @@ export interface Conditions {
   /** Takes effect while the app is in the background and plays no sound. */
   deepSleep: WakePattern | null;
   connected: boolean;
+  /** The connection, if there is one, is mobile data. */
+  metered: boolean;
   battery: Battery | null;
   diskFull: boolean;
   /** Media volume, from 0 to 1. */
@@ -29,6 +32,8 @@ export interface Conditions {
   exactAlarms: boolean;
   batteryOptimised: boolean;
   chartToken: 'good' | 'refused' | 'missing';
+  /** How the tile server responds to requests for tiles and packs. */
+  tileFault: TileFault;
   grants: Record<PermissionKind, Grant>;
 }
 
@@ -52,6 +57,7 @@ const DEFAULT_CONDITIONS: Conditions = {
   foreground: true,
   deepSleep: null,
   connected: true,
+  metered: false,
   battery: { pct: 86, charging: true },
   diskFull: false,
   volume: 1,
@@ -62,6 +68,7 @@ const DEFAULT_CONDITIONS: Conditions = {
   exactAlarms: true,
   batteryOptimised: false,
   chartToken: 'good',
+  tileFault: 'none',
   grants: {
     location: 'granted',
     locationServices: 'granted',

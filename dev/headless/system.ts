@@ -25,7 +25,15 @@ export function createSystemAdapters({
     clock: appClock,
     device: {
       watchForeground: watch('foreground'),
-      watchNetwork: watch('connected'),
+      watchNetwork(onChange) {
+        const reportNetwork = ({ connected, metered }: Conditions) =>
+          onChange({ connected, metered: connected && metered });
+        reportNetwork(conditions.getState());
+        return conditions.subscribe((now, before) => {
+          if (now.connected !== before.connected || now.metered !== before.metered)
+            reportNetwork(now);
+        });
+      },
       watchBattery: watch('battery'),
     },
     display: {

@@ -16,6 +16,7 @@ const FAULTS: FaultDefinition[] = [
     isActive: (now) => !now.connected,
     getChanges: (on) => ({ connected: !on }),
   },
+  { label: 'Mobile data', isActive: (now) => now.metered, getChanges: (metered) => ({ metered }) },
   { label: 'Disk full', isActive: (now) => now.diskFull, getChanges: (diskFull) => ({ diskFull }) },
   {
     label: 'Low battery',
@@ -78,6 +79,12 @@ export function FaultsGroup({ controls }: { controls: Controls }) {
         value={conditions.chartToken}
         options={{ good: 'Good', refused: 'Refused', missing: 'Missing' }}
         onChange={(chartToken) => controls.set({ chartToken })}
+      />
+      <Choice
+        label="Map tiles"
+        value={conditions.tileFault}
+        options={{ none: 'Good', '429': 'Error 429', '503': 'Error 503', hang: 'Hang' }}
+        onChange={(tileFault) => controls.set({ tileFault })}
       />
       <div className="sim-faults">
         {FAULTS.map(({ label, isActive, getChanges }) => (

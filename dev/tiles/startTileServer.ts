@@ -4,7 +4,13 @@ import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
 
-import { BANDS, bandOf, gridTileOf, isCell, type Cell } from '../../src/domain/chartCache/cells';
+import {
+  BANDS,
+  getCellBand,
+  getGridTile,
+  isCell,
+  type Cell,
+} from '../../src/domain/chartCache/cells';
 import { PACK_FONTS } from '../../src/domain/chartCache/packStyle';
 import { drawGlyphRange } from './glyphs';
 import { loadMarkLayers, matchesRecipe } from './markLayers';
@@ -17,8 +23,8 @@ import { waterFeatures } from './water';
 const PACKED_GLYPH_RANGES = [0, 8192];
 
 function bundleCell(cell: Cell, tilesets: Map<string, Tileset>): Bundle {
-  const [column, row, gridZoom] = gridTileOf(cell);
-  const { minZoom, maxZoom } = BANDS[bandOf(cell)];
+  const [column, row, gridZoom] = getGridTile(cell);
+  const { minZoom, maxZoom } = BANDS[getCellBand(cell)];
   const bundle: Bundle = {};
   for (const [name, cut] of tilesets) {
     for (let z = minZoom; z <= maxZoom; z += 1) {
@@ -56,9 +62,12 @@ export async function startTileServer(port: number) {
     if (request.query.access_token === TEST_TOKEN) next();
     else response.status(401).json({ message: 'Not Authorized - Invalid Token' });
   });
-  app.get('/style', (_request, response) => void response.json({ version: 8 }));
   app.get('/fonts/:fontstack/:first-:last.pbf', ({ params }, response) => {
     response.send(glyphs(params.fontstack, Number(params.first)));
+  });
+  app.use(({ query: { fault } }, response, next) => {
+    if (fault === '429' || fault === '503') response.sendStatus(Number(fault));
+    else if (fault !== 'hang') next();
   });
   app.get('/:tileset/:z/:x/:y.pbf', ({ params: { tileset, z, x, y } }, response, next) => {
     const cut = tilesets.get(tileset);

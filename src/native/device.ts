@@ -28,7 +28,12 @@ export const createNativeDevice = (clock: ClockPort, logger: LoggerPort): Device
   watchNetwork(onChange) {
     // Left alone, NetInfo keeps calling a Google address to see whether the internet answers.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+    return NetInfo.addEventListener(({ isConnected, details }) =>
+      onChange({
+        connected: isConnected !== false,
+        metered: details?.isConnectionExpensive === true,
+      }),
+    );
   },
 
   watchBattery(onChange) {

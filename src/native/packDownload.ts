@@ -1,10 +1,10 @@
 import type { Bounds } from '../domain/chart/bounds';
-import { BANDS, bandOf, boundsOfCell, type Cell } from '../domain/chartCache/cells';
+import { BANDS, getCellBand, getCellBounds, type Cell } from '../domain/chartCache/cells';
 import { PACK_STYLE } from '../domain/chartCache/packStyle';
 import type { ClockPort } from '../ports/clock';
 import type { Dispose } from '../ports/dispose';
 import type { LoggerPort } from '../ports/logger';
-import type { Downloaded, DownloadOptions } from '../ports/packs';
+import { PackLimitError, type DownloadOptions, type DownloadResult } from '../ports/packs';
 import type { Mapbox } from './mapbox';
 
 /** Events are dropped until `createPack` resolves, and none comes if the tiles were there already. */
@@ -19,11 +19,18 @@ export interface PackStatus {
 }
 
 /** The status's own `state` is no guide: it reads "complete" while 0 of 0 resources are in. */
-export const isWhole = ({ requiredResourceCount = 0, completedResourceCount }: PackStatus) =>
+export const isPackComplete = ({ requiredResourceCount = 0, completedResourceCount }: PackStatus) =>
   requiredResourceCount > 0 && completedResourceCount === requiredResourceCount;
 
+/**
+ * Neither platform forwards the SDK's error type, only its message. For the tile pack limit, that
+ * says that the count would be "beyond the maximum allowed 750 tiles".
+ */
+const createDownloadError = (message: string): Error =>
+  message.includes('maximum allowed') ? new PackLimitError(message) : new Error(message);
+
 /** North-east, then south-west; a little inside, since a shared edge would bring the neighbours. */
-function insetCorners({ west, south, east, north }: Bounds): [number[], number[]] {
+function getInsetCorners({ west, south, east, north }: Bounds): [number[], number[]] {
   const [lon, lat] = [(east - west) / 1000, (north - south) / 1000];
   return [
     [east - lon, north - lat],
@@ -31,17 +38,17 @@ function insetCorners({ west, south, east, north }: Bounds): [number[], number[]
   ];
 }
 
-/** Creates a pack and waits until it is whole, which `createPack` itself does not. */
+/** Creates a pack and waits until it is complete, which `createPack` itself does not. */
 export async function downloadPack(
   { offlineManager }: Mapbox,
   { name, cell, tilesets }: { name: string; cell: Cell; tilesets: string[] },
   { signal, onProgress }: DownloadOptions,
   clock: ClockPort,
   logger: LoggerPort,
-): Promise<Downloaded> {
-  const { minZoom, maxZoom } = BANDS[bandOf(cell)];
+): Promise<DownloadResult> {
+  const { minZoom, maxZoom } = BANDS[getCellBand(cell)];
   const styleURL = `mapbox://styles/${PACK_STYLE}`;
-  const bounds = insetCorners(boundsOfCell(cell));
+  const bounds = getInsetCorners(getCellBounds(cell));
   let pack: Awaited<ReturnType<typeof offlineManager.getPack>>;
   let stopPolling: Dispose = () => {};
   let sizeBytes = 0;
@@ -54,21 +61,21 @@ export async function downloadPack(
 
   try {
     return await new Promise((resolve, reject) => {
-      function hear(status: PackStatus): void {
+      function handleStatus(status: PackStatus): void {
         fetched ||= Boolean(status.loadedResourceCount);
         const { completedResourceSize = 0 } = status;
-        if (completedResourceSize > sizeBytes) onProgress();
+        if (completedResourceSize > sizeBytes) onProgress(completedResourceSize);
         sizeBytes = Math.max(sizeBytes, completedResourceSize);
-        if (isWhole(status)) resolve({ sizeBytes, fetched });
+        if (isPackComplete(status)) resolve({ sizeBytes, fetched });
       }
       // A pack cannot be deleted before it has been created, so an abort waits for that.
-      function heedAbort(): void {
+      function rejectOnAbort(): void {
         if (signal.aborted) reject(new Error(`${name} was cancelled`));
-        else signal.addEventListener('abort', heedAbort);
+        else signal.addEventListener('abort', rejectOnAbort);
       }
 
       stopPolling = clock.every(POLL_EVERY_MS, () => {
-        readStatus().then(hear, logger.createErrorHandler('chart', 'poll pack status'));
+        readStatus().then(handleStatus, logger.createErrorHandler('chart', 'poll pack status'));
       });
       offlineManager
         .createPack(
@@ -76,11 +83,11 @@ export async function downloadPack(
           { name, styleURL, tilesets, bounds, minZoom, maxZoom },
           (created, status) => {
             pack = created;
-            hear(status);
+            handleStatus(status);
           },
-          (_pack, { message }) => reject(new Error(message)),
+          (_pack, { message }) => reject(createDownloadError(message)),
         )
-        .then(heedAbort, reject);
+        .then(rejectOnAbort, reject);
     });
   } finally {
     stopPolling();

@@ -1,18 +1,21 @@
 import { isCell, type Cell } from '../domain/chartCache/cells';
-import type { StoredPack } from '../domain/chartCache/ledger';
-import { PACK_STYLE } from '../domain/chartCache/packStyle';
+import type { StoredPack } from '../domain/chartCache/cacheIndex';
+import { BASE_TILESETS } from '../domain/chartCache/packStyle';
 import type { ClockPort } from '../ports/clock';
 import type { LoggerPort } from '../ports/logger';
 import type { PacksPort } from '../ports/packs';
 import { request } from '../services/http';
 import { loadMapbox, type Mapbox } from './mapbox';
-import { downloadPack, isWhole, type PackStatus } from './packDownload';
+import { downloadPack, isPackComplete, type PackStatus } from './packDownload';
 
-/** Above the highest cache limit: the ledger evicts, while a full quota would only fail downloads. */
+/** Above the highest cache limit: the app evicts, while a full quota would only fail downloads. */
 const OPEN_QUOTA_BYTES = 20e9;
 
+/** Open water in the South Pacific: a tiny tile that says nothing about the boat's position. */
+const PROBE_TILE = '10/150/640';
+
 /**
- * Each download makes a new pack, `<cell>@<time>`, and deletes the cell's older ones once it is whole.
+ * Each download makes a new pack, `<cell>@<time>`, and deletes the cell's older ones once it is complete.
  * Packs share tiles on disk, so nothing is fetched twice. The library's `resume` would lose the sea
  * marks, because Android forgets a pack's tilesets, and its `invalidatePack` has no native side.
  */
@@ -23,11 +26,11 @@ export function createNativePacks(
   logger: LoggerPort,
 ): PacksPort {
   /** The cell of each pack, by name. Listing them anew is slow, and blocks Android's UI thread. */
-  let known: Map<string, Cell> | null = null;
-  let downloading = false;
-  let owesPurge = false;
+  let cellsByPackName: Map<string, Cell> | null = null;
+  let isDownloading = false;
+  let needsPurge = false;
 
-  async function open() {
+  async function requireMapbox() {
     const mapbox = await loadMapbox(accessToken);
     if (!mapbox) throw new Error('There is no Mapbox access token');
     return mapbox;
@@ -38,15 +41,15 @@ export function createNativePacks(
       const [cell] = String(pack.name).split('@');
       return isCell(cell) ? [{ cell, pack }] : [];
     });
-    known = new Map(found.map(({ cell, pack }) => [pack.name, cell]));
+    cellsByPackName = new Map(found.map(({ cell, pack }) => [pack.name, cell]));
     return found;
   }
 
-  async function deletePacks(mapbox: Mapbox, doomed: (name: string, cell: Cell) => boolean) {
-    if (!known) await findPacks(mapbox);
-    for (const [name, cell] of known ?? []) {
-      if (!doomed(name, cell)) continue;
-      known?.delete(name);
+  async function deletePacks(mapbox: Mapbox, shouldDelete: (name: string, cell: Cell) => boolean) {
+    if (!cellsByPackName) await findPacks(mapbox);
+    for (const [name, cell] of cellsByPackName ?? []) {
+      if (!shouldDelete(name, cell)) continue;
+      cellsByPackName?.delete(name);
       await mapbox.offlineManager.deletePack(name);
     }
   }
@@ -57,48 +60,51 @@ export function createNativePacks(
   }
 
   async function purgeWhenIdle(mapbox: Mapbox) {
-    if (downloading || !owesPurge) return;
-    owesPurge = false;
+    if (isDownloading || !needsPurge) return;
+    needsPurge = false;
     await setQuota(mapbox, 0);
   }
 
   return {
+    hasAccessToken: () => Boolean(accessToken),
+
     // The map itself cannot tell us: its error event never fires on Android, and has no status on iOS.
     async probe(signal) {
       if (!accessToken) return 'missing';
-      const answer = await request(
+      const tilesetIds = [BASE_TILESETS[0].id, seamarkTileset].filter(Boolean).join(',');
+      const response = await request(
         {
-          url: `https://api.mapbox.com/styles/v1/${PACK_STYLE}`,
+          url: `https://api.mapbox.com/v4/${tilesetIds}/${PROBE_TILE}.mvt`,
           // A new address each time, or the phone's HTTP cache would answer for the server.
           params: { access_token: accessToken, at: Date.now() },
-          responseType: 'text',
+          responseType: 'arraybuffer',
           signal,
         },
-        logger.createErrorHandler('chart', 'request style'),
+        logger.createErrorHandler('chart', 'request probe tile'),
       );
-      if (!answer || answer.status >= 500) return 'offline';
-      return answer.status === 401 || answer.status === 403 ? 'refused' : 'online';
+      if (!response || response.status === 429 || response.status >= 500) return 'offline';
+      return response.status === 401 || response.status === 403 ? 'refused' : 'online';
     },
 
     async list() {
       const stored = new Map<Cell, StoredPack>();
-      for (const { cell, pack } of await findPacks(await open())) {
+      for (const { cell, pack } of await findPacks(await requireMapbox())) {
         if (stored.get(cell)?.complete) continue;
         const status = await pack.status().catch((error): PackStatus => {
           logger.logError('chart', 'read pack status', error);
           return {};
         });
         const sizeBytes = status.completedResourceSize ?? 0;
-        stored.set(cell, { cell, sizeBytes, complete: isWhole(status) });
+        stored.set(cell, { cell, sizeBytes, complete: isPackComplete(status) });
       }
       return [...stored.values()];
     },
 
     async download(cell, options) {
-      const mapbox = await open();
+      const mapbox = await requireMapbox();
       const name = `${cell}@${Date.now()}`;
       const tilesets = seamarkTileset ? [`mapbox://${seamarkTileset}`] : [];
-      downloading = true;
+      isDownloading = true;
       try {
         await setQuota(mapbox, OPEN_QUOTA_BYTES);
         const downloaded = await downloadPack(
@@ -112,19 +118,19 @@ export function createNativePacks(
           await mapbox.offlineManager.deletePack(name);
           throw error;
         });
-        known?.set(name, cell);
+        cellsByPackName?.set(name, cell);
         await deletePacks(mapbox, (other, otherCell) => otherCell === cell && other !== name);
         return downloaded;
       } finally {
-        downloading = false;
+        isDownloading = false;
         await purgeWhenIdle(mapbox);
       }
     },
 
     async remove(cells) {
-      const mapbox = await open();
+      const mapbox = await requireMapbox();
       await deletePacks(mapbox, (_name, cell) => cells.includes(cell));
-      owesPurge = true;
+      needsPurge = true;
       await purgeWhenIdle(mapbox);
     },
 

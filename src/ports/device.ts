@@ -5,10 +5,16 @@ export interface Battery {
   charging: boolean;
 }
 
+export interface NetworkState {
+  /** Only a request can tell whether a connected network has internet access. */
+  connected: boolean;
+  /** The user may pay for each byte, as on mobile data. */
+  metered: boolean;
+}
+
 /** Each watch reports the present value as soon as it is known, then every change. */
 export interface DevicePort {
   watchForeground(onChange: (foreground: boolean) => void): Dispose;
-  /** Whether a network is connected. Only a request can tell whether it leads anywhere. */
-  watchNetwork(onChange: (connected: boolean) => void): Dispose;
+  watchNetwork(onChange: (network: NetworkState) => void): Dispose;
   watchBattery(onChange: (battery: Battery | null) => void): Dispose;
 }

@@ -1,6 +1,6 @@
 import { toRad, wrap180 } from '../domain/angles';
 import type { Bounds } from '../domain/chart/bounds';
-import { BYTES_PER_MB, totalsOf, type Packs } from '../domain/chartCache/ledger';
+import { BYTES_PER_MB, getPackTotals, type Packs } from '../domain/chartCache/cacheIndex';
 import { t } from '../i18n';
 import { formatCount, formatShortNumber } from './numbers';
 import { formatPosition } from './position';
@@ -19,7 +19,7 @@ export function formatByteSize(sizeBytes: number): string {
 }
 
 export function formatCacheTotals(packs: Packs) {
-  const { tiles, sizeBytes } = totalsOf(packs);
+  const { tiles, sizeBytes } = getPackTotals(packs);
   return {
     tiles: t('offline.tiles', { count: tiles, tiles: formatCount(tiles) }),
     size: formatByteSize(sizeBytes),
@@ -27,7 +27,7 @@ export function formatCacheTotals(packs: Packs) {
 }
 
 export const formatAreaExtent = ({ west, south, east, north }: Bounds): string =>
-  t('offline.keep.extent', {
+  t('offline.download.extent', {
     width: formatAmount((east - west) * NM_PER_DEG * Math.cos(toRad((south + north) / 2))),
     height: formatAmount((north - south) * NM_PER_DEG),
     unit: getUnitSymbol('nm'),

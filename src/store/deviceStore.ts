@@ -1,12 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Battery } from '../ports/device';
+import type { Battery, NetworkState } from '../ports/device';
 
-interface DeviceState {
+interface DeviceState extends NetworkState {
   foreground: boolean;
-  connected: boolean;
   battery: Battery | null;
 }
 
 export const createDeviceStore = () =>
-  createStore<DeviceState>(() => ({ foreground: false, connected: true, battery: null }));
+  createStore<DeviceState>(() => ({
+    foreground: false,
+    connected: true,
+    metered: false,
+    battery: null,
+  }));

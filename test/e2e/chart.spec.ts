@@ -1,6 +1,13 @@
 import { destination } from '../../src/domain/geodesy';
 import { expect, test } from './support';
-import { chartDrawn, chartRecord, drawnBy, onChart, pressAt } from './support/chart';
+import {
+  chartDrawn,
+  chartRecord,
+  drawnBy,
+  isBoatUncovered,
+  onChart,
+  pressAt,
+} from './support/chart';
 
 const MIDBAY_BUOY = { lat: 37.8265, lon: -122.4445 };
 const NORTH_OF_IT = destination(MIDBAY_BUOY, 0, 500);
@@ -80,6 +87,27 @@ test('the chart follows the boat, lets go at a pan, turns course-up and marks a 
   await expect
     .poll(() => drawnBy(device, 'overlay-mob'))
     .toEqual(expect.arrayContaining([{ name: expect.stringMatching(/^MOB\s1$/) }, { widthPx: 3 }]));
+});
+
+test('on a small phone, neither a card nor the weather panel covers the boat', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({
+    ...UNDER_WAY,
+    records: chartRecord({ orientation: 'courseUp' }),
+  });
+  await chartDrawn(device);
+  await device.advance(5);
+  await expect.poll(() => cameraOf(device)).toMatchObject({ upDeg: 180 });
+  await pressAt(device, MIDBAY_BUOY);
+  await expect(device.page.getByTestId('chart-card')).toBeVisible();
+  await expect.poll(() => isBoatUncovered(device)).toBe(true);
+
+  await device.press('Close');
+  await device.run(({ app }) => app.services.weather.chooseLayer('wind'));
+  await device.advance(3);
+  await expect(device.page.getByTestId('weather-panel')).toBeVisible();
+  await expect.poll(() => isBoatUncovered(device)).toBe(true);
 });
 
 test('with no token, the plotting sheet can still be zoomed, panned and measured on', async ({

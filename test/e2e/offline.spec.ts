@@ -2,7 +2,7 @@ import { portsFrom, urlOf } from '../../dev/serve/addresses';
 import { TEST_TOKEN } from '../../dev/tiles/protocol';
 import { expect, test, type Device } from './support';
 import { chartDrawn, chartRecord, drawnBy, onChart } from './support/chart';
-import { cacheStatus, lookAt, stallHarbourPacks, viewSaved } from './support/offline';
+import { getDownloadButton, lookAt, stallHarbourPacks, viewSaved } from './support/offline';
 
 const ON_CHART = {
   path: '/chart',
@@ -31,58 +31,60 @@ async function coldStart(device: Device) {
   await chartDrawn(device);
 }
 
-test('acceptance 9: an area viewed online draws with its sea marks in airplane mode', async ({
-  openDevice,
-  expectedMessages,
-}) => {
-  const device = await openDevice(ON_CHART);
-  const { mouse } = device.page;
-  await chartDrawn(device);
-  await mouse.move(260, 400);
-  await mouse.down();
-  await mouse.move(100, 380, { steps: 4 });
-  // Holding still before the release prevents pan inertia.
-  await device.page.waitForTimeout(200);
-  await mouse.up();
-  await viewSaved(device);
-  const marks = await drawnMarks(device);
-  expect(await onChart(device, ({ map }) => map.getCenter().lng)).toBeGreaterThan(-122.435);
-  expect(marks.length).toBeGreaterThan(2);
-
-  await cutOffTileServer(device, expectedMessages);
-  await coldStart(device);
-  await expect(badge(device)).toBeVisible();
-  await device.set({ connected: false });
-
-  for (const theme of ['day', 'red']) {
-    await device.changeSettings({ theme });
+for (const size of ['phone', 'small']) {
+  test(`acceptance 9, ${size}: an area viewed online draws with its sea marks in airplane mode`, async ({
+    openDevice,
+    expectedMessages,
+  }) => {
+    const device = await openDevice({ ...ON_CHART, size });
+    const { mouse } = device.page;
     await chartDrawn(device);
-    await expect.poll(() => drawnMarks(device)).toEqual(marks);
-    expect(await drawnBy(device, 'seamark-label')).not.toEqual([]);
-    expect(await drawnBy(device, 'coast')).not.toEqual([]);
+    await mouse.move(260, 400);
+    await mouse.down();
+    await mouse.move(100, 380, { steps: 4 });
+    // Holding still before the release prevents pan inertia.
+    await device.page.waitForTimeout(200);
+    await mouse.up();
+    await viewSaved(device);
+    const marks = await drawnMarks(device);
+    expect(await onChart(device, ({ map }) => map.getCenter().lng)).toBeGreaterThan(-122.435);
+    expect(marks.length).toBeGreaterThan(2);
+
+    await cutOffTileServer(device, expectedMessages);
+    await coldStart(device);
+    await expect(badge(device)).toBeVisible();
+    await device.set({ connected: false });
+
+    for (const theme of ['day', 'red']) {
+      await device.changeSettings({ theme });
+      await chartDrawn(device);
+      await expect.poll(() => drawnMarks(device)).toEqual(marks);
+      expect(await drawnBy(device, 'seamark-label')).not.toEqual([]);
+      expect(await drawnBy(device, 'coast')).not.toEqual([]);
+      expect(await drawnBy(device, 'blank')).toEqual([]);
+    }
+
+    await lookAt(device, ALCATRAZ, 16);
+    await expect.poll(() => onChart(device, ({ map }) => map.getZoom())).toBe(16);
+    await chartDrawn(device);
     expect(await drawnBy(device, 'blank')).toEqual([]);
-  }
+    await expect.poll(() => drawnBy(device, 'coast')).not.toEqual([]);
 
-  await lookAt(device, ALCATRAZ, 16);
-  await expect.poll(() => onChart(device, ({ map }) => map.getZoom())).toBe(16);
-  await chartDrawn(device);
-  expect(await drawnBy(device, 'blank')).toEqual([]);
-  await expect.poll(() => drawnBy(device, 'coast')).not.toEqual([]);
+    await lookAt(device, { lat: 37.68, lon: -122.3 });
+    await expect.poll(() => drawnBy(device, 'blank')).not.toEqual([]);
+    await expect.poll(() => drawnBy(device, 'water')).toEqual([]);
+    await expect(getDownloadButton(device)).toHaveAccessibleName(/This view is not saved/);
+  });
+}
 
-  await lookAt(device, { lat: 37.68, lon: -122.3 });
-  await expect.poll(() => drawnBy(device, 'blank')).not.toEqual([]);
-  await expect.poll(() => drawnBy(device, 'water')).toEqual([]);
-  await expect(cacheStatus(device)).toHaveAccessibleName(/This view is not saved/);
-});
-
-test('a kept area is cancelled, resumed, outlives Clear cache and draws offline at harbour zoom', async ({
+test('a downloaded area is cancelled, resumed, outlives Clear cache and draws offline at harbour zoom', async ({
   openDevice,
 }) => {
   const device = await openDevice(ON_CHART);
   const { page } = device;
   await viewSaved(device);
   const release = await stallHarbourPacks(device);
-  await cacheStatus(device).click();
+  await getDownloadButton(device).click();
   await expect(page.getByText(/nm · about [\d.]+ MB/)).toBeVisible();
   await device.press('Download for offline use');
   await expect(page.getByText(/Downloading: [1-9]\d%/)).toBeVisible();
@@ -107,6 +109,16 @@ test('a kept area is cancelled, resumed, outlives Clear cache and draws offline 
   await device.press('Remove Area 1');
   await device.press('Remove');
   await expect(page.getByText(/^405 tiles · /)).toBeVisible();
+});
+
+test('tiles that respond with 503 give hatching and the badge', async ({
+  openDevice,
+  expectedMessages,
+}) => {
+  expectedMessages.push(/status of 503/);
+  const device = await openDevice({ ...ON_CHART, set: { tileFault: '503' } });
+  await expect(badge(device)).toBeVisible();
+  await expect.poll(() => drawnBy(device, 'blank')).not.toEqual([]);
 });
 
 test('a refused token gives the badge and a toast, and MOB still works', async ({

@@ -5,7 +5,7 @@ import { advanceInBackground } from './support/background';
 import { chartDrawn, drawnBy } from './support/chart';
 import { downloadSharedFile } from './support/download';
 import { holdUntil } from './support/hold';
-import { cacheStatus, viewSaved } from './support/offline';
+import { getDownloadButton, viewSaved } from './support/offline';
 import { resumePolling } from './support/watcher';
 import { showWeather } from './support/weather';
 
@@ -38,7 +38,7 @@ async function pinChartArea(boat) {
   await boat.tab('Chart');
   await boat.press('Understood');
   await viewSaved(boat);
-  await cacheStatus(boat).click();
+  await getDownloadButton(boat).click();
   await boat.press('Download for offline use');
   await expect(boat.page.getByText(/Saved today/)).toBeVisible();
   await boat.press('Done');

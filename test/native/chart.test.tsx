@@ -139,11 +139,11 @@ test('a boat update sends the boat’s shape and nothing else', async () => {
 test('a chart that follows the boat and never idles still has its views saved', async () => {
   const onView = jest.fn();
   const harness = await openChart(ACCOUNT, { onView });
-  const noteView = jest.spyOn(harness.services.chartCache, 'noteView');
+  const reportView = jest.spyOn(harness.services.chartCache, 'reportView');
   expect(onView.mock.calls).toMatchObject([[CAMERA, false]]);
   act(() => mapView().props.onCameraChanged(cameraAt([-179.99, -16.8], 12)));
-  await waitFor(() => expect(noteView).toHaveBeenCalled());
-  expect(noteView.mock.lastCall[0]).toMatchObject({
+  await waitFor(() => expect(reportView).toHaveBeenCalled());
+  expect(reportView.mock.lastCall[0]).toMatchObject({
     west: expect.closeTo(179.976),
     east: expect.closeTo(180.044),
     zoom: 12,

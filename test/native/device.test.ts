@@ -47,9 +47,16 @@ test('the battery is read again without an event, and -1 is unknown', async () =
 test('NetInfo calls no outside address, and an unknown state is not offline', () => {
   const seen = [];
   network.isConnected = null;
-  createNativeDevice(createNativeClock(), logger).watchNetwork((connected) => seen.push(connected));
+  createNativeDevice(createNativeClock(), logger).watchNetwork((state) => seen.push(state));
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
-  expect(seen).toEqual([true]);
+  expect(seen).toEqual([{ connected: true, metered: false }]);
+});
+
+test.each([true, false])('isConnectionExpensive=%s is reported as metered', (metered) => {
+  const onChange = jest.fn();
+  Object.assign(network, { isConnected: true, details: { isConnectionExpensive: metered } });
+  createNativeDevice(createNativeClock(), logger).watchNetwork(onChange);
+  expect(onChange).toHaveBeenCalledWith({ connected: true, metered });
 });
 
 test('long work in the background does not wait for a timer', async () => {

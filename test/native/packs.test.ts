@@ -1,6 +1,7 @@
-import { boundsOfCell, cellsUnder } from '../../src/domain/chartCache/cells';
+import { getCellBounds, listCellsInBounds } from '../../src/domain/chartCache/cells';
 import { createNativeClock } from '../../src/native/clock';
 import { createNativePacks } from '../../src/native/packs';
+import { PackLimitError } from '../../src/ports/packs';
 import {
   clearData,
   offlineManager,
@@ -55,8 +56,8 @@ test.each([
       minZoom,
       maxZoom,
     });
-    expect(cellsUnder({ west, south, east, north }, band)).toEqual([cell]);
-    expect(north).toBeCloseTo(boundsOfCell(cell).north, 1);
+    expect(listCellsInBounds({ west, south, east, north }, band)).toEqual([cell]);
+    expect(north).toBeCloseTo(getCellBounds(cell).north, 1);
   },
 );
 
@@ -65,7 +66,7 @@ test('a download ends when the pack is whole, not when it has been created', asy
   sendProgress(job.name, statusOf(1));
   await pass(5000);
   expect(job.outcome).toBe('pending');
-  expect(job.onProgress).toHaveBeenCalledTimes(1);
+  expect(job.onProgress.mock.calls).toEqual([[1000]]);
 
   sendProgress(job.name, statusOf(2));
   await pass();
@@ -106,6 +107,16 @@ test.each([
   expect(tileStore.listeners.size + jest.getTimerCount()).toBe(0);
 });
 
+test.each([
+  ['Maps tiles to 752, which is beyond the maximum allowed 750 tiles.', true],
+  ['No network', false],
+])('the error "%s" is the tile pack limit: %s', async (message, expected) => {
+  const job = await startDownload();
+  tileStore.listeners.get(job.name).onError(null, { name: job.name, message });
+  await pass();
+  expect(job.outcome instanceof PackLimitError).toBe(expected);
+});
+
 test('the list gives each cell once, by its whole pack, and outlives a broken one', async () => {
   tileStore.packs = new Map([
     [OLD, statusOf(2)],
@@ -144,17 +155,18 @@ test('the ambient cache is emptied with the one call that works', async () => {
 
 test.each([
   [200, 'online'],
-  [429, 'online'],
+  [404, 'online'],
+  [429, 'offline'],
   [401, 'refused'],
   [403, 'refused'],
   [503, 'offline'],
   [null, 'offline'],
-])('an answer of %s to the style request means %s', async (status, reach) => {
+])('a response of %s to the tile probe means %s', async (status, expected) => {
   mockRequest.mockImplementation(async () => (status ? { status } : Promise.reject(new Error())));
   const { signal } = new AbortController();
-  expect(await open().probe(signal)).toBe(reach);
+  expect(await open().probe(signal)).toBe(expected);
   expect(mockRequest.mock.lastCall[0]).toMatchObject({
-    url: 'https://api.mapbox.com/styles/v1/mapbox/light-v11',
+    url: 'https://api.mapbox.com/v4/mapbox.mapbox-streets-v8,harbourmaster.seamarks/10/150/640.mvt',
     params: { access_token: 'pk.a', at: Date.now() },
     timeout: 8000,
     signal,

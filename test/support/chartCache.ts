@@ -1,14 +1,14 @@
-import { boundsOfCell } from '../../src/domain/chartCache/cells';
+import { getCellBounds } from '../../src/domain/chartCache/cells';
 import { startHarness } from './harness';
 
-export const LEDGER_FILE = 'charts/ledger.json';
+export const INDEX_FILE = 'charts/ledger.json';
 
 /** Coastal cells in a row, eastward from the Golden Gate. */
-export const coastal = (column) => `coastal-${327 + column}-791`;
+export const getCoastalCell = (column) => `coastal-${327 + column}-791`;
 
 /** The north-west corner of a coastal cell, which touches one cell of each band. */
-export function viewOf(cell, zoom = 13) {
-  const { west, north } = boundsOfCell(cell);
+export function createCellView(cell, zoom = 13) {
+  const { west, north } = getCellBounds(cell);
   return { west: west + 0.01, south: north - 0.02, east: west + 0.02, north: north - 0.01, zoom };
 }
 
@@ -20,17 +20,17 @@ export async function startChartHarness({ limitMb = 500, ...options } = {}) {
 
   return Object.assign(harness, {
     server,
-    async look(...cells) {
+    async viewCells(...cells) {
       for (const cell of cells) {
-        harness.services.chartCache.noteView(viewOf(cell));
+        harness.services.chartCache.reportView(createCellView(cell));
         await harness.wait(3);
       }
     },
-    /** The saved cells, having checked that the ledger and the phone agree on them. */
-    saved() {
+    /** The saved cells, having checked that the index and the phone agree on them. */
+    getSavedCells() {
       const cells = Object.keys(harness.state('chartCache').packs).sort();
-      const whole = [...stored.values()].filter((pack) => pack.complete);
-      expect(whole.map((pack) => pack.cell).sort()).toEqual(cells);
+      const completePacks = [...stored.values()].filter((pack) => pack.complete);
+      expect(completePacks.map((pack) => pack.cell).sort()).toEqual(cells);
       return cells;
     },
   });

@@ -1,4 +1,8 @@
+import type { Feature } from 'geojson';
+
+import type { LatLon } from '../geodesy';
 import type { Bounds } from './bounds';
+import { lineFeature, pointFeature } from './features';
 import { MAX_CHART_LAT } from './mercator';
 
 /** The rest of the world as rectangles, given some cells of one grid. */
@@ -13,4 +17,35 @@ export function boundsOutside(cells: Bounds[]): Bounds[] {
       .map((east, gap) => ({ west: row[gap - 1]?.east ?? -180, south, east, north }))
       .filter(({ west, east }) => west < east);
   });
+}
+
+const getCenter = ({ west, south, east, north }: Bounds): LatLon => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
+
+const containsPoint = ({ west, south, east, north }: Bounds, { lat, lon }: LatLon): boolean =>
+  west < lon && lon < east && south < lat && lat < north;
+
+/** Each edge runs eastward or northward, so that neighbours give the same value for the one they share. */
+const listEdges = ({ west, south, east, north }: Bounds): LatLon[][] => [
+  ...[south, north].map((lat) => [west, east].map((lon) => ({ lat, lon }))),
+  ...[west, east].map((lon) => [south, north].map((lat) => ({ lat, lon }))),
+];
+
+/** The outer edges and the centres of those `cells` of one grid that lie outside `excludedAreas`. */
+export function createOutlineFeatures(cells: Bounds[], excludedAreas: Bounds[]): Feature[] {
+  const outlinedCells = cells.filter(
+    (cell) => !excludedAreas.some((area) => containsPoint(area, getCenter(cell))),
+  );
+  const outerEdges = new Map<string, LatLon[]>();
+  for (const edge of outlinedCells.flatMap(listEdges)) {
+    const key = JSON.stringify(edge);
+    if (outerEdges.has(key)) outerEdges.delete(key);
+    else outerEdges.set(key, edge);
+  }
+  return [
+    ...[...outerEdges.values()].map((edge) => lineFeature(edge)),
+    ...outlinedCells.map((cell) => pointFeature(getCenter(cell))),
+  ];
 }

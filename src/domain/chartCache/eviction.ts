@@ -1,37 +1,47 @@
-import type { Cell } from './cells';
-import { MAX_CELLS, savedCells, totalsOf, type Ledger } from './ledger';
-import { pinnedCells } from './pins';
+import { getPackTotals, listSavedCells, type CacheIndex } from './cacheIndex';
+import { getCellBand } from './cells';
+import { getPinnedCells } from './pins';
+import { countTilePacks, TILE_PACKS_PER_CELL } from './tilePacks';
+
+/** How many viewed cells may wait for their download. */
+export const MAX_PENDING_CELLS = 350;
 
 /**
- * Keeps every pinned cell, whatever the limit, and then the most recently viewed cells that fit.
- * A cell that still awaits its pack goes with those viewed before it, or it would be downloaded only
- * to be evicted.
+ * Retains every pinned cell, whatever the limits, and then the most recently viewed cells that fit
+ * in `limitBytes` and `tilePackBudget`. A pending cell is dropped with those viewed after it, or it
+ * would be downloaded only to be evicted.
  */
-export function evict({ packs, viewed, pins }: Ledger, limitBytes: number) {
-  const keep = pinnedCells(pins);
-  const roomBytes = limitBytes - totalsOf(packs, keep).sizeBytes;
-  const left = { bytes: roomBytes, cells: MAX_CELLS - keep.size, awaited: MAX_CELLS };
+export function evictCells(
+  { packs, viewed, pins }: CacheIndex,
+  limitBytes: number,
+  tilePackBudget: number,
+) {
+  const retainedCells = getPinnedCells(pins);
+  const unpinnedLimitBytes = limitBytes - getPackTotals(packs, retainedCells).sizeBytes;
+  let freeBytes = unpinnedLimitBytes;
+  let freeTilePacks = tilePackBudget - countTilePacks(retainedCells);
+  let pendingCount = 0;
 
   for (const cell of viewed) {
     const pack = packs[cell];
-    // One pack that could never fit must not flush out all the others.
-    if (keep.has(cell) || (pack && pack.sizeBytes > roomBytes)) continue;
+    // One pack that could never fit must not evict all the others.
+    if (retainedCells.has(cell) || (pack && pack.sizeBytes > unpinnedLimitBytes)) continue;
     if (pack) {
-      left.bytes -= pack.sizeBytes;
-      left.cells -= 1;
-      if (left.bytes < 0 || left.cells < 0) break;
+      freeBytes -= pack.sizeBytes;
+      freeTilePacks -= TILE_PACKS_PER_CELL[getCellBand(cell)];
+      if (freeBytes < 0 || freeTilePacks < 0) break;
     } else {
-      left.awaited -= 1;
-      if (left.awaited < 0 || roomBytes <= 0) continue;
+      pendingCount += 1;
+      if (pendingCount > MAX_PENDING_CELLS || unpinnedLimitBytes <= 0) continue;
     }
-    keep.add(cell);
+    retainedCells.add(cell);
   }
 
-  const evicted: Cell[] = savedCells(packs).filter((cell) => !keep.has(cell));
-  const kept = {
-    packs: evicted.length > 0 ? { ...packs } : packs,
-    viewed: viewed.filter((cell) => keep.has(cell)),
+  const evictedCells = listSavedCells(packs).filter((cell) => !retainedCells.has(cell));
+  const retained = {
+    packs: evictedCells.length > 0 ? { ...packs } : packs,
+    viewed: viewed.filter((cell) => retainedCells.has(cell)),
   };
-  for (const cell of evicted) delete kept.packs[cell];
-  return { kept, evicted };
+  for (const cell of evictedCells) delete retained.packs[cell];
+  return { retained, evictedCells };
 }

@@ -4,8 +4,13 @@
  */
 export const PACK_STYLE = 'mapbox/light-v11';
 
-export const PACK_BASE_SOURCE =
-  'mapbox://mapbox.mapbox-streets-v8,mapbox.mapbox-terrain-v2,mapbox.mapbox-bathymetry-v2';
+export const BASE_TILESETS = [
+  { id: 'mapbox.mapbox-streets-v8', minZoom: 0, maxZoom: 16 },
+  { id: 'mapbox.mapbox-terrain-v2', minZoom: 0, maxZoom: 15 },
+  { id: 'mapbox.mapbox-bathymetry-v2', minZoom: 0, maxZoom: 7 },
+] as const;
+
+export const PACK_BASE_SOURCE = `mapbox://${BASE_TILESETS.map(({ id }) => id).join(',')}`;
 
 export const PACK_FONTS = {
   regular: ['DIN Pro Regular', 'Arial Unicode MS Regular'],

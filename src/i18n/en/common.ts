@@ -42,7 +42,7 @@ export const common = {
       attitude: 'level',
       bearings: 'bearings',
       chart: 'chart',
-      chartCache: 'offline charts',
+      'charts/ledger.json': 'offline charts',
       mob: 'MOB',
       pairing: 'pairing',
       position: 'position',

@@ -1,25 +1,41 @@
 export const offline = {
   badge: 'Offline',
   title: 'Offline charts',
-  reach: {
+  savedCloser: 'Saved: zoom in',
+  reachability: {
     offline: 'Cannot reach the chart server. Only saved areas are shown.',
     refused: 'The chart server refused this app. Only saved areas are shown. Update Lubberline.',
     missing: 'This version of the app has no Mapbox token, so it cannot load charts.',
   },
-  saveFailed: 'Charts are not being saved. The phone may be full. Lubberline keeps trying.',
+  failure: {
+    packLimit: 'This phone cannot hold more chart areas. Remove a downloaded area.',
+    other: 'Charts are not being saved. Check the connection and the free storage.',
+  },
+  mobileData: {
+    warning: 'This download uses mobile data.',
+    paused:
+      'Automatic saving is paused after {{limit}} of mobile data today. It starts again on Wi-Fi, or tomorrow.',
+  },
   removeFailed: 'Some saved charts could not be removed. Try again later.',
   tiles_one: '{{tiles}} tile',
   tiles_other: '{{tiles}} tiles',
-  statusLabel: '{{size}} {{tiles}}. {{state}}. Offline charts',
+  button: {
+    download: 'Download',
+    saving: 'Saving {{pct}}%',
+    stopped: 'Stopped {{pct}}%',
+    paused: 'Saving paused',
+    label: '{{heading}} {{totals}}. {{status}}. Offline charts',
+  },
   view: {
     saved: 'This view is saved',
     saving: 'Saving this view',
     unsaved: 'This view is not saved',
     wide: 'Zoom in to save this area',
+    noChart: 'No chart can be shown',
     savedHint: 'Only at this zoom, and only until the cache is full.',
     noRoom: 'It does not fit in the cache limit. Raise the limit in Settings.',
   },
-  keep: {
+  download: {
     action: 'Download for offline use',
     extent: '{{width}} × {{height}} {{unit}}',
     estimate: '{{extent}} · about {{size}}',
@@ -33,7 +49,7 @@ export const offline = {
   pins: {
     title: 'Downloaded areas',
     none: 'No downloaded areas',
-    noneHint: 'On the chart, tap the tile count, then Download for offline use.',
+    noneHint: 'On the chart, tap Download.',
     name: 'Area {{number}}',
     nameLabel: 'Name',
     progressLabel: 'Download of {{name}}',

@@ -11,7 +11,7 @@ import { ChartControls } from './ChartControls';
 import { ChartCover, ChartCoverageRoot, ChartPanelGap } from './ChartCoverage';
 import { GroundStrip } from './GroundStrip';
 import { ChartGuidance } from './navigation/ChartGuidance';
-import { CacheStatus } from './offline/CacheStatus';
+import { DownloadButton } from './offline/DownloadButton';
 import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
 import { useChartAdvice } from './useChartAdvice';
@@ -60,7 +60,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   );
   const status = (
     <ChartCover style={styles.status}>
-      {hasReadingsAtRight ? <GroundStrip /> : area && <CacheStatus view={area} />}
+      {hasReadingsAtRight ? <GroundStrip /> : area && <DownloadButton view={area} />}
       <OfflineBadge />
     </ChartCover>
   );
@@ -99,12 +99,13 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           <ChartControls />
         </View>
       )}
+      <ChartCover style={styles.mobButton} />
       <OfflineSheet />
     </ChartCoverageRoot>
   );
 }
 
-const useStyles = makeStyles(({ mobZone, sideways, tablet, target }) => {
+const useStyles = makeStyles(({ mobSize, mobZone, sideways, tablet, target }) => {
   const clear = { gap: space.sm, pointerEvents: 'box-none' } as const;
   return {
     layer: {
@@ -122,6 +123,14 @@ const useStyles = makeStyles(({ mobZone, sideways, tablet, target }) => {
     left: { flex: 2, maxWidth: tablet ? 440 : 340, paddingBottom: MARGIN_HEIGHT },
     top: { ...clear, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
     status: { ...clear, gap: space.xs, marginLeft: 'auto', alignItems: 'flex-end' },
+    mobButton: {
+      ...clear,
+      position: 'absolute',
+      right: space.sm,
+      bottom: (mobZone.height - mobSize) / 2,
+      width: mobSize,
+      height: mobSize,
+    },
     broad: { maxWidth: 440 },
     advice: { flexGrow: 0 },
     controlsGap: { ...clear, flex: 1, minHeight: target },

@@ -6,17 +6,17 @@ import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { Callout } from '../../components/molecules/Callout';
 import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
-import { totalsOf } from '../../domain/chartCache/ledger';
+import { getPackTotals } from '../../domain/chartCache/cacheIndex';
 import { useApp } from '../../hooks/useApp';
 import { formatByteSize, formatCacheTotals } from '../../presentation/chartCache';
-import { KeptAreas } from '../chart/offline/KeptAreas';
-import { useLedger } from '../chart/offline/useLedger';
+import { DownloadedAreas } from '../chart/offline/DownloadedAreas';
+import { useCacheUsage } from '../chart/offline/useCacheUsage';
 
 export function ChartCacheSection() {
   const { t } = useTranslation();
   const { chartCache } = useApp().services;
-  const { packs, limitBytes, keptBytes, full } = useLedger();
-  const { sizeBytes } = totalsOf(packs);
+  const { packs, limitBytes, pinnedBytes, isFull } = useCacheUsage();
+  const { sizeBytes } = getPackTotals(packs);
   const [clearing, setClearing] = useState(false);
   const usage = t('offline.cache.usage', {
     size: formatByteSize(sizeBytes),
@@ -31,22 +31,22 @@ export function ChartCacheSection() {
           hint={t('offline.cache.hint')}
         >
           <Meter share={sizeBytes / limitBytes} label={usage} />
-          {full && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
+          {isFull && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
         </GroupRow>
         <GroupRow title={t('offline.cache.clear')} onPress={() => setClearing(true)} />
       </Group>
-      <KeptAreas />
+      <DownloadedAreas />
       {clearing && (
         <ConfirmSheet
           danger
           title={t('offline.cache.clearTitle')}
           body={
-            sizeBytes > keptBytes
-              ? t('offline.cache.clearBody', { size: formatByteSize(sizeBytes - keptBytes) })
+            sizeBytes > pinnedBytes
+              ? t('offline.cache.clearBody', { size: formatByteSize(sizeBytes - pinnedBytes) })
               : t('offline.cache.clearLittleBody')
           }
           confirmLabel={t('offline.cache.clearConfirm')}
-          onConfirm={() => void chartCache.clear()}
+          onConfirm={() => void chartCache.clearCache()}
           onClose={() => setClearing(false)}
         />
       )}

@@ -1,129 +1,145 @@
-import type { Bounds } from '../../domain/chart/bounds';
+import { v4 as uuid } from 'uuid';
+
+import { wrapBounds, type Bounds } from '../../domain/chart/bounds';
+import { listSavedCells, type CacheIndex, type Pin } from '../../domain/chartCache/cacheIndex';
 import {
-  bandNeededAt,
-  boundsOfCell,
-  cellsOfView,
-  cellsTouching,
+  filterCellsInBounds,
+  getCellBounds,
+  getRequiredBand,
   type ViewedArea,
 } from '../../domain/chartCache/cells';
-import { savedCells } from '../../domain/chartCache/ledger';
-import type { FeatureContext } from '../featureContext';
-import { createDownloads } from './downloads';
-import { createLocker } from './locker';
-import { createPinning } from './pinning';
-import { createReach } from './reach';
+import { estimatePin, type PinEstimate } from '../../domain/chartCache/pins';
+import { t } from '../../i18n';
+import type { ServiceContext } from '../serviceContext';
+import { createCacheCoordinator } from './coordinator';
 
-/** A chart that follows the boat never comes to rest, so its view is sampled rather than awaited. */
-const SAMPLE_VIEW_MS = 500;
+/** A chart that follows the boat is never idle, so its view is sampled instead of debounced. */
+const VIEW_SAMPLE_INTERVAL_MS = 500;
 /** Unfinished downloads and renewals wait this long after start-up, unless a chart is opened. */
-const CATCH_UP_AFTER_MS = 60_000;
-const CATCH_UP_EVERY_MS = 3_600_000;
-const TRUST_REACH_MS = { savedView: 120_000, unsavedView: 10_000 };
+const RESUME_DELAY_MS = 60_000;
+const RESUME_INTERVAL_MS = 3_600_000;
 
-/** Keeps every viewed area of the chart for offline use. It touches no pack until it has to. */
-export function createChartCache(context: FeatureContext) {
-  const {
-    adapters: { clock },
-    stores,
-    subscribeToSelector,
-    addCleanup,
-    isStopped,
-  } = context;
-  const { getState, setState } = stores.chartCache;
-  const locker = createLocker(context);
-  const reach = createReach(context);
-  const downloads = createDownloads(context, locker, reach);
+/**
+ * Saves every viewed area of the chart for offline use. It passes user actions and device events to
+ * the coordinator, and touches no pack until a chart is shown or a download is due.
+ */
+export function createChartCache(context: ServiceContext) {
+  const { adapters, stores, subscribeToSelector, addCleanup, isStopped } = context;
+  const { clock } = adapters;
+  const { getState } = stores.chartCache;
+  const coordinator = createCacheCoordinator(context);
   let latestView: ViewedArea | null = null;
-  let sampling = false;
-  let awake = false;
+  let isSampleScheduled = false;
+  let isActive = false;
 
-  function wake(): void {
-    if (awake) return;
-    awake = true;
-    void locker.tidy();
-    subscribeToSelector(
-      stores.device,
-      (device) => device.connected,
-      () => {
-        void reach.check();
-        enterView();
-      },
-    );
-    subscribeToSelector(
-      stores.device,
-      (device) => device.foreground,
-      (shown) => shown && void reach.check(),
-    );
-    for (const field of ['reach', 'packs', 'viewed', 'pins'] as const)
-      subscribeToSelector(stores.chartCache, (cache) => cache[field], downloads.proceed);
+  function recordLatestView(): void {
+    if (latestView && !isStopped()) coordinator.recordView(latestView);
   }
 
-  function enterView(): void {
-    if (!latestView || isStopped()) return;
-    const cells = cellsOfView(latestView);
-    const saved = cells.every((cell) => getState().packs[cell]);
-    locker.view(cells);
-    if (getState().reach === 'online')
-      void reach.check(TRUST_REACH_MS[saved ? 'savedView' : 'unsavedView']);
+  function handleConnectionChange(): void {
+    void coordinator.checkServer();
+    recordLatestView();
   }
 
-  /** Never in the background: loading the map's engine must not put a night's anchor watch at risk. */
-  function catchUp(): void {
-    if (!stores.device.getState().foreground || !downloads.hasBacklog()) return;
-    wake();
-    void reach.check().then(downloads.proceed);
+  function handleForegroundChange(isForeground: boolean): void {
+    if (isForeground) void coordinator.checkServer();
   }
 
-  /** After a change to the limit or to the kept areas. */
-  function refit(pins = getState().pins): void {
-    setState({ crowdedOut: [] });
-    locker.change({ pins });
-    enterView();
-    downloads.hurry();
-    catchUp();
+  function activateCache(): void {
+    if (isActive) return;
+    isActive = true;
+    void coordinator.waitUntilSynced();
+    subscribeToSelector(stores.device, (device) => device.connected, handleConnectionChange);
+    subscribeToSelector(stores.device, (device) => device.foreground, handleForegroundChange);
+    subscribeToSelector(stores.device, (device) => device.metered, coordinator.updateQueue);
+  }
+
+  /** Never in the background: loading the map engine must not put a night's anchor watch at risk. */
+  function resumeDownloads(): void {
+    if (!stores.device.getState().foreground) return;
+    coordinator.updateQueue();
+    if (!coordinator.hasPendingDownloads()) return;
+    activateCache();
+    void coordinator.checkServer();
+  }
+
+  function applyUserChange(changes: Partial<CacheIndex>): void {
+    coordinator.applyUserChange(changes);
+    recordLatestView();
+    resumeDownloads();
+  }
+
+  function updatePin(id: string, changes: Partial<Pin>): void {
+    const pins = getState().pins.map((pin) => (pin.id === id ? { ...pin, ...changes } : pin));
+    applyUserChange({ pins });
+  }
+
+  function getUnusedPinName(number = 1): string {
+    const name = t('offline.pins.name', { number });
+    return getState().pins.some((pin) => pin.name === name) ? getUnusedPinName(number + 1) : name;
   }
 
   return {
     /** Cheap enough to call on every frame of a moving chart. */
-    noteView(view: ViewedArea): void {
-      wake();
+    reportView(view: ViewedArea): void {
+      activateCache();
       latestView = view;
-      if (sampling) return;
-      sampling = true;
-      clock.after(SAMPLE_VIEW_MS, () => {
-        sampling = false;
-        enterView();
+      if (isSampleScheduled) return;
+      isSampleScheduled = true;
+      clock.after(VIEW_SAMPLE_INTERVAL_MS, () => {
+        isSampleScheduled = false;
+        recordLatestView();
       });
     },
 
-    /** Where a view can be drawn with no network. */
-    savedBounds(view: ViewedArea): Bounds[] {
-      const band = bandNeededAt(view.zoom);
-      return band ? cellsTouching(view, band, savedCells(getState().packs)).map(boundsOfCell) : [];
+    /** The bounds of each saved cell that can draw part of `view` with no network. */
+    listSavedBounds(view: ViewedArea): Bounds[] {
+      const band = getRequiredBand(view.zoom);
+      if (!band) return [];
+      return filterCellsInBounds(view, band, listSavedCells(getState().packs)).map(getCellBounds);
     },
 
-    ...createPinning(context, locker, refit),
+    /** Opens the download sheet for a view, or closes it with null. */
+    setSheetView: coordinator.setSheetView,
 
-    /** Removes all but the kept areas. */
-    clear(): Promise<void> {
+    /** Pins `bounds`, unless the returned estimate has an `errorCode`. */
+    pinArea(bounds: Bounds): PinEstimate {
+      const estimate = estimatePin(getState(), bounds, coordinator.getLimitBytes());
+      if (estimate.errorCode) return estimate;
+      const pin = {
+        id: uuid(),
+        name: getUnusedPinName(),
+        bounds: wrapBounds(bounds),
+        paused: false,
+      };
+      applyUserChange({ pins: [pin, ...getState().pins] });
+      return estimate;
+    },
+    pausePin: (id: string) => updatePin(id, { paused: true }),
+    resumePin: (id: string) => updatePin(id, { paused: false }),
+    renamePin: (id: string, name: string) => updatePin(id, { name }),
+    removePin: (id: string) =>
+      applyUserChange({ pins: getState().pins.filter((pin) => pin.id !== id) }),
+
+    /** Removes all but the pinned areas. */
+    clearCache(): Promise<void> {
       latestView = null;
-      return locker.clear();
+      return coordinator.clearCache();
     },
 
     start(): void {
       addCleanup(
-        stores.settings.subscribe(
-          (now, before) => now.cacheLimitMb !== before.cacheLimitMb && refit(),
-        ),
+        stores.settings.subscribe((settings, previous) => {
+          if (settings.cacheLimitMb !== previous.cacheLimitMb) applyUserChange({});
+        }),
       );
       addCleanup(
-        clock.after(CATCH_UP_AFTER_MS, () =>
-          subscribeToSelector(stores.device, (device) => device.foreground, catchUp),
+        clock.after(RESUME_DELAY_MS, () =>
+          subscribeToSelector(stores.device, (device) => device.foreground, resumeDownloads),
         ),
       );
-      addCleanup(clock.every(CATCH_UP_EVERY_MS, catchUp));
-      addCleanup(reach.stop);
-      addCleanup(downloads.stop);
+      addCleanup(clock.every(RESUME_INTERVAL_MS, resumeDownloads));
+      addCleanup(coordinator.dispose);
     },
   };
 }

@@ -52,3 +52,18 @@ export async function pressAt(device: Device, position, { holdMs = 0 } = {}) {
   await device.endDoubleTapInterval();
   await device.page.mouse.click(x, y, { delay: holdMs });
 }
+
+/** Whether the chart is the topmost element at each corner of the boat's symbol. */
+export async function isBoatUncovered(device: Device) {
+  await chartDrawn(device);
+  await device.endDoubleTapInterval();
+  const pixel = await pixelOf(device, (await device.state('position')).fix);
+  return onChart(
+    device,
+    (element, { x, y }) =>
+      [-12, 12].every((dx) =>
+        [-12, 12].every((dy) => element.contains(document.elementFromPoint(x + dx, y + dy))),
+      ),
+    pixel,
+  );
+}

@@ -1,14 +1,14 @@
 import { expect, type Device } from '.';
 import { chartDrawn } from './chart';
 
-export const cacheStatus = ({ page }: Device) =>
+export const getDownloadButton = ({ page }: Device) =>
   page.getByRole('button', { name: /Offline charts$/ });
 
 /** Lets the app note the chart's view, and waits until that is saved. */
 export async function viewSaved(device: Device) {
   await chartDrawn(device);
   await device.advance(1);
-  await expect(cacheStatus(device)).toHaveAccessibleName(/This view is saved/);
+  await expect(getDownloadButton(device)).toHaveAccessibleName(/This view is saved/);
 }
 
 /** Makes the tile server hang on the packs of one band, and returns a function that ends this. */
@@ -18,4 +18,4 @@ export async function stallHarbourPacks({ page }: Device) {
 }
 
 export const lookAt = (device: Device, pannedTo, zoom = 13) =>
-  device.run(({ app }, outlook) => app.stores.chart.setState(outlook), { pannedTo, zoom });
+  device.run(({ app }, viewState) => app.stores.chart.setState(viewState), { pannedTo, zoom });

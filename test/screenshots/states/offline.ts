@@ -1,6 +1,6 @@
 import type { Device } from '../../e2e/support';
 import { chartDrawn, chartRecord } from '../../e2e/support/chart';
-import { cacheStatus, lookAt, stallHarbourPacks, viewSaved } from '../../e2e/support/offline';
+import { getDownloadButton, lookAt, stallHarbourPacks, viewSaved } from '../../e2e/support/offline';
 import type { ScreenState } from '../catalogue';
 
 const onChart = (zoom = 12, set = {}) => ({
@@ -11,18 +11,28 @@ const onChart = (zoom = 12, set = {}) => ({
   },
 });
 
-async function keepArea(device: Device, until = /Saved today/) {
+async function downloadArea(device: Device, until = /Saved today/) {
   await viewSaved(device);
-  await cacheStatus(device).click();
+  await getDownloadButton(device).click();
   await device.press('Download for offline use');
   await device.page.getByText(until).waitFor();
+}
+
+async function exhaustMobileData(device: Device) {
+  await viewSaved(device);
+  await device.run(({ app }) =>
+    app.stores.chartCache.setState({
+      mobileData: { sizeBytes: 100e6, updatedAtMs: app.adapters.clock.nowMs() },
+    }),
+  );
+  await device.set({ metered: true });
 }
 
 const inSettings = (name: string, button?: string | RegExp): ScreenState => ({
   name,
   options: onChart().options,
   async reach(device) {
-    await keepArea(device);
+    await downloadArea(device);
     await device.press('Done');
     await device.press('Settings');
     if (button) await device.press(button);
@@ -44,21 +54,47 @@ export const states: ScreenState[] = [
     },
   },
   {
-    name: 'keep this area',
+    name: 'download offer',
     ...onChart(),
-    reach: (device) => viewSaved(device).then(() => cacheStatus(device).click()),
+    reach: (device) => viewSaved(device).then(() => getDownloadButton(device).click()),
   },
   {
     name: 'downloading',
     ...onChart(),
-    reach: (device) => stallHarbourPacks(device).then(() => keepArea(device, /Downloading: [1-9]/)),
+    reach: (device) =>
+      stallHarbourPacks(device).then(() => downloadArea(device, /Downloading: [1-9]/)),
   },
-  { name: 'too large', ...onChart(5), reach: (device) => cacheStatus(device).click() },
+  {
+    name: 'download stopped',
+    ...onChart(),
+    async reach(device) {
+      await stallHarbourPacks(device);
+      await downloadArea(device, /Downloading: [1-9]/);
+      await device.press('Cancel');
+      await device.press('Done');
+    },
+  },
+  {
+    name: 'zoomed out',
+    ...onChart(),
+    async reach(device) {
+      await viewSaved(device);
+      await device.set({ connected: false });
+      await lookAt(device, null, 9);
+    },
+  },
+  { name: 'saving paused', ...onChart(), reach: exhaustMobileData },
+  {
+    name: 'mobile data',
+    ...onChart(),
+    reach: (device) => exhaustMobileData(device).then(() => getDownloadButton(device).click()),
+  },
+  { name: 'too large', ...onChart(5), reach: (device) => getDownloadButton(device).click() },
   {
     name: 'token refused',
     ...onChart(12, { chartToken: 'refused' }),
     async reach(device) {
-      await cacheStatus(device).click();
+      await getDownloadButton(device).click();
       await device.press('Download for offline use');
     },
   },

@@ -4,19 +4,19 @@ import { lonNear } from '../../../src/domain/chart/bounds';
 import { viewportOf } from '../../../src/domain/chart/camera';
 import {
   ALL_BANDS,
-  bandAt,
-  boundsOfCell,
-  cellsOfView,
-  cellsTouching,
-  cellsUnder,
+  getZoomBand,
+  getCellBounds,
+  listViewCells,
+  filterCellsInBounds,
+  listCellsInBounds,
   countCells,
-  tilesPerCell,
+  countTilesPerCell,
 } from '../../../src/domain/chartCache/cells';
 
 const ALCATRAZ = { west: -122.43, south: 37.82, east: -122.42, north: 37.83 };
 
 test('a cell holds every tile of its band', () => {
-  expect(ALL_BANDS.map(tilesPerCell)).toEqual([341, 85, 320]);
+  expect(ALL_BANDS.map(countTilesPerCell)).toEqual([341, 85, 320]);
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
   [15, ['coastal-327-791', 'harbour-655-1582']],
   [20, ['coastal-327-791', 'harbour-655-1582']],
 ])('at zoom %d Alcatraz is drawn from %j', (zoom, cells) => {
-  expect(cellsOfView({ ...ALCATRAZ, zoom })).toEqual(cells);
+  expect(listViewCells({ ...ALCATRAZ, zoom })).toEqual(cells);
 });
 
 test.each([
@@ -44,7 +44,7 @@ test.each([
     ['1023-1023', '1023-1024', '1024-1023', '1024-1024'],
   ],
 ])('a view across %s has the cells on each side and no others', (_place, bounds, squares) => {
-  expect(cellsUnder(bounds, 'coastal').sort()).toEqual(
+  expect(listCellsInBounds(bounds, 'coastal').sort()).toEqual(
     squares.map((square) => `coastal-${square}`),
   );
 });
@@ -54,10 +54,10 @@ test('the grid ends at the poles and goes round once', () => {
 });
 
 test('the middle of a view comes first', () => {
-  const { west, south, east, north } = boundsOfCell('coastal-327-791');
+  const { west, south, east, north } = getCellBounds('coastal-327-791');
   const wider = { west: west - 0.1, south: south - 0.1, east: east + 0.1, north: north + 0.1 };
-  expect(cellsUnder(wider, 'coastal')).toHaveLength(9);
-  expect(cellsUnder(wider, 'coastal')[0]).toBe('coastal-327-791');
+  expect(listCellsInBounds(wider, 'coastal')).toHaveLength(9);
+  expect(listCellsInBounds(wider, 'coastal')[0]).toBe('coastal-327-791');
 });
 
 test.each([
@@ -65,7 +65,7 @@ test.each([
   { ...ALCATRAZ, west: NaN, zoom: 12 },
   { ...ALCATRAZ, zoom: NaN },
 ])('an impossible view asks for nothing: %j', (view) => {
-  expect(cellsOfView(view)).toEqual([]);
+  expect(listViewCells(view)).toEqual([]);
 });
 
 test('on any screen, anywhere, every point in view lies in one of its cells', () => {
@@ -81,15 +81,15 @@ test('on any screen, anywhere, every point in view lies in one of its cells', ()
   fc.assert(
     fc.property(camera, size, within(0, 1), within(0, 1), (at, screen, across, up) => {
       const { bounds } = viewportOf(at, screen);
-      const cells = cellsTouching(
+      const cells = filterCellsInBounds(
         bounds,
-        bandAt(at.zoom),
-        cellsOfView({ ...bounds, zoom: at.zoom }),
+        getZoomBand(at.zoom),
+        listViewCells({ ...bounds, zoom: at.zoom }),
       );
       const lat = bounds.south + up * (bounds.north - bounds.south);
       const lon = bounds.west + across * (bounds.east - bounds.west);
       return cells
-        .map(boundsOfCell)
+        .map(getCellBounds)
         .some(
           ({ west, south, east, north }) =>
             between(lat, south, north) && between(lonNear(lon, west), west, east),

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { AppIcon } from '../../atoms/AppIcon';
 import { AppText } from '../../atoms/AppText';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { outOfReach } from '../../../store/chartCacheStore';
+import { getOfflineCause } from '../../../store/chartCacheStore';
 import { makeStyles, radius, space } from '../../../theme';
 
 /** Shows over a chart while only saved areas can be drawn. */
 export function OfflineBadge() {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!useAppStore('chartCache', outOfReach)) return null;
+  if (!useAppStore('chartCache', getOfflineCause)) return null;
   return (
     <View role="status" style={styles.badge}>
       <AppIcon name="cloud-off-outline" size={16} color="warning" />

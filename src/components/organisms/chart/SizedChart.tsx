@@ -76,7 +76,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
 
   useInView(
     useCallback(() => {
-      chartCache.noteView({ ...view.bounds, zoom: view.zoom });
+      chartCache.reportView({ ...view.bounds, zoom: view.zoom });
     }, [chartCache, view]),
   );
 

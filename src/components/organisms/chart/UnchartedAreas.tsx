@@ -1,39 +1,52 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Bounds } from '../../../domain/chart/bounds';
 import { viewportOf, type Viewport } from '../../../domain/chart/camera';
 import { boundsFeature } from '../../../domain/chart/features';
-import { boundsOutside } from '../../../domain/chart/uncharted';
+import type { OverlayLayer } from '../../../domain/chart/overlay';
+import { boundsOutside, createOutlineFeatures } from '../../../domain/chart/uncharted';
+import { BANDS, type ViewedArea } from '../../../domain/chartCache/cells';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import type { ChartEngine } from '../../../ports/chart';
+import { EngineOverlay } from './EngineOverlay';
 import { UNCHARTED, unchartedLayers } from './style/baseLayers';
 import { ceilingId } from './style/chartStyle';
 import { useChartPalette } from './useChartPalette';
 
-/** Saved areas this many screens across are uncovered, so that a pan finds them ready. */
-const SCREENS = 3;
+/** Saved areas are looked up across this many screen widths, so that a pan finds them unhatched. */
+const LOOKUP_SCREENS = 3;
+
+/** The saved cells of `area`, or null while online. The array changes only when its content does. */
+function useSavedBounds(area: ViewedArea | null): Bounds[] | null {
+  const { chartCache } = useApp().services;
+  const json = useAppStore('chartCache', ({ reachability }) =>
+    JSON.stringify(area && reachability !== 'online' ? chartCache.listSavedBounds(area) : null),
+  );
+  return useMemo(() => JSON.parse(json) as Bounds[] | null, [json]);
+}
 
 /**
- * With no tiles to be had, hatches whatever is not saved at this zoom. Left alone, the engine would
- * show bare land colour there, or enlarge an ocean chart into what looks like open water.
+ * While tiles cannot be loaded, hatches whatever is not saved at this zoom, and outlines what is saved
+ * at a closer one. Otherwise the engine would show land colour there, or enlarge an ocean tile into
+ * what looks like open water.
  */
 export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & { view: Viewport }) {
-  const { chartCache } = useApp().services;
+  const { t } = useTranslation();
   const palette = useChartPalette();
   const { bounds } = viewportOf(view, {
-    width: SCREENS * view.width,
-    height: SCREENS * view.height,
+    width: LOOKUP_SCREENS * view.width,
+    height: LOOKUP_SCREENS * view.height,
   });
-  // As text, so that a view that moves among the same saved areas changes nothing.
-  const saved = useAppStore('chartCache', ({ reach }) =>
-    reach === 'online'
-      ? null
-      : JSON.stringify(chartCache.savedBounds({ ...bounds, zoom: view.zoom })),
+  const closerZoom = BANDS.coastal.minZoom;
+  const drawnCells = useSavedBounds({ ...bounds, zoom: view.zoom });
+  const closerCells = useSavedBounds(
+    view.zoom < closerZoom ? { ...bounds, zoom: closerZoom } : null,
   );
 
-  return useMemo(() => {
-    const blanks = saved === null ? [] : boundsOutside(JSON.parse(saved) as Bounds[]);
+  const hatching = useMemo(() => {
+    const blanks = drawnCells ? boundsOutside(drawnCells) : [];
     return (
       <Source
         id={UNCHARTED}
@@ -43,5 +56,37 @@ export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & {
         belowLayerId={ceilingId(UNCHARTED)}
       />
     );
-  }, [Source, saved, palette]);
+  }, [Source, drawnCells, palette]);
+  const features = useMemo(
+    () => createOutlineFeatures(closerCells ?? [], drawnCells ?? []),
+    [closerCells, drawnCells],
+  );
+  const layers = useMemo(
+    (): OverlayLayer[] => [
+      { type: 'line', widthPx: 2, color: palette.ink },
+      {
+        type: 'label',
+        text: t('offline.savedCloser'),
+        sizePx: 14,
+        color: palette.ink,
+        haloColor: palette.halo,
+      },
+    ],
+    [palette, t],
+  );
+
+  return (
+    <>
+      {hatching}
+      {features.length > 0 && (
+        <EngineOverlay
+          Source={Source}
+          id="saved-areas"
+          level="weather"
+          features={features}
+          layers={layers}
+        />
+      )}
+    </>
+  );
 }

@@ -2,84 +2,97 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/atoms/Button';
 import { AppText } from '../../../components/atoms/AppText';
+import { Button } from '../../../components/atoms/Button';
 import { Sheet } from '../../../components/dialogs/Sheet';
 import { Callout } from '../../../components/molecules/Callout';
 import type { ViewedArea } from '../../../domain/chartCache/cells';
-import { cellsToKeep, estimatePin, pinnedCells } from '../../../domain/chartCache/pins';
+import { DAILY_MOBILE_DATA_BYTES } from '../../../domain/chartCache/mobileData';
+import { estimatePin, getPinnedCells, listAreaCells } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { formatAreaExtent, formatByteSize } from '../../../presentation/chartCache';
-import { outOfReach } from '../../../store/chartCacheStore';
-import { KeptAreas } from './KeptAreas';
-import { useLedger } from './useLedger';
-import { useViewState, VIEW_LOOKS } from './useViewState';
+import { getOfflineCause } from '../../../store/chartCacheStore';
+import { DownloadedAreas } from './DownloadedAreas';
+import { useCacheUsage } from './useCacheUsage';
+import { useViewStatus, VIEW_STATUS_STYLES } from './useViewStatus';
 
-/** Says why a view is not saved; or, when `inFull`, how far its being saved goes. */
-function ViewNote({ view, inFull }: { view: ViewedArea; inFull: boolean }) {
+/** Says what prevents saving. If nothing does, it shows only beside the download offer. */
+function ViewStatusNote({ view, canDownload }: { view: ViewedArea; canDownload: boolean }) {
   const { t } = useTranslation();
-  const state = useViewState(view);
-  const trouble = useAppStore('chartCache', (cache) => {
-    const reach = outOfReach(cache);
-    if (reach) return t(`offline.reach.${reach}`);
-    if (state !== 'unsaved') return null;
-    return t(cache.failing ? 'offline.saveFailed' : 'offline.view.noRoom');
+  const status = useViewStatus(view);
+  const cause = useAppStore('chartCache', (cache) => {
+    const offlineCause = getOfflineCause(cache);
+    if (offlineCause) return t(`offline.reachability.${offlineCause}`);
+    if (cache.failureCode) return t(`offline.failure.${cache.failureCode}`);
+    if (cache.isAutoSavePaused)
+      return t('offline.mobileData.paused', { limit: formatByteSize(DAILY_MOBILE_DATA_BYTES) });
+    return status === 'unsaved' ? t('offline.view.noRoom') : null;
   });
-  if (!trouble && !inFull) return null;
-  const body = trouble ?? t('offline.view.savedHint');
-  return <Callout {...VIEW_LOOKS[state]} title={t(`offline.view.${state}`)} body={body} />;
+  if (!cause && !canDownload) return null;
+  // A green tick must not stand over a fault, or over a download that the fault has stopped.
+  const style = cause ? VIEW_STATUS_STYLES.unsaved : VIEW_STATUS_STYLES[status];
+  const body = cause ?? t('offline.view.savedHint');
+  return <Callout {...style} title={t(`offline.view.${status}`)} body={body} />;
 }
 
-function AreaOffer({ view }: { view: ViewedArea }) {
+function DownloadSheet({ view }: { view: ViewedArea }) {
   const { t } = useTranslation();
   const { chartCache } = useApp().services;
-  const { packs, pins, limitBytes } = useLedger();
-  const { sizeBytes, refusal } = estimatePin({ packs, pins }, view, limitBytes);
-  const pinned = pinnedCells(pins);
-  const kept = refusal !== 'tooWide' && cellsToKeep(view).every((cell) => pinned.has(cell));
-  const canKeep = !kept && !refusal;
-  const figures = {
+  const { packs, pins, limitBytes } = useCacheUsage();
+  const hasToken = useAppStore('chartCache', (cache) => cache.reachability !== 'missing');
+  const isMetered = useAppStore('device', (device) => device.metered);
+  const { sizeBytes, errorCode } = estimatePin({ packs, pins }, view, limitBytes);
+  const pinnedCells = getPinnedCells(pins);
+  const isPinned =
+    errorCode !== 'tooWide' && listAreaCells(view).every((cell) => pinnedCells.has(cell));
+  const canDownload = hasToken && !isPinned && !errorCode;
+  const textValues = {
     size: formatByteSize(sizeBytes),
     limit: formatByteSize(limitBytes),
     extent: formatAreaExtent(view),
   };
 
-  const onClose = () => chartCache.offerArea(null);
-  const action = !canKeep ? (
-    <Button grow label={t('common.done')} onPress={onClose} />
-  ) : (
+  const closeSheet = () => chartCache.setSheetView(null);
+  const action = canDownload ? (
     <Button
       grow
       kind="primary"
-      icon="pin-outline"
-      label={t('offline.keep.action')}
-      onPress={() => chartCache.keepArea(view)}
+      icon="download"
+      label={t('offline.download.action')}
+      onPress={() => chartCache.pinArea(view)}
     />
+  ) : (
+    <Button grow label={t('common.done')} onPress={closeSheet} />
   );
 
   return (
-    <Sheet title={t('offline.title')} onClose={onClose} actions={action}>
-      <ViewNote view={view} inFull={canKeep} />
-      {!kept && refusal && (
-        <Callout
-          title={t('offline.keep.tooLarge', figures)}
-          body={t(`offline.keep.${refusal}`, figures)}
-        />
-      )}
-      {canKeep && (
+    <Sheet title={t('offline.title')} onClose={closeSheet} actions={action}>
+      {canDownload && (
         <View>
-          <AppText kind="strong">{t('offline.keep.estimate', figures)}</AppText>
-          <AppText color="secondary">{t('offline.keep.offer')}</AppText>
+          <AppText kind="strong">{t('offline.download.estimate', textValues)}</AppText>
+          {isMetered && (
+            <AppText kind="strong" color="warning">
+              {t('offline.mobileData.warning')}
+            </AppText>
+          )}
+          <AppText color="secondary">{t('offline.download.offer')}</AppText>
         </View>
       )}
-      {pins.length > 0 && <KeptAreas />}
+      <ViewStatusNote view={view} canDownload={canDownload} />
+      {hasToken && !isPinned && errorCode && (
+        <Callout
+          title={t('offline.download.tooLarge', textValues)}
+          body={t(`offline.download.${errorCode}`, textValues)}
+        />
+      )}
+      {pins.length > 0 && <DownloadedAreas />}
     </Sheet>
   );
 }
 
-/** Offers to keep a view, and lists the kept areas. The cache status opens it. */
+/** Offers to download a view, and lists the downloaded areas. The download button opens it. */
 export const OfflineSheet = memo(function OfflineSheet() {
-  const view = useAppStore('chartCache', (cache) => cache.offered);
-  return view && <AreaOffer view={view} />;
+  const view = useAppStore('chartCache', (cache) => cache.sheetView);
+  return view && <DownloadSheet view={view} />;
 });

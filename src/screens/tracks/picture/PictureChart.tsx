@@ -7,7 +7,7 @@ import { ChartView } from '../../../components/organisms/chart/ChartView';
 import { PlottingSheet } from '../../../components/organisms/chart/PlottingSheet';
 import type { Bounds } from '../../../domain/chart/bounds';
 import { fitCamera, viewportOf, type Size } from '../../../domain/chart/camera';
-import { cellsOfView } from '../../../domain/chartCache/cells';
+import { listViewCells } from '../../../domain/chartCache/cells';
 import type { Track, TrackMobMark } from '../../../domain/track/track';
 import type { TrackDrawing } from '../../../domain/track/trackAggregator';
 import { useApp } from '../../../hooks/useApp';
@@ -49,9 +49,9 @@ export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: P
       lines: track.maxSogKn > 0 ? createSpeedLines(drawing.line, track.maxSogKn) : null,
     });
   }, [track, drawing, mobMarks, view, t]);
-  const reach = useAppStore('chartCache', (cache) => cache.reach);
+  const reach = useAppStore('chartCache', (cache) => cache.reachability);
   const saved = useAppStore('chartCache', ({ packs }) => {
-    const cells = cellsOfView({ ...view.bounds, zoom: view.zoom });
+    const cells = listViewCells({ ...view.bounds, zoom: view.zoom });
     return cells.length > 0 && cells.every((cell) => cell in packs);
   });
   const [hasTimedOut, setTimedOut] = useState(false);

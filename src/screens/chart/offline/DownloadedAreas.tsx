@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { KeptAreaRow } from './KeptAreaRow';
+import { DownloadedAreaRow } from './DownloadedAreaRow';
 
-export function KeptAreas() {
+export function DownloadedAreas() {
   const { t } = useTranslation();
   const pins = useAppStore('chartCache', (cache) => cache.pins);
   return (
@@ -18,7 +18,7 @@ export function KeptAreas() {
         />
       )}
       {pins.map((pin) => (
-        <KeptAreaRow key={pin.id} pin={pin} />
+        <DownloadedAreaRow key={pin.id} pin={pin} />
       ))}
     </Group>
   );

@@ -10,8 +10,8 @@ import { AppText } from '../../../components/atoms/AppText';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { ValueSheet } from '../../../components/dialogs/ValueSheet';
 import { GroupRow } from '../../../components/molecules/GroupRow';
-import type { Pin } from '../../../domain/chartCache/ledger';
-import { pinProgress } from '../../../domain/chartCache/pins';
+import type { Pin } from '../../../domain/chartCache/cacheIndex';
+import { getPinProgress } from '../../../domain/chartCache/pins';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import {
@@ -20,50 +20,49 @@ import {
   formatByteSize,
 } from '../../../presentation/chartCache';
 import { createTextSchema } from '../../../presentation/typedInput';
-import { outOfReach } from '../../../store/chartCacheStore';
+import { getPinStatus } from '../../../store/chartCacheStore';
 import { makeStyles, space } from '../../../theme';
-import { useLedger } from './useLedger';
+import { useCacheUsage } from './useCacheUsage';
 
-function useStatusText(pin: Pin, progress: ReturnType<typeof pinProgress>, full: boolean): string {
+function useStatusText(
+  pin: Pin,
+  { progress, fetchedAtMs }: ReturnType<typeof getPinProgress>,
+  isCacheFull: boolean,
+): string {
   const { t } = useTranslation();
-  const { share, fetchedAtMs } = progress;
   const ageDays = useAppStore('time', ({ nowMs }) =>
     fetchedAtMs === null ? null : differenceInCalendarDays(nowMs, fetchedAtMs),
   );
-  const state = useAppStore('chartCache', (cache) => {
-    if (pin.paused) return 'paused';
-    if (full) return 'full';
-    if (outOfReach(cache)) return 'waiting';
-    return cache.failing ? 'failing' : 'downloading';
-  });
-  if (share < 1) return t(`offline.pins.state.${state}`, { pct: Math.floor(share * 100) });
+  const status = useAppStore('chartCache', (cache) => getPinStatus(cache, pin, isCacheFull));
+  if (progress < 1) return t(`offline.pins.state.${status}`, { pct: Math.floor(progress * 100) });
   if (ageDays === null || ageDays < 0) return t('offline.pins.ageUnknown');
   return t('offline.pins.age', { count: ageDays });
 }
 
-export function KeptAreaRow({ pin }: { pin: Pin }) {
+export function DownloadedAreaRow({ pin }: { pin: Pin }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { chartCache } = useApp().services;
-  const { packs, full } = useLedger();
-  const [asking, setAsking] = useState<'name' | 'removal' | null>(null);
+  const { packs, isFull } = useCacheUsage();
+  const isMetered = useAppStore('device', (device) => device.metered);
+  const [openDialog, setOpenDialog] = useState<'name' | 'removal' | null>(null);
   const { id, name, bounds, paused } = pin;
-  const progress = pinProgress(packs, pin);
-  const status = useStatusText(pin, progress, full);
-  const complete = progress.share === 1;
-  const close = () => setAsking(null);
+  const pinProgress = getPinProgress(packs, pin);
+  const status = useStatusText(pin, pinProgress, isFull);
+  const isComplete = pinProgress.progress === 1;
+  const closeDialog = () => setOpenDialog(null);
 
   const tools = (
     <View style={styles.tools}>
       <RoundButton
         icon="pencil-outline"
         label={t('offline.pins.rename', { name })}
-        onPress={() => setAsking('name')}
+        onPress={() => setOpenDialog('name')}
       />
       <RoundButton
         icon="trash-can-outline"
         label={t('offline.pins.removeNamed', { name })}
-        onPress={() => setAsking('removal')}
+        onPress={() => setOpenDialog('removal')}
       />
     </View>
   );
@@ -72,16 +71,21 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
     <>
       <GroupRow
         title={name}
-        hint={`${status} · ${formatByteSize(progress.sizeBytes)}`}
-        end={complete && tools}
+        hint={`${status} · ${formatByteSize(pinProgress.sizeBytes)}`}
+        end={isComplete && tools}
       >
-        {complete ? (
-          <AppText kind="caption" style={styles.place}>
+        {isComplete ? (
+          <AppText kind="caption" style={styles.position}>
             {`${formatAreaExtent(bounds)} · ${formatAreaCenter(bounds)}`}
           </AppText>
         ) : (
           <>
-            <Meter share={progress.share} label={t('offline.pins.progressLabel', { name })} />
+            <Meter share={pinProgress.progress} label={t('offline.pins.progressLabel', { name })} />
+            {isMetered && (
+              <AppText kind="small" color="warning">
+                {t('offline.mobileData.warning')}
+              </AppText>
+            )}
             <View style={styles.buttons}>
               {paused ? (
                 <Button
@@ -91,36 +95,36 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
                   onPress={() => chartCache.resumePin(id)}
                 />
               ) : (
-                <Button grow label={t('common.cancel')} onPress={() => chartCache.cancelPin(id)} />
+                <Button grow label={t('common.cancel')} onPress={() => chartCache.pausePin(id)} />
               )}
               <Button
                 grow
                 kind="caution"
                 label={t('offline.pins.remove')}
-                onPress={() => setAsking('removal')}
+                onPress={() => setOpenDialog('removal')}
               />
             </View>
           </>
         )}
       </GroupRow>
-      {asking === 'name' && (
+      {openDialog === 'name' && (
         <ValueSheet
           title={t('offline.pins.renameTitle')}
           label={t('offline.pins.nameLabel')}
           initial={name}
           schema={createTextSchema()}
-          onSave={(typed) => chartCache.renamePin(id, typed)}
-          onClose={close}
+          onSave={(newName) => chartCache.renamePin(id, newName)}
+          onClose={closeDialog}
         />
       )}
-      {asking === 'removal' && (
+      {openDialog === 'removal' && (
         <ConfirmSheet
           danger
           title={t('offline.pins.removeTitle')}
           body={t('offline.pins.removeBody', { name })}
           confirmLabel={t('offline.pins.remove')}
           onConfirm={() => chartCache.removePin(id)}
-          onClose={close}
+          onClose={closeDialog}
         />
       )}
     </>
@@ -129,6 +133,6 @@ export function KeptAreaRow({ pin }: { pin: Pin }) {
 
 const useStyles = makeStyles(() => ({
   tools: { flexDirection: 'row', marginRight: -space.sm },
-  place: { marginTop: -space.sm },
+  position: { marginTop: -space.sm },
   buttons: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs },
 }));

@@ -1,11 +1,8 @@
 import * as z from 'zod/mini';
 
-import { bandOf, isCell, tilesPerCell, type Cell } from './cells';
+import { getCellBand, isCell, countTilesPerCell, type Cell } from './cells';
 
 export const BYTES_PER_MB = 1_000_000;
-
-/** Mapbox keeps at most 750 bundles of tiles, and a cell has two: the base map and the sea marks. */
-export const MAX_CELLS = 350;
 
 const cellSchema = z.custom<Cell>(isCell);
 
@@ -24,18 +21,20 @@ const pinSchema = z.object({
   paused: z.boolean(),
 });
 
-export const ledgerSchema = z.object({
+export const cacheIndexSchema = z.object({
   /** Complete packs only. */
   packs: z.record(cellSchema, packSchema),
-  /** Latest first: an order, which no change of the clock can upset. Those with no pack await one. */
+  /** Most recent first, so LRU order does not depend on the clock. Cells with no pack are pending. */
   viewed: z.array(cellSchema),
   pins: z.array(pinSchema),
+  /** What automatic saving has downloaded on a metered connection on the day of `updatedAtMs`. */
+  mobileData: z.nullable(z.object({ sizeBytes: z.number(), updatedAtMs: z.number() })),
 });
 
-export type Ledger = z.infer<typeof ledgerSchema>;
-export type Packs = Ledger['packs'];
+export type CacheIndex = z.infer<typeof cacheIndexSchema>;
+export type Packs = CacheIndex['packs'];
 
-/** An area that the user keeps, in every band. */
+/** An area that the user has asked to download, in every band. It is never evicted. */
 export type Pin = z.infer<typeof pinSchema>;
 
 /** A pack as the map's own storage reports it. */
@@ -45,16 +44,16 @@ export interface StoredPack {
   complete: boolean;
 }
 
-export const savedCells = (packs: Packs) => Object.keys(packs) as Cell[];
+export const listSavedCells = (packs: Packs) => Object.keys(packs) as Cell[];
 
-/** Of every pack, or of those that the given cells have. */
-export function totalsOf(packs: Packs, cells: Iterable<Cell> = savedCells(packs)) {
+/** Totals over the packs of `cells`, or over all packs. */
+export function getPackTotals(packs: Packs, cells: Iterable<Cell> = listSavedCells(packs)) {
   const totals = { cells: 0, tiles: 0, sizeBytes: 0 };
   for (const cell of cells) {
     const pack = packs[cell];
     if (!pack) continue;
     totals.cells += 1;
-    totals.tiles += tilesPerCell(bandOf(cell));
+    totals.tiles += countTilesPerCell(getCellBand(cell));
     totals.sizeBytes += pack.sizeBytes;
   }
   return totals;
@@ -72,21 +71,21 @@ export function markViewed(viewed: Cell[], cells: Cell[]): Cell[] {
 }
 
 /**
- * Makes the ledger agree with the packs that exist. A pack that has gone awaits a new download; one
- * that nobody asked for counts as the least recently viewed.
+ * Makes `index` agree with `stored`. A missing pack is downloaded again; one that is not in
+ * `requiredCells` counts as the least recently viewed.
  */
-export function reconcile(
-  ledger: Ledger,
-  wanted: Set<Cell>,
+export function reconcileIndex(
+  index: CacheIndex,
+  requiredCells: Set<Cell>,
   stored: StoredPack[],
   nowMs: number,
-): Pick<Ledger, 'packs' | 'viewed'> {
+): Pick<CacheIndex, 'packs' | 'viewed'> {
   const packs: Packs = {};
-  const viewed = [...ledger.viewed];
+  const viewed = [...index.viewed];
   for (const { cell, sizeBytes } of stored.filter((pack) => pack.complete)) {
-    const fetchedAtMs = wanted.has(cell) ? nowMs : null;
-    packs[cell] = { fetchedAtMs, checkedAtMs: fetchedAtMs ?? 0, ...ledger.packs[cell], sizeBytes };
-    if (!wanted.has(cell)) viewed.push(cell);
+    const fetchedAtMs = requiredCells.has(cell) ? nowMs : null;
+    packs[cell] = { fetchedAtMs, checkedAtMs: fetchedAtMs ?? 0, ...index.packs[cell], sizeBytes };
+    if (!requiredCells.has(cell)) viewed.push(cell);
   }
   return { packs, viewed };
 }
