@@ -2,6 +2,7 @@ import type { Adapters } from './ports';
 import { createAlarmService } from './services/alarm';
 import { createSoundTest } from './services/alarm/soundTest';
 import { createAnchorWatch } from './services/anchor';
+import { createAnchorHistory } from './services/anchorHistory';
 import { createAttitude } from './services/attitude';
 import { createServiceContext } from './services/serviceContext';
 import { createBearings } from './services/bearings';
@@ -47,6 +48,7 @@ export function createApp(adapters: Adapters) {
     alarm,
     attitude,
     mob: createMob(context, alarm),
+    anchorHistory: createAnchorHistory(context),
     anchor: createAnchorWatch(context, alarm),
     pairing: createPairing(context, alarm),
     watcher: createWatcher(context, alarm),

@@ -1,21 +1,26 @@
 import type { ReadinessIssue } from './anchor/readinessIssues';
 import type { Role } from './anchor/watch';
 import type { ArrivalKind } from './navigation/activeRoute';
+import type { LinkLossCause } from './relay/remoteWatch';
 
-interface AnchorDistance {
+/** What is known now. The fields change while the alarm rings. */
+interface AlarmFacts {
   /** From the anchor to the boat's last known position. */
   distM: number | null;
-  radiusM: number;
+  /** The age of that position. Null while it is current. */
+  positionAgeS: number | null;
+  /** The cause no longer holds. The alarm still rings until it is acknowledged. */
+  isResolved: boolean;
 }
 
 /** An alert that covers the screen and rings until it is acknowledged. */
-export type AnchorAlarm = AnchorDistance &
+export type AnchorAlarm = AlarmFacts &
   (
-    | { kind: 'dragging' }
+    | { kind: 'dragging'; isSectorAlarm: boolean }
     | { kind: 'no-fix' }
-    | { kind: 'remote-dragging' }
+    | { kind: 'remote-dragging'; isSectorAlarm: boolean }
     | { kind: 'remote-no-fix' }
-    | { kind: 'link-lost' }
+    | { kind: 'link-lost'; cause: LinkLossCause; messageAgeS: number }
   );
 
 export interface ArrivalAlert {
@@ -39,6 +44,7 @@ export type Alert =
   | { kind: 'battery'; pct: number }
   | { kind: 'boat-battery'; pct: number }
   | { kind: 'watcher-gone' }
+  | { kind: 'watcher-not-told' }
   | { kind: 'not-armed'; role: Role }
   | { kind: 'not-ready'; issue: ReadinessIssue };
 

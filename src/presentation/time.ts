@@ -8,6 +8,9 @@ const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
 /** Local time: `18:05:09`. */
 export const formatClock = (timeMs: number): string => lightFormat(timeMs, 'HH:mm:ss');
 
+/** Local time: `18:05`. */
+export const formatClockMinutes = (timeMs: number): string => lightFormat(timeMs, 'HH:mm');
+
 export const formatUtcClock = (timeMs: number): string =>
   new Date(timeMs).toISOString().slice(11, 19);
 

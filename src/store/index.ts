@@ -1,6 +1,7 @@
 import type { Route } from '../domain/navigation/route';
 import type { Waypoint } from '../domain/navigation/waypoint';
 import { createAlarmStore } from './alarmStore';
+import { createAnchorHistoryStore } from './anchorHistoryStore';
 import { createAnchorStore } from './anchorStore';
 import { createAttitudeStore } from './attitudeStore';
 import { createBearingsStore } from './bearingsStore';
@@ -27,6 +28,7 @@ import { createWeatherStore } from './weatherStore';
 export const createStores = (persistence: Persistence) => ({
   alarm: createAlarmStore(),
   anchor: createAnchorStore(persistence),
+  anchorHistory: createAnchorHistoryStore(),
   attitude: createAttitudeStore(persistence),
   bearings: createBearingsStore(persistence),
   chart: createChartStore(persistence),

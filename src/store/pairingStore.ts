@@ -17,7 +17,13 @@ const schema = z.object({
   /** When to say that the watch is still not armed, in wall time. */
   remindAtMs: z.nullable(z.number()),
   /** Ended pairings that the relay is still being told of: until this wall time, once it has heard. */
-  ending: z.array(z.extend(pairingCredentialsSchema, { untilMs: z.nullable(z.number()) })),
+  ending: z.array(
+    z.extend(pairingCredentialsSchema, {
+      untilMs: z.nullable(z.number()),
+      /** Nobody waits for this DELETE, so it raises no warning and does not keep the app running. */
+      isOptional: z.optional(z.boolean()),
+    }),
+  ),
 });
 
 /** `silent` is a watcher that has stopped reading; `refused` is a code that the relay rejects. */

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
-import type { TrailPoint } from '../domain/anchor/trail';
+import { trailPointSchema, type TrailPoint } from '../domain/anchor/trail';
 import {
   LINK_TIMEOUT_MS,
   remoteWatchSchema,
@@ -14,6 +14,8 @@ const schema = z.object({
   link: z.nullable(z.object({ code: z.string(), watchToken: z.string() })),
   /** `remoteWatch` with its times in wall time. Only a restart reads it. */
   checkpoint: z.nullable(remoteWatchSchema),
+  /** The end of `trail` at the last checkpoint. */
+  recentTrail: z.array(trailPointSchema),
   /** When to warn that the boat is still not armed, in wall time. */
   remindAtMs: z.nullable(z.number()),
   /** When the boat ended the last watch, until the user dismisses that message. */
@@ -44,6 +46,8 @@ function migrateFromVersion1(data: unknown): unknown {
 export interface WatcherState extends z.infer<typeof schema> {
   remoteWatch: RemoteWatchState | null;
   trail: TrailPoint[];
+  /** The relay responded to the latest request. */
+  isRelayReachable: boolean;
   /** Without location this phone would stop polling with its screen off. */
   needsScreenOn: boolean;
 }
@@ -53,10 +57,12 @@ export const createWatcherStore = (persistence: Persistence) =>
     createStore<WatcherState>(() => ({
       link: null,
       checkpoint: null,
+      recentTrail: [],
       remindAtMs: null,
       endedAt: null,
       remoteWatch: null,
       trail: [],
+      isRelayReachable: false,
       needsScreenOn: false,
     })),
     { key: 'watcher', version: 2, schema, migrations: { 1: migrateFromVersion1 } },

@@ -110,12 +110,58 @@ test('dragging the pin sets the anchor, and asks first once armed', async ({ ope
   expect(distanceM(boat, first)).toBeGreaterThan(8);
 
   await device.press('Arm');
+  await expect(page.getByRole('img', { name: 'Anchor point' })).toHaveCount(0);
+  await device.press('Adjust');
   await dragEast();
   await expect(page.getByRole('dialog')).toContainText('Move the anchor point?');
   expect((await watchOf(device)).lon).toBe(first.lon);
   await inDialog(device, 'Move').click();
   expect(distanceM(first, await watchOf(device))).toBeGreaterThan(8);
   expect((await watchOf(device)).state).toBe('armed');
+});
+
+test('a handle turns one edge of the keep-out sector', async ({ openDevice }) => {
+  const device = await openDevice(AT_REST);
+  const { page } = device;
+  await device.press('Drop anchor here');
+  await device.press('Adjust');
+  await page.getByRole('switch', { name: 'Keep-out sector' }).click();
+  const chart = page.getByTestId('swing-chart');
+  const { height } = await chart.boundingBox();
+  await page
+    .getByRole('slider', { name: 'End of the keep-out sector' })
+    .dragTo(chart, { targetPosition: { x: 20, y: height / 2 }, steps: 20 });
+  const { sector } = await device.state('anchor');
+  expect(sector).toEqual({ fromDeg: 135, toDeg: expect.closeTo(270, -1) });
+});
+
+test('a panned anchor chart stays put until the circle is asked for', async ({ openDevice }) => {
+  const device = await openDevice(AT_REST);
+  const { page } = device;
+  await device.press('Drop anchor here');
+  const chart = page.getByTestId('swing-chart');
+  const pin = page.getByRole('img', { name: 'Anchor point' });
+  const getPinX = async () => (await pin.boundingBox()).x;
+  const centeredX = await getPinX();
+  await chart.dragTo(chart, {
+    sourcePosition: { x: 20, y: 60 },
+    targetPosition: { x: 70, y: 60 },
+    steps: 10,
+  });
+  await page.getByRole('button', { name: 'Show the whole circle' }).waitFor();
+  await device.advance(3);
+  expect(await getPinX()).toBeGreaterThan(centeredX + 20);
+  await device.press('Show the whole circle');
+  await expect.poll(getPinX).toBeCloseTo(centeredX, 0);
+});
+
+test('"Pair watcher" is wholly in view in landscape, in glove mode', async ({ openDevice }) => {
+  const device = await openDevice({ ...AT_REST, size: 'short', settings: { gloveMode: true } });
+  await device.press('Drop anchor here');
+  await device.press('Arm');
+  await expect(device.page.getByRole('button', { name: 'Pair watcher' })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('arming lists what could silence the alarm, with remedies and the sound test', async ({

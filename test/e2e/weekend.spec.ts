@@ -136,6 +136,7 @@ async function dragAnchorInRedTheme(boat, watcher) {
 async function disarmWatch(boat, watcher) {
   await boat.press('Disarm');
   await boat.page.getByRole('dialog').getByRole('button', { name: 'Disarm' }).click();
+  await boat.press('Anchor up');
   await resumePolling(watcher);
   await expect(watcher.page.getByRole('heading', { name: 'Watch ended' })).toBeVisible();
 }

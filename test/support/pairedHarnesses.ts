@@ -82,6 +82,9 @@ export async function startPair({
   await settle();
   watcher.services.anchor.setRole('watcher');
   if (joined) await pair.join();
+  // As the open Pair watcher sheet does.
+  if (!armed) boat.services.pairing.askForWatcher();
+  await settle();
   return pair;
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { isAnchorIdle } from '../../store/anchorStore';
 import { hasWatchTask, type BackgroundTask } from '../../store/backgroundTasksStore';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { RoundButton } from '../atoms/RoundButton';
@@ -26,10 +27,10 @@ interface Props {
 
 const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
-function getChipKinds(activeTasks: BackgroundTask[]): ChipKind[] {
+function getChipKinds(activeTasks: BackgroundTask[], hasIdleAnchor: boolean): ChipKind[] {
   const chips: ChipKind[] = [];
   if (activeTasks.includes('mob')) chips.push('mob');
-  if (hasWatchTask(activeTasks)) chips.push('watch');
+  if (hasWatchTask(activeTasks) || hasIdleAnchor) chips.push('watch');
   if (activeTasks.includes('track')) chips.push('track');
   return chips;
 }
@@ -41,7 +42,10 @@ export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const widthPx = useFrame().width - insets.left - insets.right - 2 * space.xs;
-  const chips = getChipKinds(useAppStore('backgroundTasks', (state) => state.activeTasks));
+  const chips = getChipKinds(
+    useAppStore('backgroundTasks', (state) => state.activeTasks),
+    useAppStore('anchor', isAnchorIdle),
+  );
   const layout = getHeaderLayout(
     { title, chips, hasBackButton: Boolean(back), isInSettings: inSettings },
     widthPx,

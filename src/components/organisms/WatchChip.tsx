@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { distanceM } from '../../domain/geodesy';
-import { getBoatAlarmCause, isLinkLost } from '../../domain/relay/remoteWatch';
+import { getReportedAlarmSubject } from '../../domain/relay/remoteAlarms';
+import { isLinkLost } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useBoatSwing } from '../../hooks/useSwing';
 import { useUnits } from '../../hooks/useUnits';
 import type { FormattedValue } from '../../presentation/quantities';
-import { getExactRadiusM } from '../../store/anchorStore';
+import { isAnchorIdle } from '../../store/anchorStore';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
 
@@ -16,25 +17,30 @@ const LOOKS = {
   watching: { icon: 'binoculars', tone: 'good' },
   'not-saved': { icon: 'alert-circle-outline', tone: 'warning' },
   dragging: { icon: CAUSE_ICONS.dragging, tone: 'danger' },
+  sector: { icon: CAUSE_ICONS.dragging, tone: 'danger' },
   'no-fix': { icon: CAUSE_ICONS['no-fix'], tone: 'danger' },
   'link-lost': { icon: CAUSE_ICONS['link-lost'], tone: 'danger' },
 } as const;
 
 function useWatchStatus(): keyof typeof LOOKS | null {
-  const state = useAppStore('anchor', ({ watch }) => watch?.state);
-  const cause = useAppStore('anchor', ({ watch }) => watch?.cause);
-  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const boatStatus = useAppStore('anchor', ({ watch, isSectorAlarm }) => {
+    if (watch?.cause === 'dragging' && isSectorAlarm) return 'sector';
+    return watch?.state === 'armed' ? 'armed' : watch?.cause;
+  });
+  const hasIdleAnchor = useAppStore('anchor', isAnchorIdle);
+  const hasWatcher = useAppStore('pairing', ({ lastRemoteSeen }) => lastRemoteSeen !== null);
   const remoteWatch = useAppStore('watcher', (watcher) => watcher.remoteWatch);
-  const lost = useAppStore('time', ({ monoMs }) => remoteWatch && isLinkLost(remoteWatch, monoMs));
+  const isLost = useAppStore(
+    'time',
+    ({ monoMs }) => remoteWatch && isLinkLost(remoteWatch, monoMs),
+  );
 
-  if (lost) return 'link-lost';
-  if (remoteWatch)
-    return (
-      getBoatAlarmCause(remoteWatch.message) ??
-      (remoteWatch.message.state === 'idle' ? 'idle' : 'watching')
-    );
-  if (state === 'armed') return state;
-  return cause ?? (paired ? 'idle' : null);
+  if (isLost) return 'link-lost';
+  if (remoteWatch) {
+    const isIdle = remoteWatch.message.state === 'idle';
+    return getReportedAlarmSubject(remoteWatch) ?? (isIdle ? 'idle' : 'watching');
+  }
+  return boatStatus ?? (hasIdleAnchor || hasWatcher ? 'idle' : null);
 }
 
 /** `25 / 55 m`. The distance has its own unit only where that differs from the radius's. */
@@ -50,13 +56,11 @@ export function WatchChip() {
   const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
   const isHealthy = watchStatus === 'armed' || watchStatus === 'watching';
   const status = isHealthy && isUnsaved ? 'not-saved' : watchStatus;
-  const watch = useAppStore('anchor', (anchor) => anchor.watch);
-  const radius = formatDistance(useAppStore('anchor', getExactRadiusM));
-  const distance = useAppStore('position', ({ fix, live }) =>
-    status === 'armed' && watch && fix && live
-      ? formatDistanceAndRadius(formatDistance(distanceM(watch, fix)), radius)
-      : null,
-  );
+  const { area, distM, isLive } = useBoatSwing();
+  const distance =
+    status === 'armed' && area && isLive
+      ? formatDistanceAndRadius(formatDistance(distM), formatDistance(area.radiusM))
+      : null;
   if (!status) return null;
 
   const statusText = t(`anchor.chip.${status}`);

@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 
-import { GOOD_ACCURACY_M, type FeedFix } from '../fix/fix';
+import type { FeedFix } from '../fix/fix';
 import { distanceM } from '../geodesy';
 import type { DeadlineConverter } from './deadline';
-import type { SwingCircle, WatchCause, WatchState } from './watch';
+import type { WatchCause, WatchState } from './watch';
+import { getZone, type SwingArea } from './zone';
 
 export const NO_FIX_TIMEOUT_MS = 60_000;
 export const SNOOZE_MS = 120_000;
@@ -12,7 +13,7 @@ const REQUIRED_CONSECUTIVE_FIXES = 3;
 /** Fixes closer together than this share one error, so they count as one. */
 const MIN_FIX_SPACING_MS = 800;
 
-/** Consecutive fixes on one side of the circle. */
+/** Consecutive fixes on one side of the circle. The keep-out sector counts as outside. */
 const runSchema = z.object({
   side: z.enum(['inside', 'outside']),
   /** Capped at `REQUIRED_CONSECUTIVE_FIXES`. */
@@ -40,20 +41,9 @@ export interface AnchorAlarmState extends z.infer<typeof checkpointSchema> {
   cause: WatchCause | null;
 }
 
-export interface Limits extends SwingCircle {
+export interface Limits extends SwingArea {
   /** How long the boat must stay outside, in addition to three fixes. */
   confirmS: number;
-}
-
-/** Null for a coarse fix whose error reaches both sides of the circle. */
-export function getFixSide(
-  distM: number,
-  accM: number | null,
-  radiusM: number,
-): Run['side'] | null {
-  const uncertaintyM = accM !== null && accM > GOOD_ACCURACY_M ? accM : 0;
-  if (distM - uncertaintyM > radiusM) return 'outside';
-  return distM + uncertaintyM <= radiusM ? 'inside' : null;
 }
 
 /** How much of the time between two fixes counts toward `confirmMs`. */
@@ -76,7 +66,7 @@ function extendRun(run: Run | null, side: Run['side'], timeMs: number, confirmMs
   };
 }
 
-const isRunConfirmed = (run: Run | null, side: Run['side'], minDurationMs = 0) =>
+export const isRunConfirmed = (run: Run | null, side: Run['side'], minDurationMs = 0) =>
   run?.side === side && run.count >= REQUIRED_CONSECUTIVE_FIXES && run.lastedMs >= minDurationMs;
 
 function raiseAlarm(current: AnchorAlarmState, cause: WatchCause): AnchorAlarmState {
@@ -111,9 +101,10 @@ export function applyFix(
   limits: Limits,
   fix: FeedFix,
 ): AnchorAlarmState {
+  const zone = getZone(limits, fix);
+  if (!zone || isAlreadyEvaluated(previous, fix)) return previous;
+  const side = zone === 'inside' ? 'inside' : 'outside';
   const distM = distanceM(limits, fix);
-  const side = getFixSide(distM, fix.accM, limits.radiusM);
-  if (!side || isAlreadyEvaluated(previous, fix)) return previous;
 
   // With timers stopped, `fixDueMs` can pass between two fixes without a tick.
   const current = fix.monoMs > previous.fixDueMs ? applyTick(previous, fix.monoMs) : previous;

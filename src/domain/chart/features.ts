@@ -39,6 +39,9 @@ const ringFeature = (corners: Position[], properties: FeatureProperties): Featur
   geometry: { type: 'Polygon', coordinates: [[...corners, ...corners.slice(0, 1)]] },
 });
 
+export const createPolygonFeature = (corners: readonly LatLon[], properties: FeatureProperties) =>
+  ringFeature(unwrapLine(corners), properties);
+
 /** A circle on the ground, which grows and shrinks with the chart. */
 export function circleFeature(center: LatLon, radiusM: number, properties: FeatureProperties = {}) {
   const rim = Array.from({ length: CIRCLE_SIDES }, (_, side) => {

@@ -6,6 +6,7 @@ import { WATCH_CAUSES } from '../anchor/watch';
 import { boatMessageSchema, RELAY_PERIOD_MS, type BoatMessage, type BoatReport } from './wire';
 
 export const LINK_TIMEOUT_MS = 60_000;
+export const OFFLINE_SNOOZE_MS = 15 * 60_000;
 /** Time allowed for one request that the relay does not hold. */
 const REQUEST_GRACE_MS = 5000;
 /** Time allowed for the boat's next message to arrive. */
@@ -30,7 +31,16 @@ export const remoteWatchSchema = z.object({
    */
   boatQuietUntilMs: z.nullable(z.number()),
   linkQuietUntilMs: z.nullable(z.number()),
+  /** `linkQuietUntilMs` is the long snooze, which holds only while this phone is offline. */
+  isOfflineSnooze: z.optional(z.boolean()),
+  /** When the boat's latest alarm began. */
+  alarmStartedAtMs: z.optional(z.number()),
+  /** The boat's latest dragging alarm is for the keep-out sector. */
+  isSectorAlarm: z.optional(z.boolean()),
 });
+
+/** This phone has no internet, it cannot reach the relay, or the boat has stopped sending. */
+export type LinkLossCause = 'offline' | 'server' | 'boat';
 
 /** A watcher's view of its boat. Its times are on the monotonic clock. */
 export type RemoteWatchState = z.infer<typeof remoteWatchSchema>;
@@ -53,10 +63,23 @@ function getNewAlarmCause(previous: BoatMessage, message: BoatMessage) {
   return state === 'alarm' && !isSameAlarm ? cause : null;
 }
 
+/** Null for a boat of version 1.0, which does not send `alarmAgeS`, and while there is no alarm. */
+function readAlarmDetails({ alarmAgeS, inSector = false }: BoatMessage, messageAtMs: number) {
+  if (alarmAgeS === undefined) return null;
+  return { alarmStartedAtMs: messageAtMs - alarmAgeS * 1000, isSectorAlarm: inSector };
+}
+
 /** The relay keeps serving a dead boat's last message, so the deadline counts from its `ageS`. */
 function readReport({ ageS, watchToken: _token, ...message }: BoatReport, monoMs: number) {
   const messageAtMs = monoMs - ageS * 1000;
-  return { message, messageAtMs, linkDueMs: messageAtMs + LINK_TIMEOUT_MS };
+  const linkDueMs = messageAtMs + LINK_TIMEOUT_MS;
+  return { message, messageAtMs, linkDueMs, ...readAlarmDetails(message, messageAtMs) };
+}
+
+/** The system can be wrong about `isConnected`, so a response from the relay overrules it. */
+export function getLinkLossCause(isRelayReachable: boolean, isConnected: boolean): LinkLossCause {
+  if (isRelayReachable) return 'boat';
+  return isConnected ? 'server' : 'offline';
 }
 
 export const getMessageAgeMs = ({ messageAtMs }: RemoteWatchState, monoMs: number): number =>
@@ -148,21 +171,47 @@ export const acknowledgeLinkAlarm = (
 ): RemoteWatchState => ({
   ...watch,
   isLinkAlarmRinging: false,
+  isOfflineSnooze: false,
   // If the link is already restored, its next loss is a new alarm and must not be delayed.
   linkQuietUntilMs: getMessageAgeMs(watch, monoMs) >= LINK_TIMEOUT_MS ? monoMs + SNOOZE_MS : null,
 });
+
+/** Silences "Link lost" for `OFFLINE_SNOOZE_MS`. It does not silence the boat's alarm. */
+export const snoozeLinkAlarm = (watch: RemoteWatchState, monoMs: number): RemoteWatchState => ({
+  ...watch,
+  isLinkAlarmRinging: false,
+  isOfflineSnooze: true,
+  linkQuietUntilMs: monoMs + OFFLINE_SNOOZE_MS,
+});
+
+/** Shortens the long snooze once this phone is online, and ends it if the boat proves silent. */
+export function applyLinkLossCause(
+  watch: RemoteWatchState,
+  cause: LinkLossCause,
+  monoMs: number,
+): RemoteWatchState {
+  if (!watch.isOfflineSnooze || watch.linkQuietUntilMs === null || cause === 'offline')
+    return watch;
+  const linkQuietUntilMs = cause === 'boat' ? monoMs : monoMs + SNOOZE_MS;
+  return linkQuietUntilMs < watch.linkQuietUntilMs ? { ...watch, linkQuietUntilMs } : watch;
+}
 
 export function convertRemoteDeadlines(
   watch: RemoteWatchState,
   convert: DeadlineConverter,
 ): RemoteWatchState {
-  const convertSnooze = (untilMs: number | null) =>
-    untilMs === null ? null : convert(untilMs, SNOOZE_MS);
+  const { alarmStartedAtMs, isOfflineSnooze } = watch;
+  const convertSnooze = (untilMs: number | null, durationMs: number) =>
+    untilMs === null ? null : convert(untilMs, durationMs);
   return {
     ...watch,
+    alarmStartedAtMs: alarmStartedAtMs === undefined ? undefined : convert(alarmStartedAtMs, 0),
     messageAtMs: convert(watch.messageAtMs, 0),
     linkDueMs: convert(watch.linkDueMs, LINK_TIMEOUT_MS),
-    boatQuietUntilMs: convertSnooze(watch.boatQuietUntilMs),
-    linkQuietUntilMs: convertSnooze(watch.linkQuietUntilMs),
+    boatQuietUntilMs: convertSnooze(watch.boatQuietUntilMs, SNOOZE_MS),
+    linkQuietUntilMs: convertSnooze(
+      watch.linkQuietUntilMs,
+      isOfflineSnooze ? OFFLINE_SNOOZE_MS : SNOOZE_MS,
+    ),
   };
 }

@@ -1,22 +1,44 @@
 export const alarm = {
-  title: { dragging: 'Anchor dragging', 'no-fix': 'No GPS fix', 'link-lost': 'Link lost' },
-  boat: {
+  title: {
+    dragging: 'Anchor dragging',
+    sector: 'In the keep-out sector',
+    'no-fix': 'No GPS fix',
+    'link-lost': 'Link lost',
+  },
+  body: {
     dragging: 'The boat has left its circle.',
-    'no-fix': 'No good position for one minute. Check that the boat has not moved.',
+    sector: 'The boat has swung into the sector.',
+    'no-fix': 'Check that the boat has not moved.',
+    'remote-no-fix': 'The boat’s phone has no good position. Check the boat.',
   },
-  watcher: {
-    dragging: 'The boat you are watching has left its circle.',
-    'no-fix': 'The boat’s phone had no good position for one minute. Check the boat.',
+  stale: {
+    dragging: 'The boat left its circle.',
+    sector: 'The boat swung into the sector.',
   },
-  linkLost: 'No message from the boat for one minute. Check the boat.',
+  linkLost: {
+    offline: 'This phone has no internet. No message for {{duration}}.',
+    server: 'Cannot reach the server. No message for {{duration}}.',
+    boat: 'The boat stopped sending {{duration}} ago. Check the boat.',
+  },
+  resolved: {
+    dragging: { title: 'Back inside the circle', body: 'The boat was outside. Check the anchor.' },
+    sector: { title: 'Out of the sector again', body: 'The boat was in the keep-out sector.' },
+    'no-fix': { title: 'GPS is back', body: 'GPS was lost. Check that the boat has not moved.' },
+    'link-lost': { title: 'Connection restored', body: 'The link to the boat was lost.' },
+  },
   distance: '{{distance}} from the anchor.',
   lastDistance: 'Last seen {{distance}} from the anchor.',
   fromAnchor: 'from the anchor',
-  whenLastSeen: 'from the anchor when last seen',
+  lastSeen: 'Last seen {{age}} ago',
+  lastReport: 'Last message: {{title}}',
+  figures: { drift: 'Drift', max: 'Max', began: 'Alarm began' },
+  driftValue: '{{speed}} to {{direction}}',
   radius: 'Radius {{radius}}',
   also: 'Also: {{title}}',
   acknowledge: 'Acknowledge',
   returns: 'Rings again in 2 minutes if nothing has changed.',
+  continues: 'The watch continues.',
+  snooze: 'Snooze {{duration}}',
   channel: { ongoing: 'Running in the background', news: 'Warnings' },
   keptAwake: 'Keeping the alarm ready with the screen off',
   stopped: {

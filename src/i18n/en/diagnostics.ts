@@ -18,6 +18,7 @@ export const diagnostics = {
   features: {
     alarm: 'Alarms',
     anchor: 'Anchor watch',
+    anchorHistory: 'Anchor history',
     background: 'Running with the screen off',
     bearings: 'Bearings',
     chart: 'Chart',

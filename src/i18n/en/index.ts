@@ -1,5 +1,6 @@
 import { alarm } from './alarm';
 import { anchor } from './anchor';
+import { anchorHistory } from './anchorHistory';
 import { chart } from './chart';
 import { common } from './common';
 import { compass } from './compass';
@@ -22,6 +23,7 @@ import { weather } from './weather';
 export const en = {
   alarm,
   anchor,
+  anchorHistory,
   chart,
   common,
   compass,

@@ -16,6 +16,7 @@ export const pairing = {
   },
   status: {
     waiting: { title: 'No watcher yet', body: 'The code works until you disarm.' },
+    provisional: 'Keep Lubberline open until the watcher joins, or arm the watch.',
     listening: { title: 'Watcher is listening', body: 'It rings for an alarm or a lost link.' },
     silent: { title: 'Watcher is not listening', body: 'Last seen {{age}} ago.' },
     unreachable: {
@@ -61,8 +62,7 @@ export const pairing = {
     acknowledged: 'Acknowledged on the boat’s phone.',
     waiting: 'Waiting for the boat',
     late: 'This phone rings after one minute with no message.',
-    lost: 'The anchor may be dragging. Check the boat.',
-    offline: 'This phone has no network.',
+    snoozed: 'Rings again in {{time}}.',
     noPosition: 'No position from the boat yet',
     distance: 'Distance',
     radius: 'Radius',
@@ -70,6 +70,10 @@ export const pairing = {
     battery: 'Battery',
     charging: 'Charging',
     position: 'Boat',
+    lastKnown: 'Boat, last known',
+    coordinates: 'Position',
+    noOwnFix: 'No fix on this phone',
+    stale: '{{distance}} (old)',
     fromHere: 'From here',
   },
   leave: {
@@ -86,6 +90,11 @@ export const pairing = {
   watcherGone: {
     title: 'The watcher is not listening',
     body: 'Only this phone will ring. Check the other phone and the network.',
+  },
+  notTold: {
+    title: 'The watcher has not been told',
+    body: 'Cannot reach the server. The other phone rings “Link lost” until this one is online with Lubberline open.',
+    dismiss: 'OK',
   },
   boatBattery: {
     title: 'The boat phone’s battery is at {{pct}}%',

@@ -1,134 +1,118 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppIcon } from '../../components/atoms/AppIcon';
-import { AppPressable } from '../../components/atoms/AppPressable';
-import { AppText } from '../../components/atoms/AppText';
-import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
+import { LoggingErrorBoundary } from '../../components/LoggingErrorBoundary';
 import { FullScreenOverlay } from '../../components/organisms/FullScreenOverlay';
 import type { AnchorAlarm } from '../../domain/alert';
-import { useApp } from '../../hooks/useApp';
+import type { RemoteWatchState } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useUnits } from '../../hooks/useUnits';
-import {
-  getAlarmCause,
-  getAlertDefinition,
-  getAlertText,
-  isAnchorAlarm,
-} from '../../services/alarm/alertTable';
-import { makeStyles, radius, space, useFrame } from '../../theme';
+import { useBoatSwing, useRemoteSwing, type Swing } from '../../hooks/useSwing';
+import { getAlarmSubject } from '../../services/alarm/alarmText';
+import { isAnchorAlarm } from '../../services/alarm/alertTable';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
+import { AlarmActions } from './AlarmActions';
+import { AlarmDistance, AlarmFigures } from './AlarmFigures';
+import { AlarmMessage } from './AlarmMessage';
+import { PulsingBorder } from './PulsingBorder';
+import { SwingPlot } from './SwingPlot';
+import { useAlarmColors } from './useAlarmColors';
 
-const INK = { color: 'onDanger', center: true, maxFontSizeMultiplier: 1.3 } as const;
+interface ContentProps {
+  alarm: AnchorAlarm;
+  swing: Swing;
+  /** When the boat's alarm began, in wall time. */
+  startedAtMs: number | null;
+}
 
-function Distance({ alarm }: { alarm: AnchorAlarm }) {
-  const { t } = useTranslation();
-  const { formatDistance } = useUnits();
-  const { distM, radiusM } = alarm;
+/** The distance and the actions never scroll. The plot takes the room that the text leaves. */
+function AlarmContent({ alarm, swing, startedAtMs }: ContentProps) {
+  const styles = useStyles();
   const { width, height } = useFrame();
-  const fontSize = Math.round(Math.min(width / 5, height / (width > height ? 6 : 10)));
-  if (distM === null) return null;
+  const plot = (
+    <LoggingErrorBoundary viewName="SwingPlot" fallback={null}>
+      <SwingPlot swing={swing} />
+    </LoggingErrorBoundary>
+  );
+  const distance = <AlarmDistance alarm={alarm} radiusM={swing.area?.radiusM} />;
+  const figures = <AlarmFigures swing={swing} startedAtMs={startedAtMs} />;
+  const actions = <AlarmActions alarm={alarm} onSilenced={() => router.navigate('/anchor')} />;
 
+  if (width > height) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.plotColumn}>
+          {plot}
+          {figures}
+        </View>
+        <View style={styles.textColumn}>
+          <AlarmMessage alarm={alarm} />
+          {distance}
+          {actions}
+        </View>
+      </View>
+    );
+  }
   return (
-    <View>
-      <AppText
-        {...INK}
-        kind="digits"
-        testID="alarm-distance"
-        allowFontScaling={false}
-        style={{ fontSize }}
-      >
-        {formatDistance(distM).text}
-      </AppText>
-      <AppText {...INK} kind="strong">
-        {t(getAlarmCause(alarm) === 'dragging' ? 'alarm.fromAnchor' : 'alarm.whenLastSeen')}
-      </AppText>
-      {radiusM !== null && (
-        <AppText {...INK}>{t('alarm.radius', { radius: formatDistance(radiusM).text })}</AppText>
-      )}
+    <View style={styles.rows}>
+      <AlarmMessage alarm={alarm} />
+      {distance}
+      {plot}
+      {actions}
+      <View style={styles.besideMob}>{figures}</View>
     </View>
   );
+}
+
+function BoatAlarm({ alarm }: { alarm: AnchorAlarm }) {
+  const startedAtMs = useAppStore('anchor', (anchor) => anchor.alarmStartedAtMs);
+  return <AlarmContent alarm={alarm} swing={useBoatSwing()} startedAtMs={startedAtMs} />;
+}
+
+function RemoteAlarm({ alarm, watch }: { alarm: AnchorAlarm; watch: RemoteWatchState }) {
+  const { alarmStartedAtMs } = watch;
+  const startedAtMs = useAppStore('time', ({ nowMs, monoMs }) =>
+    alarm.kind === 'link-lost' || alarmStartedAtMs === undefined
+      ? null
+      : nowMs - (monoMs - alarmStartedAtMs),
+  );
+  return <AlarmContent alarm={alarm} swing={useRemoteSwing(watch)} startedAtMs={startedAtMs} />;
 }
 
 /** Covers every tab for as long as an alarm rings. */
 export function AlarmScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { alarm } = useApp().services;
-  const activeAlerts = useAppStore('alarm', (state) => state.activeAlerts);
-  const highestAlarm = activeAlerts.find(isAnchorAlarm);
-  if (!highestAlarm) return null;
-
-  const { title, body } = getAlertText(highestAlarm);
-  const otherTitles = activeAlerts
-    .filter((alert) => alert !== highestAlarm && getAlertDefinition(alert.kind).screen)
-    .map((alert) => getAlertText(alert).title);
-  const acknowledge = () => {
-    alarm.acknowledge();
-    router.navigate('/anchor');
-  };
+  const isRedTheme = useTheme().name === 'red';
+  const { background } = useAlarmColors();
+  const alarm = useAppStore('alarm', ({ activeAlerts }) => activeAlerts.find(isAnchorAlarm));
+  const remoteWatch = useAppStore('watcher', (watcher) => alarm && watcher.remoteWatch);
+  if (!alarm) return null;
 
   return (
-    <FullScreenOverlay label={title} ground="danger">
-      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.message}>
-        <View style={styles.cause}>
-          <AppIcon name={CAUSE_ICONS[getAlarmCause(highestAlarm)]} size={72} color="onDanger" />
-          <AppText {...INK} kind="headline" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <AppText {...INK} kind="strong">
-            {body}
-          </AppText>
-          {otherTitles.map((otherTitle) => (
-            <AppText key={otherTitle} {...INK} kind="strong">
-              {t('alarm.also', { title: otherTitle })}
-            </AppText>
-          ))}
-        </View>
-        <Distance alarm={highestAlarm} />
-      </ScrollView>
-      <View style={styles.action}>
-        <AppPressable onPress={acknowledge} style={styles.acknowledge}>
-          <AppText {...INK} kind="headline" color="danger">
-            {t('alarm.acknowledge')}
-          </AppText>
-        </AppPressable>
-        <AppText {...INK} kind="caption">
-          {t('alarm.returns')}
-        </AppText>
-      </View>
+    <FullScreenOverlay label={t(`alarm.title.${getAlarmSubject(alarm)}`)} ground={background}>
+      {isRedTheme && <PulsingBorder />}
+      {remoteWatch ? (
+        <RemoteAlarm alarm={alarm} watch={remoteWatch} />
+      ) : (
+        <BoatAlarm alarm={alarm} />
+      )}
     </FullScreenOverlay>
   );
 }
 
-const useStyles = makeStyles(({ colors, mobZone, scale, sideways, tabBarHeight }) => ({
-  scroll: { marginHorizontal: sideways ? mobZone.width - space.lg : space.lg },
-  message: {
-    flexGrow: 1,
-    flexDirection: sideways ? 'row' : 'column',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    gap: space.md,
-    paddingVertical: space.md,
-  },
-  cause: {
-    flexShrink: sideways ? 1 : 0,
-    maxWidth: 360 * scale,
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  title: { fontSize: 32 * scale, lineHeight: 40 * scale },
-  action: {
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: sideways ? mobZone.width : space.lg,
-    marginBottom: sideways ? space.md : tabBarHeight + mobZone.height - space.lg,
-  },
-  acknowledge: {
-    width: '100%',
-    maxWidth: 560,
-    minHeight: 96 * scale,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.onDanger,
-  },
-}));
+const useStyles = makeStyles(({ mobZone, tabBarHeight, tablet }) => {
+  const gap = tablet ? space.xl : space.sm;
+  const padding = tablet ? space.xxl : space.md;
+  return {
+    rows: { flex: 1, gap, padding, paddingBottom: 0 },
+    besideMob: {
+      minHeight: tabBarHeight + mobZone.height - gap - space.lg,
+      justifyContent: 'center',
+      marginRight: mobZone.width - padding,
+      paddingBottom: padding,
+    },
+    columns: { flex: 1, flexDirection: 'row', gap: padding, padding, paddingRight: mobZone.width },
+    plotColumn: { flex: tablet ? 3 : 2, gap },
+    textColumn: { flex: 3, justifyContent: tablet ? 'space-evenly' : 'space-between', gap },
+  };
+});

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppIcon } from '../../components/atoms/AppIcon';
-import { fromScreen, toScreen, type Viewport } from '../../domain/chart/camera';
+import { toScreen, type Viewport } from '../../domain/chart/camera';
 import type { LatLon } from '../../domain/geodesy';
 import { makeStyles, radius, space, useTheme } from '../../theme';
+import { useChartDrag } from './useChartDrag';
 
 /** The knob stands this far from the anchor, so that a finger does not hide it. */
 const STEM_PX = space.xl;
@@ -14,51 +15,39 @@ const SYMBOL_HALF_PX = 14;
 
 interface Props {
   view: Viewport;
-  at: LatLon;
-  /** The knob changes sides when it would cover her. */
+  anchor: LatLon;
+  /** The knob changes sides when it would cover the boat. */
   boat: LatLon | null;
   /** Null once the drag has ended, or been interrupted. */
-  onDrag: (to: LatLon | null) => void;
-  onDrop: (to: LatLon) => void;
+  onDrag: (position: LatLon | null) => void;
+  onDrop: (position: LatLon) => void;
 }
 
 /** A handle on the anchor point. Both the knob and the anchor under it can be dragged. */
-export function AnchorPin({ view, at, boat, onDrag, onDrop }: Props) {
+export function AnchorPin({ view, anchor, boat, onDrag, onDrop }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { target } = useTheme();
-  const point = toScreen(view, at);
-  const [from, setFrom] = useState(point);
-  const [below, setBelow] = useState(false);
-  const hull = boat ? toScreen(view, boat) : point;
-  const towardKnobPx = below ? hull.y - point.y : point.y - hull.y;
-  if (towardKnobPx > SYMBOL_HALF_PX && Math.abs(hull.x - point.x) < target) setBelow(!below);
+  const { point, gesture, isInView } = useChartDrag(view, anchor, { onDrag, onDrop });
+  const [isBelow, setBelow] = useState(false);
+  if (!isInView) return null;
+
+  const boatPoint = boat ? toScreen(view, boat) : point;
+  const towardKnobPx = isBelow ? boatPoint.y - point.y : point.y - boatPoint.y;
+  if (towardKnobPx > SYMBOL_HALF_PX && Math.abs(boatPoint.x - point.x) < target) setBelow(!isBelow);
   const positionStyle = {
     left: point.x - target / 2,
-    top: point.y - (below ? SYMBOL_HALF_PX : STEM_PX + target),
+    top: point.y - (isBelow ? SYMBOL_HALF_PX : STEM_PX + target),
   };
 
-  const reached = (moved: { translationX: number; translationY: number }) =>
-    fromScreen(view, {
-      x: Math.max(0, Math.min(view.width, from.x + moved.translationX)),
-      y: Math.max(0, Math.min(view.height, from.y + moved.translationY)),
-    });
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(space.xs)
-    .onBegin(() => setFrom(point))
-    .onUpdate((moved) => onDrag(reached(moved)))
-    .onEnd((moved, finished) => finished && onDrop(reached(moved)))
-    .onFinalize(() => onDrag(null));
-
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"
         aria-label={t('anchor.pin')}
         collapsable={false}
-        style={[styles.pin, below ? styles.below : styles.above, positionStyle]}
+        style={[styles.pin, isBelow ? styles.below : styles.above, positionStyle]}
       >
         <View style={styles.knob}>
           <AppIcon name="cursor-move" color="onPrimary" />

@@ -5,8 +5,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { SoundTestButton } from '../../components/organisms/SoundTestButton';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, space } from '../../theme';
-import { BoatActions } from './boat/BoatActions';
-import { BoatPanel } from './boat/BoatPanel';
+import { BoatScreen } from './boat/BoatScreen';
 import { RoleChoice } from './RoleChoice';
 import { StopWatching } from './watcher/StopWatching';
 import { WatcherPanel } from './watcher/WatcherPanel';
@@ -15,22 +14,15 @@ export function AnchorScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const role = useAppStore('anchor', (anchor) => anchor.role);
-  const watching = useAppStore('watcher', ({ link }) => link !== null);
-  const title = t('common.tabs.anchor');
-  const watcherActions = (
+  const isWatchingBoat = useAppStore('watcher', ({ link }) => link !== null);
+  if (role === 'boat' && !isWatchingBoat) return <BoatScreen />;
+
+  const actions = (
     <>
       <SoundTestButton grow />
       <StopWatching />
     </>
   );
-
-  if (role === 'boat' && !watching) {
-    return (
-      <Screen title={title} dock={<BoatActions />}>
-        <BoatPanel />
-      </Screen>
-    );
-  }
   // An edge-to-edge Android window is not resized for the keyboard. On iOS the ScrollView adjusts.
   return (
     <KeyboardAvoidingView
@@ -38,8 +30,8 @@ export function AnchorScreen() {
       enabled={Platform.OS === 'android'}
       style={styles.fill}
     >
-      <Screen title={title} dock={watching && watcherActions}>
-        {!watching && (
+      <Screen title={t('common.tabs.anchor')} dock={isWatchingBoat && actions}>
+        {!isWatchingBoat && (
           <View style={styles.role}>
             <RoleChoice />
           </View>

@@ -7,15 +7,15 @@ import { useAppStore } from '../../hooks/useAppStore';
 
 const ICONS = { boat: 'sail-boat', watcher: 'binoculars' } as const;
 
-/** It gives its room to the chart once the phone is armed, paired or watching. */
+/** It gives its room to the chart once the phone is armed, has a watcher or is watching. */
 export function RoleChoice() {
   const { t } = useTranslation();
   const { anchor } = useApp().services;
   const role = useAppStore('anchor', (state) => state.role);
   const armed = useAppStore('anchor', ({ watch }) => isWatching(watch));
-  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const hasWatcher = useAppStore('pairing', ({ lastRemoteSeen }) => lastRemoteSeen !== null);
   const watching = useAppStore('watcher', ({ link }) => link !== null);
-  if (armed || paired || watching) return null;
+  if (armed || hasWatcher || watching) return null;
 
   return (
     <Pills

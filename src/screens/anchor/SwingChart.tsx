@@ -1,75 +1,116 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RoundButton } from '../../components/atoms/RoundButton';
 import { ChartView } from '../../components/organisms/chart/ChartView';
-import type { SwingCircle } from '../../domain/anchor/watch';
-import { boundsAround } from '../../domain/chart/bounds';
-import { MAX_ZOOM, type Viewport } from '../../domain/chart/camera';
+import { useSwingOverlays } from '../../components/organisms/chart/overlays/useSwingOverlays';
+import { getSwingFit } from '../../domain/anchor/swingFit';
+import type { SwingArea } from '../../domain/anchor/zone';
+import { clampZoom, type Camera, type Viewport } from '../../domain/chart/camera';
 import type { Overlay } from '../../domain/chart/overlay';
 import { distanceM, type LatLon } from '../../domain/geodesy';
-import {
-  useSwingOverlays,
-  type Swing,
-} from '../../components/organisms/chart/overlays/useSwingOverlays';
-import { makeStyles, radius, space } from '../../theme';
+import type { Swing } from '../../hooks/useSwing';
+import { makeStyles, radius, space, useTheme } from '../../theme';
 import { AnchorPin } from './AnchorPin';
+import { SectorHandle } from './SectorHandle';
 
-const WIDEN_BY = 1.25;
+const SECTOR_EDGES = ['fromDeg', 'toDeg'] as const;
 
-/** The view widens in steps to hold a boat outside the circle, so it is still between fixes. */
-function reachM(circle: SwingCircle, boat: LatLon | null): number {
-  const circles = Math.max(1, boat ? distanceM(circle, boat) / circle.radiusM : 1);
-  return circle.radiusM * WIDEN_BY ** Math.ceil(Math.log(circles) / Math.log(WIDEN_BY));
-}
-
-interface Props extends Swing {
-  circle: SwingCircle;
+interface Props extends Pick<Swing, 'state' | 'trail'> {
+  area: SwingArea;
+  /** The position to keep in view with the circle. */
   boat: LatLon | null;
-  /** How that boat is drawn. */
-  boatOverlays: Overlay[];
-  /** Gives the anchor a pin to drag it by. */
-  onMoveAnchor?: (to: LatLon) => void;
-  /** Round buttons for the top right corner. */
-  children?: ReactNode;
+  boatOverlay?: Overlay;
+  /** For a past anchorage: the time from which its trail fades. */
+  endedAtMs?: number;
+  /** Gives the anchor and the sector handles to drag them by. */
+  onChange?: (change: Partial<SwingArea>) => void;
 }
 
-/** The mini chart of either role. It always shows the whole circle and the boat. */
-export function SwingChart({
-  circle,
-  state,
-  trail,
-  boat,
-  boatOverlays,
-  onMoveAnchor,
-  children,
-}: Props) {
+/** The anchor chart. It shows the whole circle and the boat until the user pans or zooms it. */
+export function SwingChart({ area, state, trail, boat, boatOverlay, endedAtMs, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { target } = useTheme();
   const [view, setView] = useState<Viewport | null>(null);
-  const [dragged, setDragged] = useState<LatLon | null>(null);
-  const overlays = useSwingOverlays({ circle: { ...circle, ...dragged }, state, trail });
-  const fit = boundsAround(circle, reachM(circle, boat));
+  const [userCamera, setUserCamera] = useState<Camera | null>(null);
+  const [draggedChange, setDraggedChange] = useState<Partial<SwingArea> | null>(null);
+  const shownArea = { ...area, ...draggedChange };
+  const { sector } = shownArea;
+  const overlays = useSwingOverlays({ area: shownArea, state, trail }, endedAtMs);
+  const paddingPx = onChange && sector ? target / 2 : space.lg;
+  const fit = getSwingFit(area, boat && distanceM(area, boat), paddingPx);
+  // On a smaller chart they would cover the circle. It can still be pinched.
+  const hasZoomButtons = view !== null && view.height >= 3.5 * target && view.width >= 4.5 * target;
+
+  function changeZoom(levelCount: number): void {
+    const camera = userCamera ?? view;
+    if (!camera) return;
+    const zoom = clampZoom(camera.zoom + levelCount);
+    setUserCamera({ center: camera.center, zoom, bearingDeg: 0 });
+  }
 
   return (
     <View testID="swing-chart" style={styles.frame}>
       <ChartView
         label={t('anchor.chart')}
-        interactive={false}
-        camera={{ fit, paddingPx: space.lg, maxZoom: MAX_ZOOM }}
-        overlays={[...overlays, ...boatOverlays]}
+        camera={userCamera ?? fit}
+        overlays={boatOverlay ? [...overlays, boatOverlay] : overlays}
         onView={setView}
+        onHandMove={(_from, to) => setUserCamera(to)}
       />
-      {view && onMoveAnchor && (
+      {view && onChange && (
         <AnchorPin
           view={view}
-          at={dragged ?? circle}
-          boat={dragged ? null : boat}
-          onDrag={setDragged}
-          onDrop={onMoveAnchor}
+          anchor={shownArea}
+          boat={draggedChange ? null : boat}
+          onDrag={setDraggedChange}
+          onDrop={onChange}
         />
       )}
-      <View style={styles.corner}>{children}</View>
+      {view &&
+        onChange &&
+        sector &&
+        SECTOR_EDGES.map((edge) => (
+          <SectorHandle
+            key={edge}
+            view={view}
+            circle={shownArea}
+            sector={sector}
+            edge={edge}
+            onDrag={(dragged) => setDraggedChange(dragged && { sector: dragged })}
+            onDrop={(dropped) => onChange({ sector: dropped })}
+          />
+        ))}
+      <View style={styles.buttons}>
+        {hasZoomButtons && (
+          <>
+            <RoundButton
+              raised
+              repeatable
+              icon="plus"
+              label={t('chart.controls.zoomIn')}
+              onPress={() => changeZoom(1)}
+            />
+            <RoundButton
+              raised
+              repeatable
+              icon="minus"
+              label={t('chart.controls.zoomOut')}
+              onPress={() => changeZoom(-1)}
+            />
+          </>
+        )}
+        {userCamera && (
+          <RoundButton
+            raised
+            icon="image-filter-center-focus"
+            label={t('anchor.showCircle')}
+            onPress={() => setUserCamera(null)}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -82,5 +123,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
   },
-  corner: { position: 'absolute', top: space.sm, right: space.sm, gap: space.sm },
+  buttons: { position: 'absolute', top: space.xs, right: space.xs, gap: space.xs },
 }));

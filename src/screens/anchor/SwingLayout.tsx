@@ -1,29 +1,39 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { makeStyles, space, useFrame } from '../../theme';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
 
 interface Props {
   /** What must be seen first. */
   top?: ReactNode;
   chart?: ReactNode;
+  /** Shown only on a tablet, next to `children`. */
+  tabletPanel?: ReactNode;
   children?: ReactNode;
 }
 
-/** Gives the chart all the room that the rest leaves: above it when upright, beside it when wide. */
-export function SwingLayout({ top, chart, children }: Props) {
+/** Gives the chart the room that the rest leaves: under `top` in portrait, at the left in landscape. */
+export function SwingLayout({ top, chart, tabletPanel, children }: Props) {
   const styles = useStyles();
+  const { tablet } = useTheme();
   const { width, height } = useFrame();
-  const wide = width > height;
+  const isLandscape = width > height;
+  const panel = tablet && tabletPanel;
+  const hasColumns = Boolean(panel) && !isLandscape;
 
   return (
     <View style={styles.layout}>
-      {wide && chart ? <View style={styles.beside}>{chart}</View> : null}
-      <View style={styles.rest}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
-          {top}
-          {!wide && chart ? <View style={styles.above}>{chart}</View> : null}
-          <View style={[styles.cards, (wide || !chart) && styles.alone]}>{children}</View>
+      {isLandscape && chart ? <View style={styles.chartColumn}>{chart}</View> : null}
+      <View style={styles.cardColumn}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          {top ? <View style={styles.cards}>{top}</View> : null}
+          {!isLandscape && chart ? <View style={styles.chartRow}>{chart}</View> : null}
+          {children ? (
+            <View style={[styles.cards, hasColumns && styles.columns, !chart && styles.grow]}>
+              <View style={[styles.cards, hasColumns ? styles.fill : styles.grow]}>{children}</View>
+              {panel ? <View style={hasColumns && styles.fill}>{panel}</View> : null}
+            </View>
+          ) : null}
         </ScrollView>
       </View>
     </View>
@@ -32,10 +42,12 @@ export function SwingLayout({ top, chart, children }: Props) {
 
 const useStyles = makeStyles(({ tablet }) => ({
   layout: { flex: 1, flexDirection: 'row' },
-  beside: { flex: tablet ? 1.4 : 0.9, marginTop: space.sm, marginLeft: space.sm },
-  rest: { flex: 1 },
-  column: { flexGrow: 1, gap: space.sm, padding: space.sm, paddingBottom: 0 },
-  above: { flexGrow: 1, minHeight: 176 },
+  chartColumn: { flex: tablet ? 1.4 : 0.9, marginTop: space.sm, marginLeft: space.sm },
+  chartRow: { flexGrow: 1, minHeight: 176 },
+  cardColumn: { flex: 1, minWidth: 320 },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.sm, padding: space.sm, paddingBottom: 0 },
   cards: { gap: space.sm },
-  alone: { flexGrow: 1 },
+  columns: { flexDirection: 'row' },
 }));

@@ -20,7 +20,7 @@ function createAlarmNotification(alert: Alert, lengthUnit: LengthUnit): Notifica
 
   const siren = getAlarmCause(alert);
   if (alert.distM === null) return { ...notification, siren };
-  const distanceText = t(siren === 'dragging' ? 'alarm.distance' : 'alarm.lastDistance', {
+  const distanceText = t(alert.positionAgeS === null ? 'alarm.distance' : 'alarm.lastDistance', {
     distance: formatDistance(alert.distM, lengthUnit).text,
   });
   return { ...notification, siren, body: `${body} ${distanceText}` };

@@ -1,6 +1,7 @@
 import type { Alert, AlertKind, AnchorAlarm } from '../../domain/alert';
 import type { Sound } from '../../domain/anchor/alarmPatterns';
 import { t } from '../../i18n';
+import { getAlarmText } from './alarmText';
 
 export interface AlertText {
   title: string;
@@ -43,31 +44,31 @@ const ALERT_TABLE = {
     ...ALARM,
     priority: 100,
     sound: 'dragging',
-    getText: () => ({ title: t('alarm.title.dragging'), body: t('alarm.boat.dragging') }),
+    getText: getAlarmText,
   },
   'remote-dragging': {
     ...ALARM,
     priority: 95,
     sound: 'dragging',
-    getText: () => ({ title: t('alarm.title.dragging'), body: t('alarm.watcher.dragging') }),
+    getText: getAlarmText,
   },
   'no-fix': {
     ...ALARM,
     priority: 90,
     sound: 'no-fix',
-    getText: () => ({ title: t('alarm.title.no-fix'), body: t('alarm.boat.no-fix') }),
+    getText: getAlarmText,
   },
   'remote-no-fix': {
     ...ALARM,
     priority: 85,
     sound: 'no-fix',
-    getText: () => ({ title: t('alarm.title.no-fix'), body: t('alarm.watcher.no-fix') }),
+    getText: getAlarmText,
   },
   'link-lost': {
     ...ALARM,
     priority: 80,
     sound: 'link-lost',
-    getText: () => ({ title: t('alarm.title.link-lost'), body: t('alarm.linkLost') }),
+    getText: getAlarmText,
   },
   'start-failed': {
     ...ALARM,
@@ -134,6 +135,12 @@ const ALERT_TABLE = {
     ...WARNING,
     priority: 25,
     getText: () => ({ title: t('pairing.watcherGone.title'), body: t('pairing.watcherGone.body') }),
+  },
+  'watcher-not-told': {
+    ...WARNING,
+    priority: 22,
+    sound: null,
+    getText: () => ({ title: t('pairing.notTold.title'), body: t('pairing.notTold.body') }),
   },
   'not-ready': {
     ...WARNING,

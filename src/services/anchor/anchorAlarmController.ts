@@ -1,12 +1,19 @@
+import type { AnchorAlarm } from '../../domain/alert';
+import { getPositionAgeMs, toSavedPosition } from '../../domain/anchor/boatPosition';
 import {
   applyTick,
   convertDeadlines,
   createArmedState,
+  isRunConfirmed,
   NO_FIX_TIMEOUT_MS,
   type AnchorAlarmState,
 } from '../../domain/anchor/rule';
-import { WATCH_CAUSES } from '../../domain/anchor/watch';
-import { getExactRadiusM } from '../../store/anchorStore';
+import { getRecentTrail } from '../../domain/anchor/trail';
+import { WATCH_CAUSES, type WatchCause } from '../../domain/anchor/watch';
+import { getZone } from '../../domain/anchor/zone';
+import { STALE_AFTER_MS } from '../../domain/fix/fix';
+import { distanceM } from '../../domain/geodesy';
+import { getSwingArea } from '../../store/anchorStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { applyTimeout } from '../timeout';
@@ -24,12 +31,39 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
   const { clock } = adapters;
   const { getState, setState } = stores.anchor;
 
+  function createAlarm(current: AnchorAlarmState, cause: WatchCause): AnchorAlarm {
+    const { boatPosition, isSectorAlarm } = getState();
+    const area = getSwingArea(getState());
+    const ageMs = boatPosition
+      ? getPositionAgeMs(boatPosition, clock.nowMs(), clock.monoMs())
+      : clock.monoMs() - (current.fixDueMs - NO_FIX_TIMEOUT_MS);
+    const isCurrent = ageMs <= STALE_AFTER_MS;
+    const facts = {
+      distM: area && boatPosition ? distanceM(area, boatPosition) : current.distM,
+      positionAgeS: isCurrent ? null : Math.floor(ageMs / 1000),
+    };
+    if (cause === 'no-fix') {
+      return { ...facts, kind: cause, isResolved: isCurrent && clock.monoMs() < current.fixDueMs };
+    }
+
+    const zone = area && boatPosition && getZone(area, boatPosition);
+    return {
+      ...facts,
+      kind: cause,
+      isSectorAlarm: zone === 'sector' || (isSectorAlarm && zone !== 'outside'),
+      isResolved: isCurrent && zone === 'inside' && isRunConfirmed(current.run, 'inside'),
+    };
+  }
+
   function updateAlerts(current: AnchorAlarmState | null): void {
-    const { watch } = getState();
     const ringingCause = current?.state === 'alarm' ? current.cause : null;
-    if (watch && current && ringingCause) {
-      const radiusM = getExactRadiusM(stores.anchor.getState());
-      alarm.raiseAlert({ kind: ringingCause, distM: current.distM, radiusM });
+    const anchorAlarm = current?.cause ? createAlarm(current, current.cause) : null;
+    if (anchorAlarm && ringingCause) alarm.raiseAlert(anchorAlarm);
+    if (
+      anchorAlarm?.kind === 'dragging' &&
+      anchorAlarm.isSectorAlarm !== getState().isSectorAlarm
+    ) {
+      setState({ isSectorAlarm: anchorAlarm.isSectorAlarm });
     }
     for (const cause of WATCH_CAUSES) {
       if (cause !== ringingCause) alarm.clearAlert(cause);
@@ -37,18 +71,29 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
   }
 
   function saveCheckpoint(current: AnchorAlarmState | null): void {
-    const { watch } = getState();
+    const { watch, boatPosition, trail, alarmStartedAtMs } = getState();
     if (!watch) return;
+    const positions = {
+      savedPosition: boatPosition && toSavedPosition(boatPosition),
+      recentTrail: getRecentTrail(trail),
+    };
     if (!current) {
       setState({
+        ...positions,
         watch: { ...watch, state: 'idle', cause: null, armedAt: null },
         checkpoint: null,
+        alarmStartedAtMs: null,
       });
       return;
     }
     const { state, cause, ...checkpoint } = current;
     const isUnchanged = watch.state === state && watch.cause === cause;
-    setState({ watch: isUnchanged ? watch : { ...watch, state, cause }, checkpoint });
+    setState({
+      ...positions,
+      watch: isUnchanged ? watch : { ...watch, state, cause },
+      checkpoint,
+      alarmStartedAtMs: cause && cause !== watch.cause ? clock.nowMs() : alarmStartedAtMs,
+    });
   }
 
   const controller = createWatchController<AnchorAlarmState>(context, {

@@ -3,26 +3,29 @@ import { v4 as uuid } from 'uuid';
 import type { GroundTackle } from '../../domain/anchor/radius';
 import {
   applyAcknowledge,
-  applyFix,
   applyCircleChange,
+  applyFix,
   applyTick,
   createArmedState,
 } from '../../domain/anchor/rule';
-import { extendTrail } from '../../domain/anchor/trail';
+import type { Sector } from '../../domain/anchor/sector';
 import {
   anchorWatchSchema,
   exactRadiusSchema,
   isWatching,
   type Role,
 } from '../../domain/anchor/watch';
-import { wrap180 } from '../../domain/angles';
-import { GOOD_ACCURACY_M, type FeedFix } from '../../domain/fix/fix';
-import { distanceM, type LatLon } from '../../domain/geodesy';
-import { roundToLengthUnit } from '../../domain/units';
-import { getExactRadiusM } from '../../store/anchorStore';
+import { wrap180, wrap360 } from '../../domain/angles';
+import type { FeedFix } from '../../domain/fix/fix';
+import type { LatLon } from '../../domain/geodesy';
+import { t } from '../../i18n';
+import { getSwingArea, NO_ANCHOR } from '../../store/anchorStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createAnchorAlarmController } from './anchorAlarmController';
+import { createDropVerifier } from './dropVerifier';
+import { startIdleAnchorMonitor } from './idleAnchorMonitor';
+import { createBoatPosition, startPositionTracker } from './positionTracker';
 
 /** The boat's own anchor watch. */
 export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) {
@@ -31,57 +34,60 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
   const { clock } = adapters;
   const { getState, setState } = stores.anchor;
   const controller = createAnchorAlarmController(context, alarm);
+  const dropVerifier = createDropVerifier(context);
   const isArmed = () => isWatching(getState().watch);
 
-  /** Sets the anchor point, or moves it. A running watch carries on around the new point. */
+  /** Sets the anchor point, or moves it. A running watch continues around the new point. */
   function placeAnchor({ lat, lon }: LatLon): void {
-    const { watch, radiusM } = getState();
+    const { watch, radiusM, boatPosition } = getState();
+    const { fix, live } = stores.position.getState();
     const previous = watch ?? { id: uuid(), radiusM, armedAt: null, state: 'idle', cause: null };
     setState({
       watch: anchorWatchSchema.parse({ ...previous, lat, lon: wrap180(lon), maxDistM: 0 }),
+      boatPosition: boatPosition ?? (fix && live ? createBoatPosition(fix, clock) : null),
     });
+    dropVerifier.confirmAnchorPoint();
     controller.applyTransition(applyCircleChange);
   }
 
-  /** Forgets the anchor point. Only disarming ends a watch, so this does nothing during one. */
+  /** Removes the anchor point. Only disarming ends a watch, so this does nothing during one. */
   function weighAnchor(): void {
-    if (!isArmed()) setState({ watch: null, trail: [] });
+    if (isArmed()) return;
+    setState(NO_ANCHOR);
+    dropVerifier.confirmAnchorPoint();
   }
 
   function evaluateFix(fix: FeedFix): void {
-    const { watch } = getState();
-    if (!watch) return;
-    const { lat, lon } = watch;
-    const radiusM = getExactRadiusM(getState());
+    const area = getSwingArea(getState());
+    if (!area) return;
     const confirmS = stores.settings.getState().anchorConfirmS;
     controller.applyTransition((current) => {
-      const next = applyFix(current, { lat, lon, radiusM, confirmS }, fix);
-      if (next !== current) setState({ evaluatedFix: fix });
+      const next = applyFix(current, { ...area, confirmS }, fix);
+      // An alarm shows the fix that raised it, even if the jump filter drops that fix.
+      if (next.cause === 'dragging' && current.cause !== 'dragging') {
+        setState({ boatPosition: createBoatPosition(fix, clock) });
+      }
       return next;
     });
   }
 
-  /** Takes only good fixes that passed the jump filter: one spike would stay there all night. */
-  function updateTrail(fix: FeedFix): void {
-    const { watch, trail: previous } = getState();
-    if (!watch || (fix.accM ?? 0) > GOOD_ACCURACY_M) return;
-    const distM = roundToLengthUnit(distanceM(watch, fix), stores.settings.getState().lengthUnit);
-    if (isArmed() && distM > watch.maxDistM) setState({ watch: { ...watch, maxDistM: distM } });
-    const isInside = distM <= getExactRadiusM(getState());
-    const trail = isArmed() || isInside ? extendTrail(previous, fix) : previous;
-    if (trail !== previous) setState({ trail });
+  function handleDeparture(): void {
+    weighAnchor();
+    context.notify({ text: t('anchor.departed') });
   }
 
   return {
     placeAnchor,
     weighAnchor,
+    confirmAnchorPoint: dropVerifier.confirmAnchorPoint,
 
-    /** Puts the anchor where the boat is, and tells whether there was a live fix to do it with. */
+    /** Puts the anchor where the boat is. Returns false if there is no live fix. */
     dropAnchor(): boolean {
       const { fix, live } = stores.position.getState();
       if (!fix || !live) return false;
       weighAnchor();
       placeAnchor(fix);
+      dropVerifier.verifyDrop(fix);
       return true;
     },
 
@@ -98,6 +104,31 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
       controller.applyTransition(applyCircleChange);
     },
 
+    /** Sets or removes the keep-out sector of the current anchor. */
+    setSector(sector: Sector | null): void {
+      if (!getState().watch) return;
+      setState({
+        sector: sector && { fromDeg: wrap360(sector.fromDeg), toDeg: wrap360(sector.toDeg) },
+      });
+      controller.applyTransition(applyCircleChange);
+    },
+
+    /**
+     * Returns a function that restores the anchor point, radius and sector as they are now. After
+     * Arm or Disarm it changes nothing and returns false.
+     */
+    createUndo(): () => boolean {
+      const { watch, radiusM, unroundedRadiusM, sector, isAnchorUncertain, trail } = getState();
+      return () => {
+        if (!watch || (getState().watch?.armedAt ?? null) !== watch.armedAt) return false;
+        const { state, cause } = getState().watch ?? watch;
+        const area = { radiusM, unroundedRadiusM, sector, isAnchorUncertain };
+        setState({ ...area, watch: { ...watch, state, cause }, ...(!isArmed() && { trail }) });
+        controller.applyTransition(applyCircleChange);
+        return true;
+      };
+    },
+
     arm(): void {
       const { watch } = getState();
       if (!watch || isArmed()) return;
@@ -106,25 +137,24 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
       controller.beginWatch(createArmedState(clock.monoMs()));
     },
 
-    disarm(): void {
-      controller.endWatch();
-      setState({ evaluatedFix: null });
-    },
+    disarm: controller.endWatch,
 
-    /** Does nothing while the phone is armed, paired or watching a boat. */
+    /** Does nothing while the phone is armed, has a watcher or is watching a boat. */
     setRole(role: Role): void {
-      const linked = stores.pairing.getState().pairCode ?? stores.watcher.getState().link;
-      if (!isArmed() && !linked) setState({ role });
+      const link = stores.pairing.getState().lastRemoteSeen ?? stores.watcher.getState().link;
+      if (!isArmed() && !link) setState({ role });
     },
 
     async start(): Promise<void> {
       addCleanup(feed.onUnfilteredFix(evaluateFix));
-      addCleanup(feed.onFix(updateTrail));
       addCleanup(ticker.onTick(() => controller.applyTransition(applyTick)));
       addCleanup(alarm.onAcknowledge(() => controller.applyTransition(applyAcknowledge)));
       subscribeToSelector(stores.anchor, isArmed, (isActive) =>
         backgroundTasks.setActive('anchor', isActive),
       );
+      startPositionTracker(context);
+      dropVerifier.start();
+      startIdleAnchorMonitor(context, handleDeparture);
       await controller.resumeStoredWatch();
     },
   };

@@ -13,6 +13,7 @@ const SERVICE_TABLE = {
   permissions: { feature: 'gps', isCritical: true },
   ticker: { feature: 'timer', isCritical: true },
   watcher: { feature: 'watcher', isCritical: true },
+  anchorHistory: { feature: 'anchorHistory', isCritical: false },
   attitude: { feature: 'compass', isCritical: false },
   batteryMonitor: { feature: 'warnings', isCritical: false },
   bearings: { feature: 'bearings', isCritical: false },

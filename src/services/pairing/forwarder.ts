@@ -1,43 +1,18 @@
 import {
   RELAY_PERIOD_MS,
   RELAY_RETRY_MS,
-  type BoatMessage,
   type PublishResponse,
   type PairingCredentials,
 } from '../../domain/relay/wire';
 import type { RelayResponse } from '../../ports/relay';
-import { getExactRadiusM } from '../../store/anchorStore';
 import { MAX_UNSAVED_SEQ_COUNT } from '../../store/pairingStore';
 import type { FeatureContext } from '../featureContext';
+import { describeBoat } from './describeBoat';
 
 /** Ticks come about a second apart; without this a period would often last eleven. */
 const TICK_SLACK_MS = 500;
 /** The stored `seq` lags the last one sent. */
 const SEQ_SKIPPED_ON_START = 2 * MAX_UNSAVED_SEQ_COUNT;
-
-function describeBoat({
-  stores,
-  adapters: { clock },
-}: FeatureContext): Omit<BoatMessage, 'sentAt' | 'seq'> {
-  const { watch, evaluatedFix } = stores.anchor.getState();
-  const { lastAlarm } = stores.pairing.getState();
-  const { battery } = stores.device.getState();
-  // An alarm shows the fix that raised it. Until then, spikes stay off the watcher's chart.
-  const { fix: filteredFix, fixWallMs } = stores.position.getState();
-  const fix = (watch?.cause && evaluatedFix) || filteredFix;
-  // Only wall time counts deep sleep, and only monotonic time survives a clock that is set back.
-  const wallAgeMs = fix === filteredFix && fixWallMs !== null ? clock.nowMs() - fixWallMs : 0;
-  return {
-    pos: fix && { lat: fix.lat, lon: fix.lon, accM: fix.accM },
-    radius: getExactRadiusM(stores.anchor.getState()),
-    state: watch?.state ?? 'idle',
-    ...(watch && { anchor: { lat: watch.lat, lon: watch.lon } }),
-    ...(watch?.cause && { cause: watch.cause }),
-    ...(fix && { fixAgeS: Math.round(Math.max(0, wallAgeMs, clock.monoMs() - fix.monoMs) / 1000) }),
-    ...(battery && { batteryPct: Math.floor(battery.pct), charging: battery.charging }),
-    ...(lastAlarm && { lastAlarm }),
-  };
-}
 
 /** Sends the boat's state. No message waits for another, and nothing waits for the relay. */
 export function createForwarder(

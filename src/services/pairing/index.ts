@@ -1,5 +1,6 @@
 import { isWatching } from '../../domain/anchor/watch';
-import type { RelayFailure } from '../../ports/relay';
+import type { PublishResponse } from '../../domain/relay/wire';
+import type { RelayFailure, RelayResponse } from '../../ports/relay';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createArmReminder } from '../watch/armReminder';
@@ -8,29 +9,51 @@ import { createUnpairRetryQueue } from './unpairRetryQueue';
 import { createWatcherPresenceMonitor } from './watcherPresenceMonitor';
 
 const MAX_CODE_ATTEMPTS = 3;
+/** A provisional pairing ends this long after its code was last on screen. */
+const PROVISIONAL_TIMEOUT_MS = 10 * 60_000;
 
-/** The boat's side of a pairing. It only reads the watch, so it can never hold up its alarm. */
+/**
+ * The boat's side of a pairing. It only reads the watch, so it can never hold up its alarm. A pairing
+ * is provisional until the watch is armed or a watcher joins: it runs no background task or reminder.
+ */
 export function createPairing(context: FeatureContext, alarm: AlarmService) {
   const { adapters, stores, ticker, backgroundTasks, subscribeToSelector, addCleanup, isStopped } =
     context;
   const { getState, setState } = stores.pairing;
   const presenceMonitor = createWatcherPresenceMonitor(context, alarm);
-  const forwarder = createForwarder(context, presenceMonitor.handleResponse);
-  const unpairQueue = createUnpairRetryQueue(context);
+  const forwarder = createForwarder(context, handleResponse);
+  const unpairQueue = createUnpairRetryQueue(context, alarm);
   const reminder = createArmReminder(context, alarm, 'boat', stores.pairing);
   let pendingRequest: Promise<RelayFailure | null> | null = null;
   let wasWatching = false;
+  /** On `elapsedClock`. */
+  let codeShownAtMs = context.elapsedClock.getElapsedMs();
 
   const isPaired = () => getState().pairCode !== null;
-  const updateReminder = () =>
-    reminder.updateReminder(isPaired() && !isWatching(stores.anchor.getState().watch));
+  const isArmed = () => isWatching(stores.anchor.getState().watch);
+  const hasWatcherJoined = () => isPaired() && getState().lastRemoteSeen !== null;
+  const isProvisional = () => isPaired() && !hasWatcherJoined() && !isArmed() && !wasWatching;
+  const updateReminder = () => reminder.updateReminder(hasWatcherJoined() && !isArmed());
+
+  /** The timeout is checked here, since this response may be the first to tell of a watcher. */
+  function handleResponse(response: RelayResponse<PublishResponse>): void {
+    presenceMonitor.handleResponse(response);
+    const unusedMs = context.elapsedClock.getElapsedMs() - codeShownAtMs;
+    if (isProvisional() && unusedMs >= PROVISIONAL_TIMEOUT_MS) unpair();
+    updateBackgroundTask();
+  }
+
+  function updateBackgroundTask(): void {
+    const isEstablished = isPaired() && !isProvisional();
+    backgroundTasks.setActive('pairing', isEstablished || unpairQueue.needsKeepAlive());
+  }
 
   function handleTick(): void {
     forwarder.handleTick();
     unpairQueue.handleTick();
     presenceMonitor.updateWarning();
     updateReminder();
-    backgroundTasks.setActive('pairing', isPaired() || unpairQueue.needsKeepAlive());
+    updateBackgroundTask();
   }
 
   async function requestCode(remainingAttempts: number): Promise<RelayFailure | null> {
@@ -57,7 +80,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
   }
 
   function unpair(): void {
-    unpairQueue.endPairing();
+    unpairQueue.endPairing({ isOptional: isProvisional() });
     handleTick();
   }
 
@@ -77,6 +100,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
   return {
     /** Gets a code, unless there is one. Resolves to the failure, or null. */
     async pair(): Promise<RelayFailure | null> {
+      codeShownAtMs = context.elapsedClock.getElapsedMs();
       if (getState().pairCode) return null;
       return (pendingRequest ??= requestCode(MAX_CODE_ATTEMPTS).finally(
         () => (pendingRequest = null),
@@ -86,12 +110,18 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
     /** Expires the code and tells its watchers that the watch has ended. Disarming does this too. */
     unpair,
 
-    /** Learns now, rather than with the next message, whether a watcher has joined. */
-    askForWatcher: forwarder.sendMessage,
+    dismissUnpairWarning: unpairQueue.dismissWarning,
+
+    /** Call while the code is on screen, to learn at once whether a watcher has joined. */
+    askForWatcher(): void {
+      codeShownAtMs = context.elapsedClock.getElapsedMs();
+      forwarder.sendMessage();
+    },
 
     start(): void {
       forwarder.skipUnsavedSeq();
       unpairQueue.restoreQueue();
+      subscribeToSelector(stores.anchor, ({ sector }) => sector, forwarder.sendOnNextTick);
       subscribeToSelector(
         stores.anchor,
         ({ watch }) => watch && `${watch.lat} ${watch.lon} ${watch.radiusM}`,
@@ -101,6 +131,11 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
         stores.anchor,
         ({ watch }) => watch && `${watch.state} ${watch.cause}`,
         handleWatchStateChange,
+      );
+      subscribeToSelector(
+        stores.anchor,
+        ({ role }) => role,
+        (role) => role === 'watcher' && unpair(),
       );
       addCleanup(ticker.onTick(handleTick));
       handleTick();

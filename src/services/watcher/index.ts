@@ -1,17 +1,19 @@
 import type { AnchorAlarm } from '../../domain/alert';
 import { extendTrail } from '../../domain/anchor/trail';
-import { GOOD_ACCURACY_M } from '../../domain/fix/fix';
+import { isCoarseFix } from '../../domain/fix/fix';
 import { parseCode } from '../../domain/relay/pairCode';
 import {
   acknowledgeBoatAlarm,
   acknowledgeLinkAlarm,
   applyDelayedReport,
+  applyLinkLossCause,
   applyRemoteTick,
   applyReport,
   applyRestart,
   createRemoteWatch,
+  snoozeLinkAlarm,
 } from '../../domain/relay/remoteWatch';
-import type { BoatMessage, BoatReport } from '../../domain/relay/wire';
+import type { BoatReport } from '../../domain/relay/wire';
 import { t } from '../../i18n';
 import type { RelayFailure } from '../../ports/relay';
 import type { WatcherState } from '../../store/watcherStore';
@@ -34,9 +36,14 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
   const updateReminder = () => reminder.updateReminder(getMessage()?.state === 'idle');
   let pollIfDue: (() => void) | null = null;
 
-  function addTrailPoint({ pos }: BoatMessage): void {
-    if (!pos || (pos.accM ?? 0) > GOOD_ACCURACY_M) return;
-    setState({ trail: extendTrail(getState().trail, { ...pos, monoMs: clock.monoMs() }) });
+  function addTrailPoint({ pos, ageS, fixAgeS = 0 }: BoatReport): void {
+    if (!pos || isCoarseFix(pos)) return;
+    const wallMs = clock.nowMs() - (ageS + fixAgeS) * 1000;
+    setState({ trail: extendTrail(getState().trail, { ...pos, wallMs }) });
+  }
+
+  function setRelayReachable(isRelayReachable: boolean): void {
+    if (isRelayReachable !== getState().isRelayReachable) setState({ isRelayReachable });
   }
 
   function handleReport(report: BoatReport): void {
@@ -58,7 +65,10 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
   }
 
   function handleTick(): void {
-    controller.applyTransition(applyRemoteTick);
+    const cause = controller.getCurrentLinkLossCause();
+    controller.applyTransition((watch, monoMs) =>
+      applyRemoteTick(applyLinkLossCause(watch, cause, monoMs), monoMs),
+    );
     updateReminder();
     pollIfDue?.();
   }
@@ -86,6 +96,7 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
         onReport: handleReport,
         onDelayedReport: handleDelayedReport,
         onEnded: handleEnded,
+        onReachability: setRelayReachable,
       });
     handleTick();
   }
@@ -107,6 +118,7 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
       if (!response.ok) return response.failure;
       const isStillWatcher = stores.anchor.getState().role === 'watcher';
       if (context.isStopped() || getState().link || !isStillWatcher) return null;
+      setRelayReachable(true);
       controller.beginWatch(createRemoteWatch(response.value, clock.monoMs()));
       addTrailPoint(response.value);
       setState({ link: { code, watchToken: response.value.watchToken } });
@@ -118,8 +130,16 @@ export function createWatcher(context: FeatureContext, alarm: AlarmService) {
     stopWatching,
     dismissEnded,
 
+    /** Silences "Link lost" for 15 minutes. It does nothing unless this phone is offline. */
+    snoozeWhileOffline(): void {
+      if (controller.getCurrentLinkLossCause() !== 'offline') return;
+      logger.logEvent('alarm', 'alarm snoozed', { kind: 'link-lost' });
+      controller.applyTransition(snoozeLinkAlarm);
+    },
+
     start(): void {
-      const { link, checkpoint } = getState();
+      const { link, checkpoint, recentTrail } = getState();
+      setState({ trail: recentTrail });
       if (link && checkpoint) controller.resumeWatch(checkpoint, applyRestart);
       addCleanup(ticker.onTick(handleTick));
       addCleanup(alarm.onAcknowledge(handleAcknowledge));

@@ -1,7 +1,9 @@
+import { getRecentTrail } from '../../domain/anchor/trail';
 import { WATCH_CAUSES } from '../../domain/anchor/watch';
-import { getDistanceFromAnchorM } from '../../domain/relay/message';
+import { listRemoteAlarms } from '../../domain/relay/remoteAlarms';
 import {
   convertRemoteDeadlines,
+  getLinkLossCause,
   isLinkLost,
   LINK_TIMEOUT_MS,
   MESSAGE_GRACE_MS,
@@ -13,14 +15,15 @@ import { createWatchController } from '../watch/watchController';
 
 /** Connects the watcher's alarm rule to the alarm service and the watcher store. */
 export function createRemoteWatchController(context: FeatureContext, alarm: AlarmService) {
+  const { clock } = context.adapters;
   const { getState, setState } = context.stores.watcher;
+  const getCurrentLinkLossCause = () =>
+    getLinkLossCause(getState().isRelayReachable, context.stores.device.getState().connected);
 
   function updateAlerts(remoteWatch: RemoteWatchState | null): void {
     if (remoteWatch) {
-      const { message, ringing, isLinkAlarmRinging } = remoteWatch;
-      const distance = { distM: getDistanceFromAnchorM(message), radiusM: message.radius };
-      if (ringing) alarm.raiseAlert({ kind: `remote-${ringing}`, ...distance });
-      if (isLinkAlarmRinging) alarm.raiseAlert({ kind: 'link-lost', ...distance });
+      const alarms = listRemoteAlarms(remoteWatch, getCurrentLinkLossCause(), clock.monoMs());
+      for (const remoteAlarm of alarms) alarm.raiseAlert(remoteAlarm);
     }
     for (const cause of WATCH_CAUSES) {
       if (cause !== remoteWatch?.ringing) alarm.clearAlert(`remote-${cause}`);
@@ -28,7 +31,7 @@ export function createRemoteWatchController(context: FeatureContext, alarm: Alar
     if (!remoteWatch?.isLinkAlarmRinging) alarm.clearAlert('link-lost');
   }
 
-  return createWatchController<RemoteWatchState>(context, {
+  const controller = createWatchController<RemoteWatchState>(context, {
     timeoutMs: LINK_TIMEOUT_MS,
     graceMs: MESSAGE_GRACE_MS,
     convertDeadlines: convertRemoteDeadlines,
@@ -45,6 +48,9 @@ export function createRemoteWatchController(context: FeatureContext, alarm: Alar
       updateAlerts(remoteWatch);
       if (remoteWatch !== getState().remoteWatch) setState({ remoteWatch });
     },
-    onCheckpoint: (checkpoint) => setState({ checkpoint }),
+    onCheckpoint: (checkpoint) =>
+      setState({ checkpoint, recentTrail: checkpoint ? getRecentTrail(getState().trail) : [] }),
   });
+
+  return { ...controller, getCurrentLinkLossCause };
 }

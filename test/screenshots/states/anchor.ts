@@ -30,6 +30,35 @@ const thenPress = (first, name) => async (device) => {
   await device.press(name);
 };
 
+async function addSector(device) {
+  await arm(device);
+  await advanceInBackground(device, 300);
+  await device.press('Adjust');
+  await device.page.getByRole('switch', { name: 'Keep-out sector' }).click();
+}
+
+/** A watch with a gap in GPS, an alarm and its acknowledgement. */
+async function recordEvents(device) {
+  await arm(device);
+  await advanceInBackground(device, 120);
+  await device.set({ receiver: 'lost' });
+  await advanceInBackground(device, 45);
+  await device.set({ receiver: 'good' });
+  await advanceInBackground(device, 300);
+  await device.press('Acknowledge');
+  await advanceInBackground(device, 60);
+}
+
+async function disarmWatch(device) {
+  await recordEvents(device);
+  await device.press('Disarm');
+  await device.page.getByRole('dialog').getByRole('button', { name: 'Disarm' }).click();
+  await device.page.getByTestId('distance-plot').waitFor();
+}
+
+const openHistory = thenPress(thenPress(disarmWatch, 'Done'), 'History');
+const openAnchorage = thenPress(openHistory, /Alarms: 1/);
+
 const dragging = { ...options, scenario: 'slow-drag' };
 
 export const states: ScreenState[] = [
@@ -52,7 +81,11 @@ export const states: ScreenState[] = [
       await advanceInBackground(device, 900);
     },
   },
-  { name: 'offset', options, reach: thenPress(drop, 'Set by distance and bearing') },
+  {
+    name: 'offset',
+    options,
+    reach: thenPress(thenPress(drop, 'Adjust'), 'Set by distance and bearing'),
+  },
   { name: 'radius', options, reach: thenPress(drop, 'Radius 40 m. Change it') },
   { name: 'armed-feet', options: IN_FEET, reach: arm },
   { name: 'radius-feet', options: IN_FEET, reach: thenPress(drop, 'Radius 131 ft. Change it') },
@@ -91,6 +124,7 @@ export const states: ScreenState[] = [
     options,
     async reach(device) {
       await arm(device);
+      await device.press('Adjust');
       const chart = device.page.getByTestId('swing-chart');
       const pin = device.page.getByRole('img', { name: 'Anchor point' });
       await pin.dragTo(chart, { targetPosition: { x: 120, y: 90 }, steps: 10 });
@@ -110,6 +144,39 @@ export const states: ScreenState[] = [
     settle: ({ page }) => page.getByText('Confirmation time').scrollIntoViewIfNeeded(),
   },
   { name: 'disarm', options, reach: thenPress(arm, 'Disarm') },
+  { name: 'adjust', options, reach: thenPress(arm, 'Adjust') },
+  { name: 'sector', options, reach: addSector },
+  {
+    name: 'uncertain',
+    options: { ...options, set: { receiver: 'poor' } },
+    reach: drop,
+  },
+  {
+    name: 'watcher-not-told',
+    options,
+    async reach(device) {
+      await arm(device);
+      await device.run(({ app }) => app.services.pairing.pair());
+      await device.set({ connected: false });
+      await device.run(({ app }) => app.services.anchor.disarm());
+      await device.press('Done');
+    },
+  },
+  { name: 'history-empty', options, reach: (device) => device.press('History') },
+  { name: 'history-current', options: dragging, reach: thenPress(recordEvents, 'History') },
+  { name: 'history-summary', options: dragging, reach: disarmWatch },
+  { name: 'history-list', options: dragging, reach: openHistory },
+  { name: 'history-anchorage', options: dragging, reach: openAnchorage },
+  { name: 'history-delete', options: dragging, reach: thenPress(openAnchorage, 'Delete') },
+  {
+    name: 'alarm-back-inside',
+    options: dragging,
+    async reach(device) {
+      await drag(device);
+      await device.run(({ app }) => app.services.anchor.setRadius(120));
+      await device.advance(5);
+    },
+  },
   { name: 'alarm-dragging', options: dragging, reach: drag },
   {
     name: 'alarm-no-fix',

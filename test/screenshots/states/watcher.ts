@@ -135,6 +135,29 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'sector alarm',
+    options,
+    reach: (device) =>
+      watchBoat(device, {
+        state: 'alarm',
+        cause: 'dragging',
+        sector: { fromDeg: 95, toDeg: 190 },
+        inSector: true,
+        alarmAgeS: 0,
+        maxDistM: 28,
+      }),
+  },
+  {
+    name: 'offline alarm',
+    options,
+    mainContent: ['alarm-distance', 'Acknowledge', 'Snooze 15 min'],
+    async reach(device) {
+      await watchBoat(device);
+      await device.set({ connected: false });
+      await device.advance(70);
+    },
+  },
+  {
     name: 'stop',
     options,
     async reach(device) {

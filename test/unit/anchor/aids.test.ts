@@ -34,12 +34,12 @@ test('the trail of a restless night stays small and still reaches back to its st
   let trail = [];
   const swing = (fromS, toS) => {
     for (let s = fromS; s < toS; s += 10) {
-      trail = extendTrail(trail, { ...destination(BAY, s, 30), monoMs: s * 1000 });
+      trail = extendTrail(trail, { ...destination(BAY, s, 30), wallMs: s * 1000 });
     }
   };
   swing(0, 10 * 3600);
   expect(trail.length).toBeLessThanOrEqual(1000);
-  expect(trail.filter(({ monoMs }) => monoMs < 3_600_000).length).toBeGreaterThan(20);
+  expect(trail.filter(({ wallMs }) => wallMs < 3_600_000).length).toBeGreaterThan(20);
   swing(23 * 3600, 23 * 3600 + 1);
   expect(trail).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { applyFix, applyTick, createArmedState, getFixSide } from '../../../src/domain/anchor/rule';
+import { applyFix, applyTick, createArmedState } from '../../../src/domain/anchor/rule';
+import { getFixSide } from '../../../src/domain/anchor/zone';
 import { destination } from '../../../src/domain/geodesy';
 import { BAY, settle } from '../../support/harness';
 import { anchored } from './anchored';
@@ -84,7 +85,7 @@ describe('evaluating fixes', () => {
     const harness = await anchored();
     for (const distM of [500, 1500, 2500]) await harness.lie(distM, 1);
     expect(harness.watch()).toMatchObject({ ...DRAGGING, maxDistM: 0 });
-    expect(harness.state('anchor').evaluatedFix).toMatchObject(harness.at);
+    expect(harness.state('anchor').boatPosition).toMatchObject(harness.at);
   });
 
   test('an excursion inside one late batch rings', async () => {

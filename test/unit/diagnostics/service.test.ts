@@ -29,8 +29,9 @@ test('a quiet armed hour writes the log at most 32 times', async () => {
   const harness = await startArmedHarness();
   const appendSpy = jest.spyOn(harness.adapters.files, 'append');
   await stayAtAnchor(harness, 3600);
-  expect(appendSpy.mock.calls.length).toBeGreaterThanOrEqual(29);
-  expect(appendSpy.mock.calls.length).toBeLessThanOrEqual(32);
+  const logWrites = appendSpy.mock.calls.filter(([path]) => path.startsWith('diagnostics'));
+  expect(logWrites.length).toBeGreaterThanOrEqual(29);
+  expect(logWrites.length).toBeLessThanOrEqual(32);
 });
 
 test('a summary includes a fix gap that has not ended', async () => {

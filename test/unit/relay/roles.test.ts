@@ -1,7 +1,7 @@
 import { startPair } from '../../support/pairedHarnesses';
 import { startHarness } from '../../support/harness';
 
-test('a paired boat cannot become a watcher', async () => {
+test('a boat with a watcher cannot become a watcher', async () => {
   const { boat } = await startPair({ armed: false });
   boat.services.anchor.setRole('watcher');
   expect(boat.state('anchor').role).toBe('boat');

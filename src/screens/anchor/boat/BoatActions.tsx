@@ -3,125 +3,134 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
-import { SoundTestButton } from '../../../components/organisms/SoundTestButton';
 import { isWatching } from '../../../domain/anchor/watch';
-import { GOOD_ACCURACY_M } from '../../../domain/fix/fix';
-import { distanceM, type LatLon } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useUnits } from '../../../hooks/useUnits';
-import { getExactRadiusM } from '../../../store/anchorStore';
+import { useSwingArea } from '../../../hooks/useSwing';
 import { lacksLocation } from '../../../store/permissionsStore';
+import { useTheme } from '../../../theme';
+import { PairWatcherButton } from '../pairing/PairWatcher';
 import { ReadinessSheet } from '../Readiness';
 import { useReadinessIssues } from '../useReadinessIssues';
+import type { AreaEditor } from './useAreaEditor';
+import { useOutsideWarning } from './useOutsideWarning';
 
-/** Drop, Arm and Disarm, with the questions that they raise. */
-export function BoatActions() {
+function IdleActions({ editor, onArm }: { editor: AreaEditor; onArm: () => void }) {
   const { t } = useTranslation();
-  const { formatDistance } = useUnits();
-  const { adapters, services, stores } = useApp();
+  const { adapters, services } = useApp();
   const { anchor, notify } = services;
-  const watch = useAppStore('anchor', (state) => state.watch);
-  const radiusM = useAppStore('anchor', getExactRadiusM);
-  const disabled = useAppStore('permissions', lacksLocation);
-  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
-  const distM = useAppStore('position', ({ fix }) => (watch && fix ? distanceM(watch, fix) : 0));
-  const readinessIssues = useReadinessIssues();
-  const [asking, setAsking] = useState<'outside' | 'disarm' | null>(null);
-  const [listing, setListing] = useState(false);
-  const outside = watch !== null && distM > radiusM;
+  const area = useSwingArea();
+  const warning = useOutsideWarning(area);
+  const isDisabled = useAppStore('permissions', lacksLocation);
+  const [question, setQuestion] = useState<typeof warning>(null);
 
-  function undoDrop(previousAnchor: LatLon): void {
-    // The toast can outlast Arm, and an armed anchor point moves only after a confirmation.
-    if (isWatching(stores.anchor.getState().watch)) notify({ text: t('anchor.undoArmed') });
-    else anchor.placeAnchor(previousAnchor);
-  }
-
-  function drop(): void {
+  function dropAnchor(): void {
+    const action = editor.createUndoAction();
     if (!anchor.dropAnchor()) return notify({ text: t('anchor.needsFix'), tone: 'warning' });
     adapters.haptics.tap();
-    if (watch) {
-      const action = { label: t('common.undo'), run: () => undoDrop(watch) };
-      notify({ text: t('anchor.moved'), action });
-    }
-    const accM = stores.position.getState().fix?.accM ?? 0;
-    if (accM > GOOD_ACCURACY_M) {
-      notify({
-        text: t('anchor.coarseDrop', { accuracy: formatDistance(accM).text }),
-        tone: 'warning',
-      });
-    }
-  }
-
-  /** It arms before it lists, so that dismissing the list never leaves the boat unwatched. */
-  function arm(): void {
-    anchor.arm();
-    adapters.haptics.tap();
-    setListing(readinessIssues.length > 0);
+    if (area) notify({ text: t('anchor.moved'), action });
   }
 
   return (
     <>
-      {isWatching(watch) ? (
-        <>
-          <SoundTestButton grow />
-          <Button
-            grow
-            kind="caution"
-            label={t('anchor.disarm')}
-            onPress={() => setAsking('disarm')}
-          />
-        </>
-      ) : (
-        <>
-          <Button
-            grow
-            kind={!watch || outside ? 'primary' : 'plain'}
-            icon={watch ? undefined : 'anchor'}
-            label={t('anchor.drop')}
-            disabled={disabled}
-            onPress={drop}
-          />
-          {watch && (
-            <Button
-              grow
-              kind={outside ? 'plain' : 'primary'}
-              icon="shield-check-outline"
-              label={t('anchor.arm')}
-              disabled={disabled}
-              onPress={outside ? () => setAsking('outside') : arm}
-            />
-          )}
-        </>
-      )}
-      {asking === 'outside' && watch && (
-        <ConfirmSheet
-          title={t('anchor.outside.title')}
-          body={t('anchor.outside.body', {
-            distance: formatDistance(distM).text,
-            radius: formatDistance(radiusM).text,
-          })}
-          confirmLabel={t('anchor.outside.confirm')}
-          onConfirm={arm}
-          onClose={() => setAsking(null)}
+      <Button
+        grow
+        kind={!area || warning ? 'primary' : 'plain'}
+        icon={area ? undefined : 'anchor'}
+        label={t('anchor.drop')}
+        disabled={isDisabled}
+        onPress={dropAnchor}
+      />
+      {area && (
+        <Button
+          grow
+          kind={warning ? 'plain' : 'primary'}
+          icon="shield-check-outline"
+          label={t('anchor.arm')}
+          disabled={isDisabled}
+          onPress={warning ? () => setQuestion(warning) : onArm}
         />
       )}
-      {asking === 'disarm' && (
+      {question && (
+        <ConfirmSheet
+          {...question}
+          confirmLabel={t('anchor.outside.confirm')}
+          onConfirm={onArm}
+          onClose={() => setQuestion(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function ArmedActions({ editor }: { editor: AreaEditor }) {
+  const { t } = useTranslation();
+  const { anchor } = useApp().services;
+  const isConnected = useAppStore('device', (device) => device.connected);
+  const linkState = useAppStore('pairing', ({ pairCode, status }) => {
+    if (!pairCode) return 'body';
+    return isConnected && status !== 'unreachable' ? 'paired' : 'unreachable';
+  });
+  const [isAsking, setAsking] = useState(false);
+
+  return (
+    <>
+      <Button grow label={t('anchor.adjust')} onPress={() => editor.setAdjusting(true)} />
+      <Button grow kind="caution" label={t('anchor.disarm')} onPress={() => setAsking(true)} />
+      {isAsking && (
         <ConfirmSheet
           danger
           title={t('anchor.disarming.title')}
-          body={t(paired ? 'anchor.disarming.paired' : 'anchor.disarming.body')}
+          body={t(`anchor.disarming.${linkState}`)}
           confirmLabel={t('anchor.disarm')}
           cancelLabel={t('anchor.disarming.keep')}
           onConfirm={anchor.disarm}
-          onClose={() => setAsking(null)}
+          onClose={() => setAsking(false)}
         />
       )}
-      {listing && (
+    </>
+  );
+}
+
+/** The dock: Drop and Arm, or Adjust and Disarm, with the questions that they raise. */
+export function BoatActions({ editor, onPair }: { editor: AreaEditor; onPair: () => void }) {
+  const { t } = useTranslation();
+  const { sideways } = useTheme();
+  const { adapters, services } = useApp();
+  const isArmed = useAppStore('anchor', ({ watch }) => isWatching(watch));
+  const readinessIssues = useReadinessIssues();
+  const [isChecklistOpen, setChecklistOpen] = useState(false);
+
+  /** It arms first, so that dismissing the checklist never leaves the boat unwatched. */
+  function armWatch(): void {
+    services.anchor.arm();
+    adapters.haptics.tap();
+    setChecklistOpen(readinessIssues.length > 0);
+  }
+
+  if (editor.isAdjusting) {
+    return (
+      <Button
+        grow
+        kind="primary"
+        label={t('common.done')}
+        onPress={() => editor.setAdjusting(false)}
+      />
+    );
+  }
+  return (
+    <>
+      {sideways && <PairWatcherButton onPress={onPair} />}
+      {isArmed ? (
+        <ArmedActions editor={editor} />
+      ) : (
+        <IdleActions editor={editor} onArm={armWatch} />
+      )}
+      {isChecklistOpen && (
         <ReadinessSheet
           readinessIssues={readinessIssues}
           intro={t('anchor.readiness.armed')}
-          onClose={() => setListing(false)}
+          onClose={() => setChecklistOpen(false)}
         />
       )}
     </>

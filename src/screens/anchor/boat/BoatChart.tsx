@@ -1,32 +1,24 @@
-import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../components/dialogs/ConfirmSheet';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useBoatOverlay } from '../../../components/organisms/chart/overlays/useBoatOverlay';
-import { isWatching } from '../../../domain/anchor/watch';
-import { distanceM, type LatLon } from '../../../domain/geodesy';
-import { useApp } from '../../../hooks/useApp';
+import type { SwingArea } from '../../../domain/anchor/zone';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useUnits } from '../../../hooks/useUnits';
+import { useBoatSwing } from '../../../hooks/useSwing';
 import { getExactRadiusM } from '../../../store/anchorStore';
 import { SwingChart } from '../SwingChart';
+import type { AreaEditor } from './useAreaEditor';
 
-/** Until an anchor is set, the circle goes along with the boat to show the room she would need. */
-export function BoatChart({ children }: { children: ReactNode }) {
+/** Until an anchor is set, the circle moves with the boat to show the room that it would need. */
+export function BoatChart({ editor }: { editor: AreaEditor }) {
   const { t } = useTranslation();
-  const { formatDistance } = useUnits();
-  const { placeAnchor } = useApp().services.anchor;
-  const watch = useAppStore('anchor', (anchor) => anchor.watch);
+  const { area, state, trail, position } = useBoatSwing();
   const radiusM = useAppStore('anchor', getExactRadiusM);
-  const trail = useAppStore('anchor', (anchor) => anchor.trail);
-  const boat = useAppStore('position', (position) => position.fix);
+  const fix = useAppStore('position', (positionState) => positionState.fix);
   const boatOverlay = useBoatOverlay();
-  // A stray touch must not move the circle of a running watch, so there a drag asks first.
-  const [proposed, setProposed] = useState<LatLon | null>(null);
-  const center = proposed ?? watch ?? boat;
+  const shownArea = area ?? (fix && { lat: fix.lat, lon: fix.lon, radiusM });
 
-  if (!center) {
+  if (!shownArea) {
     return (
       <EmptyState
         icon="crosshairs-question"
@@ -35,29 +27,18 @@ export function BoatChart({ children }: { children: ReactNode }) {
       />
     );
   }
+
+  // A finger that pans the chart can catch the pin, so on an armed watch every drag of it asks.
+  const handleChange = (change: Partial<SwingArea>) =>
+    editor.requestChange(change, { alwaysAsk: change.lat !== undefined });
   return (
-    <>
-      <SwingChart
-        circle={{ lat: center.lat, lon: center.lon, radiusM }}
-        state={watch?.state ?? 'idle'}
-        trail={trail}
-        boat={boat}
-        boatOverlays={[boatOverlay]}
-        onMoveAnchor={isWatching(watch) ? setProposed : placeAnchor}
-      >
-        {children}
-      </SwingChart>
-      {proposed && watch && (
-        <ConfirmSheet
-          title={t('anchor.move.title')}
-          body={t('anchor.move.body', {
-            distance: formatDistance(distanceM(watch, proposed)).text,
-          })}
-          confirmLabel={t('anchor.move.confirm')}
-          onConfirm={() => placeAnchor(proposed)}
-          onClose={() => setProposed(null)}
-        />
-      )}
-    </>
+    <SwingChart
+      area={{ ...shownArea, ...editor.pendingChange }}
+      state={state}
+      trail={trail}
+      boat={position ?? fix}
+      boatOverlay={boatOverlay}
+      onChange={state === 'idle' || editor.isAdjusting ? handleChange : undefined}
+    />
   );
 }

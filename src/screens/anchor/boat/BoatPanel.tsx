@@ -1,114 +1,117 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
-import { RoundButton } from '../../../components/atoms/RoundButton';
-import { Callout } from '../../../components/molecules/Callout';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Group } from '../../../components/molecules/Group';
-import { GroupRow } from '../../../components/molecules/GroupRow';
-import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
+import { SoundTestButton } from '../../../components/organisms/SoundTestButton';
 import { isWatching } from '../../../domain/anchor/watch';
-import type { LatLon } from '../../../domain/geodesy';
-import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
-import { PairingWarning } from '../pairing/PairingWarning';
-import { PairWatcher } from '../pairing/PairWatcher';
-import { Readiness } from '../Readiness';
+import { makeStyles, space } from '../../../theme';
+import { CurrentDistancePlot } from '../history/DistancePlot';
+import { HistoryButton } from '../history/HistoryButton';
+import { PairWatcherRow } from '../pairing/PairWatcher';
 import { RoleChoice } from '../RoleChoice';
 import { SwingLayout } from '../SwingLayout';
+import { AdjustControls } from './AdjustControls';
 import { BoatChart } from './BoatChart';
-import { OffsetSheet } from './OffsetSheet';
+import { BoatWarnings } from './BoatWarnings';
+import { OffsetRow } from './OffsetRow';
 import { RadiusControl } from './RadiusControl';
+import { RemoveAnchorButton } from './RemoveAnchorButton';
+import type { AreaEditor } from './useAreaEditor';
 import { WatchFigures } from './WatchFigures';
 
-export function BoatPanel() {
+interface Props {
+  editor: AreaEditor;
+  onPair: () => void;
+}
+
+function BoatControls({ editor, onPair }: Props) {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
-  const { anchor, notify } = services;
+  const styles = useStyles();
+  const hasAnchor = useAppStore('anchor', ({ watch }) => watch !== null);
+  const isArmed = useAppStore('anchor', ({ watch }) => isWatching(watch));
+
+  return (
+    <>
+      {!hasAnchor && (
+        <Group>
+          <OffsetRow
+            title={t('anchor.offset.invite')}
+            hint={t('anchor.offset.inviteHint')}
+            onPlace={editor.requestChange}
+          />
+        </Group>
+      )}
+      {!isArmed && <RadiusControl onChange={editor.requestChange} />}
+      <PairWatcherRow onPress={onPair} />
+      <View style={styles.buttons}>
+        {hasAnchor && !isArmed ? (
+          <>
+            <Button grow label={t('anchor.adjust')} onPress={() => editor.setAdjusting(true)} />
+            <RemoveAnchorButton editor={editor} />
+          </>
+        ) : (
+          <SoundTestButton grow />
+        )}
+        <HistoryButton />
+      </View>
+      {hasAnchor && <RoleChoice />}
+    </>
+  );
+}
+
+export function BoatPanel({ editor, onPair }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const watch = useAppStore('anchor', (state) => state.watch);
+  const isPaired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
   const remedy = useLocationRemedy();
-  const [offsetFrom, setOffsetFrom] = useState<LatLon | null>(null);
-
-  function openOffset(): void {
-    const { fix, live } = stores.position.getState();
-    if (live) setOffsetFrom(fix);
-    else notify({ text: t('anchor.needsFix'), tone: 'warning' });
-  }
-
-  function weigh(from: LatLon): void {
-    anchor.weighAnchor();
-    const run = () => stores.anchor.getState().watch ?? anchor.placeAnchor(from);
-    notify({ text: t('anchor.weighed'), action: { label: t('common.undo'), run } });
-  }
+  const { isAdjusting, undoLastChange } = editor;
 
   if (remedy && !isWatching(watch)) {
     return (
-      <SwingLayout top={<RoleChoice />}>
+      <SwingLayout>
+        <RoleChoice />
+        <BoatWarnings />
         <EmptyState icon="map-marker-off-outline" title={remedy.title} body={remedy.body}>
           <Button kind="primary" {...remedy.action} />
         </EmptyState>
+        {isPaired && <PairWatcherRow onPress={onPair} />}
+        <View style={styles.buttons}>
+          {watch && <RemoveAnchorButton editor={editor} />}
+          <HistoryButton />
+        </View>
       </SwingLayout>
     );
   }
 
   const top = (
     <>
-      <RoleChoice />
-      {remedy && <Callout tone="danger" {...remedy} />}
-      {watch?.state === 'acknowledged' && watch.cause && (
-        <Callout
-          tone="danger"
-          icon={CAUSE_ICONS[watch.cause]}
-          title={t(`alarm.title.${watch.cause}`)}
-          body={t(`anchor.quiet.${watch.cause}`)}
-        />
-      )}
-      {isWatching(watch) && <Readiness />}
-      {isWatching(watch) && <PairingWarning />}
+      {watch ? <WatchFigures watch={watch} /> : <RoleChoice />}
+      {!isAdjusting && <BoatWarnings />}
     </>
   );
-  const chart = (
-    <BoatChart>
-      {watch && (
-        <RoundButton
-          raised
-          icon="math-compass"
-          label={t('anchor.offset.title')}
-          onPress={openOffset}
-        />
-      )}
-      {watch?.state === 'idle' && (
-        <RoundButton
-          raised
-          icon="map-marker-remove-outline"
-          label={t('anchor.weigh')}
-          onPress={() => weigh(watch)}
-        />
-      )}
-    </BoatChart>
-  );
-
   return (
-    <SwingLayout top={top} chart={chart}>
-      {watch ? (
-        <WatchFigures watch={watch} />
-      ) : (
-        <Group>
-          <GroupRow
-            icon="math-compass"
-            title={t('anchor.offset.invite')}
-            hint={t('anchor.offset.inviteHint')}
-            onPress={openOffset}
-          />
-        </Group>
+    <SwingLayout
+      top={top}
+      chart={<BoatChart editor={editor} />}
+      tabletPanel={isWatching(watch) && !isAdjusting && <CurrentDistancePlot />}
+    >
+      {undoLastChange && (isAdjusting || watch?.cause) && (
+        <Button icon="undo" label={t('anchor.undoChange')} onPress={undoLastChange} />
       )}
-      <RadiusControl />
-      <Group>
-        <PairWatcher />
-      </Group>
-      {offsetFrom && <OffsetSheet from={offsetFrom} onClose={() => setOffsetFrom(null)} />}
+      {isAdjusting ? (
+        <AdjustControls editor={editor} />
+      ) : (
+        <BoatControls editor={editor} onPair={onPair} />
+      )}
     </SwingLayout>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  buttons: { flexDirection: 'row', gap: space.sm },
+}));

@@ -27,10 +27,16 @@ const createOffsetSchema = (lengthUnit: LengthUnit) =>
     bearingDeg: createNumberSchema({ min: 0, max: 360 }),
   });
 
-/** Sets the anchor afterwards, from where the boat lay and how she headed as this was opened. */
-export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => void }) {
+interface Props {
+  from: LatLon;
+  onPlace: (anchor: LatLon) => void;
+  onClose: () => void;
+}
+
+/** Locates the anchor from the boat's position and heading at the time this was opened. */
+export function OffsetSheet({ from, onPlace, onClose }: Props) {
   const { t } = useTranslation();
-  const { services, stores } = useApp();
+  const { stores } = useApp();
   const { lengthUnit } = useUnits();
   const [attitude] = useState(stores.attitude.getState);
   const { hdgMagDeg, variationDeg } = attitude;
@@ -47,16 +53,16 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
     resolver: zodResolver(createOffsetSchema(lengthUnit)),
   });
 
-  const place = handleSubmit(({ distM, bearingDeg }) => {
+  const placeAnchor = handleSubmit(({ distM, bearingDeg }) => {
     const trueDeg = north === 'true' ? bearingDeg : trueFromMagnetic(bearingDeg, variationDeg ?? 0);
-    services.anchor.placeAnchor(destination(from, trueDeg, distM));
+    onPlace(destination(from, trueDeg, distM));
     onClose();
   });
-  const submit = () => void place();
+  const submitForm = () => void placeAnchor();
   const actions = (
     <>
       <Button grow label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="primary" label={t('anchor.offset.confirm')} onPress={submit} />
+      <Button grow kind="primary" label={t('anchor.offset.confirm')} onPress={submitForm} />
     </>
   );
 
@@ -74,7 +80,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
         unit={getUnitSymbol(lengthUnit)}
         inputMode="decimal"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Field
         control={control}
@@ -83,7 +89,7 @@ export function OffsetSheet({ from, onClose }: { from: LatLon; onClose: () => vo
         unit={`°${formatDirection(null, north).unit}`}
         hint={bow ? t('anchor.offset.fromBow') : emptyHint}
         inputMode="decimal"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

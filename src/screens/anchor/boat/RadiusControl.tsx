@@ -10,24 +10,24 @@ import { ValueSheet } from '../../../components/dialogs/ValueSheet';
 import { stepRadius } from '../../../domain/anchor/radius';
 import { RADIUS_RANGE_M } from '../../../domain/anchor/watch';
 import { convertFromMetres, convertRangeFromMetres } from '../../../domain/units';
-import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
 import { createLengthSchema, formatRangeHint } from '../../../presentation/typedInput';
 import { getExactRadiusM } from '../../../store/anchorStore';
 import { makeStyles, radius, space } from '../../../theme';
 import { SuggestSheet } from './SuggestSheet';
+import type { AreaChange } from './useAreaEditor';
 
-export function RadiusControl() {
+export function RadiusControl({ onChange }: { onChange: (change: AreaChange) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { setRadius } = useApp().services.anchor;
   const radiusM = useAppStore('anchor', getExactRadiusM);
   const { formatLength, lengthUnit } = useUnits();
   const { digits, unit, text } = formatLength(radiusM);
   const range = convertRangeFromMetres(RADIUS_RANGE_M, lengthUnit);
   const displayedRadius = Math.round(convertFromMetres(radiusM, lengthUnit));
   const [sheet, setSheet] = useState<'type' | 'suggest' | null>(null);
+  const setRadius = (newRadiusM: number) => onChange({ radiusM: newRadiusM });
   const close = () => setSheet(null);
 
   return (
@@ -66,7 +66,7 @@ export function RadiusControl() {
         onPress={() => setSheet('suggest')}
         style={styles.suggest}
       />
-      {sheet === 'suggest' && <SuggestSheet onClose={close} />}
+      {sheet === 'suggest' && <SuggestSheet onChange={onChange} onClose={close} />}
       {sheet === 'type' && (
         <ValueSheet
           title={t('anchor.radius.title')}

@@ -18,6 +18,7 @@ import { formatShortNumber } from '../../../presentation/numbers';
 import { getUnitSymbol } from '../../../presentation/quantities';
 import { createLengthSchema, formatLengthInput } from '../../../presentation/typedInput';
 import { makeStyles, space } from '../../../theme';
+import type { AreaChange } from './useAreaEditor';
 
 const FIELDS = ['rodeM', 'depthM', 'boatLengthM'] as const;
 
@@ -35,10 +36,15 @@ const createTackleSchema = (lengthUnit: LengthUnit, shortRodeMessage: string) =>
       }),
     );
 
-export function SuggestSheet({ onClose }: { onClose: () => void }) {
+interface Props {
+  onChange: (change: AreaChange) => void;
+  onClose: () => void;
+}
+
+export function SuggestSheet({ onChange, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { services, stores } = useApp();
+  const { stores } = useApp();
   const { formatLength, lengthUnit } = useUnits();
   const schema = createTackleSchema(lengthUnit, t('anchor.suggest.shortRode'));
   // Read once, so that the suggestion does not change under the user's finger.
@@ -56,7 +62,7 @@ export function SuggestSheet({ onClose }: { onClose: () => void }) {
   const suggestion = tackle && suggestRadius(tackle, accM, lengthUnit);
 
   const use = handleSubmit(() => {
-    if (suggestion) services.anchor.setRadius(suggestion.radiusM, tackle);
+    if (suggestion) onChange({ radiusM: suggestion.radiusM, tackle });
     onClose();
   });
   const actions = (

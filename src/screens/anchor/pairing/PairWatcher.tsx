@@ -1,28 +1,41 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppIcon } from '../../../components/atoms/AppIcon';
+import { Button } from '../../../components/atoms/Button';
+import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { PairSheet } from './PairSheet';
+import { useTheme } from '../../../theme';
 import { usePairingStatus } from './usePairingStatus';
 
-/** A row for a `Group`: whether a watcher is listening, and the way to the code. */
-export function PairWatcher() {
+/** For the dock of a phone in landscape, where a row would be out of view. */
+export function PairWatcherButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const paired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  return <Button grow icon="qrcode" label={t('pairing.pairWatcher')} onPress={onPress} />;
+}
+
+/** Whether a watcher is listening and, unless the dock has the button, the way to the code. */
+export function PairWatcherRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const { sideways } = useTheme();
+  const isPaired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
   const { title, icon, tone } = usePairingStatus();
+  if (sideways && !isPaired) return null;
+
+  const statusIcon = isPaired && <AppIcon name={icon} color={tone} />;
   return (
-    <>
-      <GroupRow
-        icon="qrcode"
-        title={t('pairing.pairWatcher')}
-        hint={paired ? title : t('pairing.invitation')}
-        end={paired && <AppIcon name={icon} color={tone} />}
-        onPress={() => setOpen(true)}
-      />
-      {open && <PairSheet onClose={() => setOpen(false)} />}
-    </>
+    <Group>
+      {sideways ? (
+        <GroupRow title={title} end={statusIcon} />
+      ) : (
+        <GroupRow
+          icon="qrcode"
+          title={t('pairing.pairWatcher')}
+          hint={isPaired ? title : t('pairing.invitation')}
+          end={statusIcon}
+          onPress={onPress}
+        />
+      )}
+    </Group>
   );
 }

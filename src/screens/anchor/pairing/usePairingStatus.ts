@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isWatching } from '../../../domain/anchor/watch';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { formatDuration } from '../../../presentation/time';
 
@@ -15,6 +16,7 @@ const LOOKS = {
 export function usePairingStatus() {
   const { t } = useTranslation();
   const status = useAppStore('pairing', (pairing) => pairing.status);
+  const isArmed = useAppStore('anchor', ({ watch }) => isWatching(watch));
   const seen = useAppStore(
     'pairing',
     ({ lastRemoteSeen }) => status === 'silent' && lastRemoteSeen,
@@ -26,6 +28,9 @@ export function usePairingStatus() {
     ...LOOKS[status],
     status,
     title: t(`pairing.status.${status}.title`),
-    body: t(`pairing.status.${status}.body`, { age }),
+    body:
+      status === 'waiting' && !isArmed
+        ? t('pairing.status.provisional')
+        : t(`pairing.status.${status}.body`, { age }),
   };
 }

@@ -2,60 +2,49 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { EmptyState } from '../../../components/molecules/EmptyState';
-import {
-  createBoatOverlay,
-  useBoatLayers,
-} from '../../../components/organisms/chart/overlays/boatOverlay';
-import { isLate, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
-import { hasLiveFix } from '../../../domain/relay/message';
+import type { RemoteWatchState } from '../../../domain/relay/remoteWatch';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
+import { useRemoteSwing } from '../../../hooks/useSwing';
 import { Readiness } from '../Readiness';
 import { SwingChart } from '../SwingChart';
 import { SwingLayout } from '../SwingLayout';
-import { RemoteFigures } from './RemoteFigures';
+import { usePositionOverlay } from '../usePositionOverlay';
+import { RemoteDetails, RemoteFigures } from './RemoteFigures';
 import { RemoteState } from './RemoteState';
 
 export function RemoteBoat({ remoteWatch }: { remoteWatch: RemoteWatchState }) {
   const { t } = useTranslation();
-  const { message } = remoteWatch;
-  const { pos, anchor = pos, radius, state } = message;
-  const boatLayers = useBoatLayers();
-  const location = useLocationRemedy();
-  const trail = useAppStore('watcher', (watcher) => watcher.trail);
+  const swing = useRemoteSwing(remoteWatch);
+  const { position, state, trail } = swing;
+  const boatOverlay = usePositionOverlay(swing);
+  const locationRemedy = useLocationRemedy();
   const needsScreenOn = useAppStore('watcher', (watcher) => watcher.needsScreenOn);
-  const late = useAppStore('time', ({ monoMs }) => isLate(remoteWatch, monoMs));
-  const boat = pos && { position: pos, accM: pos.accM, live: !late && hasLiveFix(message) };
+  const area = swing.area ?? (position && { ...position, radiusM: remoteWatch.message.radius });
 
   const top = (
     <>
-      <RemoteState remoteWatch={remoteWatch} late={late} />
+      <RemoteFigures remoteWatch={remoteWatch} swing={swing} />
+      <RemoteState remoteWatch={remoteWatch} />
       {needsScreenOn && (
         <Callout
           icon="cellphone-lock"
           title={t('pairing.screenOn.title')}
           body={t('pairing.screenOn.body')}
-          action={location?.action}
+          action={locationRemedy?.action}
         />
       )}
       <Readiness />
     </>
   );
-  const chart = anchor ? (
-    <SwingChart
-      circle={{ lat: anchor.lat, lon: anchor.lon, radiusM: radius }}
-      // A stale 'armed' message uses the neutral 'idle' colour instead of green.
-      state={late && state === 'armed' ? 'idle' : state}
-      trail={trail}
-      boat={pos}
-      boatOverlays={[createBoatOverlay(boat, boatLayers)]}
-    />
+  const chart = area ? (
+    <SwingChart area={area} state={state} trail={trail} boat={position} boatOverlay={boatOverlay} />
   ) : (
     <EmptyState icon="crosshairs-question" title={t('pairing.watching.noPosition')} />
   );
   return (
     <SwingLayout top={top} chart={chart}>
-      <RemoteFigures remoteWatch={remoteWatch} late={late} />
+      {position && <RemoteDetails swing={swing} position={position} />}
     </SwingLayout>
   );
 }

@@ -1,104 +1,108 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
-import { LesserReading, Reading } from '../../../components/molecules/Reading';
+import { LesserReading } from '../../../components/molecules/Reading';
 import { getLowBatteryLevel } from '../../../domain/anchor/battery';
-import { distanceM } from '../../../domain/geodesy';
-import { getMessageAgeMs, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
-import { getBoatBattery, getDistanceFromAnchorM, hasLiveFix } from '../../../domain/relay/message';
+import { distanceM, type LatLon } from '../../../domain/geodesy';
+import { getBoatBattery, hasLiveFix } from '../../../domain/relay/message';
+import { getMessageAgeMs, isLate, type RemoteWatchState } from '../../../domain/relay/remoteWatch';
 import { useAppStore } from '../../../hooks/useAppStore';
+import type { Swing } from '../../../hooks/useSwing';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatPosition } from '../../../presentation/position';
-import { formatValue, UNKNOWN, type FormattedValue } from '../../../presentation/quantities';
+import { formatValue } from '../../../presentation/quantities';
 import { formatDuration } from '../../../presentation/time';
-import { makeStyles, space, useFrame, useTheme } from '../../../theme';
-import type { ColorRole } from '../../../theme/palettes';
+import { FigureRow } from '../FigureRow';
 
-/** What the boat last said, under how long ago it said it. */
+/** The boat's last message, under its age. */
 export function RemoteFigures({
   remoteWatch,
-  late,
+  swing,
 }: {
   remoteWatch: RemoteWatchState;
-  late: boolean;
+  swing: Swing;
 }) {
   const { t } = useTranslation();
   const { formatDistance } = useUnits();
-  const styles = useStyles();
-  const { width, height } = useFrame();
-  const isLandscapeTablet = useTheme().tablet && width > height;
   const { message } = remoteWatch;
-  const { pos } = message;
   const age = useAppStore('time', ({ monoMs }) =>
     formatDuration(getMessageAgeMs(remoteWatch, monoMs) / 1000),
   );
-  const distanceToBoat = useAppStore(
-    'position',
-    ({ fix }) => fix && pos && formatDistance(distanceM(fix, pos)).text,
+  const color = useAppStore('time', ({ monoMs }) =>
+    isLate(remoteWatch, monoMs) ? 'stale' : 'text',
   );
   const battery = getBoatBattery(message);
-  const textColor = late ? 'stale' : 'text';
-  const noFix = !hasLiveFix(message);
-
-  const renderReading = (
-    name: 'distance' | 'radius' | 'battery',
-    value: FormattedValue,
-    color: ColorRole,
-  ) => (
-    <View style={styles.figure}>
-      <Reading
-        digits={value.digits}
-        unit={value.unit}
-        label={t(`pairing.watching.${name}`)}
-        color={color}
-        chars={4}
-        minHeight={40}
-        testID={`remote-${name}`}
-      />
-    </View>
-  );
-  const distanceReading = renderReading(
-    'distance',
-    formatDistance(getDistanceFromAnchorM(message)),
-    noFix ? 'stale' : textColor,
-  );
+  const hasFix = hasLiveFix(message);
 
   return (
     <InstrumentCard
       testID="remote-figures"
       title={t('pairing.watching.lastUpdate', { age })}
       icon="sail-boat"
-      note={noFix ? t('common.noFix') : battery?.charging && t('pairing.watching.charging')}
-      warn={noFix}
-      lesser={
-        <>
-          <LesserReading
-            label={t('pairing.watching.position')}
-            digits={pos ? formatPosition(pos) : UNKNOWN}
-          />
-          {distanceToBoat ? (
-            <LesserReading label={t('pairing.watching.fromHere')} digits={distanceToBoat} />
-          ) : null}
-        </>
-      }
+      note={hasFix ? battery?.charging && t('pairing.watching.charging') : t('common.noFix')}
+      warn={!hasFix}
     >
-      {isLandscapeTablet && <View style={[styles.row, styles.tall]}>{distanceReading}</View>}
-      <View style={styles.row}>
-        {!isLandscapeTablet && distanceReading}
-        {renderReading('radius', formatDistance(message.radius), textColor)}
-        {renderReading(
-          'battery',
-          formatValue(battery?.pct, 0, '%'),
-          getLowBatteryLevel(battery) > 0 ? 'warning' : textColor,
-        )}
-      </View>
+      <FigureRow
+        figures={[
+          {
+            testID: 'remote-distance',
+            label: t('pairing.watching.distance'),
+            value: formatDistance(swing.distM),
+            color: swing.isLive ? 'text' : 'stale',
+          },
+          {
+            testID: 'remote-radius',
+            label: t('pairing.watching.radius'),
+            value: formatDistance(message.radius),
+            color,
+          },
+          {
+            testID: 'remote-battery',
+            label: t('pairing.watching.battery'),
+            value: formatValue(battery?.pct, 0, '%'),
+            color: getLowBatteryLevel(battery) > 0 ? 'warning' : color,
+          },
+        ]}
+      />
     </InstrumentCard>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  tall: { flexGrow: 2 },
-  row: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingVertical: 2 },
-  figure: { flex: 1 },
-}));
+/** The boat's position, its greatest distance from the anchor, and its distance from this phone. */
+export function RemoteDetails({ swing, position }: { swing: Swing; position: LatLon }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useUnits();
+  const hasOwnFix = useAppStore('position', ({ live }) => live);
+  const distance = useAppStore(
+    'position',
+    ({ fix }) => fix && formatDistance(distanceM(fix, position)).text,
+  );
+  const isDistanceCurrent = hasOwnFix && swing.isLive;
+
+  return (
+    <InstrumentCard
+      testID="remote-details"
+      title={t(swing.isLive ? 'pairing.watching.position' : 'pairing.watching.lastKnown')}
+      icon="map-marker-outline"
+      note={distance && !hasOwnFix && t('pairing.watching.noOwnFix')}
+      warn
+    >
+      <LesserReading label={t('pairing.watching.coordinates')} digits={formatPosition(position)} />
+      {swing.maxDistM !== null && (
+        <LesserReading
+          testID="remote-max"
+          label={t('anchor.figures.max')}
+          digits={formatDistance(swing.maxDistM).text}
+        />
+      )}
+      {distance ? (
+        <LesserReading
+          testID="remote-from-here"
+          label={t('pairing.watching.fromHere')}
+          digits={isDistanceCurrent ? distance : t('pairing.watching.stale', { distance })}
+          color={isDistanceCurrent ? 'secondary' : 'warning'}
+        />
+      ) : null}
+    </InstrumentCard>
+  );
+}

@@ -1,52 +1,94 @@
-import type { TFunction } from 'i18next';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
+import { getReportedAlarmSubject } from '../../../domain/relay/remoteAlarms';
 import {
-  getBoatAlarmCause,
+  getLinkLossCause,
+  getMessageAgeMs,
+  isLate,
   isLinkLost,
   type RemoteWatchState,
 } from '../../../domain/relay/remoteWatch';
-import type { BoatMessage } from '../../../domain/relay/wire';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { formatDuration, formatElapsed } from '../../../presentation/time';
 
-function getCalloutProps(message: BoatMessage, t: TFunction): ComponentProps<typeof Callout> {
-  const cause = getBoatAlarmCause(message);
-  if (cause) {
-    const title = t(`alarm.title.${cause}`);
-    return message.state === 'alarm'
-      ? { title, tone: 'danger', icon: 'bell-ring-outline', body: t('pairing.watching.alarm') }
-      : { title, icon: 'bell-sleep-outline', body: t('pairing.watching.acknowledged') };
-  }
-  const state = message.state === 'idle' ? 'idle' : 'armed';
-  return {
-    title: t(`pairing.watching.${state}.title`),
-    body: t(`pairing.watching.${state}.body`),
-    ...(state === 'armed' && { tone: 'good', icon: 'shield-check-outline' }),
-  };
+interface Props {
+  remoteWatch: RemoteWatchState;
 }
 
-/** The boat's alarm state, unless its last word is too old to go by. */
-export function RemoteState({
-  remoteWatch,
-  late,
-}: {
-  remoteWatch: RemoteWatchState;
-  late: boolean;
-}) {
+function LinkWarning({ remoteWatch }: Props) {
   const { t } = useTranslation();
-  const lost = useAppStore('time', ({ monoMs }) => isLinkLost(remoteWatch, monoMs));
-  const connected = useAppStore('device', (device) => device.connected);
-
-  if (!late) return <Callout {...getCalloutProps(remoteWatch.message, t)} />;
+  const monoMs = useAppStore('time', (time) => time.monoMs);
+  const isConnected = useAppStore('device', (device) => device.connected);
+  const isRelayReachable = useAppStore('watcher', (watcher) => watcher.isRelayReachable);
+  const isLost = isLinkLost(remoteWatch, monoMs);
+  const snoozeMs = (remoteWatch.linkQuietUntilMs ?? monoMs) - monoMs;
+  const sentences = [
+    t(`alarm.linkLost.${getLinkLossCause(isRelayReachable, isConnected)}`, {
+      duration: formatDuration(getMessageAgeMs(remoteWatch, monoMs) / 1000),
+    }),
+    !isLost && t('pairing.watching.late'),
+    snoozeMs > 0 && t('pairing.watching.snoozed', { time: formatElapsed(snoozeMs / 1000) }),
+  ];
   return (
     <Callout
       icon={CAUSE_ICONS['link-lost']}
-      tone={lost ? 'danger' : 'warning'}
-      title={t(lost ? 'alarm.title.link-lost' : 'pairing.watching.waiting')}
-      body={t(`pairing.watching.${connected ? (lost ? 'lost' : 'late') : 'offline'}`)}
+      tone={isLost ? 'danger' : 'warning'}
+      title={t(isLost ? 'alarm.title.link-lost' : 'pairing.watching.waiting')}
+      body={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}
+
+/** The boat's alarm state. While its messages are late, only an alarm is still shown. */
+export function RemoteState({ remoteWatch }: Props) {
+  const { t } = useTranslation();
+  const isMessageLate = useAppStore('time', ({ monoMs }) => isLate(remoteWatch, monoMs));
+  const { state } = remoteWatch.message;
+  const subject = getReportedAlarmSubject(remoteWatch);
+  const title = subject && t(`alarm.title.${subject}`);
+
+  if (isMessageLate) {
+    return (
+      <>
+        {title && (
+          <Callout
+            tone="danger"
+            icon="bell-ring-outline"
+            title={t('alarm.lastReport', { title })}
+          />
+        )}
+        <LinkWarning remoteWatch={remoteWatch} />
+      </>
+    );
+  }
+  if (title && state === 'alarm') {
+    return (
+      <Callout
+        tone="danger"
+        icon="bell-ring-outline"
+        title={title}
+        body={t('pairing.watching.alarm')}
+      />
+    );
+  }
+  if (title) {
+    return (
+      <Callout icon="bell-sleep-outline" title={title} body={t('pairing.watching.acknowledged')} />
+    );
+  }
+  if (state === 'idle') {
+    return (
+      <Callout title={t('pairing.watching.idle.title')} body={t('pairing.watching.idle.body')} />
+    );
+  }
+  return (
+    <Callout
+      tone="good"
+      icon="shield-check-outline"
+      title={t('pairing.watching.armed.title')}
+      body={t('pairing.watching.armed.body')}
     />
   );
 }

@@ -1,25 +1,33 @@
 import { useMemo } from 'react';
 
-import { getExactRadiusM } from '../../../../store/anchorStore';
-import { useChartPalette } from '../useChartPalette';
-import { trailBetween, type TrailPoint } from '../../../../domain/anchor/trail';
-import type { SwingCircle, WatchState } from '../../../../domain/anchor/watch';
-import { circleFeature, lineFeature, pointFeature } from '../../../../domain/chart/features';
+import { getSectorOutline } from '../../../../domain/anchor/sector';
+import { sliceTrail, type TrailPoint } from '../../../../domain/anchor/trail';
+import type { WatchState } from '../../../../domain/anchor/watch';
+import type { SwingArea } from '../../../../domain/anchor/zone';
+import {
+  circleFeature,
+  createPolygonFeature,
+  lineFeature,
+  pointFeature,
+} from '../../../../domain/chart/features';
 import type { Overlay } from '../../../../domain/chart/overlay';
-import type { ChartPalette } from '../../../../theme/chartPalette';
 import { useAppStore } from '../../../../hooks/useAppStore';
+import { useSwingArea, type Swing } from '../../../../hooks/useSwing';
+import type { ChartPalette } from '../../../../theme/chartPalette';
+import { useChartPalette } from '../useChartPalette';
 
 const MINUTE_MS = 60_000;
 
 /** The trail fades in steps, by its age in minutes. */
-const FADES = [
-  { role: 'night', from: 120, to: Infinity, opacity: 0.2 },
-  { role: 'hours', from: 20, to: 120, opacity: 0.35 },
-  { role: 'lately', from: 5, to: 20, opacity: 0.6 },
-  { role: 'now', from: -Infinity, to: 5, opacity: 1 },
+const TRAIL_STEPS = [
+  { role: 'oldest', minAgeMin: 120, maxAgeMin: Infinity, opacity: 0.2 },
+  { role: 'older', minAgeMin: 20, maxAgeMin: 120, opacity: 0.35 },
+  { role: 'recent', minAgeMin: 5, maxAgeMin: 20, opacity: 0.6 },
+  { role: 'newest', minAgeMin: -Infinity, maxAgeMin: 5, opacity: 1 },
 ];
 
-function circleOverlay(circle: SwingCircle, state: WatchState, palette: ChartPalette): Overlay {
+function createAreaOverlay(area: SwingArea, state: WatchState, palette: ChartPalette): Overlay {
+  const { radiusM, sector } = area;
   const color = {
     idle: palette.ink,
     armed: palette.anchor,
@@ -30,11 +38,16 @@ function circleOverlay(circle: SwingCircle, state: WatchState, palette: ChartPal
     id: 'swing-circle',
     level: 'anchor',
     features: [
-      circleFeature(circle, circle.radiusM, { role: 'circle' }),
-      pointFeature(circle, { role: 'anchor' }),
+      circleFeature(area, radiusM, { role: 'circle' }),
+      pointFeature(area, { role: 'anchor' }),
+      ...(sector
+        ? [createPolygonFeature(getSectorOutline(area, radiusM, sector), { role: 'sector' })]
+        : []),
     ],
     layers: [
       { type: 'fill', role: 'circle', color, opacity: state === 'idle' ? 0.05 : 0.12 },
+      { type: 'fill', role: 'sector', color: palette.danger, opacity: 0.3 },
+      { type: 'line', role: 'sector', color: palette.danger, widthPx: 2 },
       state === 'idle'
         ? { type: 'line', role: 'circle', color, widthPx: 1.5, dash: [4, 3] }
         : { type: 'line', role: 'circle', color, widthPx: 2.5 },
@@ -43,14 +56,18 @@ function circleOverlay(circle: SwingCircle, state: WatchState, palette: ChartPal
   };
 }
 
-const trailOverlay = (trail: TrailPoint[], monoMs: number, palette: ChartPalette): Overlay => ({
+const createTrailOverlay = (
+  trail: TrailPoint[],
+  nowMs: number,
+  palette: ChartPalette,
+): Overlay => ({
   id: 'swing-trail',
   level: 'track',
-  features: FADES.flatMap(({ role, from, to }) => {
-    const part = trailBetween(trail, monoMs, from * MINUTE_MS, to * MINUTE_MS);
+  features: TRAIL_STEPS.flatMap(({ role, minAgeMin, maxAgeMin }) => {
+    const part = sliceTrail(trail, nowMs, minAgeMin * MINUTE_MS, maxAgeMin * MINUTE_MS);
     return part.length > 1 ? lineFeature(part, { role }) : [];
   }),
-  layers: FADES.map(({ role, opacity }) => ({
+  layers: TRAIL_STEPS.map(({ role, opacity }) => ({
     type: 'line',
     role,
     color: palette.boat,
@@ -59,34 +76,33 @@ const trailOverlay = (trail: TrailPoint[], monoMs: number, palette: ChartPalette
   })),
 });
 
-export interface Swing {
-  circle: SwingCircle | null;
-  /** The circle is dashed while idle, and in the colour of danger once it has rung. */
-  state: WatchState;
-  trail?: TrailPoint[];
-}
-
-/** An anchor with its circle and the boat's fading trail, for any chart. */
-export function useSwingOverlays({ circle, state, trail }: Swing): Overlay[] {
+/**
+ * An anchor with its circle, its sector and the boat's trail, for any chart. The circle is dashed
+ * while idle. The trail fades with its age at `referenceMs`, which defaults to now.
+ */
+export function useSwingOverlays(
+  { area, state, trail }: Pick<Swing, 'area' | 'state' | 'trail'>,
+  referenceMs?: number,
+): Overlay[] {
   const palette = useChartPalette();
-  const minute = useAppStore('time', ({ monoMs }) => Math.floor(monoMs / MINUTE_MS));
-  const { lat, lon, radiusM } = circle ?? { lat: 0, lon: 0, radiusM: null };
-  const ring = useMemo(
-    () => (radiusM === null ? [] : [circleOverlay({ lat, lon, radiusM }, state, palette)]),
-    [lat, lon, radiusM, state, palette],
+  const minute = useAppStore('time', ({ nowMs }) => Math.floor((referenceMs ?? nowMs) / MINUTE_MS));
+  const { lat, lon, radiusM, sector } = area ?? { lat: 0, lon: 0, radiusM: null };
+  const areaOverlays = useMemo(
+    () =>
+      radiusM === null ? [] : [createAreaOverlay({ lat, lon, radiusM, sector }, state, palette)],
+    [lat, lon, radiusM, sector, state, palette],
   );
-  const wake = useMemo(
-    () => (trail?.length ? [trailOverlay(trail, minute * MINUTE_MS, palette)] : []),
+  const trailOverlays = useMemo(
+    () => (trail.length > 0 ? [createTrailOverlay(trail, minute * MINUTE_MS, palette)] : []),
     [trail, minute, palette],
   );
-  return useMemo(() => [...wake, ...ring], [wake, ring]);
+  return useMemo(() => [...trailOverlays, ...areaOverlays], [trailOverlays, areaOverlays]);
 }
 
 /** This boat's own. */
 export function useAnchorOverlays(): Overlay[] {
-  const watch = useAppStore('anchor', (anchor) => anchor.watch);
+  const area = useSwingArea();
+  const state = useAppStore('anchor', ({ watch }) => watch?.state ?? 'idle');
   const trail = useAppStore('anchor', (anchor) => anchor.trail);
-  const radiusM = useAppStore('anchor', getExactRadiusM);
-  const circle = watch && { lat: watch.lat, lon: watch.lon, radiusM };
-  return useSwingOverlays({ circle, state: watch?.state ?? 'idle', trail });
+  return useSwingOverlays({ area, state, trail });
 }

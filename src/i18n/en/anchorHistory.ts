@@ -1,0 +1,33 @@
+export const anchorHistory = {
+  open: 'History',
+  title: 'Anchor history',
+  current: 'This watch',
+  earlier: 'Earlier anchorages',
+  summary: 'Watch summary',
+  empty: { title: 'No anchorages yet', body: 'Each watch is saved here when you disarm.' },
+  row: '{{duration}} · Max {{distance}} · Alarms: {{alarmCount}}',
+  readFailed: 'Cannot read the anchor history',
+  saveFailed: 'This watch was not saved in the history. Free some space on the phone.',
+  figures: { duration: 'Time', alarms: 'Alarms' },
+  plot: {
+    title: 'Distance over time',
+    radius: 'Radius',
+    alarm: 'Alarm',
+  },
+  events: {
+    title: 'What happened',
+    armed: 'Armed',
+    area: 'Circle adjusted',
+    alarm: 'Alarm: {{title}}',
+    acknowledged: 'Acknowledged',
+    'gps-gap': 'No good GPS',
+    'not-running': 'App not running',
+    more: 'Show earlier events',
+  },
+  delete: {
+    label: 'Delete',
+    title: 'Delete this anchorage?',
+    body: 'Its trail and events are removed from this phone.',
+    failed: 'Could not delete the anchorage. Try again.',
+  },
+} as const;

@@ -1,0 +1,60 @@
+import type { Anchorage } from '../../domain/anchor/anchorage';
+import {
+  parseAnchorage,
+  serializeAnchorage,
+  serializeSamples,
+} from '../../domain/anchor/anchorageFile';
+import { createSerialQueue } from '../serialQueue';
+import type { ServiceContext } from '../serviceContext';
+
+const DIRECTORY = 'anchor-journal';
+const EXTENSION = '.jsonl';
+
+export async function listJournalIds({ adapters }: ServiceContext): Promise<string[]> {
+  const entries = await adapters.files.list(DIRECTORY);
+  return entries.flatMap(({ name }) =>
+    name.endsWith(EXTENSION) ? name.slice(0, -EXTENSION.length) : [],
+  );
+}
+
+/** The append-only file of a running watch. What cannot be written waits in memory. */
+export function createAnchorageJournal(
+  { adapters: { files }, logger }: ServiceContext,
+  id: string,
+) {
+  const path = `${DIRECTORY}/${id}${EXTENSION}`;
+  const queue = createSerialQueue();
+  let unwrittenText = '';
+
+  async function writeText(): Promise<void> {
+    const text = unwrittenText;
+    if (text === '') return;
+    // The line break ends a line that an earlier append left cut short.
+    await files.append(path, `\n${text}`);
+    unwrittenText = unwrittenText.slice(text.length);
+  }
+
+  return {
+    /** `part` has the current header, and the samples and events since the previous part. */
+    appendPart(part: Anchorage): void {
+      // Repeating the header with every batch of samples would double the file's size.
+      const hasOnlySamples = part.samples.length > 0 && part.events.length === 0;
+      unwrittenText += hasOnlySamples ? serializeSamples(part.samples) : serializeAnchorage(part);
+      queue.add(writeText).catch(logger.createErrorHandler('storage', 'append anchor journal'));
+    },
+
+    /** Joins all parts so far and `lastPart`, which is not stored. Null if there are none. */
+    readParts: (lastPart?: Anchorage): Promise<Anchorage | null> =>
+      queue.add(async () => {
+        const storedText = await files.read(path);
+        const texts = [storedText, unwrittenText, lastPart && serializeAnchorage(lastPart)];
+        const text = texts.filter(Boolean).join('\n');
+        if (text === '') return null;
+        return parseAnchorage(text, logger.createErrorHandler('storage', 'parse anchorage line'));
+      }),
+
+    removeFile: (): Promise<void> => queue.add(() => files.remove(path)),
+  };
+}
+
+export type AnchorageJournal = ReturnType<typeof createAnchorageJournal>;

@@ -1,0 +1,134 @@
+import {
+  SAMPLE_PERIOD_MS,
+  type Anchorage,
+  type AnchorageEvent,
+  type AnchorageHeader,
+  type AnchorageSample,
+} from '../../domain/anchor/anchorage';
+import type { TrailPoint } from '../../domain/anchor/trail';
+import { distanceM } from '../../domain/geodesy';
+import type { ServiceContext } from '../serviceContext';
+import { createAnchorageJournal } from './anchorageJournal';
+
+/** Samples are written in batches, to spare the flash. Events are written at once. */
+const WRITE_PERIOD_MS = 120_000;
+const MIN_GPS_GAP_MS = 30_000;
+/** With no tick or fix for this long, the app was frozen or the phone was in deep sleep. */
+const MIN_SUSPENSION_MS = 60_000;
+
+/** Records one running watch. */
+export function createAnchorageRecorder(
+  context: ServiceContext,
+  initialHeader: Omit<AnchorageHeader, 'endedAtMs'>,
+) {
+  const { clock } = context.adapters;
+  const journal = createAnchorageJournal(context, initialHeader.id);
+  const createdAtMs = clock.nowMs();
+  let { area } = initialHeader;
+  let samples: AnchorageSample[] = [];
+  let writtenAtMs = createdAtMs;
+  let lastActiveMs = createdAtMs;
+  let lastFixMs = createdAtMs;
+
+  function createPart(events: AnchorageEvent[]): Anchorage {
+    const endedAtMs = Math.max(initialHeader.startedAtMs, clock.nowMs());
+    return { ...initialHeader, area, endedAtMs, samples, events };
+  }
+
+  function writePart(events: AnchorageEvent[] = []): void {
+    journal.appendPart(createPart(events));
+    samples = [];
+    writtenAtMs = clock.nowMs();
+  }
+
+  const listGpsGaps = (wallMs: number, endMs: number): AnchorageEvent[] =>
+    endMs - wallMs >= MIN_GPS_GAP_MS ? [{ type: 'gps-gap', wallMs, endMs }] : [];
+
+  function recordActivity(): void {
+    const nowMs = clock.nowMs();
+    if (nowMs - lastActiveMs >= MIN_SUSPENSION_MS) {
+      writePart([
+        ...listGpsGaps(lastFixMs, lastActiveMs),
+        { type: 'not-running', wallMs: lastActiveMs, endMs: nowMs },
+      ]);
+      lastFixMs = nowMs;
+    }
+    // `nowMs` is the lower after the clock is set back.
+    lastFixMs = Math.min(lastFixMs, nowMs);
+    lastActiveMs = nowMs;
+  }
+
+  function addSample({ lat, lon, wallMs }: TrailPoint): void {
+    const sample = { lat, lon, wallMs, distM: distanceM(area, { lat, lon }) };
+    const last = samples.at(-1);
+    const getPeriod = (point: TrailPoint) => Math.floor(point.wallMs / SAMPLE_PERIOD_MS);
+    if (!last || getPeriod(last) !== getPeriod(sample)) samples.push(sample);
+    else if (sample.distM > last.distM) samples[samples.length - 1] = sample;
+  }
+
+  function recordEvent(event: AnchorageEvent): void {
+    recordActivity();
+    writePart([event]);
+  }
+
+  return {
+    id: initialHeader.id,
+    journal,
+    recordEvent,
+
+    recordArea(newArea: AnchorageHeader['area']): void {
+      area = newArea;
+      recordEvent({ type: 'area', wallMs: clock.nowMs(), area });
+    },
+
+    recordFix(point: TrailPoint): void {
+      recordActivity();
+      addSample(point);
+      const gaps = listGpsGaps(lastFixMs, point.wallMs);
+      lastFixMs = Math.max(lastFixMs, point.wallMs);
+      if (gaps.length > 0) writePart(gaps);
+    },
+
+    handleTick(): void {
+      recordActivity();
+      if (Math.abs(clock.nowMs() - writtenAtMs) >= WRITE_PERIOD_MS) writePart();
+    },
+
+    /**
+     * Continues the journal of an earlier process, and resolves to its samples. Call it first.
+     * `checkpointedPoints` are that process's last positions, oldest first, which the file may lack.
+     */
+    async resumeRecording(checkpointedPoints: TrailPoint[]): Promise<AnchorageSample[]> {
+      const { startedAtMs } = initialHeader;
+      const stored = await journal.readParts();
+      const storedFixMs = stored?.samples.at(-1)?.wallMs ?? startedAtMs;
+      const missingPoints = checkpointedPoints.filter(({ wallMs }) => wallMs > storedFixMs);
+      const previousFixMs = missingPoints.at(-1)?.wallMs ?? storedFixMs;
+      const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored?.endedAtMs ?? 0));
+      // A gap in GPS that was open at the previous restart has been recorded up to that restart.
+      const lastGapEndMs = stored?.events.findLast((event) => 'endMs' in event)?.endMs ?? 0;
+      if (context.isStopped()) return [];
+
+      missingPoints.forEach(addSample);
+      writePart([
+        ...(stored ? [] : [{ type: 'area', wallMs: startedAtMs, area } as const]),
+        ...listGpsGaps(Math.max(previousFixMs, lastGapEndMs), stoppedAtMs),
+        { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs },
+      ]);
+      return stored?.samples ?? [];
+    },
+
+    /** The watch so far, with a gap in GPS that is still open. */
+    readAnchorage(): Promise<Anchorage | null> {
+      recordActivity();
+      return journal.readParts(createPart(listGpsGaps(lastFixMs, clock.nowMs())));
+    },
+
+    stopRecording(): void {
+      recordActivity();
+      writePart(listGpsGaps(lastFixMs, clock.nowMs()));
+    },
+  };
+}
+
+export type AnchorageRecorder = ReturnType<typeof createAnchorageRecorder>;

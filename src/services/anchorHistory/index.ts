@@ -1,0 +1,147 @@
+import type { Anchorage } from '../../domain/anchor/anchorage';
+import { prependToTrail, type TrailPoint } from '../../domain/anchor/trail';
+import { t } from '../../i18n';
+import { getSwingArea } from '../../store/anchorStore';
+import { createBoatPosition } from '../anchor/positionTracker';
+import type { FeatureContext } from '../featureContext';
+import { createAnchorageJournal, listJournalIds, type AnchorageJournal } from './anchorageJournal';
+import { createAnchorageRecorder, type AnchorageRecorder } from './anchorageRecorder';
+import { createAnchorageRepository } from './anchorageRepository';
+
+const MAX_ANCHORAGE_COUNT = 30;
+
+/** Records each watch from Arm to Disarm. It only reads the watch, so it cannot delay its alarm. */
+export function createAnchorHistory(context: FeatureContext) {
+  const { adapters, stores, feed, ticker, logger, addCleanup } = context;
+  const { clock } = adapters;
+  const repository = createAnchorageRepository(context);
+  let recorder: AnchorageRecorder | null = null;
+
+  function createRecorder(): AnchorageRecorder | null {
+    const anchor = stores.anchor.getState();
+    const area = getSwingArea(anchor);
+    if (!area || !anchor.watch?.armedAt) return null;
+    const anchorId = anchor.watch.id;
+    const startedAtMs = Date.parse(anchor.watch.armedAt);
+    const id = `${startedAtMs}-${anchorId}`;
+    return createAnchorageRecorder(context, { id, anchorId, startedAtMs, area });
+  }
+
+  /** If this fails, the journal stays and the next start archives it. */
+  async function archiveJournal(journal: AnchorageJournal, anchorage: Anchorage | null) {
+    if (anchorage) await repository.addAnchorage(anchorage);
+    await journal.removeFile();
+    // The new anchorage is kept even if a wrong clock makes it the oldest.
+    const others = (await repository.listAnchorages()).filter(({ id }) => id !== anchorage?.id);
+    if (!anchorage) return;
+    for (const { id } of others.slice(MAX_ANCHORAGE_COUNT - 1)) {
+      await repository.removeAnchorage(id);
+    }
+  }
+
+  async function finishRecording({ journal, stopRecording }: AnchorageRecorder): Promise<void> {
+    try {
+      stopRecording();
+      const endedAnchorage = await journal.readParts();
+      if (!recorder) stores.anchorHistory.setState({ endedAnchorage });
+      await archiveJournal(journal, endedAnchorage);
+    } catch (error) {
+      logger.logError('storage', 'archive anchor journal', error);
+      context.notify({ text: t('anchorHistory.saveFailed'), tone: 'warning' });
+    }
+  }
+
+  async function archiveLeftoverJournals(): Promise<void> {
+    const resumedId = recorder?.id;
+    for (const id of await listJournalIds(context)) {
+      if (id === resumedId || id === recorder?.id) continue;
+      const journal = createAnchorageJournal(context, id);
+      await journal
+        .readParts()
+        .then((anchorage) => archiveJournal(journal, anchorage))
+        .catch(logger.createErrorHandler('storage', 'archive anchor journal'));
+    }
+  }
+
+  async function readStoredTrail(anchorId: string): Promise<TrailPoint[]> {
+    const { recentTrail, savedPosition } = stores.anchor.getState();
+    if (recorder) {
+      return recorder.resumeRecording(
+        savedPosition ? [...recentTrail, savedPosition] : recentTrail,
+      );
+    }
+    const summaries = await repository.listAnchorages();
+    const latest = summaries.find((summary) => summary.anchorId === anchorId);
+    return (latest && (await repository.readAnchorage(latest.id))?.samples) ?? [];
+  }
+
+  async function resumeStoredAnchor(): Promise<void> {
+    const anchorId = stores.anchor.getState().watch?.id;
+    if (!anchorId) return;
+    const storedPoints = await readStoredTrail(anchorId);
+    const { watch, trail } = stores.anchor.getState();
+    if (watch?.id !== anchorId) return;
+    stores.anchor.setState({ trail: prependToTrail(trail, storedPoints, clock.nowMs()) });
+  }
+
+  function recordArea(): void {
+    const area = getSwingArea(stores.anchor.getState());
+    if (area) recorder?.recordArea(area);
+  }
+
+  function handleArmedChange(): void {
+    const previousRecorder = recorder;
+    recorder = createRecorder();
+    if (previousRecorder) void finishRecording(previousRecorder);
+    if (recorder) dismissSummary();
+    recordArea();
+  }
+
+  function recordWatchState(): void {
+    const { watch, isSectorAlarm } = stores.anchor.getState();
+    const wallMs = clock.nowMs();
+    if (watch?.state === 'acknowledged') recorder?.recordEvent({ type: 'acknowledged', wallMs });
+    if (watch?.state === 'alarm' && watch.cause) {
+      const cause = watch.cause === 'dragging' && isSectorAlarm ? 'sector' : watch.cause;
+      recorder?.recordEvent({ type: 'alarm', wallMs, cause });
+    }
+  }
+
+  /** An exception in `listener` is logged, so that it cannot reach the watch that set the store. */
+  function onAnchorChange(
+    selector: (anchor: ReturnType<typeof stores.anchor.getState>) => unknown,
+    listener: () => void,
+  ): void {
+    let isInitialCall = true;
+    context.subscribeToSelector(stores.anchor, selector, () => {
+      try {
+        if (!isInitialCall) listener();
+      } catch (error) {
+        logger.logError('storage', 'record anchor event', error);
+      }
+      isInitialCall = false;
+    });
+  }
+
+  const dismissSummary = (): void => stores.anchorHistory.setState({ endedAnchorage: null });
+
+  return {
+    ...repository,
+    dismissSummary,
+
+    /** The running watch so far. Null unless armed. */
+    readCurrentAnchorage: async (): Promise<Anchorage | null> => recorder?.readAnchorage() ?? null,
+
+    /** Start it before the anchor watch, which may ring as it resumes. It waits for no file. */
+    start(): void {
+      recorder = createRecorder();
+      resumeStoredAnchor().catch(logger.createErrorHandler('storage', 'resume anchor journal'));
+      archiveLeftoverJournals().catch(logger.createErrorHandler('storage', 'list anchor journals'));
+      onAnchorChange(({ watch }) => watch?.armedAt ?? null, handleArmedChange);
+      onAnchorChange((anchor) => JSON.stringify(getSwingArea(anchor)), recordArea);
+      onAnchorChange(({ watch }) => `${watch?.state} ${watch?.cause}`, recordWatchState);
+      addCleanup(feed.onGoodFix((fix) => recorder?.recordFix(createBoatPosition(fix, clock))));
+      addCleanup(ticker.onTick(() => recorder?.handleTick()));
+    },
+  };
+}
