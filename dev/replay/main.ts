@@ -5,11 +5,12 @@ import Papa from 'papaparse';
 
 import { RADIUS_RANGE_M, radiusSchema } from '../../src/domain/anchor/watch';
 import { parseLogTime, readLogEntries } from '../logs/readLog';
+import { readFirstRoute } from './readRoute';
 import { replay, type AnchorCircle } from './replay';
 
 const USAGE =
   'Usage: npm run -s replay -- FILE.csv [--gpx OUT.gpx] [--readings OUT.csv] ' +
-  '[--anchor=LAT,LON,RADIUS] [--mob=TIME]';
+  '[--anchor=LAT,LON,RADIUS] [--mob=TIME] [--route FILE.gpx]';
 
 /** npm runs a script in the project's root, and notes where it was typed. */
 const resolveTypedPath = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
@@ -43,8 +44,23 @@ function readMobTimeMs(text: string, rows: { timeMs: number }[]): number {
   );
 }
 
-function checkOutputPaths(logPath: string, outputs: Record<string, string | undefined>): void {
-  const namesByPath = new Map([[resolveTypedPath(logPath), `the log ${logPath}`]]);
+async function readRoute(path: string) {
+  const route = await readFile(resolveTypedPath(path))
+    .then(readFirstRoute)
+    .catch((cause: Error) => {
+      throw new Error(`--route is "${path}", which cannot be read as GPX. ${cause.message}`);
+    });
+  if (!route) throw new Error(`--route is "${path}", which holds no route with a valid point.`);
+  return route;
+}
+
+type PathsByName = Record<string, string | undefined>;
+
+function checkOutputPaths(inputs: PathsByName, outputs: PathsByName): void {
+  const namesByPath = new Map<string, string>();
+  for (const [name, path] of Object.entries(inputs)) {
+    if (path) namesByPath.set(resolveTypedPath(path), `the ${name} ${path}`);
+  }
   for (const [option, path] of Object.entries(outputs)) {
     if (path === undefined) continue;
     if (path === '') throw new Error(USAGE);
@@ -61,6 +77,7 @@ async function main(): Promise<void> {
       readings: { type: 'string' },
       anchor: { type: 'string' },
       mob: { type: 'string' },
+      route: { type: 'string' },
       help: { type: 'boolean' },
     },
     allowPositionals: true,
@@ -68,13 +85,17 @@ async function main(): Promise<void> {
   const [logPath] = positionals;
   if (values.help) return console.log(USAGE);
   if (!logPath || positionals.length > 1) throw new Error(USAGE);
-  checkOutputPaths(logPath, { gpx: values.gpx, readings: values.readings });
+  checkOutputPaths(
+    { log: logPath, route: values.route },
+    { gpx: values.gpx, readings: values.readings },
+  );
 
   const anchor = values.anchor === undefined ? undefined : readAnchor(values.anchor);
+  const route = values.route === undefined ? undefined : await readRoute(values.route);
   const entries = readLogEntries(await readFile(resolveTypedPath(logPath), 'utf8'));
   const rows = entries.map(({ row }) => row);
   const mobTimeMs = values.mob === undefined ? undefined : readMobTimeMs(values.mob, rows);
-  const { figures, readings, exportGpx } = await replay(rows, anchor, { mobTimeMs });
+  const { figures, readings, exportGpx } = await replay(rows, anchor, { mobTimeMs, route });
   console.log(JSON.stringify(figures));
   if (values.readings) {
     const records = entries.map(({ timeText }, index) => ({ t: timeText, ...readings[index] }));

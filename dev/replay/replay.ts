@@ -1,6 +1,9 @@
 import type { LatLon } from '../../src/domain/geodesy';
+import { computeGuidance } from '../../src/domain/navigation/guidance';
+import type { RouteDraft } from '../../src/domain/navigation/route';
 import { getAverageKn } from '../../src/domain/track/totals';
 import { formatSpeed, formatConvertedDirection } from '../../src/presentation/quantities';
+import type { Stores } from '../../src/store';
 import type { PositionState } from '../../src/store/positionStore';
 import { createHeadlessAdapters } from '../headless';
 import { createFakeDevice } from '../headless/fakeDevice';
@@ -16,6 +19,8 @@ export interface AnchorCircle extends LatLon {
 interface ReplayOptions {
   /** MOB is pressed after the row with this time, or at this time if it falls between two rows. */
   mobTimeMs?: number;
+  /** Followed from the first row. */
+  route?: RouteDraft;
 }
 
 /** What the SOG and COG tiles show in knots and degrees true. Empty for `---`. */
@@ -32,11 +37,23 @@ function formatReading({ fix }: PositionState) {
 
 const roundTo = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
+/** The guidance in degrees true and metres. Null where its card shows `---`. */
+function readGuidance(stores: Stores) {
+  const { fix, live } = stores.position.getState();
+  const { activeRoute } = stores.navigation.getState();
+  const { bearingDeg, distanceM, xteM } = computeGuidance(activeRoute, live ? fix : null, null);
+  return {
+    bearingDeg: bearingDeg && roundTo(bearingDeg, 1) % 360,
+    distanceM: distanceM && roundTo(distanceM, 1),
+    xteM: xteM && roundTo(xteM, 1),
+  };
+}
+
 /** Records a log with the app's own services and default settings, on the log's clock. */
 export async function replay(
   rows: readonly (LogRow | BlankRow)[],
   anchor?: AnchorCircle,
-  { mobTimeMs }: ReplayOptions = {},
+  { mobTimeMs, route }: ReplayOptions = {},
 ) {
   const schedule = scheduleRows(rows);
   const { clock, advanceToTime, advanceToRow } = createLogClock(schedule);
@@ -58,6 +75,14 @@ export async function replay(
     services.anchor.arm();
   }
 
+  const arrivals: { t: string; name: string }[] = [];
+  if (route) {
+    services.navigation.onArrival(({ timeMs, name }) =>
+      arrivals.push({ t: new Date(timeMs).toISOString(), name }),
+    );
+    services.navigation.followRoute(services.routes.createItem(route));
+  }
+
   services.tracks.startRecording();
   const mobRowIndex = rows.findIndex(
     ({ timeMs }, index) => timeMs === mobTimeMs && rows[index + 1]?.timeMs !== mobTimeMs,
@@ -77,7 +102,10 @@ export async function replay(
     advanceToRow(entry, index);
     if (hasPosition(entry.row)) fakeDevice.gps.emit([entry.row]);
     if (index === mobRowIndex) services.mob.press();
-    readings.push(formatReading(stores.position.getState()));
+    readings.push({
+      ...formatReading(stores.position.getState()),
+      ...(route && readGuidance(stores)),
+    });
   }
   pressMobIfDue(Infinity);
   const [mob] = stores.mob.getState().events;
@@ -96,6 +124,7 @@ export async function replay(
       avgKn: roundTo(getAverageKn(track), 3),
       maxSogKn: roundTo(track.maxSogKn, 3),
       ...(anchor && { alarms }),
+      ...(route && { arrivals }),
       ...(mob && { mob: { lat: mob.lat, lon: mob.lon, approximate: mob.approximate } }),
     },
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { replay } from '../../dev/replay/replay';
-import { destination, distanceM } from '../../src/domain/geodesy';
+import { bearingDeg, destination, distanceM } from '../../src/domain/geodesy';
 import { MPS_PER_KN } from '../../src/domain/units';
 import { BAY } from '../support/harness';
 
@@ -70,6 +70,36 @@ describe('mobTimeMs', () => {
   });
 });
 
+describe.each([
+  ['across 180°', { lat: -16.8, lon: 179.99 }],
+  ['at 70° N', { lat: 70, lon: 19 }],
+])('a route %s', (_, start) => {
+  const end = destination(start, 90, 2001);
+  const route = { name: 'Route', points: [start, { ...end, name: 'End' }] };
+  const getFoot = (second) => destination(start, 90, 5 * second);
+  // 30 m to the right of the leg, so 50 m from its end is 40 m along it.
+  const rows = Array.from({ length: 400 }, (_, second) => ({
+    timeMs: START_MS + second * 1000,
+    ...destination(getFoot(second), bearingDeg(getFoot(second), end) + 90, 30),
+    accM: 4,
+    sogKn: null,
+    cogDeg: null,
+  }));
+
+  test('gives the arrivals', async () => {
+    expect((await replay(rows, undefined, { route })).figures.arrivals).toEqual([
+      { t: '2026-06-20T18:00:00.000Z', name: 'Point 1' },
+      { t: '2026-06-20T18:06:33.000Z', name: 'End' },
+    ]);
+  });
+
+  test('gives the guidance', async () => {
+    const { readings } = await replay(rows, undefined, { route });
+    expect(new Set(readings.slice(1, 393).map(({ xteM }) => xteM))).toEqual(new Set([30]));
+    expect(readings[100]).toMatchObject({ bearingDeg: 88.9, distanceM: 1501.3 });
+  });
+});
+
 describe('the command', () => {
   const LOG = `t,lat,lon,sogKn,cogDeg
 2026-06-20 18:00:00,50,-4,6.04,7.4
@@ -77,10 +107,14 @@ describe('the command', () => {
 2026-06-20 18:00:02,50.00006,-4,6.04,7.4
 2026-06-20 18:00:03,,,,
 `;
+  const ROUTES = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">
+<rte><rtept lat="50" lon="-4"><name>Start</name></rtept><rtept lat="50.01" lon="-4"/></rte>
+<rte><rtept lat="10" lon="10"/></rte></gpx>`;
   let directory;
   beforeAll(() => {
     directory = mkdtempSync(join(tmpdir(), 'replay-'));
     writeFileSync(join(directory, 'log.csv'), LOG);
+    writeFileSync(join(directory, 'routes.gpx'), ROUTES);
   });
   afterAll(() => rmSync(directory, { recursive: true }));
 
@@ -105,7 +139,16 @@ describe('the command', () => {
 `);
   });
 
+  test('--route follows the first route of the file', () => {
+    const { stdout } = runReplay('--route', 'routes.gpx', '--readings', 'out.csv');
+    const lines = readFileSync(join(directory, 'out.csv'), 'utf8').split('\n');
+    expect(JSON.parse(stdout).arrivals).toEqual([{ t: '2026-06-20T18:00:00.000Z', name: 'Start' }]);
+    expect(lines[0]).toBe('t,sogKn,cogDeg,bearingDeg,distanceM,xteM');
+    expect(lines[3]).toBe('2026-06-20 18:00:02,6.0,7,0,1105.3,0');
+  });
+
   test.each([
+    ['--route=log.csv', 'cannot be read as GPX'],
     ['--mob=noon', "Give a time as in the log's t column"],
     ['--mob=2026-06-20T19:00:00Z', 'the log runs from 2026-06-20T18:00:00.000Z'],
     ['--readings=log.csv', 'would overwrite the log'],
