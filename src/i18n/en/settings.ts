@@ -59,7 +59,7 @@ export const settings = {
       title: 'Privacy',
       phone: {
         title: 'On this phone',
-        body: 'There are no accounts, adverts or analytics. Tracks, bearings and settings stay here unless you share them. On Android, Google’s ML Kit reads a scanned code on the phone, with its usage reports removed.',
+        body: 'There are no accounts, adverts or analytics. Tracks, waypoints, routes, bearings and settings stay here unless you share them. On Android, Google’s ML Kit reads a scanned code on the phone, with its usage reports removed.',
       },
       mapbox: {
         title: 'Sent to Mapbox',

@@ -5,6 +5,8 @@ export const waypoints = {
   edit: 'Edit',
   editTitle: 'Edit waypoint',
   showOnChart: 'Show {{name}} on the chart',
+  saveAs: 'Save as waypoint',
+  anchorageName: 'Anchorage {{date}}',
   defaultName: 'Waypoint {{number}}',
   switchLabel: 'List to show',
   search: 'Search waypoints',

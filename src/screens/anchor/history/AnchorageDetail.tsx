@@ -10,9 +10,11 @@ import {
   type Anchorage,
 } from '../../../domain/anchor/anchorage';
 import { useUnits } from '../../../hooks/useUnits';
+import { formatDate } from '../../../presentation/dates';
 import { formatPosition } from '../../../presentation/position';
 import { formatDuration } from '../../../presentation/time';
 import { makeStyles } from '../../../theme';
+import { SaveWaypointButton } from '../../waypoints/SaveWaypointButton';
 import { SwingChart } from '../SwingChart';
 import { DistancePlot } from './DistancePlot';
 import { EventList } from './EventList';
@@ -49,6 +51,10 @@ export const AnchorageDetail = memo(function AnchorageDetail({
           digits={String(alarmCount)}
         />
       </InstrumentCard>
+      <SaveWaypointButton
+        position={area}
+        name={t('waypoints.anchorageName', { date: formatDate(startedAtMs) })}
+      />
       <DistancePlot anchorage={anchorage} />
       <View style={styles.chart}>
         <SwingChart
