@@ -1,4 +1,5 @@
 import { asRoute } from '../src/components/organisms/asRoute';
 import { ChartScreen } from '../src/screens/chart/ChartScreen';
+import { withInstrumentPanel } from '../src/screens/instruments/withInstrumentPanel';
 
-export default asRoute(ChartScreen, 'ChartScreen');
+export default asRoute(withInstrumentPanel(ChartScreen), 'ChartScreen');

@@ -1,4 +1,5 @@
 import { asRoute } from '../../src/components/organisms/asRoute';
 import { TracksScreen } from '../../src/screens/tracks/TracksScreen';
+import { withTrackDetail } from '../../src/screens/tracks/withTrackDetail';
 
-export default asRoute(TracksScreen, 'TracksScreen');
+export default asRoute(withTrackDetail(TracksScreen), 'TracksScreen');

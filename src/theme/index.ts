@@ -11,7 +11,7 @@ export const FrameContext = createContext<Frame>({ width: 390, height: 844 });
 
 export const useTheme = () => useContext(ThemeContext);
 
-/** The size of the whole app. */
+/** The size of the whole app, or of the caller's pane in a `SplitScreen`. */
 export const useFrame = () => useContext(FrameContext);
 
 /** Turns a style factory into a hook. Each sheet is built once a theme. */

@@ -11,5 +11,7 @@ export const MAIN_CONTENT_BY_SCREEN = {
   tracks: ['recording-distance'],
   anchor: ['anchor-distance', 'remote-distance', 'pair-code', 'Start watching'],
   mob: ['mob-distance', 'mob-bearing', 'Cancel MOB'],
+  mayday: ['Copy position', 'Share position'],
+  settings: ['Back'],
   alarm: ['alarm-distance', 'Acknowledge'],
 };

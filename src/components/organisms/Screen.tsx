@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePane } from '../../hooks/usePane';
 import { makeStyles, space, useTheme } from '../../theme';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -16,15 +17,16 @@ interface Props extends ComponentProps<typeof ScreenHeader> {
   children?: ReactNode;
 }
 
-/** The frame of every screen. */
+/** The frame of every screen. In a `SplitScreen` it shares that screen's header. */
 export function Screen({ layout = 'fixed', dock, children, ...header }: Props) {
   const styles = useStyles();
   const { sideways } = useTheme();
   const insets = useSafeAreaInsets();
+  const pane = usePane();
   const docked = layout !== 'bleed' && (Boolean(dock) || !sideways);
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...header} />
+      {!pane && <ScreenHeader {...header} />}
       <View
         style={[
           styles.fill,
@@ -45,7 +47,13 @@ export function Screen({ layout = 'fixed', dock, children, ...header }: Props) {
           <View style={styles.fill}>{children}</View>
         )}
         {docked && (
-          <View style={[styles.dock, layout === 'scroll' && styles.ruled]}>
+          <View
+            style={[
+              styles.dock,
+              layout === 'scroll' && styles.ruled,
+              pane === 'side' && styles.sideDock,
+            ]}
+          >
             <View testID="main-actions" style={styles.actions}>
               {dock}
             </View>
@@ -76,5 +84,6 @@ const useStyles = makeStyles(({ colors, mobSize, mobZone, sideways }) => ({
       ? { paddingRight: space.sm, paddingVertical: space.xs }
       : { paddingRight: mobZone.width, paddingVertical: space.sm, minHeight: mobZone.height }),
   },
+  sideDock: { paddingRight: space.sm },
   actions: { flexDirection: 'row', gap: space.sm, minHeight: sideways ? 0 : mobSize },
 }));

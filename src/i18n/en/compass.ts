@@ -51,7 +51,6 @@ export const compass = {
   },
   sight: {
     title: 'Hand bearing',
-    hint: 'Hold the phone flat and look along the arrow.',
     steady: 'Steady',
     wavering: 'Almost steady',
     swinging: 'Hold steady',
@@ -62,7 +61,8 @@ export const compass = {
   bearings: {
     title: 'Recent bearings',
     empty: 'No bearings yet',
-    emptyBody: 'Aim at a landmark and tap Take bearing. Swipe a saved one to delete it.',
+    emptyBody:
+      'Hold the phone flat, aim the arrow at a landmark and tap Take bearing. Swipe a saved one to delete it.',
     noPosition: 'No position: there was no good fix',
     disturbed: 'Magnetic interference: may be wrong',
     addLabel: 'Add a label',

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { useAppStore } from '../../hooks/useAppStore';
+import { usePane } from '../../hooks/usePane';
 import { useUnits } from '../../hooks/useUnits';
 import { makeStyles, radius, space } from '../../theme';
 import { useFixStatus } from '../../widgets/useFixStatus';
 import { ChartFigure } from './ChartFigure';
 
-/** Speed and course over the ground. */
-export const GroundStrip = memo(function GroundStrip() {
+function GroundFigures() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatSpeed, formatTrueDirection } = useUnits();
@@ -40,6 +40,11 @@ export const GroundStrip = memo(function GroundStrip() {
       )}
     </View>
   );
+}
+
+/** Speed and course over the ground, unless the instruments are beside the chart. */
+export const GroundStrip = memo(function GroundStrip() {
+  return usePane() ? null : <GroundFigures />;
 });
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,13 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { RoundButton } from '../../components/atoms/RoundButton';
 import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import type { Bearing } from '../../domain/bearing';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useMeasured } from '../../hooks/useMeasured';
 import { makeStyles, radius, space } from '../../theme';
 import { BearingRow } from './BearingRow';
 import { BearingSheet } from './BearingSheet';
@@ -24,32 +25,34 @@ export function BearingList() {
   const [opened, setOpened] = useState<Bearing | null>(null);
   const [clearing, setClearing] = useState(false);
   const list = useRef<FlatList<Bearing>>(null);
-  const seenAt = useRef('');
-
-  // A new bearing is brought into view; deleting or labelling one leaves the list where it is.
+  const [headerSize, onHeaderLayout] = useMeasured();
   const newestAt = taken[0]?.takenAt ?? '';
-  useEffect(() => {
-    if (newestAt > seenAt.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  const seenAt = useRef(newestAt);
+
+  /** Scrolls the header away for a new bearing. Deleting or labelling one leaves the list still. */
+  function revealNewBearing(): void {
+    if (newestAt > seenAt.current) {
+      list.current?.scrollToOffset({ offset: headerSize?.height ?? 0, animated: false });
+    }
     seenAt.current = newestAt;
-  }, [newestAt]);
+  }
 
   const header = (
-    <View style={styles.header}>
+    <View onLayout={onHeaderLayout} style={styles.header}>
       <BearingCaution />
-      <View style={styles.heading}>
-        <AppText kind="label" role="heading" style={styles.title}>
-          {t('compass.bearings.title')}
-        </AppText>
-        {taken.length >= DELETE_ALL_FROM && (
-          <RoundButton
-            icon="delete-sweep-outline"
-            label={t('compass.bearings.deleteAll')}
-            onPress={() => setClearing(true)}
-          />
-        )}
-      </View>
+      <AppText kind="label" role="heading" style={styles.title}>
+        {t('compass.bearings.title')}
+      </AppText>
     </View>
   );
+  const footer =
+    taken.length >= DELETE_ALL_FROM ? (
+      <Button
+        icon="delete-sweep-outline"
+        label={t('compass.bearings.deleteAll')}
+        onPress={() => setClearing(true)}
+      />
+    ) : null;
   const empty = (
     <View style={styles.empty}>
       <AppText kind="strong" center>
@@ -75,6 +78,8 @@ export function BearingList() {
         initialNumToRender={6}
         windowSize={5}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onContentSizeChange={revealNewBearing}
         ListEmptyComponent={empty}
         contentContainerStyle={styles.rows}
       />
@@ -97,8 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
   list: { flex: 1 },
   rows: { flexGrow: 1 },
   header: { gap: space.sm, paddingBottom: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1, paddingHorizontal: space.xs, paddingTop: 2 },
+  title: { paddingHorizontal: space.xs, paddingTop: 2 },
   empty: {
     flexGrow: 1,
     justifyContent: 'center',

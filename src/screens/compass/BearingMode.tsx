@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
-import { AppText } from '../../components/atoms/AppText';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
@@ -12,8 +11,9 @@ import { BearingList } from './BearingList';
 import { SightCard } from './SightCard';
 import { SightLine } from './SightLine';
 
-/** Of the screen's height, when it is upright. */
-const CARD_SHARE = 0.23;
+const TAKE_BUTTON_HEIGHT_PX = 64;
+/** Holds the newest bearing, with a warning and its details on two lines. */
+const MIN_LIST_HEIGHT_PX = 104;
 
 /** Take bearing is pressed with the eyes on a landmark, so it is large and far from MOB. */
 export function BearingMode({ foot }: { foot: ReactNode }) {
@@ -21,29 +21,26 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
   const styles = useStyles();
   const { bearings } = useApp().services;
   const { width, height } = useFrame();
-  const sighted = useAppStore('bearings', ({ sight }) => sight !== null);
-  const wide = width > height;
+  const hasSight = useAppStore('bearings', ({ sight }) => sight !== null);
+  const isLandscape = width > height;
   useInView(bearings.aim);
 
   return (
     <View style={styles.mode}>
       <SightLine />
-      <View style={[styles.panes, wide && styles.row]}>
-        <View style={wide ? styles.sightBeside : styles.sightAbove}>
-          <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.sight}>
-            <AppText kind="caption">{t('compass.sight.hint')}</AppText>
-            <SightCard style={!wide && { minHeight: height * CARD_SHARE }} />
-            <Button
-              kind="primary"
-              icon="crosshairs-gps"
-              label={t('compass.sight.take')}
-              disabled={!sighted}
-              onPress={bearings.take}
-              style={styles.take}
-            />
-          </ScrollView>
+      <View style={[styles.panes, isLandscape && styles.row]}>
+        <View style={[styles.sight, isLandscape ? styles.sightBeside : styles.sightAbove]}>
+          <SightCard />
+          <Button
+            kind="primary"
+            icon="crosshairs-gps"
+            label={t('compass.sight.take')}
+            disabled={!hasSight}
+            onPress={bearings.take}
+            style={styles.take}
+          />
         </View>
-        <View style={styles.list}>
+        <View style={isLandscape ? styles.listBeside : styles.listBelow}>
           <BearingList />
           {foot}
         </View>
@@ -52,7 +49,7 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ sideways, target }) => ({
+const useStyles = makeStyles(({ scale, sideways }) => ({
   mode: {
     flex: 1,
     flexDirection: 'row',
@@ -63,8 +60,9 @@ const useStyles = makeStyles(({ sideways, target }) => ({
   panes: { flex: 1, columnGap: space.md, rowGap: space.sm },
   row: { flexDirection: 'row' },
   sightBeside: { flex: 0.85 },
-  sightAbove: { maxHeight: '70%' },
-  sight: { flexGrow: 1, gap: space.sm },
-  take: { minHeight: target + space.lg },
-  list: { flex: 1, gap: space.sm },
+  sightAbove: { flexGrow: 2 },
+  sight: { gap: space.sm },
+  take: { minHeight: TAKE_BUTTON_HEIGHT_PX * scale },
+  listBeside: { flex: 1, gap: space.xs },
+  listBelow: { flexGrow: 3, flexShrink: 1, flexBasis: MIN_LIST_HEIGHT_PX },
 }));

@@ -13,7 +13,9 @@ import { SteeringMode } from './SteeringMode';
 export function CompassScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sideways } = useTheme();
+  const { glove, sideways, tablet } = useTheme();
+  // The larger MOB button of glove mode leaves a phone no width for the icons.
+  const hasIcons = tablet || !glove;
   const [mode, setMode] = useState<'steering' | 'bearing'>('steering');
   useMotion('smooth');
   useScreenAwake('compass');
@@ -22,8 +24,16 @@ export function CompassScreen() {
     <Pills
       label={t('compass.mode.label')}
       options={[
-        { value: 'steering', label: t('compass.mode.steering'), icon: 'ship-wheel' },
-        { value: 'bearing', label: t('compass.mode.bearing'), icon: 'crosshairs' },
+        {
+          value: 'steering',
+          label: t('compass.mode.steering'),
+          icon: hasIcons ? 'ship-wheel' : undefined,
+        },
+        {
+          value: 'bearing',
+          label: t('compass.mode.bearing'),
+          icon: hasIcons ? 'crosshairs' : undefined,
+        },
       ]}
       value={mode}
       onChange={setMode}

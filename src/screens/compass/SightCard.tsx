@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
@@ -59,7 +59,7 @@ function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
 }
 
 /** The bearing that a press would save, and how still the phone is being held. */
-export function SightCard({ style }: { style: StyleProp<ViewStyle> }) {
+export function SightCard() {
   const { t } = useTranslation();
   const isDisturbed = useAppStore('bearings', ({ sight }) => sight?.steadiness === 'disturbed');
   return (
@@ -69,7 +69,6 @@ export function SightCard({ style }: { style: StyleProp<ViewStyle> }) {
       warn
       icon="crosshairs"
       lesser={<Steadiness />}
-      style={style}
     >
       <Sighted isDisturbed={isDisturbed} />
     </InstrumentCard>

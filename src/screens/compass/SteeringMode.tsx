@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ShortCardContext } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { useSmoothHeading } from '../../hooks/useSmoothHeading';
@@ -45,7 +44,7 @@ function Binnacle() {
 
 export function SteeringMode({ foot }: { foot: ReactNode }) {
   const styles = useStyles();
-  const { tablet, sideways, glove } = useTheme();
+  const { tablet } = useTheme();
   const { width, height } = useFrame();
   const wide = width > height;
   const stacked = wide && tablet;
@@ -56,7 +55,6 @@ export function SteeringMode({ foot }: { foot: ReactNode }) {
       </View>
       <View style={wide ? styles.beside : styles.below}>
         <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.stack}>
-          <SteeringCaution />
           <View
             style={[
               styles.stack,
@@ -64,15 +62,14 @@ export function SteeringMode({ foot }: { foot: ReactNode }) {
               !wide && { minHeight: height * CARDS_SHARE },
             ]}
           >
-            <ShortCardContext value={sideways && glove}>
-              <View style={stacked ? styles.grow : styles.wider}>
-                <SteeringCard />
-              </View>
-              <View style={stacked ? styles.grow : styles.narrower}>
-                <HeelWidget testIDPrefix="compass-" />
-              </View>
-            </ShortCardContext>
+            <View style={stacked ? styles.grow : styles.wider}>
+              <SteeringCard />
+            </View>
+            <View style={stacked ? styles.grow : styles.narrower}>
+              <HeelWidget testIDPrefix="compass-" />
+            </View>
           </View>
+          <SteeringCaution />
           <TargetStrip />
         </ScrollView>
         {foot}

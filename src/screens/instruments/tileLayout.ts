@@ -7,12 +7,12 @@ export interface TileShape {
   heightWeight: number;
 }
 
-const WIDE_COLUMN_SPAN = 2;
+export const WIDE_COLUMN_SPAN = 2;
 
 /** Width ÷ height of a one-column tile that its digits fill in both directions. */
 const TILE_ASPECT_RATIO = 1.5;
 
-export const getColumnSpan = (tile: TileShape): number => (tile.isWide ? WIDE_COLUMN_SPAN : 1);
+const getColumnSpan = (tile: TileShape): number => (tile.isWide ? WIDE_COLUMN_SPAN : 1);
 
 export const getRowWeight = (row: TileShape[]): number =>
   Math.max(...row.map((tile) => tile.heightWeight));

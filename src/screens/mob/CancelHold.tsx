@@ -39,10 +39,10 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
       onAccessibilityAction={finish}
       style={styles.button}
     >
-      <AppText kind="strong" maxFontSizeMultiplier={1.1}>
+      <AppText kind="strong" maxFontSizeMultiplier={1.05}>
         {t('mob.cancel.label')}
       </AppText>
-      <AppText kind="caption" maxFontSizeMultiplier={1.1}>
+      <AppText kind="caption" allowFontScaling={false}>
         {t('mob.cancel.hint')}
       </AppText>
       <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]} />
@@ -53,9 +53,8 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
 const useStyles = makeStyles(({ colors }) => ({
   button: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    paddingHorizontal: space.sm,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

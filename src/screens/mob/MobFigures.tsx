@@ -83,13 +83,13 @@ export function CasualtyPosition({ event }: { event: MobEvent }) {
       <AppText kind="small" color="danger" maxFontSizeMultiplier={1.1}>
         {t('mob.casualty', formatMobEvent(event))}
       </AppText>
-      <FittedDigits digits={formatLatitude(event.lat)} chars={14} color={color} />
-      <FittedDigits digits={formatLongitude(event.lon)} chars={14} color={color} />
+      <FittedDigits digits={formatLatitude(event.lat)} chars={12} minHeight={22} color={color} />
+      <FittedDigits digits={formatLongitude(event.lon)} chars={12} minHeight={22} color={color} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, mobSize, mobZone }) => {
+const useStyles = makeStyles(({ colors, sideways }) => {
   const framed = {
     paddingHorizontal: space.sm,
     borderWidth: 1,
@@ -101,13 +101,14 @@ const useStyles = makeStyles(({ colors, mobSize, mobZone }) => {
     figures: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
     stacked: { flexDirection: 'column' },
     card: { ...framed, flex: 1, paddingTop: space.xs },
-    ruled: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.border },
+    ruled: {
+      paddingVertical: sideways ? 2 : space.xs,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
     position: {
       ...framed,
-      minHeight: mobZone.height - space.lg,
-      marginTop: space.sm,
-      marginBottom: space.xs,
-      marginRight: mobSize + space.sm,
+      flexGrow: 1,
       paddingVertical: 2,
       borderColor: colors.danger,
     },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
@@ -14,6 +14,7 @@ import { useMeasured } from '../../hooks/useMeasured';
 import { useMotion } from '../../hooks/useMotion';
 import { formatMobEvent } from '../../presentation/mob';
 import { makeStyles, space, useFrame } from '../../theme';
+import { MOB_CLEARANCE_PX } from '../../theme/theme';
 import { AlarmStrip } from '../alarm/AlarmStrip';
 import { MaydayCard } from '../mayday/MaydayCard';
 import { CancelHold } from './CancelHold';
@@ -29,6 +30,9 @@ const ALARM_STRIP = (
     <AlarmStrip />
   </LoggingErrorBoundary>
 );
+
+/** With less room than this for the dial, the warnings under it scroll. */
+const MIN_DIAL_SIZE_PX = 72;
 
 interface GuidanceProps {
   event: MobEvent;
@@ -54,7 +58,13 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
         onClose={mob.hide}
       />
       <View style={[styles.body, isLandscape && styles.abreast]}>
-        <View style={styles.guide}>
+        <ScrollView
+          tabIndex={0}
+          bounces={false}
+          persistentScrollbar
+          style={styles.guide}
+          contentContainerStyle={styles.guideContent}
+        >
           {ALARM_STRIP}
           <PointChoice followedId={event.id} />
           <View onLayout={onDialLayout} style={styles.dial}>
@@ -64,18 +74,20 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
           </View>
           <TurnInstruction event={event} />
           <MobCautions event={event} />
-        </View>
+        </ScrollView>
         <View style={isLandscape && styles.column}>
           <MobFigures event={event} />
-          <CasualtyPosition event={event} />
-          <View style={styles.actions}>
-            <Button
-              kind="caution"
-              label={t('mayday.button')}
-              onPress={onOpenMayday}
-              style={styles.mayday}
-            />
-            <CancelHold onHeld={onCancelHeld} />
+          <View style={styles.footer}>
+            <CasualtyPosition event={event} />
+            <View style={styles.actions}>
+              <Button
+                kind="caution"
+                label={t('mayday.button')}
+                onPress={onOpenMayday}
+                style={styles.mayday}
+              />
+              <CancelHold onHeld={onCancelHeld} />
+            </View>
           </View>
         </View>
       </View>
@@ -137,18 +149,29 @@ export function MobScreen({ event }: { event: MobEvent }) {
   );
 }
 
-const useStyles = makeStyles(({ tabBarHeight }) => ({
-  body: { flex: 1, paddingHorizontal: space.sm },
-  abreast: { flexDirection: 'row', gap: space.sm },
-  guide: { flex: 1, gap: space.xs, paddingVertical: space.sm },
-  dial: { flex: 1 },
-  column: { flex: 1.1, paddingTop: space.sm },
-  actions: {
-    minHeight: tabBarHeight + space.xs,
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
-  mayday: { flexGrow: 1 },
-}));
+const useStyles = makeStyles(({ mobSize, mobZone, tabBarHeight, target }) => {
+  // The buttons pass under the MOB button only where that leaves its clearance and their margin.
+  const canSpanUnderMob = tabBarHeight >= target + space.sm;
+  return {
+    body: { flex: 1, paddingHorizontal: space.sm },
+    abreast: { flexDirection: 'row', gap: space.sm },
+    guide: { flex: 1 },
+    guideContent: { flexGrow: 1, gap: space.xs, paddingVertical: space.sm },
+    dial: { flexGrow: 1, minHeight: MIN_DIAL_SIZE_PX },
+    column: { flex: 1.15, paddingTop: space.xs },
+    footer: {
+      minHeight: tabBarHeight + MOB_CLEARANCE_PX + mobSize + space.xs,
+      gap: space.sm,
+      paddingTop: space.xs,
+      paddingBottom: canSpanUnderMob ? space.sm : space.xs,
+      marginTop: space.xs,
+      paddingRight: canSpanUnderMob ? mobSize + space.sm : mobZone.width - space.sm,
+    },
+    actions: {
+      flexDirection: 'row',
+      gap: space.sm,
+      marginRight: canSpanUnderMob ? -(mobSize + space.sm) : 0,
+    },
+    mayday: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: 0 },
+  };
+});

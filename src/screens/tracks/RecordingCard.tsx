@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { makeStyles, space } from '../../theme';
 import { Outline } from './Outline';
 import { ReadingRow } from './ReadingRow';
 import { useDurationText } from './TrackFigures';
-import { openTrack } from './TrackRow';
+import { TrackSelectionContext } from './trackSelection';
 
 function LiveFigures({ track }: { track: Track }) {
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ function LiveFigures({ track }: { track: Track }) {
 export function RecordingCard() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { openTrack } = useContext(TrackSelectionContext);
   const track = useAppStore('tracks', (tracks) => tracks.recording);
   const line = useAppStore('tracks', (tracks) => tracks.line);
   const underWay = useAppStore('tracks', (tracks) => tracks.underWay);
@@ -58,6 +59,7 @@ export function RecordingCard() {
         warn={warningKey !== null}
         style={styles.card}
       >
+        <LiveFigures track={track} />
         <View style={styles.heading}>
           <Outline path={outline} />
           <View style={styles.words}>
@@ -69,7 +71,6 @@ export function RecordingCard() {
           </View>
           <AppIcon name="chevron-right" color="secondary" />
         </View>
-        <LiveFigures track={track} />
       </InstrumentCard>
     </AppPressable>
   );
@@ -82,8 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,
-    marginBottom: space.xs,
-    borderBottomWidth: 1,
+    borderTopWidth: 1,
     borderColor: colors.border,
   },
   words: { flex: 1, gap: 2 },

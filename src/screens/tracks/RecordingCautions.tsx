@@ -5,12 +5,14 @@ import { Callout } from '../../components/molecules/Callout';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
+import { isLocationUnasked } from '../../store/permissionsStore';
 
 /** Whatever stands in the way of a good recording, each with its remedy. */
 export function RecordingCautions({ recording }: { recording: boolean }) {
   const { t } = useTranslation();
   const { remedy } = useApp().services.permissions;
   const location = useLocationRemedy();
+  const isFirstLaunch = useAppStore('permissions', isLocationUnasked);
   const unsaved = useAppStore('tracks', (tracks) => tracks.unsaved);
   const isBackgroundRefused = useAppStore('backgroundTasks', ({ isRefused }) => isRefused);
   const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
@@ -21,7 +23,13 @@ export function RecordingCautions({ recording }: { recording: boolean }) {
       {unsaved && (
         <Callout tone="danger" title={t('tracks.unsaved.title')} body={t('tracks.unsaved.body')} />
       )}
-      {location && <Callout icon="map-marker-off-outline" {...location} />}
+      {location && (
+        <Callout
+          icon="map-marker-off-outline"
+          tone={isFirstLaunch ? 'primary' : 'warning'}
+          {...location}
+        />
+      )}
       {!location && approximate && (
         <Callout
           title={t('permissions.approximate.title')}

@@ -8,22 +8,24 @@ import { AppText } from '../../components/atoms/AppText';
 import { hasLine, type Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { makeStyles, space, useTheme } from '../../theme';
+import { makeStyles, space, useFrame, useTheme } from '../../theme';
+
+const MIN_WIDTH_WITH_ICONS_PX = 480;
 
 /** Export GPX and Share image, which give way to the progress of an export. */
 export function TrackActions({ track }: { track: Track }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sideways, tablet } = useTheme();
+  const { scale } = useTheme();
   const { exportGpx, cancelExport } = useApp().services.tracks;
   const progress = useAppStore('tracks', ({ exporting }) => exporting?.progress);
-  const roomy = sideways || tablet;
+  const hasIcons = useFrame().width >= MIN_WIDTH_WITH_ICONS_PX * scale;
 
   return progress === undefined ? (
     <>
       <Button
         grow
-        icon={roomy ? 'file-export-outline' : undefined}
+        icon={hasIcons ? 'file-export-outline' : undefined}
         label={t('tracks.gpx.action')}
         disabled={!hasLine(track)}
         onPress={() => void exportGpx(track.id)}
@@ -31,7 +33,7 @@ export function TrackActions({ track }: { track: Track }) {
       <Button
         grow
         kind="primary"
-        icon={roomy ? 'image-outline' : undefined}
+        icon={hasIcons ? 'image-outline' : undefined}
         label={t('tracks.picture.action')}
         disabled={!hasLine(track)}
         onPress={() => router.navigate(`/tracks/${track.id}/picture`)}

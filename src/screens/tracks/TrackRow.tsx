@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,12 +11,13 @@ import { formatMiles } from '../../presentation/quantities';
 import { formatDuration } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 import { Outline } from './Outline';
-
-export const openTrack = (id: string) => router.navigate(`/tracks/${id}`);
+import { TrackSelectionContext } from './trackSelection';
 
 export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { selectedId, openTrack } = useContext(TrackSelectionContext);
+  const isSelected = track.id === selectedId;
   const { name } = track;
   const date = formatDateTime(track.startedAt);
   const distance = formatMiles(track.distanceNm).text;
@@ -27,7 +27,8 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
       testID="track-row"
       aria-label={t('tracks.row', { name, date, distance, duration })}
       onPress={() => openTrack(track.id)}
-      style={styles.row}
+      accessibilityState={{ selected: isSelected }}
+      style={[styles.row, isSelected && styles.selected]}
     >
       <Outline path={track.outline} />
       <View style={styles.words}>
@@ -58,6 +59,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  selected: { padding: space.sm - 2, borderWidth: 3, borderColor: colors.primary },
   words: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
 }));

@@ -7,7 +7,7 @@ import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { Screen } from '../../components/organisms/Screen';
 import type { SpeedSample } from '../../domain/track/speeds';
-import { hasTimes, NO_TRIM, type TrackMobMark } from '../../domain/track/track';
+import { hasTimes, NO_TRIM, type Track, type TrackMobMark } from '../../domain/track/track';
 import type { TrimRange } from '../../domain/track/trimPoints';
 import { useApp } from '../../hooks/useApp';
 import { formatDayTime } from '../../presentation/dates';
@@ -37,7 +37,10 @@ function MobMarkRow({ waypoint }: { waypoint: TrackMobMark }) {
   );
 }
 
-export const TrackScreen = withTrack(function TrackDetail({ track }) {
+/** The width ÷ height from which the map stands beside the figures. */
+const MIN_ROW_ASPECT_RATIO = 1.25;
+
+export function TrackDetail({ track }: { track: Track }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
@@ -45,7 +48,7 @@ export const TrackScreen = withTrack(function TrackDetail({ track }) {
   const [chosen, setChosen] = useState<SpeedSample | null>(null);
   const [trimRange, setTrimRange] = useState<TrimRange | null>(null);
   const { trimTrack } = useApp().services.tracks;
-  const wide = width > height;
+  const wide = width / height >= MIN_ROW_ASPECT_RATIO;
   const points = drawing?.trimPoints ?? [];
   const [start, end] = [points[0], points.at(-1)];
   const trimProps = trimRange && { track, points, range: trimRange, onChange: changeTrimRange };
@@ -117,7 +120,9 @@ export const TrackScreen = withTrack(function TrackDetail({ track }) {
       </View>
     </Screen>
   );
-});
+}
+
+export const TrackScreen = withTrack(TrackDetail);
 
 const useStyles = makeStyles(({ colors, tablet }) => ({
   fill: { flex: 1 },

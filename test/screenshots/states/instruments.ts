@@ -18,13 +18,22 @@ export const states: ScreenState[] = [
       await device.page.getByTestId('tile-position').click();
     },
   },
-  { name: 'fresh-install', options: { grants: { location: 'unasked' } } },
+  {
+    name: 'fresh-install',
+    options: { grants: { location: 'unasked' } },
+    mainContent: ['Allow location'],
+  },
   {
     name: 'denied',
     options: { grants: { location: 'denied' }, set: { compass: 'none' } },
     reach: (device) => device.advance(5),
+    mainContent: ['Open Settings'],
   },
-  { name: 'approximate', options: { grants: { preciseLocation: 'denied' } } },
+  {
+    name: 'approximate',
+    options: { grants: { preciseLocation: 'denied' } },
+    mainContent: ['Open Settings'],
+  },
   {
     name: 'all-running',
     options: { scenario: 'at-rest' },

@@ -10,9 +10,9 @@ export const states: ScreenState[] = [
     settle: (device) => device.page.getByText('Fahrenheit').scrollIntoViewIfNeeded(),
   },
   {
-    name: 'end',
+    name: 'advanced',
     options: { path: '/settings' },
-    settle: (device) => device.page.getByText('About and privacy').scrollIntoViewIfNeeded(),
+    settle: (device) => device.page.getByText('Cache limit').scrollIntoViewIfNeeded(),
   },
   {
     name: 'boat-details',
