@@ -16,6 +16,9 @@ import { buildOf, createTheme, type Frame } from './theme/theme';
 
 const SYSTEM_BARS = { day: 'dark', night: 'light', red: 'hidden' } as const;
 
+/** A constant element, because `ExpoRoot` remounts every screen when it renders again. */
+const ROUTER = <ExpoRoot context={routes} />;
+
 interface Surroundings {
   /** The space that the app is given, where that is not the whole window. */
   frame?: Frame;
@@ -67,9 +70,7 @@ export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }
     <AppProvider app={app}>
       <Themed {...surroundings}>
         <GestureHandlerRootView>
-          <DoubleTapGuardContext value={doubleTapGuard}>
-            <ExpoRoot context={routes} />
-          </DoubleTapGuardContext>
+          <DoubleTapGuardContext value={doubleTapGuard}>{ROUTER} </DoubleTapGuardContext>
         </GestureHandlerRootView>
       </Themed>
     </AppProvider>

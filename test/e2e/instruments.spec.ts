@@ -106,3 +106,28 @@ test('Auto turns Red at night, and the dimmer reaches the display', async ({ ope
     .poll(() => device.outputs())
     .toMatchObject({ systemBars: 'hidden', brightness: 0.5 });
 });
+
+test('before location has been asked for, Instruments welcomes and no tile warns', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({ grants: { location: 'unasked' } });
+  await expect(page.getByText(/no account.*work offline/)).toBeVisible();
+  await expect(page.getByText('No fix')).toHaveCount(0);
+});
+
+test('all eight tiles fit 640×360 in glove mode while recording', async ({ openDevice }) => {
+  const device = await openDevice({ ...STEADY, size: 'short', settings: { gloveMode: true } });
+  await device.run(({ app }) => app.services.tracks.startRecording());
+  await device.advance(5);
+  for (const id of ['position', 'heading', 'sog', 'cog', 'heel', 'log', 'average', 'time']) {
+    await expect(device.page.getByTestId(`tile-${id}`)).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('a tablet shows the instruments beside the chart', async ({ openDevice }) => {
+  const { page } = await openDevice({ ...STEADY, size: 'tablet', path: '/chart' });
+  await expect(page.getByTestId('chart-sog')).toHaveText('9.2');
+  const tile = await page.getByTestId('tile-chart-sog').boundingBox();
+  const chart = await page.getByTestId('chart').boundingBox();
+  expect(chart.x).toBeGreaterThan(tile.x + tile.width);
+});

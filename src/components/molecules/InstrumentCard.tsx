@@ -7,7 +7,7 @@ import { AppText } from '../atoms/AppText';
 
 interface Props {
   title: string;
-  /** The unit of a card's only reading. It ends the title strip, over the digits. */
+  /** The unit of a card's only reading. It ends the title strip, over the digits, unless a note does. */
   unit?: string;
   icon: IconName;
   /** A word at the end of the title strip, such as "No fix". */
@@ -38,6 +38,11 @@ export function InstrumentCard({
   testID,
 }: Props) {
   const styles = useStyles();
+  const unitText = unit ? (
+    <AppText kind="small" maxFontSizeMultiplier={1.2}>
+      {unit}
+    </AppText>
+  ) : null;
   return (
     <View testID={testID} style={[styles.card, style]}>
       <View style={styles.strip}>
@@ -50,6 +55,7 @@ export function InstrumentCard({
           <AppText kind="small" maxFontSizeMultiplier={1.2} style={styles.title}>
             {title}
           </AppText>
+          {note ? unitText : null}
         </View>
         {note ? (
           <AppText
@@ -61,11 +67,7 @@ export function InstrumentCard({
             {note}
           </AppText>
         ) : null}
-        {unit ? (
-          <AppText kind="small" maxFontSizeMultiplier={1.2}>
-            {unit}
-          </AppText>
-        ) : null}
+        {!note && unitText}
         {linkLabel ? (
           <View style={styles.link}>
             <AppText kind="small" color="primary" maxFontSizeMultiplier={1.2}>

@@ -51,12 +51,12 @@ export function TileGrid({ header }: { header: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ mobZone, sideways }) => {
+const useStyles = makeStyles(({ mobZone, sideways, target }) => {
   const gap = sideways ? space.xs : space.sm;
   return {
     grid: { flex: 1, marginRight: sideways ? mobZone.width - gap : 0 },
     rows: { flexGrow: 1, gap, padding: gap, paddingBottom: sideways ? gap : 0 },
-    row: { flexDirection: 'row', gap },
+    row: { minHeight: target, flexDirection: 'row', gap },
     tile: { flex: 1 },
     besideMob: { minHeight: mobZone.height - 2 * gap, margin: gap, marginRight: mobZone.width },
   };

@@ -9,13 +9,14 @@ import { getFixStatus } from '../../store/positionSelectors';
 import { makeStyles } from '../../theme';
 import { useRangeTo } from './useRangeTo';
 
-/** Which way to steer. The line keeps its height when empty, so that the dial does not resize. */
+/** Which way to steer. Without a good fix a warning takes its place; otherwise it keeps its height. */
 export function TurnInstruction({ event }: { event: MobEvent }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasGoodFix = useAppStore('position', getFixStatus) === 'good';
   const turnDeg = useTurnDeg(useRangeTo(event)?.trueDeg ?? null);
-  const instruction = hasGoodFix && turnDeg !== null ? formatTurn(turnDeg) : '\u00A0';
+  if (!hasGoodFix && event.lat !== null) return null;
+  const instruction = turnDeg !== null ? formatTurn(turnDeg) : '\u00A0';
   return (
     <AppText
       kind="headline"

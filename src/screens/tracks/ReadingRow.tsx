@@ -7,7 +7,8 @@ import { makeStyles, space } from '../../theme';
 /** Readings side by side, with digits of one size. */
 export function ReadingRow({ readings }: { readings: ComponentProps<typeof Reading>[] }) {
   const styles = useStyles();
-  const chars = Math.max(...readings.map(({ digits }) => digits.length));
+  // Half a figure keeps the longest reading clear of its neighbour.
+  const chars = Math.max(...readings.map(({ digits }) => digits.length)) + 0.5;
   return (
     <View style={styles.row}>
       {readings.map(({ label, unit, digits, testID }) => (
@@ -20,6 +21,6 @@ export function ReadingRow({ readings }: { readings: ComponentProps<typeof Readi
 }
 
 const useStyles = makeStyles(() => ({
-  row: { flexDirection: 'row', gap: space.lg, paddingVertical: space.xs },
+  row: { flexDirection: 'row', gap: space.xs, paddingVertical: space.xs },
   cell: { flex: 1 },
 }));

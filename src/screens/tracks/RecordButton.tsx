@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { lacksLocation } from '../../store/permissionsStore';
-import { makeStyles } from '../../theme';
+import { makeStyles, space, useTheme } from '../../theme';
+import { RecordingFigures } from './RecordingFigures';
 
 /** Undo is offered only briefly, so stopping a longer recording needs confirmation. */
 const CONFIRM_STOP_AFTER_MS = 60 * 60_000;
@@ -14,6 +16,7 @@ const CONFIRM_STOP_AFTER_MS = 60 * 60_000;
 export function RecordButton() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { sideways } = useTheme();
   const { services, stores, adapters } = useApp();
   const [isConfirmingStop, setConfirmingStop] = useState(false);
   const isLocationMissing = useAppStore('permissions', lacksLocation);
@@ -41,6 +44,11 @@ export function RecordButton() {
 
   return (
     <>
+      {sideways && isRecording && (
+        <View style={styles.figures}>
+          <RecordingFigures />
+        </View>
+      )}
       <Button
         grow
         kind={isRecording ? 'plain' : 'primary'}
@@ -64,5 +72,6 @@ export function RecordButton() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  figures: { flex: 2, justifyContent: 'center', paddingRight: space.sm },
   button: { borderWidth: 2, borderColor: colors.primary },
 }));

@@ -7,39 +7,19 @@ import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
 import { createOutlinePath } from '../../domain/track/outline';
-import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useUnits } from '../../hooks/useUnits';
 import { formatDateTime } from '../../presentation/dates';
-import { formatMiles } from '../../presentation/quantities';
-import { selectAverageKn, selectLogNm } from '../../store/tracksStore';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, useTheme } from '../../theme';
 import { Outline } from './Outline';
-import { ReadingRow } from './ReadingRow';
-import { useDurationText } from './TrackFigures';
+import { RecordingFigures } from './RecordingFigures';
 import { TrackSelectionContext } from './trackSelection';
 
-function LiveFigures({ track }: { track: Track }) {
-  const { t } = useTranslation();
-  const distance = formatMiles(useAppStore('tracks', selectLogNm));
-  const average = useUnits().formatSpeed(useAppStore('tracks', selectAverageKn));
-  const elapsed = useDurationText(track);
-  return (
-    <ReadingRow
-      readings={[
-        { label: t('tracks.figures.distance'), ...distance, testID: 'recording-distance' },
-        { label: t('tracks.figures.duration'), digits: elapsed },
-        { label: t('tracks.figures.avg'), ...average },
-      ]}
-    />
-  );
-}
-
-/** The track being recorded, with its live figures. */
+/** The track being recorded, with its live figures. Sideways, those stand beside Stop. */
 export function RecordingCard() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { openTrack } = useContext(TrackSelectionContext);
+  const { sideways } = useTheme();
+  const { selectedId, openTrack } = useContext(TrackSelectionContext);
   const track = useAppStore('tracks', (tracks) => tracks.recording);
   const line = useAppStore('tracks', (tracks) => tracks.line);
   const underWay = useAppStore('tracks', (tracks) => tracks.underWay);
@@ -57,9 +37,9 @@ export function RecordingCard() {
         icon="record-circle-outline"
         note={t(warningKey ?? (underWay ? 'tracks.recording.underWay' : 'tracks.recording.atRest'))}
         warn={warningKey !== null}
-        style={styles.card}
+        style={[styles.card, track.id === selectedId && styles.selected]}
       >
-        <LiveFigures track={track} />
+        {!sideways && <RecordingFigures />}
         <View style={styles.heading}>
           <Outline path={outline} />
           <View style={styles.words}>
@@ -76,14 +56,15 @@ export function RecordingCard() {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, sideways }) => ({
   card: { borderColor: colors.primary },
+  selected: { borderWidth: 3 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,
-    borderTopWidth: 1,
+    borderTopWidth: sideways ? 0 : 1,
     borderColor: colors.border,
   },
   words: { flex: 1, gap: 2 },

@@ -83,7 +83,12 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'no bearings', options: onCompass(), reach: aim },
-  { name: 'bearings', options: onCompass(), reach: takeBearings },
+  {
+    name: 'bearings',
+    options: onCompass(),
+    reach: takeBearings,
+    mainContent: ['sight', 'Take bearing', 'Steering'],
+  },
   {
     name: 'bearing label',
     options: onCompass(),
