@@ -227,3 +227,22 @@ test('the Tracks tab returns to the list from a deep link', async ({ openDevice 
   await device.tab('Tracks');
   await expect(device.page.getByRole('button', { name: 'Start' })).toBeVisible();
 });
+
+test('a tablet shows the chosen track beside the list, and the newest after it is deleted', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ size: 'tablet', path: '/tracks' });
+  const { page } = device;
+  await restoreTracks(
+    device,
+    { name: 'Newer', startedAt: '2026-06-20T21:05:00.000Z', seconds: 60 },
+    { name: 'Older', startedAt: '2026-06-14T18:20:00.000Z', seconds: 60 },
+  );
+  await device.press(/^Older/);
+  await expect(page.getByRole('heading', { name: 'Older' })).toBeVisible();
+  await expect(page.getByTestId('track-row').first()).toBeVisible();
+  await device.press('Delete');
+  await device.endDoubleTapInterval();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('heading', { name: 'Newer' })).toBeVisible();
+});

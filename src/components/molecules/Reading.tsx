@@ -1,4 +1,4 @@
-import { createContext, memo, useContext } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { getUnitPlacement } from '../../presentation/quantities';
@@ -6,9 +6,6 @@ import { makeStyles, space } from '../../theme';
 import type { ColorRole } from '../../theme/palettes';
 import { FittedDigits, type DigitsProps } from '../atoms/FittedDigits';
 import { AppText } from '../atoms/AppText';
-
-/** True where cards are too short for a label above the digits, so it stands beside them. */
-export const ShortCardContext = createContext(false);
 
 interface Named {
   label: string;
@@ -42,11 +39,10 @@ export function Reading({
   ...digitsProps
 }: Partial<Named> & DigitsProps & { inline?: boolean }) {
   const styles = useStyles();
-  const isInline = useContext(ShortCardContext) || inline;
   const { labelUnit, suffix } = getUnitPlacement(digitsProps.digits, unit);
   return (
-    <View style={isInline ? styles.beside : styles.under}>
-      {label ? <Legend label={label} unit={labelUnit} gap={isInline ? '\n' : ' '} /> : null}
+    <View style={inline ? styles.beside : styles.under}>
+      {label ? <Legend label={label} unit={labelUnit} gap={inline ? '\n' : ' '} /> : null}
       <FittedDigits suffix={suffix} {...digitsProps} />
     </View>
   );

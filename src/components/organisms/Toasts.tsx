@@ -78,15 +78,19 @@ export function Toasts() {
   useInView(showNotice);
 
   return (
-    <Toast
-      topOffset={top + headerHeight + space.xs}
-      config={{ notice: () => notice && <NoticeCard notice={notice} /> }}
-      type="notice"
-    />
+    // The library keeps `topOffset` while a toast shows, so a parent follows a rotation instead.
+    <View style={[styles.area, { top: top + headerHeight }]}>
+      <Toast
+        topOffset={space.xs}
+        config={{ notice: () => notice && <NoticeCard notice={notice} /> }}
+        type="notice"
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, target }) => ({
+  area: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   toast: {
     maxWidth: 560,
     minHeight: target + space.sm,

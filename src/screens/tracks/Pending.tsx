@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Callout } from '../../components/molecules/Callout';
@@ -18,7 +18,7 @@ export function Pending({ work, failed, retry }: Props) {
   const { colors } = useTheme();
   const busy = t(`tracks.${work}.busy`);
   return (
-    <View style={styles.middle}>
+    <ScrollView bounces={false} contentContainerStyle={styles.middle}>
       {failed ? (
         <Callout
           title={t(`tracks.${work}.failed`)}
@@ -33,13 +33,13 @@ export function Pending({ work, failed, retry }: Props) {
           </AppText>
         </>
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   middle: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: space.md,
     padding: space.sm,

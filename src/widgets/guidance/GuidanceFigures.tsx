@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Reading, ShortCardContext } from '../../components/molecules/Reading';
+import { Reading } from '../../components/molecules/Reading';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useGuidance } from '../../hooks/useGuidance';
 import { useUnits } from '../../hooks/useUnits';
@@ -24,22 +24,23 @@ export function GuidanceFigures() {
   ] as const;
 
   return (
-    <ShortCardContext value={false}>
-      <View style={styles.row}>
-        {figures.map(([name, { digits, unit }]) => (
-          <View key={name} style={[styles.figure, (name === 'bearing' || name === 'eta') && styles.shortLabel]}>
-            <Reading
-              label={t(`navigation.${name}`)}
-              unit={unit}
-              digits={digits}
-              chars={5}
-              color={color}
-              testID={`guidance-${name}`}
-            />
-          </View>
-        ))}
-      </View>
-    </ShortCardContext>
+    <View style={styles.row}>
+      {figures.map(([name, { digits, unit }]) => (
+        <View
+          key={name}
+          style={[styles.figure, (name === 'bearing' || name === 'eta') && styles.shortLabel]}
+        >
+          <Reading
+            label={t(`navigation.${name}`)}
+            unit={unit}
+            digits={digits}
+            chars={5}
+            color={color}
+            testID={`guidance-${name}`}
+          />
+        </View>
+      ))}
+    </View>
   );
 }
 

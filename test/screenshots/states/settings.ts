@@ -28,8 +28,8 @@ export const states: ScreenState[] = [
   {
     name: 'about-start-failed-toast',
     options: { path: '/settings/about' },
-    settle: (device) =>
-      device.run(
+    async settle(device) {
+      await device.run(
         ({ app }, { text, label }) =>
           app.services.notify({ text, tone: 'warning', action: { label, run() {} } }),
         {
@@ -38,6 +38,9 @@ export const states: ScreenState[] = [
           }),
           label: t('diagnostics.startFailed.silence'),
         },
-      ),
+      );
+      // A trial click waits until the toast has slid in.
+      await device.page.getByTestId('toast').click({ trial: true });
+    },
   },
 ];

@@ -93,6 +93,7 @@ export const states: ScreenState[] = [
   {
     name: 'unreadable',
     options,
+    expectedMessages: [/Points file is missing/],
     async reach(device) {
       await restoreTracks(device, ROUND);
       await device.run(async ({ app }) => {
