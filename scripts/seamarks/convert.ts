@@ -8,6 +8,9 @@ import { createDuplicateFilter } from './duplicateFilter';
 import { createReport, type Report } from './report';
 import { createFeatureSplitter } from './splitFeatures';
 
+/** Larger than the output of one input chunk, so that converting continues during a write. */
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
 function decodeChunk(decoder: TextDecoder, chunk: Buffer): string {
   try {
     return decoder.decode(chunk, { stream: true });
@@ -48,7 +51,7 @@ export async function convertSeamarks(input: string, output: string): Promise<st
     await pipeline(
       createReadStream(input),
       (bytes) => convertChunks(bytes, report),
-      createWriteStream(temporaryPath),
+      createWriteStream(temporaryPath, { highWaterMark: WRITE_BUFFER_BYTES }),
     );
     if (report.isEmpty()) throw new Error(`it holds no sea marks\n${report.formatText()}`);
     await rename(temporaryPath, output);

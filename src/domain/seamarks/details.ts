@@ -6,7 +6,6 @@ import {
   readFirstText,
   readItems,
   readText,
-  readWord,
   type Tags,
 } from './tags';
 import { parseLengthsM, roundToDecimals } from './units';
@@ -17,9 +16,9 @@ const getKeys = memoizeKeys((prefix) => {
     attributes.flatMap((attribute) => [`${prefix}:${attribute}`, `seamark:${attribute}`]);
   const listOwnKeys = (...attributes: string[]) =>
     attributes.map((attribute) => `${prefix}:${attribute}`);
-  return {
-    name: ['seamark:name', 'name', 'ref'],
-    note: ['seamark:information', `${prefix}:information`],
+  const conditionKeys = {
+    disused: ['disused', 'abandoned'],
+    seasonal: ['seasonal'],
     status: [...listKeys('status'), `${prefix}:condition`],
     restrictions: listKeys('restriction'),
     seasonStart: [...listKeys('period_start'), 'seamark:light:period_start'],
@@ -36,7 +35,25 @@ const getKeys = memoizeKeys((prefix) => {
     openClearance: listOwnKeys('clearance_height_open'),
     clearanceWidth: listOwnKeys('clearance_width'),
   };
+  return {
+    ...conditionKeys,
+    allConditions: new Set(Object.values(conditionKeys).flat()),
+    name: ['seamark:name', 'name', 'ref'],
+    note: ['seamark:information', `${prefix}:information`],
+  };
 });
+
+/** Most marks have none of these tags, and one pass over their keys is faster than each lookup. */
+export function hasConditionTags(type: string, tags: Tags): boolean {
+  const { allConditions } = getKeys(type);
+  for (const key in tags) if (allConditions.has(key)) return true;
+  return false;
+}
+
+export function readNameAndNote(type: string, tags: Tags): FeatureDetails {
+  const keys = getKeys(type);
+  return { name: readFirstText(tags, keys.name), note: readFirstText(tags, keys.note) };
+}
 
 /** Where the tags give several depths or clearances, only the least is safe. */
 function readLeastLengthM(tags: Tags, keys: string[]): number | undefined {
@@ -59,11 +76,10 @@ function readSeasonDate(tags: Tags, keys: string[]): string | undefined {
 
 /** The statuses of the feature as a whole. Each of its lights may have more. */
 export function readStatuses(type: string, tags: Tags): string[] {
-  const statuses = readItems(tags, getKeys(type).status);
-  if (readWord(tags, 'disused') === 'yes' || readWord(tags, 'abandoned') === 'yes') {
-    statuses.push('not_in_use');
-  }
-  if ((readWord(tags, 'seasonal') ?? 'no') !== 'no') statuses.push('seasonal');
+  const keys = getKeys(type);
+  const statuses = readItems(tags, keys.status);
+  if (readItems(tags, keys.disused).includes('yes')) statuses.push('not_in_use');
+  if (readItems(tags, keys.seasonal).some((value) => value !== 'no')) statuses.push('seasonal');
   return statuses;
 }
 
@@ -73,16 +89,14 @@ export const readRestrictions = (type: string, tags: Tags): string[] =>
 /** These statuses make no difference to a sailor. */
 const OMITTED_STATUSES = ['permanent', 'public', 'watched', 'unwatched'];
 
-export function readDetails(type: string, tags: Tags, statuses: string[]): FeatureDetails {
+export function readConditions(type: string, tags: Tags, statuses: string[]): FeatureDetails {
   const keys = getKeys(type);
   return {
-    name: readFirstText(tags, keys.name),
     status: joinItems(statuses.filter((status) => !OMITTED_STATUSES.includes(status))),
     restrictions: joinItems(readRestrictions(type, tags)),
     seasonStart: readSeasonDate(tags, keys.seasonStart),
     seasonEnd: readSeasonDate(tags, keys.seasonEnd),
     depthM: readLeastLengthM(tags, keys.depth),
-    note: readFirstText(tags, keys.note),
   };
 }
 

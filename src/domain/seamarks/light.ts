@@ -96,9 +96,10 @@ function getColourRangesNm({ colours, rangesNm }: Light, colour: string): number
 
 /** Undefined if `greatestRangeNm` holds for every colour. A colour with no range is omitted. */
 function formatRangesByColour(lights: Light[], greatestRangeNm: number): string | undefined {
-  const hasOtherRange = ({ colours, rangesNm }: Light) =>
-    colours.length > 0 && Math.min(...rangesNm) !== greatestRangeNm;
-  if (!lights.some(hasOtherRange)) return undefined;
+  const hasOtherRange = lights.some(
+    ({ colours, rangesNm }) => colours.length > 0 && Math.min(...rangesNm) !== greatestRangeNm,
+  );
+  if (!hasOtherRange) return undefined;
   return joinItems(
     COLOUR_LETTERS.flatMap(([colour]) => {
       const rangesNm = lights.flatMap((light) => getColourRangesNm(light, colour));

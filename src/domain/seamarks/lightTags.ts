@@ -67,10 +67,10 @@ export type Light = ReturnType<typeof readLight>;
 function findLightNumbers(tags: Tags): number[] | null {
   let numbers: number[] | null = null;
   for (const key in tags) {
-    const match = /^seamark:light:(\d*)/.exec(key);
-    if (!match) continue;
+    if (!/^seamark:light:/.test(key)) continue;
     numbers ??= [];
-    if (match[1] && !numbers.includes(Number(match[1]))) numbers.push(Number(match[1]));
+    const match = /^seamark:light:(\d+):/.exec(key);
+    if (match && !numbers.includes(Number(match[1]))) numbers.push(Number(match[1]));
   }
   return numbers && numbers.sort((a, b) => a - b);
 }
@@ -124,6 +124,7 @@ const hasUnlitStatus = (statuses: string[]) =>
 /** The lights that show on a clear night, and `markStatuses` extended by those of the lights. */
 export function readLights(tags: Tags, markStatuses: string[]) {
   const allLights = readAllLights(tags);
+  if (allLights.length === 0) return { lights: allLights, statuses: markStatuses };
   const mainLights = allLights.every(isAuxiliary)
     ? allLights
     : allLights.filter((light) => !isAuxiliary(light));

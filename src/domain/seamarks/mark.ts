@@ -1,5 +1,12 @@
 import { describeAppearance } from './appearance';
-import { readClearances, readDetails, readStatuses, readWaterLevel } from './details';
+import {
+  hasConditionTags,
+  readClearances,
+  readConditions,
+  readNameAndNote,
+  readStatuses,
+  readWaterLevel,
+} from './details';
 import { describeLights } from './light';
 import { readLights, type Light } from './lightTags';
 import type { MarkKind, Seamark } from './seamark';
@@ -44,14 +51,21 @@ function getMinZoom(kind: MarkKind, type: string, { flare, lightRangeNm = 0 }: P
   return (kind === 'mooring' || kind === 'other') && !flare ? 12 : 9;
 }
 
+const readMarkConditions = (type: string, tags: Tags, statuses: string[]): Partial<Seamark> =>
+  Object.assign(readConditions(type, tags, statuses), readClearances(type, tags), {
+    waterLevel: readWaterLevel(type, tags),
+  });
+
 /** The properties of a mark whose `seamark:type` is `type`, and its working lights. */
 export function readMark(type: string, tags: Tags): { mark: Seamark; lights: Light[] } {
-  const { lights, statuses } = readLights(tags, readStatuses(type, tags));
+  const hasConditions = hasConditionTags(type, tags);
+  const { lights, statuses } = readLights(tags, hasConditions ? readStatuses(type, tags) : []);
   const light = describeLights(lights);
-  const details = readDetails(type, tags, statuses);
-  const kind = getKind(type, lights.length > 0, details.restrictions);
-  const clearances = kind === 'other' ? readClearances(type, tags) : {};
-  const waterLevel = readWaterLevel(type, tags);
+  const conditions =
+    hasConditions || statuses.length > 0 ? readMarkConditions(type, tags, statuses) : {};
+  const { restrictions, waterLevel } = conditions;
+  const kind = getKind(type, lights.length > 0, restrictions);
+  const { name, note } = readNameAndNote(type, tags);
   const [category] = readWords(tags, getKeys(type).category);
   const appearance = describeAppearance(
     { kind, type, category, waterLevel, light: lights[0] },
@@ -63,7 +77,7 @@ export function readMark(type: string, tags: Tags): { mark: Seamark; lights: Lig
     kind,
     type,
     category: appearance.category ?? category,
-    name: details.name,
+    name,
     minZoom: getMinZoom(kind, type, light),
     hasConflict: appearance.hasConflict || undefined,
     symbol: appearance.symbol,
@@ -83,16 +97,7 @@ export function readMark(type: string, tags: Tags): { mark: Seamark; lights: Lig
     sectors: light.sectors,
     fogSignal: readWord(tags, 'seamark:fog_signal:category'),
     racon: hasRacon ? (readText(tags, 'seamark:radar_transponder:group') ?? '') : undefined,
-    status: details.status,
-    restrictions: details.restrictions,
-    seasonStart: details.seasonStart,
-    seasonEnd: details.seasonEnd,
-    waterLevel,
-    depthM: details.depthM,
-    clearanceM: clearances.clearanceM,
-    openClearanceM: clearances.openClearanceM,
-    clearanceWidthM: clearances.clearanceWidthM,
-    note: details.note,
+    note,
   };
-  return { mark, lights };
+  return { mark: Object.assign(mark, conditions), lights };
 }

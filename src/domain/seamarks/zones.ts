@@ -1,6 +1,6 @@
 import type { Feature, Geometry } from 'geojson';
 
-import { readDetails, readRestrictions, readStatuses } from './details';
+import { readConditions, readNameAndNote, readRestrictions, readStatuses } from './details';
 import type { Outline } from './geometry';
 import type { Zone, ZoneKind } from './seamark';
 import { createKeyLookup, createValueLookup, joinItems, readItems, type Tags } from './tags';
@@ -70,7 +70,8 @@ export function createZoneFeatures(type: string, tags: Tags, outline: Outline): 
     type,
     categories: joinItems(readItems(tags, [category, product])),
     zoneMinZoom: MIN_ZOOMS[zoneKind],
-    ...readDetails(type, tags, readStatuses(type, tags)),
+    ...readNameAndNote(type, tags),
+    ...readConditions(type, tags, readStatuses(type, tags)),
   };
   const createFeature = (part: Zone['part'], geometry: Geometry): Feature => ({
     type: 'Feature',
