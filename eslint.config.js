@@ -83,6 +83,7 @@ const wall = (files, ...patterns) => ({
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'build/', 'test-results/', 'android/', 'ios/'] },
+  { ignores: ['src/generated/'] },
   expo,
   {
     // tsc already checks these, several times faster.

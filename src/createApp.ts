@@ -22,6 +22,7 @@ import { createPermissions } from './services/permissions';
 import { createPositionSharing } from './services/positionSharing';
 import { createSettings } from './services/settings';
 import { createTicker } from './services/ticker';
+import { createTides } from './services/tides';
 import { createTracks } from './services/tracks';
 import { createBatteryMonitor } from './services/watch/batteryMonitor';
 import { createForegroundGuard } from './services/watch/foregroundGuard';
@@ -96,6 +97,7 @@ export function createApp(adapters: Adapters) {
       feed,
       permissions,
       positionSharing: createPositionSharing(serviceContext),
+      tides: createTides(serviceContext),
       notify: serviceContext.notify,
       dismissNotice: serviceContext.dismissNotice,
     },

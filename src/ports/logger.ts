@@ -8,6 +8,7 @@ export type LogCategory =
   | 'relay'
   | 'screen'
   | 'storage'
+  | 'tides'
   | 'timer'
   | 'tracks'
   | 'weather';

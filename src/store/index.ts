@@ -20,6 +20,7 @@ import type { Persistence } from './persistence';
 import { createReadinessStore } from './readinessStore';
 import { createSettingsStore } from './settingsStore';
 import { createStorageStore } from './storageStore';
+import { createTidesStore } from './tidesStore';
 import { createTimeStore } from './timeStore';
 import { createTracksStore } from './tracksStore';
 import { createWatcherStore } from './watcherStore';
@@ -45,6 +46,7 @@ export const createStores = (persistence: Persistence) => ({
   routes: createCollectionStore<Route>(),
   settings: createSettingsStore(persistence),
   storage: createStorageStore(),
+  tides: createTidesStore(),
   time: createTimeStore(),
   tracks: createTracksStore(persistence),
   watcher: createWatcherStore(persistence),

@@ -15,6 +15,7 @@ const ES_MODULES = [
   'p-queue',
   'p-timeout',
   '@exodus',
+  '@neaps',
 ];
 const PHONE_MODULES = [
   '.*react-native.*',
@@ -26,6 +27,8 @@ const PHONE_MODULES = [
 ];
 
 const transpile = (packages, platform) => ({
+  // The package exports only an `import` condition, which Jest's CommonJS resolver does not match.
+  moduleNameMapper: { '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${packages.join('|')})/)`,
     '/node_modules/@react-native/babel-preset/',

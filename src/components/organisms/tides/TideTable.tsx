@@ -1,0 +1,71 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { StationPredictor } from '../../../domain/tides/predictor';
+import { hasNegligibleTide } from '../../../domain/tides/station';
+import { buildTideTable } from '../../../domain/tides/tideTable';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatTideHeight, formatTideTime, formatTimeZoneNote } from '../../../presentation/tides';
+import { makeStyles, space, useTheme } from '../../../theme';
+import { AppIcon } from '../../atoms/AppIcon';
+import { AppText } from '../../atoms/AppText';
+import { DigitText } from '../../atoms/DigitText';
+import { TideDayCard } from './TideDayCard';
+
+const HEIGHT_FONT_SIZE = 40;
+
+/** The height now, and a card for each of seven days. */
+export const TideTable = memo(function TideTable({ predictor }: { predictor: StationPredictor }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { scale } = useTheme();
+  const { lengthUnit } = useUnits();
+  const timeMs = useAppStore('time', ({ nowMs }) => nowMs - (nowMs % millisecondsInMinute));
+  const todayStartMs = startOfDay(timeMs).getTime();
+  const days = useMemo(() => buildTideTable(predictor, todayStartMs), [predictor, todayStartMs]);
+  const level = useMemo(() => ({ timeMs, ...predictor.getLevel(timeMs) }), [predictor, timeMs]);
+  const height = formatTideHeight(level.heightM, lengthUnit, predictor.station.isEstimate);
+
+  return (
+    <>
+      <View style={styles.now}>
+        <View style={styles.status}>
+          <AppText kind="label">{t('tides.now', { time: formatTideTime(timeMs) })}</AppText>
+          {!hasNegligibleTide(predictor.station) && (
+            <View style={styles.trend}>
+              <AppText kind="strong">
+                {t(level.isRising ? 'tides.rising' : 'tides.falling')}
+              </AppText>
+              <AppIcon name={level.isRising ? 'arrow-up' : 'arrow-down'} size={20} />
+            </View>
+          )}
+        </View>
+        <DigitText
+          testID="tide-height"
+          digits={height.digits}
+          suffix={` ${height.unit}`}
+          fontSize={HEIGHT_FONT_SIZE * scale}
+        />
+      </View>
+      <AppText kind="caption">{formatTimeZoneNote(days)}</AppText>
+      {days.map((day) => (
+        <TideDayCard
+          key={day.startMs}
+          day={day}
+          predictor={predictor}
+          currentLevel={day.startMs === todayStartMs ? level : null}
+        />
+      ))}
+    </>
+  );
+});
+
+const useStyles = makeStyles(() => ({
+  now: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  status: { flex: 1 },
+  trend: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));
