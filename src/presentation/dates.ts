@@ -15,6 +15,10 @@ const formatLocalTime = (time: Timestamp, pattern: string) =>
 /** `Sat 20 Jun 2026` */
 export const formatDate = (time: Timestamp) => formatLocalTime(time, t('formats.date.date'));
 
+/** `Sat 20 Jun` */
+export const formatWeekdayDate = (time: Timestamp) =>
+  formatLocalTime(time, t('formats.date.weekdayDate'));
+
 /** `20 Jun` */
 export const formatDayMonth = (time: Timestamp) =>
   formatLocalTime(time, t('formats.date.dayMonth'));

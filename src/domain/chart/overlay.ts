@@ -17,7 +17,7 @@ export type OverlayLevel = (typeof OVERLAY_LEVELS)[number];
 export type PerFeature<Value> = Value | { get: string };
 
 /** Each is about 24 pixels across, centred on its position, and points up. */
-export type OverlaySymbol = 'boat' | 'arrow' | 'anchor' | 'lifebuoy' | 'crosshair';
+export type OverlaySymbol = 'boat' | 'arrow' | 'anchor' | 'lifebuoy' | 'crosshair' | 'tide';
 
 interface LayerBase {
   /** Draws only the features whose `role` property is this. */

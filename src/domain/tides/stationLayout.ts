@@ -41,7 +41,11 @@ export function selectSpacedStations(stations: TideStation[], zoomLevel: number)
 export function findTappedStation(
   stations: TideStation[],
   view: Viewport,
-  { touched, otherTarget, radiusPx }: { touched: LatLon; otherTarget: LatLon | null; radiusPx: number },
+  {
+    touched,
+    otherTarget,
+    radiusPx,
+  }: { touched: LatLon; otherTarget: LatLon | null; radiusPx: number },
 ): TideStation | null {
   const getDistancePx = (position: LatLon) =>
     getPointDistance(toScreen(view, touched), toScreen(view, position));

@@ -44,6 +44,7 @@ export const formats = {
   /** date-fns patterns. Day and month names come from the language's date-fns locale. */
   date: {
     date: 'EEE d MMM yyyy',
+    weekdayDate: 'EEE d MMM',
     dayMonth: 'd MMM',
     month: 'MMMM',
     dateTime: 'd MMM yyyy, HH:mm',

@@ -16,6 +16,7 @@ import { permissions } from './permissions';
 import { routes } from './routes';
 import { seamarks } from './seamarks';
 import { settings } from './settings';
+import { tides } from './tides';
 import { tracks } from './tracks';
 import { waypoints } from './waypoints';
 import { weather } from './weather';
@@ -39,6 +40,7 @@ export const en = {
   routes,
   seamarks,
   settings,
+  tides,
   tracks,
   waypoints,
   weather,

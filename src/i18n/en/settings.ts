@@ -77,6 +77,10 @@ export const settings = {
         body: '© Mapbox. Map data and sea marks © OpenStreetMap contributors, under the ODbL.',
       },
       weather: { title: 'Weather', body: 'NOAA’s GFS and GFS-Wave models.' },
+      tides: {
+        title: 'Tides',
+        body: 'The Neaps tide predictor (MIT) and tide database, with stations from NOAA, Kartverket (CC BY 4.0) and TICON-4 by Hart-Davis, Dettmering and Seitz (CC BY 4.0), filtered and rounded. Each station shows its full credit.',
+      },
       variation: {
         title: 'Variation',
         body: 'World Magnetic Model 2025, by NOAA NCEI and the British Geological Survey.',

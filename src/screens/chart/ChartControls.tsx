@@ -10,6 +10,7 @@ import { useMeasured } from '../../hooks/useMeasured';
 import { makeStyles, space, useTheme } from '../../theme';
 import { ChartCover } from './ChartCoverage';
 import { OrientationButton } from './OrientationButton';
+import { TideButton } from './tides/TideButton';
 import { WeatherButton } from './weather/WeatherButton';
 
 function ZoomButton({ steps }: { steps: number }) {
@@ -50,13 +51,14 @@ const zoomIn = <ZoomButton key="in" steps={1} />;
 const follow = <FollowButton key="follow" />;
 const orientation = <OrientationButton key="orientation" />;
 const weather = <WeatherButton key="weather" />;
-const ALL = [weather, orientation, follow, zoomIn, zoomOut];
+const tides = <TideButton key="tides" />;
+const ALL = [tides, weather, orientation, follow, zoomIn, zoomOut];
 
 /** The controls that `slotCount` slots hold. The least needed are left out first. */
 function selectControls(slotCount: number) {
   const byPriority =
     slotCount >= 4
-      ? [weather, follow, zoomIn, zoomOut, orientation]
+      ? [weather, follow, zoomIn, zoomOut, orientation, tides]
       : [weather, follow, orientation];
   const selected = byPriority.slice(0, Math.max(2, slotCount));
   return ALL.filter((control) => selected.includes(control));
@@ -65,7 +67,8 @@ function selectControls(slotCount: number) {
 /** Upright, the controls stand in a column at each edge. */
 function getColumns(rowCount: number) {
   if (rowCount >= ALL.length) return { left: [], right: ALL };
-  if (rowCount >= 3) return { left: [orientation, weather], right: [follow, zoomIn, zoomOut] };
+  if (rowCount >= 3)
+    return { left: [tides, orientation, weather], right: [follow, zoomIn, zoomOut] };
   if (rowCount === 2) return { left: [follow, weather], right: [zoomIn, zoomOut] };
   return { left: [weather], right: [follow] };
 }

@@ -14,6 +14,7 @@ import { ChartGuidance } from './navigation/ChartGuidance';
 import { DownloadButton } from './offline/DownloadButton';
 import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
+import { ChartTideSheet } from './tides/ChartTideSheet';
 import { useChartAdvice } from './useChartAdvice';
 import { WeatherPanel } from './weather/WeatherPanel';
 import { WeatherPointCard } from './weather/WeatherPointCard';
@@ -101,6 +102,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
       )}
       <ChartCover style={styles.mobButton} />
       <OfflineSheet />
+      <ChartTideSheet />
     </ChartCoverageRoot>
   );
 }

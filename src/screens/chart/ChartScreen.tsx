@@ -9,6 +9,7 @@ import { useWaypointOverlay } from '../../components/organisms/chart/overlays/us
 import { Screen } from '../../components/organisms/Screen';
 import { toScreen, type Viewport } from '../../domain/chart/camera';
 import { cameraFor } from '../../domain/chart/follow';
+import type { LatLon } from '../../domain/geodesy';
 import { hasPickCard, type ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -18,6 +19,7 @@ import { useTrackOverlays } from '../../hooks/useTrackOverlays';
 import { useWaypointSnap } from '../../hooks/useWaypointSnap';
 import { ChartControlsLayer } from './ChartControlsLayer';
 import { useActiveRouteOverlay } from './navigation/useActiveRouteOverlay';
+import { useTideStations } from './tides/useTideStations';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
 import { useWeatherScene } from './weather/useWeatherScene';
@@ -32,9 +34,11 @@ function Plotter() {
   const snapToWaypoint = useWaypointSnap(view);
   const isPickCentered = viewState.pick?.position === viewState.pannedTo;
   const isWeatherShown = useWeatherScene() !== null;
+  const tideStations = useTideStations(view);
   const overlays = [
     ...useWeatherOverlays(view),
     ...useTrackOverlays(),
+    tideStations.overlay,
     ...useAnchorOverlays(),
     useActiveRouteOverlay(),
     useWaypointOverlay(),
@@ -59,6 +63,11 @@ function Plotter() {
     weather.inspect(ours ? null : pick.position);
   }
 
+  function handlePress(pick: ChartPick, touched: LatLon): void {
+    const snappedPick = snapToWaypoint(pick, touched);
+    if (!tideStations.selectTappedStation(snappedPick, touched)) ask(snappedPick, false);
+  }
+
   return (
     <ChartView
       label={t('chart.label')}
@@ -69,7 +78,7 @@ function Plotter() {
       cameraCommandCount={viewState.cameraCommandCount}
       onGestureChange={chart.setActiveGesture}
       onHandMove={chart.applyGesture}
-      onPress={(pick, touched) => ask(snapToWaypoint(pick, touched), false)}
+      onPress={handlePress}
       onLongPress={(position) => ask({ position, mark: null }, true)}
     >
       <ChartControlsLayer view={view} pressedLow={pressedLow || isPickCentered} />

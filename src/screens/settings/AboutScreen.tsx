@@ -13,7 +13,10 @@ import { SettingsPage } from './SettingsPage';
 const SECTIONS = [
   ['safety', ['safety.chart', 'safety.alarm']],
   ['privacy', ['privacy.phone', 'privacy.mapbox', 'privacy.relay']],
-  ['credits', ['credits.chart', 'credits.weather', 'credits.variation', 'credits.type']],
+  [
+    'credits',
+    ['credits.chart', 'credits.weather', 'credits.tides', 'credits.variation', 'credits.type'],
+  ],
 ] as const;
 
 export function AboutScreen() {

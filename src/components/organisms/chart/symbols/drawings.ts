@@ -78,5 +78,10 @@ export const OVERLAY_DRAWINGS: Record<OverlaySymbol, Drawing> = {
   arrow: { fill: 'M0 -12L6 -1L1.5 -2.6L1.1 12H-1.1L-1.5 -2.6L-6 -1Z' },
   anchor: { stroke: ANCHOR, strokeWidth: 2.4 },
   lifebuoy: { stroke: disc(0, 0, 10.5) + disc(0, 0, 5) + LIFEBUOY_BANDS, strokeWidth: 2.6 },
+  tide: {
+    fill: 'M0 -7.5l3.8 4.4h-2.8v3.4h-2v-3.4h-2.8Z',
+    stroke: 'M-6 3.8q1.5 -2.2 3 0q1.5 2.2 3 0q1.5 -2.2 3 0q1.5 2.2 3 0',
+    strokeWidth: 1.7,
+  },
   crosshair: { stroke: 'M0 -5v-8M5 0h8M0 5v8M-5 0h-8', strokeWidth: 2.2, fill: disc(0, 0, 1.5) },
 };
