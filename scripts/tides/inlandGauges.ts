@@ -10,6 +10,7 @@ const INLAND_AGENCIES = ['cdwr', 'cm', 'crms', 'hct', 'mi_r', 'ncdem', 'nwfwmd',
 /** Sites in canals, behind barrages or above the ship channel, for agencies that also gauge the sea. */
 // prettier-ignore
 const INLAND_SITE_PREFIXES: Record<string, string[]> = {
+  da_sat: ['astoria_river'],
   rws: ['goidschalxoord', 'gouda', 'moerdijk', 'schoonhoven', 'spijkenisse', 'werkendam'],
   wsv: [
     'altengamme', 'anklam', 'borgfeld', 'breitenberg', 'bremervrde', 'buttelerhrne', 'buxtehude',
