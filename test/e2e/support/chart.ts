@@ -57,7 +57,7 @@ export async function pressAt(device: Device, position, { holdMs = 0 } = {}) {
 export async function isBoatUncovered(device: Device) {
   await chartDrawn(device);
   await device.endDoubleTapInterval();
-  const pixel = await pixelOf(device, (await device.state('position')).fix);
+  const pixel = await getPagePoint(device, (await device.state('position')).fix);
   return onChart(
     device,
     (element, { x, y }) =>
