@@ -1,6 +1,6 @@
 import { clampZoom, type Camera, type Size } from '../domain/chart/camera';
 import {
-  cameraFor,
+  getChartCamera,
   getBoatShiftPx,
   getCourseUpDeg,
   isPan,
@@ -16,6 +16,9 @@ import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
 import { followedMob } from '../store/mobStore';
 import type { FeatureContext } from './featureContext';
+
+/** Fitted to a smaller area than this, the MOB marker would overlap the boat. */
+const MIN_MOB_FIT_PX = 300;
 
 /** Where the Chart tab looks, and what the user has picked on it. */
 export function createChart({ stores, subscribeToSelector, notify }: FeatureContext) {
@@ -48,8 +51,8 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
     if (!point || !boatPosition) return;
     const { x, y } = getState().boatShiftPx;
     const sizeAroundBoat = {
-      width: mobFitSize.width - 2 * Math.abs(x),
-      height: mobFitSize.height - 2 * Math.abs(y),
+      width: Math.max(MIN_MOB_FIT_PX, mobFitSize.width - 2 * Math.abs(x)),
+      height: Math.max(MIN_MOB_FIT_PX, mobFitSize.height - 2 * Math.abs(y)),
     };
     const zoom = getTargetZoom(boatPosition, point, sizeAroundBoat, getState().zoom);
     if (zoom !== getState().zoom) setState({ zoom });
@@ -98,7 +101,7 @@ export function createChart({ stores, subscribeToSelector, notify }: FeatureCont
     mobFitSize = null;
     const boatPosition = getBoatPosition();
     if (!boatPosition) return notify({ text: t('chart.noBoat') });
-    const { center } = cameraFor(getState(), boatPosition, layout.height);
+    const { center } = getChartCamera(getState(), boatPosition, layout.height);
     setState({ pannedTo: getState().pannedTo ? null : center });
     updateCourseUp();
   }

@@ -4,7 +4,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useStore } from 'zustand';
 
 import { useChartCamera } from '../../src/components/organisms/chart/useChartCamera';
-import { cameraFor } from '../../src/domain/chart/follow';
+import { getChartCamera } from '../../src/domain/chart/follow';
 import { startHarness } from '../support/harness';
 
 const SIZE = { width: 360, height: 520 };
@@ -19,7 +19,7 @@ async function pressAfterDrag(pannedTo, pressButton) {
   jest.useFakeTimers();
   const { result } = renderHook(() => {
     const state = useStore(harness.app.stores.chart);
-    return useChartCamera(cameraFor(state, harness.at, SIZE.height), SIZE, null, {
+    return useChartCamera(getChartCamera(state, harness.at, SIZE.height), SIZE, null, {
       cameraCommandCount: state.cameraCommandCount,
       onGestureChange: chart.setActiveGesture,
       onHandMove: chart.applyGesture,

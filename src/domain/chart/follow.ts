@@ -64,7 +64,11 @@ export function getBoatShiftPx(orientation: Orientation, layout: ChartLayout): P
   return { x: x - preferred.x, y: y - preferred.y };
 }
 
-export function cameraFor(state: ChartViewState, boat: LatLon | null, heightPx: number): Camera {
+export function getChartCamera(
+  state: ChartViewState,
+  boat: LatLon | null,
+  heightPx: number,
+): Camera {
   const { orientation, pannedTo, zoom, upDeg, boatShiftPx } = state;
   const focus = pannedTo ?? boat;
   if (!focus) return state.noPositionCamera;
@@ -74,7 +78,7 @@ export function cameraFor(state: ChartViewState, boat: LatLon | null, heightPx: 
   return { ...camera, center: fromScreen({ ...camera, width: 0, height: 0 }, offset) };
 }
 
-function shiftPx(from: Camera, to: Camera): number {
+function getCenterDistancePx(from: Camera, to: Camera): number {
   const { x, y } = toScreen({ ...to, width: 0, height: 0 }, from.center);
   return Math.hypot(x, y);
 }
@@ -86,16 +90,16 @@ const isSameZoomAndBearing = (from: Camera, to: Camera) =>
   isSameZoom(from, to) && Math.abs(turnDeg(from.bearingDeg, to.bearingDeg)) < 0.1;
 
 export const isSameCamera = (from: Camera, to: Camera): boolean =>
-  isSameZoomAndBearing(from, to) && shiftPx(from, to) < 0.01;
+  isSameZoomAndBearing(from, to) && getCenterDistancePx(from, to) < 0.01;
 
 /** A pan lets go of the boat. A slip of the finger, or a pinch near the middle, does not. */
 export const isPan = (from: Camera, to: Camera & Size): boolean =>
-  shiftPx(from, to) >
+  getCenterDistancePx(from, to) >
   (isSameZoom(from, to) ? STEP_PX : PINCH_DRIFT * Math.min(to.width, to.height));
 
 /** How long a move takes. A leap to somewhere far off the screen is made at once, like a step. */
-export function glideMs(from: Camera & Size, to: Camera): number {
-  const shift = shiftPx(from, to);
+export function getGlideDurationMs(from: Camera & Size, to: Camera): number {
+  const shift = getCenterDistancePx(from, to);
   const isStep = shift <= STEP_PX && isSameZoomAndBearing(from, to);
   return isStep || shift > 2 * Math.max(from.width, from.height) ? 0 : GLIDE_MS;
 }

@@ -6,7 +6,7 @@ import { lineFeature, pointFeature } from './features';
 import { MAX_CHART_LAT } from './mercator';
 
 /** The rest of the world as rectangles, given some cells of one grid. */
-export function boundsOutside(cells: Bounds[]): Bounds[] {
+export function getComplementBounds(cells: Bounds[]): Bounds[] {
   const edges = cells.flatMap(({ south, north }) => [south, north]);
   const lats = [...new Set([-MAX_CHART_LAT, ...edges, MAX_CHART_LAT])].sort((a, b) => a - b);
   return lats.flatMap((south, index) => {

@@ -14,7 +14,7 @@ export const offline = {
   mobileData: {
     warning: 'This download uses mobile data.',
     paused:
-      'Automatic saving is paused after {{limit}} of mobile data today. It starts again on Wi-Fi, or tomorrow.',
+      'Automatic saving has used {{limit}} of mobile data today. It starts again on Wi-Fi, or tomorrow.',
   },
   removeFailed: 'Some saved charts could not be removed. Try again later.',
   tiles_one: '{{tiles}} tile',

@@ -60,7 +60,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
     <ChartGuidance view={view} hasCard={Boolean(card)} hasPanel={Boolean(advised) || weatherOn} />
   );
   const status = (
-    <ChartCover style={styles.status}>
+    <ChartCover style={[styles.status, sideways && !hasReadingsAtRight && styles.statusRow]}>
       {hasReadingsAtRight ? <GroundStrip /> : area && <DownloadButton view={area} />}
       <OfflineBadge />
     </ChartCover>
@@ -133,6 +133,7 @@ const useStyles = makeStyles(({ mobSize, mobZone, sideways, tablet, target }) =>
       width: mobSize,
       height: mobSize,
     },
+    statusRow: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'flex-start' },
     broad: { maxWidth: 440 },
     advice: { flexGrow: 0 },
     controlsGap: { ...clear, flex: 1, minHeight: target },

@@ -8,7 +8,7 @@ import { useAnchorOverlays } from '../../components/organisms/chart/overlays/use
 import { useWaypointOverlay } from '../../components/organisms/chart/overlays/useWaypointOverlay';
 import { Screen } from '../../components/organisms/Screen';
 import { toScreen, type Viewport } from '../../domain/chart/camera';
-import { cameraFor } from '../../domain/chart/follow';
+import { getChartCamera } from '../../domain/chart/follow';
 import type { LatLon } from '../../domain/geodesy';
 import { hasPickCard, type ChartPick } from '../../domain/seamarks/pick';
 import { useApp } from '../../hooks/useApp';
@@ -72,7 +72,7 @@ function Plotter() {
     <ChartView
       label={t('chart.label')}
       overlays={overlays}
-      camera={cameraFor(viewState, boat, height)}
+      camera={getChartCamera(viewState, boat, height)}
       offlineBadge={false}
       onView={(shown) => setView(shown)}
       cameraCommandCount={viewState.cameraCommandCount}

@@ -9,7 +9,7 @@ import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoa
 import { useWaypointOverlay } from '../../components/organisms/chart/overlays/useWaypointOverlay';
 import { boundsOf, isWithinBounds } from '../../domain/chart/bounds';
 import { clampZoom, type Camera, type Fit, type Viewport } from '../../domain/chart/camera';
-import { cameraFor } from '../../domain/chart/follow';
+import { getChartCamera } from '../../domain/chart/follow';
 import type { LatLon } from '../../domain/geodesy';
 import type { RoutePoint } from '../../domain/navigation/route';
 import { replacePoint } from '../../domain/navigation/routeEdits';
@@ -42,7 +42,7 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
     const fit = boundsOf(points);
     if (fit) return { fit, paddingPx: MARGIN_HEIGHT, maxZoom: MAX_FIT_ZOOM };
     const { fix, lastKnown } = stores.position.getState();
-    return { ...cameraFor(stores.chart.getState(), fix ?? lastKnown, 0), bearingDeg: 0 };
+    return { ...getChartCamera(stores.chart.getState(), fix ?? lastKnown, 0), bearingDeg: 0 };
   }
 
   const [camera, setCamera] = useState(getOverviewCamera);

@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 
 import { fromScreen, toScreen, viewportOf } from '../../../src/domain/chart/camera';
-import { cameraFor, glideMs } from '../../../src/domain/chart/follow';
+import { getChartCamera, getGlideDurationMs } from '../../../src/domain/chart/follow';
 import { BAY, startHarness } from '../../support/harness';
 
 const SIZE = { width: 390, height: 700 };
 
 const viewOf = (harness) =>
-  viewportOf(cameraFor(harness.state('chart'), harness.state('position').fix, SIZE.height), SIZE);
+  viewportOf(
+    getChartCamera(harness.state('chart'), harness.state('position').fix, SIZE.height),
+    SIZE,
+  );
 
 const moved = (from, { rightPx = 0, zoomBy = 0 }) => ({
   ...from,
@@ -130,9 +133,9 @@ test.each([
 
 test('small steps and far leaps are made at once, and other moves glide', () => {
   const from = { center: BAY, zoom: 13, bearingDeg: 0, ...SIZE };
-  expect(glideMs(from, moved(from, { rightPx: 2 }))).toBe(0);
-  expect(glideMs(from, moved(from, { rightPx: 5000 }))).toBe(0);
-  expect(glideMs(from, moved(from, { rightPx: 200 }))).toBe(300);
-  expect(glideMs(from, moved(from, { zoomBy: 1 }))).toBe(300);
-  expect(glideMs(from, { ...from, bearingDeg: 20 })).toBe(300);
+  expect(getGlideDurationMs(from, moved(from, { rightPx: 2 }))).toBe(0);
+  expect(getGlideDurationMs(from, moved(from, { rightPx: 5000 }))).toBe(0);
+  expect(getGlideDurationMs(from, moved(from, { rightPx: 200 }))).toBe(300);
+  expect(getGlideDurationMs(from, moved(from, { zoomBy: 1 }))).toBe(300);
+  expect(getGlideDurationMs(from, { ...from, bearingDeg: 20 })).toBe(300);
 });

@@ -7,7 +7,7 @@ import { circleFeature, lineFeature } from '../../../src/domain/chart/features';
 import { graticuleOf } from '../../../src/domain/chart/graticule';
 import { MAX_CHART_LAT, toMercator } from '../../../src/domain/chart/mercator';
 import { getScaleBar } from '../../../src/domain/chart/scale';
-import { boundsOutside } from '../../../src/domain/chart/uncharted';
+import { getComplementBounds } from '../../../src/domain/chart/uncharted';
 import { bearingDeg, destination, distanceM } from '../../../src/domain/geodesy';
 
 const PHONE = { width: 390, height: 700 };
@@ -119,7 +119,7 @@ test('every place is either in a saved cell or under exactly one blank', () => {
         south: y * 30,
         north: y * 30 + 30,
       }));
-      const all = [...cells, ...boundsOutside(cells)];
+      const all = [...cells, ...getComplementBounds(cells)];
       const [lon, lat] = [column * 60 + 1, row * 30 + 1];
       expect(
         all.filter((it) => it.west < lon && lon < it.east && it.south < lat && lat < it.north),

@@ -1,5 +1,5 @@
 import { toScreen } from '../../../src/domain/chart/camera';
-import { cameraFor } from '../../../src/domain/chart/follow';
+import { getChartCamera } from '../../../src/domain/chart/follow';
 import { startHarness } from '../../support/harness';
 
 const SIZE = { width: 360, height: 500 };
@@ -21,7 +21,7 @@ test.each(['northUp', 'courseUp'])(
 
     for (const cogDeg of [90, 0, 0, 270]) {
       await harness.sail(60, { cogDeg });
-      const view = { ...cameraFor(harness.state('chart'), harness.at, SIZE.height), ...SIZE };
+      const view = { ...getChartCamera(harness.state('chart'), harness.at, SIZE.height), ...SIZE };
       const point = toScreen(view, harness.state('mob').events[0]);
       const boat = toScreen(view, harness.at);
       expect(

@@ -1,5 +1,5 @@
 import { toScreen } from '../../../src/domain/chart/camera';
-import { cameraFor } from '../../../src/domain/chart/follow';
+import { getChartCamera } from '../../../src/domain/chart/follow';
 import { findUncoveredPoint } from '../../../src/domain/chart/uncoveredPoint';
 import { startHarness } from '../../support/harness';
 
@@ -16,7 +16,7 @@ async function startWithPanel(panel) {
 }
 
 function getBoatPixel(harness) {
-  const camera = cameraFor(harness.state('chart'), harness.at, SIZE.height);
+  const camera = getChartCamera(harness.state('chart'), harness.at, SIZE.height);
   const { x, y } = toScreen({ ...camera, ...SIZE }, harness.at);
   return { x: Math.round(x), y: Math.round(y) };
 }

@@ -22,9 +22,9 @@ export function OfflineBadge() {
   );
 }
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, scale }) => ({
   badge: {
-    height: target - space.md,
+    minHeight: 28 * scale,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -5,7 +5,7 @@ import type { Bounds } from '../../../domain/chart/bounds';
 import { viewportOf, type Viewport } from '../../../domain/chart/camera';
 import { boundsFeature } from '../../../domain/chart/features';
 import type { OverlayLayer } from '../../../domain/chart/overlay';
-import { boundsOutside, createOutlineFeatures } from '../../../domain/chart/uncharted';
+import { getComplementBounds, createOutlineFeatures } from '../../../domain/chart/uncharted';
 import { BANDS, type ViewedArea } from '../../../domain/chartCache/cells';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -46,7 +46,7 @@ export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & {
   );
 
   const hatching = useMemo(() => {
-    const blanks = drawnCells ? boundsOutside(drawnCells) : [];
+    const blanks = drawnCells ? getComplementBounds(drawnCells) : [];
     return (
       <Source
         id={UNCHARTED}

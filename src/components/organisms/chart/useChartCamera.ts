@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { viewportOf, type Camera, type Size, type Viewport } from '../../../domain/chart/camera';
-import { glideMs, isSameCamera, type ChartGesture } from '../../../domain/chart/follow';
+import { getGlideDurationMs, isSameCamera, type ChartGesture } from '../../../domain/chart/follow';
 import type { SurfaceHandle } from '../../../ports/chart';
 import { createCameraTracker } from './cameraTracker';
 
@@ -77,7 +77,7 @@ export function useChartCamera(
       tracker.current.cancelGesture();
       onGestureChange?.(null);
     } else if (isSameCamera(from, target)) return;
-    if (surface) surface.current?.moveTo(target, glideMs(from, target));
+    if (surface) surface.current?.moveTo(target, getGlideDurationMs(from, target));
     else moveSheet(target, false);
   });
   const takeOverFromSheet = useEffectEvent(() => surface?.current?.moveTo(currentView(), 0));

@@ -21,14 +21,23 @@ import { useViewStatus, VIEW_STATUS_STYLES } from './useViewStatus';
 function ViewStatusNote({ view, canDownload }: { view: ViewedArea; canDownload: boolean }) {
   const { t } = useTranslation();
   const status = useViewStatus(view);
+  const isPaused = useAppStore('chartCache', (cache) => cache.isAutoSavePaused);
   const cause = useAppStore('chartCache', (cache) => {
     const offlineCause = getOfflineCause(cache);
     if (offlineCause) return t(`offline.reachability.${offlineCause}`);
     if (cache.failureCode) return t(`offline.failure.${cache.failureCode}`);
-    if (cache.isAutoSavePaused)
-      return t('offline.mobileData.paused', { limit: formatByteSize(DAILY_MOBILE_DATA_BYTES) });
-    return status === 'unsaved' ? t('offline.view.noRoom') : null;
+    return status === 'unsaved' && !isPaused ? t('offline.view.noRoom') : null;
   });
+  if (!cause && isPaused) {
+    const limit = formatByteSize(DAILY_MOBILE_DATA_BYTES);
+    return (
+      <Callout
+        icon="pause"
+        title={t('offline.button.paused')}
+        body={t('offline.mobileData.paused', { limit })}
+      />
+    );
+  }
   if (!cause && !canDownload) return null;
   // A green tick must not stand over a fault, or over a download that the fault has stopped.
   const style = cause ? VIEW_STATUS_STYLES.unsaved : VIEW_STATUS_STYLES[status];
