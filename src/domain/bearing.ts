@@ -5,6 +5,15 @@ import { NORTH_REFS } from './settings';
 /** Keeps the stored list well under the 2 MB that Android can read back as one value. */
 export const MAX_BEARINGS = 2000;
 
+/** The mark or waypoint of which a bearing was taken. */
+const objectSchema = z.object({
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** The bearing in degrees true, by the variation that applied when it was taken. */
+  trueDeg: z.number(),
+});
+
 export const bearingSchema = z.object({
   id: z.string(),
   takenAt: z.iso.datetime(),
@@ -16,6 +25,14 @@ export const bearingSchema = z.object({
   label: z.nullable(z.string()),
   /** Taken under magnetic interference. */
   isDisturbed: z.boolean(),
+  object: z.optional(objectSchema),
 });
 
 export type Bearing = z.infer<typeof bearingSchema>;
+
+export type LinkedBearing = Required<Bearing>;
+
+export type BearingTarget = Omit<LinkedBearing['object'], 'trueDeg'>;
+
+export const isLinkedBearing = (bearing: Bearing): bearing is LinkedBearing =>
+  bearing.object !== undefined;

@@ -1,13 +1,15 @@
 import { v4 as uuid } from 'uuid';
 
 import { trueFromMagnetic } from '../domain/angles';
-import { MAX_BEARINGS, type Bearing } from '../domain/bearing';
+import { isLinkedBearing, MAX_BEARINGS, type Bearing, type BearingTarget } from '../domain/bearing';
+import { addPlottedBearing, createBearingPlot, isPlotExpired } from '../domain/bearingPlot';
 import {
   computeSight,
   getRecentSamples,
   type Sight,
   type SightSample,
 } from '../domain/bearingSight';
+import { earthField } from '../domain/variation';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
 import type { Notice } from '../store/noticeStore';
@@ -17,10 +19,9 @@ import type { FeatureContext } from './featureContext';
 
 const PUBLISH_INTERVAL_MS = 200;
 
-export function createBearings(
-  { adapters: { clock, haptics }, stores, ticker, notify, dismissNotice }: FeatureContext,
-  attitude: Attitude,
-) {
+export function createBearings(context: FeatureContext, attitude: Attitude) {
+  const { stores, ticker, notify, dismissNotice, subscribeToSelector, addCleanup } = context;
+  const { clock, haptics } = context.adapters;
   const { getState, setState } = stores.bearings;
   let samples: SightSample[] = [];
   let publishedMs = -Infinity;
@@ -32,9 +33,17 @@ export function createBearings(
     setState({ sight: computeSight(samples, publishedMs) });
   }
 
+  /** A position line must not depend on GPS, so automatic variation is that at the target. */
+  function linkTarget(target: BearingTarget, magDeg: number): Bearing['object'] {
+    const variationDeg =
+      stores.settings.getState().variationDeg ?? earthField(target, clock.nowMs()).variationDeg;
+    return { ...target, trueDeg: trueFromMagnetic(magDeg, variationDeg) };
+  }
+
   function createBearing({ magDeg, steadiness }: Sight): Bearing {
     const fix = getGoodFix(stores.position.getState());
     const { variationDeg } = stores.attitude.getState();
+    const { target } = getState();
     const asTrue = stores.settings.getState().headingRef === 'true' && variationDeg !== null;
     return {
       id: uuid(),
@@ -45,7 +54,33 @@ export function createBearings(
       lon: fix?.lon ?? null,
       label: null,
       isDisturbed: steadiness === 'disturbed',
+      ...(target && { object: linkTarget(target, magDeg) }),
     };
+  }
+
+  function addBearing(bearing: Bearing): void {
+    const { taken, plot, plottedIds } = getState();
+    setState({
+      taken: [bearing, ...taken],
+      plottedIds: isLinkedBearing(bearing)
+        ? addPlottedBearing(plot?.bearings ?? [], bearing).map(({ id }) => id)
+        : plottedIds,
+      target: null,
+    });
+  }
+
+  const clearPlot = (): void => setState({ plottedIds: [] });
+
+  function clearPlotIfExpired(): void {
+    const { plot } = getState();
+    if (plot && isPlotExpired(plot, clock.nowMs())) clearPlot();
+  }
+
+  function updatePlot(): void {
+    const { taken, plottedIds } = getState();
+    const plotted = plottedIds.flatMap((id) => taken.find((bearing) => bearing.id === id) ?? []);
+    setState({ plot: createBearingPlot(plotted.filter(isLinkedBearing)) });
+    clearPlotIfExpired();
   }
 
   function restore(bearings: Bearing[]): void {
@@ -98,18 +133,23 @@ export function createBearings(
       };
     },
 
-    /** Saves the sight at once; a label can follow. */
-    take(): void {
-      const { taken } = getState();
+    /** Links the next bearing, and only that one, to `target`. */
+    setTarget: (target: BearingTarget | null): void => setState({ target }),
+
+    /** Saves the sight at once; a label can follow. Returns whether it was saved. */
+    take(): boolean {
       const sight = computeSight(samples, clock.monoMs());
       if (!sight) {
         notify({ text: t('compass.bearings.noReading'), tone: 'warning' });
-      } else if (taken.length >= MAX_BEARINGS) {
-        notify({ text: t('compass.bearings.full', { max: MAX_BEARINGS }), tone: 'warning' });
-      } else {
-        setState({ taken: [createBearing(sight), ...taken] });
-        haptics.tap();
+        return false;
       }
+      if (getState().taken.length >= MAX_BEARINGS) {
+        notify({ text: t('compass.bearings.full', { max: MAX_BEARINGS }), tone: 'warning' });
+        return false;
+      }
+      addBearing(createBearing(sight));
+      haptics.tap();
+      return true;
     },
 
     /** A blank label removes it. */
@@ -123,6 +163,18 @@ export function createBearings(
     remove: (id: string) => removeWhere((bearing) => bearing.id === id),
     removeAll: () => removeWhere(() => true),
 
-    start(): void {},
+    /** Takes the position lines off the chart. Their bearings stay in the list. */
+    clearPlot,
+
+    centerChartOnFix(): void {
+      const fix = getState().plot?.fix;
+      if (fix) stores.chart.setState({ pannedTo: fix.position });
+    },
+
+    start(): void {
+      subscribeToSelector(stores.bearings, ({ plottedIds }) => plottedIds, updatePlot);
+      subscribeToSelector(stores.bearings, ({ taken }) => taken, updatePlot);
+      addCleanup(ticker.onTick(clearPlotIfExpired));
+    },
   };
 }

@@ -15,6 +15,7 @@ const schema = z.object({
   pannedTo: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
   noticeRead: z.boolean(),
   upDeg: z.nullable(z.number()),
+  shownTrackId: z.optional(z.string()),
 });
 
 interface ChartState extends ChartViewState {
@@ -23,6 +24,8 @@ interface ChartState extends ChartViewState {
   /** The user has read that the chart has no depths. */
   noticeRead: boolean;
   pick: ChartPick | null;
+  /** The finished track that is drawn on the chart. */
+  shownTrackId?: string;
 }
 
 export const createChartStore = (persistence: Persistence) =>

@@ -19,6 +19,7 @@ import { createPositionStore } from './positionStore';
 import type { Persistence } from './persistence';
 import { createReadinessStore } from './readinessStore';
 import { createSettingsStore } from './settingsStore';
+import { createShownTrackStore } from './shownTrackStore';
 import { createStorageStore } from './storageStore';
 import { createTidesStore } from './tidesStore';
 import { createTimeStore } from './timeStore';
@@ -45,6 +46,7 @@ export const createStores = (persistence: Persistence) => ({
   readiness: createReadinessStore(),
   routes: createCollectionStore<Route>(),
   settings: createSettingsStore(persistence),
+  shownTrack: createShownTrackStore(),
   storage: createStorageStore(),
   tides: createTidesStore(),
   time: createTimeStore(),

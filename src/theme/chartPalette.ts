@@ -23,6 +23,8 @@ export interface ChartPalette {
   zone: string;
   boat: string;
   track: string;
+  /** An old track on the live chart. */
+  shownTrack: string;
   anchor: string;
   danger: string;
   /** The paint on sea marks. */
@@ -51,6 +53,7 @@ const day: ChartPalette = {
   zone: '#B83A9B',
   boat: '#0369A1',
   track: '#C2410C',
+  shownTrack: '#0F766E',
   anchor: '#047857',
   danger: '#DC2626',
   paints: {
@@ -85,6 +88,7 @@ const night: ChartPalette = {
   zone: '#B565A7',
   boat: '#7DD3FC',
   track: '#FB923C',
+  shownTrack: '#2DD4BF',
   anchor: '#6EE7B7',
   danger: '#F87171',
   paints: {
@@ -120,6 +124,7 @@ const red: ChartPalette = {
   zone: '#C81414',
   boat: '#FF3B30',
   track: '#C81414',
+  shownTrack: '#F01818',
   anchor: '#F01818',
   danger: '#FF3B30',
   paints: {

@@ -13,6 +13,7 @@ import { navigation } from './navigation';
 import { offline } from './offline';
 import { pairing } from './pairing';
 import { permissions } from './permissions';
+import { plots } from './plots';
 import { routes } from './routes';
 import { seamarks } from './seamarks';
 import { settings } from './settings';
@@ -37,6 +38,7 @@ export const en = {
   offline,
   pairing,
   permissions,
+  plots,
   routes,
   seamarks,
   settings,

@@ -15,6 +15,8 @@ import { DownloadButton } from './offline/DownloadButton';
 import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
 import { ChartTideSheet } from './tides/ChartTideSheet';
+import { PlotBar } from './plots/PlotBar';
+import { useHasPlotBar } from './plots/useHasPlotBar';
 import { useChartAdvice } from './useChartAdvice';
 import { WeatherPanel } from './weather/WeatherPanel';
 import { WeatherPointCard } from './weather/WeatherPointCard';
@@ -53,7 +55,9 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const card = (roomForBoth || !pickerOpen) && asked;
   const advice = useChartAdvice();
   const advised = !card && (roomForBoth || !weatherOn) && advice;
-  const hasFullWidthControls = sideways && !card && !advised && !weatherOn;
+  const panelCount = [card, advised, weatherOn].filter(Boolean).length;
+  const hasPlotBar = useHasPlotBar(view, panelCount);
+  const hasFullWidthControls = sideways && panelCount === 0 && !hasPlotBar;
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
   const guidance = (
@@ -81,6 +85,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           {!wide && status}
         </View>
         {!sideways && guidance}
+        {hasPlotBar && <PlotBar />}
         {advised && (
           <ScrollView style={styles.advice}>
             <Callout {...advised} />

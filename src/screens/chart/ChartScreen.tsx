@@ -20,6 +20,8 @@ import { useWaypointSnap } from '../../hooks/useWaypointSnap';
 import { ChartControlsLayer } from './ChartControlsLayer';
 import { useActiveRouteOverlay } from './navigation/useActiveRouteOverlay';
 import { useTideStations } from './tides/useTideStations';
+import { useBearingPlotOverlay } from './plots/useBearingPlotOverlay';
+import { useShownTrackOverlay } from './plots/useShownTrackOverlay';
 import { usePickOverlay } from './usePickOverlay';
 import { useWeatherOverlays } from './weather/useWeatherOverlays';
 import { useWeatherScene } from './weather/useWeatherScene';
@@ -37,11 +39,13 @@ function Plotter() {
   const tideStations = useTideStations(view);
   const overlays = [
     ...useWeatherOverlays(view),
+    useShownTrackOverlay(view),
     ...useTrackOverlays(),
     tideStations.overlay,
     ...useAnchorOverlays(),
     useActiveRouteOverlay(),
     useWaypointOverlay(),
+    useBearingPlotOverlay(),
     usePickOverlay(),
     useMobOverlay(),
     useBoatOverlay(),

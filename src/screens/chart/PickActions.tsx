@@ -8,6 +8,7 @@ import { useApp } from '../../hooks/useApp';
 import { getPickName } from '../../presentation/navigation';
 import { makeStyles, space } from '../../theme';
 import { WaypointSheet } from '../waypoints/WaypointSheet';
+import { TakeBearingButton } from './plots/TakeBearingButton';
 
 /** The row of actions on the card of a sea mark, a waypoint or a held position. */
 export const PickActions = memo(function PickActions(pick: ChartPick) {
@@ -35,6 +36,7 @@ export const PickActions = memo(function PickActions(pick: ChartPick) {
         style={styles.action}
         onPress={() => setSheetOpen(true)}
       />
+      <TakeBearingButton pick={pick} style={styles.action} />
       {isSheetOpen && (
         <WaypointSheet
           initial={point}

@@ -13,6 +13,7 @@ export function useChartAdvice() {
   const remedy = useLocationRemedy();
   const hasRoute = useActiveRoute() !== null;
   const hasReadLegNotice = useAppStore('navigation', (state) => state.hasReadNotice);
+  const hasPositionLines = useAppStore('bearings', ({ plot }) => plot !== null);
   if (hasRoute && !hasReadLegNotice) {
     return {
       title: t('navigation.notice.title'),
@@ -20,7 +21,8 @@ export function useChartAdvice() {
       action: { label: t('chart.notice.accept'), onPress: navigation.acceptNotice },
     };
   }
-  if (noticeRead) return remedy;
+  // The advice to turn location on would cover the fix that is being taken without it.
+  if (noticeRead) return hasPositionLines ? null : remedy;
   return {
     title: t('settings.about.safety.chart.title'),
     body: t('settings.about.safety.chart.body'),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useInView } from '../../hooks/useInView';
 import { makeStyles, space, useFrame } from '../../theme';
 import { BearingList } from './BearingList';
+import { BearingTargetCard } from './BearingTargetCard';
 import { SightCard } from './SightCard';
 import { SightLine } from './SightLine';
 
@@ -23,7 +25,13 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
   const { width, height } = useFrame();
   const hasSight = useAppStore('bearings', ({ sight }) => sight !== null);
   const isLandscape = width > height;
+  const target = useAppStore('bearings', (state) => state.target);
   useInView(bearings.aim);
+
+  function takeBearing(): void {
+    const isSaved = bearings.take();
+    if (isSaved && target) router.navigate('/chart');
+  }
 
   return (
     <View style={styles.mode}>
@@ -36,12 +44,12 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
             icon="crosshairs-gps"
             label={t('compass.sight.take')}
             disabled={!hasSight}
-            onPress={bearings.take}
+            onPress={takeBearing}
             style={styles.take}
           />
         </View>
         <View style={isLandscape ? styles.listBeside : styles.listBelow}>
-          <BearingList />
+          {target ? <BearingTargetCard name={target.name} /> : <BearingList />}
           {foot}
         </View>
       </View>

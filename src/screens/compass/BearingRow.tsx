@@ -28,6 +28,7 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
   const { t } = useTranslation();
   const styles = useStyles();
   const takenMs = Date.parse(bearing.takenAt);
+  const label = bearing.label ?? bearing.object?.name;
   const today = useAppStore('time', ({ nowMs }) => isSameDay(takenMs, nowMs));
   // A mouse that lets go of a dragged row also clicks it.
   const dragged = useRef(false);
@@ -69,8 +70,8 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
           >
             {formatBearingDirection(bearing)}
           </AppText>
-          <AppText kind={bearing.label ? 'strong' : 'caption'} style={styles.label}>
-            {bearing.label ?? t('compass.bearings.addLabel')}
+          <AppText kind={label ? 'strong' : 'caption'} style={styles.label}>
+            {label ?? t('compass.bearings.addLabel')}
           </AppText>
           <AppIcon name="pencil-outline" size={18} color="secondary" />
         </View>

@@ -63,11 +63,14 @@ export function SteeringCaution() {
 export function BearingCaution() {
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const fixStatus = useAppStore('position', getFixStatus);
+  const hasTarget = useAppStore('bearings', ({ target }) => target !== null);
   if (quality === 'noCompass') return <Caution kind="cannotSight" />;
   return (
     <>
       {quality === 'interference' && <Caution kind="interference" />}
-      {fixStatus !== 'good' && <Caution kind={fixStatus === 'stale' ? 'noFix' : 'poorFix'} />}
+      {fixStatus !== 'good' && !hasTarget && (
+        <Caution kind={fixStatus === 'stale' ? 'noFix' : 'poorFix'} />
+      )}
     </>
   );
 }

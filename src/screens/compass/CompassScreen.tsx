@@ -4,11 +4,15 @@ import { View } from 'react-native';
 
 import { Pills } from '../../components/molecules/Pills';
 import { Screen } from '../../components/organisms/Screen';
+import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useMotion } from '../../hooks/useMotion';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { makeStyles, useTheme } from '../../theme';
 import { BearingMode } from './BearingMode';
 import { SteeringMode } from './SteeringMode';
+
+type CompassMode = 'steering' | 'bearing';
 
 export function CompassScreen() {
   const { t } = useTranslation();
@@ -16,9 +20,17 @@ export function CompassScreen() {
   const { glove, sideways, tablet } = useTheme();
   // The larger MOB button of glove mode leaves a phone no width for the icons.
   const hasIcons = tablet || !glove;
-  const [mode, setMode] = useState<'steering' | 'bearing'>('steering');
+  const { bearings } = useApp().services;
+  const hasTarget = useAppStore('bearings', ({ target }) => target !== null);
+  const [selectedMode, setSelectedMode] = useState<CompassMode>('steering');
+  const mode = hasTarget ? 'bearing' : selectedMode;
   useMotion('smooth');
   useScreenAwake('compass');
+
+  function selectMode(nextMode: CompassMode): void {
+    if (nextMode === 'steering') bearings.setTarget(null);
+    setSelectedMode(nextMode);
+  }
 
   const toggle = (
     <Pills
@@ -36,7 +48,7 @@ export function CompassScreen() {
         },
       ]}
       value={mode}
-      onChange={setMode}
+      onChange={selectMode}
     />
   );
   const Mode = mode === 'steering' ? SteeringMode : BearingMode;

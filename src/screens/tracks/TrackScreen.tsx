@@ -14,6 +14,7 @@ import { formatDayTime } from '../../presentation/dates';
 import { formatPosition } from '../../presentation/position';
 import { makeStyles, radius, space, useFrame } from '../../theme';
 import { Pending } from './Pending';
+import { ShowOnChartButton } from './ShowOnChartButton';
 import { TrackActions } from './TrackActions';
 import { PassageCard, SpeedCard } from './TrackFigures';
 import { TrackHeading } from './TrackHeading';
@@ -83,6 +84,7 @@ export function TrackDetail({ track }: { track: Track }) {
             ) : (
               <>
                 <TrackHeading track={track} />
+                <ShowOnChartButton track={track} />
                 <PassageCard track={track} />
                 <TrackNotes track={track} gaps={drawing?.gaps} />
                 {hasTimes(track) && (

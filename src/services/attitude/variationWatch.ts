@@ -31,6 +31,14 @@ export function watchVariation({
   }
 
   subscribeToSelector(stores.position, ({ fix, lastKnown }) => fix ?? lastKnown, remodelIfDue);
+  // Without GPS, an object in sight says more about where the boat is than her last position does.
+  subscribeToSelector(
+    stores.bearings,
+    ({ target }) => target,
+    (target) => {
+      if (!stores.position.getState().live) remodelIfDue(target);
+    },
+  );
   subscribeToSelector(
     stores.settings,
     (settings) => settings.variationDeg,

@@ -10,6 +10,7 @@ import { createGpxExport } from './gpxExport';
 import { createPointsFiles } from './pointsFiles';
 import { createRecorder } from './recorder';
 import { createShareSheet } from './shareSheet';
+import { createShownTrack } from './shownTrack';
 import { createTrackFile } from './trackFile';
 import { createTrackRepository } from './trackRepository';
 
@@ -19,6 +20,7 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
   const { adapters, stores, persistence, logger, notify, subscribeToSelector, addCleanup } =
     context;
   const pointsFiles = createPointsFiles(context);
+  const shownTrack = createShownTrack(context, pointsFiles);
   const diskFlags = createDiskFlags(context);
   const repository = createTrackRepository(context, pointsFiles);
   const recorder = createRecorder(context, pointsFiles, repository);
@@ -58,6 +60,8 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
   return {
     startRecording: recorder.startRecording,
     stopRecording,
+    showOnChart: shownTrack.showOnChart,
+    hideFromChart: shownTrack.hideFromChart,
     undoStop: recorder.undoStop,
     continueAfterGap: recorder.continueAfterGap,
     trimTrack: repository.trimTrack,
@@ -119,6 +123,7 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
     async waitUntilIdle(): Promise<void> {
       await repository.waitUntilIdle();
       await pointsFiles.flushWrites();
+      await shownTrack.waitUntilLoaded();
     },
 
     start(): void {
@@ -139,6 +144,7 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
         subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, clearObsoleteFlags);
         addCleanup(adapters.clock.every(RETRY_INTERVAL_MS, clearObsoleteFlags));
       });
+      shownTrack.start();
       subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, handleUnsavedChange);
       addCleanup(adapters.clock.every(RETRY_INTERVAL_MS, () => void pointsFiles.flushWrites()));
     },
