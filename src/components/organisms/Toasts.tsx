@@ -49,6 +49,7 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
  * ends early when the next one arrives or the app enters the background.
  */
 export function Toasts() {
+  const styles = useStyles();
   const { services, stores } = useApp();
   const { headerHeight } = useTheme();
   const { top } = useSafeAreaInsets();
