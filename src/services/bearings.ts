@@ -9,15 +9,18 @@ import {
   type Sight,
   type SightSample,
 } from '../domain/bearingSight';
+import { boundsAround } from '../domain/chart/bounds';
 import { earthField } from '../domain/variation';
 import { t } from '../i18n';
 import type { Dispose } from '../ports/dispose';
 import type { Notice } from '../store/noticeStore';
 import { getGoodFix } from '../store/positionSelectors';
 import type { Attitude } from './attitude';
+import { fitChartToBounds } from './chartFit';
 import type { FeatureContext } from './featureContext';
 
 const PUBLISH_INTERVAL_MS = 200;
+const FIX_VIEW_RADIUS_M = 200;
 
 export function createBearings(context: FeatureContext, attitude: Attitude) {
   const { stores, ticker, notify, dismissNotice, subscribeToSelector, addCleanup } = context;
@@ -166,9 +169,11 @@ export function createBearings(context: FeatureContext, attitude: Attitude) {
     /** Takes the position lines off the chart. Their bearings stay in the list. */
     clearPlot,
 
-    centerChartOnFix(): void {
+    fitChartToFix(): void {
       const fix = getState().plot?.fix;
-      if (fix) stores.chart.setState({ pannedTo: fix.position });
+      if (!fix) return;
+      const corners = fix.triangle?.corners ?? [];
+      fitChartToBounds(stores, boundsAround(fix.position, FIX_VIEW_RADIUS_M, ...corners));
     },
 
     start(): void {

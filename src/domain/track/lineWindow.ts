@@ -79,31 +79,33 @@ export function selectPolylines(line: DetailedLine, window: LineWindow): Point[]
 }
 
 /**
- * Puts an arrow wherever a leg crosses a fixed grid, so arrows stay in place as the window moves.
- * Legs that cross one side of a grid cell in the same direction share an arrow.
+ * Puts arrows where the line crosses a fixed grid, so that they stay in place as the window moves.
+ * Crossings near one grid node share an arrow if they head into the same quadrant.
  */
 export function placeArrows(polylines: Point[][], window: LineWindow): DirectionArrow[] {
   const { min, max } = getWindowBox(window);
   const spacing = ARROW_SPACING_PX / worldPx(window.zoom);
-  const arrowsByCrossing = new Map<string, DirectionArrow>();
+  const arrowsByKey = new Map<string, DirectionArrow>();
 
-  function addLegArrows(from: Point, to: Point): void {
-    const delta = { x: to.x - from.x, y: to.y - from.y };
-    const axis = Math.abs(delta.x) > Math.abs(delta.y) ? 'x' : 'y';
+  function addCrossings(from: Point, to: Point, axis: keyof Point): void {
     const start = Math.max(min[axis], Math.min(from[axis], to[axis])) / spacing;
     const end = Math.min(max[axis], Math.max(from[axis], to[axis])) / spacing;
     for (let gridIndex = Math.ceil(start); gridIndex < end; gridIndex += 1) {
-      const fraction = (gridIndex * spacing - from[axis]) / delta[axis];
-      const point = { x: from.x + fraction * delta.x, y: from.y + fraction * delta.y };
-      const cellIndex = Math.floor((axis === 'x' ? point.y : point.x) / spacing);
-      const trueDeg = wrap360(toDeg(Math.atan2(delta.x, -delta.y)));
-      const key = [axis, gridIndex, cellIndex, Math.sign(delta[axis])].join();
-      arrowsByCrossing.set(key, { ...fromMercator(point), trueDeg });
+      const fraction = (gridIndex * spacing - from[axis]) / (to[axis] - from[axis]);
+      const x = from.x + fraction * (to.x - from.x);
+      const y = from.y + fraction * (to.y - from.y);
+      const trueDeg = wrap360(toDeg(Math.atan2(to.x - from.x, from.y - to.y)));
+      const key = [Math.round(x / spacing), Math.round(y / spacing), Math.floor(trueDeg / 90)];
+      arrowsByKey.set(key.join(), { ...fromMercator({ x, y }), trueDeg });
     }
   }
 
   for (const points of polylines) {
-    points.forEach((to, index) => addLegArrows(points[index - 1] ?? to, to));
+    points.forEach((to, index) => {
+      const from = points[index - 1] ?? to;
+      addCrossings(from, to, 'x');
+      addCrossings(from, to, 'y');
+    });
   }
-  return [...arrowsByCrossing.values()];
+  return [...arrowsByKey.values()];
 }

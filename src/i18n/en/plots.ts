@@ -16,7 +16,7 @@ export const plots = {
     title: 'Fix from bearings',
     timed: 'Fix {{time}}',
     timedWithGps: 'Fix {{time}} · {{distance}} from GPS',
-    unreliable: '{{label}} (not reliable)',
+    unreliable: '{{label}} (not\u00A0reliable)',
     oneLine: 'Line {{time}}',
     needsSecondLine: 'Take a bearing of another mark.',
     none: 'No fix from bearings',

@@ -16,7 +16,7 @@ import { OfflineSheet } from './offline/OfflineSheet';
 import { PickCard } from './PickCard';
 import { ChartTideSheet } from './tides/ChartTideSheet';
 import { PlotBar } from './plots/PlotBar';
-import { useHasPlotBar } from './plots/useHasPlotBar';
+import { usePlotBarLayout } from './plots/usePlotBarLayout';
 import { useChartAdvice } from './useChartAdvice';
 import { WeatherPanel } from './weather/WeatherPanel';
 import { WeatherPointCard } from './weather/WeatherPointCard';
@@ -56,8 +56,8 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const advice = useChartAdvice();
   const advised = !card && (roomForBoth || !weatherOn) && advice;
   const panelCount = [card, advised, weatherOn].filter(Boolean).length;
-  const hasPlotBar = useHasPlotBar(view, panelCount);
-  const hasFullWidthControls = sideways && panelCount === 0 && !hasPlotBar;
+  const plotBarLayout = usePlotBarLayout(view, panelCount);
+  const hasFullWidthControls = sideways && panelCount === 0 && plotBarLayout !== 'panel';
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
   const guidance = (
@@ -85,7 +85,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           {!wide && status}
         </View>
         {!sideways && guidance}
-        {hasPlotBar && <PlotBar />}
+        <PlotBar layout={plotBarLayout} />
         {advised && (
           <ScrollView style={styles.advice}>
             <Callout {...advised} />

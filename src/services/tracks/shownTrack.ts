@@ -1,5 +1,4 @@
 import { boundsOf } from '../../domain/chart/bounds';
-import { fitCamera } from '../../domain/chart/camera';
 import { fromMercator, toMercator } from '../../domain/chart/mercator';
 import { createDetailedLineBuilder, type DetailedLine } from '../../domain/track/detailedLine';
 import { selectPolylines } from '../../domain/track/lineWindow';
@@ -7,11 +6,9 @@ import { getPointsFilePath } from '../../domain/track/pointsFile';
 import { isSameTrim, type Track } from '../../domain/track/track';
 import { t } from '../../i18n';
 import { followedMob } from '../../store/mobStore';
+import { CLEAR_SIDE_PX, fitChartToBounds } from '../chartFit';
 import type { ServiceContext } from '../serviceContext';
 import type { PointsFiles } from './pointsFiles';
-
-/** The side of the square that the smallest chart shows clear of its panels. */
-const CLEAR_SIDE_PX = 240;
 
 const hasSamePoints = (first: Track | null, second: Track | null): boolean =>
   first?.id === second?.id &&
@@ -66,14 +63,6 @@ export function createShownTrack(context: ServiceContext, pointsFiles: PointsFil
     return selectPolylines(line, window).length > 0;
   }
 
-  function fitChartToLine(line: DetailedLine): void {
-    const fit = boundsOf(line.flatMap(({ box }) => [box.min, box.max].map(fromMercator)));
-    if (!fit) return;
-    const size = { width: CLEAR_SIDE_PX, height: CLEAR_SIDE_PX };
-    const { center, zoom } = fitCamera({ fit, paddingPx: 0 }, size);
-    stores.chart.setState({ pannedTo: center, zoom });
-  }
-
   return {
     /** Replaces any other shown track. The chart moves only if the track would be out of view. */
     async showOnChart(id: string): Promise<void> {
@@ -81,7 +70,8 @@ export function createShownTrack(context: ServiceContext, pointsFiles: PointsFil
       await loading;
       const { track, line } = getState();
       if (track?.id !== id || !line || followedMob(stores.mob.getState())) return;
-      if (!isLineInView(line)) fitChartToLine(line);
+      const bounds = boundsOf(line.flatMap(({ box }) => [box.min, box.max].map(fromMercator)));
+      if (bounds && !isLineInView(line)) fitChartToBounds(stores, bounds);
     },
 
     hideFromChart,

@@ -74,7 +74,9 @@ export const states: ScreenState[] = [
   createChartState('card', (device) => pressAt(device, MARKS[1])),
   createState('target', (device) => openBearingMode(device, MARKS[1])),
   createChartState('line', takeBearings(MARKS[0])),
-  createChartState('fix', takeBearings(...MARKS)),
+  createChartState('fix', takeBearings(...MARKS), openFixSheet, (device) =>
+    device.press('Show fix'),
+  ),
   createState('fix-sheet', takeBearings(...MARKS), openFixSheet),
   createChartState('crowded', showTrack, startGuidance, takeBearings(MARKS[0], OPPOSITE_MARK)),
   createState(

@@ -69,6 +69,11 @@ test.each([0, 60, 135, 270])('arrows point along a course of %d° at 70° N', (c
   for (const { trueDeg } of arrows) expect(Math.round(trueDeg) % 360).toBe(courseDeg);
 });
 
+test('a beat to windward with short, steep tacks has arrows', () => {
+  const points = createPoints(BAY, 100, (index) => (index % 2 ? 30 : 150));
+  expect(drawLine(buildLine(points), points[50]).arrows.length).toBeGreaterThan(4);
+});
+
 test('a way out and back along one channel has arrows in both directions', () => {
   const points = createPoints(BAY, 60, (index) => (index < 30 ? 90 : 270));
   const { arrows } = drawLine(buildLine(points), BAY);

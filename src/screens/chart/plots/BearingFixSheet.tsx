@@ -57,7 +57,7 @@ export function BearingFixSheet({ plot, onClose }: { plot: BearingPlot; onClose:
   const { bearings } = useApp().services;
 
   function showFix(): void {
-    bearings.centerChartOnFix();
+    bearings.fitChartToFix();
     onClose();
   }
 

@@ -15,6 +15,7 @@ import { formatPosition } from '../../../presentation/position';
 import { formatClockMinutes } from '../../../presentation/time';
 import { makeStyles, radius, space } from '../../../theme';
 import { BearingFixSheet } from './BearingFixSheet';
+import type { PlotBarLayout } from './usePlotBarLayout';
 
 const MAX_FONT_SCALE = 1.2;
 
@@ -90,14 +91,16 @@ function ShownTrackChip({ name, isCompact }: { name: string; isCompact: boolean 
 }
 
 /** A chip for each thing that the user has put on the chart: position lines, and an old track. */
-export const PlotBar = memo(function PlotBar() {
+export const PlotBar = memo(function PlotBar({ layout }: { layout: PlotBarLayout }) {
   const styles = useStyles();
   const plot = useAppStore('bearings', (state) => state.plot);
   const track = useAppStore('shownTrack', (state) => state.track);
+  if (layout === 'hidden') return null;
+  const isCompact = layout === 'button' || plot !== null;
   return (
     <View style={styles.bar}>
       {plot && <BearingFixChip plot={plot} />}
-      {track && <ShownTrackChip name={shortenName(track.name)} isCompact={plot !== null} />}
+      {track && <ShownTrackChip name={shortenName(track.name)} isCompact={isCompact} />}
     </View>
   );
 });
