@@ -80,10 +80,12 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           hasFullWidthControls && styles.floating,
         ]}
       >
-        <View style={styles.top}>
-          {!hasReadingsAtRight && <GroundStrip />}
-          {!wide && status}
-        </View>
+        {!hasReadingsAtRight && (
+          <View style={styles.top}>
+            <GroundStrip />
+            {!wide && status}
+          </View>
+        )}
         {!sideways && guidance}
         <PlotBar layout={plotBarLayout} />
         {advised && (
@@ -100,8 +102,10 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
       </View>
       {wide && (
         <View style={[styles.column, styles.right]}>
-          {sideways && guidance}
-          {status}
+          <View style={styles.topRight}>
+            {sideways && guidance}
+            {status}
+          </View>
           <ChartControls />
         </View>
       )}
@@ -112,7 +116,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ mobSize, mobZone, sideways, tablet, target }) => {
+const useStyles = makeStyles(({ glove, mobSize, mobZone, sideways, tablet, target }) => {
   const clear = { gap: space.sm, pointerEvents: 'box-none' } as const;
   return {
     layer: {
@@ -130,6 +134,10 @@ const useStyles = makeStyles(({ mobSize, mobZone, sideways, tablet, target }) =>
     left: { flex: 2, maxWidth: tablet ? 440 : 340, paddingBottom: MARGIN_HEIGHT },
     top: { ...clear, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
     status: { ...clear, gap: space.xs, marginLeft: 'auto', alignItems: 'flex-end' },
+    // In gloves there is no height for the status under the guidance.
+    topRight: glove
+      ? { ...clear, flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'flex-start' }
+      : clear,
     mobButton: {
       ...clear,
       position: 'absolute',

@@ -110,7 +110,7 @@ export const PickCard = memo(function PickCard(pick: ChartPick) {
   );
 });
 
-const useStyles = makeStyles(({ colors, scale, tablet }) => ({
+const useStyles = makeStyles(({ colors, glove, scale, tablet }) => ({
   card: {
     flexShrink: 1,
     borderWidth: 1,
@@ -122,7 +122,8 @@ const useStyles = makeStyles(({ colors, scale, tablet }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: glove ? 0 : space.xs,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },

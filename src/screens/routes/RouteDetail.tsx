@@ -122,7 +122,7 @@ const useStyles = makeStyles(({ colors, sideways }) => ({
   map: { flex: sideways ? 2 : 3, overflow: 'hidden', borderColor: colors.border },
   mapAbove: { borderBottomWidth: 1 },
   mapBeside: { margin: space.sm, marginBottom: 0, borderWidth: 1, borderRadius: radius.card },
-  panel: { flex: 2 },
+  panel: { flex: 2, marginRight: sideways ? space.sm : 0 },
   hint: { paddingHorizontal: space.md, paddingVertical: space.sm },
   footer: { margin: space.sm },
 }));

@@ -87,6 +87,8 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
     );
   }
 
+  /** How many controls fit in one column. */
+  const controlCount = Math.floor((view?.height ?? 0) / (target + space.sm));
   const zoomBy = (steps: number) =>
     view && setCamera({ ...view, zoom: clampZoom(Math.round(view.zoom + steps)) });
 
@@ -108,21 +110,25 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
         />
       )}
       <View style={styles.controls}>
-        <RoundButton
-          raised
-          repeatable
-          icon="plus"
-          label={t('chart.controls.zoomIn')}
-          onPress={() => zoomBy(1)}
-        />
-        <RoundButton
-          raised
-          repeatable
-          icon="minus"
-          label={t('chart.controls.zoomOut')}
-          onPress={() => zoomBy(-1)}
-        />
-        {points.length > 1 && (
+        {controlCount >= 2 && (
+          <>
+            <RoundButton
+              raised
+              repeatable
+              icon="plus"
+              label={t('chart.controls.zoomIn')}
+              onPress={() => zoomBy(1)}
+            />
+            <RoundButton
+              raised
+              repeatable
+              icon="minus"
+              label={t('chart.controls.zoomOut')}
+              onPress={() => zoomBy(-1)}
+            />
+          </>
+        )}
+        {controlCount !== 2 && points.length > 1 && (
           <RoundButton
             raised
             icon="fit-to-screen-outline"
@@ -138,9 +144,8 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
 const useStyles = makeStyles(() => ({
   controls: {
     position: 'absolute',
-    inset: space.xs,
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
+    top: space.xs,
+    right: space.xs,
     gap: space.xs,
     pointerEvents: 'box-none',
   },

@@ -34,7 +34,7 @@ export function GuidanceFigures() {
             label={t(`navigation.${name}`)}
             unit={unit}
             digits={digits}
-            chars={5}
+            chars={name === 'bearing' ? 3.7 : 4.6}
             color={color}
             testID={`guidance-${name}`}
           />
@@ -44,9 +44,9 @@ export function GuidanceFigures() {
   );
 }
 
-const useStyles = makeStyles(() => ({
-  row: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  figure: { flexGrow: 1, minWidth: 44 },
+const useStyles = makeStyles(({ scale }) => ({
+  row: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', gap: space.xs },
+  figure: { flexGrow: 1 },
   // A label's width sets its figure's share of the row.
-  shortLabel: { flexGrow: 2 },
+  shortLabel: { flexBasis: 56 * scale, flexShrink: 1 },
 }));

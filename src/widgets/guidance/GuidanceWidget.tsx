@@ -9,11 +9,15 @@ import { isOnLastLeg, type ActiveRoute } from '../../domain/navigation/activeRou
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useActiveRoute } from '../../hooks/useGuidance';
+import { useMeasured } from '../../hooks/useMeasured';
 import { formatTargetTitle } from '../../presentation/navigation';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, useTheme } from '../../theme';
 import { GuidanceFigures } from './GuidanceFigures';
 import { GuidanceSheet } from './GuidanceSheet';
 import { useGuidanceNote } from './useGuidanceNote';
+
+/** A narrower card leaves its quick action to the sheet. */
+const MIN_FIGURES_WIDTH_PX = 220;
 
 interface CardProps {
   route: ActiveRoute;
@@ -45,6 +49,9 @@ function QuickAction({ route, onOpenSheet }: CardProps) {
 
 function GuidanceCard({ route, onOpenSheet }: CardProps) {
   const styles = useStyles();
+  const { scale, target } = useTheme();
+  const [size, onLayout] = useMeasured();
+  const hasQuickAction = !size || size.width >= MIN_FIGURES_WIDTH_PX * scale + target;
   return (
     <InstrumentCard
       title={formatTargetTitle(route)}
@@ -52,9 +59,9 @@ function GuidanceCard({ route, onOpenSheet }: CardProps) {
       testID="tile-guidance"
       {...useGuidanceNote()}
     >
-      <View style={styles.body}>
+      <View onLayout={onLayout} style={styles.body}>
         <GuidanceFigures />
-        <QuickAction route={route} onOpenSheet={onOpenSheet} />
+        {hasQuickAction && <QuickAction route={route} onOpenSheet={onOpenSheet} />}
       </View>
     </InstrumentCard>
   );

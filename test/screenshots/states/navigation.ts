@@ -69,6 +69,12 @@ const createChartState = (name, path, ...steps): ScreenState => ({
   settle: chartDrawn,
 });
 
+/** On the smallest screens, the guidance pushes other tiles out of view. */
+const createInstrumentsState = (name, ...steps): ScreenState => ({
+  ...createState(name, '/', ...steps),
+  mainContent: ['tile-guidance'],
+});
+
 const pressButton = (name) => (device) => device.press(name);
 
 export const states: ScreenState[] = [
@@ -79,21 +85,22 @@ export const states: ScreenState[] = [
   createChartState('waypoint-card', '/chart', followSampleRoute, (device) =>
     pressAt(device, WAYPOINTS[0]),
   ),
-  createState('instruments', '/', followSampleRoute),
-  createState('sheet', '/', followSampleRoute, pressButton('Navigation details')),
-  createState('past-point', '/', followSampleRoute, async (device) => {
+  createInstrumentsState('instruments', followSampleRoute),
+  createState('sheet', '/chart', followSampleRoute, pressButton('Navigation details')),
+  createInstrumentsState('past-point', followSampleRoute, async (device) => {
     await device.place({ lat: 37.84, lon: -122.443 });
     await device.advance(4);
   }),
-  createState('arrived', '/', async (device) => {
+  createInstrumentsState('arrived', async (device) => {
     await device.run(({ app }, point) => app.services.navigation.goTo(point), {
       ...WAYPOINTS[2],
       lat: 37.831,
       lon: BOAT.lon,
     });
     await device.advance(5);
+    await device.run(({ app }) => app.stores.notice.setState({ waiting: [] }));
   }),
-  createState('no-fix', '/', followSampleRoute, async (device) => {
+  createInstrumentsState('no-fix', followSampleRoute, async (device) => {
     await device.set({ receiver: 'lost' });
     await device.advance(8);
   }),
@@ -109,6 +116,14 @@ export const states: ScreenState[] = [
     await device.press('New waypoint');
     await device.page.getByLabel('Latitude').fill('37 69.008 N');
     await device.press('Save');
+  }),
+  createState('waypoint-from-anchorage', '/anchor', async (device) => {
+    await device.place({ speedKn: 0 });
+    await device.advance(3);
+    await device.run(({ app }) => (app.services.anchor.dropAnchor(), app.services.anchor.arm()));
+    await device.advance(600);
+    await device.run(({ app }) => app.services.anchor.disarm());
+    await device.press('Save as waypoint');
   }),
   createState('routes-empty', '/tracks', (device) => openList(device, 'Routes')),
   createState('routes', '/tracks', followSampleRoute, (device) => openList(device, 'Routes')),

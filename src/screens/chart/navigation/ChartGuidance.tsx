@@ -1,6 +1,6 @@
 import type { Size } from '../../../domain/chart/camera';
 import { useActiveRoute } from '../../../hooks/useGuidance';
-import { makeStyles, space, useTheme } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 import { GuidanceWidget } from '../../../widgets/guidance/GuidanceWidget';
 import { ChartCover } from '../ChartCoverage';
 
@@ -34,11 +34,6 @@ export function ChartGuidance({ view, hasCard, hasPanel }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ glove, mobZone }) => ({
-  landscape: {
-    alignSelf: 'flex-end',
-    width: '100%',
-    maxWidth: 336,
-    marginRight: glove ? mobZone.width - space.sm : 0,
-  },
+const useStyles = makeStyles(({ glove }) => ({
+  landscape: { alignSelf: 'flex-end', width: glove ? 316 : 336, maxWidth: '100%' },
 }));
