@@ -27,7 +27,7 @@ test('acceptance 8: a paired watcher rings for the boat’s alarm, and for "Link
   const { boat, watcher, code } = await openBoth(openDevice);
   await watcher.page.getByLabel('Pairing code').fill(code.toLowerCase());
   await watcher.press('Start watching');
-  await expect(watcher.page.getByTestId('remote-figures')).toContainText('37° 49.800′ N');
+  await expect(watcher.page.getByTestId('remote-details')).toContainText('37° 49.800′ N');
   await boat.advance(10);
   await expect(boat.page.getByRole('dialog')).toContainText('Watcher is listening');
   expect(await soundOf(watcher)()).toBeNull();

@@ -46,7 +46,7 @@ async function watchBoat(device, last = {}) {
 }
 
 export const states: ScreenState[] = [
-  { name: 'code', options, reach: (device) => openPairing(device, 'The code works until') },
+  { name: 'code', options, reach: (device) => openPairing(device, 'No watcher yet') },
   {
     name: 'code revealed full-colour',
     options: { ...options, settings: { theme: 'red' } },
@@ -64,7 +64,7 @@ export const states: ScreenState[] = [
     name: 'code refused',
     options,
     async reach(device) {
-      await openPairing(device, 'The code works until');
+      await openPairing(device, 'No watcher yet');
       await device.run(({ app }) => app.stores.pairing.setState({ secret: 'under-an-old-key' }));
       await device.advance(2);
       await shown(device, 'Get a new code');
@@ -75,7 +75,7 @@ export const states: ScreenState[] = [
     name: 'unpair',
     options,
     async reach(device) {
-      await openPairing(device, 'The code works until');
+      await openPairing(device, 'No watcher yet');
       await device.press('Unpair');
     },
   },
