@@ -55,6 +55,8 @@ export const TILE_DEFINITIONS: TileDefinition[] = [
     isBesideChart: true,
   },
   { id: 'heel', Widget: HeelWidget, heightWeight: 5 },
+  // Guidance takes Position's row, so that the main readings stay in view.
+  { id: 'lowerPosition', Widget: PositionTile, isWide: true, heightWeight: 2, isBesideChart: true },
   {
     id: 'log',
     Widget: LogWidget,
@@ -72,6 +74,11 @@ export const TILE_DEFINITIONS: TileDefinition[] = [
 
 /** The tiles to show now. A conditional tile has an entry in `isShownById`. */
 export function useShownTiles(): TileDefinition[] {
-  const isShownById: Record<string, boolean> = { guidance: useActiveRoute() !== null };
+  const isNavigating = useActiveRoute() !== null;
+  const isShownById: Record<string, boolean> = {
+    guidance: isNavigating,
+    position: !isNavigating,
+    lowerPosition: isNavigating,
+  };
   return TILE_DEFINITIONS.filter(({ id }) => isShownById[id] ?? true);
 }
