@@ -4,7 +4,6 @@ import type { Station } from '@neaps/tide-database';
 const TICON_ID = /^ticon\/([^-]+)-.*-([^-]+)$/;
 
 /** Agencies that gauge rivers, canals and marshes. NOAA covers the coasts beside the American ones. */
-// prettier-ignore
 const INLAND_AGENCIES = ['cdwr', 'cm', 'crms', 'hct', 'mi_r', 'ncdem', 'nwfwmd', 'sfwmd', 'usgs'];
 
 /** Sites in canals, behind barrages or above the ship channel, for agencies that also gauge the sea. */

@@ -26,6 +26,7 @@ export const tides = {
   timeZone: 'Times are in this phone’s zone, {{zone}}',
   timeZoneChange: 'Times are in this phone’s zone: {{zone}}, changing to {{nextZone}} on {{date}}',
   now: 'Now, {{time}}',
+  aboveDatum: 'above chart datum',
   rising: 'Rising',
   falling: 'Falling',
   today: 'Today, {{date}}',

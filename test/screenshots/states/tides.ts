@@ -36,6 +36,11 @@ export const states: ScreenState[] = [
     startMs: Date.UTC(2026, 9, 29, 18),
     settings: { lengthUnit: 'ft' },
   }),
+  createState('credit-offline', async (device) => {
+    await device.set({ connected: false });
+    await openNearestStation(device);
+    await device.page.getByText(/^Data: /).scrollIntoViewIfNeeded();
+  }),
   createState('negligible', openNearestStation, { view: { pannedTo: { lat: 59.32, lon: 18.08 } } }),
   createState('no-station', (device) => device.press('Tides'), {
     view: { pannedTo: { lat: 36, lon: -130 } },

@@ -1,5 +1,5 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,12 +44,17 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
             </View>
           )}
         </View>
-        <DigitText
-          testID="tide-height"
-          digits={height.digits}
-          suffix={` ${height.unit}`}
-          fontSize={HEIGHT_FONT_SIZE * scale}
-        />
+        <View style={styles.height}>
+          <DigitText
+            testID="tide-height"
+            digits={height.digits}
+            suffix={` ${height.unit}`}
+            fontSize={HEIGHT_FONT_SIZE * scale}
+          />
+          <AppText kind="caption" maxFontSizeMultiplier={1.3}>
+            {t('tides.aboveDatum')}
+          </AppText>
+        </View>
       </View>
       <AppText kind="caption">{formatTimeZoneNote(days)}</AppText>
       {days.map((day) => (
@@ -67,5 +72,6 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
 const useStyles = makeStyles(() => ({
   now: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   status: { flex: 1 },
+  height: { alignItems: 'flex-end' },
   trend: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));
