@@ -48,6 +48,39 @@ const ALWAYS =
 const MOTION = 'Lubberline reads the motion sensors for the compass and the angle of heel.';
 const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false };
 
+/** Android often labels GPX with one of the last three, and a backup with the last. */
+const DOCUMENT_MIME_TYPES = [
+  'application/gpx+xml',
+  'application/gpx',
+  'application/xml',
+  'text/xml',
+  'application/octet-stream',
+];
+
+const GPX_TYPE = {
+  UTTypeIdentifier: 'com.topografix.gpx',
+  UTTypeDescription: 'GPX file',
+  UTTypeConformsTo: ['public.xml'],
+  UTTypeTagSpecification: {
+    'public.filename-extension': ['gpx'],
+    'public.mime-type': ['application/gpx+xml'],
+  },
+};
+
+const BACKUP_TYPE = {
+  UTTypeIdentifier: `${APP_ID}.backup`,
+  UTTypeDescription: 'Lubberline backup',
+  UTTypeConformsTo: ['public.data', 'public.content'],
+  UTTypeTagSpecification: { 'public.filename-extension': ['lubberline'] },
+};
+
+const declareDocumentType = (type: typeof BACKUP_TYPE, rank: 'Owner' | 'Alternate') => ({
+  CFBundleTypeName: type.UTTypeDescription,
+  CFBundleTypeRole: 'Viewer',
+  LSHandlerRank: rank,
+  LSItemContentTypes: [type.UTTypeIdentifier],
+});
+
 export default (): ExpoConfig => ({
   name: 'Lubberline',
   slug: 'lubberline',
@@ -68,6 +101,14 @@ export default (): ExpoConfig => ({
       // Required by the share sheet's "Save Image" action.
       NSPhotoLibraryAddUsageDescription:
         'Lubberline saves the picture of your track to your photos.',
+      UTImportedTypeDeclarations: [GPX_TYPE],
+      UTExportedTypeDeclarations: [BACKUP_TYPE],
+      CFBundleDocumentTypes: [
+        declareDocumentType(GPX_TYPE, 'Alternate'),
+        declareDocumentType(BACKUP_TYPE, 'Owner'),
+      ],
+      // "Open with" then gives the app a copy, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
     },
   },
 
@@ -80,6 +121,13 @@ export default (): ExpoConfig => ({
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#0F172A',
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: DOCUMENT_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     // The location task's jobs are persisted, which crashes without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [

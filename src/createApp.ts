@@ -24,6 +24,9 @@ import { createSettings } from './services/settings';
 import { createTicker } from './services/ticker';
 import { createTides } from './services/tides';
 import { createTracks } from './services/tracks';
+import { createDataExport } from './services/transfer/dataExport';
+import { createDataImport } from './services/transfer/dataImport';
+import { createFileExport } from './services/transfer/fileExport';
 import { createBatteryMonitor } from './services/watch/batteryMonitor';
 import { createForegroundGuard } from './services/watch/foregroundGuard';
 import { createReadiness } from './services/watch/readiness';
@@ -45,11 +48,17 @@ export function createApp(adapters: Adapters) {
   const diagnostics = createDiagnostics(context);
   const alarm = createAlarmService(context);
   const attitude = createAttitude(context);
+  const fileExport = createFileExport(context);
+  const anchorHistory = createAnchorHistory(context);
+  const tracks = createTracks(context, alarm, fileExport);
+  const waypoints = createWaypoints(context);
+  const routes = createRoutes(context);
+  const dataServices = { anchorHistory, tracks, waypoints, routes };
   const features = {
     alarm,
     attitude,
     mob: createMob(context, alarm),
-    anchorHistory: createAnchorHistory(context),
+    anchorHistory,
     anchor: createAnchorWatch(context, alarm),
     pairing: createPairing(context, alarm),
     watcher: createWatcher(context, alarm),
@@ -58,9 +67,10 @@ export function createApp(adapters: Adapters) {
     readinessWarnings: createReadinessWarnings(context, alarm),
     batteryMonitor: createBatteryMonitor(context, alarm),
     foregroundGuard: createForegroundGuard(context, alarm),
-    tracks: createTracks(context, alarm),
-    waypoints: createWaypoints(context),
-    routes: createRoutes(context),
+    tracks,
+    waypoints,
+    routes,
+    dataImport: createDataImport(context, dataServices),
     navigation: createNavigation(context, alarm),
     bearings: createBearings(context, attitude),
     chart: createChart(context),
@@ -93,6 +103,7 @@ export function createApp(adapters: Adapters) {
     stores: serviceContext.stores,
     services: {
       ...features,
+      dataExport: createDataExport(context, dataServices, fileExport),
       diagnostics,
       feed,
       permissions,

@@ -6,13 +6,25 @@ import { refuseIfFull } from '../headless/fakeDevice';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
 /** Each file is a blob in the device's own IndexedDB database. */
+export const openBlobStore = ({ deviceId }: BrowserFakeDevice) =>
+  createStore(`lubberline-files-${deviceId}`, 'files');
+
 export function createBrowserFiles(fakeDevice: BrowserFakeDevice): FilesPort {
-  const blobs = createStore(`lubberline-files-${fakeDevice.deviceId}`, 'files');
+  const blobs = openBlobStore(fakeDevice);
+
+  async function append(path: string, content: BlobPart): Promise<void> {
+    refuseIfFull(fakeDevice);
+    await update<Blob>(path, (before) => new Blob([before ?? '', content]), blobs);
+  }
 
   return {
-    async append(path, text) {
-      refuseIfFull(fakeDevice);
-      await update<Blob>(path, (before) => new Blob([before ?? '', text]), blobs);
+    append,
+    appendBytes: (path, bytes) => append(path, bytes.slice()),
+    async move(fromPath, toPath) {
+      const blob = await get<Blob>(fromPath, blobs);
+      if (!blob) throw new Error(`ENOENT: ${fromPath}`);
+      await set(toPath, blob, blobs);
+      await del(fromPath, blobs);
     },
     async write(path, text) {
       refuseIfFull(fakeDevice);

@@ -4,6 +4,7 @@ import { createSystemAdapters } from '../headless/system';
 import { createBrowserAlarm } from './alarm';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 import { createBrowserChart } from './chart';
+import { createBrowserDocuments } from './documents';
 import { createBrowserFiles } from './files';
 import { createBrowserLogger } from './logger';
 import { createBrowserPacks } from './packs';
@@ -23,6 +24,7 @@ export function createBrowserAdapters(fakeDevice: BrowserFakeDevice): Adapters {
     notifications: createMemoryNotifications(fakeDevice),
     alarm: createBrowserAlarm(fakeDevice),
     chart: createBrowserChart(fakeDevice),
+    documents: createBrowserDocuments(),
     files,
     logger,
     packs: createBrowserPacks(fakeDevice),

@@ -1,6 +1,8 @@
+import { get } from 'idb-keyval';
+
 import { MIN_CAPTURE_BYTES, type SharePort } from '../../src/ports/share';
 import type { BrowserFakeDevice } from './browserFakeDevice';
-import { createBrowserFiles } from './files';
+import { openBlobStore } from './files';
 
 function download(href: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
@@ -8,13 +10,13 @@ function download(href: string, fileName: string): void {
 
 /** A download stands in for the share sheet. */
 export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
-  const files = createBrowserFiles(fakeDevice);
+  const blobs = openBlobStore(fakeDevice);
 
   return {
     async offerFile(path, mimeType) {
-      const text = await files.read(path);
-      if (text === null) throw new Error(`There is no file ${path}`);
-      const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      const blob = await get<Blob>(path, blobs);
+      if (!blob) throw new Error(`There is no file ${path}`);
+      const url = URL.createObjectURL(new Blob([blob], { type: mimeType }));
       download(url, path.slice(path.lastIndexOf('/') + 1));
       URL.revokeObjectURL(url);
     },

@@ -72,6 +72,32 @@ function checkManifest(appManifest: string): void {
   );
 }
 
+/** "Open with" must reach the one running activity, and only with a content URI. */
+function checkOpenWith(appManifest: string): void {
+  const filters = findCaptures(appManifest, /<intent-filter[^>]*>(.*?)<\/intent-filter>/gs).filter(
+    (filter) => filter.includes('android:mimeType'),
+  );
+  assert.equal(
+    filters.length,
+    1,
+    `Expected 1 intent filter with MIME types, got ${filters.length}`,
+  );
+  const [filter = ''] = filters;
+  assert.deepEqual(findCaptures(filter, /android\.intent\.([\w.]+)/g), [
+    'action.VIEW',
+    'category.DEFAULT',
+  ]);
+  assert.deepEqual(findCaptures(filter, /android:scheme="(.*?)"/g), ['content']);
+  assert.deepEqual(findCaptures(filter, /android:mimeType="(.*?)"/g), [
+    'application/gpx',
+    'application/gpx+xml',
+    'application/octet-stream',
+    'application/xml',
+    'text/xml',
+  ]);
+  assert.match(appManifest, /\.MainActivity"[^>]*android:launchMode="singleTask"/);
+}
+
 /** Without a compiler, checks the Kotlin's position and length, and the resources that it names. */
 function checkAlarmChannels(application: string, strings: string, soundFiles: string[]): void {
   const [kotlin = ''] = findCaptures(
@@ -95,7 +121,9 @@ export function checkAndroidProject(androidDirectory: string, soundFiles: string
   const assertExists = (path: string) =>
     assert(existsSync(join(androidDirectory, path)), `android/${path} does not exist`);
 
-  checkManifest(readProjectFile('app/src/main/AndroidManifest.xml'));
+  const appManifest = readProjectFile('app/src/main/AndroidManifest.xml');
+  checkManifest(appManifest);
+  checkOpenWith(appManifest);
 
   // Gradle resolves a relative repository URL against the app module.
   const [mavenUrl] = findCaptures(

@@ -32,10 +32,24 @@ function checkInfoPlist(plist: string): void {
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
 }
 
+function checkOpenWith(plist: string): void {
+  const expectedTypes = ['app.lubberline.backup', 'com.topografix.gpx'];
+  const findValues = (key: string) =>
+    findCaptures(plist, new RegExp(`<key>${key}</key>\\s*(?:<array>\\s*)?<string>(.*?)<`, 'g'));
+  assert.deepEqual(findValues('LSItemContentTypes'), expectedTypes);
+  assert.deepEqual(findValues('UTTypeIdentifier'), expectedTypes);
+  assert.deepEqual(findValues('public.filename-extension'), ['gpx', 'lubberline']);
+  // The app reads a copy in its inbox, and keeps its own files out of the Files app.
+  assert.match(plist, /<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
+  assert.doesNotMatch(plist, /UIFileSharingEnabled/);
+}
+
 export function checkIosProject(iosDirectory: string, soundFiles: string[]): void {
   const readProjectFile = (path: string) => readFileSync(join(iosDirectory, path), 'utf8');
 
-  checkInfoPlist(readProjectFile('Lubberline/Info.plist'));
+  const plist = readProjectFile('Lubberline/Info.plist');
+  checkInfoPlist(plist);
+  checkOpenWith(plist);
 
   const entitlements = readProjectFile('Lubberline/Lubberline.entitlements');
   assert.deepEqual(findCaptures(entitlements, /<key>(.*)<\/key>/g), [

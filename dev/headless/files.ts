@@ -1,3 +1,5 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+
 import type { FileEntry, FilesPort } from '../../src/ports/files';
 import { refuseIfFull, type FakeDevice } from './fakeDevice';
 
@@ -16,9 +18,20 @@ export function createMemoryFiles(fakeDevice: FakeDevice): FilesPort {
     texts.set(path, text);
   }
 
+  const append = (path: string, text: string) => write(path, (texts.get(path) ?? '') + text);
+
   return {
     write,
-    append: (path, text) => write(path, (texts.get(path) ?? '') + text),
+    append,
+    // A binary file is held as one character a byte.
+    appendBytes: (path, bytes) => append(path, latin1toString(bytes)),
+    async move(fromPath, toPath) {
+      const text = texts.get(fromPath);
+      if (text === undefined) throw new Error(`ENOENT: ${fromPath}`);
+      if (texts.has(toPath)) throw new Error(`EEXIST: ${toPath}`);
+      texts.set(toPath, text);
+      texts.delete(fromPath);
+    },
     read: async (path) => texts.get(path) ?? null,
     readPart: async (path, offset, length) =>
       (texts.get(path) ?? '').slice(offset, offset + length),

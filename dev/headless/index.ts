@@ -2,6 +2,7 @@ import type { Adapters } from '../../src/ports';
 import { createFileLogger } from '../../src/services/diagnostics/fileLogger';
 import { createMemoryAlarm } from './alarm';
 import { createMemoryChart } from './chart';
+import { createMemoryDocuments } from './documents';
 import { createMemoryFiles } from './files';
 import type { FakeDevice } from './fakeDevice';
 import { createMemoryNotifications } from './notifications';
@@ -21,6 +22,7 @@ export function createHeadlessAdapters(fakeDevice: FakeDevice) {
     ...createSystemAdapters(fakeDevice),
     alarm: createMemoryAlarm(fakeDevice),
     chart: createMemoryChart(fakeDevice),
+    documents: createMemoryDocuments(),
     files,
     logger: createFileLogger(files, fakeDevice.clock),
     notifications: createMemoryNotifications(fakeDevice),

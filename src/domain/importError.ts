@@ -1,3 +1,8 @@
+export const MAX_GPX_BYTES = 100_000_000;
+
+/** Keeps the track index under the 2 MB that Android can read back as one value. */
+export const MAX_TRACKS = 2000;
+
 export type ImportErrorCode =
   | 'empty'
   | 'tooLarge'
@@ -8,6 +13,7 @@ export type ImportErrorCode =
   | 'tooManyWaypoints'
   | 'tooManyRoutePoints'
   | 'tooManyTracks'
+  | 'tooManyBearings'
   | 'notBackup'
   | 'damagedBackup'
   | 'newerBackup'

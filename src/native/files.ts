@@ -11,6 +11,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { NAVIGATION_DIRECTORY } from '../domain/navigation/waypoint';
 import { TRACKS_DIRECTORY } from '../domain/track/track';
@@ -52,11 +53,20 @@ export function createFiles(): FilesPort {
   const enqueueOperation = <Result>(path: string, operation: (file: string) => Promise<Result>) =>
     queue.add(() => operation(fullPath(path)));
 
+  const appendContent = (path: string, content: string, encoding: 'utf8' | 'base64') =>
+    enqueueOperation(path, async (file) => {
+      if (!(await recoverFile(file))) await createParentDirectory(path);
+      await appendFile(file, content, encoding);
+    });
+
   return {
-    append: (path, text) =>
-      enqueueOperation(path, async (file) => {
-        if (!(await recoverFile(file))) await createParentDirectory(path);
-        await appendFile(file, text, 'utf8');
+    append: (path, text) => appendContent(path, text, 'utf8'),
+    appendBytes: (path, bytes) => appendContent(path, toBase64(bytes), 'base64'),
+
+    move: (fromPath, toPath) =>
+      enqueueOperation(fromPath, async (file) => {
+        await createParentDirectory(toPath);
+        await moveFile(file, fullPath(toPath));
       }),
 
     // writeFile truncates in place, and on iOS moveFile refuses a target that exists.

@@ -10,6 +10,7 @@ import { createNativeChart } from './chart';
 import { createNativeClock } from './clock';
 import { createNativeDevice } from './device';
 import { createNativeDisplay } from './display';
+import { createNativeDocuments } from './documents';
 import { createFiles } from './files';
 import { createNativeHaptics } from './haptics';
 import { createNativeKeepAlive } from './keepAlive';
@@ -44,6 +45,7 @@ export function createNativeAdapters() {
     clock,
     device: createNativeDevice(clock, logger),
     display: createNativeDisplay(logger),
+    documents: createNativeDocuments(),
     files,
     haptics: createNativeHaptics(logger),
     keepAlive: createNativeKeepAlive(logger),

@@ -3,6 +3,7 @@ import type { ChartPort } from './chart';
 import type { ClockPort } from './clock';
 import type { DevicePort } from './device';
 import type { DisplayPort } from './display';
+import type { DocumentsPort } from './documents';
 import type { FilesPort } from './files';
 import type { HapticsPort } from './haptics';
 import type { KeepAlivePort } from './keepAlive';
@@ -26,6 +27,7 @@ export interface Adapters {
   clock: ClockPort;
   device: DevicePort;
   display: DisplayPort;
+  documents: DocumentsPort;
   files: FilesPort;
   haptics: HapticsPort;
   keepAlive: KeepAlivePort;

@@ -14,6 +14,7 @@ import { makeStyles } from '../theme';
 import { AlarmScreen } from './alarm/AlarmScreen';
 import { MobLayer } from './mob/MobLayer';
 import { LongGapSheet } from './tracks/LongGapSheet';
+import { TransferLayer } from './transfer/TransferLayer';
 
 /** Stacks the app's layers: tabs, sheets, an alarm or MOB, toasts, and the MOB button over all. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -36,6 +37,9 @@ export function AppShell({ children }: { children: ReactNode }) {
           </View>
           <LoggingErrorBoundary viewName="LongGapSheet" fallback={null}>
             <LongGapSheet />
+          </LoggingErrorBoundary>
+          <LoggingErrorBoundary viewName="TransferLayer" fallback={null}>
+            <TransferLayer />
           </LoggingErrorBoundary>
           <PortalHost name="root" />
           {/* A person in the water comes first: the MOB screen shows an alarm as a strip. */}

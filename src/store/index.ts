@@ -10,6 +10,7 @@ import { createChartStore } from './chartStore';
 import { createCollectionStore } from './collectionStore';
 import { createDeviceStore } from './deviceStore';
 import { createBackgroundTasksStore } from './backgroundTasksStore';
+import { createImportStore } from './importStore';
 import { createMobStore } from './mobStore';
 import { createNavigationStore } from './navigationStore';
 import { createNoticeStore } from './noticeStore';
@@ -35,6 +36,7 @@ export const createStores = (persistence: Persistence) => ({
   bearings: createBearingsStore(persistence),
   chart: createChartStore(persistence),
   chartCache: createChartCacheStore(),
+  dataImport: createImportStore(),
   device: createDeviceStore(),
   backgroundTasks: createBackgroundTasksStore(),
   mob: createMobStore(persistence),

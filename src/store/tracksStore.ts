@@ -25,7 +25,7 @@ export interface TracksState extends z.infer<typeof schema> {
   longGap: LongGap | null;
   /** A write has failed, and what it held waits in memory. */
   unsaved: boolean;
-  /** The GPX export in progress. `progress` runs from 0 to 1. */
+  /** The export in progress. `id` is a track's, `gpx` or `backup`. `progress` runs from 0 to 1. */
   exporting: { id: string; progress: number } | null;
 }
 
@@ -52,6 +52,10 @@ export const createTracksStore = (persistence: Persistence) =>
 
 export const findTrack = ({ recording, tracks }: TracksState, id: string): Track | undefined =>
   recording?.id === id ? recording : tracks.find((track) => track.id === id);
+
+/** Every track, with a recording's figures up to date. */
+export const listCurrentTracks = ({ recording, tracks }: TracksState): Track[] =>
+  tracks.map((track) => (track.id === recording?.id ? recording : track));
 
 const findLastRecorded = (tracks: Track[]) => tracks.find(({ importKey }) => !importKey);
 

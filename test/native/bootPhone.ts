@@ -23,6 +23,7 @@ jest.mock('expo-battery', () => jest.requireActual('./libraries/expoBattery'));
 jest.mock('expo-brightness', () => jest.requireActual('./libraries/expoBrightness'));
 jest.mock('expo-camera', () => jest.requireActual('./libraries/expoCamera'));
 jest.mock('expo-clipboard', () => jest.requireActual('./libraries/expoClipboard'));
+jest.mock('expo-document-picker', () => jest.requireActual('./libraries/expoDocumentPicker'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./libraries/expoKeepAwake'));
 jest.mock('expo-location', () => jest.requireActual('./libraries/expoLocation'));
 jest.mock('expo-navigation-bar', () => jest.requireActual('./libraries/expoNavigationBar'));

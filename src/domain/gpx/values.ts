@@ -15,8 +15,13 @@ export function parsePosition(attributes: Record<string, string | undefined>): L
 const DATE_TIME =
   /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 
+/** The usual form, on a day that every month has. It is valid without the cost of a `Date`. */
+const PLAIN_UTC_TIME =
+  /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
+
 /** Returns ISO 8601 in UTC, or null. GPX defines a time without a zone as UTC. */
 export function parseTime(text: string): string | null {
+  if (PLAIN_UTC_TIME.test(text)) return text.includes('.') ? text : text.replace('Z', '.000Z');
   const match = DATE_TIME.exec(text);
   if (!match) return null;
   const zone = match[3] ? `${match[3]}:${match[4] ?? '00'}` : 'Z';

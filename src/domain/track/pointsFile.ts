@@ -79,23 +79,24 @@ export const encodeEntries = (entries: Entry[]): string =>
     .join('')
     .replace(/[\u007f-\uffff]/g, escapeUnit);
 
-function parseLine(line: string): { version?: unknown } | null {
+function parseLine(line: string): unknown {
   try {
-    return JSON.parse(line) as object | null;
+    return JSON.parse(line);
   } catch {
     return null;
   }
 }
 
-function decodeLine(line: string): Entry {
-  const value = parseLine(line);
-  if (value?.version !== undefined && !READABLE_VERSIONS.includes(value.version)) {
-    throw new Error(`Points file has unknown version=${value.version}`);
+/** Validates the parsed JSON of one line. Throws on a version that a later release wrote. */
+export function decodeEntry(value: unknown): Entry {
+  const version = (value as { version?: unknown } | null)?.version;
+  if (version !== undefined && !READABLE_VERSIONS.includes(version)) {
+    throw new Error(`Points file has unknown version=${version}`);
   }
   if (isValidPoint(value)) return value;
   const { data: metadata = {} } = metadataSchema.safeParse(value);
   return Object.keys(metadata).length > 0 ? metadata : { isInvalid: true };
 }
 
-/** Throws on a file that a later release wrote. */
-export const decodeLines = (lines: string[]): Entry[] => lines.filter(Boolean).map(decodeLine);
+export const decodeLines = (lines: string[]): Entry[] =>
+  lines.filter(Boolean).map(parseLine).map(decodeEntry);

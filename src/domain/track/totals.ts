@@ -132,7 +132,9 @@ export function createTotals() {
       points: pointCount,
       segments: segment,
       distanceNm: logM / M_PER_NM,
-      durationS: last && lastMs === null ? null : elapsedMs / 1000,
+      // Route planners give every point of a track the same time.
+      durationS:
+        (last && lastMs === null) || (logM > 0 && elapsedMs === 0) ? null : elapsedMs / 1000,
       movingS: movingMs / 1000,
       maxSogKn: Math.max(maxKn, ...spikeFilter.getPendingSamples().map(({ kn }) => kn)),
     }),

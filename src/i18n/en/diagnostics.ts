@@ -23,6 +23,7 @@ export const diagnostics = {
     bearings: 'Bearings',
     chart: 'Chart',
     compass: 'Compass',
+    dataImport: 'Import',
     diagnostics: 'Diagnostics',
     gps: 'GPS',
     mob: 'Man overboard',

@@ -19,6 +19,7 @@ import { seamarks } from './seamarks';
 import { settings } from './settings';
 import { tides } from './tides';
 import { tracks } from './tracks';
+import { transfer } from './transfer';
 import { waypoints } from './waypoints';
 import { weather } from './weather';
 
@@ -44,6 +45,7 @@ export const en = {
   settings,
   tides,
   tracks,
+  transfer,
   waypoints,
   weather,
 };

@@ -6,7 +6,7 @@ export const tracks = {
     body: 'The track is kept, but cannot be continued later. Time at anchor adds nothing to the log, so you can leave it running overnight.',
   },
   share: 'Share',
-  ready: 'Your track is ready to share.',
+  ready: 'Your file is ready to share.',
   track: 'Track',
   empty: {
     title: 'No tracks yet — tap Start to record.',

@@ -56,7 +56,7 @@ function DetailsSheet({ route, editor, onClose }: Props & { onClose: () => void 
 export function RouteHeading({ route, editor }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { routes, notify } = useApp().services;
+  const { routes, dataExport, notify } = useApp().services;
   const [isSheetOpen, setSheetOpen] = useState(false);
 
   function reverseRoute(): void {
@@ -89,6 +89,11 @@ export function RouteHeading({ route, editor }: Props) {
             icon="rename-outline"
             label={t('routes.details')}
             onPress={() => setSheetOpen(true)}
+          />
+          <RoundButton
+            icon="file-export-outline"
+            label={t('transfer.export.route')}
+            onPress={() => void dataExport.exportRoute(route)}
           />
           <RoundButton icon="trash-can-outline" label={t('common.delete')} onPress={deleteRoute} />
         </View>

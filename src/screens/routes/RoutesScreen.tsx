@@ -13,6 +13,7 @@ import { Screen } from '../../components/organisms/Screen';
 import type { Route } from '../../domain/navigation/route';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, radius, space } from '../../theme';
+import { ImportButton } from '../transfer/ImportButton';
 import { RouteSummary } from './RouteSummary';
 import { useIsFollowed } from './useIsFollowed';
 
@@ -64,7 +65,9 @@ export function RoutesScreen({ listSwitch }: { listSwitch: ReactNode }) {
             icon="vector-polyline"
             title={t('routes.empty.title')}
             body={t('routes.empty.body')}
-          />
+          >
+            <ImportButton />
+          </EmptyState>
         }
       />
     </Screen>

@@ -5,6 +5,7 @@ import { Group } from '../../components/molecules/Group';
 import { GroupRow } from '../../components/molecules/GroupRow';
 import { AdvancedSection } from './AdvancedSection';
 import { AnchorSection } from './AnchorSection';
+import { BackupSection } from './BackupSection';
 import { BoatSection } from './BoatSection';
 import { ChartCacheSection } from './ChartCacheSection';
 import { CompassSection } from './CompassSection';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <CompassSection />
       <AnchorSection />
       <ChartCacheSection />
+      <BackupSection />
       <Group>
         <GroupRow
           icon="information-outline"

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Pills } from '../../components/molecules/Pills';
@@ -9,6 +9,8 @@ import type { Track } from '../../domain/track/track';
 import { useAppStore } from '../../hooks/useAppStore';
 import { makeStyles, space } from '../../theme';
 import { RoutesScreen } from '../routes/RoutesScreen';
+import { ImportButton } from '../transfer/ImportButton';
+import { TransferButton } from '../transfer/TransferButton';
 import { WaypointsScreen } from '../waypoints/WaypointsScreen';
 import { RecordButton } from './RecordButton';
 import { RecordingCard } from './RecordingCard';
@@ -47,7 +49,9 @@ function TrackListScreen({ listSwitch }: { listSwitch: ReactNode }) {
               icon="map-marker-path"
               title={t('tracks.empty.title')}
               body={t('tracks.empty.body')}
-            />
+            >
+              <ImportButton />
+            </EmptyState>
           )
         }
       />
@@ -60,19 +64,25 @@ const LIST_SCREENS = { tracks: TrackListScreen, waypoints: WaypointsScreen, rout
 /** The Tracks tab: one of three lists, under the switch that chooses it. */
 export function TracksScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [listName, setListName] = useState<keyof typeof LIST_SCREENS>('tracks');
   const ListScreen = LIST_SCREENS[listName];
   const listSwitch = (
-    <Pills
-      label={t('waypoints.switchLabel')}
-      options={[
-        { value: 'tracks', label: t('common.tabs.tracks') },
-        { value: 'waypoints', label: t('waypoints.title') },
-        { value: 'routes', label: t('routes.title') },
-      ]}
-      value={listName}
-      onChange={setListName}
-    />
+    <View style={styles.switchRow}>
+      <View style={styles.switch}>
+        <Pills
+          label={t('waypoints.switchLabel')}
+          options={[
+            { value: 'tracks', label: t('common.tabs.tracks') },
+            { value: 'waypoints', label: t('waypoints.title') },
+            { value: 'routes', label: t('routes.title') },
+          ]}
+          value={listName}
+          onChange={setListName}
+        />
+      </View>
+      <TransferButton />
+    </View>
   );
   return <ListScreen listSwitch={listSwitch} />;
 }
@@ -87,4 +97,6 @@ const useStyles = makeStyles(() => ({
     padding: space.sm,
   },
   header: { gap: space.sm },
+  switchRow: { flexDirection: 'row' },
+  switch: { flex: 1 },
 }));

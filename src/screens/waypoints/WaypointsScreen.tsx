@@ -11,6 +11,7 @@ import type { Waypoint } from '../../domain/navigation/waypoint';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { getFixStatus, getGoodFix } from '../../store/positionSelectors';
+import { ImportButton } from '../transfer/ImportButton';
 import { WaypointRow } from './WaypointRow';
 import { WaypointSheet } from './WaypointSheet';
 
@@ -75,7 +76,9 @@ export function WaypointsScreen({ listSwitch }: { listSwitch: ReactNode }) {
             icon="map-marker-outline"
             title={t('waypoints.empty.title')}
             body={t('waypoints.empty.body')}
-          />
+          >
+            <ImportButton />
+          </EmptyState>
         }
       />
       {formValues && <WaypointSheet initial={formValues} onClose={() => setFormValues(null)} />}

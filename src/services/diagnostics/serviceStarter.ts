@@ -19,6 +19,7 @@ const SERVICE_TABLE = {
   bearings: { feature: 'bearings', isCritical: false },
   chart: { feature: 'chart', isCritical: false },
   chartCache: { feature: 'offlineCharts', isCritical: false },
+  dataImport: { feature: 'dataImport', isCritical: false },
   diagnostics: { feature: 'diagnostics', isCritical: false },
   foregroundGuard: { feature: 'warnings', isCritical: false },
   mob: { feature: 'mob', isCritical: false },

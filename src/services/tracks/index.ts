@@ -1,3 +1,4 @@
+import { GPX_MIME_TYPE } from '../../domain/gpx/writer';
 import { getExportFileName } from '../../domain/track/fileName';
 import { hasLine, type Track } from '../../domain/track/track';
 import type { TrackDrawing } from '../../domain/track/trackAggregator';
@@ -5,8 +6,9 @@ import { t } from '../../i18n';
 import { findTrack, TRACKS_RECORD_KEY } from '../../store/tracksStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
+import type { FileExport } from '../transfer/fileExport';
+import { writeGpx } from '../transfer/gpxExport';
 import { createDiskFlags } from './diskFlags';
-import { createGpxExport } from './gpxExport';
 import { createPointsFiles } from './pointsFiles';
 import { createRecorder } from './recorder';
 import { createShareSheet } from './shareSheet';
@@ -16,7 +18,7 @@ import { createTrackRepository } from './trackRepository';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-export function createTracks(context: FeatureContext, alarm: AlarmService) {
+export function createTracks(context: FeatureContext, alarm: AlarmService, fileExport: FileExport) {
   const { adapters, stores, persistence, logger, notify, subscribeToSelector, addCleanup } =
     context;
   const pointsFiles = createPointsFiles(context);
@@ -25,7 +27,6 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
   const repository = createTrackRepository(context, pointsFiles);
   const recorder = createRecorder(context, pointsFiles, repository);
   const openShareSheet = createShareSheet(context);
-  const gpxExport = createGpxExport(context, pointsFiles, openShareSheet);
 
   const getTrack = (id: string) => findTrack(stores.tracks.getState(), id);
   const isIndexSaved = () => !stores.storage.getState().unsavedKeys.includes(TRACKS_RECORD_KEY);
@@ -65,7 +66,10 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
     undoStop: recorder.undoStop,
     continueAfterGap: recorder.continueAfterGap,
     trimTrack: repository.trimTrack,
-    cancelExport: gpxExport.cancelExport,
+    adoptTracks: repository.adoptTracks,
+    discardTracks: repository.discardTracks,
+    readEntries: pointsFiles.readEntries,
+    cancelExport: fileExport.cancelExport,
 
     finishBeforeGap(): void {
       if (!stores.tracks.getState().longGap) return;
@@ -83,12 +87,12 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
 
     async removeTrack(id: string): Promise<void> {
       if (getTrack(id)?.state === 'recording') stopRecording();
-      if (stores.tracks.getState().exporting?.id === id) gpxExport.cancelExport();
+      if (stores.tracks.getState().exporting?.id === id) fileExport.cancelExport();
       const fileRemoval = repository.removeTrack(id);
       void saveIndex('delete');
       await Promise.all([
         fileRemoval,
-        gpxExport.removeFinishedExport(),
+        fileExport.removeFinishedExport(),
         adapters.share
           .removePictures()
           .catch(logger.createErrorHandler('tracks', 'remove pictures')),
@@ -112,8 +116,16 @@ export function createTracks(context: FeatureContext, alarm: AlarmService) {
       const track = getTrack(id);
       if (!track || !hasLine(track))
         return notify({ text: t('tracks.gpx.tooShort'), tone: 'warning' });
-      const pointCount = await gpxExport.exportTrack(track);
-      if (pointCount !== null) verifyPointCount(id, pointCount);
+      const content = { name: track.name, time: track.startedAt, tracks: [track] };
+      await fileExport.exportFile({
+        id,
+        fileName: getExportFileName(track, 'gpx'),
+        mimeType: GPX_MIME_TYPE,
+        failureText: t('tracks.gpx.failed'),
+        async writeContent(output) {
+          verifyPointCount(id, await writeGpx(output, pointsFiles.readEntries, content));
+        },
+      });
     },
 
     sharePicture: (track: Track, uri: string) =>

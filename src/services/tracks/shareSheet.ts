@@ -21,5 +21,3 @@ export function createShareSheet({ adapters, stores, logger, notify }: ServiceCo
     else notify({ text: t('tracks.ready'), action: { label: t('tracks.share'), run: openSheet } });
   };
 }
-
-export type ShareSheet = ReturnType<typeof createShareSheet>;

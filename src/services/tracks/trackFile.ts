@@ -24,9 +24,13 @@ export function getDefaultName(startedAt: string): string {
 }
 
 /** One track's points file together with its aggregator. Only one per track may write at a time. */
-export function createTrackFile(pointsFiles: PointsFiles, id: string) {
+export function createTrackFile(
+  pointsFiles: Pick<PointsFiles, 'appendText' | 'readEntries'>,
+  id: string,
+  initialTrim?: TrackTrim,
+) {
   const path = getPointsFilePath(id);
-  let aggregator = createTrackAggregator();
+  let aggregator = createTrackAggregator(initialTrim);
   let sizeBytes = 0;
   let isTorn = false;
 

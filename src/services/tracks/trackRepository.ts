@@ -1,6 +1,7 @@
 import { getPointsFilePath, parseTrackId } from '../../domain/track/pointsFile';
 import { isSameTrim, TRACKS_DIRECTORY, type Track, type TrackTrim } from '../../domain/track/track';
 import { t } from '../../i18n';
+import { TRACKS_RECORD_KEY } from '../../store/tracksStore';
 import { createSerialQueue } from '../serialQueue';
 import type { ServiceContext } from '../serviceContext';
 import type { PointsFiles } from './pointsFiles';
@@ -120,6 +121,29 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
         if (findEntry(id)?.state !== 'done') return;
         file.appendEntries([{ trim }]);
         putRebuiltEntries(await rebuildEntry(id));
+      }),
+
+    /** Moves the finished points files of `entries` into place and lists them. Rejects on a failure. */
+    adoptTracks: (entries: Track[], getSourcePath: (id: string) => string) =>
+      taskQueue.add(async () => {
+        if (entries.length === 0) return;
+        for (const { id, pointsFile } of entries) {
+          await adapters.files.move(getSourcePath(id), pointsFile);
+          deletedIds.delete(id);
+        }
+        putEntries(entries);
+        if (!(await context.persistence.rewriteRecord(TRACKS_RECORD_KEY))) {
+          throw new Error(`Write failed for key=${TRACKS_RECORD_KEY}`);
+        }
+      }),
+
+    /** Undoes `adoptTracks`, however far it got. Rejects on a failure. */
+    discardTracks: (ids: string[]) =>
+      taskQueue.add(async () => {
+        const idSet = new Set(ids);
+        const tracks = getState().tracks.filter(({ id }) => !idSet.has(id));
+        if (tracks.length < getState().tracks.length) setState({ tracks });
+        for (const id of ids) await pointsFiles.removeFile(getPointsFilePath(id));
       }),
 
     removeTrack(id: string): Promise<void> {

@@ -44,8 +44,17 @@ function put(path, bytes) {
 
 export const exists = async (path) => disk.files.has(path) || disk.folders.has(path);
 export const mkdir = async (path, options = {}) => void disk.folders.set(path, options);
-export const stat = async (path) => ({ size: bytesOf(path).length });
 export const readFile = async (path, encoding) => bytesOf(path).toString(encoding);
+
+/** A content URI has no path, so it can only be read whole or copied. */
+function refuseContentUri(path) {
+  if (path.startsWith('content://')) throw new Error(`ENOENT: ${path}`);
+}
+
+export async function stat(path) {
+  refuseContentUri(path);
+  return { size: bytesOf(path).length };
+}
 
 export async function writeFile(path, text, encoding) {
   disk.writeCount += 1;
@@ -71,6 +80,7 @@ export async function copyFile(from, to) {
 }
 
 export async function moveFile(from, to) {
+  refuseContentUri(from);
   await copyFile(from, to);
   disk.files.delete(from);
 }

@@ -1,0 +1,159 @@
+import { v4 as uuid } from 'uuid';
+
+import { parseAnchorage } from '../../domain/anchor/anchorageFile';
+import { createBackupReader } from '../../domain/backup/reader';
+import type { BackupRecord } from '../../domain/backup/records';
+import { getSettingChanges } from '../../domain/backup/settingChanges';
+import { BYTES_PER_MB, getPackTotals } from '../../domain/chartCache/cacheIndex';
+import { getRouteContentKey } from '../../domain/navigation/route';
+import { getWaypointContentKey } from '../../domain/navigation/waypoint';
+import type { Settings } from '../../domain/settings';
+import { decodeEntry, parseTrackId } from '../../domain/track/pointsFile';
+import { TRACKS_DIRECTORY } from '../../domain/track/track';
+import type { ImportKind } from '../../store/importStore';
+import { findTrack } from '../../store/tracksStore';
+import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './importBatch';
+import type { ImportContext } from './importContext';
+import {
+  createStagedTrackWriter,
+  excludeStoredTracks,
+  type StagedTrack,
+  type StagedTrackWriter,
+} from './stagedTracks';
+import { getStagedPath } from './stagingArea';
+
+/** Stages the tracks of a backup. `usedIds` are those of listed tracks and of all points files. */
+function createTrackCollector(context: ImportContext, usedIds: Set<string | null>) {
+  const stagedTracks: StagedTrack[] = [];
+  let trackCount = 0;
+  /** `writer` is null while the entries of a stored track are passed over. */
+  let current: { writer: StagedTrackWriter | null; isIdUsed: boolean } | null = null;
+
+  return {
+    stagedTracks,
+    getTrackCount: () => trackCount,
+
+    /** A track that has grown since an earlier backup, or is damaged here, is added under a new id. */
+    startTrack({ id, pointCount, trim }: Extract<BackupRecord, { type: 'track' }>): void {
+      const stored = findTrack(context.stores.tracks.getState(), id);
+      const isStored = stored !== undefined && stored.points >= pointCount;
+      const isIdUsed = usedIds.has(id);
+      const writer = isStored
+        ? null
+        : createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim);
+      current = { writer, isIdUsed };
+      usedIds.add(id);
+      trackCount += 1;
+    },
+
+    addEntries(values: unknown[]): void {
+      if (!current) throw new Error('Entries record has no track');
+      if (!current.writer) return;
+      const entries = values.map(decodeEntry);
+      if (entries.some((entry) => 'isInvalid' in entry)) throw new Error('Invalid track entry');
+      current.writer.appendEntries(entries);
+    },
+
+    finishTrack(): void {
+      if (current?.writer) {
+        const { track, run } = current.writer.finishTrack();
+        // A GPX copy has the same positions but no speeds, so it does not stand for the original.
+        stagedTracks.push({ track, run: current.isIdUsed ? run : null });
+      }
+      current = null;
+    },
+  };
+}
+
+export async function createBackupBatchReader(context: ImportContext): Promise<BatchReader> {
+  const { stores, adapters, services, staging } = context;
+  const batch = createEmptyBatch();
+  const trackFiles = await adapters.files.list(TRACKS_DIRECTORY);
+  const trackCollector = createTrackCollector(
+    context,
+    new Set([
+      ...trackFiles.map(({ name }) => parseTrackId(name)),
+      ...stores.tracks.getState().tracks.map(({ id }) => id),
+    ]),
+  );
+
+  function createItemCollector<Item extends { id: string }>(
+    kind: ImportKind,
+    storedItems: Item[],
+    newItems: Item[],
+    getContentKey: (item: Item) => string,
+  ) {
+    const usedIds = new Set(storedItems.map(({ id }) => id));
+    const hasContent = createDuplicateCheck(storedItems, getContentKey);
+    return (item: Item): void => {
+      if (usedIds.has(item.id) || hasContent(item)) batch.duplicateCounts[kind] += 1;
+      else newItems.push(item);
+      usedIds.add(item.id);
+    };
+  }
+
+  const { waypoints, routes, bearings } = stores;
+  const addWaypoint = createItemCollector(
+    'waypoints',
+    waypoints.getState().items,
+    batch.waypoints,
+    getWaypointContentKey,
+  );
+  const addRoute = createItemCollector(
+    'routes',
+    routes.getState().items,
+    batch.routes,
+    getRouteContentKey,
+  );
+  const addBearing = createItemCollector(
+    'bearings',
+    bearings.getState().taken,
+    batch.bearings,
+    ({ id }) => id,
+  );
+
+  const anchorageIds = new Set((await services.anchorHistory.listAnchorages()).map(({ id }) => id));
+
+  function addAnchorage(text: string): void {
+    const { id } = parseAnchorage(text, (error) => {
+      throw error;
+    });
+    if (anchorageIds.has(id)) {
+      batch.duplicateCounts.anchorages += 1;
+      return;
+    }
+    anchorageIds.add(id);
+    batch.anchorageIds.push(id);
+    staging.appendText(getStagedPath('anchorage', id), text);
+  }
+
+  function setSettings(settings: Partial<Settings>): void {
+    const savedChartsMb =
+      getPackTotals(stores.chartCache.getState().packs).sizeBytes / BYTES_PER_MB;
+    batch.settings = getSettingChanges(stores.settings.getState(), settings, savedChartsMb);
+  }
+
+  function addRecord(record: BackupRecord): void {
+    if (record.type === 'entries') return trackCollector.addEntries(record.entries);
+    trackCollector.finishTrack();
+    if (record.type === 'track') trackCollector.startTrack(record);
+    if (record.type === 'waypoint') addWaypoint(record.waypoint);
+    if (record.type === 'route') addRoute(record.route);
+    if (record.type === 'bearing') addBearing(record.bearing);
+    if (record.type === 'anchorage') addAnchorage(record.text);
+    if (record.type === 'settings') setSettings(record.settings);
+  }
+
+  const reader = createBackupReader(addRecord);
+
+  return {
+    readChunk: reader.readChunk,
+
+    async finishReading() {
+      batch.backupCreatedAt = reader.finishReading().createdAt;
+      batch.tracks = await excludeStoredTracks(context, trackCollector.stagedTracks);
+      batch.duplicateCounts.tracks = trackCollector.getTrackCount() - batch.tracks.length;
+      return batch;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { Buffer } from 'node:buffer';
+import { extname } from 'node:path';
+
+import { Platform } from 'react-native';
+
+import { CachesDirectoryPath, disk } from './reactNativeFs';
+
+let pendingPick = null;
+
+/** Like the native modules, it refuses a second call while the picker is open. */
+export const getDocumentAsync = ({ type = '*/*', copyToCacheDirectory = true } = {}) =>
+  new Promise((resolve, reject) => {
+    if (pendingPick) throw new Error('Different document picking in progress');
+    pendingPick = { type, copyToCacheDirectory, resolve, reject };
+  });
+
+function takePendingPick() {
+  const pick = pendingPick;
+  pendingPick = null;
+  return pick;
+}
+
+/** What the user does in the open picker. */
+export const picker = {
+  cancelPick: () => takePendingPick().resolve({ canceled: true, assets: null }),
+  failPick: () => takePendingPick().reject(new Error('Failed to read the selected document')),
+
+  /** The file is labelled application/octet-stream, as Android labels GPX. */
+  chooseFile(name, content) {
+    const { type, copyToCacheDirectory, resolve } = takePendingPick();
+    if (![type].flat().some((each) => ['*/*', 'application/octet-stream'].includes(each))) {
+      throw new Error(`The picker hides the file: type=${type}`);
+    }
+    const isProviderUri = Platform.OS === 'android' && !copyToCacheDirectory;
+    const path = `${CachesDirectoryPath}/DocumentPicker/6f1c${extname(name)}`;
+    const uri = isProviderUri ? 'content://downloads/7' : `file://${encodeURI(path)}`;
+    disk.files.set(isProviderUri ? uri : path, Buffer.from(content));
+    resolve({ canceled: false, assets: [{ uri, name, mimeType: 'application/octet-stream' }] });
+  },
+};
