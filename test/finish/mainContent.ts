@@ -5,7 +5,7 @@
 export const MAIN_CONTENT_BY_SCREEN = {
   docksAndSheets: ['main-actions'],
   instruments: ['heading', 'sog', 'cog'],
-  compass: ['compass-heading', 'sight', 'Take bearing'],
+  compass: ['compass-heading', 'sight', 'take-bearing'],
   chart: ['chart-sog', 'chart-cog'],
   navigation: ['guidance-bearing', 'guidance-distance', 'guidance-xte', 'guidance-eta'],
   tracks: ['recording-distance'],

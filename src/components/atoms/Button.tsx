@@ -17,6 +17,7 @@ interface Props {
   grow?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
 }
 
 export function Button({ label, kind = 'plain', icon, grow, style, ...touch }: Props) {

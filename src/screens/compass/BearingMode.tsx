@@ -46,6 +46,7 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
             disabled={!hasSight}
             onPress={takeBearing}
             style={styles.take}
+            testID="take-bearing"
           />
         </View>
         <View style={isLandscape ? styles.listBeside : styles.listBelow}>
