@@ -44,6 +44,7 @@ export function SavedItemList<Item extends SavedItem>(props: Props<Item>) {
       data={matches}
       renderItem={renderItem}
       initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
