@@ -9,6 +9,8 @@ import { formatEta } from '../../presentation/navigation';
 import { makeStyles, space } from '../../theme';
 import { useFixStatus } from '../useFixStatus';
 
+const WIDTHS_IN_DIGITS = { bearing: 3.7, distance: 4.8, xte: 4.6, eta: 5.2 };
+
 export function GuidanceFigures() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,7 +36,7 @@ export function GuidanceFigures() {
             label={t(`navigation.${name}`)}
             unit={unit}
             digits={digits}
-            chars={name === 'bearing' ? 3.7 : 4.6}
+            chars={WIDTHS_IN_DIGITS[name]}
             color={color}
             testID={`guidance-${name}`}
           />
