@@ -1,12 +1,15 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
+import { bearingDeg, distanceM, type LatLon } from '../domain/geodesy';
 import type { Units } from '../domain/settings';
-import { HOUR_MS } from '../domain/weather/frame';
+import { HOUR_MS, type Conditions } from '../domain/weather/frame';
 import { t } from '../i18n';
 import type { WeatherLayer } from '../store/weatherStore';
 import { formatWeekday } from './dates';
 import {
   formatCompassPoint,
+  formatDirection,
+  formatDistance,
   formatLength,
   formatSpeed,
   formatTemperature,
@@ -49,11 +52,27 @@ export function formatWeatherLevel(
 /** Below Beaufort force 1 the wind has no meaningful direction. */
 export const CALM_KN = 0.5;
 
-/** `Wind from WSW`, by true north as in any forecast. */
-export function formatWind(windKn: number, fromTrueDeg: number): string {
-  if (windKn < CALM_KN) return t('weather.point.calm');
-  return t('weather.point.windFrom', { point: formatCompassPoint(fromTrueDeg) });
+export const FORECAST_ROWS = ['wind', 'gusts', 'from', 'waves', 'air', 'pressure'] as const;
+
+/** A column of the forecast table. The direction is true, whatever the heading setting. */
+export function formatConditions(
+  conditions: Conditions | null,
+  units: Units,
+): Record<(typeof FORECAST_ROWS)[number], FormattedValue> {
+  const hasDirection = conditions !== null && conditions.windKn >= CALM_KN;
+  return {
+    wind: formatWeather('wind', conditions?.windKn, units, 0),
+    gusts: formatWeather('wind', conditions?.gustKn, units, 0),
+    from: formatDirection(hasDirection ? conditions.windFromDeg : null, 'true'),
+    waves: formatWeather('waves', conditions?.waveM, units, 1),
+    air: formatWeather('temperature', conditions?.tempC, units, 0),
+    pressure: formatWeather('pressure', conditions?.pressureHpa, units, 0),
+  };
 }
+
+/** `12.0 nm NW` */
+export const formatOffset = (from: LatLon, to: LatLon, units: Units): string =>
+  `${formatDistance(distanceM(from, to), units.lengthUnit).text} ${formatCompassPoint(bearingDeg(from, to))}`;
 
 /** Whole hours, since a forecast's minutes do not matter: `5 h`, then `2 d 4 h`. */
 export function formatForecastAge(ageMs: number): string {

@@ -13,17 +13,27 @@ export type WeatherChoice = (typeof WEATHER_CHOICES)[number];
 export type WeatherLayer = Exclude<WeatherChoice, 'off'>;
 
 /** `ended` means that the relay's forecast stops before now. */
-export type WeatherTrouble = WeatherRefusal | 'offline' | 'ended';
+export type WeatherErrorCode = WeatherRefusal | 'offline' | 'ended';
 
-/** The best that there is for some place. With neither a fresh forecast nor trouble, it is loading. */
-export interface Outlook {
+/** The best forecast for some place. With neither a fresh one nor an error, it is loading. */
+export interface ForecastStatus {
   forecast: AreaForecast | null;
   expired: boolean;
+  /** The grid was saved for a much larger area, and a finer one has failed or is slow to come. */
+  isCoarse: boolean;
   /** Why there is no fresh forecast. */
-  trouble: WeatherTrouble | null;
+  errorCode: WeatherErrorCode | null;
 }
 
-export const NO_OUTLOOK: Outlook = { forecast: null, expired: false, trouble: null };
+export const EMPTY_STATUS: ForecastStatus = {
+  forecast: null,
+  expired: false,
+  isCoarse: false,
+  errorCode: null,
+};
+
+/** A tapped position, or the boat wherever it goes. */
+export type ForecastPoint = LatLon | 'boat';
 
 const schema = z.object({ layer: z.enum(WEATHER_CHOICES) });
 
@@ -32,10 +42,12 @@ export interface WeatherState extends z.infer<typeof schema> {
   /** The time on the slider; null follows the clock. */
   chosenMs: number | null;
   canvas: Canvas | null;
-  inView: Outlook;
-  /** Where the user tapped. It has an outlook of its own, as fine as can be at any zoom. */
-  point: LatLon | null;
-  atPoint: Outlook;
+  inView: ForecastStatus;
+  /** The subject of the forecast table. `atPoint` has the finest grid for it, at any zoom. */
+  point: ForecastPoint | null;
+  atPoint: ForecastStatus;
+  /** At the boat, for the Anchor screen. */
+  atAnchorage: ForecastStatus;
   /** The user took up the offer of an expired forecast. It holds until a fresh one arrives. */
   acceptsExpired: boolean;
 }
@@ -47,14 +59,15 @@ export const createWeatherStore = (persistence: Persistence) =>
       pickerOpen: false,
       chosenMs: null,
       canvas: null,
-      inView: NO_OUTLOOK,
+      inView: EMPTY_STATUS,
       point: null,
-      atPoint: NO_OUTLOOK,
+      atPoint: EMPTY_STATUS,
+      atAnchorage: EMPTY_STATUS,
       acceptsExpired: false,
     })),
     { key: 'weather', version: 1, schema },
   );
 
 /** The forecast that may be drawn or read out. */
-export const usableForecast = (state: WeatherState, of: 'inView' | 'atPoint') =>
-  state[of].expired && !state.acceptsExpired ? null : state[of].forecast;
+export const getUsableForecast = (state: WeatherState, key: 'inView' | 'atPoint') =>
+  state[key].expired && !state.acceptsExpired ? null : state[key].forecast;

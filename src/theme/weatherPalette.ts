@@ -23,12 +23,19 @@ const OPACITIES: Record<ThemeName, [number, number]> = {
   red: [0, 0.42],
 };
 
+/** Behind the forecast table's columns from sunset to sunrise. */
+export const NIGHT_COLUMN_COLORS: Record<ThemeName, string> = {
+  day: '#DDE3EE',
+  night: '#0B1120',
+  red: '#000000',
+};
+
 const RED = '#E60000';
 
 const LAST_STOP = 8;
 
 /** Where a value lies on its scale: 0 at the first stop or below, 1 at the second, and so on. */
-export function placeOnScale(layer: ShadedLayer, value: number): number {
+export function getScalePosition(layer: ShadedLayer, value: number): number {
   const scale = WEATHER_SCALES[layer];
   let stop = 0;
   while (stop < LAST_STOP - 1 && value >= (scale[stop + 1] ?? 0)) stop += 1;
@@ -36,21 +43,21 @@ export function placeOnScale(layer: ShadedLayer, value: number): number {
   return stop + Math.max(0, Math.min(1, (value - low) / ((scale[stop + 1] ?? 0) - low)));
 }
 
-/** The translucent colour of a place on a scale. `strength` multiplies its opacity. */
-export function weatherShade(
+/** The translucent colour of `position` on a scale. `strength` multiplies its opacity. */
+export function getScaleColor(
   theme: ThemeName,
   layer: ShadedLayer,
-  place: number,
+  position: number,
   strength: number,
 ) {
-  const stop = Math.min(LAST_STOP - 1, Math.floor(place));
-  const share = Math.min(1, place - stop);
+  const stop = Math.min(LAST_STOP - 1, Math.floor(position));
+  const fraction = Math.min(1, position - stop);
   const [from = RED, to = RED] = theme === 'red' ? [] : HUES[layer].slice(stop);
   const channels = [1, 3, 5].map((at) => {
     const channel = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
-    return Math.round(channel(from) + (channel(to) - channel(from)) * share);
+    return Math.round(channel(from) + (channel(to) - channel(from)) * fraction);
   });
   const [faint, strong] = OPACITIES[theme];
-  const opacity = strength * (faint + ((strong - faint) * (stop + share)) / LAST_STOP);
+  const opacity = strength * (faint + ((strong - faint) * (stop + fraction)) / LAST_STOP);
   return `rgba(${channels.join(', ')}, ${opacity.toFixed(3)})`;
 }

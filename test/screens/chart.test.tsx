@@ -32,7 +32,9 @@ test('the time controls stay available when the chosen hour has no coverage', as
     gridAnswer(createTruncatedForecast(endMs), area, fromMs, harness.clock.yieldToEventLoop);
   weather.chooseLayer('wind');
   weather.keepCurrent();
-  weather.look(viewportOf({ center: BAY, zoom: 12, bearingDeg: 0 }, { width: 390, height: 700 }));
+  weather.setViewport(
+    viewportOf({ center: BAY, zoom: 12, bearingDeg: 0 }, { width: 390, height: 700 }),
+  );
   await settle();
   await harness.wait(1);
   render(

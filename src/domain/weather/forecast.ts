@@ -1,14 +1,6 @@
-import type { LatLon } from '../geodesy';
 import { latticeOf } from './area';
-import {
-  betweenSteps,
-  byQuantity,
-  conditionsAt,
-  stepsAround,
-  type Conditions,
-  type Quantity,
-} from './frame';
-import { onePlace, resample, type Places } from './lattice';
+import { betweenSteps, stepsAround, type Quantity } from './frame';
+import { resample, type Places } from './lattice';
 import type { SavedForecast } from './saved';
 import { unpack, type WeatherGrid } from './wire';
 
@@ -39,11 +31,6 @@ export function valuesAt(
   const around = stepsAround(timesMs, timeMs);
   const nodes = around && betweenSteps(around, (i) => unpack(steps[i]?.[quantity] ?? [], quantity));
   return resample(latticeOf(area), (row, col) => nodes?.[row * area.cols + col] ?? NaN, places);
-}
-
-export function weatherAt(forecast: AreaForecast, at: LatLon, timeMs: number): Conditions | null {
-  const frame = byQuantity((quantity) => valuesAt(forecast, quantity, onePlace(at), timeMs));
-  return conditionsAt(frame, 0);
 }
 
 /** When the model run behind that time began. */

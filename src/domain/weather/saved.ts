@@ -19,12 +19,19 @@ export interface SavedForecast {
 export const isFresh = ({ fetchedMs, endMs }: SavedForecast, nowMs: number): boolean =>
   nowMs >= fetchedMs && nowMs - fetchedMs < FRESH_FOR_MS && nowMs <= endMs;
 
-/** Whether there is nothing to gain by asking for these bounds. */
-export const suffices = ({ area }: SavedForecast, bounds: Bounds): boolean =>
-  encloses(area, bounds) && area.stepDeg <= areaFor(bounds).stepDeg * COARSE_RATIO;
+/** Whether a request for `bounds` would give a much finer grid. */
+export const isTooCoarse = ({ area }: SavedForecast, bounds: Bounds): boolean =>
+  area.stepDeg > areaFor(bounds).stepDeg * COARSE_RATIO;
+
+/** Whether there is nothing to gain by a request for `bounds`. */
+export const isSufficient = (saved: SavedForecast, bounds: Bounds): boolean =>
+  encloses(saved.area, bounds) && !isTooCoarse(saved, bounds);
 
 /** Of those that reach the middle of the bounds: one that fills them, the finest, the newest. */
-export function bestFor(saved: readonly SavedForecast[], bounds: Bounds): SavedForecast | null {
+export function findBestForecast(
+  saved: readonly SavedForecast[],
+  bounds: Bounds,
+): SavedForecast | null {
   const center = getCenterBounds(bounds);
   const fills = ({ area }: SavedForecast) => Number(encloses(area, bounds));
   const [best] = saved

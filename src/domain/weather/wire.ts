@@ -67,8 +67,13 @@ export const packFrame = (frame: Frame): Record<Quantity, Packed> =>
   });
 
 export function unpack(changes: Packed, quantity: Quantity): Float32Array {
-  let last = 0;
-  return Float32Array.from(changes, (change) =>
-    change === null ? NaN : (last += change) / PARTS[quantity],
-  );
+  const values = new Float32Array(changes.length);
+  const parts = PARTS[quantity];
+  let total = 0;
+  for (let index = 0; index < changes.length; index += 1) {
+    const change = changes[index] ?? null;
+    total += change ?? 0;
+    values[index] = change === null ? NaN : total / parts;
+  }
+  return values;
 }

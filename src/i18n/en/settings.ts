@@ -67,7 +67,7 @@ export const settings = {
       },
       relay: {
         title: 'Sent to our server',
-        body: 'While a watcher is paired: the boat’s position, anchor, radius, alarm state and battery level. The server keeps the last message in memory until you disarm, or for at most 24 hours. For weather: the area in view, never your exact position. The server sees your IP address and does not log it.',
+        body: 'While a watcher is paired: the boat’s position, anchor, radius, alarm state and battery level. The server keeps the last message in memory until you disarm, or for at most 24 hours. It drops a silent boat’s position after one hour. For weather: the area in view on the chart, or the area around the boat for its forecast table and the Anchor screen, never your exact position. The server sees your IP address and does not log it.',
       },
     },
     credits: {

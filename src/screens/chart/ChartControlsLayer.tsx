@@ -18,8 +18,9 @@ import { ChartTideSheet } from './tides/ChartTideSheet';
 import { PlotBar } from './plots/PlotBar';
 import { usePlotBarLayout } from './plots/usePlotBarLayout';
 import { useChartAdvice } from './useChartAdvice';
+import { ForecastCard } from './weather/ForecastCard';
+import { useWeatherAvailability } from './weather/useWeatherAvailability';
 import { WeatherPanel } from './weather/WeatherPanel';
-import { WeatherPointCard } from './weather/WeatherPointCard';
 
 /** A chart this tall still shows some sea between a card and the weather panel. */
 const TWO_PANELS_PX = 600;
@@ -45,13 +46,13 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
     'weather',
     ({ layer, pickerOpen }) => pickerOpen || layer !== 'off',
   );
-  const weatherPicked = useAppStore('weather', (weather) => weather.point !== null);
+  const { hasForecastCard, isWeatherUnavailable } = useWeatherAvailability();
   const pickerOpen = useAppStore('weather', (weather) => weather.pickerOpen);
   const area = useMemo(() => view && { ...view.bounds, zoom: view.zoom }, [view]);
 
   const wide = sideways || tablet;
   const roomForBoth = (view?.height ?? 0) >= TWO_PANELS_PX;
-  const asked = pick ? <PickCard {...pick} /> : weatherPicked && <WeatherPointCard />;
+  const asked = pick ? <PickCard {...pick} /> : hasForecastCard && <ForecastCard />;
   const card = (roomForBoth || !pickerOpen) && asked;
   const advice = useChartAdvice();
   const advised = !card && (roomForBoth || !weatherOn) && advice;
@@ -98,7 +99,7 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
           {!wide && <ChartControls />}
         </ChartPanelGap>
         {!pressedLow && card}
-        {(roomForBoth || !card) && <WeatherPanel />}
+        {(roomForBoth || !card || isWeatherUnavailable) && <WeatherPanel />}
       </View>
       {wide && (
         <View style={[styles.column, styles.right]}>

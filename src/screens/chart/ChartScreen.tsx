@@ -64,7 +64,7 @@ function Plotter() {
     const ours = held || hasPickCard(pick, isWeatherShown) || pick.waypoint !== undefined;
     if (view) setPressedLow(toScreen(view, pick.position).y > view.height / 2);
     chart.pick(ours ? pick : null);
-    weather.inspect(ours ? null : pick.position);
+    weather.selectPoint(ours ? null : pick.position);
   }
 
   function handlePress(pick: ChartPick, touched: LatLon): void {

@@ -5,13 +5,20 @@ import type { Viewport } from '../../domain/chart/camera';
 import type { LatLon } from '../../domain/geodesy';
 import { areaFor, areaKey, type Area } from '../../domain/weather/area';
 import { canvasFor } from '../../domain/weather/canvas';
-import { bestFor, isFresh, suffices, type SavedForecast } from '../../domain/weather/saved';
+import {
+  findBestForecast,
+  isFresh,
+  isSufficient,
+  isTooCoarse,
+  type SavedForecast,
+} from '../../domain/weather/saved';
 import { t } from '../../i18n';
 import type { Dispose } from '../../ports/dispose';
 import {
-  NO_OUTLOOK,
-  usableForecast,
-  type Outlook,
+  EMPTY_STATUS,
+  getUsableForecast,
+  type ForecastPoint,
+  type ForecastStatus,
   type WeatherChoice,
   type WeatherState,
 } from '../../store/weatherStore';
@@ -23,9 +30,10 @@ export function createWeather(context: FeatureContext) {
   const { adapters, stores, ticker, notify, subscribeToSelector, addCleanup, isStopped } = context;
   const { getState, setState } = stores.weather;
   let viewBounds: Bounds | null = null;
-  let onShow = false;
+  let isChartVisible = false;
+  let isAnchorageVisible = false;
 
-  const cache = createForecastCache(adapters, review);
+  const cache = createForecastCache(adapters, refreshStatuses);
   const requests = createRequests(adapters, (forecast) => {
     if (forecast && !isStopped() && !isSuperseded(forecast)) {
       cache.add(forecast).catch((error: unknown) => {
@@ -34,7 +42,7 @@ export function createWeather(context: FeatureContext) {
       });
       setState({ acceptsExpired: false });
     }
-    review();
+    refreshStatuses();
   });
 
   /** Whether a later request for the same area has been answered first. */
@@ -48,62 +56,101 @@ export function createWeather(context: FeatureContext) {
     );
   }
 
-  /** Adds to `needed` the area to ask for, if what is on the phone does not suffice. */
-  function outlookFor(bounds: Bounds, last: Outlook, needed: Area[]): Outlook {
+  /** Adds the area to request to `neededAreas`, unless a saved forecast is sufficient. */
+  function getStatus(
+    bounds: Bounds,
+    previous: ForecastStatus,
+    neededAreas: Area[],
+  ): ForecastStatus {
     const saved = cache.saved();
-    if (!saved) return NO_OUTLOOK;
+    if (!saved) return EMPTY_STATUS;
     const nowMs = adapters.clock.nowMs();
     const { connected } = stores.device.getState();
     const area = areaFor(bounds);
-    const fresh = bestFor(
+    const fresh = findBestForecast(
       saved.filter((each) => isFresh(each, nowMs)),
       bounds,
     );
-    if (connected && !(fresh && suffices(fresh, bounds))) needed.push(area);
+    if (connected && !(fresh && isSufficient(fresh, bounds))) neededAreas.push(area);
 
-    const lasting = saved.filter(({ endMs }) => endMs >= nowMs);
-    const best = fresh ?? bestFor(lasting, bounds);
+    const unfinished = saved.filter(({ endMs }) => endMs >= nowMs);
+    const best = fresh ?? findBestForecast(unfinished, bounds);
     const forecast = best && cache.open(best);
-    // While a file is being read, the chart keeps what it has.
-    if (best && !forecast) return last;
-    const trouble = connected ? requests.troubleWith(area) : 'offline';
-    return { forecast, expired: best !== fresh, trouble: fresh ? null : trouble };
-  }
-
-  /** Works everything out from where the chart is now, so the order of answers cannot matter. */
-  function review(): void {
-    const { layer, point, chosenMs, inView, atPoint } = getState();
-    const needed: Area[] = [];
-    const watched = onShow && stores.device.getState().foreground && !isStopped();
-    if (watched && viewBounds && layer !== 'off') {
-      if (chosenMs !== null && chosenMs <= adapters.clock.nowMs()) setState({ chosenMs: null });
-      update('inView', outlookFor(viewBounds, inView, needed));
-      update('atPoint', point ? outlookFor(boundsOf([point]), atPoint, needed) : NO_OUTLOOK);
+    if (best && !forecast) {
+      // While a file is being read, the previous forecast stays on screen.
+      return {
+        ...previous,
+        expired: previous.forecast !== null && !isFresh(previous.forecast, nowMs),
+      };
     }
-    requests.need(needed);
+    const errorCode = connected ? requests.getErrorCode(area) : 'offline';
+    const isRequestStalled = errorCode !== null || requests.isSlow(area);
+    return {
+      forecast,
+      expired: best !== fresh,
+      isCoarse: best !== null && isRequestStalled && isTooCoarse(best, bounds),
+      errorCode: fresh ? null : errorCode,
+    };
   }
 
-  function update<Key extends keyof WeatherState>(key: Key, value: WeatherState[Key]): void {
+  function refreshPositionStatus(
+    key: 'atPoint' | 'atAnchorage',
+    position: LatLon | null,
+    neededAreas: Area[],
+  ): void {
+    const previous = getState()[key];
+    setIfChanged(
+      key,
+      position ? getStatus(boundsOf([position]), previous, neededAreas) : EMPTY_STATUS,
+    );
+  }
+
+  /** Derives every status from the current state, so the order of responses cannot matter. */
+  function refreshStatuses(): void {
+    const { layer, point, chosenMs, inView } = getState();
+    const { fix, lastKnown } = stores.position.getState();
+    const neededAreas: Area[] = [];
+    const isActive = stores.device.getState().foreground && !isStopped();
+    if (isActive && isChartVisible && viewBounds && layer !== 'off') {
+      if (chosenMs !== null && chosenMs <= adapters.clock.nowMs()) setState({ chosenMs: null });
+      setIfChanged('inView', getStatus(viewBounds, inView, neededAreas));
+      refreshPositionStatus('atPoint', point === 'boat' ? (fix ?? lastKnown) : point, neededAreas);
+    }
+    if (isActive && isAnchorageVisible) refreshPositionStatus('atAnchorage', fix, neededAreas);
+    requests.setNeededAreas(neededAreas);
+  }
+
+  function setIfChanged<Key extends keyof WeatherState>(key: Key, value: WeatherState[Key]): void {
     if (!shallow(getState()[key], value)) setState({ [key]: value });
   }
 
-  function change(changes: Partial<WeatherState>): void {
+  function applyChanges(changes: Partial<WeatherState>): void {
     setState(changes);
-    review();
+    refreshStatuses();
   }
 
   return {
-    /** For as long as the chart is on show. Out of sight, weather uses no data. */
+    /** Call it for as long as the chart is in view. Out of view, weather uses no data. */
     keepCurrent(): Dispose {
-      onShow = true;
-      review();
-      return () => void (onShow = false);
+      isChartVisible = true;
+      refreshStatuses();
+      return () => void (isChartVisible = false);
     },
 
-    look(view: Pick<Viewport, 'zoom' | 'bounds'>): void {
+    /** Keeps `atAnchorage` current. Call it for as long as the Anchor screen is in view. */
+    keepAnchorageCurrent(): Dispose {
+      isAnchorageVisible = true;
+      refreshStatuses();
+      return () => {
+        isAnchorageVisible = false;
+        refreshStatuses();
+      };
+    },
+
+    setViewport(view: Pick<Viewport, 'zoom' | 'bounds'>): void {
       viewBounds = view.bounds;
-      update('canvas', canvasFor(view));
-      review();
+      setIfChanged('canvas', canvasFor(view));
+      refreshStatuses();
     },
 
     togglePicker: () => setState(({ pickerOpen }) => ({ pickerOpen: !pickerOpen })),
@@ -111,27 +158,30 @@ export function createWeather(context: FeatureContext) {
     chooseLayer(layer: WeatherChoice): void {
       const { canvas } = getState();
       if (layer === 'off') setState({ ...stores.weather.getInitialState(), canvas });
-      change({ layer, pickerOpen: false });
+      applyChanges({ layer, pickerOpen: false });
     },
 
     /** Null is now. */
     chooseTime: (chosenMs: number | null) => setState({ chosenMs }),
 
-    /** Reads out the weather at a point, if any is on the chart. Null closes the reading. */
-    inspect: (point: LatLon | null) =>
-      change({ point: usableForecast(getState(), 'inView') && point, atPoint: NO_OUTLOOK }),
+    /** Opens the forecast table for `point`, if the chart shows weather. Null closes it. */
+    selectPoint: (point: ForecastPoint | null) =>
+      applyChanges({
+        point: getUsableForecast(getState(), 'inView') && point,
+        atPoint: EMPTY_STATUS,
+      }),
 
     acceptExpired: () => setState({ acceptsExpired: true }),
 
-    retry(): void {
-      requests.need([]);
-      review();
+    retryRequests(): void {
+      requests.setNeededAreas([]);
+      refreshStatuses();
     },
 
     start(): void {
-      subscribeToSelector(stores.device, ({ connected }) => connected, review);
-      addCleanup(ticker.onTick(review));
-      addCleanup(() => requests.need([]));
+      subscribeToSelector(stores.device, ({ connected }) => connected, refreshStatuses);
+      addCleanup(ticker.onTick(refreshStatuses));
+      addCleanup(() => requests.setNeededAreas([]));
     },
   };
 }

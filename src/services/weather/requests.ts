@@ -2,58 +2,72 @@ import { areaKey, type Area } from '../../domain/weather/area';
 import { openForecast, type AreaForecast } from '../../domain/weather/forecast';
 import { HOUR_MS } from '../../domain/weather/frame';
 import type { Adapters } from '../../ports';
-import type { WeatherTrouble } from '../../store/weatherStore';
+import type { WeatherErrorCode } from '../../store/weatherStore';
 
-/** A pan or a pinch passes over many areas. Only the one where it rests is asked for. */
-const REST_MS = 200;
+/** A pan or a pinch passes over many areas. Only the one where it stops is requested. */
+const DEBOUNCE_MS = 200;
+const SLOW_RESPONSE_MS = 2000;
 const RETRY_AFTER_MS = 30_000;
 
-interface Need {
+interface AreaRequest {
   cancel(): void;
-  /** Null until its request has been answered. */
-  answeredMonoMs: number | null;
-  trouble: WeatherTrouble | null;
+  startedMonoMs: number;
+  /** Null until the response arrives. */
+  finishedMonoMs: number | null;
+  errorCode: WeatherErrorCode | null;
 }
 
-/** Asks the relay for the areas that are needed, and again while it fails. */
+/** Requests the areas that are needed from the relay, and retries while that fails. */
 export function createRequests(
   { clock, weather }: Pick<Adapters, 'clock' | 'weather'>,
-  onAnswer: (forecast: AreaForecast | null) => void,
+  onResponse: (forecast: AreaForecast | null) => void,
 ) {
-  const needs = new Map<string, Need>();
+  const requests = new Map<string, AreaRequest>();
 
-  async function fetchForecast(area: Area): Promise<AreaForecast | WeatherTrouble> {
-    // Its age counts from the question, so a slow answer never passes for a newer one.
-    const askedMs = Math.floor(clock.nowMs());
-    const answer = await weather.grid(area, askedMs - (askedMs % HOUR_MS));
-    if (typeof answer === 'string') return answer;
-    const forecast = openForecast(answer, askedMs);
-    return forecast.endMs < askedMs ? 'ended' : forecast;
+  async function fetchForecast(area: Area): Promise<AreaForecast | WeatherErrorCode> {
+    // Its age counts from the request, so a slow response never passes for a newer one.
+    const requestedMs = Math.floor(clock.nowMs());
+    const response = await weather.grid(area, requestedMs - (requestedMs % HOUR_MS));
+    if (typeof response === 'string') return response;
+    const forecast = openForecast(response, requestedMs);
+    return forecast.endMs < requestedMs ? 'ended' : forecast;
   }
 
-  function ask(area: Area, trouble: WeatherTrouble | null): Need {
-    const cancel = clock.after(REST_MS, async () => {
-      const answer = await fetchForecast(area);
-      need.answeredMonoMs = clock.monoMs();
-      need.trouble = typeof answer === 'string' ? answer : null;
-      onAnswer(typeof answer === 'string' ? null : answer);
+  function startRequest(area: Area, errorCode: WeatherErrorCode | null): AreaRequest {
+    const cancel = clock.after(DEBOUNCE_MS, async () => {
+      const response = await fetchForecast(area);
+      request.finishedMonoMs = clock.monoMs();
+      request.errorCode = typeof response === 'string' ? response : null;
+      onResponse(typeof response === 'string' ? null : response);
     });
-    const need: Need = { cancel, answeredMonoMs: null, trouble };
-    return need;
+    const request: AreaRequest = {
+      cancel,
+      startedMonoMs: clock.monoMs(),
+      finishedMonoMs: null,
+      errorCode,
+    };
+    return request;
   }
 
   return {
-    troubleWith: (area: Area) => needs.get(areaKey(area))?.trouble ?? null,
+    getErrorCode: (area: Area) => requests.get(areaKey(area))?.errorCode ?? null,
 
-    /** Names all the areas that are needed now. Failures of any others are forgotten. */
-    need(areas: Area[]): void {
-      for (const [key, need] of needs) {
-        if (!areas.some((area) => areaKey(area) === key) && needs.delete(key)) need.cancel();
+    isSlow(area: Area): boolean {
+      const request = requests.get(areaKey(area));
+      return request !== undefined && clock.monoMs() - request.startedMonoMs >= SLOW_RESPONSE_MS;
+    },
+
+    /** Cancels the requests, and forgets the errors, of every area that is not in `areas`. */
+    setNeededAreas(areas: Area[]): void {
+      for (const [key, request] of requests) {
+        if (areas.some((area) => areaKey(area) === key)) continue;
+        requests.delete(key);
+        request.cancel();
       }
       for (const area of areas) {
-        const need = needs.get(areaKey(area));
-        if (!need || clock.monoMs() - (need.answeredMonoMs ?? Infinity) >= RETRY_AFTER_MS)
-          needs.set(areaKey(area), ask(area, need?.trouble ?? null));
+        const request = requests.get(areaKey(area));
+        if (!request || clock.monoMs() - (request.finishedMonoMs ?? Infinity) >= RETRY_AFTER_MS)
+          requests.set(areaKey(area), startRequest(area, request?.errorCode ?? null));
       }
     },
   };

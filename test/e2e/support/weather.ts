@@ -5,8 +5,8 @@ import { chartDrawn } from './chart';
 const forecastSettled = (device: Device) =>
   expect(async () => {
     await device.advance(1);
-    const { forecast, trouble } = (await device.state('weather')).inView;
-    expect(Boolean(forecast ?? trouble)).toBe(true);
+    const { forecast, errorCode } = (await device.state('weather')).inView;
+    expect(Boolean(forecast ?? errorCode)).toBe(true);
   }).toPass();
 
 export async function showWeather(device: Device, layer: string) {

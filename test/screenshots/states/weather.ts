@@ -3,6 +3,7 @@ import { showWeather } from '../../e2e/support/weather';
 import type { ScreenState } from '../catalogue';
 
 const OCEAN = { zoom: 3, pannedTo: { lat: 36, lon: -130 } };
+const AT_ANCHOR = { path: '/anchor', scenario: 'quiet-night', startMs: Date.UTC(2026, 5, 21, 2) };
 
 const state = (name, reach, { view = {}, ...options } = {}): ScreenState => ({
   name,
@@ -27,6 +28,20 @@ async function expire(device) {
   await device.tab('Chart');
 }
 
+async function zoomInOffline(device) {
+  await device.set({ connected: false });
+  await device.run(({ app }) => app.stores.chart.setState({ zoom: 13 }));
+  await device.page.getByText(/^Low detail/).waitFor();
+}
+
+async function showNightAhead(device) {
+  await device.advance(3);
+  await device.press('Drop anchor here');
+  await device.press('Arm');
+  await device.advance(2);
+  await device.page.getByText(/^Wind .* tide/).waitFor();
+}
+
 export const states: ScreenState[] = [
   state('picker', (device) => device.press('Weather')),
   ...['Wind', 'Waves', 'Temperature', 'Pressure'].flatMap((layer) => [
@@ -41,6 +56,22 @@ export const states: ScreenState[] = [
     'point',
     showing('Wind', (device) => pressAt(device, { lat: 37.8205, lon: -122.4325 })),
   ),
+  state(
+    'table',
+    showing('Wind', (device) => device.press('Table')),
+  ),
+  state('waves-coast', showing('Waves'), { view: { zoom: 7 } }),
+  state('low-detail', showing('Wind', zoomInOffline), { view: { zoom: 3 } }),
+  { name: 'night-ahead', options: AT_ANCHOR, reach: showNightAhead },
+  {
+    name: 'night-ahead-details',
+    options: AT_ANCHOR,
+    async reach(device) {
+      await showNightAhead(device);
+      await device.press(/^The night ahead/);
+      await device.page.getByTestId('tide-height').waitFor();
+    },
+  },
   state('loading', async (device) => {
     await device.run(({ app }) => app.services.weather.chooseLayer('wind'));
   }),

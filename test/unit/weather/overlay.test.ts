@@ -13,11 +13,11 @@ import { isobarsOf, pressureCentres } from '../../../src/domain/weather/isobars'
 import { packFrame } from '../../../src/domain/weather/wire';
 import { t } from '../../../src/i18n';
 import { UNIT_PRESETS } from '../../../src/presentation/unitPresets';
-import { splitIntoDays, formatForecastAge, formatWind } from '../../../src/presentation/weather';
+import { splitIntoDays, formatForecastAge } from '../../../src/presentation/weather';
 import {
-  markFeatures,
-  shadingFeatures,
-  showsAnything,
+  buildMarkFeatures,
+  buildShadingFeatures,
+  hasValuesInView,
 } from '../../../src/screens/chart/weather/features';
 import { BREEZE } from './fields';
 
@@ -26,6 +26,8 @@ const FIJI = { lat: -17, lon: 179.99 };
 
 const viewOf = ({ center = { lat: 37.8, lon: -122.4 }, zoom = 11, bearingDeg = 0 } = {}) =>
   viewportOf({ center, zoom, bearingDeg }, PHONE);
+
+const OFFSHORE_VIEW = viewOf({ zoom: 7 });
 
 /** A scene of the same weather everywhere. */
 function sceneOf(layer, values, view = viewOf()) {
@@ -43,30 +45,64 @@ test.each([
   ['course-up heading into it, to the bottom', 270, 180],
 ])('a west wind flies downwind: %s', (_, bearingDeg, onScreenDeg) => {
   const view = viewOf({ bearingDeg });
-  const [arrow] = markFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t);
+  const [arrow] = buildMarkFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t);
   const tail = toScreen(view, placeOf(arrow));
   const head = toScreen(view, destination(placeOf(arrow), arrow.properties.downwindDeg, 100));
   expect(turnDeg(onScreenDeg, toDeg(Math.atan2(head.x - tail.x, tail.y - head.y)))).toBeCloseTo(0);
 });
 
-test('speeds follow the chosen unit, and a calm has no arrow', () => {
-  expect(
-    markFeatures(sceneOf('wind', BREEZE), { ...DEFAULT_SETTINGS, speedUnit: 'km/h' }, t)[0]
-      .properties.figure,
-  ).toBe('19');
-  const [calm] = markFeatures(sceneOf('wind', { ...BREEZE, eastwardKn: 0.2 }), DEFAULT_SETTINGS, t);
-  expect(calm.properties).toEqual({ role: 'figure', figure: '0' });
+const getLabels = (scene, units = DEFAULT_SETTINGS) =>
+  buildMarkFeatures(scene, units, t).filter(({ properties }) => properties.figure);
+
+test('speeds follow the chosen unit, and name it', () => {
+  const [label] = getLabels(sceneOf('wind', BREEZE), { ...DEFAULT_SETTINGS, speedUnit: 'km/h' });
+  expect(label.properties.figure).toBe('19 km/h');
+});
+
+test('one wind arrow in four has a label', () => {
+  const roles = buildMarkFeatures(sceneOf('wind', BREEZE), DEFAULT_SETTINGS, t).map(
+    ({ properties }) => properties.role,
+  );
+  const countRole = (expected) => roles.filter((role) => role === expected).length;
+  expect(countRole('speed') / countRole('arrow')).toBeCloseTo(0.25, 1);
+});
+
+test('a calm has no arrow', () => {
+  const [calm] = buildMarkFeatures(
+    sceneOf('wind', { ...BREEZE, eastwardKn: 0.2 }),
+    DEFAULT_SETTINGS,
+    t,
+  );
+  expect(calm.properties).toEqual({ role: 'figure', figure: '0 kn' });
+});
+
+test('no wave height is printed at harbour zoom, where land lies between sea nodes', () => {
+  expect(getLabels(sceneOf('waves', { waveM: 2 }))).toEqual([]);
+});
+
+test('no wave height is printed beyond the last sea node', () => {
+  const scene = sceneOf('waves', { waveM: 2 }, OFFSHORE_VIEW);
+  const { lats, lons } = nodesOf(scene.forecast.area);
+  for (const coastLon of lons.slice(5, -1)) {
+    const heightsM = lats.flatMap(() => lons.map((lon) => (lon <= coastLon ? 2 : NaN)));
+    scene.forecast.steps[0].waveM = packFrame(byQuantity(() => heightsM)).waveM;
+    const labelLons = getLabels(scene).map((label) => placeOf(label).lon);
+    expect(Math.max(...labelLons)).toBeLessThanOrEqual(coastLon);
+  }
+  expect(getLabels(scene).length).toBeGreaterThan(10);
 });
 
 test('null waves draw nothing, while a flat sea reads 0.0', () => {
   const inland = sceneOf('waves', BREEZE);
-  expect([...markFeatures(inland, DEFAULT_SETTINGS, t), ...shadingFeatures(inland, 'day')]).toEqual(
-    [],
-  );
-  expect(showsAnything(inland)).toBe(false);
+  expect([
+    ...buildMarkFeatures(inland, DEFAULT_SETTINGS, t),
+    ...buildShadingFeatures(inland, 'day'),
+  ]).toEqual([]);
+  expect(hasValuesInView(inland)).toBe(false);
   expect(
-    markFeatures(sceneOf('waves', { waveM: 0 }), DEFAULT_SETTINGS, t)[0].properties.figure,
-  ).toBe('waves 0.0 m');
+    buildMarkFeatures(sceneOf('waves', { waveM: 0 }, OFFSHORE_VIEW), DEFAULT_SETTINGS, t)[0]
+      .properties.figure,
+  ).toBe('0.0 m');
 });
 
 const cameras = fc.record({
@@ -84,7 +120,8 @@ const cameras = fc.record({
 test('a screen holds about as many arrows at any zoom, place and rotation', () => {
   const even = fc.property(cameras, (camera) => {
     const view = viewOf(camera);
-    const onScreen = markFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t)
+    const onScreen = buildMarkFeatures(sceneOf('wind', BREEZE, view), DEFAULT_SETTINGS, t)
+      .filter(({ properties }) => properties.role === 'arrow')
       .map((arrow) => toScreen(view, placeOf(arrow)))
       .filter(({ x, y }) => x >= 0 && x < PHONE.width && y >= 0 && y < PHONE.height);
     return onScreen.length >= 45 && onScreen.length <= 91;
@@ -156,9 +193,7 @@ test('a low is marked, and the isobar round it is closed', () => {
   expect(lines[0][0]).toEqual(lines[0].at(-1));
 });
 
-test('words: where the wind comes from, ages, and local days', () => {
-  const winds = [270, 355, 12].map((deg) => formatWind(10, deg));
-  expect(winds).toEqual(['Wind from W', 'Wind from N', 'Wind from NNE']);
+test('formats forecast ages and local days', () => {
   expect([5, 52].map((hours) => formatForecastAge(hours * 3_600_000))).toEqual(['5 h', '2 d 4 h']);
   expect(splitIntoDays(+new Date(2026, 5, 20, 18), +new Date(2026, 5, 21, 18))).toEqual([
     { name: 'Sat', fraction: 0.25 },
@@ -167,10 +202,11 @@ test('words: where the wind comes from, ages, and local days', () => {
 });
 
 test.each([
-  ['waves', { waveM: 2 }, 'waves 6.6 ft'],
-  ['temperature', { tempC: 20 }, '68.0°'],
+  ['waves', { waveM: 2 }, '6.6 ft'],
+  ['temperature', { tempC: 20 }, '68.0 °F'],
 ])('the %s labels use US units', (layer, values, expected) => {
-  expect(markFeatures(sceneOf(layer, values), UNIT_PRESETS.us, t)[0].properties.figure).toBe(
-    expected,
-  );
+  expect(
+    buildMarkFeatures(sceneOf(layer, values, OFFSHORE_VIEW), UNIT_PRESETS.us, t)[0].properties
+      .figure,
+  ).toBe(expected);
 });

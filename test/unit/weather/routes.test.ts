@@ -6,7 +6,8 @@ import { gridAnswer } from '../../../server/weather/answers';
 import { createWeatherRoutes } from '../../../server/weather/routes';
 import { forecastFrom } from '../../../server/weather/store/runs';
 import { createForecastStore } from '../../../server/weather/store/forecastStore';
-import { openForecast, weatherAt } from '../../../src/domain/weather/forecast';
+import { openForecast } from '../../../src/domain/weather/forecast';
+import { extractPointForecast, getConditions } from '../../../src/domain/weather/pointForecast';
 import { weatherGridSchema } from '../../../src/domain/weather/wire';
 import { BREEZE, CALIFORNIA, hour, runOf } from './fields';
 
@@ -181,7 +182,7 @@ describe('GET /weather/grid', () => {
     const { body } = await relay.grid().expect('Content-Encoding', 'gzip');
     const forecast = openForecast(weatherGridSchema.parse(body), 0);
     const sample = (await relay.point(36.5, -123, 48)).body;
-    const found = weatherAt(forecast, sample, hour(48));
+    const found = getConditions(extractPointForecast(forecast, sample), hour(48));
     for (const [name, value] of Object.entries(found))
       expect(Math.abs(value - sample[name])).toBeLessThan(name === 'windFromDeg' ? 1 : 0.1);
   });
@@ -189,7 +190,10 @@ describe('GET /weather/grid', () => {
   test('carries gusts, and is readable without temperature', async () => {
     const { body } = await serving(runOf({ eastwardKn: 10, northwardKn: 0, gustKn: 16 })).grid();
     const forecast = openForecast(weatherGridSchema.parse(body), 0);
-    const conditions = weatherAt(forecast, { lat: 36.5, lon: -123 }, hour(4));
+    const conditions = getConditions(
+      extractPointForecast(forecast, { lat: 36.5, lon: -123 }),
+      hour(4),
+    );
     expect(conditions).toMatchObject({ windKn: 10, gustKn: 16, tempC: null });
   });
 

@@ -2,9 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { viewportOf } from '../../../src/domain/chart/camera';
-import { weatherAt } from '../../../src/domain/weather/forecast';
 import { HOUR_MS } from '../../../src/domain/weather/frame';
-import { usableForecast } from '../../../src/store/weatherStore';
+import { extractPointForecast, getConditions } from '../../../src/domain/weather/pointForecast';
+import { getUsableForecast } from '../../../src/store/weatherStore';
 import { BAY, settle, startHarness } from '../../support/harness';
 
 const BOSTON = { lat: 42.3, lon: -70.6 };
@@ -16,13 +16,13 @@ async function charting(options) {
   const chart = Object.assign(harness, {
     answer: harness.adapters.weather.grid,
     grid: jest.spyOn(harness.adapters.weather, 'grid'),
-    drawn: () => usableForecast(harness.state('weather'), 'inView'),
-    trouble: () => harness.state('weather').inView.trouble,
+    drawn: () => getUsableForecast(harness.state('weather'), 'inView'),
+    getErrorCode: () => harness.state('weather').inView.errorCode,
     files: () => harness.adapters.files.list('weather'),
     async look(center = BAY, zoom = 12, waitS = 1) {
       const view = viewportOf({ center, zoom, bearingDeg: 0 }, { width: 390, height: 700 });
       chart.leave = harness.services.weather.keepCurrent();
-      harness.services.weather.look(view);
+      harness.services.weather.setViewport(view);
       await settle();
       await harness.wait(waitS);
     },
@@ -57,7 +57,7 @@ test('the slider, another layer, a tap and a short pan make no request', async (
   await chart.look();
   chart.services.weather.chooseTime(chart.clock.nowMs() + 50 * HOUR_MS);
   chart.services.weather.chooseLayer('pressure');
-  chart.services.weather.inspect(BAY);
+  chart.services.weather.selectPoint(BAY);
   await chart.look({ lat: 37.5, lon: -123.2 }, 10);
   expect(chart.grid).toHaveBeenCalledTimes(1);
 });
@@ -100,17 +100,17 @@ test('it lasts over a restart offline; expired, it is offered for as long as it 
 
   await chart.jump(3 * HOUR_MS);
   expect(chart.drawn()).toBeNull();
-  expect(chart.state('weather').inView).toMatchObject({ expired: true, trouble: 'offline' });
+  expect(chart.state('weather').inView).toMatchObject({ expired: true, errorCode: 'offline' });
   chart.services.weather.acceptExpired();
   expect(chart.drawn()).toEqual(fetched);
 
   await chart.jump(120 * HOUR_MS);
-  expect(chart.state('weather').inView).toMatchObject({ forecast: null, trouble: 'offline' });
+  expect(chart.state('weather').inView).toMatchObject({ forecast: null, errorCode: 'offline' });
   await chart.set({ connected: true });
   await chart.wait(1);
   expect(chart.state('weather')).toMatchObject({
     acceptsExpired: false,
-    inView: { trouble: null },
+    inView: { errorCode: null },
   });
 });
 
@@ -118,22 +118,22 @@ test('a failed call gives its cause, and is repeated after 30 s or on request', 
   const chart = await charting();
   chart.grid.mockResolvedValueOnce('unreachable').mockResolvedValueOnce('faulty');
   await chart.look(BAY, 12, 29);
-  expect(chart.trouble()).toBe('unreachable');
+  expect(chart.getErrorCode()).toBe('unreachable');
   await chart.wait(4);
-  expect(chart.trouble()).toBe('faulty');
-  chart.services.weather.retry();
+  expect(chart.getErrorCode()).toBe('faulty');
+  chart.services.weather.retryRequests();
   await chart.wait(1);
   expect(chart.drawn()).not.toBeNull();
 
   await chart.look(SOLENT);
-  expect([chart.drawn(), chart.trouble()]).toEqual([null, 'noCoverage']);
+  expect([chart.drawn(), chart.getErrorCode()]).toEqual([null, 'noCoverage']);
 });
 
 test('a forecast that has run out on the relay is neither drawn nor kept', async () => {
   const chart = await charting();
   chart.grid.mockImplementation((area) => chart.answer(area, Date.UTC(2023, 2, 12)));
   await chart.look();
-  expect([chart.drawn(), chart.trouble(), await chart.files()]).toEqual([null, 'ended', []]);
+  expect([chart.drawn(), chart.getErrorCode(), await chart.files()]).toEqual([null, 'ended', []]);
 });
 
 test.each(['a forecast', 'a failure'])(
@@ -169,14 +169,14 @@ test('a slow response does not replace a newer response for the same area', asyn
 test('a tap at ocean zoom is read from the finest grid, and offline a coarse one serves', async () => {
   const chart = await charting();
   await chart.look(BAY, 3);
-  chart.services.weather.inspect(BAY);
+  chart.services.weather.selectPoint(BAY);
   await chart.wait(1);
   expect(chart.drawn().area.stepDeg).toBeGreaterThan(1);
   expect(chart.state('weather').atPoint.forecast.area.stepDeg).toBe(0.25);
 
   await chart.set({ connected: false });
   await chart.look({ lat: 33, lon: -125 }, 12);
-  expect([chart.drawn().area.stepDeg > 1, chart.trouble()]).toEqual([true, null]);
+  expect([chart.drawn().area.stepDeg > 1, chart.getErrorCode()]).toEqual([true, null]);
 });
 
 test('the cache keeps to 16 MB by dropping the oldest', async () => {
@@ -216,7 +216,12 @@ test('the layer and the forecast stored by version 1 still open', async () => {
   const path = `weather/${readdirSync(stored('files/weather'))[0]}`;
   await chart.adapters.files.write(path, readFileSync(stored(`files/${path}`), 'utf8'));
   await chart.look();
-  expect(weatherAt(chart.drawn(), { lat: 37, lon: -123 }, Date.UTC(2026, 5, 20, 19))).toEqual({
+  expect(
+    getConditions(
+      extractPointForecast(chart.drawn(), { lat: 37, lon: -123 }),
+      Date.UTC(2026, 5, 20, 19),
+    ),
+  ).toEqual({
     windKn: 13,
     windFromDeg: 270,
     gustKn: 18,

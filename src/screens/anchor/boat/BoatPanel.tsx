@@ -11,6 +11,7 @@ import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
 import { makeStyles, space } from '../../../theme';
 import { CurrentDistancePlot } from '../history/DistancePlot';
 import { HistoryButton } from '../history/HistoryButton';
+import { NightAheadRow } from '../night/NightAheadRow';
 import { PairWatcherRow } from '../pairing/PairWatcher';
 import { RoleChoice } from '../RoleChoice';
 import { SwingLayout } from '../SwingLayout';
@@ -46,6 +47,7 @@ function BoatControls({ editor, onPair }: Props) {
         </Group>
       )}
       {!isArmed && <RadiusControl onChange={editor.requestChange} />}
+      <NightAheadRow />
       <PairWatcherRow onPress={onPair} />
       <View style={styles.buttons}>
         {hasAnchor && !isArmed ? (

@@ -2,17 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/atoms/Button';
 import { Fader } from '../../../components/atoms/Fader';
 import { AppText } from '../../../components/atoms/AppText';
+import { RoundButton } from '../../../components/atoms/RoundButton';
 import { HOUR_MS } from '../../../domain/weather/frame';
 import { useApp } from '../../../hooks/useApp';
 import { useMeasured } from '../../../hooks/useMeasured';
+import { useMinuteMs } from '../../../hooks/useMinuteMs';
 import { formatDayTime } from '../../../presentation/dates';
 import { splitIntoDays } from '../../../presentation/weather';
 import { makeStyles, space, useTheme } from '../../../theme';
 import type { WeatherScene } from './features';
-import { useMinuteMs } from './useWeatherScene';
 
 const DAY_NAME_PX = 30;
 
@@ -43,14 +43,19 @@ export function ForecastSlider({ forecast, timeMs }: WeatherScene) {
   const { weather } = useApp().services;
   const nowMs = useMinuteMs();
   const fromMs = Math.floor(Math.max(nowMs, forecast.startMs) / HOUR_MS) * HOUR_MS;
-  const stopAt = (atMs: number) => Math.max(0, Math.floor((atMs - fromMs) / HOUR_MS));
+  const getStop = (atMs: number) => Math.max(0, Math.floor((atMs - fromMs) / HOUR_MS));
+  const selectStop = (stop: number) =>
+    weather.chooseTime(stop === 0 ? null : fromMs + stop * HOUR_MS);
+  const currentStop = getStop(timeMs);
+  const lastStop = getStop(forecast.endMs);
   return (
     <View style={styles.row}>
-      <Button
-        label={t('weather.now')}
-        kind={timeMs === nowMs ? 'primary' : 'plain'}
-        onPress={() => weather.chooseTime(null)}
-        style={styles.now}
+      <RoundButton
+        repeatable
+        icon="chevron-left"
+        label={t('weather.earlier')}
+        disabled={currentStop === 0}
+        onPress={() => selectStop(currentStop - 1)}
       />
       <View style={styles.track}>
         <DayScale fromMs={fromMs} toMs={forecast.endMs} />
@@ -58,12 +63,19 @@ export function ForecastSlider({ forecast, timeMs }: WeatherScene) {
           label={t('weather.slider')}
           aria-valuetext={formatDayTime(timeMs)}
           minimumValue={0}
-          maximumValue={Math.max(1, stopAt(forecast.endMs))}
+          maximumValue={Math.max(1, lastStop)}
           step={1}
-          value={stopAt(timeMs)}
-          onValueChange={(stop) => weather.chooseTime(stop === 0 ? null : fromMs + stop * HOUR_MS)}
+          value={currentStop}
+          onValueChange={selectStop}
         />
       </View>
+      <RoundButton
+        repeatable
+        icon="chevron-right"
+        label={t('weather.later')}
+        disabled={currentStop >= lastStop}
+        onPress={() => selectStop(currentStop + 1)}
+      />
     </View>
   );
 }
@@ -72,8 +84,7 @@ export function ForecastSlider({ forecast, timeMs }: WeatherScene) {
 const THUMB_INSET = 10;
 
 const useStyles = makeStyles(({ colors, scale }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: 2 },
-  now: { paddingHorizontal: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   track: { flex: 1, flexDirection: 'row' },
   days: {
     position: 'absolute',

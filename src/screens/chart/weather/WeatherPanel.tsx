@@ -4,11 +4,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Pills } from '../../../components/molecules/Pills';
+import { ForecastWarnings } from '../../../components/organisms/weather/ForecastWarnings';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { WEATHER_CHOICES } from '../../../store/weatherStore';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
-import { showsAnything } from './features';
+import { hasValuesInView } from './features';
 import { ForecastHeading } from './ForecastHeading';
 import { ForecastSlider } from './ForecastSlider';
 import { useWeatherScene } from './useWeatherScene';
@@ -24,7 +25,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
   const { weather } = useApp().services;
   const layer = useAppStore('weather', (state) => state.layer);
   const pickerOpen = useAppStore('weather', (state) => state.pickerOpen);
-  const trouble = useAppStore('weather', (state) => state.inView.trouble);
+  const status = useAppStore('weather', (state) => state.inView);
   const hasChosenTime = useAppStore('weather', (state) => state.chosenMs !== null);
   const scene = useWeatherScene();
 
@@ -45,7 +46,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
     );
   }
   if (layer === 'off') return null;
-  if (!scene && trouble) return <WeatherUnavailable cause={trouble} />;
+  if (!scene && status.errorCode) return <WeatherUnavailable cause={status.errorCode} />;
   if (!scene) {
     return (
       <View aria-live="polite" style={[styles.panel, styles.loading]}>
@@ -54,20 +55,23 @@ export const WeatherPanel = memo(function WeatherPanel() {
       </View>
     );
   }
-  const hasCoverage = showsAnything({ ...scene, layer: 'wind' });
+  const hasCoverage = hasValuesInView({ ...scene, layer: 'wind' });
   // With a chosen time the slider must stay, or the user could not return to a covered time.
   if (!hasCoverage && !hasChosenTime) return <WeatherUnavailable cause="noCoverage" />;
   return (
     <View testID="weather-panel" style={styles.panel}>
+      <View style={styles.legend}>
+        {hasCoverage ? (
+          <WeatherLegend {...scene} />
+        ) : (
+          <AppText kind="small" color="warning">
+            {t('weather.unavailable')}
+          </AppText>
+        )}
+        <ForecastWarnings {...status} />
+      </View>
       <ForecastHeading {...scene} />
       <ForecastSlider {...scene} />
-      {hasCoverage ? (
-        <WeatherLegend {...scene} />
-      ) : (
-        <AppText kind="small" color="warning">
-          {t('weather.unavailable')}
-        </AppText>
-      )}
     </View>
   );
 });
@@ -80,6 +84,12 @@ const useStyles = makeStyles(({ colors, target }) => ({
     borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
+  },
+  legend: {
+    marginBottom: space.xs,
+    paddingBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
   picker: { paddingVertical: space.sm },
   loading: {

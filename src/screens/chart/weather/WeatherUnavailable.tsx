@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/molecules/Callout';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useMinuteMs } from '../../../hooks/useMinuteMs';
 import { formatForecastAge } from '../../../presentation/weather';
-import type { WeatherTrouble } from '../../../store/weatherStore';
-import { useMinuteMs } from './useWeatherScene';
+import type { WeatherErrorCode } from '../../../store/weatherStore';
 
 /** Says why there is no weather, and offers an expired forecast or another try where either helps. */
-export function WeatherUnavailable({ cause }: { cause: WeatherTrouble }) {
+export function WeatherUnavailable({ cause }: { cause: WeatherErrorCode }) {
   const { t } = useTranslation();
   const { weather } = useApp().services;
   const nowMs = useMinuteMs();
@@ -21,7 +21,7 @@ export function WeatherUnavailable({ cause }: { cause: WeatherTrouble }) {
   };
   const retry =
     cause === 'unreachable' || cause === 'faulty'
-      ? { label: t('common.tryAgain'), onPress: weather.retry }
+      ? { label: t('common.tryAgain'), onPress: weather.retryRequests }
       : undefined;
   return (
     <Callout

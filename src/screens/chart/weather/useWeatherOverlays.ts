@@ -10,7 +10,7 @@ import { useInView } from '../../../hooks/useInView';
 import { useUnits } from '../../../hooks/useUnits';
 import { useTheme } from '../../../theme';
 import { CHART_PALETTES, type ChartPalette } from '../../../theme/chartPalette';
-import { markFeatures, PILOTAGE_ZOOM, shadingFeatures } from './features';
+import { buildMarkFeatures, PILOTAGE_ZOOM, buildShadingFeatures } from './features';
 import { useWeatherScene } from './useWeatherScene';
 
 const SHADING_LAYERS: OverlayLayer[] = [{ type: 'fill', color: { get: 'shade' } }];
@@ -18,7 +18,7 @@ const SHADING_LAYERS: OverlayLayer[] = [{ type: 'fill', color: { get: 'shade' } 
 const WORLD_FEATURES = [boundsFeature({ west: -180, south: -85, east: 180, north: 85 })];
 
 /** In pilotage, weather steps back behind the sea marks. */
-function markLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
+function createMarkLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
   const { halo: haloColor, accent } = palette;
   const color = pilotage ? palette.waterName : palette.ink;
   const figures = { type: 'label', text: { get: 'figure' }, sizePx: 13, color, haloColor } as const;
@@ -36,7 +36,7 @@ function markLayers(palette: ChartPalette, pilotage: boolean): OverlayLayer[] {
       color,
       opacity: pilotage ? 0.65 : 0.8,
     },
-    { ...figures, role: 'arrow', belowPx: 23 },
+    { ...figures, role: 'speed', belowPx: 23 },
     { ...figures, role: 'figure' },
     { type: 'symbol', role: 'point', symbol: 'crosshair', color: accent, haloColor },
   ];
@@ -51,7 +51,10 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
   const point = useAppStore('weather', (state) => state.point);
   const scene = useWeatherScene();
   const pilotage = scene !== null && scene.canvas.zoom >= PILOTAGE_ZOOM;
-  const layers = useMemo(() => markLayers(CHART_PALETTES[theme], pilotage), [theme, pilotage]);
+  const layers = useMemo(
+    () => createMarkLayers(CHART_PALETTES[theme], pilotage),
+    [theme, pilotage],
+  );
 
   const landOverlay = useMemo((): Overlay => {
     const color = CHART_PALETTES[theme].shadedLand;
@@ -64,13 +67,13 @@ export function useWeatherOverlays(viewport: Viewport | null): Overlay[] {
   }, [theme]);
 
   useInView(weather.keepCurrent);
-  useEffect(() => void (viewport && weather.look(viewport)), [weather, viewport]);
+  useEffect(() => void (viewport && weather.setViewport(viewport)), [weather, viewport]);
 
   return useMemo((): Overlay[] => {
     if (!scene) return [];
-    const shading = shadingFeatures(scene, theme);
-    const features = markFeatures(scene, units, t);
-    if (point) features.push(pointFeature(point, { role: 'point' }));
+    const shading = buildShadingFeatures(scene, theme);
+    const features = buildMarkFeatures(scene, units, t);
+    if (point && point !== 'boat') features.push(pointFeature(point, { role: 'point' }));
     return [
       ...(shading.length > 0 ? [landOverlay] : []),
       { id: 'weatherShading', level: 'shading', features: shading, layers: SHADING_LAYERS },

@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { useRoundedBoatPosition } from '../../../components/organisms/weather/useRoundedBoatPosition';
+import type { LatLon } from '../../../domain/geodesy';
+import type { TideChange } from '../../../domain/tides/tideChange';
+import { issuedMs } from '../../../domain/weather/forecast';
+import { HOUR_MS } from '../../../domain/weather/frame';
+import { getNightEndMs, summarizeWind } from '../../../domain/weather/nightWind';
+import { extractPointForecast } from '../../../domain/weather/pointForecast';
+import { useApp } from '../../../hooks/useApp';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useInView } from '../../../hooks/useInView';
+import { useMinuteMs } from '../../../hooks/useMinuteMs';
+import { useUnits } from '../../../hooks/useUnits';
+import { formatNightAhead, type NightWind } from '../../../presentation/nightAhead';
+import type { ForecastStatus } from '../../../store/weatherStore';
+
+/** Models run several times a day, so an older run means that the relay has stopped updating. */
+const MAX_RUN_AGE_MS = 24 * HOUR_MS;
+
+function getStaleAgeMs({ forecast, expired }: ForecastStatus, nowMs: number): number | null {
+  if (!forecast) return null;
+  const runAgeMs = nowMs - issuedMs(forecast, nowMs);
+  if (runAgeMs > MAX_RUN_AGE_MS) return runAgeMs;
+  return expired ? nowMs - forecast.fetchedMs : null;
+}
+
+function useTideChange(position: LatLon | null, nowMs: number): TideChange | null {
+  const { adapters, services } = useApp();
+  const [change, setChange] = useState<TideChange | null>(null);
+  useEffect(() => {
+    if (!position) return;
+    let isCurrent = true;
+    void services.tides
+      .getTideChange(position, nowMs, getNightEndMs(nowMs))
+      .catch((error: unknown) => {
+        adapters.logger.logError('tides', 'get tide change', error);
+        return null;
+      })
+      .then((result) => isCurrent && setChange(result));
+    return () => void (isCurrent = false);
+  }, [adapters, services, position, nowMs]);
+  return position && change;
+}
+
+/** The wind and tide at the boat until morning. Weather is fetched only while the caller is in view. */
+export function useNightAhead() {
+  const { weather } = useApp().services;
+  const units = useUnits();
+  const nowMs = useMinuteMs();
+  const status = useAppStore('weather', ({ atAnchorage }) => atAnchorage);
+  // A position saved by an earlier run of the app may be from another anchorage.
+  const hasFix = useAppStore('position', ({ fix }) => fix !== null);
+  const lastPosition = useRoundedBoatPosition();
+  const position = hasFix ? lastPosition : null;
+  useInView(weather.keepAnchorageCurrent);
+
+  const { forecast } = status;
+  const pointForecast = useMemo(
+    () => forecast && position && extractPointForecast(forecast, position),
+    [forecast, position],
+  );
+  const wind = useMemo((): NightWind | null => {
+    const summary = pointForecast && summarizeWind(pointForecast, nowMs, getNightEndMs(nowMs));
+    return (
+      summary && { ...summary, isCoarse: status.isCoarse, staleAgeMs: getStaleAgeMs(status, nowMs) }
+    );
+  }, [pointForecast, status, nowMs]);
+  const tide = useTideChange(position, nowMs);
+
+  return { summary: formatNightAhead(wind, tide, units), position, status, pointForecast };
+}
