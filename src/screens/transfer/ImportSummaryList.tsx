@@ -8,12 +8,14 @@ import { formatCount } from '../../presentation/numbers';
 import { formatMiles } from '../../presentation/quantities';
 import { IMPORT_KINDS, type ImportKind, type ImportSummary } from '../../store/importStore';
 
-/** What a file adds, by kind. `children` are further rows. */
+/** What a file adds, by kind. `children` are rows that come first. */
 export function NewItemList({
   summary,
+  title,
   children,
 }: {
   summary: ImportSummary;
+  title?: string;
   children?: ReactNode;
 }) {
   const { t } = useTranslation();
@@ -37,7 +39,8 @@ export function NewItemList({
   }
 
   return (
-    <Group>
+    <Group title={title}>
+      {children}
       {IMPORT_KINDS.filter((kind) => newCounts[kind] > 0).map((kind) => (
         <GroupRow
           key={kind}
@@ -46,7 +49,6 @@ export function NewItemList({
           value={formatCount(newCounts[kind])}
         />
       ))}
-      {children}
     </Group>
   );
 }

@@ -29,6 +29,8 @@ export function ImportSummarySheet({ step, summary, fileName }: Props) {
   const hasNewItems = hasPositiveCount(summary.newCounts);
   const hasChanges = hasNewItems || changesSettings;
   const isFinished = step === 'done' || !hasChanges;
+  const hasSkippedItems = hasPositiveCount({ ...summary.duplicateCounts, ...summary.skipped });
+  const title = t(hasChanges ? `transfer.${operation}.${step}` : 'transfer.import.nothingNew');
   const source = backupCreatedAt
     ? t('transfer.restore.madeAt', { time: formatDateTime(backupCreatedAt) })
     : fileName;
@@ -49,14 +51,14 @@ export function ImportSummarySheet({ step, summary, fileName }: Props) {
   );
 
   return (
-    <Sheet
-      title={t(hasChanges ? `transfer.${operation}.${step}` : 'transfer.import.nothingNew')}
-      onClose={closeImport}
-      actions={actions}
-    >
+    <Sheet title={title} onClose={closeImport} actions={actions}>
       {source ? <AppText kind="caption">{source}</AppText> : null}
+      {step === 'done' && <SkippedItemList summary={summary} />}
       {hasChanges ? (
-        <NewItemList summary={summary}>
+        <NewItemList
+          summary={summary}
+          title={step === 'done' && hasSkippedItems ? title : undefined}
+        >
           {changesSettings && step === 'preview' && (
             <GroupRow
               title={t('transfer.restore.settings')}
@@ -74,7 +76,7 @@ export function ImportSummarySheet({ step, summary, fileName }: Props) {
           <AppText>{t('transfer.import.noItems')}</AppText>
         )
       )}
-      <SkippedItemList summary={summary} />
+      {step !== 'done' && <SkippedItemList summary={summary} />}
     </Sheet>
   );
 }
