@@ -26,8 +26,8 @@ function checkInfoPlist(plist: string): void {
   );
 
   assert.deepEqual(findCaptures(plist, /<string>(\w+)\.ttf/g), [
-    'RobotoCondensed_700Bold',
     'MaterialDesignIcons',
+    'RobotoCondensed_700Bold',
   ]);
   assert.match(plist, /<key>UIApplicationSceneManifest<\/key>/);
 }
