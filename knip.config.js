@@ -13,5 +13,5 @@ module.exports = {
     'test/screenshots/states/*.ts',
   ],
   // System packages that .ci/run installs.
-  ignoreBinaries: ['codes_info', 'grib_filter', 'grib_set', 'nginx'],
+  ignoreBinaries: ['codes_info', 'grib_filter', 'grib_set', 'nginx', 'xmllint'],
 };
