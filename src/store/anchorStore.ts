@@ -58,6 +58,10 @@ export function getSwingArea(anchor: AnchorState) {
   return watch && { lat: watch.lat, lon: watch.lon, radiusM: getExactRadiusM(anchor), sector };
 }
 
+/** Changes with the watch's state and cause, and when a sector alarm becomes a dragging alarm. */
+export const getWatchStateKey = ({ watch, checkpoint }: AnchorState): string | null =>
+  watch && `${watch.state} ${watch.cause} ${checkpoint?.circleRun !== undefined}`;
+
 /** The anchor is down, but the watch is not armed. */
 export const isAnchorIdle = ({ role, watch }: AnchorState): boolean =>
   role === 'boat' && watch?.state === 'idle';

@@ -25,6 +25,8 @@ const runSchema = z.object({
 
 export const checkpointSchema = z.object({
   run: z.nullable(runSchema),
+  /** The run with the sector ignored. It exists from a sector alarm until the boat leaves the circle. */
+  circleRun: z.optional(runSchema),
   /** From the anchor to the last usable fix. */
   distM: z.nullable(z.number()),
   /** Deadline for the next usable fix. */
@@ -54,8 +56,15 @@ function getConfirmedStepMs(stepMs: number, confirmMs: number): number {
   return Math.max(MIN_FIX_SPACING_MS, stepMs);
 }
 
+const createRun = (side: Run['side'], timeMs: number): Run => ({
+  side,
+  count: 1,
+  lastedMs: 0,
+  countedAtMs: timeMs,
+});
+
 function extendRun(run: Run | null, side: Run['side'], timeMs: number, confirmMs: number): Run {
-  if (run?.side !== side) return { side, count: 1, lastedMs: 0, countedAtMs: timeMs };
+  if (run?.side !== side) return createRun(side, timeMs);
   const stepMs = timeMs - run.countedAtMs;
   if (Math.abs(stepMs) < MIN_FIX_SPACING_MS) return run;
   return {
@@ -77,7 +86,7 @@ function raiseAlarm(current: AnchorAlarmState, cause: WatchCause): AnchorAlarmSt
 
 const rearmIfInside = (current: AnchorAlarmState): AnchorAlarmState =>
   current.state === 'acknowledged' && isRunConfirmed(current.run, 'inside')
-    ? { ...current, state: 'armed', cause: null }
+    ? { ...current, state: 'armed', cause: null, circleRun: undefined }
     : current;
 
 export const createArmedState = (monoMs: number): AnchorAlarmState => ({
@@ -112,11 +121,20 @@ export function applyFix(
   const run = extendRun(current.run, side, fix.timeMs, confirmMs);
   const fixDueMs = Math.max(current.fixDueMs, fix.monoMs + NO_FIX_TIMEOUT_MS);
   const next = { ...current, run, distM, fixDueMs };
-  if (current.cause !== 'dragging' && isRunConfirmed(run, 'outside', confirmMs)) {
-    return raiseAlarm(next, 'dragging');
+  if (current.cause !== 'dragging') {
+    // These may be old fixes in a late batch, so only a tick can tell that GPS is back.
+    if (!isRunConfirmed(run, 'outside', confirmMs)) return next;
+    const circleRun = zone === 'sector' ? createRun('inside', fix.timeMs) : undefined;
+    return raiseAlarm({ ...next, circleRun }, 'dragging');
   }
-  // These may be old fixes in a late batch, so only a tick can tell that GPS is back.
-  return current.cause === 'dragging' ? rearmIfInside(next) : next;
+  if (!current.circleRun) return rearmIfInside(next);
+
+  // Leaving the circle is a new alarm, which acknowledging the sector's must not delay.
+  const circleSide = zone === 'outside' ? 'outside' : 'inside';
+  const circleRun = extendRun(current.circleRun, circleSide, fix.timeMs, confirmMs);
+  return isRunConfirmed(circleRun, 'outside', confirmMs)
+    ? raiseAlarm({ ...next, circleRun: undefined }, 'dragging')
+    : rearmIfInside({ ...next, circleRun });
 }
 
 /** Compares the deadlines with `monoMs`. The result does not depend on how often it is called. */

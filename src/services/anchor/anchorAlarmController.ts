@@ -109,7 +109,9 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
       next.state !== previous.state ||
       next.cause !== previous.cause ||
       next.run?.side !== previous.run?.side ||
-      next.run?.count !== previous.run?.count,
+      next.run?.count !== previous.run?.count ||
+      next.circleRun?.side !== previous.circleRun?.side ||
+      next.circleRun?.count !== previous.circleRun?.count,
     onState: updateAlerts,
     onCheckpoint: saveCheckpoint,
   });

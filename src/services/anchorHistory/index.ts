@@ -1,7 +1,7 @@
 import type { Anchorage } from '../../domain/anchor/anchorage';
 import { prependToTrail, type TrailPoint } from '../../domain/anchor/trail';
 import { t } from '../../i18n';
-import { getSwingArea } from '../../store/anchorStore';
+import { getSwingArea, getWatchStateKey } from '../../store/anchorStore';
 import { createBoatPosition } from '../anchor/positionTracker';
 import type { FeatureContext } from '../featureContext';
 import { createAnchorageJournal, listJournalIds, type AnchorageJournal } from './anchorageJournal';
@@ -139,7 +139,7 @@ export function createAnchorHistory(context: FeatureContext) {
       archiveLeftoverJournals().catch(logger.createErrorHandler('storage', 'list anchor journals'));
       onAnchorChange(({ watch }) => watch?.armedAt ?? null, handleArmedChange);
       onAnchorChange((anchor) => JSON.stringify(getSwingArea(anchor)), recordArea);
-      onAnchorChange(({ watch }) => `${watch?.state} ${watch?.cause}`, recordWatchState);
+      onAnchorChange(getWatchStateKey, recordWatchState);
       addCleanup(feed.onGoodFix((fix) => recorder?.recordFix(createBoatPosition(fix, clock))));
       addCleanup(ticker.onTick(() => recorder?.handleTick()));
     },

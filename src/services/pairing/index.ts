@@ -1,6 +1,7 @@
 import { isWatching } from '../../domain/anchor/watch';
 import type { PublishResponse } from '../../domain/relay/wire';
 import type { RelayFailure, RelayResponse } from '../../ports/relay';
+import { getWatchStateKey } from '../../store/anchorStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createArmReminder } from '../watch/armReminder';
@@ -127,11 +128,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
         ({ watch }) => watch && `${watch.lat} ${watch.lon} ${watch.radiusM}`,
         forwarder.sendOnNextTick,
       );
-      subscribeToSelector(
-        stores.anchor,
-        ({ watch }) => watch && `${watch.state} ${watch.cause}`,
-        handleWatchStateChange,
-      );
+      subscribeToSelector(stores.anchor, getWatchStateKey, handleWatchStateChange);
       subscribeToSelector(
         stores.anchor,
         ({ role }) => role,

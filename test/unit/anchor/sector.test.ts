@@ -80,3 +80,41 @@ test('the watcher rings for the sector, under a cause that version 1.0 accepts',
     sector: ACROSS_NORTH,
   });
 });
+
+describe('after a sector alarm is acknowledged', () => {
+  async function startAcknowledgedInSector() {
+    const harness = await anchored({ radiusM: 40 });
+    harness.services.anchor.setSector(ACROSS_NORTH);
+    await harness.lie(38, 5);
+    await harness.acknowledge();
+    return harness;
+  }
+
+  test('three fixes outside the circle ring at once, after a restart too', async () => {
+    const harness = await startAcknowledgedInSector();
+    await harness.lie(42, 2);
+    await harness.restart();
+    expect(harness.outputs.sound).toBeNull();
+    await harness.lie(42, 1);
+    expect(harness.titles('alarm')).toEqual(['Anchor dragging']);
+  });
+
+  test('a boat that lies on the circle rings at once only the first time', async () => {
+    const harness = await startAcknowledgedInSector();
+    await harness.lie(42, 3);
+    await harness.acknowledge();
+    await harness.lie(38, 5);
+    await harness.lie(42, 5);
+    expect(harness.outputs.sound).toBeNull();
+  });
+
+  test('on the watcher alone, leaving the circle rings it at once', async () => {
+    const { boat, watcher, lieAt, acknowledge } = await startPair();
+    boat.services.anchor.setSector(ACROSS_NORTH);
+    await lieAt(38);
+    await acknowledge(watcher);
+    await lieAt(38);
+    await lieAt(42);
+    expect(trayOf(watcher)).toContain('Anchor dragging');
+  });
+});
