@@ -6,6 +6,9 @@ import type { BoatMessage } from './wire';
 export const getDistanceFromAnchorM = ({ pos, anchor }: BoatMessage): number | null =>
   pos && anchor ? distanceM(anchor, pos) : null;
 
+export const isOutsideCircle = (message: BoatMessage): boolean =>
+  (getDistanceFromAnchorM(message) ?? 0) > message.radius;
+
 export const getReportedArea = ({ anchor, radius, sector }: BoatMessage): SwingArea | null =>
   anchor ? { ...anchor, radiusM: radius, sector } : null;
 

@@ -17,10 +17,14 @@ export function getReportedAlarmSubject({ message, isSectorAlarm }: RemoteWatchS
 
 /** The age of the boat's position in whole seconds. Null while it is current. */
 function getPositionAgeS(watch: RemoteWatchState, monoMs: number): number | null {
-  const { message } = watch;
-  if (hasLiveFix(message) && !isLate(watch, monoMs)) return null;
+  const { message, isMessageOutdated } = watch;
+  if (hasLiveFix(message) && !isMessageOutdated && !isLate(watch, monoMs)) return null;
   return Math.floor(getMessageAgeMs(watch, monoMs) / 1000 + (message.fixAgeS ?? 0));
 }
+
+/** A relay of version 1.0 drops `alarmAgeS` and `sector`, so a boat in its sector appears inside. */
+const canBeInUnreportedSector = ({ message, wasSeenOutside }: RemoteWatchState): boolean =>
+  message.alarmAgeS === undefined && message.state !== 'armed' && !wasSeenOutside;
 
 /** The alarms that are ringing on the watcher, with what it knows at `monoMs`. */
 export function listRemoteAlarms(
@@ -41,7 +45,7 @@ export function listRemoteAlarms(
       ...facts,
       kind: 'remote-dragging',
       isSectorAlarm,
-      isResolved: zone === 'inside',
+      isResolved: zone === 'inside' && !canBeInUnreportedSector(watch),
     });
   }
   if (ringing === 'no-fix') {

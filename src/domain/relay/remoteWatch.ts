@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import type { DeadlineConverter } from '../anchor/deadline';
 import { SNOOZE_MS } from '../anchor/rule';
 import { WATCH_CAUSES } from '../anchor/watch';
+import { isOutsideCircle } from './message';
 import { boatMessageSchema, RELAY_PERIOD_MS, type BoatMessage, type BoatReport } from './wire';
 
 export const LINK_TIMEOUT_MS = 60_000;
@@ -37,6 +38,10 @@ export const remoteWatchSchema = z.object({
   alarmStartedAtMs: z.optional(z.number()),
   /** The boat's latest dragging alarm is for the keep-out sector. */
   isSectorAlarm: z.optional(z.boolean()),
+  /** A message has placed the boat outside its circle since its latest alarm began. */
+  wasSeenOutside: z.optional(z.boolean()),
+  /** The alarm in `ringing` began after `message`, so that position is not current. */
+  isMessageOutdated: z.optional(z.boolean()),
 });
 
 /** This phone has no internet, it cannot reach the relay, or the boat has stopped sending. */
@@ -107,6 +112,7 @@ export const createRemoteWatch = (report: BoatReport, monoMs: number): RemoteWat
   applyRemoteTick(
     {
       ...readReport(report, monoMs),
+      wasSeenOutside: isOutsideCircle(report),
       ringing: null,
       isLinkAlarmRinging: false,
       boatQuietUntilMs: null,
@@ -134,20 +140,23 @@ export function applyReport(
 ): RemoteWatchState {
   if (!isNewerMessage(report, watch.message)) return applyRepeatedReport(watch, report, monoMs);
 
-  const next = { ...watch, ...readReport(report, monoMs) };
+  const next = { ...watch, ...readReport(report, monoMs), isMessageOutdated: false };
   if (!isLinkLost(next, monoMs)) next.linkQuietUntilMs = null;
   const cause = getNewAlarmCause(watch.message, report);
   if (cause) {
     next.ringing = cause;
     next.boatQuietUntilMs = null;
+    next.wasSeenOutside = false;
   }
+  next.wasSeenOutside ||= isOutsideCircle(report);
   return applyRemoteTick(next, monoMs);
 }
 
 /** A report of unknown age can ring for the boat's alarm, but says nothing about the link. */
 export function applyDelayedReport(watch: RemoteWatchState, report: BoatReport): RemoteWatchState {
   const cause = isNewerMessage(report, watch.message) && getNewAlarmCause(watch.message, report);
-  return cause ? { ...watch, ringing: cause } : watch;
+  if (!cause) return watch;
+  return { ...watch, ringing: cause, isSectorAlarm: report.inSector, isMessageOutdated: true };
 }
 
 /** Gives a restarted watcher time to ask the relay before it rings "Link lost". */
