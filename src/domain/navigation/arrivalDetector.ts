@@ -42,9 +42,12 @@ interface Detection {
   isPastTarget: boolean;
 }
 
-/** Returns a function that tests consecutive good fixes against one target. */
-export function createArrivalDetector() {
-  let hasApproached = false;
+/**
+ * Returns a function that tests consecutive good fixes against one target. `hasPassedPrevious` says
+ * that the first of them has just passed abeam of the previous point.
+ */
+export function createArrivalDetector(hasPassedPrevious = false) {
+  let hasApproached = hasPassedPrevious;
   let hasApproachedClosely = false;
   let previous: { timeMs: number; xteM: number; remainingM: number } | null = null;
 
@@ -67,12 +70,15 @@ export function createArrivalDetector() {
       return { arrival: 'arrived', isPastTarget: false };
     }
     const leg = getActiveLeg(route);
-    if (!leg) return { arrival: null, isPastTarget: false };
+    // A repeated point has no leg to be abeam of, so it is passed together with its first copy.
+    if (!leg) return { arrival: hasPassedPrevious ? 'passed' : null, isPastTarget: false };
 
     const current = { timeMs: fix.timeMs, ...getLegOffset(leg, fix) };
     const isClose = rangeM <= ABEAM_RADIUS_M;
     const isCornerCut = hasCutCorner(leg, getNextLeg(route), fix);
+    const isPassedBySameFix = hasPassedPrevious && !previous && current.remainingM <= 0;
     const hasPassed =
+      (isPassedBySameFix && isClose) ||
       measureCrossingM(current, !fix.newBaseline) <= ABEAM_RADIUS_M ||
       (isCornerCut && isClose && hasApproachedClosely);
 

@@ -38,8 +38,8 @@ export function createRouteFollower(context: FeatureContext, alarm: AlarmService
   let estimateClosingKn = createClosingSpeedEstimator();
   let isPaused = false;
 
-  function resetHistory(): void {
-    detectArrival = createArrivalDetector();
+  function resetHistory(previousArrival?: ArrivalKind): void {
+    detectArrival = createArrivalDetector(previousArrival === 'passed');
     estimateClosingKn = createClosingSpeedEstimator();
   }
 
@@ -65,7 +65,7 @@ export function createRouteFollower(context: FeatureContext, alarm: AlarmService
     while (arrival && !route.finish) {
       arrivals.push({ timeMs: fix.timeMs, name: formatTargetName(route), kind: arrival });
       route = advanceTarget(route, arrival, fix);
-      resetHistory();
+      resetHistory(arrival);
       ({ arrival, isPastTarget } = detectArrival(route, fix));
     }
     const target = route.finish ? undefined : getTarget(route);

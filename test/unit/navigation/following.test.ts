@@ -88,6 +88,16 @@ test('a repeated point does not hold the route up', async () => {
   expect(getTargetName(harness)).toBe('C');
 });
 
+test.each([0, 2, 10])(
+  'passing abeam also advances from a point %d m after the previous one',
+  async (spacingM) => {
+    const harness = await startFollowing([0, 0], [0, 502], [0, 502 + spacingM], [0, 2000]);
+    await harness.sailM(150, 90);
+    await harness.sailM(550, 0);
+    expect(getTargetName(harness)).toBe('D');
+  },
+);
+
 describe('a route that ends where it starts', () => {
   test('finishes only on the return', async () => {
     const harness = await startFollowing([0, 0], [0, 400], [0, 0]);
