@@ -19,6 +19,9 @@ interface Coordinate {
 /** A hemisphere letter at either end, a sign, and up to three numbers with decimals in the last. */
 const COORDINATE = /^([NSEW])? ?([+-])? ?((?:\d+ ){0,2}\d+(?:[.,]\d+)?) ?([NSEW])?$/;
 
+/** In `37 49 008`, the last number is not 8 seconds. */
+const DECIMALS_WITHOUT_POINT = /^\d+ \d+ 0\d\d$/;
+
 /** Reduces `text` to numbers, signs, hemisphere letters and separators. */
 function normalizeText(text: string): string {
   const plain = text
@@ -30,7 +33,10 @@ function normalizeText(text: string): string {
     .toUpperCase()
     .replace(/[−–—]/g, '-')
     .replace(/^\s*LAT(ITUDE)?\.?|LONGITUDE|LONG?\.?|LNG/g, ' ')
-    .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0));
+    .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0))
+    // Text copied from a sentence ends in punctuation, and pilot books write 49'N.
+    .replace(/([NSEW])\.(?!\d)/g, '$1')
+    .replace(/[.,;]\s*$/, '');
   // Notices to mariners write 37-49.0N. Without a hemisphere letter, the hyphen is a sign.
   const spaced = /[NSEW]/.test(plain) ? plain.replace(/(\d)-(?=\d)/g, '$1 ') : plain;
   return spaced.replace(/\s+/g, ' ').trim();
@@ -38,7 +44,7 @@ function normalizeText(text: string): string {
 
 function readCoordinate(normalized: string): Coordinate | null {
   const [, prefix, sign, numbers, suffix] = COORDINATE.exec(normalized.trim()) ?? [];
-  if (!numbers || (prefix && suffix)) return null;
+  if (!numbers || (prefix && suffix) || DECIMALS_WITHOUT_POINT.test(numbers)) return null;
   const hemisphere = prefix ?? suffix;
   const isNegative = hemisphere ? 'SW'.includes(hemisphere) : sign === '-';
   if (sign && isNegative !== (sign === '-')) return null;
