@@ -11,7 +11,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics card, software compositing costs much less than an emulated GPU.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

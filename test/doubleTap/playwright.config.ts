@@ -7,8 +7,4 @@ export default defineConfig({
   testDir: '.',
   // With one worker, the same state exercises a recurring control in every run.
   workers: 1,
-  use: {
-    ...screenshots.use,
-    launchOptions: { ...screenshots.use.launchOptions, args: ['--disable-gpu-compositing'] },
-  },
 });

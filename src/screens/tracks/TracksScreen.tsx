@@ -16,6 +16,7 @@ import { RecordButton } from './RecordButton';
 import { RecordingCard } from './RecordingCard';
 import { RecordingCautions } from './RecordingCautions';
 import { TrackRow } from './TrackRow';
+import { withTrackDetail } from './withTrackDetail';
 
 const renderRow = ({ item }: { item: Track }) => <TrackRow track={item} />;
 
@@ -59,7 +60,11 @@ function TrackListScreen({ listSwitch }: { listSwitch: ReactNode }) {
   );
 }
 
-const LIST_SCREENS = { tracks: TrackListScreen, waypoints: WaypointsScreen, routes: RoutesScreen };
+const LIST_SCREENS = {
+  tracks: withTrackDetail(TrackListScreen),
+  waypoints: WaypointsScreen,
+  routes: RoutesScreen,
+};
 
 /** The Tracks tab: one of three lists, under the switch that chooses it. */
 export function TracksScreen() {
