@@ -93,6 +93,12 @@ describe.each([
     ]);
   });
 
+  test('reaches the first point on the first row of a sparse log', async () => {
+    const sparseRows = rows.filter((_, second) => second % 30 === 0);
+    const { arrivals } = (await replay(sparseRows, undefined, { route })).figures;
+    expect(arrivals).toEqual([{ t: '2026-06-20T18:00:00.000Z', name: 'Point 1' }]);
+  });
+
   test('gives the guidance', async () => {
     const { readings } = await replay(rows, undefined, { route });
     expect(new Set(readings.slice(1, 393).map(({ xteM }) => xteM))).toEqual(new Set([30]));

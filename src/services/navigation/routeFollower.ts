@@ -2,8 +2,10 @@ import type { FeedFix } from '../../domain/fix/fix';
 import { distanceM } from '../../domain/geodesy';
 import {
   advanceTarget,
+  ARRIVAL_RADIUS_M,
   DEPARTURE_RADIUS_M,
   getTarget,
+  isOnLastLeg,
   toLatLon,
   type ActiveRoute,
   type ArrivalKind,
@@ -93,6 +95,14 @@ export function createRouteFollower(context: FeatureContext, alarm: AlarmService
     advanceRoute(route, fix);
   }
 
+  /** With sparse fixes, a boat that starts at the first point has left it by the first good fix. */
+  function handleUnconfirmedFix(fix: FeedFix): void {
+    const route = getState().activeRoute;
+    const target = route && getTarget(route);
+    if (!route || !target || route.origin || isOnLastLeg(route) || isPaused) return;
+    if (distanceM(fix, target) <= ARRIVAL_RADIUS_M) advanceRoute(route, fix);
+  }
+
   function setPaused(isMobActive: boolean): void {
     isPaused = isMobActive;
     setActiveRoute(getState().activeRoute);
@@ -106,6 +116,7 @@ export function createRouteFollower(context: FeatureContext, alarm: AlarmService
       arrivalAlert.start();
       subscribeToSelector(stores.mob, (mob) => followedMob(mob) !== null, setPaused);
       addCleanup(feed.onGoodFix(handleGoodFix));
+      addCleanup(feed.onFix((fix) => fix.quality === 'unconfirmed' && handleUnconfirmedFix(fix)));
     },
   };
 }
