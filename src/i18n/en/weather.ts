@@ -15,7 +15,7 @@ export const weather = {
   later: 'One hour later',
   issued: 'Issued {{age}} ago',
   expired: 'Old forecast, saved {{age}} ago',
-  coarse: 'Low detail: the weather here may differ',
+  coarse: 'Low detail: may be wrong here',
   legend: '{{layer}} colour scale: {{values}} {{unit}}',
   isobars: 'Isobars every {{interval}}',
   high: 'H',

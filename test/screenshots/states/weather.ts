@@ -61,7 +61,10 @@ export const states: ScreenState[] = [
     showing('Wind', (device) => device.press('Table')),
   ),
   state('waves-coast', showing('Waves'), { view: { zoom: 7 } }),
-  state('low-detail', showing('Wind', zoomInOffline), { view: { zoom: 3 } }),
+  {
+    ...state('low-detail', showing('Wind', zoomInOffline), { view: { zoom: 3 } }),
+    expectedMessages: [/Unable to load glyph range/],
+  },
   { name: 'night-ahead', options: AT_ANCHOR, reach: showNightAhead },
   {
     name: 'night-ahead-details',

@@ -148,6 +148,7 @@ const useStyles = makeStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 1,
   },
   digits: { fontSize: 15 * theme.scale },
   night: { backgroundColor: NIGHT_COLUMN_COLORS[theme.name] },

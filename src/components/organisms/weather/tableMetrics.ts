@@ -4,7 +4,7 @@ export const MAX_FONT_SCALE = 1.3;
 export function getCellSize(theme: { scale: number; fontScale: number; target: number }) {
   const textScale = theme.scale * Math.max(1, Math.min(theme.fontScale, MAX_FONT_SCALE));
   return {
-    width: Math.max(theme.target, Math.round(48 * textScale)),
+    width: Math.max(theme.target, Math.round(50 * textScale)),
     height: Math.round(18 * textScale),
   };
 }

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Pills } from '../../../components/molecules/Pills';
-import { ForecastWarnings } from '../../../components/organisms/weather/ForecastWarnings';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { WEATHER_CHOICES } from '../../../store/weatherStore';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 import { hasValuesInView } from './features';
-import { ForecastHeading } from './ForecastHeading';
-import { ForecastSlider } from './ForecastSlider';
+import { ForecastTimeControls } from './ForecastTimeControls';
 import { useWeatherScene } from './useWeatherScene';
 import { LAYER_ICONS } from './WeatherButton';
 import { WeatherLegend } from './WeatherLegend';
@@ -25,7 +23,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
   const { weather } = useApp().services;
   const layer = useAppStore('weather', (state) => state.layer);
   const pickerOpen = useAppStore('weather', (state) => state.pickerOpen);
-  const status = useAppStore('weather', (state) => state.inView);
+  const errorCode = useAppStore('weather', (state) => state.inView.errorCode);
   const hasChosenTime = useAppStore('weather', (state) => state.chosenMs !== null);
   const scene = useWeatherScene();
 
@@ -46,7 +44,7 @@ export const WeatherPanel = memo(function WeatherPanel() {
     );
   }
   if (layer === 'off') return null;
-  if (!scene && status.errorCode) return <WeatherUnavailable cause={status.errorCode} />;
+  if (!scene && errorCode) return <WeatherUnavailable cause={errorCode} />;
   if (!scene) {
     return (
       <View aria-live="polite" style={[styles.panel, styles.loading]}>
@@ -59,8 +57,8 @@ export const WeatherPanel = memo(function WeatherPanel() {
   // With a chosen time the slider must stay, or the user could not return to a covered time.
   if (!hasCoverage && !hasChosenTime) return <WeatherUnavailable cause="noCoverage" />;
   return (
-    <View testID="weather-panel" style={styles.panel}>
-      <View style={styles.legend}>
+    <View testID="weather-panel" style={[styles.panel, styles.shrinkable]}>
+      <ScrollView tabIndex={0} style={styles.legend}>
         {hasCoverage ? (
           <WeatherLegend {...scene} />
         ) : (
@@ -68,15 +66,13 @@ export const WeatherPanel = memo(function WeatherPanel() {
             {t('weather.unavailable')}
           </AppText>
         )}
-        <ForecastWarnings {...status} />
-      </View>
-      <ForecastHeading {...scene} />
-      <ForecastSlider {...scene} />
+      </ScrollView>
+      <ForecastTimeControls {...scene} />
     </View>
   );
 });
 
-const useStyles = makeStyles(({ colors, target }) => ({
+const useStyles = makeStyles(({ colors, glove, target }) => ({
   panel: {
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
@@ -85,9 +81,10 @@ const useStyles = makeStyles(({ colors, target }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  shrinkable: { flexShrink: 1, paddingTop: glove ? 0 : space.xs },
   legend: {
-    marginBottom: space.xs,
-    paddingBottom: 2,
+    flexGrow: 0,
+    marginBottom: glove ? 0 : space.xs,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
