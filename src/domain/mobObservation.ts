@@ -24,6 +24,7 @@ const MAX_DEAD_RECKONING_MS = 900_000;
 
 /** Fixes that jumped away from their neighbours are trusted once they have lasted this long. */
 export const MIN_TRUSTED_RUN_MS = 30_000;
+const MIN_DROPOUT_MS = 10_000;
 
 /** A fix as evidence of where the boat was at a MOB press. Its fields are those of `FeedFix`. */
 export const observationSchema = z.object({
@@ -87,24 +88,39 @@ export function isJumpBetween(from: Observation, to: Observation): boolean {
   return distanceM(from, to) > maxDistanceM + getAccuracyM(from) + getAccuracyM(to);
 }
 
+/** Whether a dropout lies between the two, in which this boat could not have sailed that far. */
+function isHiddenJump(from: Observation, to: Observation): boolean {
+  const intervalMs = to.offsetMs - from.offsetMs;
+  const getEndReachM = (end: Observation) => getReachM({ ...end, offsetMs: intervalMs });
+  return (
+    intervalMs > MIN_DROPOUT_MS &&
+    distanceM(from, to) > Math.min(getEndReachM(from), getEndReachM(to))
+  );
+}
+
 /** Consecutive observations with no jump between them. */
 interface Run {
   startMs: number;
   endMs: number;
+  followsJump: boolean;
   observations: Observation[];
 }
 
-function splitAtJumps(observations: Observation[]): Run[] {
+function splitIntoRuns(observations: Observation[], splitsAtDropouts: boolean): Run[] {
+  const maxIntervalMs = splitsAtDropouts ? MIN_DROPOUT_MS : Infinity;
+  const isJump = (from: Observation, to: Observation) =>
+    isJumpBetween(from, to) || (splitsAtDropouts && isHiddenJump(from, to));
   const runs: Run[] = [];
   for (const observation of observations) {
     const { offsetMs } = observation;
     const run = runs.at(-1);
     const previous = run?.observations.at(-1);
-    if (run && previous && !isJumpBetween(previous, observation)) {
+    const followsJump = previous !== undefined && isJump(previous, observation);
+    if (run && !followsJump && offsetMs - run.endMs <= maxIntervalMs) {
       run.observations.push(observation);
       run.endMs = offsetMs;
     } else {
-      runs.push({ startMs: offsetMs, endMs: offsetMs, observations: [observation] });
+      runs.push({ startMs: offsetMs, endMs: offsetMs, followsJump, observations: [observation] });
     }
   }
   return runs;
@@ -112,19 +128,36 @@ function splitAtJumps(observations: Observation[]): Run[] {
 
 function isExcursionFrom(run: Run, neighbor: Run | undefined): boolean {
   if (!neighbor) return false;
+  const laterRun = neighbor.startMs > run.startMs ? neighbor : run;
+  if (!laterRun.followsJump) return false;
   const separationMs = Math.max(run.startMs - neighbor.endMs, neighbor.startMs - run.endMs);
   const requiredMs = Math.min(MIN_TRUSTED_RUN_MS, neighbor.endMs - neighbor.startMs);
   return separationMs < MIN_TRUSTED_RUN_MS && run.endMs - run.startMs < requiredMs;
 }
+
+/** A velocity that was derived from positions just after a jump describes the jump. */
+const clearJumpVelocities = ({ followsJump, startMs, observations }: Run): Observation[] =>
+  observations.map((observation) => {
+    const isAffected =
+      followsJump &&
+      !observation.reportedSogKn &&
+      observation.offsetMs - startMs < DERIVED_LAG_S * 1000;
+    return isAffected ? { ...observation, sogKn: null, cogDeg: null } : observation;
+  });
+
+const dropExcursions = (runs: Run[]): Observation[] =>
+  runs.flatMap((run, index) =>
+    isExcursionFrom(run, runs[index - 1]) || isExcursionFrom(run, runs[index + 1])
+      ? []
+      : clearJumpVelocities(run),
+  );
 
 /** The good observations in time order, without short runs that jumped away from a longer one. */
 export function listTrustedObservations(observations: Observation[]): Observation[] {
   const goodObservations = observations
     .filter(({ quality }) => quality === 'good')
     .sort((first, second) => first.offsetMs - second.offsetMs);
-  return splitAtJumps(goodObservations).flatMap((run, index, runs) =>
-    isExcursionFrom(run, runs[index - 1]) || isExcursionFrom(run, runs[index + 1])
-      ? []
-      : run.observations,
-  );
+  const remaining = dropExcursions(splitIntoRuns(goodObservations, false));
+  // The second pass finds an excursion whose jump out or back is hidden by a dropout.
+  return dropExcursions(splitIntoRuns(remaining, true));
 }

@@ -103,6 +103,44 @@ describe('bad fixes at the press', () => {
     await boat.sail(90);
     expect(boat.getMissM()).toBeLessThan(1);
   });
+
+  test('a point from several wild ones after a gap is corrected once the position jumps back', async () => {
+    const boat = await startBoat(60);
+    await boat.sailWithoutGps(30);
+    await boat.sailWithFault(4, { northM: 300 });
+    boat.pressMob();
+    await boat.sail(40);
+    expect(boat.getMissM()).toBeLessThan(1);
+  });
+
+  test('several wild ones between two gaps do not move the point', async () => {
+    const boat = await startBoat(60);
+    await boat.sailWithoutGps(15);
+    await boat.sailWithFault(4, { northM: 300 });
+    boat.pressMob();
+    await boat.sailWithoutGps(15);
+    await boat.sail(40);
+    expect(boat.getMissM()).toBeLessThan(1);
+  });
+
+  test('a speed derived from the jump back does not return the point to the wild ones', async () => {
+    const boat = await startBoat(60);
+    await boat.sailWithoutGps(70);
+    await boat.sailWithFault(4, { northM: 300 });
+    boat.pressMob();
+    await boat.sailWithoutGps(15);
+    await boat.sailWithFault(40, { sogKn: null, cogDeg: null });
+    expect(boat.getMissM()).toBeLessThan(20);
+  });
+
+  test('several wild ones before a gap do not move the point', async () => {
+    const boat = await startBoat(60);
+    await boat.sailWithFault(4, { northM: 300 });
+    boat.pressMob();
+    await boat.sailWithoutGps(30);
+    await boat.sail(40);
+    expect(boat.getMissM()).toBeLessThan(1);
+  });
 });
 
 describe('a press 40 s into a GPS gap', () => {
