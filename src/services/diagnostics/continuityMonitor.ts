@@ -1,3 +1,4 @@
+import type { FeedFix } from '../../domain/fix/fix';
 import { hasWatchTask, type BackgroundTask } from '../../store/backgroundTasksStore';
 import type { FeatureContext } from '../featureContext';
 
@@ -44,6 +45,7 @@ export function startContinuityMonitor(context: FeatureContext): void {
   const getWallOffsetMs = () => clock.nowMs() - clock.monoMs();
   const createMeters = () => ({
     fixes: createGapMeter(getElapsedMs),
+    coarseFixes: createGapMeter(getElapsedMs),
     ticks: createGapMeter(getElapsedMs),
     messages: createGapMeter(getElapsedMs),
     timers: createGapMeter(() => clock.monoMs()),
@@ -57,12 +59,14 @@ export function startContinuityMonitor(context: FeatureContext): void {
 
   function logSummary(): void {
     const fixes = meters.fixes.takeFigures();
+    const coarseFixCount = meters.coarseFixes.takeFigures().count;
     const messages = meters.messages.takeFigures();
     logger.logEvent('app', 'summary', {
       tasks: tasks.join(),
       periodS: convertToSeconds(getElapsedMs() - periodStartMs),
       longestTickGapS: meters.ticks.takeFigures().longestGapS,
       ...(needsFixes() && { fixCount: fixes.count, longestFixGapS: fixes.longestGapS }),
+      ...(needsFixes() && coarseFixCount > 0 && { coarseFixCount }),
       ...(tasks.includes('watcher') && {
         messageCount: messages.count,
         longestMessageGapS: messages.longestGapS,
@@ -98,7 +102,8 @@ export function startContinuityMonitor(context: FeatureContext): void {
     if (getElapsedMs() - periodStartMs >= SUMMARY_PERIOD_MS) logSummary();
   }
 
-  function handleFix(): void {
+  function handleFix({ quality }: FeedFix): void {
+    if (quality === 'coarse') meters.coarseFixes.recordOccurrence();
     const gapMs = meters.fixes.recordOccurrence();
     if (gapMs >= MIN_FIX_GAP_MS && needsFixes()) {
       logger.logEvent('position', 'fix gap', { durationS: convertToSeconds(gapMs) });

@@ -25,6 +25,13 @@ test('an unbroken watch logs a summary every two minutes', async () => {
   });
 });
 
+test('a summary counts the fixes that were coarse', async () => {
+  const harness = await startArmedHarness();
+  await harness.sail(20, { sogKn: 0, accM: 500 });
+  await stayAtAnchor(harness, 100);
+  expect(await readEntries(harness, 'summary')).toMatchObject([{ coarseFixCount: 20 }]);
+});
+
 test('a quiet armed hour writes the log at most 32 times', async () => {
   const harness = await startArmedHarness();
   const appendSpy = jest.spyOn(harness.adapters.files, 'append');
