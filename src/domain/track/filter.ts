@@ -153,7 +153,7 @@ export function createTrackFilter(resumeFrom: SegmentEnd | null = null) {
         movement &&
         (movement.speedKn > MAX_SWING_KN ||
           options.isMobActive ||
-          !movement.movingFixes.some((moving) => isSwinging(moving.fix)));
+          !movement.movingFixes.some((moving) => isSwinging(moving.fix, moving.fix.sogKn ?? 0)));
       if (!isMoving) return addStationaryFix(fix);
       for (const movingFix of movement.movingFixes) addMovingFix(movingFix, options);
     });

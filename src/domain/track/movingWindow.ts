@@ -25,6 +25,8 @@ const CLEARLY_UNDER_WAY_KN = 1.5;
 export const PART_COUNT = 4;
 const MIN_PART_SPEED_RATIO = 0.5;
 const MIN_STRAIGHTNESS = 0.75;
+/** A path is measured in at most this many legs, since jitter lengthens one through every fix. */
+const PATH_LEG_COUNT = 8;
 
 export interface MovingWindow {
   startMs: number;
@@ -63,7 +65,9 @@ function isSteady(fixes: TrackFix[], first: TrackFix, last: TrackFix): boolean {
 function exceedsNoise(fixes: TrackFix[], first: TrackFix, last: TrackFix): boolean {
   const displacementM = distanceM(first, last);
   if (displacementM < getAccuracyM(first) + getAccuracyM(last)) return false;
-  const pathM = fixes.reduce((sum, fix, index) => sum + distanceM(fixes[index - 1] ?? fix, fix), 0);
+  const step = Math.ceil((fixes.length - 1) / PATH_LEG_COUNT);
+  const path = [...fixes.filter((_, index) => index % step === 0), last];
+  const pathM = path.reduce((sum, fix, index) => sum + distanceM(path[index - 1] ?? fix, fix), 0);
   return displacementM >= MIN_STRAIGHTNESS * pathM;
 }
 

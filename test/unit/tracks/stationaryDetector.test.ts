@@ -91,6 +91,7 @@ describe('the distance is logged', () => {
     [0.7, {}],
     [0.7, { everyS: 10, sog: noSog }],
     [1.4, {}],
+    [2.5, { jitterM: 1, sog: noSog }],
     [6, {}],
     [6, { sog: () => 0 }],
     [6, { everyS: 60 }],
@@ -111,6 +112,7 @@ describe('the distance is logged', () => {
   test.each([
     [15, 3],
     [25, 5],
+    [30, 1.5],
     [60, 1],
   ])('in circles of %i m radius at %i kn, begun from rest', (radiusM, kn) => {
     const { lengthM } = record(2400, (s) => onRode(radiusM, sailedM(s, kn) / radiusM));
@@ -120,6 +122,13 @@ describe('the distance is logged', () => {
   test('reaching up and down a start line 80 m long', () => {
     const { lengthM } = record(1200, (s) => [40 * Math.cos((2 * Math.PI * s) / 80), 0]);
     expect(Math.abs(lengthM / 2400 - 1)).toBeLessThan(0.05);
+  });
+
+  test.each([{}, { everyS: 3 }])('in ten 90 m reaches at 1.5 kn, with %j', (receiver) => {
+    const boat = (s) => [Math.abs((sailedM(s, 1.5, 0) % 180) - 90), 0];
+    const { lengthM } = record(1166, boat, { wanderM: 1.5, ...receiver });
+    // Points 5 m apart cut up to 10 m from each turn.
+    expect(Math.abs(lengthM - 900)).toBeLessThan(60);
   });
 
   test('short-tacking at 1 kn', () => {
