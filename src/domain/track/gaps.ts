@@ -13,11 +13,15 @@ export const LONG_GAP_MS = 30 * 60_000;
 const ALWAYS_PLAUSIBLE_KN = 8;
 const MAX_SPEED_RATIO = 1.75;
 
+/** The highest plausible average over a gap, given the boat's speed at its two ends. */
+export function getMaxPlausibleKn(fromKn?: number | null, toKn?: number | null): number {
+  const endKn = Math.max(fromKn ?? 0, toKn ?? 0);
+  return Math.min(MAX_SPEED_KN, Math.max(ALWAYS_PLAUSIBLE_KN, MAX_SPEED_RATIO * endKn));
+}
+
 /** Whether a boat under way could have sailed straight from `from` to `to` in `gapMs`. */
 export function canBridgeGap(from: TrackPoint, to: TrackPoint, gapMs: number): boolean {
   if (gapMs <= 0 || gapMs >= LONG_GAP_MS) return false;
   const impliedKn = speedKn(distanceM(from, to), gapMs);
-  const endKn = Math.max(from.sogKn ?? 0, to.sogKn ?? 0);
-  const maxKn = Math.min(MAX_SPEED_KN, Math.max(ALWAYS_PLAUSIBLE_KN, MAX_SPEED_RATIO * endKn));
-  return impliedKn >= UNDER_WAY_KN && impliedKn <= maxKn;
+  return impliedKn >= UNDER_WAY_KN && impliedKn <= getMaxPlausibleKn(from.sogKn, to.sogKn);
 }

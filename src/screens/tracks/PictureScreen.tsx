@@ -19,7 +19,8 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
   const { t } = useTranslation();
   const { sharePicture } = useApp().services.tracks;
   // A recording goes on growing; its picture is of the moment when this screen opened.
-  const [track] = useState(props.track);
+  const [initialTrack] = useState(props.track);
+  const track = initialTrack.state === 'recording' ? initialTrack : props.track;
   const { drawing, ...reading } = useDrawing(track);
   const card = useRef<View>(null);
   const { uri, isCardMounted, hasFailed, onDrawn, restartCapture } = usePictureCapture(card);

@@ -58,6 +58,12 @@ export function createTracks(context: FeatureContext, alarm: AlarmService, fileE
     if (getTrack(id)?.points !== pointCount) void repository.refreshEntry(id);
   }
 
+  /** A trim that is still being applied must not be missed by an export or a picture. */
+  async function getUpdatedTrack(id: string) {
+    await repository.waitUntilIdle();
+    return getTrack(id);
+  }
+
   return {
     startRecording: recorder.startRecording,
     stopRecording,
@@ -104,7 +110,7 @@ export function createTracks(context: FeatureContext, alarm: AlarmService, fileE
       const liveDrawing = recorder.getDrawing(id);
       if (liveDrawing) return liveDrawing;
       const file = createTrackFile(pointsFiles, id);
-      await file.loadFile(getTrack(id)?.trim);
+      await file.loadFile((await getUpdatedTrack(id))?.trim);
       const { getFigures, getDrawing } = file.getAggregator();
       const { points } = getFigures();
       if (points === 0 && getTrack(id)?.points) throw new Error('Points file is missing or empty');
@@ -116,13 +122,14 @@ export function createTracks(context: FeatureContext, alarm: AlarmService, fileE
       const track = getTrack(id);
       if (!track || !hasLine(track))
         return notify({ text: t('tracks.gpx.tooShort'), tone: 'warning' });
-      const content = { name: track.name, time: track.startedAt, tracks: [track] };
       await fileExport.exportFile({
         id,
         fileName: getExportFileName(track, 'gpx'),
         mimeType: GPX_MIME_TYPE,
         failureText: t('tracks.gpx.failed'),
         async writeContent(output) {
+          const updated = (await getUpdatedTrack(id)) ?? track;
+          const content = { name: updated.name, time: updated.startedAt, tracks: [updated] };
           verifyPointCount(id, await writeGpx(output, pointsFiles.readEntries, content));
         },
       });

@@ -164,7 +164,13 @@ export function createRecorder(
       ]);
       // A size of 0 makes the next start rebuild the entry, should the app be killed first.
       const track = { ...file.getIndexEntry(), sizeBytes: 0 };
-      closeSession(track);
+      // The rebuild takes time and can fail, so what an export reads is trimmed at once.
+      const trimmedFields = {
+        trim,
+        points: Math.max(0, trim.toIndex + 1 - trim.fromIndex),
+        waypoints: track.waypoints.filter(({ at }) => at <= longGap.lastSeenAt),
+      };
+      closeSession({ ...track, ...(hasLaterPoints && trimmedFields) });
       void repository.refreshEntry(track.id);
     },
 

@@ -43,6 +43,28 @@ test.each([
   },
 );
 
+test('several wild fixes after a dropout add no distance', async () => {
+  const harness = await startRecording();
+  await harness.sail(61);
+  await harness.wait(30);
+  harness.at = destination(harness.at, 90, 92.6);
+  await harness.sail(4, destination(harness.at, 0, 300));
+  await harness.sail(86);
+  expect((await harness.stop()).distanceNm).toBeCloseTo(0.3, 2);
+});
+
+test.each([10, 120])('a burst of speed during a dropout counts %i s later', async (afterS) => {
+  const harness = await startRecording();
+  await harness.sail(61);
+  await harness.wait(30);
+  harness.at = destination(harness.at, 90, 370.4);
+  await harness.sail(afterS);
+  expect(await harness.stop()).toMatchObject({
+    segments: 1,
+    distanceNm: expect.closeTo(0.3 + afterS / 600, 2),
+  });
+});
+
 test.each([3600, 40, -60, -3600])(
   'a clock step of %i s leaves the duration right',
   async (stepS) => {
@@ -86,6 +108,47 @@ describe('opening the app at home after a flat battery', () => {
     await harness.services.tracks.waitUntilIdle();
     expect(harness.track()).toMatchObject({ state: 'done', points: 13, durationS: 60 });
     expect(await harness.exportGpx()).not.toContain('lat="38');
+  });
+
+  test('an export straight after finishing leaves home out', async () => {
+    const harness = await openAtHome();
+    harness.services.tracks.finishBeforeGap();
+    expect(await harness.exportGpx()).not.toContain('lat="38');
+  });
+
+  test('an export leaves home out even if the file could not be read at finishing', async () => {
+    const harness = await openAtHome();
+    const readPart = jest.spyOn(harness.adapters.files, 'readPart');
+    readPart.mockRejectedValue(new Error('EIO'));
+    harness.services.tracks.finishBeforeGap();
+    await harness.services.tracks.waitUntilIdle();
+    readPart.mockRestore();
+    expect(await harness.exportGpx()).not.toContain('lat="38');
+  });
+
+  test('finishing does not report the hidden points as lost', async () => {
+    const harness = await openAtHome();
+    harness.services.tracks.finishBeforeGap();
+    await harness.services.tracks.waitUntilIdle();
+    expect(harness.track().hasLostPoints).toBeUndefined();
+  });
+
+  async function startTrimmingHome() {
+    const harness = await openAtHome();
+    const { id } = await harness.stop();
+    void harness.services.tracks.trimTrack(id, { fromIndex: 0, toIndex: 12 });
+    return harness;
+  }
+
+  test('an export during a trim leaves home out', async () => {
+    const harness = await startTrimmingHome();
+    expect(await harness.exportGpx()).not.toContain('lat="38');
+  });
+
+  test('a drawing loaded during a trim leaves home out', async () => {
+    const harness = await startTrimmingHome();
+    const { last } = await harness.services.tracks.loadDrawing(harness.track().id);
+    expect(last.lat).toBeLessThan(38);
   });
 
   test('continuing counts nothing across the gap, and does not ask again', async () => {
