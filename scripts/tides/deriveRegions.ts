@@ -6,6 +6,7 @@ import { getRegionKey, type TideRegion } from '../../src/domain/tides/region';
 import { CHART_DATUMS, type Harmonics, type TideStation } from '../../src/domain/tides/station';
 import { M_PER_NM } from '../../src/domain/units';
 import { isInlandGauge } from './inlandGauges';
+import { correctStationName } from './stationNames';
 
 /** Sources that publish their stations' chart datums. */
 const OFFICIAL_ID = /^(noaa|kartverket)\//;
@@ -58,7 +59,7 @@ function convertStation(station: Station): TideStation | null {
   const { id, name, attribution, source, offsets } = station;
   return {
     id,
-    name,
+    name: correctStationName(name),
     lat: roundToDecimals(station.latitude, 4),
     lon: roundToDecimals(wrap180(station.longitude), 4),
     // The attribution of public-domain data does not name its source.

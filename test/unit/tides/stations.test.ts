@@ -33,6 +33,10 @@ describe('deriving the station data', () => {
     expect(harmonics).toMatchObject({ datum: 'LAT', meanLevelM: 2.5 });
   });
 
+  test('corrects a name that has lost its umlaut', () => {
+    expect(selectStations([createRecord({ name: 'Bsum' })])).toMatchObject([{ name: 'Büsum' }]);
+  });
+
   test.each([
     ['a non-commercial station', { license: { commercial_use: false } }],
     ['a current station', { kind: 'current' }],
