@@ -16,6 +16,10 @@ export function createXmlDecoder(firstChunk: Uint8Array) {
   );
   if (!XML_START.test(head)) throw new ImportError({ code: 'notGpx' });
   const encoding = getBOMEncoding(firstChunk) ?? DECLARED_ENCODING.exec(head)?.[1] ?? 'UTF-8';
+  // Any even number of bytes decodes as UTF-16, so the decoder would not report a wrong declaration.
+  if (/^utf-16/i.test(encoding) && !firstChunk.includes(0)) {
+    throw new ImportError({ code: 'encoding', encoding });
+  }
   let decoder: InstanceType<typeof TextDecoder> | undefined;
 
   return (chunk: Uint8Array): string => {

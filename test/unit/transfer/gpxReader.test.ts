@@ -149,6 +149,11 @@ test.each([
     { code: 'encoding', encoding: 'EBCDIC' },
   ],
   [
+    'UTF-8 that is declared as UTF-16',
+    createWaypointFile('A', 'utf-16'),
+    { code: 'encoding', encoding: 'utf-16' },
+  ],
+  [
     'a false encoding',
     Buffer.from(createWaypointFile('Île'), 'latin1'),
     { code: 'encoding', encoding: 'UTF-8' },
