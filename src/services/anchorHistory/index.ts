@@ -33,9 +33,10 @@ export function createAnchorHistory(context: FeatureContext) {
     await journal.removeFile();
     // The new anchorage is kept even if a wrong clock makes it the oldest.
     const others = (await repository.listAnchorages()).filter(({ id }) => id !== anchorage?.id);
-    if (!anchorage) return;
-    for (const { id } of others.slice(MAX_ANCHORAGE_COUNT - 1)) {
-      await repository.removeAnchorage(id);
+    // A restore can exceed `MAX_ANCHORAGE_COUNT`, so a new anchorage replaces at most one.
+    const oldest = others.at(-1);
+    if (anchorage && oldest && others.length >= MAX_ANCHORAGE_COUNT) {
+      await repository.removeAnchorage(oldest.id);
     }
   }
 

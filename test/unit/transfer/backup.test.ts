@@ -116,6 +116,26 @@ test('a backup without boat details leaves those on the phone', async () => {
   expect(harness.state('settings').boat).toEqual(BOAT);
 });
 
+test('a restore does not clear a boat detail that the backup lacks', () => {
+  const current = { ...DEFAULT_SETTINGS, boat: BOAT };
+  expect(getSettingChanges(current, { boat: { ...BOAT, mmsi: null } }, 0)).toEqual({});
+});
+
+test('a restore completes the details of the same boat', () => {
+  const current = { ...DEFAULT_SETTINGS, boat: { ...BOAT, mmsi: null } };
+  expect(getSettingChanges(current, { boat: BOAT }, 0)).toEqual({ boat: BOAT });
+});
+
+test('a restored bearing keeps its object', async () => {
+  const object = { name: 'Tower', lat: 37.82, lon: -122.42, trueDeg: 41.5 };
+  const taken = [{ ...expected.bearings[0], object }];
+  const bearings = JSON.stringify({ version: 3, data: { taken } });
+  const [first, second] = [await startHarness({ records: { bearings } }), await startHarness()];
+  await importFile(second, await createBackup(first));
+  await second.restart();
+  expect(second.state('bearings').taken).toEqual(taken);
+});
+
 test('a backup holds nothing of a pairing or an armed watch', async () => {
   const harness = await startHarness();
   const listRecords = async () =>
