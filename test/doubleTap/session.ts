@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { reachState, type ScreenState } from '../screenshots/catalogue';
+import { skipWebGlDrawing } from '../screenshots/webGl';
 import { createControlFinder } from './controlFinder';
 import { createOutcomeRecorder } from './outcomeRecorder';
 
@@ -10,15 +11,6 @@ const QUIET_MS = 100;
 function trackLastPress() {
   const handleClick = ({ target }) => (window.lastPressed = target.closest('button, [role=radio]'));
   addEventListener('click', handleClick, { capture: true });
-}
-
-/** Runs in the page. No outcome holds pixels, and drawing a chart in software is slow. */
-function skipWebGlDrawing() {
-  Object.assign(WebGL2RenderingContext.prototype, {
-    clear() {},
-    drawArrays() {},
-    drawElements() {},
-  });
 }
 
 /**

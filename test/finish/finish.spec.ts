@@ -4,8 +4,9 @@ import axe from 'axe-core';
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../e2e/support';
-import { allStates, reachState, showLook } from '../screenshots/catalogue';
+import { allStates, applyLook, reachState, takeStableScreenshot } from '../screenshots/catalogue';
 import { selectCheckLooks } from '../screenshots/looks';
+import { skipWebGlDrawing } from '../screenshots/webGl';
 import { findLayoutFaults } from './layoutFaults';
 import { MAIN_CONTENT_BY_SCREEN } from './mainContent';
 
@@ -16,14 +17,14 @@ const FULL_COLOUR = /-full-colour$/;
 
 const MAX_GREEN_OR_BLUE = 80;
 
-function glare(picture) {
+function findGlare(picture) {
   const { data, width } = PNG.sync.read(picture);
   const at =
     data.findIndex((value, i) => value > MAX_GREEN_OR_BLUE && (i % 4 === 1 || i % 4 === 2)) >> 2;
   return at < 0 ? [] : [`not red at ${at % width}, ${Math.floor(at / width)}`];
 }
 
-const seriousFindings = (page) =>
+const findAxeViolations = (page) =>
   page.evaluate(async () => {
     const { violations } = await window.axe.run({ resultTypes: ['violations'] });
     return violations
@@ -34,31 +35,61 @@ const seriousFindings = (page) =>
       );
   });
 
+/** Runs in the page. Resolves after three frames with no DOM change, or after 30 frames. */
+async function waitForStableDom() {
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => (stableFrameCount = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let frameCount = 0; frameCount < 30 && stableFrameCount < 3; frameCount += 1) {
+    await new Promise(requestAnimationFrame);
+    stableFrameCount += 1;
+  }
+  observer.disconnect();
+}
+
+async function findFaults(page, state, look) {
+  const faults = await page.evaluate(findLayoutFaults, {
+    targetPx: look.gloveMode ? 64 : look.size === 'tablet' ? 56 : 44,
+    textPx: 12,
+    mobClearancePx: 24,
+    insets: look.insets ?? {},
+    mainContent: state.mainContent ? [] : Object.values(MAIN_CONTENT_BY_SCREEN).flat(),
+    requiredContent: state.mainContent ?? [],
+  });
+  if (look.theme === 'red' && !FULL_COLOUR.test(state.name)) {
+    await page.evaluate(() => window.drawChartsOnce());
+    faults.push(...findGlare(await page.screenshot()));
+  }
+  if (!look.gloveMode && look.fontScale === 1) faults.push(...(await findAxeViolations(page)));
+  return faults;
+}
+
 for (const state of allStates()) {
   test(state.name, async ({ openDevice, expectedMessages }) => {
-    const device = await reachState(state, { openDevice, expectedMessages });
+    async function openDeviceWithoutDrawing(options) {
+      const opened = await openDevice(options);
+      await opened.page.evaluate(skipWebGlDrawing);
+      return opened;
+    }
+
+    const device = await reachState(state, {
+      openDevice: openDeviceWithoutDrawing,
+      expectedMessages,
+    });
     const { page } = device;
     const faults = [];
     await page.evaluate(axe.source);
 
     for (const look of LOOKS) {
-      const { name } = look;
-      const picture = await showLook(device, state, look);
-      const limits = {
-        targetPx: look.gloveMode ? 64 : look.size === 'tablet' ? 56 : 44,
-        textPx: 12,
-        mobClearancePx: 24,
-        insets: look.insets ?? {},
-        mainContent: state.mainContent ? [] : Object.values(MAIN_CONTENT_BY_SCREEN).flat(),
-        requiredContent: state.mainContent ?? [],
-      };
-      const found = [
-        ...(await page.evaluate(findLayoutFaults, limits)),
-        ...(look.theme === 'red' && !FULL_COLOUR.test(state.name) ? glare(picture) : []),
-        ...(look.gloveMode || look.fontScale > 1 ? [] : await seriousFindings(page)),
-      ];
-      if (found.length > 0) await writeFile(test.info().outputPath(`${name}.png`), picture);
-      faults.push(...found.map((fault) => `${name}: ${fault}`));
+      await applyLook(device, state, look);
+      await page.evaluate(waitForStableDom);
+      if ((await findFaults(page, state, look)).length === 0) continue;
+
+      // A fault counts only if it is still there once the picture has stopped changing.
+      const picture = await takeStableScreenshot(device);
+      await writeFile(test.info().outputPath(`${look.name}.png`), picture);
+      const lookFaults = await findFaults(page, state, look);
+      faults.push(...lookFaults.map((fault) => `${look.name}: ${fault}`));
     }
     expect(faults).toEqual([]);
   });

@@ -12,6 +12,6 @@ export const MAIN_CONTENT_BY_SCREEN = {
   anchor: ['anchor-distance', 'remote-distance', 'pair-code', 'Start watching'],
   mob: ['mob-distance', 'mob-bearing', 'Cancel MOB'],
   mayday: ['Copy position', 'Share position'],
-  settings: ['Back'],
+  settings: ['back-button'],
   alarm: ['alarm-distance', 'Acknowledge'],
 };

@@ -64,8 +64,8 @@ async function addChipsAndWarning(device: Device) {
   );
 }
 
-/** Gives a device that is in the state another look, and returns its picture once it stands still. */
-export async function showLook(device: Device, state: ScreenState, look: Look) {
+/** Changes the look of a device that is in `state`. */
+export async function applyLook(device: Device, state: ScreenState, look: Look) {
   const { size, insets = {}, theme, gloveMode, fontScale } = look;
   await device.setSafeAreaInsets(insets);
   await device.resize(size);
@@ -81,7 +81,10 @@ export async function showLook(device: Device, state: ScreenState, look: Look) {
     for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
   });
   await state.settle?.(device);
+}
 
+/** Takes screenshots until two in a row are equal, and returns the last. */
+export async function takeStableScreenshot(device: Device) {
   let picture = await device.page.screenshot();
   for (let shot = 1; shot < SHOTS_TO_STAND_STILL; shot += 1) {
     const before = picture;

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { test } from '../e2e/support';
-import { allStates, LOOKS, reachState, showLook } from './catalogue';
+import { allStates, applyLook, LOOKS, reachState, takeStableScreenshot } from './catalogue';
 import { selectCheckLooks } from './looks';
 
 const FOLDER = resolve(__dirname, '../../build/screenshots');
@@ -38,10 +38,8 @@ for (const state of allStates().filter(({ name }) => wanted.test(name))) {
       const extras = [look.gloveMode && 'glove', fontScale && `text${fontScale}`].filter(Boolean);
       const lookName = look.name ?? [look.size, look.theme, ...extras].join('.');
       const file = `${state.name}.${lookName}.png`;
-      await writeFile(
-        resolve(FOLDER, file),
-        await showLook(device, state, { gloveMode, fontScale, ...look }),
-      );
+      await applyLook(device, state, { gloveMode, fontScale, ...look });
+      await writeFile(resolve(FOLDER, file), await takeStableScreenshot(device));
     }
   });
 }

@@ -13,6 +13,7 @@ interface Props {
   disabled?: boolean;
   /** Every tap counts, however quick. */
   repeatable?: boolean;
+  testID?: string;
 }
 
 export function RoundButton({ icon, label, raised, active, ...touch }: Props) {

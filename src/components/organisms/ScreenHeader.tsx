@@ -62,7 +62,12 @@ export const ScreenHeader = memo(function ScreenHeader({ title, back, inSettings
     >
       <View style={styles.row}>
         {back && (
-          <RoundButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />
+          <RoundButton
+            testID="back-button"
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={() => goBack(back)}
+          />
         )}
         {layout.hasTitle && (
           <AppText

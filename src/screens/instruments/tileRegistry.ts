@@ -30,7 +30,7 @@ export interface TileDefinition extends TileShape {
 }
 
 /** Every instrument, in reading order. */
-export const TILE_DEFINITIONS: TileDefinition[] = [
+const TILE_DEFINITIONS: TileDefinition[] = [
   { id: 'guidance', Widget: GuidanceWidget, isWide: true, heightWeight: 2 },
   { id: 'position', Widget: PositionTile, isWide: true, heightWeight: 2, isBesideChart: true },
   {

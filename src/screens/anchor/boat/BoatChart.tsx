@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useBoatOverlay } from '../../../components/organisms/chart/overlays/useBoatOverlay';
@@ -20,11 +21,13 @@ export function BoatChart({ editor }: { editor: AreaEditor }) {
 
   if (!shownArea) {
     return (
-      <EmptyState
-        icon="crosshairs-question"
-        title={t('anchor.waiting.title')}
-        body={t('anchor.waiting.body')}
-      />
+      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState
+          icon="crosshairs-question"
+          title={t('anchor.waiting.title')}
+          body={t('anchor.waiting.body')}
+        />
+      </ScrollView>
     );
   }
 
