@@ -109,6 +109,7 @@ export async function newDevicePage(browser: Browser, options: DeviceOptions): P
     viewport: SIZES[size],
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
+    permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });
   await context.addInitScript((given) => void (window.simulatorSetup = given), {

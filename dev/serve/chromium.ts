@@ -1,15 +1,22 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell comes first because it opens a page with about half the CPU time.
+const PROGRAMS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** The Chromium named by CHROMIUM_PATH, or else the first on PATH. */
 export function findChromium(): string {
   const named = process.env.CHROMIUM_PATH;
-  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
   const candidates = named
     ? [named]
-    : PROGRAMS.flatMap((name) => folders.map((folder) => join(folder, name)));
+    : PROGRAMS.flatMap((name) => directories.map((directory) => join(directory, name)));
   const found = candidates.find((path) => existsSync(path));
   if (found) return found;
   throw new Error(

@@ -12,10 +12,10 @@ const REPEATABLE_NAME = /^Zoom (in|out)$|^(Smaller|Larger) radius$| (earlier|lat
 /** Long enough for a request or a chart that the first tap started. */
 const RETRY_QUIET_MS = 2000;
 
-/** Returns true once per run for each `key`. A file outlasts the worker restart after a failure. */
+/** Returns true once per project for each `key`. A file outlasts the worker restart after a failure. */
 function claimControl(key) {
-  const { outputDir } = test.info().project;
-  const path = join(outputDir, 'double-tapped-controls.txt');
+  const { name, outputDir } = test.info().project;
+  const path = join(outputDir, `double-tapped-controls-${name}.txt`);
   const line = `${JSON.stringify(key)}\n`;
   mkdirSync(outputDir, { recursive: true });
   const isNew = !readFileSync(path, { encoding: 'utf8', flag: 'a+' }).includes(line);

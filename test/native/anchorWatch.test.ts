@@ -76,9 +76,9 @@ test('the watchdog is scheduled 75 s after the last evidence, until Disarm', asy
 
   services.anchor.disarm();
   await pass(0);
-  expect([tray.scheduled.size, receiver.taskOptions, keepAliveService.holdsWakeLock]).toEqual([
-    0,
-    null,
-    false,
-  ]);
+  expect([
+    [...tray.scheduled.keys()],
+    receiver.taskOptions,
+    keepAliveService.holdsWakeLock,
+  ]).toEqual([['anchor-not-armed'], null, false]);
 });

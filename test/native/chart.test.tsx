@@ -189,5 +189,5 @@ test('a tap asks for the marks in a box given as top, left, bottom, right', asyn
     [],
     expect.arrayContaining(['seamark-body', 'seamark-sign', 'zone-cable', 'sector-arc']),
   );
-  expect(onPress).toHaveBeenCalledWith({ position: BAY, mark: rock });
+  expect(onPress).toHaveBeenCalledWith({ position: BAY, mark: rock }, expect.anything());
 });

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import browserTests from '../../playwright.config';
@@ -7,4 +9,5 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
   timeout: 300_000,
+  workers: Math.max(2, availableParallelism() - 1),
 });

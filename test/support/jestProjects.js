@@ -45,7 +45,13 @@ const transpile = (packages, platform) => ({
   },
 });
 
-exports.plainNode = { rootDir, testEnvironment: 'node', ...transpile(ES_MODULES, 'ios') };
+exports.plainNode = {
+  rootDir,
+  testEnvironment: 'node',
+  // Looking up a global is slow in Jest's sandbox, and the simulations do it millions of times.
+  sandboxInjectedGlobals: ['Array', 'Infinity', 'JSON', 'Math', 'Number', 'Object'],
+  ...transpile(ES_MODULES, 'ios'),
+};
 
 exports.phoneProject = (platform, folders) => ({
   rootDir,

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { DoubleTapGuardContext } from '../../components/doubleTapGuard';
 import { SPEED_UNITS } from '../../domain/settings';
 import { useApp } from '../../hooks/useApp';
 import { getUnitSymbol } from '../../presentation/quantities';
@@ -20,6 +21,8 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
   const styles = useStyles();
   const { adapters, services, stores } = useApp();
   const [held, setHeld] = useState(false);
+  const guard = useContext(DoubleTapGuardContext);
+  const controlId = useId();
 
   function nextUnit() {
     const settings = stores.settings.getState();
@@ -43,7 +46,9 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
     .onFinalize(() => setHeld(false));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(() => onTap?.());
+    .onStart(({ absoluteX: pageX, absoluteY: pageY }) => {
+      if (!guard || guard.acceptPress({ controlId, pageX, pageY })) onTap?.();
+    });
 
   return (
     <GestureDetector gesture={onTap ? Gesture.Exclusive(hold, tap) : hold} touchAction="pan-y">

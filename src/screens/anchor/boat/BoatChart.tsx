@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useBoatOverlay } from '../../../components/organisms/chart/overlays/useBoatOverlay';
@@ -21,7 +21,7 @@ export function BoatChart({ editor }: { editor: AreaEditor }) {
 
   if (!shownArea) {
     return (
-      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.waiting}>
         <EmptyState
           icon="crosshairs-question"
           title={t('anchor.waiting.title')}
@@ -45,3 +45,5 @@ export function BoatChart({ editor }: { editor: AreaEditor }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ waiting: { flexGrow: 1 } });
