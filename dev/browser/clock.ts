@@ -64,7 +64,7 @@ export function createPacedClock(startMs: number, startSpeed: number) {
     }
   }
 
-  function at(dueMs: number, run: () => void): Dispose {
+  function scheduleTimer(dueMs: number, run: () => void): Dispose {
     const soonest = dueMs < timers.nextDueMs();
     const stop = timers.after(dueMs - timers.monoMs(), run);
     if (soonest && !runningTimers) setAlarm();
@@ -74,12 +74,12 @@ export function createPacedClock(startMs: number, startSpeed: number) {
   const port: ClockPort = {
     monoMs,
     nowMs: () => Math.floor(timers.nowMs() - timers.monoMs() + monoMs()),
-    after: (delayMs, run) => at(monoMs() + delayMs, run),
+    after: (delayMs, run) => scheduleTimer(monoMs() + delayMs, run),
     every(periodMs, run) {
       let dueMs = monoMs() + periodMs;
-      let stop = at(dueMs, function repeat() {
+      let stop = scheduleTimer(dueMs, function repeat() {
         dueMs += periodMs;
-        stop = at(dueMs, repeat);
+        stop = scheduleTimer(dueMs, repeat);
         run();
       });
       return () => stop();

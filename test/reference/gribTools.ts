@@ -18,7 +18,7 @@ const cleanUps = [];
 afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 
 /** An empty forecast directory, served over HTTP. `load` takes in whatever the test has put there. */
-export function forecastFolder() {
+export function createForecastDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'forecasts-'));
   const { logger, messages: lines } = createTestLogger();
   const store = createForecastStore();

@@ -8,7 +8,7 @@ import { turnDeg } from '../../src/domain/angles';
 import { onePlace } from '../../src/domain/weather/lattice';
 import { createTestLogger } from '../support/relayLogger';
 import { referencePath } from './data';
-import { decode, forecastFolder, gribSet } from './gribTools';
+import { decode, createForecastDirectory, gribSet } from './gribTools';
 
 const ATLANTIC = 'sailor-north-atlantic-2023031206.grb';
 const PACIFIC = 'sailor-pacific-2017101606.grb';
@@ -68,7 +68,7 @@ async function expectAnswersOf(name, folder) {
 }
 
 test('one folder of several regions and years answers for each over HTTP', async () => {
-  const folder = forecastFolder();
+  const folder = createForecastDirectory();
   for (const name of [ATLANTIC, PACIFIC, GLOBAL]) copyFileSync(sample(name), folder.path(name));
   await folder.load();
   for (const name of [ATLANTIC, PACIFIC, GLOBAL]) await expectAnswersOf(name, folder);
@@ -82,14 +82,14 @@ test.each([
   [GLOBAL, '-r -s packingType=grid_jpeg'],
   [GLOBAL, '-r -s packingType=grid_ccsds'],
 ])('%s gives the same answers after grib_set %s', async (name, settings) => {
-  const folder = forecastFolder();
+  const folder = createForecastDirectory();
   gribSet(settings, sample(name), folder.path('-a saved forecast (1).GRB'));
   await folder.load();
   await expectAnswersOf(name, folder);
 });
 
 test('unusable files are named, and a file cut short leaves its last good forecast', async () => {
-  const folder = forecastFolder();
+  const folder = createForecastDirectory();
   writeFileSync(folder.path('pacific.grb'), readFileSync(sample(PACIFIC)));
   await folder.load();
   writeFileSync(folder.path('pacific.grb'), readFileSync(sample(ATLANTIC)).subarray(0, 500_000));
@@ -107,7 +107,7 @@ test('unusable files are named, and a file cut short leaves its last good foreca
 });
 
 test('a source opened from its settings notices a new file by itself', async () => {
-  const folder = forecastFolder();
+  const folder = createForecastDirectory();
   const source = openForecastSource({ FORECAST_DIR: folder.path() }, createTestLogger().logger);
   await setTimeout(300);
   copyFileSync(sample(PACIFIC), folder.path(PACIFIC));

@@ -1,10 +1,10 @@
 import { copyFileSync } from 'node:fs';
 
 import { referencePath } from './data';
-import { decode, forecastFolder } from './gribTools';
+import { decode, createForecastDirectory } from './gribTools';
 
 async function serveFile(sourceDirectory, name) {
-  const directory = forecastFolder();
+  const directory = createForecastDirectory();
   copyFileSync(referencePath(sourceDirectory, name), directory.path(name));
   await directory.load();
   return directory;

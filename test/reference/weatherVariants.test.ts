@@ -1,4 +1,4 @@
-import { forecastFolder, writeGrib } from './gribTools';
+import { createForecastDirectory, writeGrib } from './gribTools';
 
 const RUN = '2026-06-20T06:00:00Z';
 
@@ -36,7 +36,7 @@ function messages({ west = 20, mode = 0, step = {}, fields = FIELDS, after = {} 
 }
 
 async function served(edition, ...files) {
-  const folder = forecastFolder();
+  const folder = createForecastDirectory();
   files.forEach((file, i) => writeGrib(folder.path(`${i}.grb`), edition, messages(file)));
   await folder.load();
   return folder;

@@ -5,7 +5,7 @@ import { test } from '../e2e/support';
 import { allStates, applyLook, LOOKS, reachState, takeStableScreenshot } from './catalogue';
 import { selectCheckLooks } from './looks';
 
-const FOLDER = resolve(__dirname, '../../build/screenshots');
+const OUTPUT_DIRECTORY = resolve(__dirname, '../../build/screenshots');
 const wanted = new RegExp(process.env.STATE ?? '', 'i');
 
 const fontScale = Number(process.env.TEXT ?? 0);
@@ -33,13 +33,13 @@ for (const state of allStates().filter(({ name }) => wanted.test(name))) {
   test(state.name, async ({ openDevice, expectedMessages }) => {
     const device = await reachState(state, { openDevice, expectedMessages });
     const { gloveMode } = await device.state('settings');
-    await mkdir(FOLDER, { recursive: true });
+    await mkdir(OUTPUT_DIRECTORY, { recursive: true });
     for (const look of looks) {
       const extras = [look.gloveMode && 'glove', fontScale && `text${fontScale}`].filter(Boolean);
       const lookName = look.name ?? [look.size, look.theme, ...extras].join('.');
       const file = `${state.name}.${lookName}.png`;
       await applyLook(device, state, { gloveMode, fontScale, ...look });
-      await writeFile(resolve(FOLDER, file), await takeStableScreenshot(device));
+      await writeFile(resolve(OUTPUT_DIRECTORY, file), await takeStableScreenshot(device));
     }
   });
 }

@@ -6,7 +6,7 @@ export const CODE_LENGTH = 6;
 const SEPARATORS = /[\s\-\u00AD\u200B-\u2015\u202A-\u202E\u2060-\u2069\u2212]/g;
 
 /** What was typed, without separators and with look-alike letters read as the digits. */
-export const tidyCode = (typed: string): string =>
+export const normalizeCode = (typed: string): string =>
   typed
     .normalize('NFKC')
     .toUpperCase()
@@ -15,15 +15,15 @@ export const tidyCode = (typed: string): string =>
     .replace(/[IL]/g, '1');
 
 /** The first character that no code can hold. */
-export const strayCharacter = (tidied: string): string | undefined =>
-  [...tidied].find((character) => !CODE_ALPHABET.includes(character));
+export const strayCharacter = (normalizedCode: string): string | undefined =>
+  [...normalizedCode].find((character) => !CODE_ALPHABET.includes(character));
 
 /**
  * The code in typed or scanned text, or null. A pairing QR holds the code and nothing else, so it
  * cannot send a watcher to another relay.
  */
 export function parseCode(text: string): string | null {
-  const code = tidyCode(text);
+  const code = normalizeCode(text);
   return code.length === CODE_LENGTH && !strayCharacter(code) ? code : null;
 }
 

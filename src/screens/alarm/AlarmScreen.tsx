@@ -11,7 +11,7 @@ import { useBoatSwing, useRemoteSwing, type Swing } from '../../hooks/useSwing';
 import { getAlarmSubject } from '../../services/alarm/alarmText';
 import { isAnchorAlarm } from '../../services/alarm/alertTable';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
-import { AlarmActions } from './AlarmActions';
+import { AcknowledgeControls } from './AcknowledgeControls';
 import { AlarmDistance, AlarmFigures } from './AlarmFigures';
 import { AlarmMessage } from './AlarmMessage';
 import { PulsingBorder } from './PulsingBorder';
@@ -36,7 +36,7 @@ function AlarmContent({ alarm, swing, startedAtMs }: ContentProps) {
   );
   const distance = <AlarmDistance alarm={alarm} radiusM={swing.area?.radiusM} />;
   const figures = <AlarmFigures swing={swing} startedAtMs={startedAtMs} />;
-  const actions = <AlarmActions alarm={alarm} onSilenced={() => router.navigate('/anchor')} />;
+  const actions = <AcknowledgeControls alarm={alarm} onSilenced={() => router.navigate('/anchor')} />;
 
   if (width > height) {
     return (

@@ -7,7 +7,7 @@ import { weatherGridSchema } from '../../domain/weather/wire';
 import type { Adapters } from '../../ports';
 import type { FileEntry } from '../../ports/files';
 
-const FOLDER = 'weather';
+const DIRECTORY = 'weather';
 const MAX_BYTES = 16 * 2 ** 20;
 const MAX_IN_MEMORY = 4;
 
@@ -20,7 +20,7 @@ interface Entry extends SavedForecast {
 /** A file's name says all that choosing one needs, so there is no index to fall out of step. */
 const nameOf = ({ fetchedMs, endMs, area }: SavedForecast) =>
   `${fetchedMs}_${endMs}_${areaKey(area)}.json`;
-const pathOf = (saved: SavedForecast) => `${FOLDER}/${nameOf(saved)}`;
+const pathOf = (saved: SavedForecast) => `${DIRECTORY}/${nameOf(saved)}`;
 
 function entryOf({ name, sizeBytes }: FileEntry): Entry[] {
   const [fetchedMs = 0, endMs = 0, south = 0, west = 0, stepDeg = 0, rows = 0, cols = 0] = name
@@ -42,7 +42,7 @@ export function createForecastCache(
   const inMemory = new Map<string, AreaForecast | null>();
 
   async function list(): Promise<void> {
-    const found = await files.list(FOLDER).catch((error: unknown) => {
+    const found = await files.list(DIRECTORY).catch((error: unknown) => {
       logger.logError('weather', 'list forecasts', error);
       return [];
     });

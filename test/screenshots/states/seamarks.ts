@@ -31,7 +31,7 @@ export const states: ScreenState[] = [
   createCardState('directional', DIRECTIONAL_LIGHT),
   {
     name: 'anchor-chart',
-    options: { path: '/anchor', boat, calm: true },
+    options: { path: '/anchor', boat, calm: true, set: { chartToken: 'good' } },
     async reach(device) {
       await device.advance(5);
       await device.press('Drop anchor here');

@@ -11,7 +11,7 @@ import { AppText } from '../../../components/atoms/AppText';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
-import { CODE_LENGTH, strayCharacter, tidyCode } from '../../../domain/relay/pairCode';
+import { CODE_LENGTH, strayCharacter, normalizeCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import type { RelayFailure } from '../../../ports/relay';
 import { DIGIT_FONT, makeStyles, space, useFrame, useTheme } from '../../../theme';
@@ -27,7 +27,7 @@ function getFailureKey(failure: RelayFailure) {
 const createJoinSchema = (t: TFunction) =>
   z.object({
     code: z.string().check(
-      z.overwrite(tidyCode),
+      z.overwrite(normalizeCode),
       z.superRefine((code, context) => {
         const character = strayCharacter(code);
         const { length } = code;

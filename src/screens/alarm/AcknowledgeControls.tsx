@@ -11,7 +11,7 @@ import { makeStyles, radius, space, useTheme } from '../../theme';
 import { useAlarmColors } from './useAlarmColors';
 
 /** Acknowledge, and the long snooze while this phone has no internet. */
-export function AlarmActions({
+export function AcknowledgeControls({
   alarm,
   onSilenced,
 }: {
