@@ -43,9 +43,12 @@ test.each([
   [5, 'true', 'magnetic', 13, '352°M'],
   [45, 'magnetic', 'true', null, '045°M'],
   [45, 'true', 'magnetic', null, '045°T'],
-])('%p° %s, targetRef %s with variation %p, reads %s', (deg, own, targetRef, variationDeg, text) => {
-  expect(formatConvertedDirection(deg, own, targetRef, variationDeg).text).toBe(text);
-});
+])(
+  '%p° %s, targetRef %s with variation %p, reads %s',
+  (deg, own, targetRef, variationDeg, text) => {
+    expect(formatConvertedDirection(deg, own, targetRef, variationDeg).text).toBe(text);
+  },
+);
 
 test('heel has a sign and a side', () => {
   expect([-12.5, -0.4, 7].map(formatHeel)).toEqual([

@@ -19,7 +19,7 @@ export const mayday = {
   boat: {
     section: 'Your boat',
     title: 'Boat details',
-    hint: 'Optional, for the Mayday call. They stay on this phone.',
+    hint: 'Optional, for the Mayday call. Saved only on this phone and in your backups.',
     name: 'Boat name',
     callSign: 'Call sign',
     mmsi: 'MMSI',

@@ -67,7 +67,7 @@ export const transfer = {
   backup: {
     title: 'Backup',
     action: 'Back up',
-    hint: 'One file with your tracks, waypoints, routes, bearings, anchor history and settings. No charts or pairing.',
+    hint: 'One file with your tracks, waypoints, routes, bearings, anchor history, boat details and settings. No charts or pairing.',
     fileName: 'Lubberline backup',
     progress: 'Making the backup',
     failed: 'Could not make the backup. The phone may be full. Free some space and try again.',

@@ -36,7 +36,9 @@ function AlarmContent({ alarm, swing, startedAtMs }: ContentProps) {
   );
   const distance = <AlarmDistance alarm={alarm} radiusM={swing.area?.radiusM} />;
   const figures = <AlarmFigures swing={swing} startedAtMs={startedAtMs} />;
-  const actions = <AcknowledgeControls alarm={alarm} onSilenced={() => router.navigate('/anchor')} />;
+  const actions = (
+    <AcknowledgeControls alarm={alarm} onSilenced={() => router.navigate('/anchor')} />
+  );
 
   if (width > height) {
     return (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from '../../../components/molecules/Callout';
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
-import { createDefaultSector } from '../../../domain/anchor/sector';
+import { createDefaultSector, MIN_BEARING_DISTANCE_M } from '../../../domain/anchor/sector';
 import { bearingDeg } from '../../../domain/geodesy';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -14,8 +15,12 @@ import type { AreaEditor } from './useAreaEditor';
 export function AdjustControls({ editor }: { editor: AreaEditor }) {
   const { t } = useTranslation();
   const { stores } = useApp();
-  const { formatTrueDirection } = useUnits();
+  const { formatLength, formatTrueDirection } = useUnits();
   const sector = useAppStore('anchor', (anchor) => anchor.sector);
+  const isCircleSmall = useAppStore(
+    'anchor',
+    ({ radiusM }) => radiusM < 2 * MIN_BEARING_DISTANCE_M,
+  );
 
   function toggleSector(): void {
     const { watch, boatPosition } = stores.anchor.getState();
@@ -42,6 +47,13 @@ export function AdjustControls({ editor }: { editor: AreaEditor }) {
         />
         <OffsetRow title={t('anchor.offset.title')} onPlace={editor.requestChange} />
       </Group>
+      {sector && isCircleSmall && (
+        <Callout
+          title={t('anchor.sector.tooClose', {
+            distance: formatLength(MIN_BEARING_DISTANCE_M).text,
+          })}
+        />
+      )}
     </>
   );
 }
