@@ -20,7 +20,7 @@ export function createControlFinder() {
     if (element.closest(TOAST)) return element.closest(TOAST).innerText;
     if (DISMISS_NAMES.includes(getName(element))) return 'sheet';
     const group = element.closest('[role=radiogroup], [role=dialog], [role=alertdialog]');
-    return group?.ariaLabel ?? location.pathname;
+    return group?.ariaLabel ?? location.pathname.replace(/[0-9a-f-]{36}/, 'ID');
   }
 
   /** Equal for a control that recurs, and for the rows of a list. */

@@ -54,8 +54,11 @@ for (const state of allStates()) {
         const point =
           (await session.findTapPoint(control)) ?? (await findTapPointInNewSession(control));
         if (REPEATABLE_NAME.test(control.name)) {
-          const before = await session.readOutcome();
-          const { single, double } = await tapTwice(point);
+          const before = await session.readOutcomeWithZoom();
+          await session.tapPoint(point);
+          const single = await session.readOutcomeWithZoom();
+          await session.tapPoint(point);
+          const double = await session.readOutcomeWithZoom();
           const isAtLimit = isDeepStrictEqual(single, before);
           expect.soft(isDeepStrictEqual(double, single), `${control.key} repeats`).toBe(isAtLimit);
           return;

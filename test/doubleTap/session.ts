@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { expect } from '../e2e/support';
 import { reachState, type ScreenState } from '../screenshots/catalogue';
 import { skipWebGlDrawing } from '../screenshots/webGl';
 import { createControlFinder } from './controlFinder';
@@ -81,6 +82,15 @@ export async function openSession(state: ScreenState, { openDevice, expectedMess
     async tapPoint({ x, y }, quietMs = QUIET_MS) {
       await page.mouse.click(x, y);
       return readOutcome(quietMs);
+    },
+
+    /** The outcome with the zoom of each chart, which a route's chart holds in no store. */
+    async readOutcomeWithZoom() {
+      const surfaces = page.getByTestId('chart-surface').filter({ visible: true });
+      const isMoving = () => surfaces.evaluateAll((all) => all.some(({ map }) => map?.isMoving()));
+      await expect.poll(isMoving).toBe(false);
+      const zooms = await surfaces.evaluateAll((all) => all.map(({ map }) => map?.getZoom()));
+      return { ...(await readOutcome()), zooms };
     },
 
     close: () => page.close(),

@@ -1,9 +1,24 @@
+import { destination } from '../../src/domain/geodesy';
+import { MPS_PER_KN } from '../../src/domain/units';
 import { expect, test } from './support';
 
 const DESK = { panel: 'on', calm: true, context: { viewport: { width: 1440, height: 960 } } };
 
-const LOG = `T;LAT;LON;SogKn;CogDeg;HdgMagDeg;HeelDeg\r
-${[0, 1, 2, 3, 4, 5, 6, 7].map((s) => `2019-05-04T10:00:0${s}Z;-8,5;-140,25;4,2;77;64;-11`).join('\r\n')}`;
+/** A row of a boat that reaches 8.5° S, 140.25° W at second 7, making 4.2 kn on 077°. */
+function createLogRow(second) {
+  const { lat, lon } = destination(
+    { lat: -8.5, lon: -140.25 },
+    257,
+    (7 - second) * 4.2 * MPS_PER_KN,
+  );
+  const numbers = [lat.toFixed(7), lon.toFixed(7), 4.2, 77, 64, -11].join(';');
+  return `2019-05-04T10:00:0${second}Z;${numbers.replaceAll('.', ',')}`;
+}
+
+const LOG = [
+  'T;LAT;LON;SogKn;CogDeg;HdgMagDeg;HeelDeg',
+  ...[0, 1, 2, 3, 4, 5, 6, 7].map(createLogRow),
+].join('\r\n');
 
 function panelOf({ page }) {
   const panel = page.getByRole('complementary', { name: 'Simulator' });

@@ -26,6 +26,9 @@ const THEMES = ['day', 'night', 'red'];
 const COMPASS_WARNING_DELAY_S = 3;
 const SHOTS_TO_STAND_STILL = 8;
 
+/** MapLibre's warning when a state goes offline before the chart has loaded a font. */
+const GLYPHS_OFFLINE = /Unable to load glyph range.* is out of reach/;
+
 export const allStates = (): ScreenState[] =>
   readdirSync(FOLDER).flatMap((file) =>
     createRequire(__filename)(join(FOLDER, file)).states.map((state) => ({
@@ -38,7 +41,7 @@ export const allStates = (): ScreenState[] =>
 export const LOOKS = Object.keys(SIZES).flatMap((size) => THEMES.map((theme) => ({ size, theme })));
 
 export async function reachState(state: ScreenState, { openDevice, expectedMessages }) {
-  expectedMessages.push(...(state.expectedMessages ?? []));
+  expectedMessages.push(GLYPHS_OFFLINE, ...(state.expectedMessages ?? []));
   const device: Device = await openDevice(state.options);
   await device.page.getByRole('button').first().waitFor();
   await state.reach?.(device, openDevice);

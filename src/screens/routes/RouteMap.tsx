@@ -89,8 +89,13 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
 
   /** How many controls fit in one column. */
   const controlCount = Math.floor((view?.height ?? 0) / (target + space.sm));
-  const zoomBy = (steps: number) =>
-    view && setCamera({ ...view, zoom: clampZoom(Math.round(view.zoom + steps)) });
+  function changeZoom(stepCount: number): void {
+    if (!view) return;
+    const nextView = { ...view, zoom: clampZoom(Math.round(view.zoom + stepCount)) };
+    setCamera(nextView);
+    // A second tap can come before the chart reports its new view.
+    setView(nextView);
+  }
 
   return (
     <ChartView
@@ -117,14 +122,14 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
               repeatable
               icon="plus"
               label={t('chart.controls.zoomIn')}
-              onPress={() => zoomBy(1)}
+              onPress={() => changeZoom(1)}
             />
             <RoundButton
               raised
               repeatable
               icon="minus"
               label={t('chart.controls.zoomOut')}
-              onPress={() => zoomBy(-1)}
+              onPress={() => changeZoom(-1)}
             />
           </>
         )}
