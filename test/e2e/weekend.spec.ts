@@ -136,7 +136,8 @@ async function dragAnchorInRedTheme(boat, watcher) {
 async function disarmWatch(boat, watcher) {
   await boat.press('Disarm');
   await boat.page.getByRole('dialog').getByRole('button', { name: 'Disarm' }).click();
-  await boat.press('Anchor up');
+  const summary = boat.page.getByRole('dialog', { name: 'Watch summary' });
+  await summary.getByRole('button', { name: 'Anchor up' }).click();
   await resumePolling(watcher);
   await expect(watcher.page.getByRole('heading', { name: 'Watch ended' })).toBeVisible();
 }

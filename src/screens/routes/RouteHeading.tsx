@@ -110,5 +110,5 @@ const useStyles = makeStyles(() => ({
   heading: { paddingVertical: space.sm, paddingLeft: space.md, paddingRight: space.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  buttons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
 }));
