@@ -113,7 +113,8 @@ export const tracks = {
     hidden: 'The picture is in full colour',
     hiddenBody: 'It is too bright for your night vision.',
     reveal: 'Show the picture',
-    showMob: 'Show MOB points',
+    showMob: 'Show MOB',
+    hideMob: 'Hide MOB',
     underWay: 'Under way',
   },
   unsaved: {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
-import { GroupRow } from '../../components/molecules/GroupRow';
 import { Screen } from '../../components/organisms/Screen';
 import { hasLine } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
@@ -32,15 +31,25 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
     restartCapture();
   }
 
+  const hasMobMarks = track.waypoints.length > 0;
   const dock = (
-    <Button
-      grow
-      kind="primary"
-      icon="share-variant-outline"
-      label={t('tracks.share')}
-      disabled={!uri}
-      onPress={() => uri && sharePicture(track, uri)}
-    />
+    <>
+      {hasMobMarks && (
+        <Button
+          grow
+          label={t(showsMob ? 'tracks.picture.hideMob' : 'tracks.picture.showMob')}
+          onPress={toggleMob}
+        />
+      )}
+      <Button
+        grow
+        kind="primary"
+        icon={hasMobMarks ? undefined : 'share-variant-outline'}
+        label={t('tracks.share')}
+        disabled={!uri}
+        onPress={() => uri && sharePicture(track, uri)}
+      />
+    </>
   );
 
   return (
@@ -71,14 +80,6 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
         </View>
       ) : (
         <Pending work="reading" {...reading} />
-      )}
-      {track.waypoints.length > 0 && (
-        <GroupRow
-          icon="lifebuoy"
-          title={t('tracks.picture.showMob')}
-          checked={showsMob}
-          onPress={toggleMob}
-        />
       )}
     </Screen>
   );

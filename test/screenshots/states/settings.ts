@@ -18,7 +18,7 @@ export const states: ScreenState[] = [
     name: 'boat-details',
     options: { path: '/settings' },
     async reach(device) {
-      await device.page.getByText('Boat details').click();
+      await device.page.getByText('Boat details', { exact: true }).click();
       await device.page.getByLabel('Boat name').fill('Sea Holly');
       await device.page.getByLabel('MMSI').fill('235 000');
       await device.press('Save');

@@ -1,41 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import * as z from 'zod/mini';
 
 import { Button } from '../../../components/atoms/Button';
 import { AppText } from '../../../components/atoms/AppText';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Field } from '../../../components/molecules/Field';
 import { Group } from '../../../components/molecules/Group';
-import { CODE_LENGTH, strayCharacter, normalizeCode } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
-import type { RelayFailure } from '../../../ports/relay';
 import { DIGIT_FONT, makeStyles, space, useFrame, useTheme } from '../../../theme';
 import { ScanSheet } from './ScanSheet';
-
-/** An unreachable relay says nothing about whether the code is valid. */
-function getFailureKey(failure: RelayFailure) {
-  if (failure === 'unknown-code') return 'pairing.join.notValid';
-  if (failure === 'ended') return 'pairing.join.expired';
-  return failure === 'too-many-tries' ? 'pairing.join.tooManyTries' : 'pairing.join.unreachable';
-}
-
-const createJoinSchema = (t: TFunction) =>
-  z.object({
-    code: z.string().check(
-      z.overwrite(normalizeCode),
-      z.superRefine((code, context) => {
-        const character = strayCharacter(code);
-        const { length } = code;
-        if (character) context.addIssue(t('pairing.join.stray', { character }));
-        else if (length !== CODE_LENGTH) context.addIssue(t('pairing.join.length', { length }));
-      }),
-    ),
-  });
+import type { JoinFormState } from './useJoinForm';
 
 /** Minimum frame height at which the icon and the code field both fit above an open keyboard. */
 const MIN_HEIGHT_FOR_ICON = 800;
@@ -57,21 +32,12 @@ function Introduction() {
 }
 
 /** Takes the boat's code, typed or scanned. */
-export function JoinForm({ onJoined }: { onJoined: () => void }) {
+export function JoinForm({ form }: { form: JoinFormState }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sideways } = useTheme();
   const { services, stores } = useApp();
   const [scanning, setScanning] = useState(false);
-  const { control, handleSubmit, setError, setValue, formState } = useForm({
-    defaultValues: { code: '' },
-    resolver: zodResolver(createJoinSchema(t)),
-  });
-  const join = handleSubmit(async ({ code }) => {
-    const failure = await services.watcher.startWatching(code);
-    if (failure) setError('code', { message: t(getFailureKey(failure)) });
-    else onJoined();
-  });
 
   function scan(): void {
     Keyboard.dismiss();
@@ -82,8 +48,8 @@ export function JoinForm({ onJoined }: { onJoined: () => void }) {
 
   function joinScanned(code: string): void {
     setScanning(false);
-    setValue('code', code);
-    void join();
+    form.setCode(code);
+    form.submitCode();
   }
 
   // Upright it comes last, which keeps the field above a small phone's keyboard.
@@ -97,21 +63,15 @@ export function JoinForm({ onJoined }: { onJoined: () => void }) {
         </View>
         <View style={styles.half}>
           <Field
-            control={control}
+            control={form.control}
             name="code"
             label={t('pairing.code')}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="go"
-            onSubmitEditing={() => void join()}
+            onSubmitEditing={form.submitCode}
             style={styles.code}
-          />
-          <Button
-            kind="primary"
-            label={t(formState.isSubmitting ? 'pairing.join.checking' : 'pairing.join.start')}
-            disabled={formState.isSubmitting}
-            onPress={() => void join()}
           />
           {!sideways && scanButton}
         </View>

@@ -30,16 +30,19 @@ export const WeatherPanel = memo(function WeatherPanel() {
   if (pickerOpen) {
     return (
       <View style={[styles.panel, styles.picker]}>
-        <Pills
-          label={t('weather.picker')}
-          options={WEATHER_CHOICES.map((value) => ({
-            value,
-            label: t(`weather.layers.${value}`),
-            icon: LAYER_ICONS[value],
-          }))}
-          value={layer}
-          onChange={weather.chooseLayer}
-        />
+        <ScrollView tabIndex={0}>
+          {' '}
+          <Pills
+            label={t('weather.picker')}
+            options={WEATHER_CHOICES.map((value) => ({
+              value,
+              label: t(`weather.layers.${value}`),
+              icon: LAYER_ICONS[value],
+            }))}
+            value={layer}
+            onChange={weather.chooseLayer}
+          />
+        </ScrollView>
       </View>
     );
   }
@@ -88,7 +91,7 @@ const useStyles = makeStyles(({ colors, glove, target }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  picker: { paddingVertical: space.sm },
+  picker: { flexShrink: 1, paddingVertical: glove ? 0 : space.sm },
   loading: {
     minHeight: target,
     flexDirection: 'row',
