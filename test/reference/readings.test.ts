@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { readLog } from '../../dev/logs/readLog';
 import { replay } from '../../dev/replay/replay';
 import { turnDeg } from '../../src/domain/angles';
-import { courseUpDeg } from '../../src/domain/chart/follow';
+import { getCourseUpDeg } from '../../src/domain/chart/follow';
 import { referencePath } from './data';
 
 const parseReading = (text) => (text === '' ? null : Number(text));
@@ -32,7 +32,7 @@ test.each([
 test('a course-up chart turns at most twice in 25 minutes at anchor on the Havel', async () => {
   const upDirectionsDeg = [0];
   for (const tiles of await readTiles('logs/still-anchored-havel')) {
-    const upDeg = courseUpDeg(upDirectionsDeg.at(-1), tiles);
+    const upDeg = getCourseUpDeg(upDirectionsDeg.at(-1), tiles);
     if (upDeg !== upDirectionsDeg.at(-1)) upDirectionsDeg.push(upDeg);
   }
   expect(upDirectionsDeg.length - 1).toBeLessThanOrEqual(2);

@@ -6,14 +6,19 @@ import type { TrackFix } from './timeline';
 interface WindowRule {
   durationMs: number;
   minKn: number;
+  /**
+   * The path is measured in at most this many legs, since jitter lengthens one through every fix.
+   * A short window needs every fix, because multipath also looks straight in a few legs.
+   */
+  maxLegCount: number;
 }
 
-const ORDINARY_RULE: WindowRule = { durationMs: 20_000, minKn: 0.9 };
+const ORDINARY_RULE: WindowRule = { durationMs: 20_000, minKn: 0.9, maxLegCount: Infinity };
 
 /** For ghosting, and for positions too noisy to show 20 s of movement without a reported speed. */
 const STEADY_RULES: WindowRule[] = [
-  { durationMs: 60_000, minKn: 0.9 },
-  { durationMs: 150_000, minKn: UNDER_WAY_KN },
+  { durationMs: 60_000, minKn: 0.9, maxLegCount: 8 },
+  { durationMs: 150_000, minKn: UNDER_WAY_KN, maxLegCount: 8 },
 ];
 
 export const MAX_WINDOW_MS = Math.max(...STEADY_RULES.map(({ durationMs }) => durationMs));
@@ -25,8 +30,6 @@ const CLEARLY_UNDER_WAY_KN = 1.5;
 export const PART_COUNT = 4;
 const MIN_PART_SPEED_RATIO = 0.5;
 const MIN_STRAIGHTNESS = 0.75;
-/** A path is measured in at most this many legs, since jitter lengthens one through every fix. */
-const PATH_LEG_COUNT = 8;
 
 export interface MovingWindow {
   startMs: number;
@@ -62,10 +65,15 @@ function isSteady(fixes: TrackFix[], first: TrackFix, last: TrackFix): boolean {
 }
 
 /** Whether the displacement exceeds the stated accuracy and most of the path's length. */
-function exceedsNoise(fixes: TrackFix[], first: TrackFix, last: TrackFix): boolean {
+function exceedsNoise(
+  fixes: TrackFix[],
+  first: TrackFix,
+  last: TrackFix,
+  rule: WindowRule,
+): boolean {
   const displacementM = distanceM(first, last);
   if (displacementM < getAccuracyM(first) + getAccuracyM(last)) return false;
-  const step = Math.ceil((fixes.length - 1) / PATH_LEG_COUNT);
+  const step = Math.max(1, Math.ceil((fixes.length - 1) / rule.maxLegCount));
   const path = [...fixes.filter((_, index) => index % step === 0), last];
   const pathM = path.reduce((sum, fix, index) => sum + distanceM(path[index - 1] ?? fix, fix), 0);
   return displacementM >= MIN_STRAIGHTNESS * pathM;
@@ -89,7 +97,8 @@ function matchRule(
   const isPositionOnly = reportedKn === null;
   const needsSteadiness = rule !== ORDINARY_RULE || (isPositionOnly && !isUnderWay);
   if (needsSteadiness && !isSteady(fixes, first, last)) return null;
-  if (isPositionOnly ? !exceedsNoise(fixes, first, last) : reportedKn < rule.minKn) return null;
+  if (isPositionOnly ? !exceedsNoise(fixes, first, last, rule) : reportedKn < rule.minKn)
+    return null;
   return { startMs: first.trackMs, speedKn: getLegKn(first, last), isPositionOnly };
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { useApp } from '../../../hooks/useApp';
@@ -24,11 +25,15 @@ export function WeatherUnavailable({ cause }: { cause: WeatherErrorCode }) {
       ? { label: t('common.tryAgain'), onPress: weather.retryRequests }
       : undefined;
   return (
-    <Callout
-      icon="cloud-off-outline"
-      title={t('weather.unavailable')}
-      body={t(`weather.causes.${cause}`)}
-      action={offer ?? retry}
-    />
+    <ScrollView tabIndex={0} style={styles.scroll}>
+      <Callout
+        icon="cloud-off-outline"
+        title={t('weather.unavailable')}
+        body={t(`weather.causes.${cause}`)}
+        action={offer ?? retry}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ scroll: { flexGrow: 0 } });
