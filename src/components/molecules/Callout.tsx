@@ -55,5 +55,5 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.md,
   },
   words: { flex: 1 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 }));
