@@ -1,3 +1,5 @@
+import { parse } from 'node:querystring';
+
 import { json, Router, type ErrorRequestHandler, type Request, type Response } from 'express';
 import { ipKeyGenerator, MemoryStore, rateLimit } from 'express-rate-limit';
 
@@ -28,7 +30,7 @@ const ERRORS: Record<RelayErrorCode, [status: number, message: string]> = {
 
 function sendPairingError(res: Response, errorCode: RelayErrorCode, detail?: string): void {
   const [status, message] = ERRORS[errorCode];
-  if (status === 401) res.set('WWW-Authenticate', 'Bearer');
+  if (status === 401) res.setHeader('WWW-Authenticate', 'Bearer');
   sendError(res, status, errorCode, detail ?? message);
 }
 
@@ -43,12 +45,15 @@ const getClientKey = (req: Request) => ipKeyGenerator(req.ip ?? '');
 /** The code that a request names, and what its credential proves. */
 type Identified<Proven = Proof | null> = Response<unknown, { code: string; proof: Proven }>;
 
-/** Everything under `/pair`. */
-export function createPairRoutes(pairings: Pairings, credentials: Credentials): Router {
+/**
+ * Everything under `/pair`. `authenticatedRoutes` uses only Node's own request and response methods,
+ * so it can run outside an Express app. It passes any other request on to `publicRoutes`.
+ */
+export function createPairRoutes(pairings: Pairings, credentials: Credentials) {
   function identify(req: Request, res: Response, next: () => void, named: string): void {
     const code = parseCode(named) ?? '';
-    const bearer = /^Bearer +(\S+)$/i.exec(req.get('Authorization') ?? '')?.[1];
-    Object.assign(res.locals, { code, proof: bearer ? credentials.verify(code, bearer) : null });
+    const bearer = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    res.locals = { code, proof: bearer ? credentials.verify(code, bearer) : null };
     next();
   }
 
@@ -63,13 +68,13 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
     windowMs: 60_000,
     limit: WRONG_CODES_A_MINUTE,
     keyGenerator: getClientKey,
-    skip: (_req, res) => Boolean(res.locals.proof),
     handler: (_req, res) => sendPairingError(res, 'too-many-tries'),
   });
 
-  const router = Router().param('code', identify);
+  const authenticatedRoutes = Router().param('code', identify);
+  const publicRoutes = Router().param('code', identify);
 
-  router.post('/', (_req, res) => {
+  publicRoutes.post('/', (_req, res) => {
     let code = generatePairingCode();
     while (pairings.findMessage(code) !== 'unknown-code') code = generatePairingCode();
     // Nothing is stored until the first PUT, which a proxy may well send to another relay.
@@ -78,24 +83,29 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
       .json({ code, secret: credentials.newSecret(code) } satisfies PairingCredentials);
   });
 
-  router.put('/:code', boatOnly, json({ limit: MAX_BODY_BYTES }), (req, res: Identified<Proof>) => {
-    const message = boatMessageSchema.safeParse(req.body);
-    if (!message.success) {
-      const fields = message.error.issues.map(({ path }) => path.join('.')).join(', ');
-      return sendPairingError(
-        res,
-        'bad-request',
-        fields ? `Missing or not valid: ${fields}.` : undefined,
-      );
-    }
-    const result = pairings.putMessage(res.locals.code, res.locals.proof.boatId, message.data);
-    if (typeof result === 'string') sendPairingError(res, result);
-    else sendJson(res, 200, result);
-  });
+  authenticatedRoutes.put(
+    '/:code',
+    boatOnly,
+    json({ limit: MAX_BODY_BYTES }),
+    (req, res: Identified<Proof>) => {
+      const message = boatMessageSchema.safeParse(req.body);
+      if (!message.success) {
+        const fields = message.error.issues.map(({ path }) => path.join('.')).join(', ');
+        return sendPairingError(
+          res,
+          'bad-request',
+          fields ? `Missing or not valid: ${fields}.` : undefined,
+        );
+      }
+      const result = pairings.putMessage(res.locals.code, res.locals.proof.boatId, message.data);
+      if (typeof result === 'string') sendPairingError(res, result);
+      else sendJson(res, 200, result);
+    },
+  );
 
-  router.get('/:code', limitGuesses, (req, res: Identified) => {
+  function sendReport(req: Request, res: Identified): void {
     const { code, proof } = res.locals;
-    const { after } = req.query;
+    const { after } = parse(req.url.split('?')[1] ?? '');
     // Forgiven now rather than with the answer, or held requests would count as wrong codes.
     if (!proof && typeof pairings.findMessage(code) !== 'string')
       void guesses.decrement(getClientKey(req));
@@ -110,12 +120,18 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials): 
       sendJson(res, 200, { ...result.message, ageS: result.ageS, watchToken } satisfies BoatReport);
     });
     if (cancelRequest) res.on('close', cancelRequest);
-  });
+  }
 
-  router.delete('/:code', boatOnly, (_req, res: Identified<Proof>) => {
+  authenticatedRoutes.get('/:code', (req, res: Identified, next) =>
+    res.locals.proof ? sendReport(req, res) : next(),
+  );
+  publicRoutes.get('/:code', limitGuesses, sendReport);
+
+  authenticatedRoutes.delete('/:code', boatOnly, (_req, res: Identified<Proof>) => {
     pairings.endPairing(res.locals.code, res.locals.proof.boatId);
-    res.status(204).end();
+    res.writeHead(204).end();
   });
 
-  return router.use(handleBodyError);
+  authenticatedRoutes.use(handleBodyError);
+  return { authenticatedRoutes, publicRoutes };
 }

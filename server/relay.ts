@@ -1,6 +1,12 @@
 import type { RequestListener } from 'node:http';
 
-import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
+import express, {
+  Router,
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
 
 import { createCredentials } from './credentials';
 import { createHealthReport } from './health';
@@ -32,7 +38,7 @@ const processClock: RelayClock = {
 };
 
 const noStore: RequestHandler = (_req, res, next) => {
-  res.set('Cache-Control', 'no-store');
+  res.setHeader('Cache-Control', 'no-store');
   next();
 };
 
@@ -67,11 +73,16 @@ export function createRelay(options: RelayOptions) {
     else sendError(res, 500, 'relay-fault', 'The relay could not answer.');
   };
 
+  const { authenticatedRoutes, publicRoutes } = createPairRoutes(pairings, createCredentials(key));
+  // An Express app replaces the prototype of every request and response, which slows Node's HTTP
+  // code. Paired phones make nearly all requests, so their router runs ahead of the app.
+  const pairedRouter = Router().use('/pair', noStore, authenticatedRoutes);
+
   const expressApp = express()
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
-    .use('/pair', noStore, createPairRoutes(pairings, createCredentials(key)))
+    .use('/pair', publicRoutes)
     .get('/health', noStore, (_req, res) => {
       const usage = { ...pairings.getUsage(), weatherRequests: weatherQueue.getRequestCount() };
       res.json(createHealthReport(usage, limits, getForecastAgeS(forecasts, Date.now())));
@@ -83,7 +94,11 @@ export function createRelay(options: RelayOptions) {
   // An alarm waits for every connection ahead of its own, so excess weather is shed before routing.
   const app: RequestListener = (req, res) => {
     if (req.url?.startsWith('/weather') && rejectIfQueueFull(weatherQueue, res)) return;
-    expressApp(req, res);
+    const [request, response] = [req as Request, res as Response];
+    pairedRouter(request, response, (error?: unknown) => {
+      if (error) handleError(error, request, response, () => {});
+      else expressApp(request, response);
+    });
   };
 
   return {
