@@ -13,15 +13,18 @@ const MIN_SLEEP_MS = 1000;
 export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) => number {
   let deliveryCount = 0;
   let minLagMs = Infinity;
+  /** The lag that counts as no delay. -Infinity until a stream has established it. */
+  let baselineLagMs = -Infinity;
   let previous = { wallMs: -Infinity, monoMs: 0 };
 
   return (fixMs, wallMs, monoMs) => {
     const wallStepMs = wallMs - previous.wallMs;
     const sleptMs = wallStepMs - (monoMs - previous.monoMs);
-    // Lags from before a sleep are not comparable, because the monotonic clock stopped.
+    // Sleep lowers every lag by `sleptMs`. A clock change does not, so the baseline is measured again.
     if (wallStepMs > STREAM_GAP_MS || sleptMs >= MIN_SLEEP_MS) {
       deliveryCount = 0;
       minLagMs = Infinity;
+      baselineLagMs = wallStepMs > STREAM_GAP_MS ? -Infinity : baselineLagMs - sleptMs;
     }
     const lagMs = monoMs - fixMs;
     deliveryCount += 1;
@@ -29,7 +32,7 @@ export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) 
     previous = { wallMs, monoMs };
 
     const wallAgeMs = Math.max(0, wallMs - fixMs);
-    if (deliveryCount < REQUIRED_DELIVERY_COUNT) return wallAgeMs;
-    return Math.min(wallAgeMs, lagMs - minLagMs);
+    if (deliveryCount >= REQUIRED_DELIVERY_COUNT) baselineLagMs = minLagMs;
+    return Math.min(wallAgeMs, Math.max(0, lagMs - baselineLagMs));
   };
 }

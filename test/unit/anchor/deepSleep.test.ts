@@ -199,3 +199,16 @@ test('a fix that waited through deep sleep is not shown as live', async () => {
   harness.fix({ timeMs });
   expect(harness.state('position').live).toBe(false);
 });
+
+test('a fresh fix after deep sleep is live on a phone whose clock is ahead', async () => {
+  const harness = await anchored();
+  harness.clock.setWall(harness.clock.nowMs() + 3_600_000);
+  const emitFix = () => harness.fix({ timeMs: harness.clock.nowMs() - 3_600_000 });
+  for (let fixCount = 0; fixCount < 5; fixCount += 1) {
+    await harness.wait(1);
+    emitFix();
+  }
+  await harness.sleep(30);
+  emitFix();
+  expect(harness.state('position').live).toBe(true);
+});
