@@ -11,7 +11,8 @@ const MIN_SLEEP_MS = 1000;
  * still has live instruments.
  */
 export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) => number {
-  let deliveryCount = 0;
+  let streamDeliveryCount = 0;
+  let awakeDeliveryCount = 0;
   let minLagMs = Infinity;
   /** The lag that counts as no delay. -Infinity until a stream has established it. */
   let baselineLagMs = -Infinity;
@@ -22,17 +23,19 @@ export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) 
     const sleptMs = wallStepMs - (monoMs - previous.monoMs);
     // Sleep lowers every lag by `sleptMs`. A clock change does not, so the baseline is measured again.
     if (wallStepMs > STREAM_GAP_MS || sleptMs >= MIN_SLEEP_MS) {
-      deliveryCount = 0;
+      awakeDeliveryCount = 0;
       minLagMs = Infinity;
       baselineLagMs = wallStepMs > STREAM_GAP_MS ? -Infinity : baselineLagMs - sleptMs;
     }
     const lagMs = monoMs - fixMs;
-    deliveryCount += 1;
+    streamDeliveryCount = wallStepMs > STREAM_GAP_MS ? 1 : streamDeliveryCount + 1;
+    awakeDeliveryCount += 1;
     minLagMs = Math.min(minLagMs, lagMs);
     previous = { wallMs, monoMs };
 
     const wallAgeMs = Math.max(0, wallMs - fixMs);
-    if (deliveryCount >= REQUIRED_DELIVERY_COUNT) baselineLagMs = minLagMs;
+    const isFirstBaseline = streamDeliveryCount === REQUIRED_DELIVERY_COUNT;
+    if (isFirstBaseline || awakeDeliveryCount >= REQUIRED_DELIVERY_COUNT) baselineLagMs = minLagMs;
     return Math.min(wallAgeMs, Math.max(0, lagMs - baselineLagMs));
   };
 }

@@ -200,15 +200,18 @@ test('a fix that waited through deep sleep is not shown as live', async () => {
   expect(harness.state('position').live).toBe(false);
 });
 
-test('a fresh fix after deep sleep is live on a phone whose clock is ahead', async () => {
-  const harness = await anchored();
-  harness.clock.setWall(harness.clock.nowMs() + 3_600_000);
-  const emitFix = () => harness.fix({ timeMs: harness.clock.nowMs() - 3_600_000 });
-  for (let fixCount = 0; fixCount < 5; fixCount += 1) {
-    await harness.wait(1);
+test.each(['wait', 'sleep'])(
+  'a fresh fix after deep sleep is live with the clock ahead (earlier intervals: %s)',
+  async (interval) => {
+    const harness = await anchored();
+    harness.clock.setWall(harness.clock.nowMs() + 3_600_000);
+    const emitFix = () => harness.fix({ timeMs: harness.clock.nowMs() - 3_600_000 });
+    for (let fixCount = 0; fixCount < 5; fixCount += 1) {
+      await harness[interval](2);
+      emitFix();
+    }
+    await harness.sleep(30);
     emitFix();
-  }
-  await harness.sleep(30);
-  emitFix();
-  expect(harness.state('position').live).toBe(true);
-});
+    expect(harness.state('position').live).toBe(true);
+  },
+);
