@@ -26,39 +26,41 @@ const PHONE_MODULES = [
   'standard-navigation',
 ];
 
-const transpile = (packages, platform) => ({
+/** Transpiles the project's own files and `packages` with `babelOptions`. */
+const createTransformConfig = (packages, babelOptions) => ({
+  rootDir,
   // The package exports only an `import` condition, which Jest's CommonJS resolver does not match.
   moduleNameMapper: { '^@neaps/tide-predictor$': '<rootDir>/node_modules/@neaps/tide-predictor' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${packages.join('|')})/)`,
     '/node_modules/@react-native/babel-preset/',
   ],
-  transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
-      },
-    ],
-  },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
 });
 
 exports.plainNode = {
-  rootDir,
   testEnvironment: 'node',
   // Looking up a global is slow in Jest's sandbox, and the simulations do it millions of times.
   sandboxInjectedGlobals: ['Array', 'Infinity', 'JSON', 'Math', 'Number', 'Object'],
-  ...transpile(ES_MODULES, 'ios'),
+  // Node runs all other syntax as it is, and much faster than Expo's preset would leave it.
+  ...createTransformConfig(ES_MODULES, {
+    presets: ['@babel/preset-typescript'],
+    plugins: [
+      '@babel/plugin-transform-dynamic-import',
+      '@babel/plugin-transform-export-namespace-from',
+      '@babel/plugin-transform-modules-commonjs',
+    ],
+  }),
 };
 
-exports.phoneProject = (platform, folders) => ({
-  rootDir,
-
+exports.phoneProject = (platform, directories) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
-  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.{ts,tsx}`),
-  ...transpile([...ES_MODULES, ...PHONE_MODULES], platform),
+  testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
+  ...createTransformConfig([...ES_MODULES, ...PHONE_MODULES], {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  }),
 });
