@@ -70,7 +70,7 @@ export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }
     <AppProvider app={app}>
       <Themed {...surroundings}>
         <GestureHandlerRootView>
-          <DoubleTapGuardContext value={doubleTapGuard}>{ROUTER} </DoubleTapGuardContext>
+          <DoubleTapGuardContext value={doubleTapGuard}>{ROUTER}</DoubleTapGuardContext>
         </GestureHandlerRootView>
       </Themed>
     </AppProvider>

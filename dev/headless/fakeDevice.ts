@@ -29,6 +29,8 @@ export interface Conditions {
   doNotDisturb: boolean;
   /** The system's text size. */
   fontScale: number;
+  /** The phone's languages, most preferred first. */
+  languageCodes: string[];
   exactAlarms: boolean;
   batteryOptimised: boolean;
   chartToken: 'good' | 'refused' | 'missing';
@@ -65,6 +67,7 @@ const DEFAULT_CONDITIONS: Conditions = {
   silentSwitch: false,
   doNotDisturb: false,
   fontScale: 1,
+  languageCodes: ['en'],
   exactAlarms: true,
   batteryOptimised: false,
   chartToken: 'good',

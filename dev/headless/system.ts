@@ -3,7 +3,15 @@ import type { Conditions, FakeDevice } from './fakeDevice';
 
 type SystemAdapters = Pick<
   Adapters,
-  'clock' | 'device' | 'display' | 'haptics' | 'keepAlive' | 'motion' | 'permissions' | 'position'
+  | 'clock'
+  | 'device'
+  | 'display'
+  | 'haptics'
+  | 'keepAlive'
+  | 'locale'
+  | 'motion'
+  | 'permissions'
+  | 'position'
 >;
 
 /** The stand-ins that only read a fake device's conditions or note its outputs. */
@@ -52,6 +60,7 @@ export function createSystemAdapters({
       alert: () => outputs.setState(({ hapticAlerts }) => ({ hapticAlerts: hapticAlerts + 1 })),
     },
     keepAlive: { setRunning: async (keptAlive) => outputs.setState({ keptAlive }) },
+    locale: { watchLanguages: watch('languageCodes') },
     motion: {
       watch(motionIntervalMs, onSample) {
         const stop = sensors.on(onSample);

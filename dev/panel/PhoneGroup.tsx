@@ -22,7 +22,9 @@ export interface PhoneProps {
 
 export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
   const { mount, screenDeg, appRunning } = useStore(controls.world);
-  const { deepSleep, foreground, fontScale } = useStore(controls.fakeDevice.conditions);
+  const { deepSleep, foreground, fontScale, languageCodes } = useStore(
+    controls.fakeDevice.conditions,
+  );
   const patternName = PATTERN_NAMES.find(
     (name) => WAKE_PATTERNS[name]?.periodS === deepSleep?.periodS,
   );
@@ -48,6 +50,12 @@ export function PhoneGroup({ controls, frame, onFrame }: PhoneProps) {
         value={fontScale.toFixed(1)}
         options={{ '1.0': 'Normal', '1.3': 'Large', '2.0': 'Largest' }}
         onChange={(scale) => controls.set({ fontScale: Number(scale) })}
+      />
+      <Choice
+        label="Language"
+        value={languageCodes[0] ?? 'en'}
+        options={{ en: 'EN', de: 'DE', fr: 'FR', es: 'ES', it: 'IT', nl: 'NL' }}
+        onChange={(code) => controls.set({ languageCodes: [code] })}
       />
       <Choice
         label="Deep sleep"

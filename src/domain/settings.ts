@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { boatDetailsSchema, EMPTY_BOAT_DETAILS } from './boatDetails';
+import { LANGUAGES } from './language';
 
 export const SPEED_UNITS = ['kn', 'km/h', 'm/s'] as const;
 export const LENGTH_UNITS = ['m', 'ft'] as const;
@@ -25,6 +26,8 @@ export const SETTING_RANGES = {
 const within = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
 
 export const settingsSchema = z.object({
+  /** Null follows the phone. */
+  language: z.nullable(z.enum(LANGUAGES)),
   speedUnit: z.enum(SPEED_UNITS),
   lengthUnit: z.enum(LENGTH_UNITS),
   temperatureUnit: z.enum(TEMPERATURE_UNITS),
@@ -51,6 +54,7 @@ export type TemperatureUnit = Settings['temperatureUnit'];
 export type Units = Pick<Settings, 'speedUnit' | 'lengthUnit' | 'temperatureUnit'>;
 
 export const DEFAULT_SETTINGS: Settings = {
+  language: null,
   speedUnit: 'kn',
   lengthUnit: 'm',
   temperatureUnit: 'celsius',

@@ -14,6 +14,7 @@ import { createNativeDocuments } from './documents';
 import { createFiles } from './files';
 import { createNativeHaptics } from './haptics';
 import { createNativeKeepAlive } from './keepAlive';
+import { createNativeLocale } from './locale';
 import { createNativeMotion } from './motion';
 import { createNativeNotifications } from './notifications';
 import { createNativePacks } from './packs';
@@ -49,6 +50,7 @@ export function createNativeAdapters() {
     files,
     haptics: createNativeHaptics(logger),
     keepAlive: createNativeKeepAlive(logger),
+    locale: createNativeLocale(clock),
     logger,
     motion: createNativeMotion(logger),
     notifications: createNativeNotifications(clock, logger),

@@ -7,6 +7,7 @@ import type { DocumentsPort } from './documents';
 import type { FilesPort } from './files';
 import type { HapticsPort } from './haptics';
 import type { KeepAlivePort } from './keepAlive';
+import type { LocalePort } from './locale';
 import type { LoggerPort } from './logger';
 import type { MotionPort } from './motion';
 import type { NotificationsPort } from './notifications';
@@ -31,6 +32,7 @@ export interface Adapters {
   files: FilesPort;
   haptics: HapticsPort;
   keepAlive: KeepAlivePort;
+  locale: LocalePort;
   logger: LoggerPort;
   motion: MotionPort;
   notifications: NotificationsPort;

@@ -1,7 +1,12 @@
-import { getLanguage, type Language } from '../i18n';
+import type { Language } from '../domain/language';
+import { getLanguage } from '../i18n';
 
 const SEPARATORS: Record<Language, { decimal: string; thousands: string }> = {
   en: { decimal: '.', thousands: ',' },
+  de: { decimal: ',', thousands: '.' },
+  fr: { decimal: ',', thousands: '\u00A0' },
+  es: { decimal: ',', thousands: '.' },
+  it: { decimal: ',', thousands: '.' },
 };
 
 /** Parsing the result of `toFixed` also turns "-0.0" into a zero that prints without a sign. */

@@ -130,10 +130,10 @@ export function formatCompassPoint(deg: number): string {
   return t(`formats.compassPoint.${COMPASS_POINTS[index] ?? 'N'}`);
 }
 
-/** `13.0° E` */
+/** `13.0° E`, with E or W in every language, as on a chart's compass rose. */
 export function formatVariation(deg: OptionalNumber): string {
   if (deg == null) return UNKNOWN;
-  return `${formatNumber(Math.abs(deg), 1)}° ${t(`formats.compassPoint.${deg < 0 ? 'W' : 'E'}`)}`;
+  return `${formatNumber(Math.abs(deg), 1)}° ${deg < 0 ? 'W' : 'E'}`;
 }
 
 /** Signed whole degrees, positive to starboard, and the side that is down. */

@@ -5,6 +5,8 @@ export function findLayoutFaults(limits) {
   const ROLES = ['button', 'radio', 'switch', 'tab', 'slider', 'link', 'checkbox'];
   const CONTROL = `input, select, button, ${ROLES.map((role) => `[role=${role}]`)}`;
   const OVERLAY = '[role=dialog], [role=alertdialog]';
+  /** A longer run of characters is a test's unbreakable name, which has to wrap. */
+  const WORD = /^[\p{Script=Latin}\d_.,:’]{1,26}$/u;
   const TOAST = '[data-testid=toast]';
   const AXES = [
     { overflow: 'overflowX', start: 'left', end: 'right', scrollOffset: 'scrollLeft' },
@@ -91,11 +93,13 @@ export function findLayoutFaults(limits) {
   }
 
   const controls = findShown(CONTROL);
-  const findContent = (id) =>
-    [
-      ...findShown(`[data-testid="${id}"]`),
-      ...controls.filter((control) => getName(control).startsWith(id)),
-    ].filter((element) => topLayer.contains(element));
+  const findContent = (alternatives) =>
+    alternatives
+      .flatMap((id) => [
+        ...findShown(`[data-testid="${id}"]`),
+        ...controls.filter((control) => getName(control).startsWith(id)),
+      ])
+      .filter((element) => topLayer.contains(element));
   const mainElements = [...mainContent, ...requiredContent].flatMap(findContent);
 
   /** Checks one control or word, and returns the part of its box that shows. */
@@ -140,7 +144,7 @@ export function findLayoutFaults(limits) {
       range.setEnd(textNode, index + word.length);
       const parts = [...range.getClientRects()];
       const isWrapped = parts.length > 1 && parts[1].top > parts[0].top + TOLERANCE_PX;
-      if (isWrapped && /^[\w.:]{1,16}$/.test(word)) faults.add(`broken word: ${word}`);
+      if (isWrapped && WORD.test(word)) faults.add(`broken word: ${word}`);
       for (const { left, right, top, bottom, height } of parts) {
         // A line's box is taller than its letters.
         const letterBox = { left, right, top: top + height / 5, bottom: bottom - height / 5 };
@@ -162,8 +166,8 @@ export function findLayoutFaults(limits) {
   for (const element of [...pictures, ...findShown(TOAST)]) {
     checkBox(element, element.getBoundingClientRect());
   }
-  for (const id of requiredContent) {
-    if (findContent(id).length === 0) faults.add(`missing: ${id}`);
+  for (const alternatives of requiredContent) {
+    if (findContent(alternatives).length === 0) faults.add(`missing: ${alternatives[0]}`);
   }
   const { x, y, width, height } = mobBox;
   if (!mob.contains(document.elementFromPoint(x + width / 2, y + height / 2))) {

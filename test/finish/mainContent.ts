@@ -1,8 +1,11 @@
+import { CATALOGUE_LOADERS } from '../../src/i18n/catalogues';
+import { flattenCatalogue } from '../support/catalogue';
+
 /**
  * Each screen's main readings and main action, by test ID or by a control's name. Whichever of them
  * a state renders must be wholly in view. A state's own `mainContent` replaces this list.
  */
-export const MAIN_CONTENT_BY_SCREEN = {
+const MAIN_CONTENT_BY_SCREEN = {
   docksAndSheets: ['main-actions'],
   instruments: ['heading', 'sog', 'cog'],
   compass: ['compass-heading', 'sight', 'take-bearing'],
@@ -15,3 +18,22 @@ export const MAIN_CONTENT_BY_SCREEN = {
   settings: ['back-button'],
   alarm: ['alarm-distance', 'Acknowledge'],
 };
+
+export const USUAL_MAIN_CONTENT = Object.values(MAIN_CONTENT_BY_SCREEN).flat();
+
+const ENGLISH_TEXTS = Object.entries(flattenCatalogue(CATALOGUE_LOADERS.en()));
+
+const getTextBeforePlaceholder = (text) => text.split('{{')[0].trim();
+
+/** For each of `ids`: itself, and how the translations of a control with that name begin. */
+export function listAlternatives(ids, language = 'en') {
+  const translations = flattenCatalogue(CATALOGUE_LOADERS[language]());
+  return ids.map((id) => {
+    // `Snooze 15 min` is the text `Snooze {{duration}}`.
+    const name = id.replace(/ \d.*/, '');
+    const prefixes = ENGLISH_TEXTS.filter(
+      ([, text]) => getTextBeforePlaceholder(text) === name,
+    ).map(([key]) => getTextBeforePlaceholder(translations[key]));
+    return language === 'en' ? [id] : [id, ...prefixes.filter(Boolean)];
+  });
+}

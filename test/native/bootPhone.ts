@@ -25,6 +25,7 @@ jest.mock('expo-camera', () => jest.requireActual('./libraries/expoCamera'));
 jest.mock('expo-clipboard', () => jest.requireActual('./libraries/expoClipboard'));
 jest.mock('expo-document-picker', () => jest.requireActual('./libraries/expoDocumentPicker'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./libraries/expoKeepAwake'));
+jest.mock('expo-localization', () => jest.requireActual('./libraries/expoLocalization'));
 jest.mock('expo-location', () => jest.requireActual('./libraries/expoLocation'));
 jest.mock('expo-navigation-bar', () => jest.requireActual('./libraries/expoNavigationBar'));
 jest.mock('expo-screen-orientation', () => jest.requireActual('./libraries/expoScreenOrientation'));
@@ -44,6 +45,7 @@ const STATEFUL_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/geolocation',
   'expo-audio',
+  'expo-localization',
   'expo-location',
   'expo-task-manager',
   'react-native-volume-manager',

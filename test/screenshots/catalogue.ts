@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import { SIZES, type Device, type DeviceOptions } from '../../dev/browser/device';
 import type { OpenDevice } from '../e2e/support';
@@ -21,17 +22,17 @@ export interface ScreenState {
   doubleTapControls?: string[];
 }
 
-const FOLDER = join(__dirname, 'states');
+const STATES_DIRECTORY = join(__dirname, 'states');
 const THEMES = ['day', 'night', 'red'];
 const COMPASS_WARNING_DELAY_S = 3;
-const SHOTS_TO_STAND_STILL = 8;
+const MAX_SCREENSHOT_COUNT = 8;
 
 /** MapLibre's warning when a state goes offline before the chart has loaded a font. */
 const GLYPHS_OFFLINE = /Unable to load glyph range.* is out of reach/;
 
 export const allStates = (): ScreenState[] =>
-  readdirSync(FOLDER).flatMap((file) =>
-    createRequire(__filename)(join(FOLDER, file)).states.map((state) => ({
+  readdirSync(STATES_DIRECTORY).flatMap((file) =>
+    createRequire(__filename)(join(STATES_DIRECTORY, file)).states.map((state) => ({
       ...state,
       name: `${basename(file, '.ts')}-${state.name}`.replace(/\W+/g, '-'),
     })),
@@ -67,29 +68,49 @@ async function addChipsAndWarning(device: Device) {
   );
 }
 
-/** Changes the look of a device that is in `state`. */
-export async function applyLook(device: Device, state: ScreenState, look: Look) {
+/** Runs in the page. */
+async function waitForLayout() {
+  await document.fonts.ready;
+  // The safe-area library reads new insets at the end of a CSS transition.
+  const transitions = document.getAnimations().filter((each) => each instanceof CSSTransition);
+  await Promise.allSettled(transitions.map(({ finished }) => finished));
+  // Layout is measured in one frame and applied in the next.
+  for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
+}
+
+/** Applies all of `look` but its language, since `state.settle` may look for English texts. */
+async function applyEnglishLook(device: Device, state: ScreenState, look: Look) {
   const { size, insets = {}, theme, gloveMode, fontScale } = look;
   await device.setSafeAreaInsets(insets);
   await device.resize(size);
   if (fontScale) await device.set({ fontScale });
-  await device.changeSettings({ theme, gloveMode });
+  await device.changeSettings({ theme, gloveMode, language: null });
   if (look.isCrowded) await addChipsAndWarning(device);
-  await device.page.evaluate(async () => {
-    await document.fonts.ready;
-    // The safe-area library reads new insets at the end of a CSS transition.
-    const transitions = document.getAnimations().filter((each) => each instanceof CSSTransition);
-    await Promise.allSettled(transitions.map(({ finished }) => finished));
-    // Layout is measured in one frame and applied in the next.
-    for (let frame = 0; frame < 3; frame += 1) await new Promise(requestAnimationFrame);
-  });
+  await device.page.evaluate(waitForLayout);
   await state.settle?.(device);
+}
+
+const isSameLayout = (first: Look, second: Look) =>
+  isDeepStrictEqual({ ...first, name: '', language: '' }, { ...second, name: '', language: '' });
+
+/** Changes the look of a device that is in `state`, and shows `previousLook` if that is given. */
+export async function applyLook(
+  device: Device,
+  state: ScreenState,
+  look: Look,
+  previousLook?: Look,
+) {
+  if (!previousLook || !isSameLayout(look, previousLook))
+    await applyEnglishLook(device, state, look);
+  if (!look.language) return;
+  await device.changeSettings({ language: look.language });
+  await device.page.evaluate(waitForLayout);
 }
 
 /** Takes screenshots until two in a row are equal, and returns the last. */
 export async function takeStableScreenshot(device: Device) {
   let picture = await device.page.screenshot();
-  for (let shot = 1; shot < SHOTS_TO_STAND_STILL; shot += 1) {
+  for (let shot = 1; shot < MAX_SCREENSHOT_COUNT; shot += 1) {
     const before = picture;
     picture = await device.page.screenshot();
     if (picture.equals(before)) break;

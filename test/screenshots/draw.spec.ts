@@ -6,21 +6,21 @@ import { allStates, applyLook, LOOKS, reachState, takeStableScreenshot } from '.
 import { selectCheckLooks } from './looks';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../build/screenshots');
-const wanted = new RegExp(process.env.STATE ?? '', 'i');
+const statePattern = new RegExp(process.env.STATE ?? '', 'i');
 
 const fontScale = Number(process.env.TEXT ?? 0);
 const gloves = process.env.GLOVE ?? 'off';
-const listed = (list, value) =>
+const isListed = (list, value) =>
   !list ||
   list
     .toLowerCase()
     .split(/[,\s]+/)
     .includes(value);
 const listedLooks = LOOKS.filter(
-  ({ size, theme }) => listed(process.env.SIZE, size) && listed(process.env.THEME, theme),
+  ({ size, theme }) => isListed(process.env.SIZE, size) && isListed(process.env.THEME, theme),
 ).flatMap((look) => [
-  ...(listed(gloves, 'off') ? [look] : []),
-  ...(listed(gloves, 'on') ? [{ ...look, gloveMode: true }] : []),
+  ...(isListed(gloves, 'off') ? [look] : []),
+  ...(isListed(gloves, 'on') ? [{ ...look, gloveMode: true }] : []),
 ]);
 const looks = process.env.LOOK ? selectCheckLooks(process.env.LOOK) : listedLooks;
 if (looks.length === 0 || Number.isNaN(fontScale)) {
@@ -29,7 +29,7 @@ if (looks.length === 0 || Number.isNaN(fontScale)) {
   );
 }
 
-for (const state of allStates().filter(({ name }) => wanted.test(name))) {
+for (const state of allStates().filter(({ name }) => statePattern.test(name))) {
   test(state.name, async ({ openDevice, expectedMessages }) => {
     const device = await reachState(state, { openDevice, expectedMessages });
     const { gloveMode } = await device.state('settings');

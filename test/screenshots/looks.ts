@@ -1,4 +1,5 @@
 import type { SIZES } from '../../dev/browser/device';
+import { LANGUAGES, type Language } from '../../src/domain/language';
 
 /** The conditions under which a state is shown. */
 export interface Look {
@@ -11,6 +12,8 @@ export interface Look {
   insets?: { top?: number; bottom?: number; left?: number; right?: number };
   /** Adds two chips and a compass warning, which stay for any later look. */
   isCrowded?: boolean;
+  /** Switched to once the state is reached and settled in English. */
+  language?: Language;
 }
 
 /** Between them: every size, every theme, insets, gloves and large text. */
@@ -43,12 +46,34 @@ const CHECK_LOOKS: Look[] = [
   },
 ].map((look) => ({ gloveMode: false, fontScale: 1, ...look }));
 
-/** The looks of the screen checks that the comma-separated `names` select, or all of them. */
-export function selectCheckLooks(names?: string): Look[] {
-  const knownNames = CHECK_LOOKS.map(({ name }) => name);
-  const selectedNames = names ? names.split(',') : knownNames;
-  if (!selectedNames.every((name) => knownNames.includes(name))) {
-    throw new Error(`LOOK=${names} is not a list of ${knownNames}`);
+/** The looks in which a longer text is most likely not to fit. */
+const TIGHT_LOOK_NAMES = ['small', 'large-text', 'tiny-glove', 'short-glove'];
+
+const TRANSLATIONS = LANGUAGES.filter((language) => language !== 'en');
+
+/** Each look, followed by its translations, such as `small-de`. */
+const ALL_LOOKS: Look[] = CHECK_LOOKS.flatMap((look) => [
+  look,
+  ...TRANSLATIONS.map((language) => ({ ...look, name: `${look.name}-${language}`, language })),
+]);
+
+const listDefaultNames = (languages: string[]) => [
+  ...CHECK_LOOKS.map(({ name }) => name),
+  ...TIGHT_LOOK_NAMES.flatMap((name) => languages.map((language) => `${name}-${language}`)),
+];
+
+/**
+ * The looks that the comma-separated `names` select. By default: every English look, and the tight
+ * ones in each of the comma-separated `languages`.
+ */
+export function selectCheckLooks(names?: string, languages = 'de'): Look[] {
+  const selectedNames = names ? names.split(',') : listDefaultNames(languages.split(','));
+  const unknownName = selectedNames.find((name) => !ALL_LOOKS.some((look) => look.name === name));
+  if (unknownName !== undefined) {
+    const knownNames = CHECK_LOOKS.map(({ name }) => name);
+    throw new Error(
+      `Unknown look=${unknownName}: expected one of ${knownNames}, optionally with a hyphen and one of ${TRANSLATIONS}`,
+    );
   }
-  return CHECK_LOOKS.filter(({ name }) => selectedNames.includes(name));
+  return ALL_LOOKS.filter(({ name }) => selectedNames.includes(name));
 }

@@ -5,6 +5,7 @@ import { GroupRow } from '../../components/molecules/GroupRow';
 import { LightControls } from '../../components/organisms/LightControls';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { LanguageRow } from './LanguageRow';
 
 export function DisplaySection() {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function DisplaySection() {
         checked={gloveMode}
         onPress={() => change({ gloveMode: !gloveMode })}
       />
+      <LanguageRow />
     </Group>
   );
 }
