@@ -1,0 +1,42 @@
+export const diagnostics = {
+  title: 'En cas de problème',
+  share: {
+    title: 'Partager le diagnostic',
+    body: 'Un fichier horodaté des erreurs, alarmes, redémarrages, coupures GPS et états du téléphone. Il ne contient ni position, ni nom, ni code d’association.',
+    incomplete:
+      'Les derniers événements manquent dans le fichier. Libérez de l’espace et partagez-le de nouveau.',
+    noFile: 'Impossible d’enregistrer le diagnostic. Libérez de l’espace et réessayez.',
+    failed: 'Impossible de partager le diagnostic. Réessayez.',
+  },
+  startFailed: {
+    title: 'Échec du démarrage : {{features}}',
+    body: 'L’alarme de mouillage risque de ne pas sonner. Fermez et rouvrez Lubberline.',
+    toast: 'Échec du démarrage : {{features}}. Fermez et rouvrez Lubberline.',
+    criticalToast:
+      'Échec du démarrage : {{features}}. L’alarme de mouillage risque de ne pas sonner. Fermez et rouvrez Lubberline.',
+    silence: 'Silence',
+  },
+  features: {
+    alarm: 'Alarmes',
+    anchor: 'Veille au mouillage',
+    anchorHistory: 'Historique des mouillages',
+    background: 'Fonctionnement écran éteint',
+    bearings: 'Relèvements',
+    chart: 'Carte',
+    compass: 'Compas',
+    dataImport: 'Importation',
+    diagnostics: 'Diagnostic',
+    gps: 'GPS',
+    mob: 'Homme à la mer',
+    navigation: 'Navigation',
+    offlineCharts: 'Cartes hors ligne',
+    pairing: 'Envoi à un veilleur',
+    settings: 'Réglages',
+    soundTest: 'Test du son',
+    timer: 'Minuteur de l’alarme',
+    tracks: 'Traces',
+    warnings: 'Avertissements de la veille au mouillage',
+    watcher: 'Veille à distance',
+    weather: 'Météo',
+  },
+};

@@ -1,0 +1,21 @@
+export const instruments = {
+  position: { title: 'Position', lat: 'Lat', lon: 'Lon' },
+  heading: {
+    title: 'Cap',
+    interference: 'Perturbation',
+    noCompass: 'Sans compas',
+    cogMismatch: 'Loin du COG',
+    offMount: 'Tél. déplacé',
+    turned: 'Tél. tourné ?',
+  },
+  fix: { coarse: 'GPS faible', unconfirmed: 'À confirmer' },
+  sog: { title: 'SOG' },
+  cog: { title: 'COG' },
+  heel: { title: 'Gîte', port: 'Bâb.', starboard: 'Trib.', offMount: 'Déplacé' },
+  log: { title: 'Loch' },
+  average: { title: 'Vitesse moy.' },
+  time: { title: 'Heure', local: 'Locale', utc: 'UTC' },
+  changeUnit: '{{title}} : appui long pour changer d’unité',
+  nowSpeed: 'Les vitesses sont maintenant en {{unit}}',
+  nowNorth: { magnetic: 'Référence : nord magnétique (M)', true: 'Référence : nord vrai (V)' },
+};
