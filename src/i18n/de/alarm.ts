@@ -1,0 +1,61 @@
+export const alarm = {
+  title: {
+    dragging: 'Anker slippt',
+    sector: 'Im Sperrsektor',
+    'no-fix': 'Kein GPS-Fix',
+    'link-lost': 'Verbindung weg',
+  },
+  body: {
+    dragging: 'Das Boot hat den Schwojkreis verlassen.',
+    sector: 'Das Boot ist in den Sektor geschwojt.',
+    'no-fix': 'Prüfen Sie, ob das Boot noch am Platz liegt.',
+    'remote-no-fix': 'Das Bordhandy hat keine gute Position. Prüfen Sie das Boot.',
+  },
+  stale: {
+    dragging: 'Das Boot hatte den Schwojkreis verlassen.',
+    sector: 'Das Boot war in den Sektor geschwojt.',
+  },
+  linkLost: {
+    offline: 'Dieses Handy hat kein Internet. Seit {{duration}} keine Meldung.',
+    server: 'Server nicht erreichbar. Seit {{duration}} keine Meldung.',
+    boat: 'Das Boot sendet seit {{duration}} nicht mehr. Prüfen Sie das Boot.',
+  },
+  resolved: {
+    dragging: { title: 'Wieder im Kreis', body: 'Das Boot war außerhalb. Prüfen Sie den Anker.' },
+    sector: { title: 'Sektor wieder verlassen', body: 'Das Boot war im Sperrsektor.' },
+    'no-fix': {
+      title: 'GPS ist zurück',
+      body: 'GPS war ausgefallen. Prüfen Sie, ob das Boot noch am Platz liegt.',
+    },
+    'link-lost': { title: 'Wieder verbunden', body: 'Die Verbindung zum Boot war unterbrochen.' },
+  },
+  distance: '{{distance}} vom Anker.',
+  lastDistance: 'Zuletzt {{distance}} vom Anker.',
+  fromAnchor: 'vom Anker',
+  lastSeen: 'Zuletzt vor {{age}}',
+  lastReport: 'Letzte Meldung: {{title}}',
+  figures: { drift: 'Drift', max: 'Max.', began: 'Alarm seit' },
+  driftValue: '{{speed}} nach {{direction}}',
+  radius: 'Radius {{radius}}',
+  also: 'Außerdem: {{title}}',
+  acknowledge: 'Quittieren',
+  returns: 'Ertönt in 2 Minuten erneut, wenn sich nichts ändert.',
+  continues: 'Die Wache läuft weiter.',
+  snooze: '{{duration}} Pause',
+  channel: { ongoing: 'Betrieb im Hintergrund', news: 'Warnungen' },
+  keptAwake: 'Hält den Alarm bei ausgeschaltetem Display bereit',
+  stopped: {
+    title: 'Ankerwache ausgefallen',
+    body: 'Das Handy hat Lubberline beendet. Öffnen Sie die App, damit die Ankerwache weiterläuft.',
+  },
+  battery: {
+    title: 'Akku dieses Handys bei {{pct}}\u00A0%',
+    body: 'Laden Sie ihn, sonst fällt die Ankerwache aus.',
+  },
+  test: {
+    title: 'Tontest',
+    body: 'So klingt der Ankeralarm.',
+    start: 'Ton testen',
+    stop: 'Test beenden',
+  },
+};

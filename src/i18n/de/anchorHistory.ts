@@ -1,0 +1,32 @@
+export const anchorHistory = {
+  open: 'Verlauf',
+  title: 'Ankerverlauf',
+  current: 'Diese Wache',
+  earlier: 'Frühere Ankerplätze',
+  summary: 'Bilanz der Wache',
+  empty: {
+    title: 'Noch keine Ankerplätze',
+    body: 'Jede Wache wird hier gespeichert, wenn Sie sie beenden.',
+  },
+  row: '{{duration}} · Max. {{distance}} · Alarme: {{alarmCount}}',
+  readFailed: 'Ankerverlauf nicht lesbar',
+  saveFailed: 'Diese Wache wurde nicht im Verlauf gespeichert. Geben Sie Speicher frei.',
+  figures: { duration: 'Dauer', alarms: 'Alarme' },
+  plot: { title: 'Verlauf der Distanz', radius: 'Radius', alarm: 'Alarm' },
+  events: {
+    title: 'Ereignisse',
+    armed: 'Gestartet',
+    area: 'Kreis geändert',
+    alarm: 'Alarm: {{title}}',
+    acknowledged: 'Quittiert',
+    'gps-gap': 'Kein gutes GPS',
+    'not-running': 'App lief nicht',
+    more: 'Frühere Ereignisse',
+  },
+  delete: {
+    label: 'Löschen',
+    title: 'Ankerplatz löschen?',
+    body: 'Spur und Ereignisse werden von diesem Handy gelöscht.',
+    failed: 'Ankerplatz nicht gelöscht. Bitte erneut versuchen.',
+  },
+};

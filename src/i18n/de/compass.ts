@@ -1,0 +1,108 @@
+export const compass = {
+  mode: { label: 'Kompassmodus', steering: 'Steuern', bearing: 'Peilen' },
+  ball: 'Kugelkompass',
+  caution: {
+    interference: {
+      title: 'Magnetische Störung',
+      body: 'Halten Sie das Handy von Magneten und Stahl fern. Schwenken Sie es dann in Form einer 8.',
+    },
+    followsCog: {
+      title: 'Kein Kompass: zeigt COG',
+      body: 'Das ist der Kurs über Grund, nicht die Richtung des Bugs.',
+    },
+    noDirection: {
+      title: 'Kein Kompass',
+      body: 'Die Kugel folgt COG, sobald ein Fix da ist und das Boot Fahrt macht.',
+    },
+    cannotSight: {
+      title: 'Kein Kompass',
+      body: 'Dieses Handy liefert keinen Kompasswert und kann daher nicht peilen.',
+    },
+    offMount: {
+      title: 'Nicht mehr in Nulllage',
+      body: 'Steuerkurs und Krängung gelten jetzt fürs Handy, nicht fürs Boot. Setzen Sie es wieder ein.',
+    },
+    turned: {
+      title: 'Handy aus der Nulllage gedreht?',
+      body: 'Der Steuerkurs kann falsch sein. Handy zurückdrehen oder Nulllage neu setzen.',
+    },
+    cogMismatch: {
+      title: 'Steuerkurs weit ab von COG',
+      body: 'Richten Sie das Handy zum Bug und halten Sie es von Magneten fern.',
+    },
+    noFix: { title: 'Kein Fix', body: 'Peilungen werden ohne Position gespeichert.' },
+    poorFix: { title: 'Kein guter Fix', body: 'Peilungen werden ohne Position gespeichert.' },
+  },
+  confirmHeading: 'Kurs stimmt',
+  notPrefilled:
+    'Nicht ausgefüllt: Der Steuerkurs des Handys kann falsch sein. Lesen Sie den Bordkompass ab.',
+  turn: {
+    starboard: '{{degrees}}° nach Steuerbord',
+    port: '{{degrees}}° nach Backbord',
+    ahead: 'Recht voraus',
+  },
+  arrow: {
+    followsCog: '{{cause}}: Der Pfeil folgt dem Kurs über Grund',
+    northUp: '{{cause}}: Nord ist oben',
+    cause: {
+      noCompass: 'Kein Kompass',
+      interference: 'Magnetische Störung',
+      cogMismatch: 'Kompass evtl. falsch',
+    },
+  },
+  sight: {
+    title: 'Handpeilung',
+    steady: 'Ruhig',
+    wavering: 'Fast ruhig',
+    swinging: 'Ruhig halten',
+    disturbed: 'Unsicher',
+    waiting: 'Kein Wert',
+    take: 'Jetzt peilen',
+  },
+  bearings: {
+    title: 'Letzte Peilungen',
+    empty: 'Noch keine Peilungen',
+    emptyBody:
+      'Handy flach halten, Pfeil auf eine Landmarke richten und auf „Jetzt peilen“ tippen. Gespeicherte Peilungen zum Löschen wischen.',
+    noPosition: 'Keine Position: kein guter Fix',
+    disturbed: 'Magnetische Störung: evtl. falsch',
+    addLabel: 'Benennen',
+    label: 'Name (optional)',
+    edit: 'Peilung {{degrees}}',
+    rowHint: 'Öffnet den Namen und „Peilung löschen“',
+    delete: 'Peilung löschen',
+    deleteAll: 'Alle löschen',
+    deleteAllQuestion: 'Alle {{count}} Peilungen löschen?',
+    deleteAllBody: 'Auch ihre Namen, Zeiten und Positionen werden gelöscht.',
+    deleted_one: 'Peilung gelöscht',
+    deleted_other: '{{count}} Peilungen gelöscht',
+    noReading: 'Peilung nicht gespeichert: kein Kompasswert. Bitte erneut versuchen.',
+    full: 'Nicht gespeichert: Die Liste ist voll ({{max}} Peilungen). Löschen Sie erst einige.',
+  },
+  settings: {
+    variation: 'Missweisung',
+    auto: 'Auto',
+    manual: 'Manuell',
+    modelled: 'Hier {{variation}} (World Magnetic Model 2025).',
+    expired:
+      'Hier {{variation}} im Jahr 2029. Das ist veraltet. Aktualisieren Sie Lubberline oder geben Sie die Missweisung aus einer aktuellen Seekarte ein.',
+    unknown: 'Der automatische Wert kommt mit dem ersten Fix.',
+    fromChart: 'Aus der Kompassrose Ihrer Seekarte: 4° 30′ ist 4,5.',
+    manualValue: 'Manuelle Missweisung',
+    degrees: 'Missweisung (Grad)',
+    side: 'Ost oder West',
+    east: 'Ost',
+    west: 'West',
+  },
+  level: {
+    title: 'Nulllage',
+    set: 'Nulllage setzen',
+    reset: 'Zurücksetzen',
+    how: 'Handy längsschiffs in die Halterung setzen. Auf „Nulllage setzen“ tippen, wenn das Boot auf ebenem Kiel liegt.',
+    unset: 'Nicht kalibriert',
+    setAt: 'Gesetzt am {{when}}.',
+    wasSet: 'Nulllage gesetzt',
+    wasReset: 'Nulllage zurückgesetzt',
+    failed: 'Nulllage nicht gesetzt: Die Sensoren liefern keinen Wert. Bitte erneut versuchen.',
+  },
+};

@@ -1,0 +1,42 @@
+export const diagnostics = {
+  title: 'Bei Problemen',
+  share: {
+    title: 'Diagnose teilen',
+    body: 'Eine Datei mit Fehlern, Alarmen, Neustarts, GPS-Lücken und Handystatus samt Uhrzeit. Sie enthält keine Positionen, Namen oder Kopplungscodes.',
+    incomplete:
+      'Die neuesten Ereignisse fehlen in der Datei. Geben Sie Speicher frei und teilen Sie sie erneut.',
+    noFile: 'Diagnose nicht gespeichert. Geben Sie Speicher frei und versuchen Sie es erneut.',
+    failed: 'Diagnose nicht geteilt. Bitte erneut versuchen.',
+  },
+  startFailed: {
+    title: 'Nicht gestartet: {{features}}',
+    body: 'Der Ankeralarm ertönt evtl. nicht. Schließen Sie Lubberline und öffnen Sie es neu.',
+    toast: 'Nicht gestartet: {{features}}. Schließen Sie Lubberline und öffnen Sie es neu.',
+    criticalToast:
+      'Nicht gestartet: {{features}}. Der Ankeralarm ertönt evtl. nicht. Schließen Sie Lubberline und öffnen Sie es neu.',
+    silence: 'Ton aus',
+  },
+  features: {
+    alarm: 'Alarme',
+    anchor: 'Ankerwache',
+    anchorHistory: 'Ankerverlauf',
+    background: 'Betrieb bei ausgeschaltetem Display',
+    bearings: 'Peilungen',
+    chart: 'Karte',
+    compass: 'Kompass',
+    dataImport: 'Import',
+    diagnostics: 'Diagnose',
+    gps: 'GPS',
+    mob: 'Mann über Bord',
+    navigation: 'Navigation',
+    offlineCharts: 'Offline-Karten',
+    pairing: 'Senden an die Fernwache',
+    settings: 'Einstellungen',
+    soundTest: 'Tontest',
+    timer: 'Alarm-Timer',
+    tracks: 'Tracks',
+    warnings: 'Warnungen der Ankerwache',
+    watcher: 'Fernwache für ein Boot',
+    weather: 'Wetter',
+  },
+};

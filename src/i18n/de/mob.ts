@@ -1,0 +1,43 @@
+export const mob = {
+  title: 'Mann über Bord',
+  buttonLabel: 'MOB, Mann über Bord',
+  short: 'MOB',
+  point: 'MOB\u00A0{{number}}',
+  points: 'MOB-Punkte',
+  open: 'MOB {{elapsed}}. MOB-Ansicht zeigen',
+  hide: 'Zurück zur App; MOB bleibt aktiv',
+  distance: 'Distanz',
+  bearing: 'Peilung',
+  elapsed: 'Dauer',
+  arrow: 'Pfeil zur Person im Wasser',
+  approximate: {
+    error: 'Ungefähr: Der Punkt kann um {{distance}} abweichen',
+    unconfirmed: 'Ungefähr: GPS hat diese Position nicht bestätigt',
+  },
+  waitingForGps: 'Warten auf GPS',
+  casualty: 'Person: {{point}} um {{time}}',
+  noPosition: 'Zeit gespeichert: {{time}}. Der erste GPS-Fix markiert die Position.',
+  noFix: 'Kein Fix: Distanz und Peilung ab Ihrer letzten Position',
+  noRange: 'Kein Fix seit dem Auslösen: noch keine Distanz oder Peilung',
+  coarseFix: 'GPS schwach: Ihre Position kann um {{distance}} abweichen',
+  cancel: {
+    label: 'MOB beenden',
+    hint: '2 s halten',
+    title: '{{point}} beenden?',
+    body: 'Sie werden nicht mehr zu {{point}} (markiert um {{time}}) zurückgeführt.',
+    confirm: '{{point}} beenden',
+    keep: 'Behalten',
+  },
+  offer: {
+    title: 'Neuen MOB-Punkt setzen?',
+    body: 'Ihre Position von {{time}} als {{point}} setzen und ansteuern?',
+    approximateBody:
+      'Um {{time}} gab es keinen guten Fix, der Punkt wäre also nur ungefähr. Setzen Sie ihn, wenn eine weitere Person über Bord ist.',
+    confirm: '{{point}} setzen',
+    drop: 'Nicht setzen',
+  },
+  refusal: {
+    title: 'MOB geht nicht ohne Standort',
+    advice: 'Person im Auge behalten, Rettungsring werfen und auf UKW-Kanal 16 Mayday rufen.',
+  },
+};
