@@ -1,0 +1,32 @@
+export const anchorHistory = {
+  open: 'Storico',
+  title: 'Storico ancoraggi',
+  current: 'Questa guardia',
+  earlier: 'Ancoraggi precedenti',
+  summary: 'Riepilogo guardia',
+  empty: {
+    title: 'Nessun ancoraggio',
+    body: 'Ogni guardia viene salvata qui quando la disattivi.',
+  },
+  row: '{{duration}} · Max {{distance}} · Allarmi: {{alarmCount}}',
+  readFailed: 'Impossibile leggere lo storico ancoraggi',
+  saveFailed: 'Questa guardia non è stata salvata nello storico. Libera spazio sul telefono.',
+  figures: { duration: 'Durata', alarms: 'Allarmi' },
+  plot: { title: 'Distanza nel tempo', radius: 'Raggio', alarm: 'Allarme' },
+  events: {
+    title: 'Cosa è successo',
+    armed: 'Attivata',
+    area: 'Cerchio regolato',
+    alarm: 'Allarme: {{title}}',
+    acknowledged: 'Silenziato',
+    'gps-gap': 'GPS non affidabile',
+    'not-running': 'App non in funzione',
+    more: 'Mostra eventi precedenti',
+  },
+  delete: {
+    label: 'Elimina',
+    title: 'Eliminare questo ancoraggio?',
+    body: 'La sua scia e gli eventi vengono rimossi da questo telefono.',
+    failed: 'Impossibile eliminare l’ancoraggio. Riprova.',
+  },
+};

@@ -1,0 +1,91 @@
+export const transfer = {
+  title: 'Importa ed esporta GPX',
+  defaultTrackName: 'Traccia importata {{number}}',
+  kinds: {
+    tracks: 'Tracce',
+    waypoints: 'Waypoint',
+    routes: 'Rotte',
+    bearings: 'Rilevamenti',
+    anchorages: 'Ancoraggi',
+  },
+  import: {
+    action: 'Importa GPX',
+    hint: 'Da un plotter o da un’altra app',
+    reading: 'Lettura del file',
+    preview: 'Aggiungere questi dati?',
+    nothingNew: 'Nulla da aggiungere',
+    noItems: 'Questo file non ha tracce, waypoint o rotte.',
+    confirm: 'Aggiungi',
+    saving: 'Aggiunta in corso',
+    done: 'Dati aggiunti',
+    failed: 'Non è stato aggiunto nulla',
+    chooseAnother: 'Scegli un altro file',
+    interrupted:
+      'Un’importazione o un ripristino si è interrotto. Non è stato aggiunto nulla. Riapri il file.',
+    points_one: '{{amount}} punto',
+    points_other: '{{amount}} punti',
+    trackFigures: '{{points}} · {{distance}}',
+    moreNames: '{{names}}, …',
+  },
+  skipped: {
+    title: 'Dati ignorati',
+    duplicate: 'Già su questo telefono',
+    empty: 'Senza punti',
+    points: 'Punti',
+    invalidPosition: 'La posizione manca o è errata',
+    times: 'Orari',
+    invalidTime: 'Illeggibili. I loro punti vengono mantenuti.',
+  },
+  errors: {
+    empty: 'Questo file è vuoto. Esportalo di nuovo dall’altra app.',
+    tooLarge: 'Questo file supera {{maxSize}}. Esporta meno tracce alla volta.',
+    notGpx: 'Non è un file GPX né un backup di Lubberline. Nell’altra app, esporta come GPX.',
+    encoding:
+      'Il testo di questo file non è leggibile come {{encoding}}. Esportalo di nuovo come UTF-8.',
+    malformed: 'Questo file è danneggiato alla riga {{line}}. Esportalo di nuovo dall’altra app.',
+    truncated: 'Questo file è troncato: manca la fine. Copialo o esportalo di nuovo.',
+    tooManyWaypoints:
+      'Il limite è di {{max}} waypoint. Eliminane alcuni o usa un file più piccolo.',
+    tooManyRoutePoints:
+      'Il limite è di {{max}} punti fra tutte le rotte. Elimina una rotta o usa un file più piccolo.',
+    tooManyTracks: 'Il limite è di {{max}} tracce. Eliminane alcune o usa un file più piccolo.',
+    tooManyBearings: 'Il limite è di {{max}} rilevamenti. Prima eliminane alcuni.',
+    notBackup:
+      'Non è un backup di Lubberline, o è danneggiato. Se è un GPX compresso, prima estrailo.',
+    damagedBackup: 'Questo backup è danneggiato o troncato. Copialo di nuovo o usane un altro.',
+    newerBackup:
+      'Questo backup è di una versione più recente di Lubberline. Aggiorna l’app e riprova.',
+    unreadable:
+      'Impossibile aprire il file. Salvalo su questo telefono, controlla lo spazio libero e riprova.',
+    writeFailed: 'Impossibile salvare. Il telefono potrebbe essere pieno. Libera spazio e riprova.',
+  },
+  export: {
+    waypoints: 'Esporta waypoint',
+    routes: 'Esporta rotte',
+    route: 'Esporta GPX',
+    everything: 'Esporta tutto',
+    hint: 'Per cambiare telefono, usa Crea backup in Impostazioni.',
+    progress: 'Esportazione GPX',
+    failed: 'Impossibile esportare. Il telefono potrebbe essere pieno o una traccia danneggiata.',
+  },
+  backup: {
+    title: 'Backup',
+    action: 'Crea backup',
+    hint: 'Un file con tracce, waypoint, rotte, rilevamenti, storico ancoraggi, dati della barca e impostazioni. Senza carte né abbinamento.',
+    fileName: 'Backup Lubberline',
+    progress: 'Creazione del backup',
+    failed:
+      'Impossibile creare il backup. Il telefono potrebbe essere pieno. Libera spazio e riprova.',
+  },
+  restore: {
+    action: 'Ripristina',
+    hint: 'Aggiunge il contenuto di un backup. Non elimina nulla.',
+    preview: 'Ripristinare questo backup?',
+    confirm: 'Ripristina',
+    saving: 'Ripristino in corso',
+    madeAt: 'Backup: {{time}}',
+    settings: 'Impostazioni',
+    settingsHint: 'Sostituiscono quelle di questo telefono',
+    done: 'Ripristinato',
+  },
+};
