@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import type { Language } from '../domain/language';
 import { CATALOGUE_LOADERS } from './catalogues';
 import { en } from './en';
+import { addPluralForms } from './pluralForms';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -29,7 +30,8 @@ export const getLanguage = () => i18n.language as Language;
 export function setLanguage(language: Language): void {
   if (language === getLanguage()) return;
   if (!i18n.hasResourceBundle(language, NAMESPACE)) {
-    i18n.addResourceBundle(language, NAMESPACE, CATALOGUE_LOADERS[language]());
+    const catalogue = addPluralForms(CATALOGUE_LOADERS[language](), language);
+    i18n.addResourceBundle(language, NAMESPACE, catalogue);
   }
   void i18n.changeLanguage(language);
 }

@@ -21,19 +21,19 @@ const MAIN_CONTENT_BY_SCREEN = {
 
 export const USUAL_MAIN_CONTENT = Object.values(MAIN_CONTENT_BY_SCREEN).flat();
 
+const PLACEHOLDER = /\{\{\w+\}\}/;
+
 const ENGLISH_TEXTS = Object.entries(flattenCatalogue(CATALOGUE_LOADERS.en()));
 
-const getTextBeforePlaceholder = (text) => text.split('{{')[0].trim();
-
-/** For each of `ids`: itself, and how the translations of a control with that name begin. */
+/** For each of `ids`: itself, and the names in `language` of a control that has it as its name. */
 export function listAlternatives(ids, language = 'en') {
   const translations = flattenCatalogue(CATALOGUE_LOADERS[language]());
   return ids.map((id) => {
     // `Snooze 15 min` is the text `Snooze {{duration}}`.
-    const name = id.replace(/ \d.*/, '');
-    const prefixes = ENGLISH_TEXTS.filter(
-      ([, text]) => getTextBeforePlaceholder(text) === name,
-    ).map(([key]) => getTextBeforePlaceholder(translations[key]));
-    return language === 'en' ? [id] : [id, ...prefixes.filter(Boolean)];
+    const [value = ''] = id.match(/\d.*/) ?? [];
+    const matches = ENGLISH_TEXTS.filter(([, text]) => text.replace(PLACEHOLDER, value) === id);
+    return [
+      ...new Set([id, ...matches.map(([key]) => translations[key].replace(PLACEHOLDER, value))]),
+    ];
   });
 }
