@@ -12,7 +12,8 @@ import { t } from '../i18n';
 import { formatShortNumber } from './numbers';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
-const GROUPED_THOUSANDS = /^[+-]?[1-9]\d{0,2}[., ]\d{3}$/;
+/** `1,500`, `1 500` or `1.500,5`: any decimals follow a separator other than the first. */
+const GROUPED_THOUSANDS = /^[+-]?[1-9]\d{0,2}([., ])\d{3}((?!\1)[.,]\d+)?$/;
 
 const formatRangeLimits = ({ min, max }: Range) => ({
   min: formatShortNumber(min),
@@ -32,6 +33,8 @@ const normalizeNumber = (input: string) =>
     .replace(/ ?([^\d ]) ?/g, '$1')
     .trim();
 
+const parseDecimal = (text: string) => Number(text.replace(',', '.'));
+
 /** The schema of a number field. It accepts a decimal point or comma, and refuses ambiguous input. */
 export const createNumberSchema = (range: Range, { whole = false } = {}) =>
   z.pipe(
@@ -44,8 +47,10 @@ export const createNumberSchema = (range: Range, { whole = false } = {}) =>
       const isValid = (value: number) =>
         value >= range.min && value <= range.max && (!whole || Number.isInteger(value));
       const typed = normalizeNumber(input);
-      const asDecimal = DECIMAL_NUMBER.test(typed) ? Number(typed.replace(',', '.')) : NaN;
-      const asThousands = GROUPED_THOUSANDS.test(typed) ? Number(typed.replace(/[., ]/, '')) : NaN;
+      const asDecimal = DECIMAL_NUMBER.test(typed) ? parseDecimal(typed) : NaN;
+      const asThousands = GROUPED_THOUSANDS.test(typed)
+        ? parseDecimal(typed.replace(/[., ]/, ''))
+        : NaN;
 
       if (isValid(asDecimal) && isValid(asThousands)) {
         const decimal = formatShortNumber(asDecimal);

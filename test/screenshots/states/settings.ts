@@ -4,6 +4,11 @@ import type { ScreenState } from '../catalogue';
 export const states: ScreenState[] = [
   { name: 'top', options: { path: '/settings' } },
   {
+    name: 'language',
+    options: { path: '/settings' },
+    settle: (device) => device.page.getByText('Italiano').scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'units-feet',
     options: { path: '/settings' },
     reach: (device) => device.page.getByRole('radio', { name: 'US', exact: true }).click(),
