@@ -19,14 +19,14 @@ const SYSTEM_BARS = { day: 'dark', night: 'light', red: 'hidden' } as const;
 /** A constant element, because `ExpoRoot` remounts every screen when it renders again. */
 const ROUTER = <ExpoRoot context={routes} />;
 
-interface Surroundings {
+interface DisplayOverrides {
   /** The space that the app is given, where that is not the whole window. */
   frame?: Frame;
   /** The size of text, where that is not the system's. */
   fontScale?: number;
 }
 
-function Themed({ frame, fontScale, children }: Surroundings & { children: ReactNode }) {
+function ThemeProvider({ frame, fontScale, children }: DisplayOverrides & { children: ReactNode }) {
   const { display } = useApp().adapters;
   const window = useWindowDimensions();
   const { width, height } = frame ?? window;
@@ -50,29 +50,29 @@ function Themed({ frame, fontScale, children }: Surroundings & { children: React
   );
 }
 
-interface Props extends Surroundings {
+interface Props extends DisplayOverrides {
   app: App;
   /** Times double taps, where the app's own clock does not run in real time. */
   gestureClock?: ClockPort;
 }
 
 /** The whole user interface. It draws nothing until the stored theme is known. */
-export function Root({ app, gestureClock = app.adapters.clock, ...surroundings }: Props) {
+export function Root({ app, gestureClock = app.adapters.clock, ...displayOverrides }: Props) {
   const doubleTapGuard = useMemo(() => createDoubleTapGuard(gestureClock), [gestureClock]);
-  const [ready, setReady] = useState<App | null>(null);
+  const [readyApp, setReadyApp] = useState<App | null>(null);
   useEffect(() => {
     app.ready
-      .then(() => setReady(app))
+      .then(() => setReadyApp(app))
       .catch(app.adapters.logger.createErrorHandler('screen', 'wait until app is ready'));
   }, [app]);
-  if (ready !== app) return null;
+  if (readyApp !== app) return null;
   return (
     <AppProvider app={app}>
-      <Themed {...surroundings}>
+      <ThemeProvider {...displayOverrides}>
         <GestureHandlerRootView>
           <DoubleTapGuardContext value={doubleTapGuard}>{ROUTER}</DoubleTapGuardContext>
         </GestureHandlerRootView>
-      </Themed>
+      </ThemeProvider>
     </AppProvider>
   );
 }

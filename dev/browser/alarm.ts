@@ -10,14 +10,14 @@ import type { BrowserFakeDevice } from './browserFakeDevice';
 export function createBrowserAlarm(fakeDevice: BrowserFakeDevice): AlarmPort {
   const { conditions, outputs } = fakeDevice;
   const speaker = document.body.appendChild(Object.assign(new Audio(), { id: 'speaker' }));
-  let loaded: Sound | null = null;
+  let loadedSound: Sound | null = null;
 
   function followFakeDevice(): void {
     const sound = outputs.getState().sound as Sound | null;
     speaker.volume = conditions.getState().volume;
-    if (sound && sound !== loaded) speaker.src = Asset.fromModule(SOUND_ASSETS[sound]).uri;
+    if (sound && sound !== loadedSound) speaker.src = Asset.fromModule(SOUND_ASSETS[sound]).uri;
     speaker.loop = sound !== null && isLoopingSound(sound);
-    loaded = sound;
+    loadedSound = sound;
     if (!sound) speaker.pause();
     // A browser refuses to play before the first click, which therefore tries again.
     else if (speaker.paused) speaker.play().catch(() => {});

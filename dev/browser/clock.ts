@@ -3,10 +3,10 @@ import type { Dispose } from '../../src/ports/dispose';
 import { createManualClock } from '../headless/clock';
 
 /** Timers that are overdue run in bursts, so that the page still answers. */
-const LONGEST_BURST_MS = 50;
+const MAX_BURST_MS = 50;
 
 /** Unlike a timer, a message is neither delayed when nested nor throttled in a hidden window. */
-const nextTask = () =>
+const waitForNextTask = () =>
   new Promise<void>((resolve) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => resolve(port1.close());
@@ -18,56 +18,57 @@ export function createPacedClock(startMs: number, startSpeed: number) {
   const timers = createManualClock(startMs);
   let pace = { speed: startSpeed, fromMs: 0, realMs: performance.now() };
   let latestMs = 0;
-  let runningTimers = false;
-  let wake: ReturnType<typeof setTimeout> | undefined;
+  let isRunningTimers = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  const pacedMs = () => pace.fromMs + (performance.now() - pace.realMs) * pace.speed;
+  const getPacedMs = () => pace.fromMs + (performance.now() - pace.realMs) * pace.speed;
 
   function monoMs(): number {
-    return (latestMs = Math.max(latestMs, runningTimers ? timers.monoMs() : pacedMs()));
+    return (latestMs = Math.max(latestMs, isRunningTimers ? timers.monoMs() : getPacedMs()));
   }
 
   // In a hidden tab, a timer that is set by another timer runs only once a minute.
-  const onAlarm = () => (globalThis.document?.hidden ? void nextTask().then(catchUp) : catchUp());
+  const handleTimeout = () =>
+    globalThis.document?.hidden ? void waitForNextTask().then(runDueTimers) : runDueTimers();
 
-  function setAlarm(): void {
-    clearTimeout(wake);
-    const waitMs = (timers.nextDueMs() - pacedMs()) / pace.speed;
-    if (Number.isFinite(waitMs)) wake = setTimeout(onAlarm, Math.ceil(waitMs));
+  function scheduleTimeout(): void {
+    clearTimeout(timeoutId);
+    const waitMs = (timers.nextDueMs() - getPacedMs()) / pace.speed;
+    if (Number.isFinite(waitMs)) timeoutId = setTimeout(handleTimeout, Math.ceil(waitMs));
   }
 
   function setPace(speed: number, fromMs: number): void {
     pace = { speed, fromMs, realMs: performance.now() };
-    setAlarm();
+    scheduleTimeout();
   }
 
   function runTimersUntil(untilMs: number): void {
-    runningTimers = true;
+    isRunningTimers = true;
     try {
       timers.advance(Math.max(0, Math.ceil(untilMs - timers.monoMs())));
     } finally {
-      runningTimers = false;
+      isRunningTimers = false;
     }
   }
 
-  function catchUp(): void {
-    const untilMs = pacedMs();
-    const giveUpAtMs = performance.now() + LONGEST_BURST_MS;
+  function runDueTimers(): void {
+    const untilMs = getPacedMs();
+    const deadlineMs = performance.now() + MAX_BURST_MS;
     try {
-      while (timers.nextDueMs() <= untilMs && performance.now() < giveUpAtMs) {
+      while (timers.nextDueMs() <= untilMs && performance.now() < deadlineMs) {
         runTimersUntil(timers.nextDueMs());
       }
     } finally {
-      const behind = timers.nextDueMs() <= untilMs;
-      if (behind && pace.speed > 1) setPace(pace.speed, timers.monoMs());
-      else setAlarm();
+      const isBehind = timers.nextDueMs() <= untilMs;
+      if (isBehind && pace.speed > 1) setPace(pace.speed, timers.monoMs());
+      else scheduleTimeout();
     }
   }
 
   function scheduleTimer(dueMs: number, run: () => void): Dispose {
-    const soonest = dueMs < timers.nextDueMs();
+    const isEarliest = dueMs < timers.nextDueMs();
     const stop = timers.after(dueMs - timers.monoMs(), run);
-    if (soonest && !runningTimers) setAlarm();
+    if (isEarliest && !isRunningTimers) scheduleTimeout();
     return stop;
   }
 
@@ -84,7 +85,7 @@ export function createPacedClock(startMs: number, startSpeed: number) {
       });
       return () => stop();
     },
-    yieldToEventLoop: nextTask,
+    yieldToEventLoop: waitForNextTask,
   };
 
   return {
@@ -95,10 +96,10 @@ export function createPacedClock(startMs: number, startSpeed: number) {
 
     /** Skips ahead. Each timer runs at its moment, and promises and renders after each second. */
     async advance(elapsedMs: number): Promise<void> {
-      for (let leftMs = elapsedMs; leftMs > 0; leftMs -= 1000) {
-        runTimersUntil(monoMs() + Math.min(leftMs, 1000));
+      for (let remainingMs = elapsedMs; remainingMs > 0; remainingMs -= 1000) {
+        runTimersUntil(monoMs() + Math.min(remainingMs, 1000));
         setPace(pace.speed, timers.monoMs());
-        await nextTask();
+        await waitForNextTask();
       }
     },
   };

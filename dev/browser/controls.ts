@@ -25,8 +25,10 @@ interface Status {
 
 /** A simulated phone on a simulated boat with the app on it, and all that the panel and tests do to them. */
 export function createControls(setup: Setup) {
-  const { scenario: asked = DEFAULT_SCENARIO, speed = 1 } = setup;
-  const scenario = SCENARIO_NAMES.includes(asked) ? asked : DEFAULT_SCENARIO;
+  const { scenario: requestedScenario = DEFAULT_SCENARIO, speed = 1 } = setup;
+  const scenario = SCENARIO_NAMES.includes(requestedScenario)
+    ? requestedScenario
+    : DEFAULT_SCENARIO;
   const ports = portsFrom(Number(location.port));
   const clock = createPacedClock(setup.startMs ?? Date.now(), speed);
   const fakeDevice: BrowserFakeDevice = {
@@ -43,7 +45,7 @@ export function createControls(setup: Setup) {
     speed,
     scenario,
     log: null,
-    problem: scenario === asked ? null : `There is no scenario "${asked}".`,
+    problem: scenario === requestedScenario ? null : `There is no scenario "${requestedScenario}".`,
   }));
 
   const grant = (changes: Partial<Conditions['grants']>) =>

@@ -1,7 +1,7 @@
 import { createStore, del, entries, get, set, update } from 'idb-keyval';
 
 import type { FilesPort } from '../../src/ports/files';
-import { entriesIn } from '../headless/files';
+import { listDirectoryEntries } from '../headless/files';
 import { refuseIfFull } from '../headless/fakeDevice';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
@@ -33,9 +33,9 @@ export function createBrowserFiles(fakeDevice: BrowserFakeDevice): FilesPort {
     read: async (path) => (await get<Blob>(path, blobs))?.text() ?? null,
     readPart: async (path, offset, length) =>
       (await get<Blob>(path, blobs))?.slice(offset, offset + length).text() ?? '',
-    list: async (folder) =>
-      entriesIn(
-        folder,
+    list: async (directory) =>
+      listDirectoryEntries(
+        directory,
         (await entries<string, Blob>(blobs)).map(([path, blob]) => [path, blob.size]),
       ),
     remove: (path) => del(path, blobs),

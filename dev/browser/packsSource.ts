@@ -15,35 +15,35 @@ interface Tile {
   y: number;
 }
 
-const bytesOf = (base64: string) =>
+const decodeBase64 = (base64: string) =>
   Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)).buffer;
 
-const ancestorOf = ({ tileset, z, x, y }: Tile, zoom: number): Tile => ({
+const getAncestorTile = ({ tileset, z, x, y }: Tile, zoom: number): Tile => ({
   tileset,
   z: zoom,
   x: x >> (z - zoom),
   y: y >> (z - zoom),
 });
 
-async function packedTile(
+async function readPackedTile(
   fakeDevice: BrowserFakeDevice,
   tile: Tile,
 ): Promise<ArrayBuffer | undefined> {
   const band = getZoomBand(tile.z);
   if (!band) return;
-  const { x, y } = ancestorOf(tile, BANDS[band].gridZoom);
+  const { x, y } = getAncestorTile(tile, BANDS[band].gridZoom);
   const bundle = await get<Bundle>(`${band}-${x}-${y}`, getChartDatabase(fakeDevice, 'packs'));
-  return bundle && bytesOf(bundle[`${tile.tileset}/${tile.z}/${tile.x}/${tile.y}.pbf`] ?? '');
+  return bundle && decodeBase64(bundle[`${tile.tileset}/${tile.z}/${tile.x}/${tile.y}.pbf`] ?? '');
 }
 
 /** Mapbox's engine enlarges a saved tile in place of one that it cannot get. MapLibre does not look. */
-async function enlargedTile(
+async function createEnlargedTile(
   fakeDevice: BrowserFakeDevice,
   tile: Tile,
 ): Promise<ArrayBuffer | undefined> {
   if (getZoomBand(tile.z) !== 'harbour') return;
-  const coastal = ancestorOf(tile, BANDS.coastal.maxZoom);
-  const bytes = await packedTile(fakeDevice, coastal);
+  const coastal = getAncestorTile(tile, BANDS.coastal.maxZoom);
+  const bytes = await readPackedTile(fakeDevice, coastal);
   if (!bytes) return;
   const layers = Object.values(new VectorTile(new Pbf(bytes)).layers).map((layer) => [
     layer.name,
@@ -71,17 +71,17 @@ export async function loadChartResource(
   // A tile that belongs in a pack is kept nowhere else, so that a missing pack always shows.
   if (getZoomBand(z)) {
     const enlarge = async (error: unknown) =>
-      (await enlargedTile(fakeDevice, tile)) ?? Promise.reject(error);
-    return (await packedTile(fakeDevice, tile)) ?? download().catch(enlarge);
+      (await createEnlargedTile(fakeDevice, tile)) ?? Promise.reject(error);
+    return (await readPackedTile(fakeDevice, tile)) ?? download().catch(enlarge);
   }
 
   const glyphs = await get<Bundle>(GLYPH_PACK, getChartDatabase(fakeDevice, 'packs'));
   const packedRange = glyphs?.[decodeURIComponent(path)];
-  if (packedRange) return bytesOf(packedRange);
+  if (packedRange) return decodeBase64(packedRange);
 
   const ambient = getChartDatabase(fakeDevice, 'ambient');
-  const seen = await get<ArrayBuffer>(path, ambient);
-  if (seen) return seen;
+  const cachedBytes = await get<ArrayBuffer>(path, ambient);
+  if (cachedBytes) return cachedBytes;
   const bytes = await download();
   if (!fakeDevice.conditions.getState().diskFull) await set(path, bytes, ambient);
   return bytes;

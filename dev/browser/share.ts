@@ -2,11 +2,8 @@ import { get } from 'idb-keyval';
 
 import { MIN_CAPTURE_BYTES, type SharePort } from '../../src/ports/share';
 import type { BrowserFakeDevice } from './browserFakeDevice';
+import { startDownload } from './download';
 import { openBlobStore } from './files';
-
-function download(href: string, fileName: string): void {
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
-}
 
 /** A download stands in for the share sheet. */
 export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
@@ -17,7 +14,7 @@ export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
       const blob = await get<Blob>(path, blobs);
       if (!blob) throw new Error(`There is no file ${path}`);
       const url = URL.createObjectURL(new Blob([blob], { type: mimeType }));
-      download(url, path.slice(path.lastIndexOf('/') + 1));
+      startDownload(url, path.slice(path.lastIndexOf('/') + 1));
       URL.revokeObjectURL(url);
     },
     async capture(view) {
@@ -26,7 +23,7 @@ export function createBrowserShare(fakeDevice: BrowserFakeDevice): SharePort {
       if (uri.length < MIN_CAPTURE_BYTES) throw new Error(`Capture is empty: length=${uri.length}`);
       return uri;
     },
-    offerPicture: async (uri, fileName) => download(uri, fileName),
+    offerPicture: async (uri, fileName) => startDownload(uri, fileName),
     // A capture is a data URI, so no file exists.
     removePictures: async () => {},
   };

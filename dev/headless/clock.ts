@@ -14,13 +14,13 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
   let monoMs = 0;
   let wallOffsetMs = startMs;
 
-  function add(delayMs: number, periodMs: number | null, run: () => void) {
+  function addTimer(delayMs: number, periodMs: number | null, run: () => void) {
     const timer = { dueMs: monoMs + Math.max(0, delayMs), periodMs, run };
     timers.add(timer);
     return () => void timers.delete(timer);
   }
 
-  function nextDue(untilMs: number): Timer | null {
+  function findNextTimer(untilMs: number): Timer | null {
     let next: Timer | null = null;
     for (const timer of timers) {
       if (timer.dueMs <= untilMs && (!next || timer.dueMs < next.dueMs)) next = timer;
@@ -31,8 +31,8 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
   const port: ClockPort = {
     nowMs: () => wallOffsetMs + monoMs,
     monoMs: () => monoMs,
-    after: (delayMs, run) => add(delayMs, null, run),
-    every: (periodMs, run) => add(periodMs, periodMs, run),
+    after: (delayMs, run) => addTimer(delayMs, null, run),
+    every: (periodMs, run) => addTimer(periodMs, periodMs, run),
     yieldToEventLoop: () => Promise.resolve(),
   };
 
@@ -40,12 +40,12 @@ export function createManualClock(startMs = Date.UTC(2026, 5, 20, 18)) {
     ...port,
 
     /** When the next timer falls due, on the monotonic clock. */
-    nextDueMs: () => nextDue(Infinity)?.dueMs ?? Infinity,
+    nextDueMs: () => findNextTimer(Infinity)?.dueMs ?? Infinity,
 
     /** Lets time pass, running each timer at its moment. */
     advance(elapsedMs: number): void {
       const untilMs = monoMs + elapsedMs;
-      for (let timer = nextDue(untilMs); timer; timer = nextDue(untilMs)) {
+      for (let timer = findNextTimer(untilMs); timer; timer = findNextTimer(untilMs)) {
         monoMs = timer.dueMs;
         if (timer.periodMs === null) timers.delete(timer);
         else timer.dueMs += timer.periodMs;

@@ -3,11 +3,11 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { FileEntry, FilesPort } from '../../src/ports/files';
 import { refuseIfFull, type FakeDevice } from './fakeDevice';
 
-/** Of files given as path and size, those directly in a folder. */
-export const entriesIn = (folder: string, files: [string, number][]): FileEntry[] =>
+/** Of files given as path and size, those directly in a directory. */
+export const listDirectoryEntries = (directory: string, files: [string, number][]): FileEntry[] =>
   files
-    .filter(([path]) => path.startsWith(`${folder}/`))
-    .map(([path, sizeBytes]) => ({ name: path.slice(folder.length + 1), sizeBytes }))
+    .filter(([path]) => path.startsWith(`${directory}/`))
+    .map(([path, sizeBytes]) => ({ name: path.slice(directory.length + 1), sizeBytes }))
     .filter(({ name }) => !name.includes('/'));
 
 export function createMemoryFiles(fakeDevice: FakeDevice): FilesPort {
@@ -35,9 +35,9 @@ export function createMemoryFiles(fakeDevice: FakeDevice): FilesPort {
     read: async (path) => texts.get(path) ?? null,
     readPart: async (path, offset, length) =>
       (texts.get(path) ?? '').slice(offset, offset + length),
-    list: async (folder) =>
-      entriesIn(
-        folder,
+    list: async (directory) =>
+      listDirectoryEntries(
+        directory,
         [...texts].map(([path, text]) => [path, text.length]),
       ),
     remove: async (path) => void texts.delete(path),

@@ -4,55 +4,65 @@ import type { RelayResponse, RelayFailure, RelayPort } from '../../src/ports/rel
 import { carriedBy, overNetwork, UNREACHABLE } from '../relay/overNetwork';
 import type { FakeDevice } from './fakeDevice';
 
-const secretOf = (code: string) => `secret-of-${code}`;
-const isGenuine = ({ code, secret }: PairingCredentials) => secret === secretOf(code);
+const getSecret = (code: string) => `secret-of-${code}`;
+const hasValidSecret = ({ code, secret }: PairingCredentials) => secret === getSecret(code);
 
-const refused = (failure: RelayFailure) => ({ ok: false, failure }) as const;
-const answer = <Value extends object>(outcome: Value | RelayFailure): RelayResponse<Value> =>
-  typeof outcome === 'string' ? refused(outcome) : { ok: true, value: outcome };
+const createFailure = (failure: RelayFailure) => ({ ok: false, failure }) as const;
+const createResponse = <Value extends object>(
+  outcome: Value | RelayFailure,
+): RelayResponse<Value> =>
+  typeof outcome === 'string' ? createFailure(outcome) : { ok: true, value: outcome };
 
 /** A map of code to last message, on a clock that can be moved. Fake devices that share one can pair. */
 export function createRelayStandIn(clock: RelayClock) {
   let pairings = createPairings(clock);
-  let running = true;
-  let codesDrawn = 0;
+  let isRunning = true;
+  let codeCount = 0;
 
   const port: RelayPort = {
     async open() {
-      codesDrawn += 1;
-      const code = `TW${String(codesDrawn).padStart(4, '0')}`;
-      return answer({ code, secret: secretOf(code) });
+      codeCount += 1;
+      const code = `TW${String(codeCount).padStart(4, '0')}`;
+      return createResponse({ code, secret: getSecret(code) });
     },
-    async send(ticket, message) {
-      if (!isGenuine(ticket)) return refused('wrong-secret');
+    async send(credentials, message) {
+      if (!hasValidSecret(credentials)) return createFailure('wrong-secret');
       const { data } = boatMessageSchema.safeParse(message);
-      return answer(data ? pairings.putMessage(ticket.code, ticket.secret, data) : 'bad-request');
+      return createResponse(
+        data ? pairings.putMessage(credentials.code, credentials.secret, data) : 'bad-request',
+      );
     },
     read: (code, { after } = {}) =>
       new Promise((resolve) => {
-        pairings.readMessage(code, { isWatcher: true, after: after?.toString() }, (found) => {
-          if (typeof found === 'string') return resolve(refused(found));
-          resolve(answer({ ...found.message, ageS: found.ageS, watchToken: `token-of-${code}` }));
+        pairings.readMessage(code, { isWatcher: true, after: after?.toString() }, (result) => {
+          if (typeof result === 'string') return resolve(createFailure(result));
+          resolve(
+            createResponse({
+              ...result.message,
+              ageS: result.ageS,
+              watchToken: `token-of-${code}`,
+            }),
+          );
         });
       }),
-    async end(ticket) {
-      if (!isGenuine(ticket)) return refused('wrong-secret');
-      pairings.endPairing(ticket.code, ticket.secret);
-      return answer({});
+    async end(credentials) {
+      if (!hasValidSecret(credentials)) return createFailure('wrong-secret');
+      pairings.endPairing(credentials.code, credentials.secret);
+      return createResponse({});
     },
   };
 
   return {
-    ...carriedBy(async (call) => (running ? call() : UNREACHABLE), port),
+    ...carriedBy(async (call) => (isRunning ? call() : UNREACHABLE), port),
 
     /** Forgets every pairing, as the real process does. */
     stop(): void {
-      running = false;
+      isRunning = false;
       pairings.close();
     },
     start(): void {
-      if (!running) pairings = createPairings(clock);
-      running = true;
+      if (!isRunning) pairings = createPairings(clock);
+      isRunning = true;
     },
   };
 }

@@ -23,7 +23,7 @@ export const SETTING_RANGES = {
   brightness: { min: 0.05, max: 1 },
 } satisfies Record<string, Range>;
 
-const within = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
+const createRangeSchema = ({ min, max }: Range) => z.number().check(z.gte(min), z.lte(max));
 
 export const settingsSchema = z.object({
   /** Null follows the phone. */
@@ -33,16 +33,16 @@ export const settingsSchema = z.object({
   temperatureUnit: z.enum(TEMPERATURE_UNITS),
   headingRef: z.enum(NORTH_REFS),
   /** Positive east; null takes it from the World Magnetic Model. */
-  variationDeg: z.nullable(within(SETTING_RANGES.variationDeg)),
+  variationDeg: z.nullable(createRangeSchema(SETTING_RANGES.variationDeg)),
   /** The manual `variationDeg` from before the last switch to automatic. */
-  lastManualVariationDeg: z.nullable(within(SETTING_RANGES.variationDeg)),
-  trackIntervalS: within(SETTING_RANGES.trackIntervalS),
-  minMoveM: within(SETTING_RANGES.minMoveM),
-  cacheLimitMb: within(SETTING_RANGES.cacheLimitMb),
-  anchorConfirmS: within(SETTING_RANGES.anchorConfirmS),
+  lastManualVariationDeg: z.nullable(createRangeSchema(SETTING_RANGES.variationDeg)),
+  trackIntervalS: createRangeSchema(SETTING_RANGES.trackIntervalS),
+  minMoveM: createRangeSchema(SETTING_RANGES.minMoveM),
+  cacheLimitMb: createRangeSchema(SETTING_RANGES.cacheLimitMb),
+  anchorConfirmS: createRangeSchema(SETTING_RANGES.anchorConfirmS),
   theme: z.enum(THEME_CHOICES),
   /** Null leaves it to the phone. */
-  brightness: z.nullable(within(SETTING_RANGES.brightness)),
+  brightness: z.nullable(createRangeSchema(SETTING_RANGES.brightness)),
   gloveMode: z.boolean(),
   boat: boatDetailsSchema,
 });

@@ -17,7 +17,7 @@ export function ChartCacheSection() {
   const { chartCache } = useApp().services;
   const { packs, limitBytes, pinnedBytes, isFull } = useCacheUsage();
   const { sizeBytes } = getPackTotals(packs);
-  const [clearing, setClearing] = useState(false);
+  const [isConfirmingClear, setConfirmingClear] = useState(false);
   const usage = t('offline.cache.usage', {
     size: formatByteSize(sizeBytes),
     limit: formatByteSize(limitBytes),
@@ -33,10 +33,10 @@ export function ChartCacheSection() {
           <Meter share={sizeBytes / limitBytes} label={usage} />
           {isFull && <Callout title={t('offline.cache.full')} body={t('offline.cache.fullHint')} />}
         </GroupRow>
-        <GroupRow title={t('offline.cache.clear')} onPress={() => setClearing(true)} />
+        <GroupRow title={t('offline.cache.clear')} onPress={() => setConfirmingClear(true)} />
       </Group>
       <DownloadedAreas />
-      {clearing && (
+      {isConfirmingClear && (
         <ConfirmSheet
           danger
           title={t('offline.cache.clearTitle')}
@@ -47,7 +47,7 @@ export function ChartCacheSection() {
           }
           confirmLabel={t('offline.cache.clearConfirm')}
           onConfirm={() => void chartCache.clearCache()}
-          onClose={() => setClearing(false)}
+          onClose={() => setConfirmingClear(false)}
         />
       )}
     </>

@@ -18,9 +18,9 @@ export function CompassSection() {
   const manualDeg = useAppStore('settings', (settings) => settings.variationDeg);
   const lastManualDeg = useAppStore('settings', (settings) => settings.lastManualVariationDeg);
   const earth = useAppStore('attitude', (attitude) => attitude.earth);
-  const [editing, setEditing] = useState(false);
+  const [isEditing, setEditing] = useState(false);
 
-  const modelled = earth
+  const modelHint = earth
     ? t(`compass.settings.${earth.expired ? 'expired' : 'modelled'}`, {
         variation: formatVariation(earth.variationDeg),
       })
@@ -36,7 +36,7 @@ export function CompassSection() {
   return (
     <>
       <Group title={t('common.tabs.compass')}>
-        <GroupRow title={t('compass.settings.variation')} hint={modelled}>
+        <GroupRow title={t('compass.settings.variation')} hint={modelHint}>
           <Pills
             label={t('compass.settings.variation')}
             options={SOURCES.map((value) => ({ value, label: t(`compass.settings.${value}`) }))}
@@ -53,7 +53,7 @@ export function CompassSection() {
         )}
         <LevelRow />
       </Group>
-      {editing && (
+      {isEditing && (
         <VariationSheet
           initialDeg={manualDeg ?? lastManualDeg ?? modelledDeg}
           onSave={(variationDeg) => change({ variationDeg })}

@@ -11,7 +11,7 @@ import { formatDateTime } from '../../presentation/dates';
 import { formatHeel } from '../../presentation/quantities';
 import { makeStyles, space } from '../../theme';
 
-function HeelNow() {
+function CurrentHeel() {
   const { t } = useTranslation();
   const styles = useStyles();
   const heelDeg = useAppStore('attitude', (attitude) => attitude.heelDeg);
@@ -37,7 +37,7 @@ export function LevelRow() {
       hint={
         setAt ? t('compass.level.setAt', { when: formatDateTime(setAt) }) : t('compass.level.unset')
       }
-      end={<HeelNow />}
+      end={<CurrentHeel />}
     >
       <View style={styles.buttons}>
         <Button grow icon="spirit-level" label={t('compass.level.set')} onPress={setLevel} />

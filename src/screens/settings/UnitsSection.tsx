@@ -22,7 +22,7 @@ export function UnitsSection() {
   const headingRef = useAppStore('settings', (settings) => settings.headingRef);
 
   const speedPicker = (
-    <View style={styles.well}>
+    <View style={styles.pickerFrame}>
       <Picker
         accessibilityLabel={t('settings.speedUnit.title')}
         mode="dropdown"
@@ -97,7 +97,7 @@ export function UnitsSection() {
 }
 
 const useStyles = makeStyles(({ colors, target, scale }) => ({
-  well: {
+  pickerFrame: {
     width: 184 * scale,
     paddingRight: space.xs,
     overflow: 'hidden',

@@ -8,10 +8,11 @@ export const chartRecord = (data = {}) => ({
   }),
 });
 
-const surface = ({ page }: Device) => page.getByTestId('chart-surface').filter({ visible: true });
+const getSurface = ({ page }: Device) =>
+  page.getByTestId('chart-surface').filter({ visible: true });
 
 /** Runs in the page, on the element of the chart on show. Its `map` is MapLibre's. */
-export const onChart = (device: Device, run, arg?) => surface(device).evaluate(run, arg);
+export const onChart = (device: Device, run, arg?) => getSurface(device).evaluate(run, arg);
 
 /** Waits until the chart is at rest and has drawn all that it can load. */
 export const chartDrawn = (device: Device) =>

@@ -17,19 +17,19 @@ const SOFTWARE_RENDERING = [/GL Driver Message/, /software WebGL/];
 /** react-native-web says this of the toast library, in a development build only. */
 const UNDER_METRO = /props\.pointerEvents is deprecated.*dev=true/;
 
-function noteComplaints(page: Page, url: string, complaints: string[]) {
+function collectProblems(page: Page, url: string, problems: string[]) {
   const { origin, port } = new URL(url);
-  const ours = [origin, ...Object.values(portsFrom(Number(port))).map(urlOf)];
+  const allowedOrigins = [origin, ...Object.values(portsFrom(Number(port))).map(urlOf)];
 
-  page.on('pageerror', (error) => complaints.push(`uncaught: ${error.stack}`));
+  page.on('pageerror', (error) => problems.push(`uncaught: ${error.stack}`));
   page.on('console', (message) => {
     if (!['error', 'warning'].includes(message.type())) return;
-    complaints.push(`${message.type()}: ${message.text()} (${message.location().url})`);
+    problems.push(`${message.type()}: ${message.text()} (${message.location().url})`);
   });
   page.context().on('request', (request) => {
     const target = new URL(request.url());
-    if (target.protocol !== 'data:' && !ours.includes(target.origin)) {
-      complaints.push(`request to a foreign host: ${target}`);
+    if (target.protocol !== 'data:' && !allowedOrigins.includes(target.origin)) {
+      problems.push(`request to a foreign host: ${target}`);
     }
   });
 }
@@ -46,17 +46,17 @@ export const test = base.extend<{
   openDevice: async ({ browser, expectedMessages }, provide) => {
     const url = process.env.LUBBERLINE_URL;
     const pages: Page[] = [];
-    const complaints: string[] = [];
+    const problems: string[] = [];
 
     await provide(async (options = {}) => {
       const startMs = Math.floor(Date.now() / 1000) * 1000;
       const page = await newDevicePage(browser, { speed: 0, startMs, ...options });
       pages.push(page);
-      noteComplaints(page, url, complaints);
+      collectProblems(page, url, problems);
       return bootDevice(page, url, options.path);
     });
 
-    const unexpected = complaints.filter((text) => !expectedMessages.some((it) => it.test(text)));
+    const unexpected = problems.filter((text) => !expectedMessages.some((it) => it.test(text)));
     await Promise.all(pages.map((page) => page.context().close()));
     expect(unexpected, 'console errors, warnings and foreign requests').toEqual([]);
   },

@@ -8,7 +8,7 @@ import { encodeEntries, getPointsFilePath } from '../../../src/domain/track/poin
 import type { Device } from '.';
 
 /** Sails a scenario in Node, which is far quicker than sailing it on screen. */
-function pointsFile({
+function createPointsFile({
   name,
   startedAt,
   fromS = 0,
@@ -45,7 +45,7 @@ function pointsFile({
 export async function restoreTracks(device: Device, ...trips) {
   await device.run(
     ({ app }, files) => Promise.all(files.map((file) => app.adapters.files.write(...file))),
-    trips.map(pointsFile),
+    trips.map(createPointsFile),
   );
   await device.restart();
   await device.tab('Tracks');

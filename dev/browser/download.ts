@@ -1,0 +1,3 @@
+export function startDownload(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
