@@ -98,3 +98,12 @@ export function soundsOf({ fakeDevice }) {
 }
 
 export const trayOf = (harness) => harness.outputs.notifications.map(({ title }) => title);
+
+/** Asserts that the watcher is silent until the last of `seconds`, and then plays `sound`. */
+export async function expectSoundAfter({ watcher, pass }, seconds, sound) {
+  const sounds = soundsOf(watcher);
+  await pass(seconds - 1);
+  expect([watcher.outputs.sound, ...sounds]).toEqual([null]);
+  await pass(1);
+  expect(watcher.outputs.sound).toBe(sound);
+}
