@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { de } from '../../src/i18n/de';
 import { expect, test } from './support';
 
 test('About states that the chart is not an official one', async ({ openDevice }) => {
@@ -24,4 +25,24 @@ test('About states what reaches Mapbox and the relay', async ({ openDevice }) =>
   await expect(
     page.getByText(/While a watcher is paired.*never your exact position/),
   ).toBeVisible();
+});
+
+test("a chosen language replaces the phone's on every tab, and survives a restart", async ({
+  openDevice,
+}) => {
+  const device = await openDevice({
+    calm: true,
+    boat: { lat: 37.83, lon: -122.44, speedKn: 6.5 },
+    set: { languageCodes: ['nl', 'de'] },
+  });
+  const { page } = device;
+  await expect(page.getByTestId('sog')).toHaveText(/^6,50?$/);
+
+  await device.press(de.settings.title);
+  await page.getByRole('radio', { name: 'English' }).click();
+  await device.tab('Instruments');
+  await expect(page.getByTestId('sog')).toHaveText(/^6\.50?$/);
+
+  await device.restart();
+  await expect(page.getByRole('tab', { name: 'Compass' })).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import '../support/viewLibraries';
 
 import { PortalProvider } from '@gorhom/portal';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AppProvider } from '../../src/components/AppProvider';
-import { i18n } from '../../src/i18n';
 import { CompassSection } from '../../src/screens/settings/CompassSection';
+import { LanguageRow } from '../../src/screens/settings/LanguageRow';
 import { UnitsSection } from '../../src/screens/settings/UnitsSection';
 import { startHarness } from '../support/harness';
 
@@ -26,8 +26,6 @@ async function renderSection(section, settings = {}) {
 
 const selectOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
 
-afterEach(() => act(() => i18n.changeLanguage('en')));
-
 test('the US preset sets knots, feet and Fahrenheit', async () => {
   const harness = await renderSection(<UnitsSection />, { speedUnit: 'km/h' });
   await selectOption('US');
@@ -46,9 +44,13 @@ test('manual variation keeps its value across a switch to Automatic', async () =
   expect(screen.getByRole('radio', { name: 'West' })).toBeChecked();
 });
 
-test('a mounted view follows a change of language', async () => {
-  await renderSection(<UnitsSection />);
-  i18n.addResource('eo', 'translation', 'settings.units', 'Unuoj');
-  await act(() => i18n.changeLanguage('eo'));
-  expect(screen.getByText('Unuoj')).toBeOnTheScreen();
+test('choosing a language changes a view that is already mounted', async () => {
+  await renderSection(
+    <>
+      <LanguageRow />
+      <UnitsSection />
+    </>,
+  );
+  await selectOption('Deutsch');
+  expect(screen.getByText('Einheiten')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Einstellungen',
   light: 'Farben und Dimmer',
-  language: { title: 'Sprache', phone: 'Wie am Handy' },
+  language: { title: 'Sprache', phone: 'System' },
   display: 'Anzeige',
   theme: { title: 'Farben', day: 'Tag', night: 'Nacht', red: 'Rot', auto: 'Auto' },
   themeHint: {
@@ -37,8 +37,8 @@ export const settings = {
   headingRef: {
     title: 'Nordbezug',
     hint: 'Für Steuerkurs, COG und alle Peilungen',
-    magnetic: 'Missw. (mw)',
-    true: 'Rechtw. (rw)',
+    magnetic: 'Missweisend (mw)',
+    true: 'Rechtweisend (rw)',
   },
   advanced: 'Erweitert',
   about: {

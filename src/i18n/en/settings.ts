@@ -16,7 +16,7 @@ export const settings = {
     level: 'Brightness is {{pct}}% while Lubberline is open.',
   },
   glove: { title: 'Glove mode', hint: 'Larger buttons for gloves and wet hands' },
-  language: { title: 'Language', phone: 'Same as phone' },
+  language: { title: 'Language', phone: 'System' },
   units: 'Units',
   speedUnit: { title: 'Speed', kn: 'Knots (kn)', 'km/h': 'km/h', 'm/s': 'm/s' },
   region: {

@@ -16,7 +16,7 @@ export const settings = {
     level: 'Brillo al {{pct}}\u00A0% mientras Lubberline está abierta.',
   },
   glove: { title: 'Modo guantes', hint: 'Botones más grandes para guantes y manos mojadas' },
-  language: { title: 'Idioma', phone: 'El del móvil' },
+  language: { title: 'Idioma', phone: 'Sistema' },
   units: 'Unidades',
   speedUnit: { title: 'Velocidad', kn: 'Nudos (kn)', 'km/h': 'km/h', 'm/s': 'm/s' },
   region: {

@@ -16,7 +16,7 @@ export const settings = {
     level: 'Luminosité à {{pct}} % tant que Lubberline est à l’écran.',
   },
   glove: { title: 'Mode gants', hint: 'Boutons plus grands pour gants et mains mouillées' },
-  language: { title: 'Langue', phone: 'Comme le téléphone' },
+  language: { title: 'Langue', phone: 'Système' },
   units: 'Unités',
   speedUnit: { title: 'Vitesse', kn: 'Nœuds (nd)', 'km/h': 'km/h', 'm/s': 'm/s' },
   region: {

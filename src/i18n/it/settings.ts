@@ -16,7 +16,7 @@ export const settings = {
     level: 'Luminosità: {{pct}}% finché Lubberline è aperta.',
   },
   glove: { title: 'Modalità guanti', hint: 'Pulsanti più grandi per guanti e mani bagnate' },
-  language: { title: 'Lingua', phone: 'Come il telefono' },
+  language: { title: 'Lingua', phone: 'Sistema' },
   units: 'Unità',
   speedUnit: { title: 'Velocità', kn: 'Nodi (kn)', 'km/h': 'km/h', 'm/s': 'm/s' },
   region: {
