@@ -23,6 +23,15 @@ export function createElapsedClock(clock: ClockPort) {
   return {
     /** The sum of all forward jumps of wall time against the monotonic clock. */
     getSleptMs,
+    /** Returns a function that gives the sleep since its previous call, or since its creation. */
+    createSleepCounter(): () => number {
+      let countedMs = getSleptMs();
+      return () => {
+        const previousMs = countedMs;
+        countedMs = getSleptMs();
+        return countedMs - previousMs;
+      };
+    },
     /** Never goes back and never understates an interval. Its origin is arbitrary. */
     getElapsedMs: (): number => clock.monoMs() + getSleptMs(),
   };

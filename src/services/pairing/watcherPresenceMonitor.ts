@@ -21,12 +21,10 @@ export function createWatcherPresenceMonitor(
   const { getState, setState } = stores.pairing;
   /** Deadline for the watcher's next poll, on the monotonic clock. Null until one has joined. */
   let watcherDueMs: number | null = null;
-  /** The value of `getSleptMs` that `watcherDueMs` already accounts for. */
-  let accountedSleepMs = 0;
+  const takeUnaccountedSleepMs = elapsedClock.createSleepCounter();
 
   function applySleep(): void {
-    const sleptMs = elapsedClock.getSleptMs() - accountedSleepMs;
-    accountedSleepMs += sleptMs;
+    const sleptMs = takeUnaccountedSleepMs();
     if (watcherDueMs === null || sleptMs === 0) return;
     const monoMs = clock.monoMs();
     watcherDueMs =

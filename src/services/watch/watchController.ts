@@ -6,6 +6,7 @@ import {
 } from '../../domain/anchor/deadline';
 import { SNOOZE_MS } from '../../domain/anchor/rule';
 import type { FeatureContext } from '../featureContext';
+import { createBatchPredictor } from './batchPredictor';
 import { createWatchdog } from './watchdog';
 
 /**
@@ -22,6 +23,8 @@ interface WatchDefinition<State> {
   timeoutMs: number;
   /** Time allowed for one new input after wall time jumps ahead of the monotonic clock. */
   graceMs: number;
+  /** Inputs that come in batches up to this far apart get `graceMs` from when the next is due. */
+  maxBatchPeriodMs: number;
   convertDeadlines(state: State, convert: DeadlineConverter): State;
   /** The time of the newest input, on the same clock as the state's deadlines. */
   getInputTimeMs(state: State): number;
@@ -47,26 +50,21 @@ export function createWatchController<State>(
   const { clock } = adapters;
   const { graceMs, convertDeadlines, getInputTimeMs } = definition;
   const watchdog = createWatchdog(context);
+  const batchPredictor = createBatchPredictor(definition.maxBatchPeriodMs);
+  const takeUnaccountedSleepMs = elapsedClock.createSleepCounter();
   let state: State | null = null;
-  /** The value of `getSleptMs` that the deadlines in `state` already account for. */
-  let accountedSleepMs = 0;
   /** When the grace period after the latest sleep ends, on the monotonic clock. */
   let graceEndMs = -Infinity;
   let lastCheckpoint = { savedAtMs: -Infinity, inputWallMs: -Infinity };
 
-  function takeUnaccountedSleepMs(): number {
-    const sleptMs = elapsedClock.getSleptMs() - accountedSleepMs;
-    accountedSleepMs += sleptMs;
-    return sleptMs;
-  }
-
   function applySleep(current: State, monoMs: number): State {
     const sleptMs = takeUnaccountedSleepMs();
     if (sleptMs === 0) return current;
-    graceEndMs = monoMs + graceMs;
+    const allowedMs = graceMs + batchPredictor.takeWaitMs(monoMs);
+    graceEndMs = monoMs + allowedMs;
     return convertDeadlines(
       current,
-      (dueMs) => monoMs + getRemainingAfterSleepMs(dueMs - monoMs, sleptMs, graceMs),
+      (dueMs) => monoMs + getRemainingAfterSleepMs(dueMs - monoMs, sleptMs, allowedMs),
     );
   }
 
@@ -132,7 +130,10 @@ export function createWatchController<State>(
       const next = transition(current, monoMs);
       const inputTimeMs = getInputTimeMs(next);
       const hasNewInput = inputTimeMs > getInputTimeMs(current);
-      if (hasNewInput) watchdog.recordEvidence(monoMs - inputTimeMs);
+      if (hasNewInput) {
+        watchdog.recordEvidence(monoMs - inputTimeMs);
+        batchPredictor.recordInput(monoMs);
+      }
       setState(hasNewInput ? endSnoozeGrace(next, monoMs) : next, monoMs);
     },
 

@@ -1,0 +1,50 @@
+import { BAY, settle } from '../../support/harness';
+import { anchored } from './anchored';
+
+/** An armed boat that has received only 30 s batches of fixes for two minutes. */
+async function startWithBatches() {
+  const harness = await anchored();
+  await harness.set({ foreground: false });
+  const gpsOffsetMs = harness.clock.nowMs() - harness.clock.monoMs();
+
+  async function deliverBatch() {
+    const gpsNowMs = gpsOffsetMs + harness.clock.monoMs();
+    const fixes = Array.from({ length: 30 }, (_, index) => ({
+      ...BAY,
+      timeMs: gpsNowMs - (29 - index) * 1000,
+      accM: 4,
+      sogKn: 0,
+      cogDeg: null,
+    }));
+    harness.fakeDevice.gps.emit(fixes);
+    await settle();
+  }
+
+  async function passBatches(batchCount) {
+    for (let index = 0; index < batchCount; index += 1) {
+      await harness.wait(30);
+      await deliverBatch();
+    }
+  }
+
+  await passBatches(4);
+  return { harness, deliverBatch, passBatches };
+}
+
+test('after deep sleep, the alarm rings 5 s after the next batch was due', async () => {
+  const { harness } = await startWithBatches();
+  await harness.sleep(600);
+  await harness.wait(34);
+  expect(harness.outputs.sound).toBeNull();
+  await harness.wait(1);
+  expect(harness.outputs.sound).toBe('no-fix');
+});
+
+test('a second deep sleep gets no more time for the next batch', async () => {
+  const { harness } = await startWithBatches();
+  await harness.sleep(600);
+  await harness.wait(1);
+  await harness.sleep(600);
+  await harness.wait(6);
+  expect(harness.outputs.sound).toBe('no-fix');
+});
