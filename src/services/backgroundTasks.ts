@@ -1,4 +1,4 @@
-import { t } from '../i18n';
+import { onLanguageChange, t } from '../i18n';
 import type { BackgroundGps } from '../ports/position';
 import { BACKGROUND_TASKS, hasWatchTask, type BackgroundTask } from '../store/backgroundTasksStore';
 import { lacksLocation } from '../store/permissionsStore';
@@ -98,10 +98,16 @@ export function createBackgroundTasks(context: ServiceContext) {
       });
     },
 
+    /** Android stops timers in the background unless a watch task is active. */
+    areTimersRunning: (): boolean =>
+      stores.device.getState().foreground ||
+      hasWatchTask(stores.backgroundTasks.getState().activeTasks),
+
     start(): void {
       subscribeToSelector(stores.backgroundTasks, ({ activeTasks }) => activeTasks, enqueueUpdate);
       subscribeToSelector(stores.permissions, (grants) => grants, enqueueUpdate);
       subscribeToSelector(stores.tracks, ({ unsaved }) => unsaved, enqueueUpdate);
+      context.addCleanup(onLanguageChange(enqueueUpdate));
       subscribeToSelector(
         stores.device,
         (device) => device.foreground,

@@ -12,7 +12,7 @@ export function createPermissions({
     PERMISSION_KINDS.filter((kind) => kind !== 'camera'),
   );
 
-  async function check(kind: PermissionKind): Promise<void> {
+  async function checkPermission(kind: PermissionKind): Promise<void> {
     const grant = await permissions.check(kind).catch((error: unknown): Grant => {
       logger.logError('device', `check permission ${kind}`, error);
       // A failed check keeps the last known grant: a false 'denied' would stop background GPS.
@@ -23,10 +23,10 @@ export function createPermissions({
   }
 
   async function refresh(): Promise<void> {
-    await Promise.all([...monitoredKinds].map(check));
+    await Promise.all([...monitoredKinds].map(checkPermission));
   }
 
-  /** Puts the system's question, and tells whether the answer was yes. */
+  /** Shows the system's permission dialog. Resolves to whether `kind` is granted afterwards. */
   async function request(kind: PermissionKind): Promise<boolean> {
     monitoredKinds.add(kind);
     await permissions
@@ -40,7 +40,7 @@ export function createPermissions({
     refresh,
     request,
 
-    /** Asks if the system still will; otherwise opens the phone's settings. */
+    /** Requests `kind` if it is still unasked, and otherwise opens the phone's settings. */
     async remedy(kind: PermissionKind): Promise<void> {
       if (stores.permissions.getState()[kind] === 'unasked') await request(kind);
       else

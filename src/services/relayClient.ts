@@ -12,7 +12,10 @@ import type { LoggerPort } from '../ports/logger';
 import type { RelayResponse, RelayPort } from '../ports/relay';
 import { HTTP_TIMEOUT_MS, request } from './http';
 
-const about = (code: string, credential: string | undefined): AxiosRequestConfig => ({
+const createPairingRequest = (
+  code: string,
+  credential: string | undefined,
+): AxiosRequestConfig => ({
   url: `/pair/${code}`,
   headers: credential ? { Authorization: `Bearer ${credential}` } : {},
 });
@@ -28,33 +31,38 @@ export function createRelayClient(baseURL: string, logger?: LoggerPort): RelayPo
     previousStatus = status;
   }
 
-  async function call<Value>(
+  async function sendRequest<Value>(
     config: AxiosRequestConfig,
-    success: number,
+    successStatus: number,
     schema: z.ZodMiniType<Value>,
   ): Promise<RelayResponse<Value>> {
     const onError = logger?.createErrorHandler('relay', `${config.method ?? 'GET'} pairing`);
     const response = await request({ baseURL, ...config }, onError);
-    const parsed = response?.status === success ? schema.safeParse(response.data) : null;
+    const parsed = response?.status === successStatus ? schema.safeParse(response.data) : null;
     if (parsed?.success) {
-      logResultChange('ok', success);
+      logResultChange('ok', successStatus);
       return { ok: true, value: parsed.data };
     }
-    // A refusal is read from the body, so that a proxy's 410 can never end a watch.
+    // The error code is read from the body, so that a proxy's 410 can never end a watch.
     const failure = relayErrorSchema.safeParse(response?.data).data?.error ?? 'unreachable';
     logResultChange(failure, response?.status ?? null);
     return { ok: false, failure };
   }
 
   return {
-    open: () => call({ method: 'POST', url: '/pair' }, 201, pairingCredentialsSchema),
+    open: () => sendRequest({ method: 'POST', url: '/pair' }, 201, pairingCredentialsSchema),
     send: ({ code, secret }, data) =>
-      call({ ...about(code, secret), method: 'PUT', data }, 200, publishResponseSchema),
+      sendRequest(
+        { ...createPairingRequest(code, secret), method: 'PUT', data },
+        200,
+        publishResponseSchema,
+      ),
     read(code, { after, watchToken } = {}) {
       const timeout = HTTP_TIMEOUT_MS + (after === undefined ? 0 : RELAY_PERIOD_MS);
-      const config = { ...about(code, watchToken), params: { after }, timeout };
-      return call(config, 200, boatReportSchema);
+      const config = { ...createPairingRequest(code, watchToken), params: { after }, timeout };
+      return sendRequest(config, 200, boatReportSchema);
     },
-    end: ({ code, secret }) => call({ ...about(code, secret), method: 'DELETE' }, 204, z.unknown()),
+    end: ({ code, secret }) =>
+      sendRequest({ ...createPairingRequest(code, secret), method: 'DELETE' }, 204, z.unknown()),
   };
 }

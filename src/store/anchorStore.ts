@@ -10,6 +10,7 @@ import {
   anchorWatchSchema,
   DEFAULT_RADIUS_M,
   exactRadiusSchema,
+  getAlarmSubject,
   radiusSchema,
   ROLES,
 } from '../domain/anchor/watch';
@@ -61,6 +62,10 @@ export function getSwingArea(anchor: AnchorState) {
 /** Changes with the watch's state and cause, and when a sector alarm becomes a dragging alarm. */
 export const getWatchStateKey = ({ watch, checkpoint }: AnchorState): string | null =>
   watch && `${watch.state} ${watch.cause} ${checkpoint?.circleRun !== undefined}`;
+
+/** What the boat rings for, or rang for before it was acknowledged. */
+export const getBoatAlarmSubject = ({ watch, isSectorAlarm }: AnchorState) =>
+  getAlarmSubject(watch?.cause ?? null, isSectorAlarm);
 
 /** The anchor is down, but the watch is not armed. */
 export const isAnchorIdle = ({ role, watch }: AnchorState): boolean =>

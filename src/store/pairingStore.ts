@@ -35,6 +35,11 @@ interface PairingState extends PairingRecord {
   status: PairingStatus;
 }
 
+export const isPaired = ({ pairCode }: PairingState): boolean => pairCode !== null;
+
+export const hasWatcherJoined = ({ lastRemoteSeen }: PairingState): boolean =>
+  lastRemoteSeen !== null;
+
 /** How far `seq` may run ahead of its stored value. */
 export const MAX_UNSAVED_SEQ_COUNT = 50;
 const MAX_UNSAVED_LAST_SEEN_MS = 10 * 60_000;

@@ -126,6 +126,28 @@ describe('on the boat', () => {
     expect(boat.state('pairing').pairCode).toBeNull();
   });
 
+  test('the open Pair sheet replaces a code that expired in the background', async () => {
+    const { boat, pass, ticket } = await startPair({ armed: false, joined: false });
+    const expiredCode = ticket().code;
+    await openAnchorTab(boat);
+    await pressButton(/Pair watcher/);
+    await act(() => boat.set({ foreground: false }));
+    await act(() => pass(600, { sleeper: boat }));
+    await act(() => boat.set({ foreground: true }));
+    await act(settle);
+    expect(screen.getByTestId('pair-code')).toBeOnTheScreen();
+    expect(ticket().code).not.toBe(expiredCode);
+  });
+
+  test('a restart does not deny the watcher before the relay has responded', async () => {
+    const { boat, pass } = await startPair();
+    await pass(11);
+    boat.adapters.relay.send = () => new Promise(() => {});
+    await boat.restart();
+    await openAnchorTab(boat);
+    expect(screen.getByText('Checking…')).toBeOnTheScreen();
+  });
+
   test('the Disarm question says when the watcher cannot be told', async () => {
     const { boat } = await startPair();
     await boat.set({ connected: false });
@@ -163,6 +185,26 @@ describe('on the watcher', () => {
     await pressButton('Acknowledge');
     expect(screen.getByText('Last message: Anchor dragging')).toBeOnTheScreen();
     expect(screen.getByText(/^The boat stopped sending 1 min ago/)).toBeOnTheScreen();
+  });
+
+  describe('with the boat back inside and its phone still ringing', () => {
+    async function openWithBoatBackInside() {
+      const { lieAt, pass } = await openWatcher();
+      await act(() => lieAt(45));
+      await act(() => lieAt(30).then(() => pass(12)));
+    }
+
+    test('the alarm says that it will ring again', async () => {
+      await openWithBoatBackInside();
+      expect(screen.getByText(/^Rings again in 2 minutes/)).toBeOnTheScreen();
+    });
+
+    test('nothing says that the boat is dragging after Acknowledge', async () => {
+      await openWithBoatBackInside();
+      await pressButton('Acknowledge');
+      expect(screen.getByText('Back inside the circle')).toBeOnTheScreen();
+      expect(screen.queryByText(/dragging/i)).toBeNull();
+    });
   });
 
   test('the snooze is offered only once this phone is offline', async () => {

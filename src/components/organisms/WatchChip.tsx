@@ -1,46 +1,50 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getReportedAlarmSubject } from '../../domain/relay/remoteAlarms';
-import { isLinkLost } from '../../domain/relay/remoteWatch';
+import { getReportedAlarmSubject, isReportedAlarmResolved } from '../../domain/relay/remoteAlarms';
+import { isLinkLost, type RemoteWatchState } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useBoatSwing } from '../../hooks/useSwing';
 import { useUnits } from '../../hooks/useUnits';
 import type { FormattedValue } from '../../presentation/quantities';
-import { isAnchorIdle } from '../../store/anchorStore';
+import { getBoatAlarmSubject, isAnchorIdle } from '../../store/anchorStore';
+import { hasWatcherJoined } from '../../store/pairingStore';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
 
-const LOOKS = {
+const CHIP_STYLES = {
   idle: { icon: 'shield-off-outline', tone: 'warning' },
   armed: { icon: 'anchor', tone: 'good' },
   watching: { icon: 'binoculars', tone: 'good' },
   'not-saved': { icon: 'alert-circle-outline', tone: 'warning' },
+  alarm: { icon: 'bell-ring-outline', tone: 'warning' },
   dragging: { icon: CAUSE_ICONS.dragging, tone: 'danger' },
   sector: { icon: CAUSE_ICONS.dragging, tone: 'danger' },
   'no-fix': { icon: CAUSE_ICONS['no-fix'], tone: 'danger' },
   'link-lost': { icon: CAUSE_ICONS['link-lost'], tone: 'danger' },
 } as const;
 
-function useWatchStatus(): keyof typeof LOOKS | null {
-  const boatStatus = useAppStore('anchor', ({ watch, isSectorAlarm }) => {
-    if (watch?.cause === 'dragging' && isSectorAlarm) return 'sector';
-    return watch?.state === 'armed' ? 'armed' : watch?.cause;
-  });
-  const hasIdleAnchor = useAppStore('anchor', isAnchorIdle);
-  const hasWatcher = useAppStore('pairing', ({ lastRemoteSeen }) => lastRemoteSeen !== null);
-  const remoteWatch = useAppStore('watcher', (watcher) => watcher.remoteWatch);
-  const isLost = useAppStore(
-    'time',
-    ({ monoMs }) => remoteWatch && isLinkLost(remoteWatch, monoMs),
-  );
+type WatchStatus = keyof typeof CHIP_STYLES;
 
-  if (isLost) return 'link-lost';
-  if (remoteWatch) {
-    const isIdle = remoteWatch.message.state === 'idle';
-    return getReportedAlarmSubject(remoteWatch) ?? (isIdle ? 'idle' : 'watching');
-  }
-  return boatStatus ?? (hasIdleAnchor || hasWatcher ? 'idle' : null);
+function getRemoteStatus(remoteWatch: RemoteWatchState, monoMs: number): WatchStatus {
+  if (isLinkLost(remoteWatch, monoMs)) return 'link-lost';
+  if (isReportedAlarmResolved(remoteWatch, monoMs)) return 'alarm';
+  const isIdle = remoteWatch.message.state === 'idle';
+  return getReportedAlarmSubject(remoteWatch) ?? (isIdle ? 'idle' : 'watching');
+}
+
+function useWatchStatus(): WatchStatus | null {
+  const boatStatus = useAppStore('anchor', (anchor) =>
+    anchor.watch?.state === 'armed' ? 'armed' : getBoatAlarmSubject(anchor),
+  );
+  const hasIdleAnchor = useAppStore('anchor', isAnchorIdle);
+  const hasWatcher = useAppStore('pairing', hasWatcherJoined);
+  const remoteWatch = useAppStore('watcher', (watcher) => watcher.remoteWatch);
+  const remoteStatus = useAppStore(
+    'time',
+    ({ monoMs }) => remoteWatch && getRemoteStatus(remoteWatch, monoMs),
+  );
+  return remoteStatus ?? boatStatus ?? (hasIdleAnchor || hasWatcher ? 'idle' : null);
 }
 
 /** `25 / 55 m`. The distance has its own unit only where that differs from the radius's. */
@@ -66,7 +70,7 @@ export function WatchChip() {
   const statusText = t(`anchor.chip.${status}`);
   return (
     <StatusChip
-      {...LOOKS[status]}
+      {...CHIP_STYLES[status]}
       text={distance ?? statusText}
       label={
         distance

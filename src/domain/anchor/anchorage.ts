@@ -24,7 +24,12 @@ export const anchorageEventSchema = z.discriminatedUnion('type', [
     cause: z.enum(['dragging', 'sector', 'no-fix']),
   }),
   z.object({ type: z.literal('acknowledged'), wallMs: z.number() }),
-  z.object({ type: z.enum(['gps-gap', 'not-running']), wallMs: z.number(), endMs: z.number() }),
+  // `not-recorded` is a part of the watch with no journal, such as the part under version 1.0.
+  z.object({
+    type: z.enum(['gps-gap', 'not-running', 'not-recorded']),
+    wallMs: z.number(),
+    endMs: z.number(),
+  }),
 ]);
 
 export const anchorageSummarySchema = z.object({

@@ -33,7 +33,7 @@ export function stepRadius(radiusM: number, direction: 1 | -1, unit: LengthUnit)
 }
 
 /**
- * The furthest that a phone at the stern can seem to be from a holding anchor: the reach of a taut
+ * The farthest that a phone at the stern can seem to be from a holding anchor: the reach of a taut
  * rode, the boat's length, and the GPS error twice, once in the anchor's position and once in the
  * boat's. Null if the rode does not reach the bottom.
  */

@@ -9,7 +9,7 @@ import { getZone, type SwingArea } from './zone';
 export const NO_FIX_TIMEOUT_MS = 60_000;
 export const SNOOZE_MS = 120_000;
 
-const REQUIRED_CONSECUTIVE_FIXES = 3;
+export const REQUIRED_CONSECUTIVE_FIXES = 3;
 /** Fixes closer together than this share one error, so they count as one. */
 const MIN_FIX_SPACING_MS = 800;
 

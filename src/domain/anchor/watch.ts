@@ -40,6 +40,12 @@ export const anchorWatchSchema = z.object({
 
 export type AnchorWatch = z.infer<typeof anchorWatchSchema>;
 
+/** What an alarm rang for. The rule and the wire count the keep-out sector as `dragging`. */
+export const getAlarmSubject = <Cause extends string | null>(
+  cause: Cause,
+  isSectorAlarm?: boolean,
+) => (cause === 'dragging' && isSectorAlarm ? 'sector' : cause);
+
 /** Armed, ringing or acknowledged. */
 export const isWatching = (watch: Pick<AnchorWatch, 'state'> | null): boolean =>
   watch !== null && watch.state !== 'idle';

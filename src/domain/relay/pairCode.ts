@@ -15,7 +15,7 @@ export const normalizeCode = (typed: string): string =>
     .replace(/[IL]/g, '1');
 
 /** The first character that no code can hold. */
-export const strayCharacter = (normalizedCode: string): string | undefined =>
+export const findInvalidCharacter = (normalizedCode: string): string | undefined =>
   [...normalizedCode].find((character) => !CODE_ALPHABET.includes(character));
 
 /**
@@ -24,7 +24,7 @@ export const strayCharacter = (normalizedCode: string): string | undefined =>
  */
 export function parseCode(text: string): string | null {
   const code = normalizeCode(text);
-  return code.length === CODE_LENGTH && !strayCharacter(code) ? code : null;
+  return code.length === CODE_LENGTH && !findInvalidCharacter(code) ? code : null;
 }
 
 /** In two groups, as it is read aloud. */

@@ -1,4 +1,5 @@
 import type { AnchorAlarm } from '../alert';
+import { getAlarmSubject, type WatchCause } from '../anchor/watch';
 import { getZone } from '../anchor/zone';
 import { getDistanceFromAnchorM, getReportedArea, hasLiveFix } from './message';
 import {
@@ -10,10 +11,8 @@ import {
 } from './remoteWatch';
 
 /** What the boat's last message says that it rings for, or rang for before it was acknowledged. */
-export function getReportedAlarmSubject({ message, isSectorAlarm }: RemoteWatchState) {
-  const cause = getBoatAlarmCause(message);
-  return cause === 'dragging' && isSectorAlarm ? 'sector' : cause;
-}
+export const getReportedAlarmSubject = ({ message, isSectorAlarm }: RemoteWatchState) =>
+  getAlarmSubject(getBoatAlarmCause(message), isSectorAlarm);
 
 /** The age of the boat's position in whole seconds. Null while it is current. */
 function getPositionAgeS(watch: RemoteWatchState, monoMs: number): number | null {
@@ -26,6 +25,19 @@ function getPositionAgeS(watch: RemoteWatchState, monoMs: number): number | null
 const canBeInUnreportedSector = ({ message, wasSeenOutside }: RemoteWatchState): boolean =>
   message.alarmAgeS === undefined && message.state !== 'armed' && !wasSeenOutside;
 
+function isCauseResolved(watch: RemoteWatchState, cause: WatchCause, monoMs: number): boolean {
+  const { pos } = watch.message;
+  const area = getReportedArea(watch.message);
+  const zone = area && pos && getPositionAgeS(watch, monoMs) === null ? getZone(area, pos) : null;
+  return cause === 'no-fix' ? zone !== null : zone === 'inside' && !canBeInUnreportedSector(watch);
+}
+
+/** The boat still rings, as it does until somebody aboard acknowledges it, but its cause has gone. */
+export function isReportedAlarmResolved(watch: RemoteWatchState, monoMs: number): boolean {
+  const cause = getBoatAlarmCause(watch.message);
+  return cause !== null && isCauseResolved(watch, cause, monoMs);
+}
+
 /** The alarms that are ringing on the watcher, with what it knows at `monoMs`. */
 export function listRemoteAlarms(
   watch: RemoteWatchState,
@@ -34,22 +46,18 @@ export function listRemoteAlarms(
 ): AnchorAlarm[] {
   const { message, ringing, isLinkAlarmRinging, isSectorAlarm = false } = watch;
   if (!ringing && !isLinkAlarmRinging) return [];
-  const positionAgeS = getPositionAgeS(watch, monoMs);
-  const facts = { distM: getDistanceFromAnchorM(message), positionAgeS };
-  const area = getReportedArea(message);
-  const zone = positionAgeS === null && area && message.pos ? getZone(area, message.pos) : null;
+  const facts = {
+    distM: getDistanceFromAnchorM(message),
+    positionAgeS: getPositionAgeS(watch, monoMs),
+  };
+  const isResolved = ringing !== null && isCauseResolved(watch, ringing, monoMs);
 
   const alarms: AnchorAlarm[] = [];
   if (ringing === 'dragging') {
-    alarms.push({
-      ...facts,
-      kind: 'remote-dragging',
-      isSectorAlarm,
-      isResolved: zone === 'inside' && !canBeInUnreportedSector(watch),
-    });
+    alarms.push({ ...facts, kind: 'remote-dragging', isSectorAlarm, isResolved });
   }
   if (ringing === 'no-fix') {
-    alarms.push({ ...facts, kind: 'remote-no-fix', isResolved: zone !== null });
+    alarms.push({ ...facts, kind: 'remote-no-fix', isResolved });
   }
   if (isLinkAlarmRinging) {
     alarms.push({

@@ -156,7 +156,8 @@ export function applyReport(
 export function applyDelayedReport(watch: RemoteWatchState, report: BoatReport): RemoteWatchState {
   const cause = isNewerMessage(report, watch.message) && getNewAlarmCause(watch.message, report);
   if (!cause) return watch;
-  return { ...watch, ringing: cause, isSectorAlarm: report.inSector, isMessageOutdated: true };
+  const alarmDetails = { isSectorAlarm: report.inSector, alarmStartedAtMs: undefined };
+  return { ...watch, ...alarmDetails, ringing: cause, isMessageOutdated: true };
 }
 
 /** Gives a restarted watcher time to ask the relay before it rings "Link lost". */

@@ -8,51 +8,53 @@ export const RELAY_PERIOD_MS = 10_000;
 /** How soon either phone tries again when an alarm may depend on it. */
 export const RELAY_RETRY_MS = 3000;
 
-const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
-const notNegative = z.number().check(z.gte(0));
-const seq = z.int().check(z.gte(0));
-const place = { lat: between(-90, 90), lon: between(-180, 180) };
+const createRangeSchema = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
+const nonNegativeSchema = z.number().check(z.gte(0));
+const seqSchema = z.int().check(z.gte(0));
+const positionFields = { lat: createRangeSchema(-90, 90), lon: createRangeSchema(-180, 180) };
 
-/** The latest alarm, by the first message to tell of it. It outlasts its acknowledgement. */
-export const lastAlarmSchema = z.object({ seq, cause: z.enum(WATCH_CAUSES) });
+/** The latest alarm, with the `seq` of the first message that reported it. It outlasts its acknowledgement. */
+export const lastAlarmSchema = z.object({ seq: seqSchema, cause: z.enum(WATCH_CAUSES) });
 
 export const boatMessageSchema = z.object({
   /** The boat, not the anchor. */
-  pos: z.nullable(z.object({ ...place, accM: z.nullable(notNegative) })),
+  pos: z.nullable(z.object({ ...positionFields, accM: z.nullable(nonNegativeSchema) })),
   /** In metres. */
-  radius: between(RADIUS_RANGE_M.min, RADIUS_RANGE_M.max),
+  radius: createRangeSchema(RADIUS_RANGE_M.min, RADIUS_RANGE_M.max),
   state: z.enum(WATCH_STATES),
   /** By the boat's clock, which may be wrong: it tells messages apart and never gives their age. */
-  sentAt: z.union([z.iso.datetime({ offset: true }), notNegative]),
-  anchor: z.optional(z.object(place)),
+  sentAt: z.union([z.iso.datetime({ offset: true }), nonNegativeSchema]),
+  anchor: z.optional(z.object(positionFields)),
   cause: z.optional(z.enum(WATCH_CAUSES)),
-  fixAgeS: z.optional(notNegative),
-  batteryPct: z.optional(between(0, 100)),
+  fixAgeS: z.optional(nonNegativeSchema),
+  batteryPct: z.optional(createRangeSchema(0, 100)),
   charging: z.optional(z.boolean()),
-  seq: z.optional(seq),
+  seq: z.optional(seqSchema),
   lastAlarm: z.optional(lastAlarmSchema),
   /** The keep-out sector: bearings from the anchor in degrees true, clockwise from `fromDeg`. */
-  sector: z.optional(z.object({ fromDeg: between(0, 360), toDeg: between(0, 360) })),
+  sector: z.optional(
+    z.object({ fromDeg: createRangeSchema(0, 360), toDeg: createRangeSchema(0, 360) }),
+  ),
   /** The boat is in `sector`. `cause` stays `dragging`, because version 1.0 rejects any new value. */
   inSector: z.optional(z.boolean()),
   /** The greatest distance from the anchor. */
-  maxDistM: z.optional(notNegative),
+  maxDistM: z.optional(nonNegativeSchema),
   /** Time since the current alarm began, when the message was sent. */
-  alarmAgeS: z.optional(notNegative),
+  alarmAgeS: z.optional(nonNegativeSchema),
 });
 
-/** The answer to `POST /pair`. */
+/** The response to `POST /pair`. */
 export const pairingCredentialsSchema = z.object({ code: z.string(), secret: z.string() });
 
-/** The answer to `PUT /pair/{code}`. */
+/** The response to `PUT /pair/{code}`. */
 export const publishResponseSchema = z.object({
-  watcherAgeS: z.nullable(notNegative),
-  seq: z.nullable(seq),
+  watcherAgeS: z.nullable(nonNegativeSchema),
+  seq: z.nullable(seqSchema),
 });
 
-/** The answer to `GET /pair/{code}`. */
+/** The response to `GET /pair/{code}`. */
 export const boatReportSchema = z.extend(boatMessageSchema, {
-  ageS: notNegative,
+  ageS: nonNegativeSchema,
   watchToken: z.string(),
 });
 

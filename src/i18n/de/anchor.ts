@@ -20,7 +20,7 @@ export const anchor = {
   },
   reminder: {
     title: 'Die Ankerwache ist nicht aktiv',
-    body: 'Der Anker liegt, aber es kann kein Alarm ertönen. Öffnen Sie Lubberline und tippen Sie auf „Starten“.',
+    body: 'Ein Ankerpunkt ist gesetzt, aber es kann kein Alarm ertönen. Öffnen Sie Lubberline und tippen Sie auf „Starten“.',
   },
   waiting: {
     title: 'Warten auf GPS',
@@ -166,6 +166,7 @@ export const anchor = {
     idle: 'Inaktiv',
     armed: 'Aktiv',
     watching: 'Fernwache',
+    alarm: 'Alarm',
     'not-saved': 'Ungesichert',
     dragging: 'Slippt',
     sector: 'Im Sektor',

@@ -21,6 +21,7 @@ export const anchorHistory = {
     acknowledged: 'Quittiert',
     'gps-gap': 'Kein gutes GPS',
     'not-running': 'App lief nicht',
+    'not-recorded': 'Nicht erfasst',
     more: 'Frühere Ereignisse',
   },
   delete: {

@@ -116,7 +116,7 @@ export const pairing = {
   ended: {
     title: 'Wache beendet',
     body: 'Das Bordhandy hat die Wache beendet. Dieses Handy gibt keinen Alarm mehr.',
-    at: 'Das Bordhandy hat die Wache beendet ({{time}}). Dieses Handy gibt keinen Alarm mehr.',
+    at: 'Das Bordhandy hat die Wache beendet (empfangen: {{time}}). Dieses Handy gibt keinen Alarm mehr.',
     again: 'Neuen Code eingeben',
   },
 };

@@ -20,7 +20,7 @@ export const anchor = {
   },
   reminder: {
     title: 'The anchor watch is not armed',
-    body: 'The anchor is down, but no alarm can ring. Open Lubberline and press Arm.',
+    body: 'An anchor point is set, but no alarm can ring. Open Lubberline and press Arm.',
   },
   waiting: {
     title: 'Waiting for GPS',
@@ -166,6 +166,7 @@ export const anchor = {
     idle: 'Not armed',
     armed: 'Armed',
     watching: 'Watching',
+    alarm: 'Alarm',
     'not-saved': 'Not saved',
     dragging: 'Dragging',
     sector: 'In sector',

@@ -22,6 +22,7 @@ export const anchorHistory = {
     acknowledged: 'Acknowledged',
     'gps-gap': 'No good GPS',
     'not-running': 'App not running',
+    'not-recorded': 'Not recorded',
     more: 'Show earlier events',
   },
   delete: {

@@ -107,7 +107,7 @@ export const pairing = {
   ended: {
     title: 'Watch ended',
     body: 'The boat’s phone has ended the watch. This phone will no longer ring.',
-    at: 'The boat’s phone ended the watch ({{time}}). This phone will no longer ring.',
+    at: 'The boat’s phone has ended the watch (received {{time}}). This phone will no longer ring.',
     again: 'Enter a new code',
   },
 } as const;

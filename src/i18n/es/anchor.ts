@@ -20,7 +20,7 @@ export const anchor = {
   },
   reminder: {
     title: 'La guardia de fondeo no está activada',
-    body: 'Has fondeado, pero no puede sonar ninguna alarma. Abre Lubberline y pulsa Activar.',
+    body: 'Hay un punto de fondeo fijado, pero no puede sonar ninguna alarma. Abre Lubberline y pulsa Activar.',
   },
   waiting: {
     title: 'Esperando al GPS',
@@ -166,6 +166,7 @@ export const anchor = {
     idle: 'Inactiva',
     armed: 'Activa',
     watching: 'Vigilando',
+    alarm: 'Alarma',
     'not-saved': 'Sin guardar',
     dragging: 'Garrea',
     sector: 'En sector',

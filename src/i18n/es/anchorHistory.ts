@@ -18,6 +18,7 @@ export const anchorHistory = {
     acknowledged: 'Silenciada',
     'gps-gap': 'Sin GPS fiable',
     'not-running': 'App detenida',
+    'not-recorded': 'Sin registrar',
     more: 'Mostrar eventos anteriores',
   },
   delete: {

@@ -112,7 +112,7 @@ export const pairing = {
   ended: {
     title: 'Guardia terminada',
     body: 'El móvil del barco ha terminado la guardia. Este móvil ya no sonará.',
-    at: 'El móvil del barco terminó la guardia ({{time}}). Este móvil ya no sonará.',
+    at: 'El móvil del barco terminó la guardia (recibido: {{time}}). Este móvil ya no sonará.',
     again: 'Escribir otro código',
   },
 };

@@ -20,7 +20,7 @@ export const anchor = {
   },
   reminder: {
     title: 'La veille au mouillage est inactive',
-    body: 'L’ancre est mouillée, mais aucune alarme ne peut sonner. Ouvrez Lubberline et touchez Activer.',
+    body: 'Un point de mouillage est défini, mais aucune alarme ne peut sonner. Ouvrez Lubberline et touchez Activer.',
   },
   waiting: {
     title: 'En attente du GPS',
@@ -166,6 +166,7 @@ export const anchor = {
     idle: 'Inactive',
     armed: 'Active',
     watching: 'À l’écoute',
+    alarm: 'Alarme',
     'not-saved': 'Non enreg.',
     dragging: 'Dérape',
     sector: 'Secteur',

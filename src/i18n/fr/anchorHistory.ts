@@ -22,6 +22,7 @@ export const anchorHistory = {
     acknowledged: 'Alarme acquittée',
     'gps-gap': 'Pas de GPS fiable',
     'not-running': 'App arrêtée',
+    'not-recorded': 'Non enregistré',
     more: 'Événements précédents',
   },
   delete: {

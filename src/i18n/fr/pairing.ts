@@ -116,7 +116,7 @@ export const pairing = {
   ended: {
     title: 'Veille terminée',
     body: 'Le téléphone du bord a mis fin à la veille. Ce téléphone ne sonnera plus.',
-    at: 'Le téléphone du bord a mis fin à la veille ({{time}}). Ce téléphone ne sonnera plus.',
+    at: 'Le téléphone du bord a mis fin à la veille (reçu\u00A0: {{time}}). Ce téléphone ne sonnera plus.',
     again: 'Saisir un autre code',
   },
 };

@@ -20,7 +20,7 @@ export const anchor = {
   },
   reminder: {
     title: 'La guardia all’ancora non è attiva',
-    body: 'Hai dato fondo, ma nessun allarme può suonare. Apri Lubberline e premi Attiva.',
+    body: 'C’è un punto di fonda, ma nessun allarme può suonare. Apri Lubberline e premi Attiva.',
   },
   waiting: {
     title: 'In attesa del GPS',
@@ -170,6 +170,7 @@ export const anchor = {
     idle: 'Non attiva',
     armed: 'Attiva',
     watching: 'In ascolto',
+    alarm: 'Allarme',
     'not-saved': 'Non salvata',
     dragging: 'Ara',
     sector: 'In settore',

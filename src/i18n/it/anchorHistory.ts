@@ -21,6 +21,7 @@ export const anchorHistory = {
     acknowledged: 'Silenziato',
     'gps-gap': 'GPS non affidabile',
     'not-running': 'App non in funzione',
+    'not-recorded': 'Non registrato',
     more: 'Mostra eventi precedenti',
   },
   delete: {

@@ -115,7 +115,7 @@ export const pairing = {
   ended: {
     title: 'Guardia terminata',
     body: 'Il telefono di bordo ha terminato la guardia. Questo telefono non suonerà più.',
-    at: 'Il telefono di bordo ha terminato la guardia ({{time}}). Questo telefono non suonerà più.',
+    at: 'Il telefono di bordo ha terminato la guardia (ricevuto: {{time}}). Questo telefono non suonerà più.',
     again: 'Inserisci altro codice',
   },
 };

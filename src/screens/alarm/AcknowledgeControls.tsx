@@ -6,6 +6,7 @@ import { AppText } from '../../components/atoms/AppText';
 import type { AnchorAlarm } from '../../domain/alert';
 import { OFFLINE_SNOOZE_MS } from '../../domain/relay/remoteWatch';
 import { useApp } from '../../hooks/useApp';
+import { useAppStore } from '../../hooks/useAppStore';
 import { formatDuration } from '../../presentation/time';
 import { makeStyles, radius, space, useTheme } from '../../theme';
 import { useAlarmColors } from './useAlarmColors';
@@ -24,6 +25,11 @@ export function AcknowledgeControls({
   const { background, foreground } = useAlarmColors();
   const { services } = useApp();
   const canSnooze = alarm.kind === 'link-lost' && alarm.cause === 'offline' && !alarm.isResolved;
+  const isBoatRinging = useAppStore(
+    'watcher',
+    ({ remoteWatch }) => remoteWatch?.message.state === 'alarm',
+  );
+  const willRingAgain = !alarm.isResolved || (isBoatRinging && alarm.kind !== 'link-lost');
   const textProps = { center: true, maxFontSizeMultiplier: 1.2 };
 
   function acknowledgeAlarm(): void {
@@ -59,7 +65,7 @@ export function AcknowledgeControls({
         )}
       </View>
       <AppText {...textProps} kind="caption" color={foreground}>
-        {t(alarm.isResolved ? 'alarm.continues' : 'alarm.returns')}
+        {t(willRingAgain ? 'alarm.returns' : 'alarm.continues')}
       </AppText>
     </View>
   );

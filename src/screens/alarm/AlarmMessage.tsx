@@ -7,7 +7,8 @@ import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
 import type { AnchorAlarm } from '../../domain/alert';
 import { getReportedAlarmSubject } from '../../domain/relay/remoteAlarms';
 import { useAppStore } from '../../hooks/useAppStore';
-import { getAlarmCause, getAlertDefinition, getAlertText } from '../../services/alarm/alertTable';
+import { getAlarmCause } from '../../services/alarm/alarmText';
+import { getAlertDefinition, getAlertText } from '../../services/alarm/alertTable';
 import { makeStyles, space } from '../../theme';
 import { useAlarmColors } from './useAlarmColors';
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LoggingErrorBoundary } from '../../components/LoggingErrorBoundary';
@@ -8,7 +7,7 @@ import type { AnchorAlarm } from '../../domain/alert';
 import type { RemoteWatchState } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useBoatSwing, useRemoteSwing, type Swing } from '../../hooks/useSwing';
-import { getAlarmSubject } from '../../services/alarm/alarmText';
+import { getAlarmText } from '../../services/alarm/alarmText';
 import { isAnchorAlarm } from '../../services/alarm/alertTable';
 import { makeStyles, space, useFrame, useTheme } from '../../theme';
 import { AcknowledgeControls } from './AcknowledgeControls';
@@ -83,7 +82,6 @@ function RemoteAlarm({ alarm, watch }: { alarm: AnchorAlarm; watch: RemoteWatchS
 
 /** Covers every tab for as long as an alarm rings. */
 export function AlarmScreen() {
-  const { t } = useTranslation();
   const isRedTheme = useTheme().name === 'red';
   const { background } = useAlarmColors();
   const alarm = useAppStore('alarm', ({ activeAlerts }) => activeAlerts.find(isAnchorAlarm));
@@ -91,7 +89,7 @@ export function AlarmScreen() {
   if (!alarm) return null;
 
   return (
-    <FullScreenOverlay label={t(`alarm.title.${getAlarmSubject(alarm)}`)} ground={background}>
+    <FullScreenOverlay label={getAlarmText(alarm).title} ground={background}>
       {isRedTheme && <PulsingBorder />}
       {remoteWatch ? (
         <RemoteAlarm alarm={alarm} watch={remoteWatch} />

@@ -7,7 +7,8 @@ import { AppText } from '../../components/atoms/AppText';
 import { CAUSE_ICONS } from '../../components/organisms/causeIcons';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
-import { getAlarmCause, getAlertText, isAnchorAlarm } from '../../services/alarm/alertTable';
+import { getAlarmCause } from '../../services/alarm/alarmText';
+import { getAlertText, isAnchorAlarm } from '../../services/alarm/alertTable';
 import { makeStyles, radius, space } from '../../theme';
 
 /** An alarm in one line, for a screen that matters more. */

@@ -4,6 +4,7 @@ import { Pills } from '../../components/molecules/Pills';
 import { isWatching, ROLES } from '../../domain/anchor/watch';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
+import { hasWatcherJoined } from '../../store/pairingStore';
 
 const ICONS = { boat: 'sail-boat', watcher: 'binoculars' } as const;
 
@@ -12,10 +13,10 @@ export function RoleChoice() {
   const { t } = useTranslation();
   const { anchor } = useApp().services;
   const role = useAppStore('anchor', (state) => state.role);
-  const armed = useAppStore('anchor', ({ watch }) => isWatching(watch));
-  const hasWatcher = useAppStore('pairing', ({ lastRemoteSeen }) => lastRemoteSeen !== null);
-  const watching = useAppStore('watcher', ({ link }) => link !== null);
-  if (armed || hasWatcher || watching) return null;
+  const isArmed = useAppStore('anchor', ({ watch }) => isWatching(watch));
+  const hasWatcher = useAppStore('pairing', hasWatcherJoined);
+  const isWatchingBoat = useAppStore('watcher', ({ link }) => link !== null);
+  if (isArmed || hasWatcher || isWatchingBoat) return null;
 
   return (
     <Pills

@@ -7,7 +7,8 @@ import type { Notification } from '../../ports/notifications';
 import { formatDistance } from '../../presentation/quantities';
 import type { FeatureContext } from '../featureContext';
 import { createLatestCommandQueue } from '../latestCommandQueue';
-import { getAlarmCause, getAlertDefinition, getAlertText, isAnchorAlarm } from './alertTable';
+import { getAlarmCause } from './alarmText';
+import { getAlertDefinition, getAlertText, isAnchorAlarm } from './alertTable';
 
 const NOTIFICATION_ID = 'alarm';
 /** iOS plays a notification's sound once, and Android stops it when the tray is opened. */

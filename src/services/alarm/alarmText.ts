@@ -1,8 +1,9 @@
 import type { AnchorAlarm } from '../../domain/alert';
+import { getAlarmSubject } from '../../domain/anchor/watch';
 import { t } from '../../i18n';
 import { formatDuration } from '../../presentation/time';
 
-const SUBJECTS = {
+const CAUSES = {
   dragging: 'dragging',
   'remote-dragging': 'dragging',
   'no-fix': 'no-fix',
@@ -10,9 +11,7 @@ const SUBJECTS = {
   'link-lost': 'link-lost',
 } as const;
 
-/** What the alarm rang for, as a key of `alarm.title`. */
-export const getAlarmSubject = (alarm: AnchorAlarm) =>
-  'isSectorAlarm' in alarm && alarm.isSectorAlarm ? 'sector' : SUBJECTS[alarm.kind];
+export const getAlarmCause = (alarm: AnchorAlarm) => CAUSES[alarm.kind];
 
 function describeCause(alarm: AnchorAlarm): string {
   switch (alarm.kind) {
@@ -22,7 +21,7 @@ function describeCause(alarm: AnchorAlarm): string {
     case 'remote-no-fix':
       return t(`alarm.body.${alarm.kind}`);
     default: {
-      const subject = alarm.isSectorAlarm ? 'sector' : 'dragging';
+      const subject = getAlarmSubject('dragging', alarm.isSectorAlarm);
       return t(alarm.positionAgeS === null ? `alarm.body.${subject}` : `alarm.stale.${subject}`);
     }
   }
@@ -30,7 +29,10 @@ function describeCause(alarm: AnchorAlarm): string {
 
 /** The words follow the facts for as long as the alarm rings. */
 export function getAlarmText(alarm: AnchorAlarm): { title: string; body: string } {
-  const subject = getAlarmSubject(alarm);
+  const subject = getAlarmSubject(
+    getAlarmCause(alarm),
+    'isSectorAlarm' in alarm && alarm.isSectorAlarm,
+  );
   return alarm.isResolved
     ? { title: t(`alarm.resolved.${subject}.title`), body: t(`alarm.resolved.${subject}.body`) }
     : { title: t(`alarm.title.${subject}`), body: describeCause(alarm) };

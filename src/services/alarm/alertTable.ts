@@ -181,5 +181,3 @@ export const getAlertText = (alert: Alert): AlertText =>
 
 export const isAnchorAlarm = (alert: Alert): alert is AnchorAlarm =>
   ALERT_TABLE[alert.kind].screen === 'alarm';
-
-export const getAlarmCause = (alarm: AnchorAlarm) => ALERT_TABLE[alarm.kind].sound;

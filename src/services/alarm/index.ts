@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Alert, AlertKind, AnchorAlarm } from '../../domain/alert';
-import { hasWatchTask } from '../../store/backgroundTasksStore';
 import { createEmitter } from '../emitter';
 import type { FeatureContext } from '../featureContext';
 import { createAlarmOutputController } from './alarmOutputController';
@@ -42,9 +41,9 @@ export function createAlarmService(context: FeatureContext) {
     if (sound) soundEndsMs.set(kind, elapsedClock.getElapsedMs() + soundDurationMs);
   }
 
-  /** Without a watch task, Android stops timers in the background and a timed sound never ends. */
-  function stopTimedSoundsInBackground(foreground: boolean): void {
-    if (foreground || hasWatchTask(stores.backgroundTasks.getState().activeTasks)) return;
+  /** Without timers, a timed sound would never end. */
+  function stopTimedSoundsInBackground(): void {
+    if (context.backgroundTasks.areTimersRunning()) return;
     for (const [kind, endMs] of soundEndsMs) {
       if (endMs !== Infinity) soundEndsMs.delete(kind);
     }

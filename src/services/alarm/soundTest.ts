@@ -1,4 +1,3 @@
-import { hasWatchTask } from '../../store/backgroundTasksStore';
 import type { FeatureContext } from '../featureContext';
 import type { AlarmService } from '.';
 import { isAnchorAlarm } from './alertTable';
@@ -7,7 +6,7 @@ const TEST_DURATION_MS = 4000;
 
 /** Plays the real siren, vibration and notification for `TEST_DURATION_MS`. */
 export function createSoundTest(context: FeatureContext, alarm: AlarmService) {
-  const { stores, elapsedClock, ticker, addCleanup } = context;
+  const { stores, elapsedClock, ticker, backgroundTasks, addCleanup } = context;
   /** Null while no test is running. */
   let endMs: number | null = null;
 
@@ -18,11 +17,9 @@ export function createSoundTest(context: FeatureContext, alarm: AlarmService) {
 
   function handleTick(): void {
     if (endMs === null) return;
-    const areTimersRunning =
-      stores.device.getState().foreground ||
-      hasWatchTask(stores.backgroundTasks.getState().activeTasks);
+    const isOver = elapsedClock.getElapsedMs() >= endMs;
     const hasRealAlarm = stores.alarm.getState().activeAlerts.some(isAnchorAlarm);
-    if (elapsedClock.getElapsedMs() >= endMs || !areTimersRunning || hasRealAlarm) stopTest();
+    if (isOver || !backgroundTasks.areTimersRunning() || hasRealAlarm) stopTest();
   }
 
   return {

@@ -1,4 +1,5 @@
-import type { Alert, AlertKind } from '../../domain/alert';
+import type { AlertKind } from '../../domain/alert';
+import { onLanguageChange } from '../../i18n';
 import type { FeatureContext } from '../featureContext';
 import { createLatestCommandQueue } from '../latestCommandQueue';
 import { getAlertDefinition, getAlertText, type AlertText } from './alertTable';
@@ -8,11 +9,12 @@ import { getAlertDefinition, getAlertText, type AlertText } from './alertTable';
  * Starting it removes a notification of that kind left by an earlier process.
  */
 export function startWarningPresenter(context: FeatureContext, kind: AlertKind): void {
-  const { adapters, stores, notify, withdrawNotice, subscribeToSelector } = context;
+  const { adapters, stores, notify, withdrawNotice, subscribeToSelector, addCleanup } = context;
   const { notifications } = adapters;
   const { screen, notification, tone = 'warning' } = getAlertDefinition(kind);
   if (screen !== 'toast' && notification !== 'news') return;
   const sendCommand = createLatestCommandQueue(context, `update ${kind} notification`);
+  const findAlert = () => stores.alarm.getState().activeAlerts.find((alert) => alert.kind === kind);
   let previousText: AlertText | null = null;
 
   function updateToast(text: AlertText | null): void {
@@ -27,16 +29,14 @@ export function startWarningPresenter(context: FeatureContext, kind: AlertKind):
     else sendCommand(() => notifications.cancel(kind));
   }
 
-  function presentAlert(alert: Alert | undefined): void {
+  function presentAlert(): void {
+    const alert = findAlert();
     const text = alert ? getAlertText(alert) : null;
     if (screen === 'toast') updateToast(text);
     if (notification === 'news') updateNotification(text);
     previousText = text;
   }
 
-  subscribeToSelector(
-    stores.alarm,
-    ({ activeAlerts }) => activeAlerts.find((alert) => alert.kind === kind),
-    presentAlert,
-  );
+  subscribeToSelector(stores.alarm, findAlert, presentAlert);
+  addCleanup(onLanguageChange(() => previousText && presentAlert()));
 }

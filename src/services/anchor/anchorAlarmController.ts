@@ -73,7 +73,7 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
   }
 
   function saveCheckpoint(current: AnchorAlarmState | null): void {
-    const { watch, boatPosition, trail, alarmStartedAtMs } = getState();
+    const { watch, checkpoint: previous, boatPosition, trail, alarmStartedAtMs } = getState();
     if (!watch) return;
     const positions = {
       savedPosition: boatPosition && toSavedPosition(boatPosition),
@@ -90,11 +90,13 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
     }
     const { state, cause, ...checkpoint } = current;
     const isUnchanged = watch.state === state && watch.cause === cause;
+    const hasLeftCircleFromSector = previous?.circleRun !== undefined && !checkpoint.circleRun;
+    const isNewAlarm = cause !== null && (cause !== watch.cause || hasLeftCircleFromSector);
     setState({
       ...positions,
       watch: isUnchanged ? watch : { ...watch, state, cause },
       checkpoint,
-      alarmStartedAtMs: cause && cause !== watch.cause ? clock.nowMs() : alarmStartedAtMs,
+      alarmStartedAtMs: isNewAlarm ? clock.nowMs() : alarmStartedAtMs,
     });
   }
 

@@ -13,18 +13,22 @@ import {
   anchorWatchSchema,
   exactRadiusSchema,
   isWatching,
+  type AnchorWatch,
   type Role,
 } from '../../domain/anchor/watch';
 import { wrap180, wrap360 } from '../../domain/angles';
 import type { FeedFix } from '../../domain/fix/fix';
-import type { LatLon } from '../../domain/geodesy';
+import { distanceM, type LatLon } from '../../domain/geodesy';
+import { roundToLengthUnit } from '../../domain/units';
 import { t } from '../../i18n';
 import { getSwingArea, NO_ANCHOR } from '../../store/anchorStore';
+import { hasWatcherJoined } from '../../store/pairingStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createAnchorAlarmController } from './anchorAlarmController';
+import { startDepartureMonitor } from './departureMonitor';
 import { createDropVerifier } from './dropVerifier';
-import { startIdleAnchorMonitor } from './idleAnchorMonitor';
+import { startIdleAnchorReminder } from './idleAnchorReminder';
 import { createBoatPosition, startPositionTracker } from './positionTracker';
 
 /** The boat's own anchor watch. */
@@ -73,7 +77,21 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
 
   function handleDeparture(): void {
     weighAnchor();
-    context.notify({ text: t('anchor.departed') });
+    // A watcher who goes ashore would read it as news of the boat.
+    if (getState().role === 'boat') context.notify({ text: t('anchor.departed') });
+  }
+
+  /** The greatest distance from the point of `restored`, counting the boat's moves since `sinceMs`. */
+  function getRestoredMaxDistM(restored: AnchorWatch, sinceMs: number): number {
+    const { watch, trail } = getState();
+    if (!watch || !isArmed()) return restored.maxDistM;
+    if (watch.lat === restored.lat && watch.lon === restored.lon) return watch.maxDistM;
+    const distancesM = trail
+      .filter(({ wallMs }) => wallMs >= sinceMs)
+      .map((point) =>
+        roundToLengthUnit(distanceM(restored, point), stores.settings.getState().lengthUnit),
+      );
+    return Math.max(restored.maxDistM, ...distancesM);
   }
 
   return {
@@ -119,11 +137,17 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
      */
     createUndo(): () => boolean {
       const { watch, radiusM, unroundedRadiusM, sector, isAnchorUncertain, trail } = getState();
+      const createdAtMs = clock.nowMs();
       return () => {
         if (!watch || (getState().watch?.armedAt ?? null) !== watch.armedAt) return false;
         const { state, cause } = getState().watch ?? watch;
         const area = { radiusM, unroundedRadiusM, sector, isAnchorUncertain };
-        setState({ ...area, watch: { ...watch, state, cause }, ...(!isArmed() && { trail }) });
+        const maxDistM = getRestoredMaxDistM(watch, createdAtMs);
+        setState({
+          ...area,
+          watch: { ...watch, state, cause, maxDistM },
+          ...(!isArmed() && { trail }),
+        });
         controller.applyTransition(applyCircleChange);
         return true;
       };
@@ -141,8 +165,9 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
 
     /** Does nothing while the phone is armed, has a watcher or is watching a boat. */
     setRole(role: Role): void {
-      const link = stores.pairing.getState().lastRemoteSeen ?? stores.watcher.getState().link;
-      if (!isArmed() && !link) setState({ role });
+      const isLinked =
+        hasWatcherJoined(stores.pairing.getState()) || stores.watcher.getState().link !== null;
+      if (!isArmed() && !isLinked) setState({ role });
     },
 
     async start(): Promise<void> {
@@ -154,7 +179,8 @@ export function createAnchorWatch(context: FeatureContext, alarm: AlarmService) 
       );
       startPositionTracker(context);
       dropVerifier.start();
-      startIdleAnchorMonitor(context, handleDeparture);
+      startIdleAnchorReminder(context);
+      startDepartureMonitor(context, handleDeparture);
       await controller.resumeStoredWatch();
     },
   };

@@ -75,6 +75,8 @@ export function createAnchorageRecorder(
     id: initialHeader.id,
     journal,
     recordEvent,
+    /** For a coarse position, which does not end a gap in GPS. */
+    addSample,
 
     recordArea(newArea: AnchorageHeader['area']): void {
       area = newArea;
@@ -101,21 +103,27 @@ export function createAnchorageRecorder(
     async resumeRecording(checkpointedPoints: TrailPoint[]): Promise<AnchorageSample[]> {
       const { startedAtMs } = initialHeader;
       const stored = await journal.readParts();
-      const storedFixMs = stored?.samples.at(-1)?.wallMs ?? startedAtMs;
+      if (context.isStopped()) return [];
+      if (!stored) {
+        writePart([
+          { type: 'area', wallMs: startedAtMs, area },
+          { type: 'not-recorded', wallMs: startedAtMs, endMs: Math.max(startedAtMs, createdAtMs) },
+        ]);
+        return [];
+      }
+
+      const storedFixMs = stored.samples.at(-1)?.wallMs ?? startedAtMs;
       const missingPoints = checkpointedPoints.filter(({ wallMs }) => wallMs > storedFixMs);
       const previousFixMs = missingPoints.at(-1)?.wallMs ?? storedFixMs;
-      const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored?.endedAtMs ?? 0));
+      const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored.endedAtMs));
       // A gap in GPS that was open at the previous restart has been recorded up to that restart.
-      const lastGapEndMs = stored?.events.findLast((event) => 'endMs' in event)?.endMs ?? 0;
-      if (context.isStopped()) return [];
-
+      const lastGapEndMs = stored.events.findLast((event) => 'endMs' in event)?.endMs ?? 0;
       missingPoints.forEach(addSample);
       writePart([
-        ...(stored ? [] : [{ type: 'area', wallMs: startedAtMs, area } as const]),
         ...listGpsGaps(Math.max(previousFixMs, lastGapEndMs), stoppedAtMs),
         { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs },
       ]);
-      return stored?.samples ?? [];
+      return stored.samples;
     },
 
     /** The watch so far, with a gap in GPS that is still open. */

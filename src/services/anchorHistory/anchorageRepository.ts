@@ -78,3 +78,5 @@ export function createAnchorageRepository({ adapters: { files }, stores, logger 
       }),
   };
 }
+
+export type AnchorageRepository = ReturnType<typeof createAnchorageRepository>;

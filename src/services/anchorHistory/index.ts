@@ -1,20 +1,21 @@
 import type { Anchorage } from '../../domain/anchor/anchorage';
 import { prependToTrail, type TrailPoint } from '../../domain/anchor/trail';
 import { t } from '../../i18n';
-import { getSwingArea, getWatchStateKey } from '../../store/anchorStore';
+import { getBoatAlarmSubject, getSwingArea, getWatchStateKey } from '../../store/anchorStore';
+import { subscribeToCoarseExcursions } from '../anchor/coarseExcursions';
 import { createBoatPosition } from '../anchor/positionTracker';
 import type { FeatureContext } from '../featureContext';
-import { createAnchorageJournal, listJournalIds, type AnchorageJournal } from './anchorageJournal';
+import { createAnchorageArchiver } from './anchorageArchiver';
+import { createAnchorageJournal, listJournalIds } from './anchorageJournal';
 import { createAnchorageRecorder, type AnchorageRecorder } from './anchorageRecorder';
 import { createAnchorageRepository } from './anchorageRepository';
-
-const MAX_ANCHORAGE_COUNT = 30;
 
 /** Records each watch from Arm to Disarm. It only reads the watch, so it cannot delay its alarm. */
 export function createAnchorHistory(context: FeatureContext) {
   const { adapters, stores, feed, ticker, logger, addCleanup } = context;
   const { clock } = adapters;
   const repository = createAnchorageRepository(context);
+  const archiver = createAnchorageArchiver(context, repository);
   let recorder: AnchorageRecorder | null = null;
 
   function createRecorder(): AnchorageRecorder | null {
@@ -27,27 +28,14 @@ export function createAnchorHistory(context: FeatureContext) {
     return createAnchorageRecorder(context, { id, anchorId, startedAtMs, area });
   }
 
-  /** If this fails, the journal stays and the next start archives it. */
-  async function archiveJournal(journal: AnchorageJournal, anchorage: Anchorage | null) {
-    if (anchorage) await repository.addAnchorage(anchorage);
-    await journal.removeFile();
-    // The new anchorage is kept even if a wrong clock makes it the oldest.
-    const others = (await repository.listAnchorages()).filter(({ id }) => id !== anchorage?.id);
-    // A restore can exceed `MAX_ANCHORAGE_COUNT`, so a new anchorage replaces at most one.
-    const oldest = others.at(-1);
-    if (anchorage && oldest && others.length >= MAX_ANCHORAGE_COUNT) {
-      await repository.removeAnchorage(oldest.id);
-    }
-  }
-
   async function finishRecording({ journal, stopRecording }: AnchorageRecorder): Promise<void> {
     try {
       stopRecording();
       const endedAnchorage = await journal.readParts();
       if (!recorder) stores.anchorHistory.setState({ endedAnchorage });
-      await archiveJournal(journal, endedAnchorage);
+      await archiver.archiveWatch({ journal, anchorage: endedAnchorage });
     } catch (error) {
-      logger.logError('storage', 'archive anchor journal', error);
+      logger.logError('storage', 'read anchor journal', error);
       context.notify({ text: t('anchorHistory.saveFailed'), tone: 'warning' });
     }
   }
@@ -59,8 +47,8 @@ export function createAnchorHistory(context: FeatureContext) {
       const journal = createAnchorageJournal(context, id);
       await journal
         .readParts()
-        .then((anchorage) => archiveJournal(journal, anchorage))
-        .catch(logger.createErrorHandler('storage', 'archive anchor journal'));
+        .then((anchorage) => archiver.archiveWatch({ journal, anchorage }))
+        .catch(logger.createErrorHandler('storage', 'read anchor journal'));
     }
   }
 
@@ -99,13 +87,12 @@ export function createAnchorHistory(context: FeatureContext) {
   }
 
   function recordWatchState(): void {
-    const { watch, isSectorAlarm } = stores.anchor.getState();
+    const anchor = stores.anchor.getState();
+    const state = anchor.watch?.state;
+    const cause = getBoatAlarmSubject(anchor);
     const wallMs = clock.nowMs();
-    if (watch?.state === 'acknowledged') recorder?.recordEvent({ type: 'acknowledged', wallMs });
-    if (watch?.state === 'alarm' && watch.cause) {
-      const cause = watch.cause === 'dragging' && isSectorAlarm ? 'sector' : watch.cause;
-      recorder?.recordEvent({ type: 'alarm', wallMs, cause });
-    }
+    if (state === 'acknowledged') recorder?.recordEvent({ type: 'acknowledged', wallMs });
+    if (state === 'alarm' && cause) recorder?.recordEvent({ type: 'alarm', wallMs, cause });
   }
 
   /** An exception in `listener` is logged, so that it cannot reach the watch that set the store. */
@@ -142,7 +129,13 @@ export function createAnchorHistory(context: FeatureContext) {
       onAnchorChange((anchor) => JSON.stringify(getSwingArea(anchor)), recordArea);
       onAnchorChange(getWatchStateKey, recordWatchState);
       addCleanup(feed.onGoodFix((fix) => recorder?.recordFix(createBoatPosition(fix, clock))));
+      addCleanup(
+        subscribeToCoarseExcursions(context, (fix) =>
+          recorder?.addSample(createBoatPosition(fix, clock)),
+        ),
+      );
       addCleanup(ticker.onTick(() => recorder?.handleTick()));
+      addCleanup(ticker.onTick(archiver.handleTick));
     },
   };
 }

@@ -2,6 +2,7 @@ import { isWatching } from '../../domain/anchor/watch';
 import type { PublishResponse } from '../../domain/relay/wire';
 import type { RelayFailure, RelayResponse } from '../../ports/relay';
 import { getWatchStateKey } from '../../store/anchorStore';
+import { hasWatcherJoined, isPaired } from '../../store/pairingStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createArmReminder } from '../watch/armReminder';
@@ -14,7 +15,7 @@ const MAX_CODE_ATTEMPTS = 3;
 const PROVISIONAL_TIMEOUT_MS = 10 * 60_000;
 
 /**
- * The boat's side of a pairing. It only reads the watch, so it can never hold up its alarm. A pairing
+ * The boat's side of a pairing. It only reads the watch, so it cannot delay its alarm. A pairing
  * is provisional until the watch is armed or a watcher joins: it runs no background task or reminder.
  */
 export function createPairing(context: FeatureContext, alarm: AlarmService) {
@@ -30,11 +31,10 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
   /** On `elapsedClock`. */
   let codeShownAtMs = context.elapsedClock.getElapsedMs();
 
-  const isPaired = () => getState().pairCode !== null;
   const isArmed = () => isWatching(stores.anchor.getState().watch);
-  const hasWatcherJoined = () => isPaired() && getState().lastRemoteSeen !== null;
-  const isProvisional = () => isPaired() && !hasWatcherJoined() && !isArmed() && !wasWatching;
-  const updateReminder = () => reminder.updateReminder(hasWatcherJoined() && !isArmed());
+  const isProvisional = () =>
+    isPaired(getState()) && !hasWatcherJoined(getState()) && !isArmed() && !wasWatching;
+  const updateReminder = () => reminder.updateReminder(hasWatcherJoined(getState()) && !isArmed());
 
   /** The timeout is checked here, since this response may be the first to tell of a watcher. */
   function handleResponse(response: RelayResponse<PublishResponse>): void {
@@ -45,7 +45,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
   }
 
   function updateBackgroundTask(): void {
-    const isEstablished = isPaired() && !isProvisional();
+    const isEstablished = isPaired(getState()) && !isProvisional();
     backgroundTasks.setActive('pairing', isEstablished || unpairQueue.needsKeepAlive());
   }
 
@@ -89,7 +89,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
     const { watch } = stores.anchor.getState();
     const { pairCode, seq } = getState();
     if (wasWatching && !isWatching(watch)) unpair();
-    // An alarm that a restart takes up again is not a new one.
+    // An alarm that resumes after a restart is not a new one.
     if (wasWatching && pairCode && watch?.state === 'alarm' && watch.cause) {
       setState({ lastAlarm: { seq: seq + 1, cause: watch.cause } });
     }
@@ -102,7 +102,7 @@ export function createPairing(context: FeatureContext, alarm: AlarmService) {
     /** Gets a code, unless there is one. Resolves to the failure, or null. */
     async pair(): Promise<RelayFailure | null> {
       codeShownAtMs = context.elapsedClock.getElapsedMs();
-      if (getState().pairCode) return null;
+      if (isPaired(getState())) return null;
       return (pendingRequest ??= requestCode(MAX_CODE_ATTEMPTS).finally(
         () => (pendingRequest = null),
       ));

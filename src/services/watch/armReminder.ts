@@ -3,7 +3,7 @@ import type { Role } from '../../domain/anchor/watch';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 
-const REMINDER_PERIOD_MS = 5 * 60_000;
+export const REMINDER_PERIOD_MS = 5 * 60_000;
 
 interface ReminderRecord {
   remindAtMs: number | null;

@@ -6,7 +6,7 @@ const NOTIFICATION_ID = 'watch-stopped';
 const TIMEOUT_MS = 75_000;
 const RESCHEDULE_PERIOD_MS = 15_000;
 /** The system rejects a trigger that is not in the future when the call reaches it. */
-const MIN_DELAY_MS = 2000;
+export const MIN_SCHEDULE_DELAY_MS = 2000;
 
 /** Times are on `elapsedClock`, except for `dueWallMs`. */
 interface Schedule {
@@ -47,14 +47,14 @@ export function createWatchdog(context: FeatureContext) {
         title: t('alarm.stopped.title'),
         body: t('alarm.stopped.body'),
       },
-      Math.max(MIN_DELAY_MS, dueMs - elapsedClock.getElapsedMs()),
+      Math.max(MIN_SCHEDULE_DELAY_MS, dueMs - elapsedClock.getElapsedMs()),
     );
     if (elapsedClock.getElapsedMs() < earliestFiringMs) earliestFiringMs = dueMs;
   }
 
   function isOutdated(current: Schedule, next: Schedule): boolean {
     // The system schedules by wall time, so a clock that is set back would delay the notification.
-    if (next.dueWallMs <= current.dueWallMs - MIN_DELAY_MS) return true;
+    if (next.dueWallMs <= current.dueWallMs - MIN_SCHEDULE_DELAY_MS) return true;
     if (next.dueMs <= current.dueMs) return false;
     // A batch brings many seconds of evidence at once, and no tick may follow it.
     if (next.dueMs - current.dueMs >= RESCHEDULE_PERIOD_MS) return true;
@@ -78,7 +78,7 @@ export function createWatchdog(context: FeatureContext) {
 
       const hasFired = schedule !== null && elapsedMs >= schedule.dueMs;
       // Its replacement could not fire by `dueMs`, so the notification keeps sounding.
-      if (hasFired && dueMs - elapsedMs < MIN_DELAY_MS) return;
+      if (hasFired && dueMs - elapsedMs < MIN_SCHEDULE_DELAY_MS) return;
       if (hasFired) logger.logEvent('alarm', 'watchdog fired');
       if (elapsedMs >= earliestFiringMs) sendCommand(cancelNotification);
       schedule = next;

@@ -75,6 +75,12 @@ describe('a running watch records', () => {
     expect((await readCurrent(harness)).samples.map(({ distM }) => distM)).toEqual([5, 12, 5]);
   });
 
+  test('a drag that only coarse fixes show', async () => {
+    const harness = await anchored();
+    await harness.lie(150, 5, { accM: 50 });
+    expect(summarizeAnchorage(await readCurrent(harness)).maxDistM).toBe(150);
+  });
+
   test('several steps of the radius as one adjustment', async () => {
     const harness = await anchored();
     for (const radiusM of [25, 30, 35]) {
@@ -150,6 +156,19 @@ describe('with a storage fault', () => {
     expect(harness.notices()).toEqual([expect.stringContaining('not saved in the history')]);
     await harness.restart();
     expect(await harness.services.anchorHistory.listAnchorages()).toHaveLength(1);
+  });
+
+  test('a watch that ended on a full disk is archived whole once there is room', async () => {
+    const harness = await anchored();
+    await harness.set({ diskFull: true });
+    await harness.lie(25, 5);
+    await disarmWatch(harness);
+    await harness.set({ diskFull: false });
+    await harness.wait(30);
+    await harness.restart();
+    expect(await harness.services.anchorHistory.listAnchorages()).toMatchObject([
+      { maxDistM: 25, alarmCount: 1 },
+    ]);
   });
 
   test('a journal that never loads does not delay the alarm', async () => {
@@ -229,6 +248,12 @@ describe('the distance plot', () => {
     const samples = [0, 20_000, 200_000].map((wallMs) => ({ wallMs, distM: 20 }));
     expect(plotSamples(samples, 200_000).distancePath.match(/M/g)).toHaveLength(2);
   });
+});
+
+test('a watch armed by version 1.0 is marked as not recorded until the upgrade', async () => {
+  const anchor = readFileSync('test/fixtures/stored/v1/records/anchor.json', 'utf8');
+  const harness = await startHarness({ records: { anchor } });
+  expect(listEventTimes(await readCurrent(harness))).toEqual([['not-recorded', 0, 6440]]);
 });
 
 describe('data stored by version 1.1', () => {

@@ -68,3 +68,11 @@ test('an anchor point set far ahead of the boat stays', async () => {
   await harness.sail(10);
   expect(harness.state('anchor').watch).not.toBeNull();
 });
+
+test('a watcher who goes ashore with an old anchor point is not told that the boat has left', async () => {
+  const harness = await startWithAnchorDown();
+  harness.services.anchor.setRole('watcher');
+  await harness.sail(120);
+  expect(harness.state('anchor').watch).toBeNull();
+  expect(harness.notices()).toEqual([]);
+});

@@ -17,6 +17,40 @@ test.each([
   expect(Math.max(...trailDistancesM)).toBeCloseTo(32);
 });
 
+describe('with only coarse fixes', () => {
+  const COARSE = { accM: 50 };
+
+  test('a drag counts toward Max', async () => {
+    const harness = await anchored();
+    await harness.lie(150, 5, COARSE);
+    expect(harness.watch().maxDistM).toBe(150);
+  });
+
+  test('one wild fix during a drag does not count toward Max', async () => {
+    const harness = await anchored();
+    await harness.lie(150, 5, COARSE);
+    await harness.lie(2000, 1, COARSE);
+    await harness.lie(150, 5, COARSE);
+    expect(harness.watch().maxDistM).toBe(150);
+  });
+});
+
+describe('Undo keeps the greatest distance reached since', () => {
+  test.each([
+    ['a change of radius', (anchor) => anchor.setRadius(90)],
+    ['a move of the anchor point', (anchor) => anchor.placeAnchor(destination(BAY, 45, 20))],
+  ])('%s', async (_name, changeArea) => {
+    const harness = await anchored({ radiusM: 100 });
+    await harness.lie(5, 10);
+    const undoChange = harness.services.anchor.createUndo();
+    changeArea(harness.services.anchor);
+    await harness.lie(30, 10);
+    await harness.lie(5, 10);
+    undoChange();
+    expect(harness.watch().maxDistM).toBe(30);
+  });
+});
+
 describe('drift', () => {
   const readDrift = (harness) => getDrift(harness.state('anchor').trail, 4, harness.clock.nowMs());
 

@@ -99,6 +99,12 @@ describe('after a sector alarm is acknowledged', () => {
     expect(harness.titles('alarm')).toEqual(['Anchor dragging']);
   });
 
+  test('leaving the circle restarts the time at which the alarm began', async () => {
+    const harness = await startAcknowledgedInSector();
+    await harness.lie(42, 3);
+    expect(harness.state('anchor').alarmStartedAtMs).toBe(harness.clock.nowMs());
+  });
+
   test('a boat that lies on the circle rings at once only the first time', async () => {
     const harness = await startAcknowledgedInSector();
     await harness.lie(42, 3);

@@ -8,8 +8,10 @@ import { SoundTestButton } from '../../../components/organisms/SoundTestButton';
 import { isWatching } from '../../../domain/anchor/watch';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
+import { isPaired } from '../../../store/pairingStore';
 import { makeStyles, space } from '../../../theme';
-import { CurrentDistancePlot } from '../history/DistancePlot';
+import { CurrentAnchorage } from '../history/CurrentAnchorage';
+import { DistancePlot } from '../history/DistancePlot';
 import { HistoryButton } from '../history/HistoryButton';
 import { NightAheadRow } from '../night/NightAheadRow';
 import { PairWatcherRow } from '../pairing/PairWatcher';
@@ -69,7 +71,7 @@ export function BoatPanel({ editor, onPair }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const watch = useAppStore('anchor', (state) => state.watch);
-  const isPaired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const hasCode = useAppStore('pairing', isPaired);
   const remedy = useLocationRemedy();
   const { isAdjusting, undoLastChange } = editor;
 
@@ -81,9 +83,9 @@ export function BoatPanel({ editor, onPair }: Props) {
         <EmptyState icon="map-marker-off-outline" title={remedy.title} body={remedy.body}>
           <Button kind="primary" {...remedy.action} />
         </EmptyState>
-        {isPaired && <PairWatcherRow onPress={onPair} />}
+        {hasCode && <PairWatcherRow onPress={onPair} />}
         <View style={styles.buttons}>
-          {watch && <RemoveAnchorButton editor={editor} />}
+          <RemoveAnchorButton editor={editor} />
           <HistoryButton />
         </View>
       </SwingLayout>
@@ -100,7 +102,7 @@ export function BoatPanel({ editor, onPair }: Props) {
     <SwingLayout
       top={top}
       chart={<BoatChart editor={editor} />}
-      tabletPanel={isWatching(watch) && !isAdjusting && <CurrentDistancePlot />}
+      tabletPanel={isWatching(watch) && !isAdjusting && <CurrentAnchorage view={DistancePlot} />}
     >
       {undoLastChange && (isAdjusting || watch?.cause) && (
         <Button icon="undo" label={t('anchor.undoChange')} onPress={undoLastChange} />

@@ -6,6 +6,7 @@ import { isWatching } from '../../../domain/anchor/watch';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocationRemedy } from '../../../hooks/useLocationRemedy';
+import { getBoatAlarmSubject } from '../../../store/anchorStore';
 import { PairingWarning } from '../pairing/PairingWarning';
 import { Readiness } from '../Readiness';
 
@@ -18,7 +19,7 @@ export function BoatWarnings() {
     'anchor',
     ({ watch }) => watch?.state === 'acknowledged' && watch.cause,
   );
-  const isSectorAlarm = useAppStore('anchor', (state) => state.isSectorAlarm);
+  const subject = useAppStore('anchor', getBoatAlarmSubject);
   const isAnchorUncertain = useAppStore('anchor', (state) => state.isAnchorUncertain);
   const isWatcherUntold = useAppStore('alarm', ({ activeAlerts }) =>
     activeAlerts.some(({ kind }) => kind === 'watcher-not-told'),
@@ -27,11 +28,11 @@ export function BoatWarnings() {
   return (
     <>
       {isArmed && remedy && <Callout tone="danger" {...remedy} />}
-      {cause && (
+      {cause && subject && (
         <Callout
           tone="danger"
           icon={CAUSE_ICONS[cause]}
-          title={t(`alarm.title.${cause === 'dragging' && isSectorAlarm ? 'sector' : cause}`)}
+          title={t(`alarm.title.${subject}`)}
           body={t(`anchor.quiet.${cause}`)}
         />
       )}

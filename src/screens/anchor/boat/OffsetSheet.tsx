@@ -42,19 +42,23 @@ export function OffsetSheet({ from, onPlace, onClose }: Props) {
   const { hdgMagDeg, variationDeg } = attitude;
   const hdgTrueDeg = getTrustedHeadingDeg(attitude);
   // Without variation, a magnetic bearing cannot be put on the chart.
-  const north = variationDeg === null ? 'true' : stores.settings.getState().headingRef;
-  const bow =
+  const headingRef = variationDeg === null ? 'true' : stores.settings.getState().headingRef;
+  const headingDigits =
     hdgTrueDeg === null
       ? ''
-      : formatConvertedDirection(hdgTrueDeg, 'true', north, variationDeg).digits.replace('°', '');
+      : formatConvertedDirection(hdgTrueDeg, 'true', headingRef, variationDeg).digits.replace(
+          '°',
+          '',
+        );
   const emptyHint = hdgMagDeg === null ? undefined : t('compass.notPrefilled');
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { distM: '', bearingDeg: bow },
+    defaultValues: { distM: '', bearingDeg: headingDigits },
     resolver: zodResolver(createOffsetSchema(lengthUnit)),
   });
 
   const placeAnchor = handleSubmit(({ distM, bearingDeg }) => {
-    const trueDeg = north === 'true' ? bearingDeg : trueFromMagnetic(bearingDeg, variationDeg ?? 0);
+    const trueDeg =
+      headingRef === 'true' ? bearingDeg : trueFromMagnetic(bearingDeg, variationDeg ?? 0);
     onPlace(destination(from, trueDeg, distM));
     onClose();
   });
@@ -86,8 +90,8 @@ export function OffsetSheet({ from, onPlace, onClose }: Props) {
         control={control}
         name="bearingDeg"
         label={t('anchor.offset.bearing')}
-        unit={`°${formatDirection(null, north).unit}`}
-        hint={bow ? t('anchor.offset.fromBow') : emptyHint}
+        unit={`°${formatDirection(null, headingRef).unit}`}
+        hint={headingDigits ? t('anchor.offset.fromBow') : emptyHint}
         inputMode="decimal"
         onSubmitEditing={submitForm}
       />

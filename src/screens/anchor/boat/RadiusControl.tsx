@@ -28,7 +28,7 @@ export function RadiusControl({ onChange }: { onChange: (change: AreaChange) => 
   const displayedRadius = Math.round(convertFromMetres(radiusM, lengthUnit));
   const [sheet, setSheet] = useState<'type' | 'suggest' | null>(null);
   const setRadius = (newRadiusM: number) => onChange({ radiusM: newRadiusM });
-  const close = () => setSheet(null);
+  const closeSheet = () => setSheet(null);
 
   return (
     <View style={styles.row}>
@@ -66,7 +66,7 @@ export function RadiusControl({ onChange }: { onChange: (change: AreaChange) => 
         onPress={() => setSheet('suggest')}
         style={styles.suggest}
       />
-      {sheet === 'suggest' && <SuggestSheet onChange={onChange} onClose={close} />}
+      {sheet === 'suggest' && <SuggestSheet onChange={onChange} onClose={closeSheet} />}
       {sheet === 'type' && (
         <ValueSheet
           title={t('anchor.radius.title')}
@@ -77,7 +77,7 @@ export function RadiusControl({ onChange }: { onChange: (change: AreaChange) => 
           inputMode="numeric"
           schema={createLengthSchema(RADIUS_RANGE_M, lengthUnit, { whole: true })}
           onSave={setRadius}
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
     </View>

@@ -49,26 +49,31 @@ export function SuggestSheet({ onChange, onClose }: Props) {
   const schema = createTackleSchema(lengthUnit, t('anchor.suggest.shortRode'));
   // Read once, so that the suggestion does not change under the user's finger.
   const [accM] = useState(() => stores.position.getState().fix?.accM ?? null);
-  const last = stores.anchor.getState().tackle;
+  const lastTackle = stores.anchor.getState().tackle;
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
-      rodeM: formatLengthInput(last?.rodeM, lengthUnit),
-      depthM: formatLengthInput(last?.depthM, lengthUnit),
-      boatLengthM: formatLengthInput(last?.boatLengthM, lengthUnit),
+      rodeM: formatLengthInput(lastTackle?.rodeM, lengthUnit),
+      depthM: formatLengthInput(lastTackle?.depthM, lengthUnit),
+      boatLengthM: formatLengthInput(lastTackle?.boatLengthM, lengthUnit),
     },
     resolver: zodResolver(schema),
   });
   const tackle = schema.safeParse(useWatch({ control })).data;
   const suggestion = tackle && suggestRadius(tackle, accM, lengthUnit);
 
-  const use = handleSubmit(() => {
+  const applySuggestion = handleSubmit(() => {
     if (suggestion) onChange({ radiusM: suggestion.radiusM, tackle });
     onClose();
   });
   const actions = (
     <>
       <Button grow label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="primary" label={t('anchor.suggest.use')} onPress={() => void use()} />
+      <Button
+        grow
+        kind="primary"
+        label={t('anchor.suggest.use')}
+        onPress={() => void applySuggestion()}
+      />
     </>
   );
 

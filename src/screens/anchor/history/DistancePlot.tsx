@@ -5,26 +5,18 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
-import {
-  SAMPLE_PERIOD_MS,
-  sumGapDurationMs,
-  type Anchorage,
-  type GapType,
-} from '../../../domain/anchor/anchorage';
+import { sumGapDurationMs, type Anchorage, type GapType } from '../../../domain/anchor/anchorage';
 import { plotDistances } from '../../../domain/anchor/distancePlot';
-import { useApp } from '../../../hooks/useApp';
 import { useMeasured } from '../../../hooks/useMeasured';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatDayTime } from '../../../presentation/dates';
 import { formatDuration } from '../../../presentation/time';
 import { makeStyles, space, useTheme } from '../../../theme';
-import { QueryPlaceholder } from './QueryPlaceholder';
-import { useHistoryQuery } from './useHistoryQuery';
 
 const MARGIN_PX = 8;
 const SWATCH_PX = 14;
 const RADIUS_DASH = [4, 3];
-const MARK_TYPES = ['alarm', 'acknowledged', 'gps-gap', 'not-running'] as const;
+const MARK_TYPES = ['alarm', 'acknowledged', 'gps-gap', 'not-running', 'not-recorded'] as const;
 
 interface MarkProps {
   type: (typeof MARK_TYPES)[number];
@@ -60,6 +52,7 @@ function Mark({ type, x, width = 0, height }: MarkProps) {
     case 'gps-gap':
       return <Rect x={x} width={width} height={height} fill={colors.warning} fillOpacity={0.35} />;
     case 'not-running':
+    case 'not-recorded':
       return (
         <Rect
           x={x}
@@ -84,6 +77,7 @@ function Legend({ anchorage }: { anchorage: Anchorage }) {
     acknowledged: t('anchorHistory.events.acknowledged'),
     'gps-gap': describeGaps('gps-gap'),
     'not-running': describeGaps('not-running'),
+    'not-recorded': describeGaps('not-recorded'),
   };
   const types = MARK_TYPES.filter((type) => anchorage.events.some((event) => event.type === type));
 
@@ -175,17 +169,6 @@ export function DistancePlot({ anchorage }: { anchorage: Anchorage }) {
         ))}
       </View>
     </InstrumentCard>
-  );
-}
-
-/** The plot of the running watch. */
-export function CurrentDistancePlot() {
-  const { anchorHistory } = useApp().services;
-  const query = useHistoryQuery(anchorHistory.readCurrentAnchorage, SAMPLE_PERIOD_MS);
-  return query.status === 'ready' ? (
-    <DistancePlot anchorage={query.value} />
-  ) : (
-    <QueryPlaceholder {...query} />
   );
 }
 

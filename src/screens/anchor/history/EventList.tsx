@@ -21,6 +21,7 @@ const ICONS: Record<AnchorageEvent['type'], IconName> = {
   acknowledged: 'bell-sleep-outline',
   'gps-gap': 'crosshairs-off',
   'not-running': 'cellphone-off',
+  'not-recorded': 'help-circle-outline',
 };
 
 /** The events of an anchorage, newest first. */

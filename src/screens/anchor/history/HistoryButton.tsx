@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/dialogs/Sheet';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
-import { SAMPLE_PERIOD_MS, type AnchorageSummary } from '../../../domain/anchor/anchorage';
+import type { AnchorageSummary } from '../../../domain/anchor/anchorage';
 import { isWatching } from '../../../domain/anchor/watch';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -15,18 +15,9 @@ import { formatDateTime } from '../../../presentation/dates';
 import { formatDuration } from '../../../presentation/time';
 import { AnchorageDetail } from './AnchorageDetail';
 import { AnchorageSheet } from './AnchorageSheet';
+import { CurrentAnchorage } from './CurrentAnchorage';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { useHistoryQuery } from './useHistoryQuery';
-
-function CurrentAnchorage() {
-  const { anchorHistory } = useApp().services;
-  const query = useHistoryQuery(anchorHistory.readCurrentAnchorage, SAMPLE_PERIOD_MS);
-  return query.status === 'ready' ? (
-    <AnchorageDetail anchorage={query.value} />
-  ) : (
-    <QueryPlaceholder {...query} />
-  );
-}
 
 function AnchorageList({ onOpen }: { onOpen: (summary: AnchorageSummary) => void }) {
   const { t } = useTranslation();
@@ -83,7 +74,7 @@ export function HistoryButton() {
           onClose={closeSheet}
           actions={<Button grow label={t('anchorHistory.earlier')} onPress={showList} />}
         >
-          <CurrentAnchorage />
+          <CurrentAnchorage view={AnchorageDetail} />
         </Sheet>
       )}
       {page === 'list' && (

@@ -12,15 +12,15 @@ import { PairQr } from './PairQr';
 import { usePairingStatus } from './usePairingStatus';
 
 const POLL_INTERVAL_MS = 2000;
-const TALL_FROM = 760;
+const MIN_STACKED_HEIGHT_PX = 760;
 
-/** The code, to read and to scan, and whether anyone has taken it up. */
+/** The code, to read and to scan, and whether a watcher has joined. */
 export function Invitation({ code }: { code: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { adapters, services } = useApp();
   const { sideways } = useTheme();
-  const tall = useFrame().height >= TALL_FROM;
+  const isStacked = useFrame().height >= MIN_STACKED_HEIGHT_PX;
   const { status, ...callout } = usePairingStatus();
 
   useInView(
@@ -33,9 +33,9 @@ export function Invitation({ code }: { code: string }) {
   if (status === 'refused') return <Callout {...callout} />;
   return (
     <>
-      <View style={tall ? styles.stacked : styles.beside}>
-        <PairQr code={code} size={tall ? 203 : sideways ? 174 : 145} />
-        <View style={[styles.words, !tall && styles.rest]}>
+      <View style={isStacked ? styles.stacked : styles.row}>
+        <PairQr code={code} size={isStacked ? 203 : sideways ? 174 : 145} />
+        <View style={[styles.textColumn, !isStacked && styles.fill]}>
           <AppText
             kind="digits"
             center
@@ -43,7 +43,7 @@ export function Invitation({ code }: { code: string }) {
             testID="pair-code"
             aria-label={t('pairing.codeSpelled', { spelled: [...code].join(' ') })}
             allowFontScaling={false}
-            style={tall || sideways ? styles.largeCode : styles.code}
+            style={isStacked || sideways ? styles.largeCode : styles.code}
           >
             {formatCode(code)}
           </AppText>
@@ -60,9 +60,9 @@ export function Invitation({ code }: { code: string }) {
 
 const useStyles = makeStyles(() => ({
   stacked: { alignItems: 'center', gap: space.sm },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { gap: space.sm },
-  rest: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  textColumn: { gap: space.sm },
+  fill: { flex: 1 },
   code: { fontSize: 30, lineHeight: 40 },
   largeCode: { fontSize: 44, lineHeight: 58 },
 }));

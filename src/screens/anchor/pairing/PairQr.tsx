@@ -8,17 +8,17 @@ import { AppPressable } from '../../../components/atoms/AppPressable';
 import { AppText } from '../../../components/atoms/AppText';
 import { makeStyles, radius, space, useTheme } from '../../../theme';
 
-/** Six characters make a symbol of 21 modules, and a scanner wants four blank ones around it. */
-const QUIET_SHARE = 4 / 21;
+/** Six characters make a symbol of 21 modules, and a scanner needs four blank ones around it. */
+const QUIET_ZONE_RATIO = 4 / 21;
 
-/** Black on white in every theme, as cameras need. In Red it waits for a tap, to spare the eyes. */
+/** Black on white in every theme, as cameras need. In Red it waits for a tap, to preserve night vision. */
 export function PairQr({ code, size }: { code: string; size: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name } = useTheme();
-  const [revealed, setRevealed] = useState(false);
+  const [isRevealed, setRevealed] = useState(false);
 
-  if (name === 'red' && !revealed) {
+  if (name === 'red' && !isRevealed) {
     return (
       <AppPressable
         onPress={() => setRevealed(true)}
@@ -36,7 +36,7 @@ export function PairQr({ code, size }: { code: string; size: number }) {
   }
   return (
     <View accessible role="img" aria-label={t('pairing.qr')} style={styles.frame}>
-      <QRCode value={code} size={size} quietZone={size * QUIET_SHARE} ecl="H" />
+      <QRCode value={code} size={size} quietZone={size * QUIET_ZONE_RATIO} ecl="H" />
     </View>
   );
 }

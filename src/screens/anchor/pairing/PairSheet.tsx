@@ -15,8 +15,8 @@ import { Invitation } from './Invitation';
 
 function NoCode({ failure }: { failure: RelayFailure }) {
   const { t } = useTranslation();
-  const connected = useAppStore('device', (device) => device.connected);
-  const cause = failure === 'relay-full' ? 'full' : connected ? 'relay' : 'offline';
+  const isConnected = useAppStore('device', (device) => device.connected);
+  const cause = failure === 'relay-full' ? 'full' : isConnected ? 'relay' : 'offline';
   return (
     <Callout
       icon="cloud-off-outline"
@@ -32,19 +32,20 @@ export function PairSheet({ onClose }: { onClose: () => void }) {
   const { pairing } = useApp().services;
   const { colors } = useTheme();
   const code = useAppStore('pairing', ({ pairCode }) => pairCode);
-  const refused = useAppStore('pairing', ({ status }) => status === 'refused');
+  const isRefused = useAppStore('pairing', ({ status }) => status === 'refused');
   const [failure, setFailure] = useState<RelayFailure | null>(null);
-  const [unpairing, setUnpairing] = useState(false);
+  const [isUnpairing, setUnpairing] = useState(false);
 
-  useEffect(() => void pairing.pair().then(setFailure), [pairing]);
+  // An unused code expires while the app is in the background, even with this sheet open.
+  useEffect(() => void pairing.pair().then(setFailure), [pairing, code]);
 
-  function startAnew(): void {
+  function requestNewCode(): void {
     setFailure(null);
     pairing.unpair();
     void pairing.pair().then(setFailure);
   }
 
-  if (unpairing) {
+  if (isUnpairing) {
     return (
       <ConfirmSheet
         danger
@@ -61,9 +62,11 @@ export function PairSheet({ onClose }: { onClose: () => void }) {
   }
 
   if (!code) {
-    const retry = <Button grow kind="primary" label={t('common.tryAgain')} onPress={startAnew} />;
+    const retryButton = (
+      <Button grow kind="primary" label={t('common.tryAgain')} onPress={requestNewCode} />
+    );
     return (
-      <Sheet title={t('pairing.pairWatcher')} onClose={onClose} actions={failure && retry}>
+      <Sheet title={t('pairing.pairWatcher')} onClose={onClose} actions={failure && retryButton}>
         {failure ? (
           <NoCode failure={failure} />
         ) : (
@@ -93,8 +96,8 @@ export function PairSheet({ onClose }: { onClose: () => void }) {
       <Button
         grow
         kind="primary"
-        label={t(refused ? 'pairing.newCode' : 'common.done')}
-        onPress={refused ? startAnew : onClose}
+        label={t(isRefused ? 'pairing.newCode' : 'common.done')}
+        onPress={isRefused ? requestNewCode : onClose}
       />
     </>
   );

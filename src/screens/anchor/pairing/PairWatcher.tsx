@@ -5,6 +5,7 @@ import { Button } from '../../../components/atoms/Button';
 import { Group } from '../../../components/molecules/Group';
 import { GroupRow } from '../../../components/molecules/GroupRow';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { isPaired } from '../../../store/pairingStore';
 import { useTheme } from '../../../theme';
 import { usePairingStatus } from './usePairingStatus';
 
@@ -18,11 +19,11 @@ export function PairWatcherButton({ onPress }: { onPress: () => void }) {
 export function PairWatcherRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { sideways } = useTheme();
-  const isPaired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const hasCode = useAppStore('pairing', isPaired);
   const { title, icon, tone } = usePairingStatus();
-  if (sideways && !isPaired) return null;
+  if (sideways && !hasCode) return null;
 
-  const statusIcon = isPaired && <AppIcon name={icon} color={tone} />;
+  const statusIcon = hasCode && <AppIcon name={icon} color={tone} />;
   return (
     <Group>
       {sideways ? (
@@ -31,7 +32,7 @@ export function PairWatcherRow({ onPress }: { onPress: () => void }) {
         <GroupRow
           icon="qrcode"
           title={t('pairing.pairWatcher')}
-          hint={isPaired ? title : t('pairing.invitation')}
+          hint={hasCode ? title : t('pairing.invitation')}
           end={statusIcon}
           onPress={onPress}
         />

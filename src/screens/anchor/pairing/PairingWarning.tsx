@@ -1,12 +1,13 @@
 import { Callout } from '../../../components/molecules/Callout';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { isPaired } from '../../../store/pairingStore';
 import { usePairingStatus } from './usePairingStatus';
 
 /** Shown while a paired watcher would not receive this boat's alarm. */
 export function PairingWarning() {
-  const isPaired = useAppStore('pairing', ({ pairCode }) => pairCode !== null);
+  const hasCode = useAppStore('pairing', isPaired);
   const { title, body, icon, tone } = usePairingStatus();
   const isLinkFaulty = tone === 'warning' || tone === 'danger';
-  if (!isPaired || !isLinkFaulty) return null;
+  if (!hasCode || !isLinkFaulty) return null;
   return <Callout title={title} body={body} icon={icon} tone={tone} />;
 }

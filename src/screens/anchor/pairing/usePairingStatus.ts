@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { isWatching } from '../../../domain/anchor/watch';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { formatDuration } from '../../../presentation/time';
+import { hasWatcherJoined } from '../../../store/pairingStore';
 
-const LOOKS = {
+const STATUS_STYLES = {
   waiting: { icon: 'cellphone-link', tone: 'primary' },
   listening: { icon: 'cellphone-check', tone: 'good' },
   silent: { icon: 'cellphone-off', tone: 'warning' },
@@ -17,20 +18,23 @@ export function usePairingStatus() {
   const { t } = useTranslation();
   const status = useAppStore('pairing', (pairing) => pairing.status);
   const isArmed = useAppStore('anchor', ({ watch }) => isWatching(watch));
-  const seen = useAppStore(
+  const lastSeenAt = useAppStore(
     'pairing',
     ({ lastRemoteSeen }) => status === 'silent' && lastRemoteSeen,
   );
   const age = useAppStore('time', ({ nowMs }) =>
-    seen ? formatDuration((nowMs - Date.parse(seen)) / 1000) : '',
+    lastSeenAt ? formatDuration((nowMs - Date.parse(lastSeenAt)) / 1000) : '',
   );
+  // After a restart, the status is unknown until the relay's first response.
+  const isChecking = useAppStore('pairing', hasWatcherJoined) && status === 'waiting';
+  const body =
+    status === 'waiting' && !isArmed
+      ? t('pairing.status.provisional')
+      : t(`pairing.status.${status}.body`, { age });
   return {
-    ...LOOKS[status],
+    ...STATUS_STYLES[status],
     status,
-    title: t(`pairing.status.${status}.title`),
-    body:
-      status === 'waiting' && !isArmed
-        ? t('pairing.status.provisional')
-        : t(`pairing.status.${status}.body`, { age }),
+    title: t(isChecking ? 'pairing.join.checking' : `pairing.status.${status}.title`),
+    body: isChecking ? undefined : body,
   };
 }

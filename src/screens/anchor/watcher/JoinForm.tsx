@@ -37,23 +37,25 @@ export function JoinForm({ form }: { form: JoinFormState }) {
   const styles = useStyles();
   const { sideways } = useTheme();
   const { services, stores } = useApp();
-  const [scanning, setScanning] = useState(false);
+  const [isScanning, setScanning] = useState(false);
 
-  function scan(): void {
+  function openScanner(): void {
     Keyboard.dismiss();
     setScanning(true);
     const grant = stores.permissions.getState().camera ?? 'unasked';
     if (grant === 'unasked') void services.permissions.request('camera');
   }
 
-  function joinScanned(code: string): void {
+  function joinWithScannedCode(code: string): void {
     setScanning(false);
     form.setCode(code);
     form.submitCode();
   }
 
-  // Upright it comes last, which keeps the field above a small phone's keyboard.
-  const scanButton = <Button icon="qrcode-scan" label={t('pairing.join.scan')} onPress={scan} />;
+  // In portrait it comes last, which keeps the field above a small phone's keyboard.
+  const scanButton = (
+    <Button icon="qrcode-scan" label={t('pairing.join.scan')} onPress={openScanner} />
+  );
   return (
     <Group>
       <View style={styles.form}>
@@ -75,7 +77,9 @@ export function JoinForm({ form }: { form: JoinFormState }) {
           />
           {!sideways && scanButton}
         </View>
-        {scanning && <ScanSheet onCode={joinScanned} onClose={() => setScanning(false)} />}
+        {isScanning && (
+          <ScanSheet onCode={joinWithScannedCode} onClose={() => setScanning(false)} />
+        )}
       </View>
     </Group>
   );

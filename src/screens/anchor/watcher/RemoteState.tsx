@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../components/molecules/Callout';
 import { CAUSE_ICONS } from '../../../components/organisms/causeIcons';
-import { getReportedAlarmSubject } from '../../../domain/relay/remoteAlarms';
+import {
+  getReportedAlarmSubject,
+  isReportedAlarmResolved,
+} from '../../../domain/relay/remoteAlarms';
 import {
   getLinkLossCause,
   getMessageAgeMs,
@@ -45,9 +48,13 @@ function LinkWarning({ remoteWatch }: Props) {
 export function RemoteState({ remoteWatch }: Props) {
   const { t } = useTranslation();
   const isMessageLate = useAppStore('time', ({ monoMs }) => isLate(remoteWatch, monoMs));
+  const isResolved = useAppStore('time', ({ monoMs }) =>
+    isReportedAlarmResolved(remoteWatch, monoMs),
+  );
   const { state } = remoteWatch.message;
   const subject = getReportedAlarmSubject(remoteWatch);
-  const title = subject && t(`alarm.title.${subject}`);
+  const title =
+    subject && t(isResolved ? `alarm.resolved.${subject}.title` : `alarm.title.${subject}`);
 
   if (isMessageLate) {
     return (

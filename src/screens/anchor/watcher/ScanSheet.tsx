@@ -22,12 +22,12 @@ export function ScanSheet({ onCode, onClose }: Props) {
   const { Viewfinder } = adapters.scanner;
   const height = Math.min(360, useFrame().height * 0.5);
   const grant = useAppStore('permissions', (grants) => grants.camera);
-  const [failed, setFailed] = useState(false);
-  const [sawOther, setSawOther] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const [hasScannedOtherCode, setScannedOtherCode] = useState(false);
 
-  function onScan(text: string): void {
+  function handleScan(text: string): void {
     const code = parseCode(text);
-    if (!code) return setSawOther(true);
+    if (!code) return setScannedOtherCode(true);
     adapters.haptics.tap();
     onCode(code);
   }
@@ -44,7 +44,7 @@ export function ScanSheet({ onCode, onClose }: Props) {
             onPress: () => void services.permissions.remedy('camera'),
           }}
         />
-      ) : failed ? (
+      ) : hasFailed ? (
         <Callout
           icon="camera-off-outline"
           title={t('pairing.camera.failed')}
@@ -52,17 +52,17 @@ export function ScanSheet({ onCode, onClose }: Props) {
         />
       ) : (
         <>
-          <View style={[styles.picture, { height }]}>
-            <Viewfinder onScan={onScan} onFail={() => setFailed(true)} />
-            <View style={styles.sight} />
+          <View style={[styles.viewfinder, { height }]}>
+            <Viewfinder onScan={handleScan} onFail={() => setFailed(true)} />
+            <View style={styles.reticle} />
           </View>
           <AppText
             kind="caption"
             center
             aria-live="polite"
-            color={sawOther ? 'danger' : 'secondary'}
+            color={hasScannedOtherCode ? 'danger' : 'secondary'}
           >
-            {t(sawOther ? 'pairing.join.notOurs' : 'pairing.join.aim')}
+            {t(hasScannedOtherCode ? 'pairing.join.notOurs' : 'pairing.join.aim')}
           </AppText>
         </>
       )}
@@ -71,14 +71,14 @@ export function ScanSheet({ onCode, onClose }: Props) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  picture: {
+  viewfinder: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },
-  sight: {
+  reticle: {
     height: '70%',
     aspectRatio: 1,
     borderWidth: 3,

@@ -8,12 +8,12 @@ import { useApp } from '../../../hooks/useApp';
 export function StopWatching() {
   const { t } = useTranslation();
   const { watcher } = useApp().services;
-  const [asking, setAsking] = useState(false);
+  const [isAsking, setAsking] = useState(false);
   const label = t('pairing.leave.label');
   return (
     <>
       <Button grow kind="caution" label={label} onPress={() => setAsking(true)} />
-      {asking && (
+      {isAsking && (
         <ConfirmSheet
           danger
           title={t('pairing.leave.question')}

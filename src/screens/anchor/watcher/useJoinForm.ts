@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { CODE_LENGTH, normalizeCode, strayCharacter } from '../../../domain/relay/pairCode';
+import { CODE_LENGTH, normalizeCode, findInvalidCharacter } from '../../../domain/relay/pairCode';
 import { useApp } from '../../../hooks/useApp';
 import type { RelayFailure } from '../../../ports/relay';
 
@@ -20,7 +20,7 @@ const createJoinSchema = (t: TFunction) =>
     code: z.string().check(
       z.overwrite(normalizeCode),
       z.superRefine((code, context) => {
-        const character = strayCharacter(code);
+        const character = findInvalidCharacter(code);
         const { length } = code;
         if (character) context.addIssue(t('pairing.join.stray', { character }));
         else if (length !== CODE_LENGTH) context.addIssue(t('pairing.join.length', { length }));
