@@ -50,9 +50,9 @@ export const createMobEvent = (id: string, number: number, pressWallMs: number):
   state: 'active',
 });
 
-/** Moves `event` to `estimate`. An exact point stays unless `estimate` lies outside its error. */
+/** Moves `event` to `estimate`. An exact point stays unless `estimate` is disputed or outside its error. */
 export function applyEstimate(event: MobEvent, estimate: MobEstimate): MobEvent {
-  const exactPosition = event.approximate ? null : mobPosition(event);
+  const exactPosition = event.approximate || estimate.isDisputed ? null : mobPosition(event);
   if (exactPosition && distanceM(exactPosition, estimate) <= (event.errorM ?? 0)) return event;
   const { lat, lon, errorM, source } = estimate;
   return {

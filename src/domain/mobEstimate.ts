@@ -1,8 +1,10 @@
 import { bearingDeg, destination, distanceM, type LatLon } from './geodesy';
+import { findDispute, type Dispute } from './mobConflict';
 import {
   getErrorBoundM,
   getReachM,
   isJumpBetween,
+  listGoodObservations,
   listTrustedObservations,
   reckonPosition,
   type Observation,
@@ -23,6 +25,8 @@ export interface MobEstimate extends LatLon {
   errorM: number;
   /** The observation nearest to the press of those that gave the position. */
   source: Observation;
+  /** Other fixes contradict those that gave the position. `errorM` allows for both. */
+  isDisputed?: boolean;
 }
 
 export const isRecentObservation = ({ offsetMs }: Observation): boolean =>
@@ -39,6 +43,15 @@ const createEstimate = ({ lat, lon }: LatLon, source: Observation, errorM = Infi
 function tightenError(estimate: MobEstimate, observations: Observation[]): MobEstimate {
   const boundsM = observations.map((observation) => getErrorBoundM(estimate, observation));
   return { ...estimate, errorM: Math.min(estimate.errorM, ...boundsM) };
+}
+
+/** Raises `errorM` so that it also holds if the opposing side of any of `disputes` is right. */
+function widenError(estimate: MobEstimate, disputes: Dispute[]): MobEstimate {
+  if (disputes.length === 0) return estimate;
+  const boundsM = disputes.map(({ opposing }) =>
+    Math.min(...opposing.map((observation) => getErrorBoundM(estimate, observation))),
+  );
+  return { ...estimate, errorM: Math.max(estimate.errorM, ...boundsM), isDisputed: true };
 }
 
 function interpolatePosition(before: Observation, after: Observation): MobEstimate {
@@ -112,9 +125,15 @@ function findUnconfirmed(observations: Observation[], trusted: Observation[]) {
  * rules that position out and has the smaller error.
  */
 export function estimateMobPosition(observations: Observation[]): MobEstimate | null {
-  const trusted = listTrustedObservations(observations);
+  const goodObservations = listGoodObservations(observations);
+  const trusted = listTrustedObservations(goodObservations);
   const before = trusted.findLast(({ offsetMs }) => offsetMs <= 0);
   const later = trusted.filter(({ offsetMs }) => offsetMs > 0);
+  const neighbors = [before, later[0]].filter((observation) => observation !== undefined);
+  const disputes = neighbors.flatMap((neighbor) => findDispute(neighbor, goodObservations) ?? []);
+  const refuted = disputes.find(({ isRefuted }) => isRefuted)?.disputed;
+  if (refuted) return estimateMobPosition(observations.filter((other) => !refuted.includes(other)));
+
   const unconfirmed = findUnconfirmed(observations, trusted);
   const coarse = findSmallestReach(observations.filter(({ quality }) => quality === 'coarse'));
 
@@ -123,8 +142,7 @@ export function estimateMobPosition(observations: Observation[]): MobEstimate | 
     unconfirmed && hasOnlyOldFixes
       ? createEstimate(unconfirmed, unconfirmed)
       : estimateFromTrusted(before, later);
-  const neighbors = [before, later[0]].filter((observation) => observation !== undefined);
-  const estimate = candidate && tightenError(candidate, neighbors);
+  const estimate = candidate && widenError(tightenError(candidate, neighbors), disputes);
   if (!coarse) return estimate;
 
   const coarseErrorM = getReachM(coarse);

@@ -20,11 +20,11 @@ const REPORTED_LAG_S = 0.5;
 const DERIVED_LAG_S = 5;
 
 /** Over a longer time, a course and speed say nothing about where the boat went. */
-const MAX_DEAD_RECKONING_MS = 900_000;
+export const MAX_DEAD_RECKONING_MS = 900_000;
 
 /** Fixes that jumped away from their neighbours are trusted once they have lasted this long. */
 export const MIN_TRUSTED_RUN_MS = 30_000;
-const MIN_DROPOUT_MS = 10_000;
+export const MIN_DROPOUT_MS = 10_000;
 
 /** A fix as evidence of where the boat was at a MOB press. Its fields are those of `FeedFix`. */
 export const observationSchema = z.object({
@@ -152,11 +152,14 @@ const dropExcursions = (runs: Run[]): Observation[] =>
       : clearJumpVelocities(run),
   );
 
-/** The good observations in time order, without short runs that jumped away from a longer one. */
-export function listTrustedObservations(observations: Observation[]): Observation[] {
-  const goodObservations = observations
+/** In time order. */
+export const listGoodObservations = (observations: Observation[]): Observation[] =>
+  observations
     .filter(({ quality }) => quality === 'good')
     .sort((first, second) => first.offsetMs - second.offsetMs);
+
+/** `goodObservations` without the short runs that jumped away from a longer one. */
+export function listTrustedObservations(goodObservations: Observation[]): Observation[] {
   const remaining = dropExcursions(splitIntoRuns(goodObservations, false));
   // The second pass finds an excursion whose jump out or back is hidden by a dropout.
   return dropExcursions(splitIntoRuns(remaining, true));

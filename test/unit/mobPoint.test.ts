@@ -113,6 +113,46 @@ describe('bad fixes at the press', () => {
     expect(boat.getMissM()).toBeLessThan(1);
   });
 
+  test.each([35, 110])(
+    'several wild ones after a gap of %d s give an approximate point whose error covers the truth',
+    async (gapS) => {
+      const boat = await startBoat(40);
+      await boat.sailWithoutGps(gapS);
+      await boat.sailWithFault(12, { northM: 1000 });
+      boat.pressMob();
+      expect(boat.getPoint().approximate).toBe(true);
+      expect(boat.getPoint().errorM).toBeGreaterThan(boat.getMissM());
+    },
+  );
+
+  test('a point from plausible wild ones becomes approximate when the position jumps back', async () => {
+    const boat = await startBoat(40);
+    await boat.sailWithoutGps(70);
+    await boat.sailWithFault(8, { northM: 200 });
+    boat.pressMob();
+    await boat.sail(6);
+    expect(boat.getPoint().approximate).toBe(true);
+    expect(boat.getPoint().errorM).toBeGreaterThan(boat.getMissM());
+  });
+
+  test('a point from wild ones between two long gaps is corrected', async () => {
+    const boat = await startBoat(40);
+    await boat.sailWithoutGps(35);
+    await boat.sailWithFault(5, { northM: 1000 });
+    boat.pressMob();
+    await boat.sailWithoutGps(35);
+    await boat.sail(5);
+    expect(boat.getMissM()).toBeLessThan(1);
+  });
+
+  test('a few wild ones after the press leave the point exact', async () => {
+    const boat = await startBoat(10);
+    boat.pressMob();
+    await boat.sail(1);
+    await boat.sailWithFault(4, { northM: 5000 });
+    expect(boat.getPoint().approximate).toBe(false);
+  });
+
   test('several wild ones between two gaps do not move the point', async () => {
     const boat = await startBoat(60);
     await boat.sailWithoutGps(15);

@@ -5,6 +5,8 @@ import type { Instant, Timeline } from './timeline';
 
 /** Good fixes over this time on each side of a press are enough to recognise a jump. */
 const SAMPLE_SPAN_MS = 2 * MIN_TRUSTED_RUN_MS;
+/** `SAMPLE_SPAN_MS` at one fix a second. */
+const MIN_GOOD_HISTORY_LENGTH = SAMPLE_SPAN_MS / 1000;
 
 /** A fix on the timeline, which becomes an observation relative to a press. */
 export interface FixSample {
@@ -62,10 +64,17 @@ export function redateSamples(samples: FixSample[], fix: FeedFix): FixSample[] {
   });
 }
 
-/** Adds `sample`, and drops those of its quality that are over `SAMPLE_SPAN_MS` older. */
+/**
+ * Adds `sample`, and drops those of its quality that are over `SAMPLE_SPAN_MS` older. The good
+ * samples from before a gap stay until `MIN_GOOD_HISTORY_LENGTH` newer samples follow them.
+ */
 export function extendHistory(history: FixSample[], sample: FixSample, timeline: Timeline) {
-  const isRetained = ({ measurement, instant }: FixSample) =>
-    measurement.quality !== sample.measurement.quality ||
+  const { quality } = sample.measurement;
+  const firstRetainedIndex =
+    quality === 'good' ? history.length - MIN_GOOD_HISTORY_LENGTH : Infinity;
+  const isRetained = ({ measurement, instant }: FixSample, index: number) =>
+    index >= firstRetainedIndex ||
+    measurement.quality !== quality ||
     timeline.getIntervalMs(instant, sample.instant) <= SAMPLE_SPAN_MS;
   return [...history.filter(isRetained), sample];
 }
