@@ -15,30 +15,33 @@ import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import { useRangeTo } from './useRangeTo';
 
 const VIEW_BOX = '-100 -100 200 200';
-const RIM = 90;
+const RIM_RADIUS = 90;
 const LABEL_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
 
-const point = (deg: number, r: number) =>
-  `${(r * Math.sin(toRad(deg))).toFixed(2)} ${(-r * Math.cos(toRad(deg))).toFixed(2)}`;
-const ticks = (stepDeg: number, length: number) =>
+const formatPathPoint = (deg: number, radius: number) =>
+  `${(radius * Math.sin(toRad(deg))).toFixed(2)} ${(-radius * Math.cos(toRad(deg))).toFixed(2)}`;
+const createTicksPath = (stepDeg: number, length: number) =>
   Array.from(
     { length: 360 / stepDeg },
-    (_, i) => `M${point(i * stepDeg, RIM)}L${point(i * stepDeg, RIM - length)}`,
+    (_, i) =>
+      `M${formatPathPoint(i * stepDeg, RIM_RADIUS)}L${formatPathPoint(i * stepDeg, RIM_RADIUS - length)}`,
   ).join('');
 
 const Ring = memo(function Ring({ size }: { size: number }) {
+  // Renders the compass points again when the language changes.
+  useTranslation();
   const { colors } = useTheme();
-  const small = Math.max(8, (12 * 200) / size);
+  const minorFontSize = Math.max(8, (12 * 200) / size);
   return (
     <Svg width={size} height={size} viewBox={VIEW_BOX}>
-      <Circle r={RIM} fill={colors.surface} stroke={colors.secondary} />
+      <Circle r={RIM_RADIUS} fill={colors.surface} stroke={colors.secondary} />
       <Circle r={62} fill={colors.inset} stroke={colors.border} strokeWidth={0.6} />
-      <Path d={ticks(5, 3.5)} stroke={colors.secondary} strokeWidth={0.6} />
-      <Path d={ticks(30, 8)} stroke={colors.text} strokeWidth={1.5} />
+      <Path d={createTicksPath(5, 3.5)} stroke={colors.secondary} strokeWidth={0.6} />
+      <Path d={createTicksPath(30, 8)} stroke={colors.text} strokeWidth={1.5} />
       {LABEL_ANGLES_DEG.map((deg) => {
-        const cardinal = deg % 90 === 0;
-        const fontSize = cardinal ? Math.max(15, small) : small;
-        if (!cardinal && small > 14) return null;
+        const isCardinal = deg % 90 === 0;
+        const fontSize = isCardinal ? Math.max(15, minorFontSize) : minorFontSize;
+        if (!isCardinal && minorFontSize > 14) return null;
         return (
           <Text
             key={deg}
@@ -47,9 +50,9 @@ const Ring = memo(function Ring({ size }: { size: number }) {
             textAnchor="middle"
             fontFamily={DIGIT_FONT}
             fontSize={fontSize}
-            fill={cardinal ? colors.text : colors.secondary}
+            fill={isCardinal ? colors.text : colors.secondary}
           >
-            {cardinal ? formatCompassPoint(deg) : String(deg).padStart(3, '0')}
+            {isCardinal ? formatCompassPoint(deg) : String(deg).padStart(3, '0')}
           </Text>
         );
       })}
@@ -94,21 +97,21 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
       arrowDeg.set(withTiming(arrowDeg.get() + turnDeg(arrowDeg.get(), towardDeg)));
   }, [arrowDeg, towardDeg]);
 
-  const ringTurn = useAnimatedStyle(() => ({
+  const ringStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${hasDirection ? -headingDeg.get() : 0}deg` }],
   }));
-  const arrowTurn = useAnimatedStyle(() => ({
+  const arrowStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${arrowDeg.get() - (hasDirection ? headingDeg.get() : 0)}deg` }],
   }));
 
   return (
-    <View accessible role="img" aria-label={t('mob.arrow')} style={styles.centred}>
+    <View accessible role="img" aria-label={t('mob.arrow')} style={styles.centered}>
       <View style={{ width: size, height: size, overflow: 'hidden' }}>
-        <Animated.View style={[StyleSheet.absoluteFill, ringTurn]}>
+        <Animated.View style={[StyleSheet.absoluteFill, ringStyle]}>
           <Ring size={size} />
         </Animated.View>
         {towardDeg === null ? (
-          <View style={styles.centred}>
+          <View style={styles.centered}>
             <AppIcon
               name={range ? 'lifebuoy' : 'crosshairs-question'}
               size={size / 3}
@@ -116,7 +119,7 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
             />
           </View>
         ) : (
-          <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowTurn]}>
+          <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowStyle]}>
             <Arrow size={size} color={live ? colors.danger : colors.stale} />
           </Animated.View>
         )}
@@ -131,5 +134,5 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
 }
 
 const useStyles = makeStyles(() => ({
-  centred: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  centered: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 }));

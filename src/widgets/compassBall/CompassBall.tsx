@@ -31,7 +31,7 @@ export const CompassBall = memo(function CompassBall({
   targetDeg,
   colors,
 }: Props) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const diameter = (size * BALL_RADIUS) / BEZEL_RADIUS;
   const level = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-(heelDeg?.get() ?? 0)}deg` }],
@@ -52,6 +52,7 @@ export const CompassBall = memo(function CompassBall({
         <BallBody diameter={diameter} colors={colors} />
         {headingDeg && (
           <TurningCard
+            key={i18n.language}
             diameter={diameter}
             headingDeg={headingDeg}
             targetDeg={targetDeg}

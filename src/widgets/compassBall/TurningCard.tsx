@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -7,15 +8,15 @@ import Animated, {
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import type { CompassColors } from '../../theme/compassColors';
-import { CARD, createTargetMarker } from './card';
+import { CARD, createPointLetters, createTargetMarker } from './card';
 import { BALL_RADIUS, project, type Figure } from './sphere';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** A quarter of a point on a phone. A smaller turn draws nothing. */
-const STEPS_A_DEGREE = 10;
-/** The share of the ball's height that the figures reach. */
-const DRAWN_SHARE = 0.72;
+const STEPS_PER_DEG = 10;
+/** The fraction of the ball's height that the figures reach. */
+const DRAWN_FRACTION = 0.72;
 
 type PenProps = PathProps & { figures: Figure[]; headingDeg: DerivedValue<number> };
 
@@ -32,30 +33,42 @@ interface Props {
   colors: CompassColors;
 }
 
-/** A phone repaints a whole Svg for any change in it, so this one holds only what turns. */
+/**
+ * A phone repaints a whole Svg for any change in it, so this one holds only what turns. Its letters
+ * are in the language at mount, so give it the language as its `key`.
+ */
 export function TurningCard({ diameter, headingDeg, targetDeg, colors }: Props) {
   const steppedDeg = useDerivedValue(
-    () => Math.round(headingDeg.get() * STEPS_A_DEGREE) / STEPS_A_DEGREE,
+    () => Math.round(headingDeg.get() * STEPS_PER_DEG) / STEPS_PER_DEG,
   );
-  const pen = (name: keyof typeof CARD) => ({ figures: CARD[name], headingDeg: steppedDeg });
-  const round = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const [card] = useState(() => ({ ...CARD, ...createPointLetters() }));
+  const getPenProps = (name: keyof typeof card) => ({
+    figures: card[name],
+    headingDeg: steppedDeg,
+  });
+  const roundStroke = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
     <Svg
       style={StyleSheet.absoluteFill}
       width={diameter}
-      height={diameter * DRAWN_SHARE}
-      viewBox={`${-BALL_RADIUS} ${-BALL_RADIUS} ${2 * BALL_RADIUS} ${2 * BALL_RADIUS * DRAWN_SHARE}`}
+      height={diameter * DRAWN_FRACTION}
+      viewBox={`${-BALL_RADIUS} ${-BALL_RADIUS} ${2 * BALL_RADIUS} ${2 * BALL_RADIUS * DRAWN_FRACTION}`}
     >
-      <Pen {...pen('roseLit')} fill={colors.roseLit} />
-      <Pen {...pen('roseShaded')} fill={colors.roseShaded} />
-      <Pen {...pen('fives')} stroke={colors.ticks} strokeWidth={44} />
-      <Pen {...pen('tens')} stroke={colors.ticks} strokeWidth={70} />
-      <Pen {...pen('numerals')} {...round} stroke={colors.ink} strokeWidth={90} />
-      <Pen {...pen('intercardinals')} {...round} stroke={colors.faintInk} strokeWidth={80} />
-      <Pen {...pen('cardinals')} {...round} stroke={colors.ink} strokeWidth={140} />
+      <Pen {...getPenProps('roseLit')} fill={colors.roseLit} />
+      <Pen {...getPenProps('roseShaded')} fill={colors.roseShaded} />
+      <Pen {...getPenProps('fives')} stroke={colors.ticks} strokeWidth={44} />
+      <Pen {...getPenProps('tens')} stroke={colors.ticks} strokeWidth={70} />
+      <Pen {...getPenProps('numerals')} {...roundStroke} stroke={colors.ink} strokeWidth={90} />
       <Pen
-        {...pen('north')}
-        {...round}
+        {...getPenProps('intercardinals')}
+        {...roundStroke}
+        stroke={colors.faintInk}
+        strokeWidth={80}
+      />
+      <Pen {...getPenProps('cardinals')} {...roundStroke} stroke={colors.ink} strokeWidth={140} />
+      <Pen
+        {...getPenProps('north')}
+        {...roundStroke}
         stroke={colors.north}
         strokeWidth={160}
         testID="compass-north"
@@ -64,7 +77,7 @@ export function TurningCard({ diameter, headingDeg, targetDeg, colors }: Props) 
         <Pen
           figures={createTargetMarker(targetDeg)}
           headingDeg={steppedDeg}
-          {...round}
+          {...roundStroke}
           fill={colors.target}
           stroke={colors.shadow}
           strokeWidth={50}

@@ -1,3 +1,4 @@
+import { formatCompassPoint } from '../../presentation/quantities';
 import type { Step } from './lettering';
 import { engrave, EYE_LAT_DEG, line, onBall, type Figure } from './sphere';
 
@@ -9,17 +10,17 @@ const CARDINALS = { latDeg: 2, heightDeg: 13 };
 const INTERCARDINALS = { latDeg: 2.5, heightDeg: 8, gap: 2.8 };
 const ROSE_SHOULDER_LAT_DEG = 69;
 
-const every = (stepDeg: number, fromDeg = 0): number[] =>
+const listAngles = (stepDeg: number, fromDeg = 0): number[] =>
   Array.from({ length: 360 / stepDeg }, (_, i) => fromDeg + i * stepDeg);
 
-const tick = (cardDeg: number, lengthDeg: number): Figure =>
+const createTick = (cardDeg: number, lengthDeg: number): Figure =>
   onBall([
     ['M', cardDeg, SCALE_LAT_DEG.top],
     ['L', cardDeg, SCALE_LAT_DEG.top - lengthDeg],
   ]);
 
 /** One side of a point of the rose on the crown. */
-function roseFacet(cardDeg: number, side: 1 | -1): Figure {
+function createRoseFacet(cardDeg: number, side: 1 | -1): Figure {
   const tipLatDeg = cardDeg % 90 === 0 ? 42 : 52;
   const spine = [0, 1, 2, 3, 4].map((i): Step => ['L', cardDeg, 90 - ((90 - tipLatDeg) * i) / 4]);
   return onBall([
@@ -29,19 +30,23 @@ function roseFacet(cardDeg: number, side: 1 | -1): Figure {
   ]);
 }
 
-/** Everything that turns with the ball, grouped by the pen that draws it. */
+/** What turns with the ball in every language, grouped by the pen that draws it. */
 export const CARD = {
-  roseLit: every(45).map((deg) => roseFacet(deg, 1)),
-  roseShaded: every(45).map((deg) => roseFacet(deg, -1)),
-  fives: every(10, 5).map((deg) => tick(deg, 4.8)),
-  tens: every(10).map((deg) => tick(deg, deg % 30 === 0 ? 11 : 7.4)),
-  numerals: every(30).flatMap((deg) => engrave(String(deg).padStart(3, '0'), deg, NUMERALS)),
-  north: engrave('N', 0, CARDINALS),
-  cardinals: ['E', 'S', 'W'].flatMap((name, i) => engrave(name, 90 + 90 * i, CARDINALS)),
-  intercardinals: ['NE', 'SE', 'SW', 'NW'].flatMap((name, i) =>
-    engrave(name, 45 + 90 * i, INTERCARDINALS),
-  ),
+  roseLit: listAngles(45).map((deg) => createRoseFacet(deg, 1)),
+  roseShaded: listAngles(45).map((deg) => createRoseFacet(deg, -1)),
+  fives: listAngles(10, 5).map((deg) => createTick(deg, 4.8)),
+  tens: listAngles(10).map((deg) => createTick(deg, deg % 30 === 0 ? 11 : 7.4)),
+  numerals: listAngles(30).flatMap((deg) => engrave(String(deg).padStart(3, '0'), deg, NUMERALS)),
 };
+
+/** The compass points in the current language, grouped like `CARD`. */
+export const createPointLetters = () => ({
+  north: engrave(formatCompassPoint(0), 0, CARDINALS),
+  cardinals: [90, 180, 270].flatMap((deg) => engrave(formatCompassPoint(deg), deg, CARDINALS)),
+  intercardinals: listAngles(90, 45).flatMap((deg) =>
+    engrave(formatCompassPoint(deg), deg, INTERCARDINALS),
+  ),
+});
 
 /** A pointer that rises from below the scale to the reading `cardDeg`. */
 export function createTargetMarker(cardDeg: number): Figure[] {

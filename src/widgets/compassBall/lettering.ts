@@ -23,12 +23,13 @@ const LETTERS: Record<string, string> = {
   I: 'M0,0L0,10',
   L: 'M0,0L0,10L5,10',
   N: 'M0,10L0,0L6.4,10L6.4,0',
+  O: 'M3.3,0C1.1,0 0,1.6 0,5C0,8.4 1.1,10 3.3,10C5.5,10 6.6,8.4 6.6,5C6.6,1.6 5.5,0 3.3,0',
   R: 'M0,10L0,0L2.4,0C5.9,0 5.9,5.3 2.4,5.3L0,5.3M2.6,5.3L5.1,10',
   S: 'M5.5,1.4C4.2,-0.6 0.3,-0.6 0.3,2.5C0.3,5.6 5.8,4 5.8,7.4C5.8,10.7 1.4,10.7 0,8.4',
   U: 'M0,0L0,6.8C0,11.1 5.8,11.1 5.8,6.8L5.8,0',
   W: 'M0,0L2.2,10L4.7,1.5L7.2,10L9.4,0',
 };
-const WIDTHS: Record<string, number> = { 1: 3, I: 0, N: 6.4, S: 5.8, U: 5.8, W: 9.4 };
+const WIDTHS: Record<string, number> = { 1: 3, I: 0, N: 6.4, O: 6.6, S: 5.8, U: 5.8, W: 9.4 };
 const USUAL_WIDTH = 5;
 
 /** The steps of each letter of a text, centred on the origin, with y downward. */
