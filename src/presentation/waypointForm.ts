@@ -14,10 +14,9 @@ import { createTextSchema } from './typedInput';
 
 type CoordinateTexts = Record<Axis, string>;
 
-/** The parser reads the English hemisphere letters. */
 export const formatCoordinateInputs = ({ lat, lon }: Partial<LatLon>): CoordinateTexts => ({
-  lat: lat === undefined ? '' : formatLatitude(lat, 'en'),
-  lon: lon === undefined ? '' : formatLongitude(lon, 'en'),
+  lat: lat === undefined ? '' : formatLatitude(lat),
+  lon: lon === undefined ? '' : formatLongitude(lon),
 });
 
 /**
@@ -51,7 +50,10 @@ export const createWaypointFormSchema = (initial: Partial<LatLon>) =>
       const requireNumber = (axis: Axis): number => {
         const result = coordinates[axis];
         if (typeof result === 'number') return result;
-        const message = t(`waypoints.form.errors.${axis}.${result}`);
+        const message =
+          result === 'letterO'
+            ? t('waypoints.form.errors.letterO')
+            : t(`waypoints.form.errors.${axis}.${result}`);
         context.issues.push({ code: 'custom', message, path: [axis], input: fields[axis] });
         return z.NEVER;
       };

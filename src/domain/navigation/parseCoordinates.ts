@@ -6,7 +6,7 @@ const MAX_COORDINATE_DEG = { lat: 90, lon: 180 } as const;
 
 const MAX_INPUT_LENGTH = 100;
 
-export type CoordinateError = 'format' | 'range' | 'sixty' | 'axis';
+export type CoordinateError = 'format' | 'range' | 'sixty' | 'axis' | 'letterO';
 
 interface Coordinate {
   deg: number;
@@ -22,9 +22,27 @@ const COORDINATE = /^([NSEW])? ?([+-])? ?((?:\d+ ){0,2}\d+(?:[.,]\d+)?) ?([NSEW]
 /** In `37 49 008`, the last number is not 8 seconds. */
 const DECIMALS_WITHOUT_POINT = /^\d+ \d+ 0\d\d$/;
 
+/** The hemispheres' names in the app's languages. */
+const HEMISPHERE_WORDS = {
+  N: /NORTH|NORTE|NORD/g,
+  S: /SOUTH|S[UÜ]D|SUR/g,
+  W: /WEST|OUEST|OESTE|OVEST/g,
+  // Last, because the words for west contain EST.
+  E: /EAST|ESTE?|OST/g,
+};
+const AXIS_LABELS = /^\s*(LAT(ITUD(E|INE)?)?|BREITE)\.?|LONGITUD(E|INE)?|LONG?\.?|LNG|LÄNGE/g;
+/** O is east in German, and west in French, Spanish and Italian, whatever the app's language. */
+const LETTER_O = /(^|[^A-Z])O([^A-Z]|$)/;
+
+const abbreviateHemispheres = (text: string): string =>
+  Object.entries(HEMISPHERE_WORDS).reduce(
+    (result, [letter, words]) => result.replace(words, letter),
+    text,
+  );
+
 /** Reduces `text` to numbers, signs, hemisphere letters and separators. */
 function normalizeText(text: string): string {
-  const plain = text
+  const unlabelled = text
     // Charts print the unit before the decimals: 49'.008
     .replace(/[°º'′’"″]?[.·](?=\d)/g, '.')
     // Before NFKC, which turns some of these marks into letters and accents.
@@ -32,8 +50,8 @@ function normalizeText(text: string): string {
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[−–—]/g, '-')
-    .replace(/^\s*LAT(ITUDE)?\.?|LONGITUDE|LONG?\.?|LNG/g, ' ')
-    .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0))
+    .replace(AXIS_LABELS, ' ');
+  const plain = abbreviateHemispheres(unlabelled)
     // Text copied from a sentence ends in punctuation, and pilot books write 49'N.
     .replace(/([NSEW])\.(?!\d)/g, '$1')
     .replace(/[.,;]\s*$/, '');
@@ -62,7 +80,10 @@ function findError(coordinate: Coordinate, axis: Axis): CoordinateError | null {
 
 /** Reads degrees, degrees and minutes, or degrees, minutes and seconds. */
 export function parseCoordinate(text: string, axis: Axis): number | CoordinateError {
-  const coordinate = text.length <= MAX_INPUT_LENGTH && readCoordinate(normalizeText(text));
+  if (text.length > MAX_INPUT_LENGTH) return 'format';
+  const normalized = normalizeText(text);
+  if (LETTER_O.test(normalized)) return 'letterO';
+  const coordinate = readCoordinate(normalized);
   return coordinate ? (findError(coordinate, axis) ?? coordinate.deg) : 'format';
 }
 

@@ -12,19 +12,28 @@ const foldText = (text: string): string =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’øæœßłđ]/g, (character) => PLAIN_LETTERS[character] ?? '');
 
+/** `text` folded, and folded after writing ä, ö and ü as ae, oe and ue, as Germans type them. */
+const listSpellings = (text: string): string[] => [
+  ...new Set([foldText(text), foldText(text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e'))]),
+];
+
 const searchTextCache = new WeakMap<SavedItem, string>();
 
 function getSearchText(item: SavedItem): string {
-  const text = searchTextCache.get(item) ?? foldText(`${item.name}\n${item.note}`);
+  const text = searchTextCache.get(item) ?? listSpellings(`${item.name}\n${item.note}`).join('\n');
   searchTextCache.set(item, text);
   return text;
 }
 
 /** The items whose name and note hold every word of `query`. */
 export function filterItems<Item extends SavedItem>(items: Item[], query: string): Item[] {
-  const words = foldText(query).match(/\S+/g);
-  if (!words) return items;
-  return items.filter((item) => words.every((word) => getSearchText(item).includes(word)));
+  const spellingsByWord = query.match(/\S+/g)?.map(listSpellings);
+  if (!spellingsByWord) return items;
+  return items.filter((item) =>
+    spellingsByWord.every((spellings) =>
+      spellings.some((word) => getSearchText(item).includes(word)),
+    ),
+  );
 }
 
 function sortByKey<Item>(items: Item[], getKey: (item: Item) => number | string): Item[] {

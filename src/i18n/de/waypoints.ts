@@ -29,6 +29,7 @@ export const waypoints = {
     atBoat: 'Beim Boot',
     fromBoat: '{{distance}} vom Boot, in {{bearing}}',
     errors: {
+      letterO: 'O kann Ost oder West (ouest) heißen. Bitte E oder W eingeben.',
       lat: {
         format: 'Eingabe wie 37 49,008 N oder 37,8168',
         range: 'Die Breite reicht von 90° S bis 90° N',

@@ -29,6 +29,7 @@ export const waypoints = {
     atBoat: 'At the boat',
     fromBoat: '{{distance}} from the boat, at {{bearing}}',
     errors: {
+      letterO: 'O can mean east or west. Type E or W.',
       lat: {
         format: 'Type it like 37 49.008 N or 37.8168',
         range: 'Latitude goes from 90° S to 90° N',

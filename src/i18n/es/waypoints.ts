@@ -29,6 +29,7 @@ export const waypoints = {
     atBoat: 'En el barco',
     fromBoat: 'A {{distance}} del barco, al {{bearing}}',
     errors: {
+      letterO: 'La O puede ser oeste o este (Ost). Escribe W o E.',
       lat: {
         format: 'Escríbela como 37 49,008 N o 37,8168',
         range: 'La latitud va de 90° S a 90° N',

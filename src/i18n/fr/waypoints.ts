@@ -29,6 +29,7 @@ export const waypoints = {
     atBoat: 'À la position du bateau',
     fromBoat: 'À {{distance}} du bateau, au {{bearing}}',
     errors: {
+      letterO: 'O peut signifier ouest ou est (Ost). Saisissez W ou E.',
       lat: {
         format: 'Exemple : 37 49,008 N ou 37,8168',
         range: 'La latitude va de 90° S à 90° N',

@@ -29,6 +29,7 @@ export const waypoints = {
     atBoat: 'Sulla barca',
     fromBoat: 'A {{distance}} dalla barca, per {{bearing}}',
     errors: {
+      letterO: 'O può indicare ovest o est (Ost). Scrivi W o E.',
       lat: {
         format: 'Scrivila come 37 49,008 N o 37,8168',
         range: 'La latitudine va da 90° S a 90° N',

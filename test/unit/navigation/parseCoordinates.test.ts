@@ -19,14 +19,26 @@ test.each([
   `37°49'.008 N`,
   '37-49.008N',
   '37:49:00.5 north',
+  'Breite 37° 49,008′ Nord',
   '３７．８１６８',
 ])('reads the latitude %s', (text) => {
   expect(parseCoordinate(text, 'lat')).toBeCloseTo(37.8168, 4);
   expect(parseCoordinatePair(text)).toBeNull();
 });
 
-test.each(['-0 30', '0 30 W', 'W0.5', '−0,5'])('keeps the sign of %s', (text) => {
-  expect(parseCoordinate(text, 'lon')).toBe(-0.5);
+test.each(['-0 30', '0 30 W', 'W0.5', '−0,5', '0,5 ouest', '0 30 Oeste', '0,5° ovest'])(
+  'keeps the sign of %s',
+  (text) => {
+    expect(parseCoordinate(text, 'lon')).toBe(-0.5);
+  },
+);
+
+test.each(['0,5 Ost', '0 30 est', 'Longitud 0,5 este'])('reads %s as east', (text) => {
+  expect(parseCoordinate(text, 'lon')).toBe(0.5);
+});
+
+test.each(['10 08,5 O', 'O10.14', '54 20 N 10 08 O'])('refuses the letter O in %s', (text) => {
+  expect(parseCoordinate(text, 'lon')).toBe('letterO');
 });
 
 test.each([

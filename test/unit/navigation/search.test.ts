@@ -10,7 +10,7 @@ import {
 const createItems = (...names) => names.map((name) => ({ name, note: '' }));
 
 const ITEMS = [
-  ...createItems('Ålesund', 'Tromsø', 'St Mary’s'),
+  ...createItems('Ålesund', 'Tromsø', 'St Mary’s', 'Kühlungsborn', 'Groemitz'),
   { name: 'Cove', note: 'Soft mud' },
 ];
 
@@ -18,6 +18,9 @@ test.each([
   ['ALESUND', 'Ålesund'],
   ['tromso', 'Tromsø'],
   ["mary's st ", 'St Mary’s'],
+  ['Kuehlungsborn', 'Kühlungsborn'],
+  ['kuhlungsborn', 'Kühlungsborn'],
+  ['Grömitz', 'Groemitz'],
   ['cove mud', 'Cove'],
 ])('searching for "%s" finds %s', (query, name) => {
   expect(filterItems(ITEMS, query)).toMatchObject([{ name }]);
