@@ -47,12 +47,13 @@ export function createBearings(context: FeatureContext, attitude: Attitude) {
     const fix = getGoodFix(stores.position.getState());
     const { variationDeg } = stores.attitude.getState();
     const { target } = getState();
-    const asTrue = stores.settings.getState().headingRef === 'true' && variationDeg !== null;
+    const isTrueReference =
+      stores.settings.getState().headingRef === 'true' && variationDeg !== null;
     return {
       id: uuid(),
       takenAt: new Date(clock.nowMs()).toISOString(),
-      bearingDeg: asTrue ? trueFromMagnetic(magDeg, variationDeg) : magDeg,
-      reference: asTrue ? 'true' : 'magnetic',
+      bearingDeg: isTrueReference ? trueFromMagnetic(magDeg, variationDeg) : magDeg,
+      reference: isTrueReference ? 'true' : 'magnetic',
       lat: fix?.lat ?? null,
       lon: fix?.lon ?? null,
       label: null,
@@ -86,8 +87,10 @@ export function createBearings(context: FeatureContext, attitude: Attitude) {
     clearPlotIfExpired();
   }
 
-  function restore(bearings: Bearing[]): void {
-    const byId = new Map([...bearings, ...getState().taken].map((each) => [each.id, each]));
+  function restoreBearings(bearings: Bearing[]): void {
+    const byId = new Map(
+      [...bearings, ...getState().taken].map((bearing) => [bearing.id, bearing]),
+    );
     setState({
       taken: [...byId.values()].sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt)),
     });
@@ -105,7 +108,7 @@ export function createBearings(context: FeatureContext, attitude: Attitude) {
     }
     const notice = {
       text: t('compass.bearings.deleted', { count: removed.length }),
-      action: { label: t('common.undo'), run: () => restore(removed) },
+      action: { label: t('common.undo'), run: () => restoreBearings(removed) },
     };
     lastRemoval = { notice, bearings: removed };
     notify(notice);
@@ -132,6 +135,7 @@ export function createBearings(context: FeatureContext, attitude: Attitude) {
       ];
       return () => {
         for (const cleanup of cleanups) cleanup();
+        samples = [];
         setState({ sight: null });
       };
     },

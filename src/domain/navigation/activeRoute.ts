@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { distanceM, type LatLon } from '../geodesy';
 import { createLeg, type Leg } from './leg';
-import { routePointSchema, type RoutePoint } from './route';
+import { isSamePosition, routePointSchema, type RoutePoint } from './route';
 import { positionShape } from './waypoint';
 
 export const ARRIVAL_RADIUS_M = 50;
@@ -70,7 +70,7 @@ export function advanceTarget(route: ActiveRoute, kind: ArrivalKind, boat: LatLo
 /** Of the indexes at which `points` has `position`, the nearest to `nearIndex`. */
 function findNearestIndex(points: RoutePoint[], position: LatLon | undefined, nearIndex: number) {
   return points
-    .flatMap(({ lat, lon }, index) => (lat === position?.lat && lon === position.lon ? index : []))
+    .flatMap((point, index) => (isSamePosition(point, position) ? index : []))
     .sort((a, b) => Math.abs(a - nearIndex) - Math.abs(b - nearIndex))[0];
 }
 
@@ -84,3 +84,9 @@ export function mapTargetIndex({ points, targetIndex }: ActiveRoute, editedPoint
   const isReversed = toIndex === fromIndex - 1;
   return isReversed ? fromIndex : Math.min(fromIndex + 1, lastIndex);
 }
+
+/** Whether `edited` has the active leg of `route` and, if `route` is finished, also ends there. */
+export const hasSameProgress = (route: ActiveRoute, edited: ActiveRoute): boolean =>
+  isSamePosition(getTarget(route), getTarget(edited)) &&
+  isSamePosition(route.points[route.targetIndex - 1], edited.points[edited.targetIndex - 1]) &&
+  (!route.finish || isOnLastLeg(edited));

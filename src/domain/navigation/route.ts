@@ -40,3 +40,7 @@ export const createRoute = (draft: RouteDraft, identity: ItemIdentity): Route =>
 /** Equal for routes with the same name and the same positions in the same order. */
 export const getRouteContentKey = ({ name, points }: Route): string =>
   `${points.map(({ lat, lon }) => `${lat},${lon}`).join(' ')};${name}`;
+
+/** True also if both are undefined. */
+export const isSamePosition = (a: LatLon | undefined, b: LatLon | undefined): boolean =>
+  a?.lat === b?.lat && a?.lon === b?.lon;

@@ -1,5 +1,5 @@
 import { interpolateLeg } from './leg';
-import type { RoutePoint } from './route';
+import { isSamePosition, type RoutePoint } from './route';
 
 const insertPoint = (points: RoutePoint[], index: number, point: RoutePoint): RoutePoint[] => [
   ...points.slice(0, index),
@@ -31,4 +31,4 @@ export const closeLoop = (points: RoutePoint[]): RoutePoint[] => [...points, ...
 
 /** True also for a route of fewer than two points. */
 export const endsAtStart = (points: RoutePoint[]): boolean =>
-  points[0]?.lat === points.at(-1)?.lat && points[0]?.lon === points.at(-1)?.lon;
+  isSamePosition(points[0], points.at(-1));

@@ -20,7 +20,7 @@ export const common = {
   gps: { on: 'GPS', off: 'GPS aus', label: 'GPS: {{quality}}' },
   crash: {
     title: 'Diese Ansicht ist ausgefallen',
-    body: 'MOB, Aufzeichnung und Ankerwache laufen weiter.',
+    body: 'MOB, Aufzeichnung und Ankerwache sind davon nicht betroffen.',
   },
   discard: { question: 'Eingabe verwerfen?', yes: 'Verwerfen', no: 'Weiter bearbeiten' },
   input: {

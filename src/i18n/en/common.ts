@@ -20,7 +20,7 @@ export const common = {
   gps: { on: 'GPS', off: 'GPS off', label: 'GPS: {{quality}}' },
   crash: {
     title: 'This screen stopped working',
-    body: 'MOB, recording and the anchor watch are still running.',
+    body: 'This does not stop MOB, recording or the anchor watch.',
   },
   discard: { question: 'Discard what you typed?', yes: 'Discard', no: 'Keep editing' },
   input: {

@@ -20,7 +20,7 @@ export const common = {
   gps: { on: 'GPS', off: 'GPS off', label: 'GPS: {{quality}}' },
   crash: {
     title: 'Esta pantalla ha dejado de funcionar',
-    body: 'El MOB, la grabación y la guardia de fondeo siguen en marcha.',
+    body: 'Esto no detiene el MOB, la grabación ni la guardia de fondeo.',
   },
   discard: { question: '¿Descartar lo escrito?', yes: 'Descartar', no: 'Seguir editando' },
   input: {

@@ -20,7 +20,7 @@ export const common = {
   gps: { on: 'GPS', off: 'GPS coupé', label: 'GPS : {{quality}}' },
   crash: {
     title: 'Cet écran ne fonctionne plus',
-    body: 'Le MOB, l’enregistrement et la veille au mouillage fonctionnent toujours.',
+    body: 'Cela n’arrête ni le MOB, ni l’enregistrement, ni la veille au mouillage.',
   },
   discard: { question: 'Abandonner votre saisie ?', yes: 'Abandonner', no: 'Continuer la saisie' },
   input: {

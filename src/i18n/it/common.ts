@@ -20,7 +20,7 @@ export const common = {
   gps: { on: 'GPS', off: 'GPS off', label: 'GPS: {{quality}}' },
   crash: {
     title: 'Questa schermata si è bloccata',
-    body: 'MOB, registrazione e guardia all’ancora sono sempre in funzione.',
+    body: 'Questo non ferma MOB, registrazione né guardia all’ancora.',
   },
   discard: { question: 'Scartare quanto hai scritto?', yes: 'Scarta', no: 'Continua' },
   input: {

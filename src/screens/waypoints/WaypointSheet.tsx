@@ -45,7 +45,7 @@ export function WaypointSheet({ onSaved, onClose, ...props }: Props) {
       ? services.waypoints.updateItem(id, fields)
       : await services.waypoints.addItem(fields);
     if (!saved) return;
-    if (!id) services.notify({ text: t('waypoints.saved'), tone: 'good' });
+    if (!id) void services.waypoints.confirmSaved(t('waypoints.saved'));
     onClose();
     onSaved?.(saved);
   });

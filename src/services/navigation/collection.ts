@@ -92,6 +92,16 @@ export function createCollection<Draft extends SavedItemDraft, Item extends Save
     /** Await this before reading the store outside a view. */
     waitUntilLoaded,
 
+    /** Writes the items now, and says in a toast whether that succeeded. */
+    async confirmSaved(successText: string): Promise<void> {
+      const isSaved = await persistence.rewriteRecord(key);
+      notify(
+        isSaved
+          ? { text: successText, tone: 'good' }
+          : { text: t('common.storage.saveFailed'), tone: 'warning' },
+      );
+    },
+
     /** Completes a draft without saving it. */
     createItem,
 

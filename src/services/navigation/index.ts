@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import {
+  hasSameProgress,
   isOnLastLeg,
   mapTargetIndex,
   selectTarget,
@@ -50,8 +51,12 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
 
   function offerUndo(text: string, previous: ActiveRoute): void {
     if (previous.finish) return;
-    const action = { label: t('common.undo'), run: () => follower.setActiveRoute(previous) };
-    context.notify({ text, action });
+    context.notify({ text, action: { label: t('common.undo'), run: () => resumeRoute(previous) } });
+  }
+
+  function resumeRoute(route: ActiveRoute): void {
+    follower.setActiveRoute(route);
+    syncWithSource();
   }
 
   function stopNavigation(): void {
@@ -68,13 +73,15 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
     const hasSamePoints =
       points.length === route.points.length &&
       points.every((point, index) => shallow(point, route.points[index]));
-    if (hasSamePoints) {
-      if (routeName !== route.routeName) setState({ activeRoute: { ...route, routeName } });
-    } else if (route.finish || points.length === 0) {
-      stopNavigation();
-    } else {
-      changeTarget({ ...route, routeName, points }, mapTargetIndex(route, points));
-    }
+    if (hasSamePoints && routeName === route.routeName) return;
+    if (points.length === 0) return follower.setActiveRoute(null);
+
+    const targetIndex = hasSamePoints ? route.targetIndex : mapTargetIndex(route, points);
+    const edited = { ...route, routeName, points, targetIndex };
+    // An edit elsewhere must reset neither the ETA nor the approach to the target.
+    if (hasSameProgress(route, edited)) setState({ activeRoute: edited });
+    else if (route.finish) stopNavigation();
+    else changeTarget(edited, targetIndex);
   }
 
   function syncWithSource(): void {

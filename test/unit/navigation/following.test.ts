@@ -171,6 +171,31 @@ describe('on the leg from B to C of the saved route', () => {
     expect(getTargetName(harness)).toBe(expected);
   });
 
+  test('editing a later leg keeps the time to go', async () => {
+    const harness = await startOnMiddleLeg();
+    const { id, points } = harness.route;
+    harness.services.routes.updateItem(id, { points: [...points, EXTRA] });
+    expect(harness.getGuidance().timeToGoS).toBeCloseTo(140, -1);
+  });
+
+  test('editing a later leg 60 m short of C does not prevent the arrival there', async () => {
+    const harness = await startOnMiddleLeg();
+    const { id, points } = harness.route;
+    await harness.sailM(640, 0);
+    harness.services.routes.updateItem(id, { points: [...points, EXTRA] });
+    await harness.sailM(20, 0);
+    expect(getTargetName(harness)).toBe('D');
+  });
+
+  test('Undo after Stop includes an edit made meanwhile', async () => {
+    const harness = await startOnMiddleLeg();
+    const [a, b, , d] = harness.route.points;
+    harness.services.navigation.stopNavigation();
+    harness.services.routes.updateItem(harness.route.id, { points: [a, b, d] });
+    harness.state('notice').waiting.at(-1).action.run();
+    expect(getTargetName(harness)).toBe('D');
+  });
+
   test('deleting it leaves the guidance running', async () => {
     const harness = await startOnMiddleLeg();
     harness.services.routes.deleteItem(harness.route.id);

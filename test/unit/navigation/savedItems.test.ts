@@ -83,6 +83,17 @@ test('a waypoint saved on a full disk is written once the disk has space', async
   expect(listNames(harness)).toEqual(['Cove']);
 });
 
+test('a second waypoint saved on a full disk is reported as unsaved too', async () => {
+  const harness = await startHarness();
+  await harness.set({ diskFull: true });
+  await harness.services.waypoints.addItem(COVE);
+  await harness.wait(1);
+  harness.state('notice').waiting.forEach(harness.services.dismissNotice);
+  await harness.services.waypoints.addItem(BUOY);
+  await harness.services.waypoints.confirmSaved('Waypoint saved');
+  expect(harness.notices()).toEqual([expect.stringMatching(/^Could not save/)]);
+});
+
 test('Undo puts a deleted waypoint back at its index', async () => {
   const harness = await startWithWaypoints({ ...COVE, id: 'cove' }, BUOY);
   harness.services.waypoints.deleteItem('cove');
