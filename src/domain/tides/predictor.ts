@@ -15,19 +15,19 @@ export interface TideExtreme extends TideSample {
   isHigh: boolean;
 }
 
-/** The library can remove one half of a tiny oscillation, which leaves two highs or two lows in a row. */
-function mergeRepeatedExtremes(extremes: TideExtreme[]): TideExtreme[] {
-  const merged: TideExtreme[] = [];
-  for (const extreme of extremes) {
-    const previous = merged.at(-1);
-    if (previous?.isHigh !== extreme.isHigh) {
-      merged.push(extreme);
-      continue;
-    }
-    const isHigher = extreme.heightM > previous.heightM;
-    if (isHigher === extreme.isHigh) merged[merged.length - 1] = extreme;
-  }
-  return merged;
+/**
+ * Keeps those of `candidates` at which the level turns. The library can give two highs or two lows in
+ * a row, and a subordinate station's offsets can put a small high water below the adjacent low.
+ */
+function selectTurningPoints(candidates: TideExtreme[]): TideExtreme[] {
+  const sorted = [...candidates].sort((first, second) => first.timeMs - second.timeMs);
+  return sorted.flatMap((extreme, index) => {
+    const previous = sorted[index - 1];
+    const next = sorted[index + 1];
+    const isRisingBefore = previous ? extreme.heightM > previous.heightM : extreme.isHigh;
+    const isRisingAfter = next ? next.heightM > extreme.heightM : !extreme.isHigh;
+    return isRisingBefore === isRisingAfter ? [] : { ...extreme, isHigh: isRisingBefore };
+  });
 }
 
 /** `createHarmonicModel` is a parameter because the library is loaded on first use. */
@@ -71,9 +71,7 @@ export function createStationPredictor(
         heightM: level,
         isHigh: high,
       }));
-    return mergeRepeatedExtremes(extremes)
-      .filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs)
-      .sort((first, second) => first.timeMs - second.timeMs);
+    return selectTurningPoints(extremes).filter(({ timeMs }) => timeMs >= fromMs && timeMs <= toMs);
   }
 
   return { station, getCurve, getLevel, getExtremes };

@@ -63,6 +63,17 @@ describe('the predictor', () => {
     expect(predictor.getExtremes(START_MS, END_MS).map(({ heightM }) => heightM)).toEqual([0.2, 2]);
   });
 
+  test('omits a high water that is below the adjacent low water', () => {
+    const extremes = [2, 1.2, 1.15, 0.1].map((level, index) => ({
+      time: new Date(START_MS + 6 * index * HOUR_MS),
+      level,
+      high: index % 2 === 0,
+    }));
+    const model = { getExtremesPrediction: () => extremes };
+    const predictor = createStationPredictor(createStation(), () => model);
+    expect(predictor.getExtremes(START_MS, END_MS).map(({ heightM }) => heightM)).toEqual([2, 0.1]);
+  });
+
   test('lists no extremes for a derived station with a negligible tide', async () => {
     const predictor = await loadPredictor(createStation({ amplitudeMm: 30, isEstimate: true }));
     expect(predictor.getExtremes(START_MS, END_MS)).toEqual([]);
