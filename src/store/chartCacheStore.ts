@@ -8,6 +8,8 @@ import type { Reachability } from '../ports/packs';
 interface ChartCacheState extends CacheIndex {
   /** Unknown until a chart is first shown. */
   reachability: Reachability | 'unknown';
+  /** The server has kept the current probe waiting, so tiles may be missing although it is `online`. */
+  isServerSlow: boolean;
   /** Visible cells that do not fit in the limits. Queueing them again would download them forever. */
   rejectedCells: Cell[];
   /** Why downloads keep failing although the server responds. */
@@ -26,6 +28,7 @@ export const createChartCacheStore = () =>
     pins: [],
     mobileData: null,
     reachability: 'unknown',
+    isServerSlow: false,
     rejectedCells: [],
     failureCode: null,
     isAutoSavePaused: false,

@@ -1,6 +1,6 @@
 import '../support/viewLibraries';
 
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { AppProvider } from '../../src/components/AppProvider';
 import { OfflineBadge } from '../../src/components/organisms/chart/OfflineBadge';
@@ -20,8 +20,8 @@ const renderButton = (harness) => renderInApp(harness, <DownloadButton view={cre
 
 const hasTick = () => screen.UNSAFE_queryAllByProps({ name: 'check-circle-outline' }).length > 0;
 
-/** Returns the features that the engine is given at `zoom`, by source id. */
-function renderUnchartedAreas(harness, zoom) {
+/** Returns the props of each source that the engine is given at `zoom`, by id. */
+function renderUnchartedSources(harness, zoom) {
   const Source = jest.fn(() => null);
   const view = viewportOf({ center: BAY, zoom, bearingDeg: 0 }, { width: 360, height: 520 });
   renderInApp(
@@ -31,7 +31,7 @@ function renderUnchartedAreas(harness, zoom) {
       <OfflineBadge />
     </>,
   );
-  return Object.fromEntries(Source.mock.calls.map(([{ id, data }]) => [id, data.features]));
+  return Object.fromEntries(Source.mock.calls.map(([props]) => [props.id, props]));
 }
 
 test('the download button shows the tile count, the size and a tick for a saved view', async () => {
@@ -88,7 +88,7 @@ test('failing tiles give hatching and the badge', async () => {
   await harness.viewCells(A);
   await harness.set({ tileFault: '503' });
   await harness.viewCells(B);
-  expect(renderUnchartedAreas(harness, 12).uncharted).toHaveLength(4);
+  expect(renderUnchartedSources(harness, 12).uncharted.data.features).toHaveLength(4);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
@@ -98,7 +98,9 @@ test.each([10, 5])(
     const harness = await startChartHarness();
     await harness.viewCells(A, B);
     await harness.set({ connected: false });
-    expect(renderUnchartedAreas(harness, zoom)['overlay-saved-areas']).toHaveLength(6);
+    expect(renderUnchartedSources(harness, zoom)['overlay-saved-areas'].data.features).toHaveLength(
+      6,
+    );
   },
 );
 
@@ -107,5 +109,50 @@ test('an area that still draws when zoomed out has no outline', async () => {
   harness.services.chartCache.pinArea(createCellView(A));
   await harness.wait(5);
   await harness.set({ connected: false });
-  expect(Object.keys(renderUnchartedAreas(harness, 10))).toEqual(['uncharted']);
+  expect(Object.keys(renderUnchartedSources(harness, 10))).toEqual(['uncharted']);
+});
+
+test('hanging tiles are hatched under the water within 2 s, before the badge shows', async () => {
+  const harness = await startChartHarness();
+  await harness.viewCells(A);
+  await harness.set({ tileFault: 'hang' });
+  harness.services.chartCache.reportView(createCellView(B));
+  await harness.wait(2);
+  const { uncharted } = renderUnchartedSources(harness, 12);
+  expect(uncharted.data.features).toHaveLength(4);
+  expect(uncharted.belowLayerId).toBe('ceiling-land');
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+describe('after a restart, with no chart opened', () => {
+  async function restartWithPin(waitS, conditions = {}) {
+    const harness = await startChartHarness();
+    harness.services.chartCache.pinArea(createCellView(A));
+    await harness.wait(waitS);
+    await harness.set(conditions);
+    await harness.restart();
+    return harness;
+  }
+
+  test('an interrupted download does not claim to run while offline', async () => {
+    const harness = await restartWithPin(1, { connected: false });
+    renderInApp(harness, <DownloadedAreas />);
+    await act(settle);
+    expect(screen.getByText(/^Waiting for a connection/)).toBeOnTheScreen();
+  });
+
+  test('an interrupted download resumes as soon as it is listed', async () => {
+    const harness = await restartWithPin(1);
+    renderInApp(harness, <DownloadedAreas />);
+    await act(() => harness.wait(6));
+    expect(screen.getByText(/^Saved today/)).toBeOnTheScreen();
+  });
+
+  test('an area whose packs the phone has lost is not listed as saved', async () => {
+    const harness = await restartWithPin(6, { connected: false });
+    harness.adapters.packs.stored.clear();
+    renderInApp(harness, <DownloadedAreas />);
+    await act(settle);
+    expect(screen.getByText(/^Waiting for a connection: 0%/)).toBeOnTheScreen();
+  });
 });

@@ -45,9 +45,12 @@ export function createCacheCoordinator(context: ServiceContext) {
       reconcileIndex(getState(), getRequiredCells(getState()), storedPacks, clock.nowMs()),
     ),
   );
-  const monitor = createReachabilityMonitor(context, (reachability) => {
-    setState({ reachability });
-    updateQueue();
+  const monitor = createReachabilityMonitor(context, {
+    onSlowProbe: () => setState({ isServerSlow: true }),
+    onResult(reachability) {
+      setState({ reachability, isServerSlow: false });
+      updateQueue();
+    },
   });
   const queue = createDownloadQueue(context, {
     downloadCell,

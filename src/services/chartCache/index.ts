@@ -99,6 +99,13 @@ export function createChartCache(context: ServiceContext) {
       return filterCellsInBounds(view, band, listSavedCells(getState().packs)).map(getCellBounds);
     },
 
+    /** Checks the index against the disk and resumes downloads, so that each area's status is true. */
+    refreshPins(): void {
+      if (getState().pins.length === 0) return;
+      activateCache();
+      void coordinator.checkServer();
+    },
+
     /** Opens the download sheet for a view, or closes it with null. */
     setSheetView: coordinator.setSheetView,
 

@@ -4,11 +4,18 @@ import type { Reachability } from '../../ports/packs';
 import type { ServiceContext } from '../serviceContext';
 
 const RETRY_DELAY_MS = { offline: 10_000, refused: 30_000, missing: 30_000 };
+const SLOW_PROBE_MS = 1000;
+
+interface ProbeListeners {
+  /** Called once a probe has waited for `SLOW_PROBE_MS`. */
+  onSlowProbe(): void;
+  onResult(reachability: Reachability): void;
+}
 
 /** Checks whether the chart server delivers tiles. A connected network may have no internet access. */
 export function createReachabilityMonitor(
   { adapters: { clock, packs }, stores, logger, notify, isStopped }: ServiceContext,
-  onResult: (reachability: Reachability) => void,
+  { onSlowProbe, onResult }: ProbeListeners,
 ) {
   let activeProbe: { controller: AbortController; promise: Promise<void> } | null = null;
   let resultAtMonoMs = -Infinity;
@@ -46,7 +53,11 @@ export function createReachabilityMonitor(
   }
 
   async function runProbe(signal: AbortSignal): Promise<void> {
+    const cancelSlowTimer = clock.after(SLOW_PROBE_MS, () => {
+      if (!signal.aborted) onSlowProbe();
+    });
     const reachability = await probeServer(signal);
+    cancelSlowTimer();
     if (signal.aborted) return;
     activeProbe = null;
     applyResult(reachability);

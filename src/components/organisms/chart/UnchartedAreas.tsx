@@ -18,19 +18,21 @@ import { useChartPalette } from './useChartPalette';
 /** Saved areas are looked up across this many screen widths, so that a pan finds them unhatched. */
 const LOOKUP_SCREENS = 3;
 
-/** The saved cells of `area`, or null while online. The array changes only when its content does. */
+/** The saved cells of `area`, or null while tiles arrive promptly. The array changes only when its content does. */
 function useSavedBounds(area: ViewedArea | null): Bounds[] | null {
   const { chartCache } = useApp().services;
-  const json = useAppStore('chartCache', ({ reachability }) =>
-    JSON.stringify(area && reachability !== 'online' ? chartCache.listSavedBounds(area) : null),
-  );
+  const json = useAppStore('chartCache', ({ reachability, isServerSlow }) => {
+    const mayLackTiles = reachability !== 'online' || isServerSlow;
+    return JSON.stringify(area && mayLackTiles ? chartCache.listSavedBounds(area) : null);
+  });
   return useMemo(() => JSON.parse(json) as Bounds[] | null, [json]);
 }
 
 /**
  * While tiles cannot be loaded, hatches whatever is not saved at this zoom, and outlines what is saved
  * at a closer one. Otherwise the engine would show land colour there, or enlarge an ocean tile into
- * what looks like open water.
+ * what looks like open water. While the server is only slow, the hatching lies under the water, so
+ * that it hides no tile that does arrive.
  */
 export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & { view: Viewport }) {
   const { t } = useTranslation();
@@ -39,10 +41,14 @@ export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & {
     width: LOOKUP_SCREENS * view.width,
     height: LOOKUP_SCREENS * view.height,
   });
+  const isOnline = useAppStore('chartCache', ({ reachability }) => reachability === 'online');
+  const hatchLevel = useAppStore('chartCache', ({ isServerSlow }) =>
+    isOnline && isServerSlow ? 'land' : UNCHARTED,
+  );
   const closerZoom = BANDS.coastal.minZoom;
   const drawnCells = useSavedBounds({ ...bounds, zoom: view.zoom });
   const closerCells = useSavedBounds(
-    view.zoom < closerZoom ? { ...bounds, zoom: closerZoom } : null,
+    !isOnline && view.zoom < closerZoom ? { ...bounds, zoom: closerZoom } : null,
   );
 
   const hatching = useMemo(() => {
@@ -53,10 +59,10 @@ export function UnchartedAreas({ Source, view }: Pick<ChartEngine, 'Source'> & {
         data={{ type: 'FeatureCollection', features: blanks.map((blank) => boundsFeature(blank)) }}
         layers={unchartedLayers(palette)}
         tolerancePx={0}
-        belowLayerId={ceilingId(UNCHARTED)}
+        belowLayerId={ceilingId(hatchLevel)}
       />
     );
-  }, [Source, drawnCells, palette]);
+  }, [Source, drawnCells, palette, hatchLevel]);
   const features = useMemo(
     () => createOutlineFeatures(closerCells ?? [], drawnCells ?? []),
     [closerCells, drawnCells],
