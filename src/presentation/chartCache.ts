@@ -1,5 +1,5 @@
 import { toRad, wrap180 } from '../domain/angles';
-import type { Bounds } from '../domain/chart/bounds';
+import { getBoundsCenter, type Bounds } from '../domain/chart/bounds';
 import { BYTES_PER_MB, getPackTotals, type Packs } from '../domain/chartCache/cacheIndex';
 import { t } from '../i18n';
 import { formatCount, formatShortNumber } from './numbers';
@@ -33,5 +33,7 @@ export const formatAreaExtent = ({ west, south, east, north }: Bounds): string =
     unit: getUnitSymbol('nm'),
   });
 
-export const formatAreaCenter = ({ west, south, east, north }: Bounds): string =>
-  formatPosition({ lat: (south + north) / 2, lon: wrap180((west + east) / 2) });
+export function formatAreaCenter(bounds: Bounds): string {
+  const { lat, lon } = getBoundsCenter(bounds);
+  return formatPosition({ lat, lon: wrap180(lon) });
+}

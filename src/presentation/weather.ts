@@ -70,9 +70,11 @@ export function formatConditions(
   };
 }
 
-/** `12.0 nm NW` */
-export const formatOffset = (from: LatLon, to: LatLon, units: Units): string =>
-  `${formatDistance(distanceM(from, to), units.lengthUnit).text} ${formatCompassPoint(bearingDeg(from, to))}`;
+/** Where `to` lies from `from`, such as `12.0 nm` and `NW`. */
+export const formatOffset = (from: LatLon, to: LatLon, units: Units) => ({
+  distance: formatDistance(distanceM(from, to), units.lengthUnit).text,
+  direction: formatCompassPoint(bearingDeg(from, to)),
+});
 
 /** Whole hours, since a forecast's minutes do not matter: `5 h`, then `2 d 4 h`. */
 export function formatForecastAge(ageMs: number): string {

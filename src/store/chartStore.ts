@@ -7,7 +7,7 @@ import type { ChartPick } from '../domain/seamarks/pick';
 import type { Persistence } from './persistence';
 
 /** About a mile across a phone, where marks show their names and lights. */
-const PILOTAGE_ZOOM = 13;
+const DEFAULT_ZOOM = 13;
 
 const schema = z.object({
   orientation: z.enum(ORIENTATIONS),
@@ -32,7 +32,7 @@ export const createChartStore = (persistence: Persistence) =>
   persistence.persistStore(
     createStore<ChartState>(() => ({
       orientation: 'northUp',
-      zoom: PILOTAGE_ZOOM,
+      zoom: DEFAULT_ZOOM,
       pannedTo: null,
       noticeRead: false,
       upDeg: null,

@@ -2,9 +2,11 @@ import '../support/viewLibraries';
 
 import { PortalProvider } from '@gorhom/portal';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AppProvider } from '../../src/components/AppProvider';
+import { Pills } from '../../src/components/molecules/Pills';
 import { viewportOf } from '../../src/domain/chart/camera';
 import { destination } from '../../src/domain/geodesy';
 import { M_PER_NM } from '../../src/domain/units';
@@ -104,6 +106,16 @@ describe('forecast table', () => {
     expect(screen.getByLabelText(/Now.*From 270°T/)).toBeOnTheScreen();
   });
 
+  test('says that it is loading while the chart shows a forecast for another place', async () => {
+    const { weather } = harness.services;
+    weather.setViewport(createViewport({ lat: 42.3, lon: -70.6 }));
+    weather.chooseLayer('wind');
+    weather.keepCurrent();
+    await renderView(<ForecastCard />);
+    act(() => weather.selectPoint('boat'));
+    expect(screen.getByText('Loading the forecast')).toBeOnTheScreen();
+  });
+
   test('says how far a tapped point is from the boat', async () => {
     await renderChartView(<ForecastCard />);
     const point = destination(harness.state('position').fix, 270, 50 * M_PER_NM);
@@ -113,6 +125,21 @@ describe('forecast table', () => {
 });
 
 describe('weather panel', () => {
+  test('the picker renders no text outside a Text, which a phone rejects', async () => {
+    await renderChartView(<WeatherPanel />);
+    act(() => harness.services.weather.togglePicker());
+    expect(screen.UNSAFE_getByType(ScrollView).props.children).toMatchObject({ type: Pills });
+  });
+
+  test('day names follow a change of language', async () => {
+    await renderChartView(<WeatherPanel />);
+    const layoutEvent = { nativeEvent: { layout: { width: 300, height: 20 } } };
+    const options = { includeHiddenElements: true };
+    fireEvent(screen.getByTestId('day-scale', options), 'layout', layoutEvent);
+    act(() => harness.services.settings.change({ language: 'it' }));
+    expect(screen.getByText('dom', options)).toBeOnTheScreen();
+  });
+
   test('the step buttons move the time by one hour', async () => {
     await renderChartView(<WeatherPanel />);
     ['later', 'later', 'earlier'].forEach((direction) => pressButton(`One hour ${direction}`));
@@ -158,7 +185,7 @@ describe('weather panel', () => {
     ['a tap on the water', ({ weather }) => weather.selectPoint(BAY)],
     ['a long press', ({ chart }) => chart.pick({ position: BAY, mark: null })],
   ])('a small phone says that weather is not available after %s', async (_, openCard) => {
-    await renderChartView(<ChartControlsLayer view={createViewport()} pressedLow={false} />);
+    await renderChartView(<ChartControlsLayer view={createViewport()} isCardAtTop={false} />);
     act(() => openCard(harness.services));
     await moveChart(UNCOVERED);
     expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();

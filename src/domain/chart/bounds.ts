@@ -46,3 +46,9 @@ export function isWithinBounds({ lat, lon }: LatLon, bounds: Bounds): boolean {
   const nearLon = lonNear(lon, (bounds.west + bounds.east) / 2);
   return nearLon >= bounds.west && nearLon <= bounds.east;
 }
+
+/** Its longitude is above 180 for bounds that lie mostly beyond 180°. */
+export const getBoundsCenter = ({ west, south, east, north }: Bounds): LatLon => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});

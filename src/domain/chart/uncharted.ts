@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 
 import type { LatLon } from '../geodesy';
-import type { Bounds } from './bounds';
+import { getBoundsCenter, isWithinBounds, type Bounds } from './bounds';
 import { lineFeature, pointFeature } from './features';
 import { MAX_CHART_LAT } from './mercator';
 
@@ -19,14 +19,6 @@ export function getComplementBounds(cells: Bounds[]): Bounds[] {
   });
 }
 
-const getCenter = ({ west, south, east, north }: Bounds): LatLon => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
-
-const containsPoint = ({ west, south, east, north }: Bounds, { lat, lon }: LatLon): boolean =>
-  west < lon && lon < east && south < lat && lat < north;
-
 /** Each edge runs eastward or northward, so that neighbours give the same value for the one they share. */
 const listEdges = ({ west, south, east, north }: Bounds): LatLon[][] => [
   ...[south, north].map((lat) => [west, east].map((lon) => ({ lat, lon }))),
@@ -36,7 +28,7 @@ const listEdges = ({ west, south, east, north }: Bounds): LatLon[][] => [
 /** The outer edges and the centres of those `cells` of one grid that lie outside `excludedAreas`. */
 export function createOutlineFeatures(cells: Bounds[], excludedAreas: Bounds[]): Feature[] {
   const outlinedCells = cells.filter(
-    (cell) => !excludedAreas.some((area) => containsPoint(area, getCenter(cell))),
+    (cell) => !excludedAreas.some((area) => isWithinBounds(getBoundsCenter(cell), area)),
   );
   const outerEdges = new Map<string, LatLon[]>();
   for (const edge of outlinedCells.flatMap(listEdges)) {
@@ -46,6 +38,6 @@ export function createOutlineFeatures(cells: Bounds[], excludedAreas: Bounds[]):
   }
   return [
     ...[...outerEdges.values()].map((edge) => lineFeature(edge)),
-    ...outlinedCells.map((cell) => pointFeature(getCenter(cell))),
+    ...outlinedCells.map((cell) => pointFeature(getBoundsCenter(cell))),
   ];
 }

@@ -1,5 +1,5 @@
 import { wrap180, wrap360 } from '../angles';
-import type { Bounds } from '../chart/bounds';
+import { getBoundsCenter, type Bounds } from '../chart/bounds';
 import { circlesGlobe, type Lattice, type Places } from './lattice';
 
 /** The nodes that a forecast grid is asked for. */
@@ -50,9 +50,8 @@ function areaAround(bounds: Bounds, stepDeg: number, marginCells: number): Area 
 }
 
 /** The center of `bounds`, as bounds of zero size. */
-export function getCenterBounds({ west, south, east, north }: Bounds): Bounds {
-  const lat = (south + north) / 2;
-  const lon = (west + east) / 2;
+export function getCenterBounds(bounds: Bounds): Bounds {
+  const { lat, lon } = getBoundsCenter(bounds);
   return { south: lat, north: lat, west: lon, east: lon };
 }
 

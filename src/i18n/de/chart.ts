@@ -11,6 +11,7 @@ export const chart = {
     zoomOut: 'Verkleinern',
     follow: 'Dem Boot folgen',
     release: 'Dem Boot nicht mehr folgen',
+    more: 'Weitere Kartentasten',
     northUp: 'N, Nord oben. Zu Kurs oben wechseln',
     courseUp: 'COG, Kurs oben. Zu Nord oben wechseln',
     noCourse: 'COG? Noch kein Kurs, daher ist Nord oben. Zu Nord oben wechseln',

@@ -41,7 +41,10 @@ export const weather = {
     open: 'Tabelle',
     close: 'Tabelle der Vorhersage schließen',
     at: { boat: 'Beim Boot', lastPosition: 'An der letzten Position' },
-    offset: { boat: '{{offset}} vom Boot', lastPosition: '{{offset}} von der letzten Position' },
+    offset: {
+      boat: '{{distance}} vom Boot, Richtung {{direction}}',
+      lastPosition: '{{distance}} von der letzten Position, Richtung {{direction}}',
+    },
     markedPoint: 'Am markierten Punkt',
     night: 'Nacht',
     rows: {
@@ -50,7 +53,7 @@ export const weather = {
       from: 'Aus',
       waves: 'Welle',
       air: 'Luft',
-      pressure: 'Baro',
+      pressure: 'Druck',
     },
   },
   night: {

@@ -10,6 +10,7 @@ export const chart = {
     zoomOut: 'Zoom out',
     follow: 'Follow the boat',
     release: 'Stop following the boat',
+    more: 'More chart buttons',
     northUp: 'N, north up. Switch to course up',
     courseUp: 'COG, course up. Switch to north up',
     noCourse: 'COG? No course yet, so north is up. Switch to north up',

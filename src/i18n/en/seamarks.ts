@@ -12,6 +12,7 @@ export const seamarks = {
   clearance: 'Clearance {{length}}',
   openClearance: 'Clearance when open {{length}}',
   clearanceWidth: 'Width {{length}}',
+  /** `start` and `end` are each a month or a date, so no preposition may depend on which. */
   season: 'Season: {{start}} to {{end}}',
   seasonStart: 'Season: from {{start}}',
   seasonEnd: 'Season: until {{end}}',
@@ -72,7 +73,10 @@ export const seamarks = {
     dryingRock: 'Rock, showing at low water',
     mooringBuoy: 'Mooring buoy',
   },
-  /** The keys of the remaining tables are OpenStreetMap's tag values. */
+  /**
+   * The keys of the remaining tables are OpenStreetMap's tag values. A category, status or water
+   * level can describe any type, so its translation must not agree with a noun's gender.
+   */
   types: {
     anchor_berth: 'anchor berth',
     anchorage: 'anchorage',

@@ -42,8 +42,8 @@ export const weather = {
     close: 'Close the forecast table',
     at: { boat: 'At the boat', lastPosition: 'At the last position' },
     offset: {
-      boat: '{{offset}} of the boat',
-      lastPosition: '{{offset}} of the last position',
+      boat: '{{distance}} {{direction}} of the boat',
+      lastPosition: '{{distance}} {{direction}} of the last position',
     },
     markedPoint: 'At the marked point',
     night: 'night',
@@ -53,7 +53,7 @@ export const weather = {
       from: 'From',
       waves: 'Waves',
       air: 'Air',
-      pressure: 'Baro',
+      pressure: 'Pressure',
     },
   },
   night: {

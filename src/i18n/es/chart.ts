@@ -11,6 +11,7 @@ export const chart = {
     zoomOut: 'Alejar',
     follow: 'Seguir al barco',
     release: 'Dejar de seguir al barco',
+    more: 'Más botones de la carta',
     northUp: 'N, norte arriba. Cambiar a rumbo arriba',
     courseUp: 'COG, rumbo arriba. Cambiar a norte arriba',
     noCourse: 'COG? Aún no hay rumbo y el norte queda arriba. Cambiar a norte arriba',

@@ -130,7 +130,7 @@ export const seamarks = {
     fibre_optic: 'fibra óptica',
     firing_danger_area: 'zona de ejercicios de tiro',
     fishing: 'pesca',
-    fixed: 'fijo',
+    fixed: 'estructura fija',
     foul_ground: 'fondo sucio',
     fuel_station: 'surtidor de combustible',
     gas: 'gas',

@@ -42,7 +42,10 @@ export const weather = {
     open: 'Tabla',
     close: 'Cerrar la tabla de previsión',
     at: { boat: 'En el barco', lastPosition: 'En la última posición' },
-    offset: { boat: '{{offset}} del barco', lastPosition: '{{offset}} de la última posición' },
+    offset: {
+      boat: 'A {{distance}} al {{direction}} del barco',
+      lastPosition: 'A {{distance}} al {{direction}} de la última posición',
+    },
     markedPoint: 'En el punto marcado',
     night: 'noche',
     rows: {
@@ -51,7 +54,7 @@ export const weather = {
       from: 'Del',
       waves: 'Olas',
       air: 'Aire',
-      pressure: 'Pres.',
+      pressure: 'Presión',
     },
   },
   night: {

@@ -11,6 +11,7 @@ export const chart = {
     zoomOut: 'Zoom arrière',
     follow: 'Suivre le bateau',
     release: 'Ne plus suivre le bateau',
+    more: 'Autres boutons de la carte',
     northUp: 'N, nord en haut. Passer en route fond en haut',
     courseUp: 'COG, route fond en haut. Passer en nord en haut',
     noCourse: 'COG? Pas encore de route fond, le nord est donc en haut. Passer en nord en haut',

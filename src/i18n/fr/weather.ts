@@ -43,12 +43,19 @@ export const weather = {
     close: 'Fermer le tableau de prévisions',
     at: { boat: 'À la position du bateau', lastPosition: 'À la dernière position' },
     offset: {
-      boat: 'À {{offset}} du bateau',
-      lastPosition: 'À {{offset}} de la dernière position',
+      boat: 'À {{distance}} du bateau, secteur {{direction}}',
+      lastPosition: 'À {{distance}} de la dernière position, secteur {{direction}}',
     },
     markedPoint: 'Au point marqué',
     night: 'nuit',
-    rows: { wind: 'Vent', gusts: 'Raf.', from: 'Dir.', waves: 'Mer', air: 'Air', pressure: 'Baro' },
+    rows: {
+      wind: 'Vent',
+      gusts: 'Raf.',
+      from: 'Dir.',
+      waves: 'Mer',
+      air: 'Air',
+      pressure: 'Pression',
+    },
   },
   night: {
     title: 'La nuit à venir',

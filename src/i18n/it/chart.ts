@@ -11,6 +11,7 @@ export const chart = {
     zoomOut: 'Riduci',
     follow: 'Segui la barca',
     release: 'Smetti di seguire la barca',
+    more: 'Altri pulsanti della carta',
     northUp: 'N, nord in alto. Passa a rotta in alto',
     courseUp: 'COG, rotta in alto. Passa a nord in alto',
     noCourse: 'COG? Manca la rotta, quindi il nord è in alto. Passa a nord in alto',

@@ -42,7 +42,10 @@ export const weather = {
     open: 'Tabella',
     close: 'Chiudi la tabella delle previsioni',
     at: { boat: 'Sulla barca', lastPosition: 'All’ultima posizione' },
-    offset: { boat: '{{offset}} dalla barca', lastPosition: '{{offset}} dall’ultima posizione' },
+    offset: {
+      boat: '{{distance}} a {{direction}} della barca',
+      lastPosition: '{{distance}} a {{direction}} dell’ultima posizione',
+    },
     markedPoint: 'Nel punto segnato',
     night: 'notte',
     rows: {
@@ -51,7 +54,7 @@ export const weather = {
       from: 'Da',
       waves: 'Onde',
       air: 'Aria',
-      pressure: 'Baro',
+      pressure: 'Pressione',
     },
   },
   night: {

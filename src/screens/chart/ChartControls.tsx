@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useMeasured } from '../../hooks/useMeasured';
 import { makeStyles, space, useTheme } from '../../theme';
 import { ChartCover } from './ChartCoverage';
+import { CONTROL_COUNT, splitControlsIntoPages, type ControlName } from './controlPages';
 import { OrientationButton } from './OrientationButton';
 import { TideButton } from './tides/TideButton';
 import { WeatherButton } from './weather/WeatherButton';
@@ -46,31 +47,57 @@ function FollowButton() {
   );
 }
 
-const zoomOut = <ZoomButton key="out" steps={-1} />;
-const zoomIn = <ZoomButton key="in" steps={1} />;
-const follow = <FollowButton key="follow" />;
-const orientation = <OrientationButton key="orientation" />;
-const weather = <WeatherButton key="weather" />;
-const tides = <TideButton key="tides" />;
-const ALL = [tides, weather, orientation, follow, zoomIn, zoomOut];
+const CONTROLS: Record<ControlName, ReactElement> = {
+  tides: <TideButton key="tides" />,
+  weather: <WeatherButton key="weather" />,
+  orientation: <OrientationButton key="orientation" />,
+  follow: <FollowButton key="follow" />,
+  zoomIn: <ZoomButton key="zoomIn" steps={1} />,
+  zoomOut: <ZoomButton key="zoomOut" steps={-1} />,
+};
 
-/** The controls that `slotCount` slots hold. The least needed are left out first. */
-function selectControls(slotCount: number) {
-  const byPriority =
-    slotCount >= 4
-      ? [weather, follow, zoomIn, zoomOut, orientation, tides]
-      : [weather, follow, orientation];
-  const selected = byPriority.slice(0, Math.max(2, slotCount));
-  return ALL.filter((control) => selected.includes(control));
+/** The current page of controls, and a button for the next if there are several. */
+function useControlPage(pageSize: number) {
+  const { t } = useTranslation();
+  const [pressCount, setPressCount] = useState(0);
+  const pages = splitControlsIntoPages(pageSize);
+  const names = pages[pressCount % pages.length] ?? [];
+  const moreButton = pages.length > 1 && (
+    <RoundButton
+      raised
+      icon="dots-horizontal"
+      label={t('chart.controls.more')}
+      onPress={() => setPressCount(pressCount + 1)}
+    />
+  );
+  return { controls: names.map((name) => CONTROLS[name]), moreButton };
 }
 
-/** Upright, the controls stand in a column at each edge. */
-function getColumns(rowCount: number) {
-  if (rowCount >= ALL.length) return { left: [], right: ALL };
-  if (rowCount >= 3)
-    return { left: [tides, orientation, weather], right: [follow, zoomIn, zoomOut] };
-  if (rowCount === 2) return { left: [follow, weather], right: [zoomIn, zoomOut] };
-  return { left: [weather], right: [follow] };
+/** One column at the right edge if `rowCount` allows it, and otherwise one at each edge. */
+function ControlColumns({ rowCount }: { rowCount: number }) {
+  const styles = useStyles();
+  const { controls, moreButton } = useControlPage(2 * rowCount);
+  const leftCount = rowCount >= CONTROL_COUNT ? 0 : Math.ceil(controls.length / 2);
+  return (
+    <>
+      <ChartCover style={styles.left}>{controls.slice(0, leftCount)}</ChartCover>
+      <ChartCover style={styles.more}>{moreButton}</ChartCover>
+      <ChartCover style={styles.right}>{controls.slice(leftCount)}</ChartCover>
+    </>
+  );
+}
+
+function ControlRows({ slotCount }: { slotCount: number }) {
+  const styles = useStyles();
+  const { controls, moreButton } = useControlPage(
+    slotCount >= CONTROL_COUNT ? CONTROL_COUNT : slotCount - 1,
+  );
+  return (
+    <ChartCover style={styles.rows}>
+      {controls}
+      {moreButton}
+    </ChartCover>
+  );
 }
 
 /** They fill the space that panels leave: above the MOB zone, or in landscape in rows beside it. */
@@ -78,20 +105,14 @@ export const ChartControls = memo(function ChartControls() {
   const styles = useStyles();
   const { sideways, target } = useTheme();
   const [size, onLayout] = useMeasured();
-  const countSlots = (lengthPx: number) => Math.floor((lengthPx + space.sm) / (target + space.sm));
-  const columns = size && getColumns(countSlots(size.height));
+  const countSlots = (lengthPx = 0) => Math.floor((lengthPx + space.sm) / (target + space.sm));
+  const rowCount = Math.max(1, countSlots(size?.height));
+  const slotCount = Math.max(2, countSlots(size?.width) * rowCount);
+  // The keys return to the first page whenever the space changes.
   return (
     <View onLayout={onLayout} style={[styles.area, sideways && styles.besideMob]}>
-      {sideways ? (
-        <ChartCover style={styles.rows}>
-          {size && selectControls(countSlots(size.width) * countSlots(size.height))}
-        </ChartCover>
-      ) : (
-        <>
-          <ChartCover style={styles.left}>{columns?.left}</ChartCover>
-          <ChartCover style={styles.right}>{columns?.right}</ChartCover>
-        </>
-      )}
+      {size && sideways && <ControlRows key={slotCount} slotCount={slotCount} />}
+      {size && !sideways && <ControlColumns key={rowCount} rowCount={rowCount} />}
     </View>
   );
 });
@@ -107,6 +128,7 @@ const useStyles = makeStyles(({ mobSize, mobZone, target }) => {
     area: { flex: 1, minHeight: target, pointerEvents: 'box-none' },
     besideMob: { marginRight: mobZone.width - space.sm },
     left: { ...group, left: 0 },
+    more: { ...group, left: target + space.sm },
     right: { ...group, right: (mobSize - target) / 2 },
     rows: {
       ...group,

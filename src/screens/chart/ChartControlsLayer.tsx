@@ -31,18 +31,18 @@ const READINGS_AND_PANEL_PX = 240;
 interface Props {
   view: Viewport | null;
   /** The last press was in the lower half of the chart, so its card goes above it. */
-  pressedLow: boolean;
+  isCardAtTop: boolean;
 }
 
 /**
  * All that floats over the chart. On an upright phone the panels span it, with the controls between
  * them; otherwise they keep to the left. The followed boat stays clear of any panel in that column.
  */
-export function ChartControlsLayer({ view, pressedLow }: Props) {
+export function ChartControlsLayer({ view, isCardAtTop }: Props) {
   const styles = useStyles();
   const { sideways, tablet } = useTheme();
   const pick = useAppStore('chart', (chart) => chart.pick);
-  const weatherOn = useAppStore(
+  const hasWeatherPanel = useAppStore(
     'weather',
     ({ layer, pickerOpen }) => pickerOpen || layer !== 'off',
   );
@@ -50,19 +50,23 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
   const pickerOpen = useAppStore('weather', (weather) => weather.pickerOpen);
   const area = useMemo(() => view && { ...view.bounds, zoom: view.zoom }, [view]);
 
-  const wide = sideways || tablet;
-  const roomForBoth = (view?.height ?? 0) >= TWO_PANELS_PX;
-  const asked = pick ? <PickCard {...pick} /> : hasForecastCard && <ForecastCard />;
-  const card = (roomForBoth || !pickerOpen) && asked;
+  const hasTwoColumns = sideways || tablet;
+  const fitsTwoPanels = (view?.height ?? 0) >= TWO_PANELS_PX;
+  const requestedCard = pick ? <PickCard {...pick} /> : hasForecastCard && <ForecastCard />;
+  const card = (fitsTwoPanels || !pickerOpen) && requestedCard;
   const advice = useChartAdvice();
-  const advised = !card && (roomForBoth || !weatherOn) && advice;
-  const panelCount = [card, advised, weatherOn].filter(Boolean).length;
+  const visibleAdvice = !card && (fitsTwoPanels || !hasWeatherPanel) && advice;
+  const panelCount = [card, visibleAdvice, hasWeatherPanel].filter(Boolean).length;
   const plotBarLayout = usePlotBarLayout(view, panelCount);
   const hasFullWidthControls = sideways && panelCount === 0 && plotBarLayout !== 'panel';
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
   const guidance = (
-    <ChartGuidance view={view} hasCard={Boolean(card)} hasPanel={Boolean(advised) || weatherOn} />
+    <ChartGuidance
+      view={view}
+      hasCard={Boolean(card)}
+      hasPanel={Boolean(visibleAdvice) || hasWeatherPanel}
+    />
   );
   const status = (
     <ChartCover style={[styles.status, sideways && !hasReadingsAtRight && styles.statusRow]}>
@@ -76,32 +80,32 @@ export function ChartControlsLayer({ view, pressedLow }: Props) {
       <View
         style={[
           styles.column,
-          wide && styles.left,
-          wide && advised && styles.broad,
+          hasTwoColumns && styles.left,
+          hasTwoColumns && visibleAdvice && styles.broad,
           hasFullWidthControls && styles.floating,
         ]}
       >
         {!hasReadingsAtRight && (
           <View style={styles.top}>
             <GroundStrip />
-            {!wide && status}
+            {!hasTwoColumns && status}
           </View>
         )}
         {!sideways && guidance}
         <PlotBar layout={plotBarLayout} />
-        {advised && (
+        {visibleAdvice && (
           <ScrollView style={styles.advice}>
-            <Callout {...advised} />
+            <Callout {...visibleAdvice} />
           </ScrollView>
         )}
-        {pressedLow && card}
-        <ChartPanelGap style={wide ? styles.gap : styles.controlsGap}>
-          {!wide && <ChartControls />}
+        {isCardAtTop && card}
+        <ChartPanelGap style={hasTwoColumns ? styles.gap : styles.controlsGap}>
+          {!hasTwoColumns && <ChartControls />}
         </ChartPanelGap>
-        {!pressedLow && card}
-        {(roomForBoth || !card || isWeatherUnavailable) && <WeatherPanel />}
+        {!isCardAtTop && card}
+        {(fitsTwoPanels || !card || isWeatherUnavailable) && <WeatherPanel />}
       </View>
-      {wide && (
+      {hasTwoColumns && (
         <View style={[styles.column, styles.right]}>
           <View style={styles.topRight}>
             {sideways && guidance}

@@ -30,7 +30,7 @@ function Plotter() {
   const { t } = useTranslation();
   const { chart, weather } = useApp().services;
   const [view, setView] = useState<Viewport | null>(null);
-  const [pressedLow, setPressedLow] = useState(false);
+  const [isPressInLowerHalf, setIsPressInLowerHalf] = useState(false);
   const viewState = useAppStore('chart', (state) => state);
   const boat = useAppStore('position', ({ fix, lastKnown }) => fix ?? lastKnown);
   const snapToWaypoint = useWaypointSnap(view);
@@ -59,17 +59,18 @@ function Plotter() {
     ),
   );
 
-  /** A mark, zone, waypoint or held place gets our card. Any other tap asks for the weather there. */
-  function ask(pick: ChartPick, held: boolean): void {
-    const ours = held || hasPickCard(pick, isWeatherShown) || pick.waypoint !== undefined;
-    if (view) setPressedLow(toScreen(view, pick.position).y > view.height / 2);
-    chart.pick(ours ? pick : null);
-    weather.selectPoint(ours ? null : pick.position);
+  /** A mark, zone, waypoint or held place opens a `PickCard`, and any other tap the forecast there. */
+  function openCard(pick: ChartPick, isLongPress: boolean): void {
+    const isPickCard =
+      isLongPress || hasPickCard(pick, isWeatherShown) || pick.waypoint !== undefined;
+    if (view) setIsPressInLowerHalf(toScreen(view, pick.position).y > view.height / 2);
+    chart.pick(isPickCard ? pick : null);
+    weather.selectPoint(isPickCard ? null : pick.position);
   }
 
   function handlePress(pick: ChartPick, touched: LatLon): void {
     const snappedPick = snapToWaypoint(pick, touched);
-    if (!tideStations.selectTappedStation(snappedPick, touched)) ask(snappedPick, false);
+    if (!tideStations.selectTappedStation(snappedPick, touched)) openCard(snappedPick, false);
   }
 
   return (
@@ -83,9 +84,9 @@ function Plotter() {
       onGestureChange={chart.setActiveGesture}
       onHandMove={chart.applyGesture}
       onPress={handlePress}
-      onLongPress={(position) => ask({ position, mark: null }, true)}
+      onLongPress={(position) => openCard({ position, mark: null }, true)}
     >
-      <ChartControlsLayer view={view} pressedLow={pressedLow || isPickCentered} />
+      <ChartControlsLayer view={view} isCardAtTop={isPressInLowerHalf || isPickCentered} />
     </ChartView>
   );
 }

@@ -1,5 +1,4 @@
-import { wrap360 } from '../../domain/angles';
-import { boundsAround, type Bounds } from '../../domain/chart/bounds';
+import { boundsAround, isWithinBounds, type Bounds } from '../../domain/chart/bounds';
 import { distanceM, type LatLon } from '../../domain/geodesy';
 import { listRegionKeys, listRegionStations } from '../../domain/tides/region';
 import { MAX_STATION_DISTANCE_M, type TideStation } from '../../domain/tides/station';
@@ -19,10 +18,9 @@ export function createStationCatalog() {
   }
 
   function findStations(bounds: Bounds): TideStation[] {
-    const { west, south, east, north } = bounds;
     return listRegionKeys(bounds)
       .flatMap(loadRegion)
-      .filter(({ lat, lon }) => lat >= south && lat <= north && wrap360(lon - west) <= east - west);
+      .filter((station) => isWithinBounds(station, bounds));
   }
 
   /** Null if there is none within `MAX_STATION_DISTANCE_M`. */

@@ -17,17 +17,17 @@ interface Entry extends SavedForecast {
   sizeBytes: number;
 }
 
-/** A file's name says all that choosing one needs, so there is no index to fall out of step. */
-const nameOf = ({ fetchedMs, endMs, area }: SavedForecast) =>
+/** The name holds every field that selects a forecast, so the cache needs no index file. */
+const getFileName = ({ fetchedMs, endMs, area }: SavedForecast) =>
   `${fetchedMs}_${endMs}_${areaKey(area)}.json`;
-const pathOf = (saved: SavedForecast) => `${DIRECTORY}/${nameOf(saved)}`;
+const getPath = (saved: SavedForecast) => `${DIRECTORY}/${getFileName(saved)}`;
 
-function entryOf({ name, sizeBytes }: FileEntry): Entry[] {
+function parseFileEntry({ name, sizeBytes }: FileEntry): Entry[] {
   const [fetchedMs = 0, endMs = 0, south = 0, west = 0, stepDeg = 0, rows = 0, cols = 0] = name
     .split('_')
     .map(parseFloat);
   const entry = { fetchedMs, endMs, area: { south, west, stepDeg, rows, cols }, sizeBytes };
-  return nameOf(entry) === name ? [entry] : [];
+  return getFileName(entry) === name ? [entry] : [];
 }
 
 /** The forecasts on the phone. What needs the disk answers null at first, then calls `onLoaded`. */
@@ -41,57 +41,58 @@ export function createForecastCache(
   /** By path, least recently used first. Null while it is being read. */
   const inMemory = new Map<string, AreaForecast | null>();
 
-  async function list(): Promise<void> {
+  async function listEntries(): Promise<void> {
     const found = await files.list(DIRECTORY).catch((error: unknown) => {
       logger.logError('weather', 'list forecasts', error);
       return [];
     });
-    entries = found.flatMap(entryOf).sort((a, b) => b.fetchedMs - a.fetchedMs);
+    entries = found.flatMap(parseFileEntry).sort((a, b) => b.fetchedMs - a.fetchedMs);
     onLoaded();
   }
 
-  function hold(path: string, forecast: AreaForecast | null): void {
+  function keepInMemory(path: string, forecast: AreaForecast | null): void {
     inMemory.delete(path);
     inMemory.set(path, forecast);
     for (const old of [...inMemory.keys()].slice(0, -MAX_IN_MEMORY)) inMemory.delete(old);
   }
 
-  function drop(saved: SavedForecast): void {
+  function removeEntry(saved: SavedForecast): void {
     entries &&= entries.filter((each) => each !== saved);
-    inMemory.delete(pathOf(saved));
-    files.remove(pathOf(saved)).catch(logger.createErrorHandler('weather', 'remove forecast'));
+    inMemory.delete(getPath(saved));
+    files.remove(getPath(saved)).catch(logger.createErrorHandler('weather', 'remove forecast'));
   }
 
-  async function read(saved: SavedForecast): Promise<void> {
+  async function loadForecast(saved: SavedForecast): Promise<void> {
     try {
-      const { grid } = fileSchema.parse(JSON.parse((await files.read(pathOf(saved))) ?? ''));
-      hold(pathOf(saved), openForecast(grid, saved.fetchedMs));
+      const { grid } = fileSchema.parse(JSON.parse((await files.read(getPath(saved))) ?? ''));
+      keepInMemory(getPath(saved), openForecast(grid, saved.fetchedMs));
     } catch (error) {
       logger.logError('weather', 'read forecast', error);
-      drop(saved);
+      removeEntry(saved);
     }
     onLoaded();
   }
 
-  function trim(newest: Entry): void {
+  function evictEntries(newest: Entry): void {
     let totalBytes = 0;
     for (const entry of entries ?? []) {
-      const replaced = entry !== newest && areaKey(entry.area) === areaKey(newest.area);
-      const ended = entry.endMs < newest.fetchedMs;
-      if (replaced || ended || (totalBytes += entry.sizeBytes) > MAX_BYTES) drop(entry);
+      const isReplaced = entry !== newest && areaKey(entry.area) === areaKey(newest.area);
+      const isObsolete = isReplaced || entry.endMs < newest.fetchedMs;
+      if (!isObsolete) totalBytes += entry.sizeBytes;
+      if (isObsolete || totalBytes > MAX_BYTES) removeEntry(entry);
     }
   }
 
   return {
     saved(): readonly SavedForecast[] | null {
-      listing ??= list();
+      listing ??= listEntries();
       return entries;
     },
 
     open(saved: SavedForecast): AreaForecast | null {
-      const forecast = inMemory.get(pathOf(saved));
-      hold(pathOf(saved), forecast ?? null);
-      if (forecast === undefined) void read(saved);
+      const forecast = inMemory.get(getPath(saved));
+      keepInMemory(getPath(saved), forecast ?? null);
+      if (forecast === undefined) void loadForecast(saved);
       return forecast ?? null;
     },
 
@@ -101,9 +102,9 @@ export function createForecastCache(
       const text = JSON.stringify({ version: 1, grid: { area, steps } });
       const entry = { area, fetchedMs, endMs, sizeBytes: text.length };
       entries = [entry, ...(entries ?? [])];
-      hold(pathOf(entry), forecast);
-      await files.write(pathOf(entry), text);
-      trim(entry);
+      keepInMemory(getPath(entry), forecast);
+      await files.write(getPath(entry), text);
+      evictEntries(entry);
     },
   };
 }

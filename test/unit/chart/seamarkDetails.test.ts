@@ -1,4 +1,5 @@
 import { convertOsmFeature } from '../../../src/domain/seamarks/fromOsm';
+import { setLanguage } from '../../../src/i18n';
 import { CHART_PALETTES } from '../../../src/theme/chartPalette';
 import { drawnParts } from '../../support/chartStyle';
 import {
@@ -256,4 +257,18 @@ describe('cardinal marks', () => {
     const tags = { 'light:character': 'VQ', 'light:period': '10' };
     expect(convertMark('buoy_cardinal', { category: 'west' }, tags).hasConflict).toBeUndefined();
   });
+});
+
+test('a German card has a decimal comma in its range, but not in its light or sectors', () => {
+  const mark = convertLight({
+    period: '2.5',
+    range: '4.5',
+    sector_start: '47.5',
+    sector_end: '90',
+  });
+  setLanguage('de');
+  const details = formatMarkCard(mark).details.join('\n');
+  setLanguage('en');
+  expect(mark.light).toBe('Fl G 2.5s');
+  expect(details).toMatch(/Tragweite 4,5.*G 047\.5°–090°/s);
 });

@@ -63,14 +63,14 @@ export function SizedChart(props: ChartProps & { size: Size }) {
     [engine, seamarks, palette],
   );
   const surface = useRef<SurfaceHandle>(null);
-  const [ready, setReady] = useState(false);
-  const onReady = useCallback(() => setReady(true), []);
+  const [isReady, setIsReady] = useState(false);
+  const onReady = useCallback(() => setIsReady(true), []);
 
-  const wanted = 'fit' in camera ? fitCamera(camera, size) : camera;
+  const targetCamera = 'fit' in camera ? fitCamera(camera, size) : camera;
   const { view, currentView, onMove, moveSheet } = useChartCamera(
-    wanted,
+    targetCamera,
     size,
-    ready ? surface : null,
+    isReady ? surface : null,
     props,
   );
 
@@ -80,22 +80,22 @@ export function SizedChart(props: ChartProps & { size: Size }) {
     }, [chartCache, view]),
   );
 
-  const tellDrawn = useEffectEvent(() => onDrawn?.());
+  const emitDrawn = useEffectEvent(() => onDrawn?.());
   useEffect(() => {
-    if (engine === null) tellDrawn();
+    if (engine === null) emitDrawn();
   }, [engine, view]);
 
-  async function press(pixel: Point): Promise<void> {
+  async function handlePress(pixel: Point): Promise<void> {
     const touched = fromScreen(currentView(), pixel);
-    const drawn = style?.sources.seamarks
+    const features = style?.sources.seamarks
       ? await surface.current
           ?.featuresAt(pixel, (target - SMALLEST_MARK_PX) / 2, MARK_LAYER_IDS)
           .catch(adapters.logger.createErrorHandler('chart', 'query rendered features'))
       : [];
-    props.onPress?.(resolvePick(touched, drawn ?? []), touched);
+    props.onPress?.(resolvePick(touched, features ?? []), touched);
   }
-  const presses = {
-    onPress: (pixel: Point) => void press(pixel),
+  const pressHandlers = {
+    onPress: (pixel: Point) => void handlePress(pixel),
     onLongPress: (pixel: Point) => props.onLongPress?.(fromScreen(currentView(), pixel)),
   };
 
@@ -113,7 +113,7 @@ export function SizedChart(props: ChartProps & { size: Size }) {
             onReady={onReady}
             onMove={onMove}
             onDrawn={onDrawn}
-            {...presses}
+            {...pressHandlers}
           >
             {hatched && <UnchartedAreas Source={engine.Source} view={view} />}
             {overlays.map((overlay) => (
@@ -121,11 +121,11 @@ export function SizedChart(props: ChartProps & { size: Size }) {
             ))}
           </engine.Surface>
         )}
-        {!ready && (
+        {!isReady && (
           <View style={StyleSheet.absoluteFill}>
             <PlottingSheet overlays={overlays} view={view} palette={palette} hatched={hatched} />
             {interactive && (
-              <SheetTouches view={view} onPan={(to) => moveSheet(to, true)} {...presses} />
+              <SheetTouches view={view} onPan={(to) => moveSheet(to, true)} {...pressHandlers} />
             )}
           </View>
         )}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '../../../hooks/useApp';
@@ -9,12 +9,13 @@ export function useChartEngine(): ChartEngine | null | undefined {
   const { t } = useTranslation();
   const { adapters, services } = useApp();
   const [engine, setEngine] = useState<ChartEngine | null>();
+  const handleLoadError = useEffectEvent((error: unknown) => {
+    adapters.logger.logError('chart', 'load chart engine', error);
+    services.notify({ text: t('chart.engineFailed'), tone: 'warning' });
+    setEngine(null);
+  });
   useEffect(() => {
-    adapters.chart.load().then(setEngine, (error: unknown) => {
-      adapters.logger.logError('chart', 'load chart engine', error);
-      services.notify({ text: t('chart.engineFailed'), tone: 'warning' });
-      setEngine(null);
-    });
-  }, [adapters, services, t]);
+    adapters.chart.load().then(setEngine, (error) => handleLoadError(error));
+  }, [adapters]);
   return engine;
 }

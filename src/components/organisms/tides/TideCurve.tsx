@@ -10,7 +10,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatWeekdayDate } from '../../../presentation/dates';
 import { formatShortNumber } from '../../../presentation/numbers';
 import { getUnitSymbol } from '../../../presentation/quantities';
-import { formatTideTime } from '../../../presentation/tides';
+import { formatClockMinutes } from '../../../presentation/time';
 import { makeStyles, space, useTheme } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { plotTideCurve } from './tidePlot';
@@ -72,7 +72,7 @@ export function TideCurve({ day, predictor, currentLevel }: Props) {
             allowFontScaling={false}
             style={[styles.timeLabel, { left: x }]}
           >
-            {formatTideTime(timeMs)}
+            {formatClockMinutes(timeMs)}
           </AppText>
         ))}
       </View>

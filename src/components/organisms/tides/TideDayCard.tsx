@@ -6,7 +6,8 @@ import type { StationPredictor, TideSample } from '../../../domain/tides/predict
 import type { TideDay } from '../../../domain/tides/tideTable';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatWeekdayDate } from '../../../presentation/dates';
-import { formatSunTimes, formatTideHeight, formatTideTime } from '../../../presentation/tides';
+import { formatSunTimes, formatTideHeight } from '../../../presentation/tides';
+import { formatClockMinutes } from '../../../presentation/time';
 import { makeStyles, radius, space } from '../../../theme';
 import { AppIcon } from '../../atoms/AppIcon';
 import { AppPressable } from '../../atoms/AppPressable';
@@ -51,7 +52,7 @@ export const TideDayCard = memo(function TideDayCard({ day, predictor, currentLe
                 {t(isHigh ? 'tides.high' : 'tides.low')}
               </AppText>
               <AppText kind="digits" style={styles.time}>
-                {formatTideTime(timeMs)}
+                {formatClockMinutes(timeMs)}
               </AppText>
               <AppText kind="digits" color="secondary">
                 {formatTideHeight(heightM, lengthUnit, predictor.station.isEstimate).text}

@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { startOfDay } from 'date-fns/startOfDay';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,10 @@ import { View } from 'react-native';
 import type { StationPredictor } from '../../../domain/tides/predictor';
 import { hasNegligibleTide } from '../../../domain/tides/station';
 import { buildTideTable } from '../../../domain/tides/tideTable';
-import { useAppStore } from '../../../hooks/useAppStore';
+import { useMinuteMs } from '../../../hooks/useMinuteMs';
 import { useUnits } from '../../../hooks/useUnits';
-import { formatTideHeight, formatTideTime, formatTimeZoneNote } from '../../../presentation/tides';
+import { formatTideHeight, formatTimeZoneNote } from '../../../presentation/tides';
+import { formatClockMinutes } from '../../../presentation/time';
 import { makeStyles, space, useTheme } from '../../../theme';
 import { AppIcon } from '../../atoms/AppIcon';
 import { AppText } from '../../atoms/AppText';
@@ -24,7 +24,7 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
   const styles = useStyles();
   const { scale } = useTheme();
   const { lengthUnit } = useUnits();
-  const timeMs = useAppStore('time', ({ nowMs }) => nowMs - (nowMs % millisecondsInMinute));
+  const timeMs = useMinuteMs();
   const todayStartMs = startOfDay(timeMs).getTime();
   const days = useMemo(() => buildTideTable(predictor, todayStartMs), [predictor, todayStartMs]);
   const level = useMemo(() => ({ timeMs, ...predictor.getLevel(timeMs) }), [predictor, timeMs]);
@@ -34,7 +34,7 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
     <>
       <View style={styles.now}>
         <View style={styles.status}>
-          <AppText kind="label">{t('tides.now', { time: formatTideTime(timeMs) })}</AppText>
+          <AppText kind="label">{t('tides.now', { time: formatClockMinutes(timeMs) })}</AppText>
           {!hasNegligibleTide(predictor.station) && (
             <View style={styles.trend}>
               <AppText kind="strong">

@@ -21,6 +21,8 @@ const MIN_TREND_TOP_KN = 15;
 
 interface Props {
   forecast: PointForecast;
+  /** Another forecast is on its way, so a position that `forecast` lacks may yet be covered. */
+  isLoading?: boolean;
   selectedMs?: number;
   /** Without it, the columns cannot be tapped. */
   onSelect?: (timeMs: number) => void;
@@ -44,7 +46,7 @@ function RowLabels() {
 }
 
 /** Three-hourly columns that scroll sideways. The selected one is kept in view. */
-export function ForecastTable({ forecast, selectedMs, onSelect }: Props) {
+export function ForecastTable({ forecast, isLoading, selectedMs, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -74,8 +76,8 @@ export function ForecastTable({ forecast, selectedMs, onSelect }: Props) {
 
   if (regularColumns.length === 0) {
     return (
-      <AppText kind="small" color="warning" style={styles.empty}>
-        {t('weather.unavailable')}
+      <AppText kind="small" color={isLoading ? 'text' : 'warning'} style={styles.empty}>
+        {t(isLoading ? 'weather.loading' : 'weather.unavailable')}
       </AppText>
     );
   }

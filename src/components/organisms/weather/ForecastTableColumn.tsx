@@ -6,7 +6,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import type { ForecastColumn } from '../../../domain/weather/pointForecast';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatWeekday } from '../../../presentation/dates';
-import { formatTideTime } from '../../../presentation/tides';
+import { formatClockMinutes } from '../../../presentation/time';
 import { CALM_KN, FORECAST_ROWS, formatConditions } from '../../../presentation/weather';
 import { makeStyles, useTheme } from '../../../theme';
 import {
@@ -72,7 +72,7 @@ export const ForecastTableColumn = memo(function ForecastTableColumn({
   const themeName = useTheme().name;
   const values = formatConditions(conditions, useUnits());
   const day = formatWeekday(timeMs);
-  const time = isNow ? t('weather.now') : formatTideTime(timeMs);
+  const time = isNow ? t('weather.now') : formatClockMinutes(timeMs);
   const label = [
     `${day} ${time}`,
     ...(isNight ? [t('weather.table.night')] : []),

@@ -30,7 +30,7 @@ function PointTitle({ point }: { point: ForecastPoint }) {
   function getTitle(): string {
     if (point === 'boat') return t(`weather.table.at.${origin}`);
     if (!boat) return t('weather.table.markedPoint');
-    return t(`weather.table.offset.${origin}`, { offset: formatOffset(boat, point, units) });
+    return t(`weather.table.offset.${origin}`, formatOffset(boat, point, units));
   }
 
   return (
@@ -50,6 +50,10 @@ export const ForecastCard = memo(function ForecastCard() {
   const point = useAppStore('weather', (state) => state.point);
   const status = useAppStore('weather', (state) =>
     getUsableForecast(state, 'atPoint') ? state.atPoint : state.inView,
+  );
+  const isLoading = useAppStore(
+    'weather',
+    (state) => !getUsableForecast(state, 'atPoint') && state.atPoint.errorCode === null,
   );
   const boat = useRoundedBoatPosition();
   const position = point === 'boat' ? boat : point;
@@ -86,7 +90,12 @@ export const ForecastCard = memo(function ForecastCard() {
       </View>
       <ScrollView style={styles.scroll} contentContainerStyle={styles.body}>
         <ForecastWarnings {...status} />
-        <ForecastTable forecast={pointForecast} selectedMs={scene.timeMs} onSelect={selectTime} />
+        <ForecastTable
+          forecast={pointForecast}
+          isLoading={isLoading}
+          selectedMs={scene.timeMs}
+          onSelect={selectTime}
+        />
       </ScrollView>
     </View>
   );

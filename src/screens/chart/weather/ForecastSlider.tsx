@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,12 +16,12 @@ import type { WeatherScene } from './features';
 const DAY_NAME_PX = 30;
 
 /** A tick at each local midnight, and the name of each day that has room for it. */
-const DayScale = memo(function DayScale({ fromMs, toMs }: { fromMs: number; toMs: number }) {
+function DayScale({ fromMs, toMs }: { fromMs: number; toMs: number }) {
   const styles = useStyles();
   const { scale } = useTheme();
   const [size, onLayout] = useMeasured();
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.days}>
+    <View aria-hidden testID="day-scale" onLayout={onLayout} style={styles.days}>
       {splitIntoDays(fromMs, toMs).map(({ name, fraction }, i) => (
         <View key={i} style={[{ flex: fraction }, i > 0 && styles.midnight]}>
           {size && size.width * fraction >= DAY_NAME_PX * scale && (
@@ -34,7 +33,7 @@ const DayScale = memo(function DayScale({ fromMs, toMs }: { fromMs: number; toMs
       ))}
     </View>
   );
-});
+}
 
 /** Its first stop is now, and the others are the whole hours up to the forecast's end. */
 export function ForecastSlider({ forecast, timeMs }: WeatherScene) {

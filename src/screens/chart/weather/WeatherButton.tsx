@@ -14,7 +14,7 @@ export const LAYER_ICONS: Record<WeatherChoice, IconName> = {
   pressure: 'gauge',
 };
 
-/** Opens the layer picker, and wears the icon of the layer that is on. */
+/** Opens the layer picker, and shows the icon of the layer that is on. */
 export function WeatherButton() {
   const { t } = useTranslation();
   const { weather } = useApp().services;

@@ -31,7 +31,6 @@ export const WeatherPanel = memo(function WeatherPanel() {
     return (
       <View style={[styles.panel, styles.picker]}>
         <ScrollView tabIndex={0}>
-          {' '}
           <Pills
             label={t('weather.picker')}
             options={WEATHER_CHOICES.map((value) => ({

@@ -13,11 +13,11 @@ export function WeatherUnavailable({ cause }: { cause: WeatherErrorCode }) {
   const { t } = useTranslation();
   const { weather } = useApp().services;
   const nowMs = useMinuteMs();
-  const onOffer = useAppStore('weather', ({ inView, acceptsExpired }) =>
+  const expiredForecast = useAppStore('weather', ({ inView, acceptsExpired }) =>
     inView.expired && !acceptsExpired ? inView.forecast : null,
   );
-  const offer = onOffer && {
-    label: t('weather.offer', { age: formatForecastAge(nowMs - onOffer.fetchedMs) }),
+  const offer = expiredForecast && {
+    label: t('weather.offer', { age: formatForecastAge(nowMs - expiredForecast.fetchedMs) }),
     onPress: weather.acceptExpired,
   };
   const retry =

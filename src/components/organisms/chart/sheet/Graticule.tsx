@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { G, Line } from 'react-native-svg';
 
 import { wrap180 } from '../../../../domain/angles';
@@ -23,6 +24,8 @@ interface Props {
 
 /** Parallels and meridians, which are named when north is up. */
 export const Graticule = memo(function Graticule({ view, palette, namesFromPx }: Props) {
+  // The names use the language's decimal separator.
+  useTranslation();
   const { west, south, east, north } = view.bounds;
   const { lats, lons } = graticuleOf(view);
   const parallels = lats.map((lat) => {
