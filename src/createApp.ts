@@ -14,6 +14,7 @@ import { createDiagnostics } from './services/diagnostics';
 import { createServiceStarter } from './services/diagnostics/serviceStarter';
 import { createBackgroundTasks } from './services/backgroundTasks';
 import { createFixFeed } from './services/fixFeed';
+import { followLanguage } from './services/language';
 import { createMob } from './services/mob';
 import { createNavigation } from './services/navigation';
 import { createRoutes, createWaypoints } from './services/navigation/savedItems';
@@ -87,10 +88,21 @@ export function createApp(adapters: Adapters) {
     return isSaved;
   }
 
+  /** A failure leaves the app in English, and must not keep a watch from resuming. */
+  function startLanguage(): void {
+    try {
+      followLanguage(serviceContext);
+    } catch (error) {
+      adapters.logger.logError('app', 'follow language', error);
+    }
+  }
+
   async function boot(): Promise<void> {
+    await serviceContext.persistence.waitUntilLoaded();
+    startLanguage();
+    serviceContext.startReadFailureNotices();
     const device = { start: () => watchDevice(serviceContext) };
     await startServices({ device, permissions });
-    await serviceContext.persistence.waitUntilLoaded();
     serviceContext.addCleanup(adapters.clock.every(FLUSH_PERIOD_MS, () => void flush()));
     await startServices({ diagnostics, ...features });
     // Last, so that no fix is missed and no restored background task is dropped for a moment.

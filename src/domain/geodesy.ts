@@ -18,14 +18,20 @@ export function distanceM(from: LatLon, to: LatLon): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** Initial great-circle bearing, in degrees true. */
-export function bearingDeg(from: LatLon, to: LatLon): number {
+/** The position of `to` in the plane that is tangent at `from`, in earth radii. */
+export function projectToTangentPlane(from: LatLon, to: LatLon): { east: number; north: number } {
   const fromLat = toRad(from.lat);
   const toLat = toRad(to.lat);
   const dLon = toRad(to.lon - from.lon);
   const east = Math.sin(dLon) * Math.cos(toLat);
   const north =
     Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(dLon);
+  return { east, north };
+}
+
+/** Initial great-circle bearing, in degrees true. */
+export function bearingDeg(from: LatLon, to: LatLon): number {
+  const { east, north } = projectToTangentPlane(from, to);
   return wrap360(toDeg(Math.atan2(east, north)));
 }
 

@@ -1,9 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
 import type { ExtractState } from 'zustand/vanilla';
 
 import type { Stores } from '../store';
 import { useApp } from './useApp';
-import { useVisibility } from './useVisibility';
+import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 /**
  * Reads one value from a store. `selector` returns a primitive, or an object that the store holds.
@@ -15,21 +14,7 @@ export function useAppStore<Name extends keyof Stores, Value>(
   selector: (state: ExtractState<Stores[Name]>) => Value,
 ): Value {
   const store = useApp().stores[name];
-  const visibility = useVisibility();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      function notifyIfVisible(): void {
-        if (visibility.isVisible()) onChange();
-      }
-      const subscriptions = [
-        store.subscribe(notifyIfVisible),
-        visibility.subscribe(notifyIfVisible),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [store, visibility],
-  );
-  return useSyncExternalStore(subscribe, () =>
+  return useVisibleSnapshot(store.subscribe, () =>
     selector(store.getState() as ExtractState<Stores[Name]>),
   );
 }

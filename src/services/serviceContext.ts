@@ -13,12 +13,14 @@ const MAX_WAITING_NOTICES = 5;
 /** What every service depends on: the adapters, the stores and the app's lifetime. */
 export function createServiceContext(adapters: Adapters) {
   const { logger } = adapters;
+  /** Null once `startReadFailureNotices` has been called. */
+  let deferredUnreadableKeys: string[] | null = [];
   const persistence = createPersistence(adapters.storage, {
     onReadRetry: (key, error) => logger.logError('storage', `first read of record ${key}`, error),
     onReadFailure(key, error) {
       logger.logError('storage', `read record ${key}`, error);
-      const record = t(`common.storage.records.${key}`, { defaultValue: key });
-      notify({ text: t('common.storage.readFailed', { record }), tone: 'warning' });
+      if (deferredUnreadableKeys) deferredUnreadableKeys.push(key);
+      else notifyReadFailure(key);
     },
     onWriteFailure(key, error) {
       logger.logError('storage', `write record ${key}`, error);
@@ -39,6 +41,11 @@ export function createServiceContext(adapters: Adapters) {
   function notify(notice: Notice): void {
     const others = stores.notice.getState().waiting.filter(({ text }) => text !== notice.text);
     stores.notice.setState({ waiting: [...others, notice].slice(-MAX_WAITING_NOTICES) });
+  }
+
+  function notifyReadFailure(key: string): void {
+    const record = t(`common.storage.records.${key}`, { defaultValue: key });
+    notify({ text: t('common.storage.readFailed', { record }), tone: 'warning' });
   }
 
   function dismissNotice(notice: Notice): void {
@@ -70,6 +77,12 @@ export function createServiceContext(adapters: Adapters) {
     withdrawNotice,
     addCleanup,
     isStopped: () => isStopped,
+
+    /** Call it once the language is set, which is itself read from a record. */
+    startReadFailureNotices(): void {
+      deferredUnreadableKeys?.forEach(notifyReadFailure);
+      deferredUnreadableKeys = null;
+    },
 
     /** Calls `listener` now, and whenever the selected value changes, until the app stops. */
     subscribeToSelector<State, Value>(

@@ -2,7 +2,6 @@ import { daylightAt } from '../domain/daylight';
 import { isActive } from '../domain/mob';
 import { settingsSchema, type Settings } from '../domain/settings';
 import type { FeatureContext } from './featureContext';
-import { followLanguage } from './language';
 
 /** The lowest brightness during a MOB emergency. In the dark, night vision matters most. */
 const MIN_MOB_BRIGHTNESS = { sun: 1, twilight: 0.3, dark: 0 };
@@ -12,12 +11,6 @@ export function createSettings(context: FeatureContext) {
   /** From a MOB press until the emergency ends or the user moves the dimmer. */
   let isDimmerOverridden = false;
   let appliedBrightness: number | null | undefined;
-
-  // Not in `start`: the services that start earlier already post texts.
-  context.persistence
-    .waitUntilLoaded()
-    .then(() => followLanguage(context))
-    .catch(context.logger.createErrorHandler('app', 'follow language'));
 
   function getBrightness(): number | null {
     const { brightness } = stores.settings.getState();

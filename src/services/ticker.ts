@@ -4,9 +4,9 @@ import { createEmitter } from './emitter';
 const SECOND_MS = 1000;
 
 /**
- * The app's one heartbeat. It beats on each second, and also after each delivery of fixes and on
- * coming to the foreground, since timers may have been frozen. Listeners compare deadlines with the
- * clock; they never count beats.
+ * Emits a tick on each second, and also after each delivery of fixes and on coming to the
+ * foreground, since timers may have been frozen. Listeners compare deadlines with the clock; they
+ * never count ticks.
  */
 export function createTicker({
   adapters: { clock },
@@ -17,16 +17,16 @@ export function createTicker({
   isStopped,
 }: ServiceContext) {
   const ticks = createEmitter(logger.createErrorHandler('timer', 'handle tick'));
-  let cancel = () => {};
+  let cancelTimer = () => {};
 
   function tick(): void {
     if (!isStopped()) ticks.emit();
   }
 
-  function beat(): void {
+  function handleSecond(): void {
     const nowMs = clock.nowMs();
-    cancel();
-    cancel = clock.after(Math.ceil(SECOND_MS - (nowMs % SECOND_MS)), beat);
+    cancelTimer();
+    cancelTimer = clock.after(Math.ceil(SECOND_MS - (nowMs % SECOND_MS)), handleSecond);
     stores.time.setState({ nowMs, monoMs: clock.monoMs() });
     tick();
   }
@@ -35,8 +35,8 @@ export function createTicker({
     tick,
     onTick: ticks.on,
     start(): void {
-      subscribeToSelector(stores.device, (device) => device.foreground, beat);
-      addCleanup(() => cancel());
+      subscribeToSelector(stores.device, (device) => device.foreground, handleSecond);
+      addCleanup(() => cancelTimer());
     },
   };
 }

@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
-import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { MAIN_READING_CHARS, type InstrumentProps } from './instrumentProps';
+import { LiveReading } from './LiveReading';
 import { useFixStatus } from './useFixStatus';
-
-function Cog({ testID }: { testID: string }) {
-  const cogDeg = useAppStore('position', ({ fix }) => fix?.cogDeg);
-  const { digits, unit } = useUnits().formatTrueDirection(cogDeg);
-  const { color } = useFixStatus();
-  return (
-    <Reading unit={unit} digits={digits} chars={MAIN_READING_CHARS} color={color} testID={testID} />
-  );
-}
 
 export function CogWidget({ testIDPrefix = '' }: InstrumentProps) {
   const { t } = useTranslation();
+  const { formatTrueDirection } = useUnits();
+  const { card, color } = useFixStatus();
   return (
     <InstrumentCard
       title={t('instruments.cog.title')}
       icon="navigation-variant-outline"
       testID={`tile-${testIDPrefix}cog`}
-      {...useFixStatus().card}
+      {...card}
     >
-      <Cog testID={`${testIDPrefix}cog`} />
+      <LiveReading
+        store="position"
+        selectDigits={({ fix }) => formatTrueDirection(fix?.cogDeg).digits}
+        unit={formatTrueDirection(null).unit}
+        chars={MAIN_READING_CHARS}
+        color={color}
+        testID={`${testIDPrefix}cog`}
+      />
     </InstrumentCard>
   );
 }

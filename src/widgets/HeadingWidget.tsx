@@ -1,29 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { useUnits } from '../hooks/useUnits';
 import { MAIN_READING_CHARS, type InstrumentProps } from './instrumentProps';
+import { LiveReading } from './LiveReading';
 import { useHeadingWarning } from './useHeadingWarning';
-
-function Heading({ testID }: { testID: string }) {
-  const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
-  const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
-  const { digits, unit } = useUnits().formatMagneticDirection(hdgMagDeg);
-  return (
-    <Reading
-      unit={unit}
-      digits={digits}
-      chars={MAIN_READING_CHARS}
-      color={hdgMagDeg !== null && quality !== 'good' ? 'warning' : 'text'}
-      testID={testID}
-    />
-  );
-}
 
 export function HeadingWidget({ testIDPrefix = '' }: InstrumentProps) {
   const { t } = useTranslation();
+  const { formatMagneticDirection } = useUnits();
+  const isUnreliable = useAppStore(
+    'attitude',
+    ({ hdgMagDeg, headingQuality }) => hdgMagDeg !== null && headingQuality !== 'good',
+  );
   return (
     <InstrumentCard
       title={t('instruments.heading.title')}
@@ -32,7 +22,14 @@ export function HeadingWidget({ testIDPrefix = '' }: InstrumentProps) {
       warn
       testID={`tile-${testIDPrefix}heading`}
     >
-      <Heading testID={`${testIDPrefix}heading`} />
+      <LiveReading
+        store="attitude"
+        selectDigits={({ hdgMagDeg }) => formatMagneticDirection(hdgMagDeg).digits}
+        unit={formatMagneticDirection(null).unit}
+        chars={MAIN_READING_CHARS}
+        color={isUnreliable ? 'warning' : 'text'}
+        testID={`${testIDPrefix}heading`}
+      />
     </InstrumentCard>
   );
 }

@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { formatHeel } from '../presentation/quantities';
 import { MAIN_READING_CHARS, type InstrumentProps } from './instrumentProps';
-
-function Heel({ testID }: { testID: string }) {
-  const digits = useAppStore('attitude', ({ heelDeg }) => formatHeel(heelDeg).digits);
-  return <Reading digits={digits} chars={MAIN_READING_CHARS} testID={testID} />;
-}
+import { LiveReading } from './LiveReading';
 
 export function HeelWidget({ testIDPrefix = '' }: InstrumentProps) {
   const { t } = useTranslation();
@@ -25,7 +20,12 @@ export function HeelWidget({ testIDPrefix = '' }: InstrumentProps) {
       warn
       testID={`tile-${testIDPrefix}heel`}
     >
-      <Heel testID={`${testIDPrefix}heel`} />
+      <LiveReading
+        store="attitude"
+        selectDigits={({ heelDeg }) => formatHeel(heelDeg).digits}
+        chars={MAIN_READING_CHARS}
+        testID={`${testIDPrefix}heel`}
+      />
     </InstrumentCard>
   );
 }

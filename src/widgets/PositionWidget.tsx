@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
-import { useAppStore } from '../hooks/useAppStore';
 import { useMeasured } from '../hooks/useMeasured';
 import { formatLatitude, formatLongitude } from '../presentation/position';
 import { DIGIT_ADVANCE, makeStyles, space, useFrame, useTheme } from '../theme';
 import type { InstrumentProps } from './instrumentProps';
+import { LiveReading } from './LiveReading';
 import { useFixStatus } from './useFixStatus';
 
-const TEXT = { lat: formatLatitude, lon: formatLongitude };
+const FORMATTERS = { lat: formatLatitude, lon: formatLongitude };
 
 const COORDINATE_CHARS = 12;
 const MIN_DIGIT_HEIGHT_PX = 22;
@@ -21,13 +20,13 @@ const MIN_ROW_WIDTH_PX =
 
 function Coordinate({ axis, testID }: { axis: 'lat' | 'lon'; testID: string }) {
   const { t } = useTranslation();
-  const digits = useAppStore('position', ({ fix }) => TEXT[axis](fix?.[axis]));
   const { color } = useFixStatus();
   return (
-    <Reading
+    <LiveReading
+      store="position"
       inline
       label={t(`instruments.position.${axis}`)}
-      digits={digits}
+      selectDigits={({ fix }) => FORMATTERS[axis](fix?.[axis])}
       chars={COORDINATE_CHARS}
       minHeight={MIN_DIGIT_HEIGHT_PX}
       color={color}

@@ -1,28 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { LesserReading, Reading } from '../components/molecules/Reading';
+import { LesserReading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import { formatClock, formatUtcClock } from '../presentation/time';
+import { LiveReading } from './LiveReading';
 
-function Local() {
-  const { t } = useTranslation();
-  const digits = useAppStore('time', ({ nowMs }) => formatClock(nowMs));
-  return (
-    <Reading
-      inline
-      label={t('instruments.time.local')}
-      digits={digits}
-      minHeight={24}
-      testID="time"
-    />
-  );
-}
-
-function Utc() {
-  const { t } = useTranslation();
+function UtcReading({ label }: { label: string }) {
   const digits = useAppStore('time', ({ nowMs }) => formatUtcClock(nowMs));
-  return <LesserReading label={t('instruments.time.utc')} digits={digits} testID="utc" />;
+  return <LesserReading label={label} digits={digits} testID="utc" />;
 }
 
 export function TimeWidget() {
@@ -32,9 +18,16 @@ export function TimeWidget() {
       title={t('instruments.time.title')}
       icon="clock-outline"
       testID="tile-time"
-      lesser={<Utc />}
+      lesser={<UtcReading label={t('instruments.time.utc')} />}
     >
-      <Local />
+      <LiveReading
+        inline
+        store="time"
+        selectDigits={({ nowMs }) => formatClock(nowMs)}
+        label={t('instruments.time.local')}
+        minHeight={24}
+        testID="time"
+      />
     </InstrumentCard>
   );
 }

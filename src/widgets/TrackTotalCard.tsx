@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../components/atoms/AppIcon';
 import { AppText } from '../components/atoms/AppText';
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
-import { Reading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
 import type { FormattedValue } from '../presentation/quantities';
-import { isShowingLastTrack } from '../store/tracksStore';
+import { isShowingLastTrack, type TracksState } from '../store/tracksStore';
 import { useTheme } from '../theme';
+import { LiveReading } from './LiveReading';
 
 interface Props {
   title: string;
   icon: IconName;
-  value: FormattedValue;
+  selectFigure(tracks: TracksState): number | null;
+  /** Its unit must not depend on `figure`. */
+  format(figure: number | null): FormattedValue;
   testID: string;
 }
 
 /** A figure of the current track. It is dimmed and marked "Not recording" unless one runs. */
-export function TrackTotalCard({ title, icon, value, testID }: Props) {
+export function TrackTotalCard({ title, icon, selectFigure, format, testID }: Props) {
   const { t } = useTranslation();
   const { sideways } = useTheme();
   const isRecording = useAppStore('tracks', ({ recording }) => recording !== null);
@@ -30,16 +32,17 @@ export function TrackTotalCard({ title, icon, value, testID }: Props) {
   return (
     <InstrumentCard
       title={title}
-      unit={value.unit}
+      unit={format(null).unit}
       icon={icon}
       lesser={note}
       testID={`tile-${testID}`}
     >
-      <Reading
+      <LiveReading
+        store="tracks"
         inline={sideways}
         label={isLastTrack ? t('tracks.lastTrack') : undefined}
         color={isRecording ? 'text' : 'stale'}
-        digits={value.digits}
+        selectDigits={(tracks) => format(selectFigure(tracks)).digits}
         chars={5}
         testID={testID}
       />

@@ -9,18 +9,18 @@ const isMeasuredStop = ({ reportedSogKn }: FeedFix) =>
   reportedSogKn !== null && reportedSogKn > 0 && reportedSogKn < UNDER_WAY_KN;
 
 /** The velocity for a fix with no speed or zero speed, if the positions clearly advance. */
-function deriveMovement(history: FeedFix[]): Velocity | null {
-  const velocity = deriveVelocity(history.slice(history.findLastIndex(isMeasuredStop) + 1));
+function deriveMovement(history: FeedFix[], fixesSinceStop: number): Velocity | null {
+  const velocity = deriveVelocity(history.slice(-fixesSinceStop));
   return velocity && velocity.sogKn >= UNDER_WAY_KN ? velocity : null;
 }
 
-/** `history` ends with `fix`. */
-function completeVelocity(fix: FeedFix, history: FeedFix[]): FeedFix {
+/** `history` ends with `fix`, and its last `fixesSinceStop` fixes follow any measured stop. */
+function completeVelocity(fix: FeedFix, history: FeedFix[], fixesSinceStop: number): FeedFix {
   if (fix.reportedSogKn) {
     return { ...fix, cogDeg: fix.cogDeg ?? deriveVelocity(history)?.cogDeg ?? null };
   }
   // A receiver that measures no speed has no course either, though it may repeat an old one.
-  const velocity = deriveMovement(history);
+  const velocity = deriveMovement(history, fixesSinceStop);
   if (velocity) return { ...fix, ...velocity };
   const [oldest = fix] = history;
   const isStationary = fix.timeMs - oldest.timeMs >= MIN_STATIONARY_MS;
@@ -32,10 +32,13 @@ export function createMotionEstimator() {
   /** The good fixes of the current baseline within `MAX_WINDOW_MS`. */
   let history: FeedFix[] = [];
   let isCourseSustained = createCourseGate();
+  let fixesSinceStop = 0;
   let isUnderWay = false;
 
-  const listRecentFixes = (fix: FeedFix) =>
-    fix.newBaseline ? [] : history.filter(({ timeMs }) => fix.timeMs - timeMs <= MAX_WINDOW_MS);
+  function listRecentFixes(fix: FeedFix): FeedFix[] {
+    const firstIndex = history.findIndex(({ timeMs }) => fix.timeMs - timeMs <= MAX_WINDOW_MS);
+    return fix.newBaseline || firstIndex < 0 ? [] : history.slice(firstIndex);
+  }
 
   return {
     /** Call with each good fix, in time order. */
@@ -43,7 +46,8 @@ export function createMotionEstimator() {
       history = listRecentFixes(fix);
       if (history.length === 0) isCourseSustained = createCourseGate();
       history.push(fix);
-      const completed = completeVelocity(fix, history);
+      fixesSinceStop = isMeasuredStop(fix) ? 0 : fixesSinceStop + 1;
+      const completed = completeVelocity(fix, history, fixesSinceStop);
       isUnderWay = isCourseSustained(completed);
       return isUnderWay ? completed : { ...completed, cogDeg: null };
     },

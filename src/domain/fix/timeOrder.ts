@@ -1,26 +1,28 @@
 import { cleanFix, type Fix } from './fix';
 
 const FIXES_FOR_BASELINE = 3;
-const REMEMBERED_FIXES = 600;
+const RETAINED_FIX_COUNT = 600;
 
-interface Ordered {
+interface OrderedBatch {
   /** Strictly advancing in time. */
   fixes: Fix[];
   /** The receiver's clock went back, and these fixes start its new timeline. */
   rebased: boolean;
 }
 
-const isSame = (a: Fix, b: Fix) => a.timeMs === b.timeMs && a.lat === b.lat && a.lon === b.lon;
+const isSameFix = (a: Fix, b: Fix) => a.timeMs === b.timeMs && a.lat === b.lat && a.lon === b.lon;
 
 /** Returns a function that turns each delivered batch into the fixes that move time forward. */
-export function createTimeOrder(): (batch: readonly Fix[]) => Ordered {
-  let passed: Fix[] = [];
-  let earlier: Fix[] = [];
+export function createTimeOrder(): (batch: readonly Fix[]) => OrderedBatch {
+  let acceptedFixes: Fix[] = [];
+  /** Advancing fixes that are all older than the last accepted one. */
+  let earlierFixes: Fix[] = [];
 
-  function pass(fixes: Fix[], rebased: boolean): Ordered {
-    if (passed.length > 2 * REMEMBERED_FIXES) passed = passed.slice(-REMEMBERED_FIXES);
-    for (const fix of fixes) passed.push(fix);
-    earlier = [];
+  function acceptFixes(fixes: Fix[], rebased: boolean): OrderedBatch {
+    if (acceptedFixes.length > 2 * RETAINED_FIX_COUNT)
+      acceptedFixes = acceptedFixes.slice(-RETAINED_FIX_COUNT);
+    for (const fix of fixes) acceptedFixes.push(fix);
+    earlierFixes = [];
     return { fixes, rebased };
   }
 
@@ -28,18 +30,18 @@ export function createTimeOrder(): (batch: readonly Fix[]) => Ordered {
     const sorted = batch
       .flatMap((fix) => cleanFix(fix) ?? [])
       .sort((a, b) => a.timeMs - b.timeMs)
-      .filter((fix, i, all) => fix.timeMs !== all[i - 1]?.timeMs);
-    const latestMs = passed.at(-1)?.timeMs ?? -Infinity;
+      .filter((fix, index, all) => fix.timeMs !== all[index - 1]?.timeMs);
+    const latestMs = acceptedFixes.at(-1)?.timeMs ?? -Infinity;
     const later = sorted.filter((fix) => fix.timeMs > latestMs);
-    if (later.length > 0) return pass(later, false);
+    if (later.length > 0) return acceptFixes(later, false);
 
     for (const fix of sorted) {
       // A batch delivered twice is not a clock that went back.
-      if (fix.timeMs === latestMs || passed.some((seen) => isSame(seen, fix))) continue;
-      earlier = [...earlier.filter((held) => held.timeMs < fix.timeMs), fix];
+      if (fix.timeMs === latestMs || acceptedFixes.some((other) => isSameFix(other, fix))) continue;
+      earlierFixes = [...earlierFixes.filter((other) => other.timeMs < fix.timeMs), fix];
     }
-    return earlier.length >= FIXES_FOR_BASELINE
-      ? pass(earlier, true)
+    return earlierFixes.length >= FIXES_FOR_BASELINE
+      ? acceptFixes(earlierFixes, true)
       : { fixes: [], rebased: false };
   };
 }

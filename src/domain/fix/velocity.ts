@@ -1,5 +1,12 @@
-import { toDeg, toRad, wrap360 } from '../angles';
-import { bearingDeg, destination, distanceM, type LatLon } from '../geodesy';
+import { toDeg, wrap360 } from '../angles';
+import {
+  bearingDeg,
+  destination,
+  distanceM,
+  EARTH_RADIUS_M,
+  projectToTangentPlane,
+  type LatLon,
+} from '../geodesy';
 import { MPS_PER_KN, speedKn } from '../units';
 import { getAccuracyM, MAX_SPEED_KN, type Fix } from './fix';
 
@@ -33,10 +40,9 @@ function fitVelocity(fixes: readonly Fix[], origin: Fix): Velocity {
   let squareSum = 0;
   for (const fix of fixes) {
     const centeredS = getOffsetS(fix) - meanOffsetS;
-    const rangeM = distanceM(origin, fix);
-    const bearingRad = toRad(bearingDeg(origin, fix));
-    eastSum += centeredS * rangeM * Math.sin(bearingRad);
-    northSum += centeredS * rangeM * Math.cos(bearingRad);
+    const { east, north } = projectToTangentPlane(origin, fix);
+    eastSum += centeredS * east * EARTH_RADIUS_M;
+    northSum += centeredS * north * EARTH_RADIUS_M;
     squareSum += centeredS ** 2;
   }
   return {

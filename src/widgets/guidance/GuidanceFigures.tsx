@@ -2,43 +2,62 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Reading } from '../../components/molecules/Reading';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useGuidance } from '../../hooks/useGuidance';
+import type { Guidance } from '../../domain/navigation/guidance';
+import { useGuidanceValue } from '../../hooks/useGuidance';
 import { useUnits } from '../../hooks/useUnits';
 import { formatEta } from '../../presentation/navigation';
 import { makeStyles, space } from '../../theme';
+import type { ColorRole } from '../../theme/palettes';
 import { useFixStatus } from '../useFixStatus';
 
 const WIDTHS_IN_DIGITS = { bearing: 3.7, distance: 4.8, xte: 4.6, eta: 5.2 };
+
+interface FigureProps {
+  name: keyof typeof WIDTHS_IN_DIGITS;
+  label: string;
+  color: ColorRole;
+  format(guidance: Guidance, fixWallMs: number | null): { digits: string; unit: string };
+}
+
+function GuidanceFigure({ name, label, color, format }: FigureProps) {
+  const digits = useGuidanceValue((guidance, fixWallMs) => format(guidance, fixWallMs).digits);
+  const unit = useGuidanceValue((guidance, fixWallMs) => format(guidance, fixWallMs).unit);
+  return (
+    <Reading
+      label={label}
+      unit={unit}
+      digits={digits}
+      chars={WIDTHS_IN_DIGITS[name]}
+      color={color}
+      testID={`guidance-${name}`}
+    />
+  );
+}
 
 export function GuidanceFigures() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDistance, formatTrueDirection } = useUnits();
-  const { bearingDeg, distanceM, xteM, timeToGoS } = useGuidance();
-  const fixWallMs = useAppStore('position', (position) => position.fixWallMs);
   const { color } = useFixStatus();
-  const figures = [
-    ['bearing', formatTrueDirection(bearingDeg)],
-    ['distance', formatDistance(distanceM)],
-    ['xte', formatDistance(xteM && Math.abs(xteM))],
-    ['eta', formatEta(fixWallMs, timeToGoS)],
-  ] as const;
+  const formatters: [FigureProps['name'], FigureProps['format']][] = [
+    ['bearing', ({ bearingDeg }) => formatTrueDirection(bearingDeg)],
+    ['distance', ({ distanceM }) => formatDistance(distanceM)],
+    ['xte', ({ xteM }) => formatDistance(xteM && Math.abs(xteM))],
+    ['eta', ({ timeToGoS }, fixWallMs) => formatEta(fixWallMs, timeToGoS)],
+  ];
 
   return (
     <View style={styles.row}>
-      {figures.map(([name, { digits, unit }]) => (
+      {formatters.map(([name, format]) => (
         <View
           key={name}
           style={[styles.figure, (name === 'bearing' || name === 'eta') && styles.shortLabel]}
         >
-          <Reading
+          <GuidanceFigure
+            name={name}
             label={t(`navigation.${name}`)}
-            unit={unit}
-            digits={digits}
-            chars={WIDTHS_IN_DIGITS[name]}
             color={color}
-            testID={`guidance-${name}`}
+            format={format}
           />
         </View>
       ))}
