@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import * as z from 'zod/mini';
 
+import systemTexts from './assets/systemTexts.json';
 import { version } from './package.json';
 
 const operatorSchema = z.object({
@@ -12,6 +13,9 @@ const operatorSchema = z.object({
   ),
   RELAY_URL: z.url({ protocol: /^https$/, error: 'the HTTPS address of the relay' }),
   IOS_CRITICAL_ALERTS: z.optional(z.stringbool({ error: '"true" or "false"' })),
+  APPLE_TEAM_ID: z.optional(
+    z.stringFormat('team', /^[A-Z\d]{10}$/, 'the ten characters of your Apple team ID'),
+  ),
 });
 
 /** A development build may lack any of them, and may reach its relay over plain HTTP. */
@@ -24,28 +28,34 @@ const developmentSchema = z.partial(
 function readOperatorSettings() {
   const schema =
     process.env.LUBBERLINE_BUILD === 'development' ? developmentSchema : operatorSchema;
-  const given = Object.keys(schema.shape).map((name) => [
+  const entries = Object.keys(schema.shape).map((name) => [
     name,
     process.env[name]?.trim() || undefined,
   ]);
-  const { data, error } = schema.safeParse(Object.fromEntries(given));
-  if (data)
-    return {
-      mapboxToken: data.MAPBOX_TOKEN,
-      seamarkTileset: data.SEAMARK_TILESET,
-      relayUrl: data.RELAY_URL,
-      usesCriticalAlerts: data.IOS_CRITICAL_ALERTS,
-    };
-  const wants = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);
-  throw new Error([...wants, 'See docs/release.md.'].join('\n'));
+  const { data, error } = schema.safeParse(Object.fromEntries(entries));
+  if (data) return data;
+  const lines = error.issues.map(({ path, message }) => `Set ${String(path[0])} to ${message}.`);
+  throw new Error([...lines, 'See docs/release.md.'].join('\n'));
+}
+
+const BUILD_EPOCH_MS = Date.UTC(2026, 0, 1);
+
+/**
+ * Seconds since `BUILD_EPOCH_MS`, so each prebuild has a higher number than the last, on any machine
+ * and branch. Google Play's maximum of 2,100,000,000 is reached in 2092.
+ */
+function getBuildNumber(): number {
+  const buildNumber = Math.floor((Date.now() - BUILD_EPOCH_MS) / 1000);
+  if (buildNumber > 1) return buildNumber;
+  throw new Error(
+    `The clock reads ${new Date().toISOString()}. Set it: it gives the build number.`,
+  );
 }
 
 const APP_ID = 'app.lubberline';
 const DIGIT_FONT =
   './node_modules/@expo-google-fonts/roboto-condensed/700Bold/RobotoCondensed_700Bold.ttf';
-const ALWAYS =
-  'Lubberline keeps the anchor watch, man overboard and your track running with the screen off.';
-const MOTION = 'Lubberline reads the motion sensors for the compass and the angle of heel.';
+const { permissions: PERMISSION_TEXTS, documentTypes: DOCUMENT_TYPE_NAMES } = systemTexts.en;
 const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false };
 
 /** Android often labels GPX with one of the last three, and a backup with the last. */
@@ -59,7 +69,7 @@ const DOCUMENT_MIME_TYPES = [
 
 const GPX_TYPE = {
   UTTypeIdentifier: 'com.topografix.gpx',
-  UTTypeDescription: 'GPX file',
+  UTTypeDescription: DOCUMENT_TYPE_NAMES.gpx,
   UTTypeConformsTo: ['public.xml'],
   UTTypeTagSpecification: {
     'public.filename-extension': ['gpx'],
@@ -69,7 +79,7 @@ const GPX_TYPE = {
 
 const BACKUP_TYPE = {
   UTTypeIdentifier: `${APP_ID}.backup`,
-  UTTypeDescription: 'Lubberline backup',
+  UTTypeDescription: DOCUMENT_TYPE_NAMES.backup,
   UTTypeConformsTo: ['public.data', 'public.content'],
   UTTypeTagSpecification: { 'public.filename-extension': ['lubberline'] },
 };
@@ -81,7 +91,28 @@ const declareDocumentType = (type: typeof BACKUP_TYPE, rank: 'Owner' | 'Alternat
   LSItemContentTypes: [type.UTTypeIdentifier],
 });
 
-export default (): ExpoConfig => ({
+const createLocale = ({ permissions, documentTypes, channels }: typeof systemTexts.en) => ({
+  ios: {
+    NSCameraUsageDescription: permissions.camera,
+    NSLocationAlwaysAndWhenInUseUsageDescription: permissions.backgroundLocation,
+    NSLocationAlwaysUsageDescription: permissions.backgroundLocation,
+    NSLocationWhenInUseUsageDescription: permissions.location,
+    NSMotionUsageDescription: permissions.motion,
+    NSPhotoLibraryAddUsageDescription: permissions.photos,
+    // iOS looks a type's name up by its English text, and Expo writes keys without quotes.
+    [`"${DOCUMENT_TYPE_NAMES.gpx}"`]: documentTypes.gpx,
+    [`"${DOCUMENT_TYPE_NAMES.backup}"`]: documentTypes.backup,
+  },
+  android: channels,
+});
+
+const LOCALES = Object.fromEntries(
+  Object.entries(systemTexts).map(([language, texts]) => [language, createLocale(texts)]),
+);
+
+type OperatorSettings = ReturnType<typeof readOperatorSettings>;
+
+const createConfig = (settings: OperatorSettings, buildNumber: number): ExpoConfig => ({
   name: 'Lubberline',
   slug: 'lubberline',
   scheme: 'lubberline',
@@ -90,17 +121,24 @@ export default (): ExpoConfig => ({
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: '#000000',
-  extra: readOperatorSettings(),
+  locales: LOCALES,
+  extra: {
+    mapboxToken: settings.MAPBOX_TOKEN,
+    seamarkTileset: settings.SEAMARK_TILESET,
+    relayUrl: settings.RELAY_URL,
+    usesCriticalAlerts: settings.IOS_CRITICAL_ALERTS,
+  },
 
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    appleTeamId: settings.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       UIBackgroundModes: ['audio'],
       // Required by the share sheet's "Save Image" action.
-      NSPhotoLibraryAddUsageDescription:
-        'Lubberline saves the picture of your track to your photos.',
+      NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.photos,
       UTImportedTypeDeclarations: [GPX_TYPE],
       UTExportedTypeDeclarations: [BACKUP_TYPE],
       CFBundleDocumentTypes: [
@@ -114,6 +152,7 @@ export default (): ExpoConfig => ({
 
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     // Tracks would otherwise be copied to the user's cloud account.
     allowBackup: false,
     adaptiveIcon: {
@@ -163,17 +202,16 @@ export default (): ExpoConfig => ({
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Lubberline uses your position for the instruments, man overboard, tracks and the anchor watch.',
-        locationAlwaysAndWhenInUsePermission: ALWAYS,
-        locationAlwaysPermission: ALWAYS,
-        motionUsagePermission: MOTION,
+        locationWhenInUsePermission: PERMISSION_TEXTS.location,
+        locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.backgroundLocation,
+        locationAlwaysPermission: PERMISSION_TEXTS.backgroundLocation,
+        motionUsagePermission: PERMISSION_TEXTS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ['expo-sensors', { motionPermission: MOTION }],
+    ['expo-sensors', { motionPermission: PERMISSION_TEXTS.motion }],
     // On Android, `enableBackgroundPlayback` only declares a mediaPlayback service for lock-screen
     // controls, which the app never starts. `ios.infoPlist` sets the audio background mode instead.
     ['expo-audio', { ...NO_MICROPHONE, enableBackgroundPlayback: false }],
@@ -181,8 +219,7 @@ export default (): ExpoConfig => ({
       'expo-camera',
       {
         ...NO_MICROPHONE,
-        cameraPermission:
-          'Lubberline uses the camera to scan the pairing code on the boat’s phone.',
+        cameraPermission: PERMISSION_TEXTS.camera,
       },
     ],
     [
@@ -193,11 +230,16 @@ export default (): ExpoConfig => ({
         ios: { enableSceneSupport: true },
       },
     ],
+    ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
     '@rnmapbox/maps',
     './plugins/withKeepAlive.ts',
     './plugins/withoutBackgroundFetch.ts',
     './plugins/withAlarmNotifications.ts',
     './plugins/withAlarmChannels.ts',
     './plugins/withoutMlKitMetrics.ts',
+    './plugins/withCurrentLaunchIntent.ts',
+    './plugins/withUploadKey.ts',
   ],
 });
+
+export default (): ExpoConfig => createConfig(readOperatorSettings(), getBuildNumber());

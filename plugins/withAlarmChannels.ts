@@ -7,6 +7,8 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import systemTexts from '../assets/systemTexts.json';
+
 /**
  * One channel for each siren; `id` also names its string resource. Android fixes a channel's sound
  * and vibration when it is created, so changing either takes a new id. A config plugin cannot import
@@ -15,14 +17,12 @@ import {
 const ALARM_CHANNELS = [
   {
     id: 'siren_dragging',
-    name: 'Anchor dragging',
     sound: 'dragging',
     patternMs: [280, 70, 280, 70, 280, 70, 280, 70, 280, 320],
   },
-  { id: 'siren_no_fix', name: 'No GPS fix', sound: 'no_fix', patternMs: [1500, 500] },
+  { id: 'siren_no_fix', sound: 'no_fix', patternMs: [1500, 500] },
   {
     id: 'siren_link_lost',
-    name: 'Link lost or watch stopped',
     sound: 'link_lost',
     patternMs: [600, 130, 200, 130, 600, 340],
   },
@@ -39,7 +39,10 @@ const channelStatements = [
   ...OBSOLETE_CHANNEL_IDS.map((id) => `manager.deleteNotificationChannel("${id}")`),
 ];
 
-/** Runs in `Application.onCreate`, so the channels exist in a process that starts with no screen. */
+/**
+ * Runs in `Application.onCreate`, so the channels exist in a process that starts with no screen. An
+ * existing channel keeps its name, which the app sets in its own language.
+ */
 export const CHANNELS_KOTLIN = `    if (android.os.Build.VERSION.SDK_INT >= android.os.Build.VERSION_CODES.O) {
       val manager = getSystemService(android.app.NotificationManager::class.java)
       val attributes = android.media.AudioAttributes.Builder()
@@ -48,7 +51,8 @@ export const CHANNELS_KOTLIN = `    if (android.os.Build.VERSION.SDK_INT >= andr
         .build()
       fun createAlarmChannel(id: String, nameId: Int, sound: String, pattern: LongArray) {
         val importance = android.app.NotificationManager.IMPORTANCE_HIGH
-        val channel = android.app.NotificationChannel(id, getString(nameId), importance)
+        val name = manager.getNotificationChannel(id)?.name ?: getString(nameId)
+        val channel = android.app.NotificationChannel(id, name, importance)
         channel.setSound(android.net.Uri.parse("android.resource://$packageName/raw/$sound"), attributes)
         channel.setVibrationPattern(pattern)
         channel.setBypassDnd(true)
@@ -57,9 +61,10 @@ export const CHANNELS_KOTLIN = `    if (android.os.Build.VERSION.SDK_INT >= andr
       ${channelStatements.join('\n      ')}
     }`;
 
+/** The default resources. `locales` in app.config.ts adds their translations. */
 const withChannelNames: ConfigPlugin = (config) =>
   withStringsXml(config, (mod) => {
-    const items = ALARM_CHANNELS.map(({ id, name }) =>
+    const items = Object.entries(systemTexts.en.channels).map(([id, name]) =>
       AndroidConfig.Resources.buildResourceItem({ name: id, value: name }),
     );
     mod.modResults = AndroidConfig.Strings.setStringItem(items, mod.modResults);

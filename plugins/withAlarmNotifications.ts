@@ -12,9 +12,9 @@ import {
 
 /** Copies the sounds into a directory, and returns their file names. */
 function copySounds(projectRoot: string, directory: string): string[] {
-  const source = join(projectRoot, 'assets/sounds');
-  const names = readdirSync(source).filter((name) => name.endsWith('.wav'));
-  for (const name of names) cpSync(join(source, name), join(directory, name));
+  const sourceDirectory = join(projectRoot, 'assets/sounds');
+  const names = readdirSync(sourceDirectory).filter((name) => name.endsWith('.wav'));
+  for (const name of names) cpSync(join(sourceDirectory, name), join(directory, name));
   return names;
 }
 
@@ -23,14 +23,14 @@ const withAndroidResources: ConfigPlugin = (config) =>
     'android',
     async (mod) => {
       const { projectRoot } = mod.modRequest;
-      const res = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
-      cpSync(join(projectRoot, 'plugins/res'), res, { recursive: true });
+      const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
+      cpSync(join(projectRoot, 'plugins/res'), resourceDirectory, { recursive: true });
       // expo-location's foreground service also uses the drawable named `notification_icon`.
       cpSync(
         join(projectRoot, 'assets/images/notification-icon.png'),
-        join(res, 'drawable-xxxhdpi/notification_icon.png'),
+        join(resourceDirectory, 'drawable-xxxhdpi/notification_icon.png'),
       );
-      copySounds(projectRoot, join(res, 'raw'));
+      copySounds(projectRoot, join(resourceDirectory, 'raw'));
       return mod;
     },
   ]);

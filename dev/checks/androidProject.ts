@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { DIGIT_FONT } from '../../src/theme/digitFont';
 import { findCaptures } from './captures';
 import { REPO } from './expo';
+import { checkAndroidLocales } from './locales';
 
 /**
  * Every permission that the source manifests may declare, with its use. Gradle also merges the
@@ -98,6 +99,15 @@ function checkOpenWith(appManifest: string): void {
   assert.match(appManifest, /\.MainActivity"[^>]*android:launchMode="singleTask"/);
 }
 
+/** The old URL must be dropped before `super.onCreate`, where Expo's modules read it. */
+function checkLaunchIntent(activity: string): void {
+  assert.match(
+    activity,
+    /onCreate\(savedInstanceState.*intent\.setData\(null\).*super\.onCreate\(/s,
+  );
+  assert.equal(activity.match(/override fun onNewIntent/g)?.length, 1);
+}
+
 /** Without a compiler, checks the Kotlin's position and length, and the resources that it names. */
 function checkAlarmChannels(application: string, strings: string, soundFiles: string[]): void {
   const [kotlin = ''] = findCaptures(
@@ -124,6 +134,8 @@ export function checkAndroidProject(androidDirectory: string, soundFiles: string
   const appManifest = readProjectFile('app/src/main/AndroidManifest.xml');
   checkManifest(appManifest);
   checkOpenWith(appManifest);
+  checkLaunchIntent(readProjectFile('app/src/main/java/app/lubberline/MainActivity.kt'));
+  checkAndroidLocales(readProjectFile);
 
   // Gradle resolves a relative repository URL against the app module.
   const [mavenUrl] = findCaptures(

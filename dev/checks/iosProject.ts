@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { findCaptures } from './captures';
+import { checkIosLocales } from './locales';
 
 /** Each is the middle of an `NS…UsageDescription` key. */
 const EXPECTED_USAGE_KEYS = [
@@ -50,6 +51,7 @@ export function checkIosProject(iosDirectory: string, soundFiles: string[]): voi
   const plist = readProjectFile('Lubberline/Info.plist');
   checkInfoPlist(plist);
   checkOpenWith(plist);
+  checkIosLocales(readProjectFile);
 
   const entitlements = readProjectFile('Lubberline/Lubberline.entitlements');
   assert.deepEqual(findCaptures(entitlements, /<key>(.*)<\/key>/g), [

@@ -5,12 +5,19 @@ import { join } from 'node:path';
 import { checkAndroidProject } from './androidProject';
 import { REPO, runExpo } from './expo';
 import { checkIosProject } from './iosProject';
+import { checkSigning, createSigningSettings } from './signing';
 
-function checkCriticalAlertsSetting(projectDirectory: string): void {
-  const output = runExpo(projectDirectory, ['config', '--type', 'introspect', '--json'], {
-    IOS_CRITICAL_ALERTS: 'true',
-  });
-  const { ios } = JSON.parse(output) as { ios: { entitlements: object } };
+interface IntrospectedConfig {
+  android: { versionCode: number };
+  ios: { entitlements: object };
+}
+
+function introspectConfig(projectDirectory: string, settings: Record<string, string>) {
+  const output = runExpo(projectDirectory, ['config', '--type', 'introspect', '--json'], settings);
+  return JSON.parse(output) as IntrospectedConfig;
+}
+
+function checkCriticalAlerts({ ios }: IntrospectedConfig): void {
   assert.deepEqual(ios.entitlements, {
     'com.apple.developer.usernotifications.critical-alerts': true,
     'com.apple.developer.usernotifications.time-sensitive': true,
@@ -23,8 +30,10 @@ export function checkProjects(projectDirectory: string): void {
     cpSync(join(REPO, name), join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(join(REPO, 'node_modules'), join(projectDirectory, 'node_modules'), 'junction');
-  checkCriticalAlertsSetting(projectDirectory);
-  runExpo(projectDirectory, ['prebuild', '--no-install']);
+  const earlierConfig = introspectConfig(projectDirectory, { IOS_CRITICAL_ALERTS: 'true' });
+  checkCriticalAlerts(earlierConfig);
+  runExpo(projectDirectory, ['prebuild', '--no-install'], createSigningSettings(projectDirectory));
+  checkSigning(projectDirectory, earlierConfig.android.versionCode);
 
   const soundFiles = readdirSync(join(REPO, 'assets/sounds')).filter((name) =>
     name.endsWith('.wav'),
