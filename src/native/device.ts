@@ -7,7 +7,7 @@ import type { Battery, DevicePort } from '../ports/device';
 import type { LoggerPort } from '../ports/logger';
 
 /** Android announces the level only as it crosses the system's own "low" mark. */
-const READ_BATTERY_EVERY_MS = 30_000;
+const BATTERY_POLL_PERIOD_MS = 30_000;
 
 async function readBattery(): Promise<Battery | null> {
   const { batteryLevel, batteryState } = await getPowerStateAsync();
@@ -19,14 +19,14 @@ async function readBattery(): Promise<Battery | null> {
 export const createNativeDevice = (clock: ClockPort, logger: LoggerPort): DevicePort => ({
   watchForeground(onChange) {
     // On iOS "inactive" is still on screen, under a system dialog or the control centre.
-    const report = (state: string) => onChange(state !== 'background');
-    const subscription = AppState.addEventListener('change', report);
-    report(AppState.currentState);
+    const reportState = (state: string) => onChange(state !== 'background');
+    const subscription = AppState.addEventListener('change', reportState);
+    reportState(AppState.currentState);
     return () => subscription.remove();
   },
 
   watchNetwork(onChange) {
-    // Left alone, NetInfo keeps calling a Google address to see whether the internet answers.
+    // By default, NetInfo polls a Google address to test for internet access.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(({ isConnected, details }) =>
       onChange({
@@ -43,7 +43,7 @@ export const createNativeDevice = (clock: ClockPort, logger: LoggerPort): Device
         onChange(null);
       });
     }
-    const stopPolling = clock.every(READ_BATTERY_EVERY_MS, reportBattery);
+    const stopPolling = clock.every(BATTERY_POLL_PERIOD_MS, reportBattery);
     const subscription = addBatteryStateListener(reportBattery);
     reportBattery();
     return () => {

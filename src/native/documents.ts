@@ -1,33 +1,37 @@
-import { CachesDirectoryPath, copyFile, moveFile, read, stat } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  copyFile,
+  moveFile,
+  read,
+  stat,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { isDocumentUrl } from '../domain/documentUrl';
 import type { DocumentReference, DocumentsPort } from '../ports/documents';
-import { fullPath, unlinkIfThere } from './files';
+import { getAbsolutePath, unlinkIfExists } from './files';
+import { isFileUri, toPath } from './fileUri';
 
-const FILE_SCHEME = 'file://';
-
-/** A content URI cannot be measured or read from an offset, so every document is read from here. */
+/** A content URI cannot be measured, and its permission can expire, so every document is read from here. */
 const COPY_PATH = `${CachesDirectoryPath}/open-document`;
 
-/** The library removes the scheme of a file URI, but does not percent-decode it. */
-const toSourcePath = (uri: string) =>
-  uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri;
-
-/** The picker, and "Open with" on iOS, make a copy that the app must delete. */
+/** iOS gives the app a copy, which the app must delete: the picker's is a temporary file. */
 function isOwnCopy(path: string): boolean {
-  const directory = path.slice(0, path.lastIndexOf('/'));
-  // iOS may prefix the path with /private.
-  return [`${CachesDirectoryPath}/DocumentPicker`, fullPath('Inbox')].some((ownDirectory) =>
-    directory.endsWith(ownDirectory),
+  const ownDirectories = [TemporaryDirectoryPath, getAbsolutePath('Inbox/')];
+  // Either path may have the prefix /private.
+  const removePrefix = (fullPath: string) => fullPath.replace(/^\/private/, '');
+  return (
+    Platform.OS === 'ios' &&
+    ownDirectories.some((directory) => removePrefix(path).startsWith(removePrefix(directory)))
   );
 }
 
 function parseDocumentUrl(url: string | null): DocumentReference | null {
   if (!url || !isDocumentUrl(url)) return null;
-  const name = url.startsWith(FILE_SCHEME) ? toSourcePath(url).split('/').pop() : null;
+  const name = isFileUri(url) ? toPath(url).split('/').pop() : null;
   return { uri: url, name: name ?? null };
 }
 
@@ -41,7 +45,8 @@ export function createNativeDocuments(): DocumentsPort {
       isPicking = true;
       try {
         // Android often labels GPX as application/octet-stream, so a type filter would hide it.
-        const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+        // The library's own copy would block Android's main thread, and be a second one on iOS.
+        const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
         return assets?.[0] ? { uri: assets[0].uri, name: assets[0].name } : null;
       } finally {
         isPicking = false;
@@ -59,8 +64,8 @@ export function createNativeDocuments(): DocumentsPort {
     },
 
     async openDocument({ uri }) {
-      const sourcePath = toSourcePath(uri);
-      await unlinkIfThere(COPY_PATH);
+      const sourcePath = toPath(uri);
+      await unlinkIfExists(COPY_PATH);
       await (isOwnCopy(sourcePath) ? moveFile : copyFile)(sourcePath, COPY_PATH);
       return {
         sizeBytes: (await stat(COPY_PATH)).size,
@@ -69,6 +74,6 @@ export function createNativeDocuments(): DocumentsPort {
       };
     },
 
-    closeDocument: () => unlinkIfThere(COPY_PATH),
+    closeDocument: () => unlinkIfExists(COPY_PATH),
   };
 }

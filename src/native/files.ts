@@ -18,14 +18,14 @@ import { TRACKS_DIRECTORY } from '../domain/track/track';
 import type { FilesPort } from '../ports/files';
 import { createSerialQueue } from '../services/serialQueue';
 
-/** While a file is replaced, its next and previous texts sit beside it with these endings. */
-const NEXT = '.next~';
-const PREVIOUS = '.previous~';
+/** While a file is replaced, its next and previous texts are stored beside it with these suffixes. */
+const NEXT_SUFFIX = '.next~';
+const PREVIOUS_SUFFIX = '.previous~';
 
 /** iOS moves the app's directory with each update, so this is never stored. */
-export const fullPath = (path: string): string => `${DocumentDirectoryPath}/${path}`;
+export const getAbsolutePath = (path: string): string => `${DocumentDirectoryPath}/${path}`;
 
-export async function unlinkIfThere(file: string): Promise<void> {
+export async function unlinkIfExists(file: string): Promise<void> {
   if (await exists(file)) await unlink(file);
 }
 
@@ -35,23 +35,33 @@ const USER_DATA_DIRECTORIES = [TRACKS_DIRECTORY, NAVIGATION_DIRECTORY];
 async function createParentDirectory(path: string): Promise<void> {
   const directory = path.split('/').slice(0, -1).join('/');
   if (!directory) return;
-  await mkdir(fullPath(directory), {
+  await mkdir(getAbsolutePath(directory), {
     NSURLIsExcludedFromBackupKey: !USER_DATA_DIRECTORIES.includes(directory),
   });
 }
 
-/** Tells whether the file exists, after undoing a replacement that a kill cut short. */
+/** Returns whether `file` exists, after undoing a replacement that a kill interrupted. */
 async function recoverFile(file: string): Promise<boolean> {
   if (await exists(file)) return true;
-  if (!(await exists(file + PREVIOUS))) return false;
-  await moveFile(file + PREVIOUS, file);
+  if (!(await exists(file + PREVIOUS_SUFFIX))) return false;
+  await moveFile(file + PREVIOUS_SUFFIX, file);
   return true;
+}
+
+/** On a full disk, a partial file would keep the last of the space. */
+async function writeOrRemove(file: string, text: string): Promise<void> {
+  try {
+    await writeFile(file, text, 'utf8');
+  } catch (error) {
+    await unlinkIfExists(file);
+    throw error;
+  }
 }
 
 export function createFiles(): FilesPort {
   const queue = createSerialQueue();
   const enqueueOperation = <Result>(path: string, operation: (file: string) => Promise<Result>) =>
-    queue.add(() => operation(fullPath(path)));
+    queue.add(() => operation(getAbsolutePath(path)));
 
   const appendContent = (path: string, content: string, encoding: 'utf8' | 'base64') =>
     enqueueOperation(path, async (file) => {
@@ -66,20 +76,20 @@ export function createFiles(): FilesPort {
     move: (fromPath, toPath) =>
       enqueueOperation(fromPath, async (file) => {
         await createParentDirectory(toPath);
-        await moveFile(file, fullPath(toPath));
+        await moveFile(file, getAbsolutePath(toPath));
       }),
 
     // writeFile truncates in place, and on iOS moveFile refuses a target that exists.
     write: (path, text) =>
       enqueueOperation(path, async (file) => {
         await createParentDirectory(path);
-        await writeFile(file + NEXT, text, 'utf8');
+        await writeOrRemove(file + NEXT_SUFFIX, text);
         if (await exists(file)) {
-          await unlinkIfThere(file + PREVIOUS);
-          await moveFile(file, file + PREVIOUS);
+          await unlinkIfExists(file + PREVIOUS_SUFFIX);
+          await moveFile(file, file + PREVIOUS_SUFFIX);
         }
-        await moveFile(file + NEXT, file);
-        await unlinkIfThere(file + PREVIOUS);
+        await moveFile(file + NEXT_SUFFIX, file);
+        await unlinkIfExists(file + PREVIOUS_SUFFIX);
       }),
 
     read: (path) =>
@@ -99,17 +109,18 @@ export function createFiles(): FilesPort {
     list: (path) =>
       enqueueOperation(path, async (directory) => {
         if (!(await exists(directory))) return [];
-        const found = (await readDir(directory)).filter((entry) => entry.isFile());
-        return found.flatMap(({ name: stored, size }) => {
-          const name = stored.replace(PREVIOUS, '');
-          const superseded = name !== stored && found.some((entry) => entry.name === name);
-          return superseded || name.endsWith(NEXT) ? [] : { name, sizeBytes: size };
+        const entries = (await readDir(directory)).filter((entry) => entry.isFile());
+        return entries.flatMap(({ name: storedName, size }) => {
+          const name = storedName.replace(PREVIOUS_SUFFIX, '');
+          const isSuperseded = name !== storedName && entries.some((entry) => entry.name === name);
+          return isSuperseded || name.endsWith(NEXT_SUFFIX) ? [] : { name, sizeBytes: size };
         });
       }),
 
     remove: (path) =>
       enqueueOperation(path, async (file) => {
-        for (const ending of [NEXT, PREVIOUS, '']) await unlinkIfThere(file + ending);
+        for (const suffix of [NEXT_SUFFIX, PREVIOUS_SUFFIX, ''])
+          await unlinkIfExists(file + suffix);
       }),
   };
 }

@@ -1,7 +1,7 @@
 import { AppRegistry, AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
-import { t } from '../i18n';
+import { onLanguageChange, t } from '../i18n';
 import type { KeepAlivePort } from '../ports/keepAlive';
 import type { LoggerPort } from '../ports/logger';
 import { NOTIFICATION_ICON } from './notificationContent';
@@ -10,6 +10,11 @@ import { NOTIFICATION_ICON } from './notificationContent';
 const TASK_NAME_PREFIX = 'AnchorWatch';
 /** A redelivered task with a higher count ends at once, and the app starts a new service. */
 const MAX_START_COUNT = 200;
+
+const getNotificationTexts = () => ({
+  taskTitle: t('common.backgroundTasks.anchor'),
+  taskDesc: t('alarm.keptAwake'),
+});
 
 /** Only Android needs this: on iOS the location task keeps the timers running. */
 export function createNativeKeepAlive(logger: LoggerPort) {
@@ -39,8 +44,7 @@ export function createNativeKeepAlive(logger: LoggerPort) {
     const taskStarted = new Promise<void>((resolve) => (confirmStart = resolve));
     await BackgroundService.start(runServiceTask, {
       taskName: TASK_NAME_PREFIX,
-      taskTitle: t('common.backgroundTasks.anchor'),
-      taskDesc: t('alarm.keptAwake'),
+      ...getNotificationTexts(),
       taskIcon: { name: NOTIFICATION_ICON, type: 'drawable' },
       foregroundServiceType: ['specialUse'],
     });
@@ -54,6 +58,13 @@ export function createNativeKeepAlive(logger: LoggerPort) {
     for (const resolveTask of taskResolvers.splice(0)) resolveTask();
     if (BackgroundService.isRunning()) await BackgroundService.stop();
   }
+
+  onLanguageChange(() => {
+    if (startedIn === null || !BackgroundService.isRunning()) return;
+    BackgroundService.updateNotification(getNotificationTexts()).catch(
+      logger.createErrorHandler('background', 'update keep-alive notification'),
+    );
+  });
 
   const port: KeepAlivePort = {
     needsLocation: Platform.OS === 'ios',

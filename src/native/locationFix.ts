@@ -5,24 +5,24 @@ import type { Fix } from '../domain/fix/fix';
 import { MPS_PER_KN } from '../domain/units';
 
 /**
- * Reads the platforms' marks for "unknown": a negative value on iOS, and zero on Android. A
+ * Reads the platforms' sentinels for "unknown": a negative value on iOS, and zero on Android. A
  * negative accuracy means that there is no position.
  */
 export function toFixes(locations: LocationObject[]): Fix[] {
-  const known = (value: number | null) =>
+  const toKnownValue = (value: number | null) =>
     value === null || value < 0 || (value === 0 && Platform.OS === 'android') ? null : value;
 
   return locations
     .filter(({ coords }) => (coords.accuracy ?? 0) >= 0)
     .map(({ coords, timestamp }) => {
-      const speedMps = known(coords.speed);
+      const speedMps = toKnownValue(coords.speed);
       return {
         timeMs: Math.round(timestamp),
         lat: coords.latitude,
         lon: coords.longitude,
-        accM: known(coords.accuracy),
+        accM: toKnownValue(coords.accuracy),
         sogKn: speedMps === null ? null : speedMps / MPS_PER_KN,
-        cogDeg: known(coords.heading),
+        cogDeg: toKnownValue(coords.heading),
       };
     });
 }

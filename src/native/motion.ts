@@ -17,11 +17,11 @@ type ScreenDeg = MotionSample['screenDeg'];
 
 /** Each gravity sample is paired with the newest field, which in a roll must not lag behind it. */
 const FIELD_INTERVAL_MS = 40;
-const FIELD_SILENT_AFTER_MS = 1500;
+const FIELD_TIMEOUT_MS = 1500;
 const ACCELEROMETER_DAMPING_MS = 400;
 
 /** These name the interface's orientation: "right" has the phone turned anticlockwise. */
-const IOS_TURNS: Record<Orientation, ScreenDeg | null> = {
+const IOS_SCREEN_DEGREES: Record<Orientation, ScreenDeg | null> = {
   [Orientation.UNKNOWN]: null,
   [Orientation.PORTRAIT_UP]: 0,
   [Orientation.LANDSCAPE_RIGHT]: 90,
@@ -49,17 +49,17 @@ function watchAccelerometer(intervalMs: number, onGravity: (gravity: Vector) => 
 export const createNativeMotion = (logger: LoggerPort): MotionPort => ({
   watch(intervalMs, onSample) {
     const subscriptions: { remove(): void }[] = [];
-    let stopped = false;
-    let fused = true;
+    let isStopped = false;
+    let hasFusion = true;
     let screenDeg: ScreenDeg | null = null;
     let field: Vector | null = null;
     let fieldMs = performance.now();
 
-    function emit(gravity: Vector): void {
-      const silent = performance.now() - fieldMs > FIELD_SILENT_AFTER_MS;
-      // Until each source has spoken, a sample would be a quarter turn out or claim "no compass".
-      if (screenDeg === null || (!field && !silent)) return;
-      onSample({ gravity, field: silent ? null : field, screenDeg });
+    function emitSample(gravity: Vector): void {
+      const isFieldStale = performance.now() - fieldMs > FIELD_TIMEOUT_MS;
+      // Until each source has reported, a sample would be 90° out or mean "no compass".
+      if (screenDeg === null || (!field && !isFieldStale)) return;
+      onSample({ gravity, field: isFieldStale ? null : field, screenDeg });
     }
 
     Magnetometer.setUpdateInterval(FIELD_INTERVAL_MS);
@@ -74,8 +74,8 @@ export const createNativeMotion = (logger: LoggerPort): MotionPort => ({
           // Android gives the display's turn from the sensors' own axes, even with no gyroscope.
           if (Platform.OS === 'android')
             screenDeg = SCREEN_TURNS.find((deg) => deg === wrap360(orientation)) ?? 0;
-          if (fused && all && acceleration)
-            emit({
+          if (hasFusion && all && acceleration)
+            emitSample({
               x: all.x - acceleration.x,
               y: all.y - acceleration.y,
               z: all.z - acceleration.z,
@@ -86,29 +86,32 @@ export const createNativeMotion = (logger: LoggerPort): MotionPort => ({
 
     // On iOS the motion event tells how the phone lies, which is not how its display is turned.
     if (Platform.OS === 'ios') {
-      const turn = (orientation: Orientation) => {
-        screenDeg = IOS_TURNS[orientation] ?? screenDeg ?? 0;
+      const applyOrientation = (orientation: Orientation) => {
+        screenDeg = IOS_SCREEN_DEGREES[orientation] ?? screenDeg ?? 0;
       };
-      getOrientationAsync().then(turn, (error) => {
+      getOrientationAsync().then(applyOrientation, (error) => {
         logger.logError('device', 'read screen orientation', error);
-        turn(Orientation.UNKNOWN);
+        applyOrientation(Orientation.UNKNOWN);
       });
       subscriptions.push(
-        addOrientationChangeListener(({ orientationInfo }) => turn(orientationInfo.orientation)),
+        addOrientationChangeListener(({ orientationInfo }) =>
+          applyOrientation(orientationInfo.orientation),
+        ),
       );
     }
 
     Promise.all([DeviceMotion.isAvailableAsync(), Magnetometer.isAvailableAsync()]).then(
-      ([hasFusion, hasCompass]) => {
-        fused = hasFusion;
+      ([isFusionAvailable, hasCompass]) => {
+        hasFusion = isFusionAvailable;
         if (!hasCompass) fieldMs = -Infinity;
-        if (!hasFusion && !stopped) subscriptions.push(watchAccelerometer(intervalMs, emit));
+        if (!hasFusion && !isStopped)
+          subscriptions.push(watchAccelerometer(intervalMs, emitSample));
       },
       logger.createErrorHandler('device', 'detect motion sensors'),
     );
 
     return () => {
-      stopped = true;
+      isStopped = true;
       for (const subscription of subscriptions.splice(0)) subscription.remove();
     };
   },

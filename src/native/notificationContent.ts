@@ -1,6 +1,5 @@
 import notifee, {
   AndroidCategory,
-  AndroidImportance,
   AndroidVisibility,
   type Notification as NotifeeNotification,
   type NotificationAndroid,
@@ -11,6 +10,7 @@ import { Platform } from 'react-native';
 import { soundFileName } from '../domain/anchor/alarmPatterns';
 import { t } from '../i18n';
 import type { Notification } from '../ports/notifications';
+import { createNewsChannel, createSilentChannel, getAlarmChannelId } from './notificationChannels';
 import { canSendCriticalAlerts } from './notificationSettings';
 
 /** The drawable that plugins/withAlarmNotifications.ts adds. */
@@ -18,29 +18,15 @@ export const NOTIFICATION_ICON = 'notification_icon';
 
 export const MOB_ACTION = 'mob';
 
-const getSoundName = ({ siren = 'dragging' }: Notification) => soundFileName(siren);
+const DEFAULT_SIREN = 'dragging';
+
+const getSoundName = ({ siren = DEFAULT_SIREN }: Notification) => soundFileName(siren);
 
 /** Returns the id of the notification's Android channel, which it creates if needed. */
 async function prepareChannel(notification: Notification): Promise<string> {
-  const { kind, isSilent } = notification;
-  // plugins/withAlarmChannels.ts creates these. A channel from Notifee would obey a muted ringer.
-  if (kind === 'alarm') return `siren_${getSoundName(notification)}`;
-  if (kind === 'news' && !isSilent) {
-    return notifee.createChannel({
-      id: 'news',
-      name: t('alarm.channel.news'),
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
-    });
-  }
-  // A channel with no sound is silent. `onlyAlertOnce` would sound again after a dismissal.
-  return notifee.createChannel({
-    id: 'ongoing',
-    name: t('alarm.channel.ongoing'),
-    importance: AndroidImportance.DEFAULT,
-    vibration: false,
-    badge: false,
-  });
+  const { kind, isSilent, siren = DEFAULT_SIREN } = notification;
+  if (kind === 'alarm') return getAlarmChannelId(siren);
+  return kind === 'news' && !isSilent ? createNewsChannel() : createSilentChannel();
 }
 
 async function createAndroidOptions(notification: Notification): Promise<NotificationAndroid> {

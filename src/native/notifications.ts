@@ -5,6 +5,7 @@ import type { ClockPort } from '../ports/clock';
 import type { LoggerPort } from '../ports/logger';
 import type { Notification, NotificationsPort } from '../ports/notifications';
 import { createIosNotificationScheduler } from './iosNotificationScheduler';
+import { watchChannelNames } from './notificationChannels';
 import { createNotificationContent, MOB_ACTION } from './notificationContent';
 import { canScheduleExactly } from './notificationSettings';
 
@@ -40,10 +41,11 @@ const createIosNotifications = (clock: ClockPort, logger: LoggerPort): Notificat
   },
 });
 
-export const createNativeNotifications = (clock: ClockPort, logger: LoggerPort) =>
-  Platform.OS === 'android'
-    ? createAndroidNotifications(clock)
-    : createIosNotifications(clock, logger);
+export function createNativeNotifications(clock: ClockPort, logger: LoggerPort): NotificationsPort {
+  if (Platform.OS !== 'android') return createIosNotifications(clock, logger);
+  watchChannelNames(logger);
+  return createAndroidNotifications(clock);
+}
 
 /** For the entry file, since a press may start the app with no screen. */
 export function onMobAction(handlePress: () => Promise<void>): void {

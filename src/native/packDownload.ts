@@ -8,15 +8,18 @@ import { PackLimitError, type DownloadOptions, type DownloadResult } from '../po
 import type { Mapbox } from './mapbox';
 
 /** Events are dropped until `createPack` resolves, and none comes if the tiles were there already. */
-const POLL_EVERY_MS = 2000;
+const POLL_PERIOD_MS = 2000;
 
 /** What both platforms really send. The library's own type promises tile counts, which never come. */
 export interface PackStatus {
+  state?: string | number;
   requiredResourceCount?: number;
   completedResourceCount?: number;
   completedResourceSize?: number;
   loadedResourceCount?: number;
 }
+
+type Pack = Awaited<ReturnType<Mapbox['offlineManager']['getPacks']>>[number];
 
 /** The status's own `state` is no guide: it reads "complete" while 0 of 0 resources are in. */
 export const isPackComplete = ({ requiredResourceCount = 0, completedResourceCount }: PackStatus) =>
@@ -49,7 +52,8 @@ export async function downloadPack(
   const { minZoom, maxZoom } = BANDS[getCellBand(cell)];
   const styleURL = `mapbox://styles/${PACK_STYLE}`;
   const bounds = getInsetCorners(getCellBounds(cell));
-  let pack: Awaited<ReturnType<typeof offlineManager.getPack>>;
+  let pack: Pack | undefined;
+  let isFinished = false;
   let stopPolling: Dispose = () => {};
   let sizeBytes = 0;
   let fetched = false;
@@ -68,28 +72,38 @@ export async function downloadPack(
         sizeBytes = Math.max(sizeBytes, completedResourceSize);
         if (isPackComplete(status)) resolve({ sizeBytes, fetched });
       }
+      function handleProgress(createdPack: Pack, status: PackStatus): void {
+        pack = createdPack;
+        handleStatus(status);
+        // The library removes both listeners after any "complete" event, even Android's for 0 of 0.
+        if (status.state === 'complete' && !isPackComplete(status)) queueMicrotask(resubscribe);
+      }
+      function handleError(_pack: Pack, { message }: { message: string }): void {
+        reject(createDownloadError(message));
+      }
+      function resubscribe(): void {
+        if (!isFinished) offlineManager.subscribe(name, handleProgress, handleError).catch(reject);
+      }
       // A pack cannot be deleted before it has been created, so an abort waits for that.
       function rejectOnAbort(): void {
-        if (signal.aborted) reject(new Error(`${name} was cancelled`));
+        if (signal.aborted) reject(new Error(`The download of pack ${name} was aborted`));
         else signal.addEventListener('abort', rejectOnAbort);
       }
 
-      stopPolling = clock.every(POLL_EVERY_MS, () => {
+      stopPolling = clock.every(POLL_PERIOD_MS, () => {
         readStatus().then(handleStatus, logger.createErrorHandler('chart', 'poll pack status'));
       });
       offlineManager
         .createPack(
           // iOS crashes unless it is given both zooms.
           { name, styleURL, tilesets, bounds, minZoom, maxZoom },
-          (created, status) => {
-            pack = created;
-            handleStatus(status);
-          },
-          (_pack, { message }) => reject(createDownloadError(message)),
+          handleProgress,
+          handleError,
         )
         .then(rejectOnAbort, reject);
     });
   } finally {
+    isFinished = true;
     stopPolling();
     offlineManager.unsubscribe(name);
   }

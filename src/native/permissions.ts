@@ -1,13 +1,19 @@
-import notifee, { AuthorizationStatus, IOSNotificationSetting } from '@notifee/react-native';
+import notifee, {
+  AuthorizationStatus,
+  IOSNotificationSetting,
+  type IOSNotificationSettings,
+} from '@notifee/react-native';
 import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 import type { Grant, PermissionKind, PermissionsPort } from '../ports/permissions';
+import { hasMutedAlarmChannel } from './notificationChannels';
 
-const FIRST_ANDROID_THAT_ASKS = 33;
+/** Older Android versions have no prompt for notifications. */
+const MIN_PROMPT_API_LEVEL = 33;
 
-const grantOf = ({ status }: { status: string }): Grant =>
+const toGrant = ({ status }: { status: string }): Grant =>
   status === 'granted' ? 'granted' : status === 'undetermined' ? 'unasked' : 'denied';
 
 /** An approximate permission also reports "granted". */
@@ -17,14 +23,22 @@ async function checkPrecision(): Promise<Grant> {
   return android?.accuracy === 'fine' || ios?.accuracy === 'full' ? 'granted' : 'denied';
 }
 
+/** The user can allow notifications and still take their sound away, which silences the watchdog. */
+async function areAlarmsMuted({ sound, criticalAlert }: IOSNotificationSettings): Promise<boolean> {
+  if (Platform.OS === 'android') return hasMutedAlarmChannel();
+  const { DISABLED, ENABLED } = IOSNotificationSetting;
+  return sound === DISABLED && criticalAlert !== ENABLED;
+}
+
 /** `usesCriticalAlerts` tells whether the iOS build has the entitlement. */
 export function createNativePermissions(usesCriticalAlerts: boolean): PermissionsPort {
-  const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= FIRST_ANDROID_THAT_ASKS;
+  const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= MIN_PROMPT_API_LEVEL;
   let hasRequestedNotifications = false;
 
   async function checkNotifications(): Promise<Grant> {
     const { authorizationStatus, ios } = await notifee.getNotificationSettings();
     if (authorizationStatus === AuthorizationStatus.AUTHORIZED) {
+      if (await areAlarmsMuted(ios)) return 'denied';
       // After an update that adds the entitlement, iOS has a second prompt to show.
       const hasCriticalPrompt =
         usesCriticalAlerts && ios.criticalAlert === IOSNotificationSetting.NOT_SUPPORTED;
@@ -35,25 +49,28 @@ export function createNativePermissions(usesCriticalAlerts: boolean): Permission
     return hasAndroidPrompt && !hasRequestedNotifications ? 'unasked' : 'denied';
   }
 
-  const kinds: Record<PermissionKind, { check(): Promise<Grant>; ask?(): Promise<unknown> }> = {
+  const handlers: Record<
+    PermissionKind,
+    { check(): Promise<Grant>; request?(): Promise<unknown> }
+  > = {
     location: {
-      check: () => Location.getForegroundPermissionsAsync().then(grantOf),
-      ask: () => Location.requestForegroundPermissionsAsync(),
+      check: () => Location.getForegroundPermissionsAsync().then(toGrant),
+      request: () => Location.requestForegroundPermissionsAsync(),
     },
     locationServices: {
       check: async () => ((await Location.hasServicesEnabledAsync()) ? 'granted' : 'denied'),
     },
     preciseLocation: {
       check: checkPrecision,
-      ask: () => Location.requestForegroundPermissionsAsync(),
+      request: () => Location.requestForegroundPermissionsAsync(),
     },
     backgroundLocation: {
-      check: () => Location.getBackgroundPermissionsAsync().then(grantOf),
-      ask: () => Location.requestBackgroundPermissionsAsync(),
+      check: () => Location.getBackgroundPermissionsAsync().then(toGrant),
+      request: () => Location.requestBackgroundPermissionsAsync(),
     },
     notifications: {
       check: checkNotifications,
-      ask() {
+      request() {
         hasRequestedNotifications = true;
         return notifee.requestPermission({
           alert: true,
@@ -65,14 +82,14 @@ export function createNativePermissions(usesCriticalAlerts: boolean): Permission
       },
     },
     camera: {
-      check: () => Camera.getCameraPermissionsAsync().then(grantOf),
-      ask: () => Camera.requestCameraPermissionsAsync(),
+      check: () => Camera.getCameraPermissionsAsync().then(toGrant),
+      request: () => Camera.requestCameraPermissionsAsync(),
     },
   };
 
   return {
-    check: (kind) => kinds[kind].check(),
-    request: async (kind) => void (await kinds[kind].ask?.()),
+    check: (kind) => handlers[kind].check(),
+    request: async (kind) => void (await handlers[kind].request?.()),
     openSettings(kind) {
       if (Platform.OS !== 'android') return Linking.openSettings();
       if (kind === 'locationServices')

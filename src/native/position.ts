@@ -20,6 +20,8 @@ const TASK_NAME = 'lubberline-position';
 const RETRY_DELAY_MS = 3000;
 /** Each delivery to the task is a JobScheduler job, which Android 16 rations. */
 const ANDROID_BATCH_PERIOD_MS = 30_000;
+/** The interval between fixes where Android cannot batch them. Three take as long as one batch. */
+const UNBATCHED_INTERVAL_MS = ANDROID_BATCH_PERIOD_MS / 3;
 
 /** Every other accuracy carries a distance filter on Android, which would silence a boat at anchor. */
 const EVERY_SECOND = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000 };
@@ -37,16 +39,37 @@ const getTaskOptions = (mode: BackgroundGps): Location.LocationTaskOptions => ({
   },
 });
 
-async function setTaskMode(mode: BackgroundGps): Promise<void> {
-  const isRegistered = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
-  // Android rejects startLocationUpdatesAsync in the background; iOS applies the new options.
-  const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';
-  if (mode === 'off') {
-    if (isRegistered) await Location.stopLocationUpdatesAsync(TASK_NAME);
-  } else if (!isRegistered || canRestart) {
-    // "Registered" does not mean "running", so start again whenever the platform allows it.
-    await Location.startLocationUpdatesAsync(TASK_NAME, getTaskOptions(mode));
-  }
+/**
+ * expo-location batches only after an activity has paused, so in a process that Android revived each
+ * fix is a job. The task then takes fewer fixes, and the listener still has every second's. Options
+ * can change in the background only without `foregroundService`, which leaves a running service alone.
+ */
+async function throttleTask(): Promise<void> {
+  const { granted } = await Location.getBackgroundPermissionsAsync();
+  if (!granted || AppState.currentState !== 'background') return;
+  const options = { ...EVERY_SECOND, timeInterval: UNBATCHED_INTERVAL_MS };
+  await Location.startLocationUpdatesAsync(TASK_NAME, options);
+}
+
+function createTaskController(): (mode: BackgroundGps) => Promise<void> {
+  /** False while the task is the one that an earlier process registered, with its options. */
+  let isConfigured = false;
+
+  return async (mode) => {
+    const isRegistered = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+    // Android rejects `foregroundService` in the background; iOS applies the new options.
+    const canRestart = Platform.OS === 'ios' || AppState.currentState !== 'background';
+    if (mode === 'off') {
+      if (isRegistered) await Location.stopLocationUpdatesAsync(TASK_NAME);
+    } else if (!isRegistered || canRestart) {
+      // "Registered" does not mean "running", so start again whenever the platform allows it.
+      await Location.startLocationUpdatesAsync(TASK_NAME, getTaskOptions(mode));
+      isConfigured = true;
+    } else if (!isConfigured) {
+      await throttleTask();
+      isConfigured = true;
+    }
+  };
 }
 
 /** An error ends the stream permanently on iOS, so it is reopened. */
@@ -86,6 +109,7 @@ function startForegroundWatch(
 
 export function createNativePosition(clock: ClockPort, logger: LoggerPort) {
   const { selectFixes, markStopped } = createFixSourceSelector(clock, logger);
+  const setTaskMode = createTaskController();
   const listenerQueue = createSerialQueue();
   const handleDeliveryError = logger.createErrorHandler('position', 'deliver background fixes');
   let onBackgroundFixes: FixHandler = async () => {};

@@ -3,12 +3,10 @@ import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import { MIN_CAPTURE_BYTES, type SharePort } from '../ports/share';
-import { fullPath, unlinkIfThere } from './files';
+import { getAbsolutePath, unlinkIfExists } from './files';
+import { toFileUri, toPath } from './fileUri';
 
-const FILE_SCHEME = 'file://';
 const PICTURE_DIRECTORY = `${CachesDirectoryPath}/shared-picture`;
-
-const toFileUri = (file: string) => FILE_SCHEME + file.split('/').map(encodeURIComponent).join('/');
 
 async function verifyCapture(path: string): Promise<void> {
   const { size } = await stat(path);
@@ -19,30 +17,30 @@ export function createShare(): SharePort {
   const capturePaths: string[] = [];
 
   return {
-    offerFile: (path, mimeType) => shareAsync(toFileUri(fullPath(path)), { mimeType }),
+    offerFile: (path, mimeType) => shareAsync(toFileUri(getAbsolutePath(path)), { mimeType }),
 
     async capture(view) {
       // Android's chart draws on a surface of its own, which a capture otherwise leaves blank.
       const result = await captureRef(view, { format: 'png', handleGLSurfaceViewOnAndroid: true });
       // Android gives a URI and iOS a bare path.
-      const path = result.replace(FILE_SCHEME, '');
+      const path = toPath(result);
       capturePaths.push(path);
       await verifyCapture(path);
-      return FILE_SCHEME + path;
+      return toFileUri(path);
     },
 
     async offerPicture(uri, fileName) {
       // The receiving app may still be reading when the sheet closes, so a copy goes only at the next.
       const path = `${PICTURE_DIRECTORY}/${fileName}`;
-      await unlinkIfThere(PICTURE_DIRECTORY);
+      await unlinkIfExists(PICTURE_DIRECTORY);
       await mkdir(PICTURE_DIRECTORY);
-      await copyFile(uri, path);
+      await copyFile(toPath(uri), path);
       await verifyCapture(path);
       await shareAsync(toFileUri(path), { mimeType: 'image/png' });
     },
 
     async removePictures() {
-      for (const path of [PICTURE_DIRECTORY, ...capturePaths.splice(0)]) await unlinkIfThere(path);
+      for (const path of [PICTURE_DIRECTORY, ...capturePaths.splice(0)]) await unlinkIfExists(path);
     },
   };
 }

@@ -8,7 +8,7 @@ import type { ClockPort } from '../ports/clock';
 import type { LoggerPort } from '../ports/logger';
 
 /** A player that has met an error ignores `play`, so one that stays silent this long is replaced. */
-const GIVE_UP_AFTER_MS = 5000;
+const PLAYBACK_TIMEOUT_MS = 5000;
 
 /** An omitted field reverts to its default. Only a session that mixes can start in the background. */
 const AUDIO_MODE = {
@@ -18,15 +18,15 @@ const AUDIO_MODE = {
 } as const;
 
 export function createSiren(clock: ClockPort, logger: LoggerPort): AlarmPort['setSound'] {
-  let loaded: { sound: Sound; player: AudioPlayer; heardAtMs: number } | null = null;
+  let loaded: { sound: Sound; player: AudioPlayer; playingAtMs: number } | null = null;
 
-  function load(sound: Sound) {
+  function loadPlayer(sound: Sound) {
     const player = createAudioPlayer(SOUND_ASSETS[sound], { keepAudioSessionActive: true });
     player.loop = isLoopingSound(sound);
-    return { sound, player, heardAtMs: clock.monoMs() };
+    return { sound, player, playingAtMs: clock.monoMs() };
   }
 
-  function unload(): void {
+  function releasePlayer(): void {
     const player = loaded?.player;
     loaded = null;
     player?.pause();
@@ -34,24 +34,25 @@ export function createSiren(clock: ClockPort, logger: LoggerPort): AlarmPort['se
     player?.release();
   }
 
-  const play = async () => loaded?.player.play();
+  const startPlayer = async () => loaded?.player.play();
 
   return async (sound) => {
     if (loaded?.sound === sound && loaded.player.playing) {
-      loaded.heardAtMs = clock.monoMs();
+      loaded.playingAtMs = clock.monoMs();
       // react-native-volume-manager sets the Ambient session category when its iOS module
       // initialises, which can be after playback starts. `playing` then stays true while the
       // silent switch mutes the output.
       if (Platform.OS === 'ios') await setAudioModeAsync(AUDIO_MODE);
       return;
     }
-    if (loaded?.sound !== sound || clock.monoMs() - loaded.heardAtMs >= GIVE_UP_AFTER_MS) unload();
+    if (loaded?.sound !== sound || clock.monoMs() - loaded.playingAtMs >= PLAYBACK_TIMEOUT_MS)
+      releasePlayer();
     if (!sound) return;
 
-    loaded ??= load(sound);
+    loaded ??= loadPlayer(sound);
     // First in whatever mode there is, in case setting ours fails or hangs.
-    play().catch(logger.createErrorHandler('alarm', 'play before setting audio mode'));
+    startPlayer().catch(logger.createErrorHandler('alarm', 'play before setting audio mode'));
     await setAudioModeAsync(AUDIO_MODE);
-    await play();
+    await startPlayer();
   };
 }

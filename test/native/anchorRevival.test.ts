@@ -2,7 +2,7 @@ import { bootPhone } from './bootPhone';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { playing } from 'expo-audio';
-import { locationAt } from 'expo-location';
+import { locationAt, receiver } from 'expo-location';
 import { sendToTasks } from 'expo-task-manager';
 
 import { createManualClock } from '../../dev/headless/clock';
@@ -15,6 +15,8 @@ test('a process started with no screen for the third fix outside rings, and stor
   const killed = await anchored({ clock: createManualClock(Date.now() - 3000) });
   await killed.lie(30, 2);
   await AsyncStorage.setItem('anchor', killed.adapters.storage.records.get('anchor'));
+  // The killed process had registered the task.
+  receiver.taskOptions = {};
 
   await bootPhone('background');
   expect(playing()).toEqual([]);

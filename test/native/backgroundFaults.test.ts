@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { CHANNELS_KOTLIN } from '../../plugins/withAlarmChannels';
 import { destination } from '../../src/domain/geodesy';
 import { playing } from './libraries/expoAudio';
+import { receiver, setLocationAccess } from './libraries/expoLocation';
 import { gpsProvider } from './libraries/geolocation';
 import { keepAliveService } from './libraries/keepAliveService';
 import { native, tray } from './libraries/notifee';
@@ -25,14 +26,11 @@ beforeEach(async () => {
 }, 300_000);
 afterEach(() => system.killProcess());
 
-const listAlertKinds = () =>
-  system.app.stores.alarm.getState().activeAlerts.map(({ kind }) => kind);
-
 function isAudible({ android, ios }) {
   const isRingerOn = speaker.ringerMode === RINGER_MODE.normal;
   if (Platform.OS === 'ios') return Boolean(ios.sound) && (isRingerOn || ios.critical === true);
-  const notifeeChannel = tray.channels.get(android.channelId);
-  if (notifeeChannel) return Boolean(notifeeChannel.sound) && isRingerOn;
+  const channel = tray.channels.get(android.channelId);
+  if (channel.usage !== 'alarm') return Boolean(channel.sound) && isRingerOn;
   const hasAlarmUsage =
     CHANNELS_KOTLIN.includes(`createAlarmChannel("${android.channelId}"`) &&
     CHANNELS_KOTLIN.includes('USAGE_ALARM') &&
@@ -42,9 +40,9 @@ function isAudible({ android, ios }) {
 
 async function expectAlarmOnThirdFixOutside() {
   await system.passSeconds(2, OUTSIDE);
-  expect(listAlertKinds()).not.toContain('dragging');
+  expect(system.listAlertKinds()).not.toContain('dragging');
   await system.passSeconds(1, OUTSIDE);
-  expect(listAlertKinds()).toContain('dragging');
+  expect(system.listAlertKinds()).toContain('dragging');
   expect(playing()).toHaveLength(1);
 }
 
@@ -95,7 +93,7 @@ if (Platform.OS === 'ios') {
       await system.lockScreen();
       system.jobQuota = 0;
       await system.passSeconds(120, ANCHOR);
-      expect(listAlertKinds()).toEqual([]);
+      expect(system.listAlertKinds()).toEqual([]);
       await expectAlarmOnThirdFixOutside();
     });
 
@@ -103,9 +101,9 @@ if (Platform.OS === 'ios') {
       await system.lockScreen();
       gpsProvider.isEnabled = false;
       await system.passSeconds(180, ANCHOR);
-      expect([listAlertKinds(), system.firedNotifications]).toEqual([[], []]);
+      expect([system.listAlertKinds(), system.firedNotifications]).toEqual([[], []]);
       await system.passSeconds(30, OUTSIDE);
-      expect(listAlertKinds()).toEqual(['dragging']);
+      expect(system.listAlertKinds()).toEqual(['dragging']);
     });
 
     test.each([
@@ -145,7 +143,7 @@ if (Platform.OS === 'ios') {
       await system.redeliverService();
       await system.passSeconds(90, ANCHOR);
       expect(keepAliveService).toMatchObject({ holdsWakeLock: true, startCount: 1 });
-      expect([listAlertKinds(), system.firedNotifications]).toEqual([[], []]);
+      expect([system.listAlertKinds(), system.firedNotifications]).toEqual([[], []]);
       await expectAlarmOnThirdFixOutside();
     });
 
@@ -162,7 +160,41 @@ if (Platform.OS === 'ios') {
       await system.passSeconds(1, ANCHOR);
       await system.passSeconds(61);
       expect(system.processCount).toBe(2);
-      expect(listAlertKinds()).toEqual(['no-fix']);
+      expect(system.listAlertKinds()).toEqual(['no-fix']);
+    });
+
+    test('runs six jobs a minute, and still rings on the third fix outside', async () => {
+      system.killProcess();
+      await system.passSeconds(1, ANCHOR);
+      system.jobCount = 0;
+      await system.passSeconds(120, ANCHOR);
+      expect(system.jobCount).toBe(12);
+      await expectAlarmOnThirdFixOutside();
+    });
+
+    test('rings within 30 s on the throttled task alone', async () => {
+      system.killProcess();
+      gpsProvider.isEnabled = false;
+      await system.passSeconds(120, ANCHOR);
+      expect([system.listAlertKinds(), system.firedNotifications]).toEqual([[], []]);
+      await system.passSeconds(30, OUTSIDE);
+      expect(system.listAlertKinds()).toEqual(['dragging']);
+    });
+
+    test('restores the task’s full rate and service when the app is opened', async () => {
+      system.killProcess();
+      await system.passSeconds(2, ANCHOR);
+      await system.openApp();
+      expect(receiver.taskOptions).toMatchObject({ timeInterval: 1000, foregroundService: {} });
+    });
+
+    test('leaves the task alone without the background permission', async () => {
+      setLocationAccess('whileInUse');
+      system.killProcess();
+      await system.redeliverService();
+      await system.passSeconds(1);
+      expect(receiver.taskOptions.timeInterval).toBe(1000);
+      expect(system.app.stores.backgroundTasks.getState().isRefused).toBe(false);
     });
 
     test('releases that runtime on Disarm', async () => {
@@ -177,7 +209,7 @@ if (Platform.OS === 'ios') {
       system.killProcess();
       keepAliveService.canStartForeground = false;
       await system.passSeconds(12, ANCHOR);
-      expect(listAlertKinds()).toEqual(['foreground-only']);
+      expect(system.listAlertKinds()).toEqual(['foreground-only']);
       await expectAlarmOnThirdFixOutside();
     });
   });

@@ -1,18 +1,21 @@
 /** Boots the real index.ts with only the phone's libraries replaced. Import this before any of them. */
 import '../support/viewLibraries';
 
-import { AppRegistry, AppState } from 'react-native';
+import { Buffer } from 'node:buffer';
+
+import { AppRegistry, AppState, Linking } from 'react-native';
 
 import { players } from './libraries/expoAudio';
 import { receiver } from './libraries/expoLocation';
 import { taskService } from './libraries/expoTaskManager';
 import { gpsProvider } from './libraries/geolocation';
 import { keepAliveService } from './libraries/keepAliveService';
+import { linking, linkingMethods } from './libraries/linking';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./libraries/reactNativeFs'));
 jest.mock('@notifee/react-native', () => jest.requireActual('./libraries/notifee'));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('./libraries/asyncStorage'),
 );
 jest.mock('@react-native-community/geolocation', () =>
   jest.requireActual('./libraries/geolocation'),
@@ -46,8 +49,11 @@ const STATEFUL_LIBRARIES = [
   '@react-native-community/geolocation',
   'expo-audio',
   'expo-localization',
+  'expo-document-picker',
   'expo-location',
+  'expo-sharing',
   'expo-task-manager',
+  'react-native-view-shot',
   'react-native-volume-manager',
 ];
 
@@ -69,6 +75,7 @@ export function killProcess() {
   const { tasks, pendingEvents } = taskService;
   for (const collection of [
     listeners,
+    linking.listeners,
     receiver.watches,
     gpsProvider.watches,
     tasks,
@@ -87,6 +94,13 @@ export function killProcess() {
   jest.resetModules();
 }
 
+/** Hermes has no Buffer. With one, the library would take its code path for Node. */
+function loadBase64Library() {
+  delete globalThis.Buffer;
+  jest.requireActual('@exodus/bytes/base64.js');
+  globalThis.Buffer = Buffer;
+}
+
 /** Starts a process, on fake timers. Nothing is mounted: render `Phone` for a screen. */
 export async function bootPhone(appState = 'active', onBundleLoaded = () => {}) {
   jest.useFakeTimers({
@@ -98,6 +112,8 @@ export async function bootPhone(appState = 'active', onBundleLoaded = () => {}) 
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   };
+  Object.assign(Linking, linkingMethods);
+  loadBase64Library();
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   const { app } = jest.requireActual('../../index');
   onBundleLoaded();

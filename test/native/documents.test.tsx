@@ -3,13 +3,13 @@ import { bootPhone } from './bootPhone';
 import { act, render, screen } from '@testing-library/react-native';
 import { Buffer } from 'node:buffer';
 import { gunzipSync } from 'node:zlib';
-import { Linking, Platform } from 'react-native';
 
 import { redirectSystemPath } from '../../app/+native-intent';
 import { createTrackXml, SAMPLE_GPX, wrapGpx } from '../support/gpxSamples';
 import { picker } from './libraries/expoDocumentPicker';
 import { locationAt, sendToWatches } from './libraries/expoLocation';
 import { shareAsync } from './libraries/expoSharing';
+import { createIncomingFile, linking, sendUrl } from './libraries/linking';
 import { disk } from './libraries/reactNativeFs';
 
 const mockEvaluatedLibraries = [];
@@ -20,28 +20,14 @@ function mockRecordEvaluation(name) {
 jest.mock('saxes', () => mockRecordEvaluation('saxes'));
 jest.mock('fflate', () => mockRecordEvaluation('fflate'));
 
-const urlListeners = new Set<(event: { url: string }) => void>();
-let launchUrl = null;
 let app, Phone;
 
 beforeAll(async () => {
-  // Hermes has no Buffer. With one, the decoding library would take its code path for Node.
-  delete globalThis.Buffer;
-  jest.requireActual('@exodus/bytes/base64.js');
-  globalThis.Buffer = Buffer;
-
-  Object.assign(Linking, {
-    getInitialURL: async () => launchUrl,
-    addEventListener(_event, listener) {
-      urlListeners.add(listener);
-      return { remove: () => urlListeners.delete(listener) };
-    },
-  });
   ({ app, Phone } = await bootPhone());
 }, 300_000);
 
 afterEach(async () => {
-  launchUrl = null;
+  linking.launchUrl = null;
   await runAndWait(app.services.dataImport.closeImport);
 });
 
@@ -52,17 +38,9 @@ const runAndWait = (action = () => {}) =>
   });
 
 const getStatus = () => app.stores.dataImport.getState().status;
-const sendUrl = (url) => runAndWait(() => urlListeners.forEach((listener) => listener({ url })));
+const openUrl = (url) => runAndWait(() => sendUrl(url));
 const listTemporaryFiles = () =>
-  [...disk.files.keys()].filter((path) => /Caches|Documents\/(Inbox|import-)/.test(path));
-
-/** Stores a file as "Open with" does on this platform, and returns its URL. */
-function createIncomingFile(content) {
-  const isIos = Platform.OS === 'ios';
-  const path = isIos ? '/app/Documents/Inbox/Île #2.gpx' : 'content://mail/part%3A2';
-  disk.files.set(path, Buffer.from(content));
-  return isIos ? 'file:///app/Documents/Inbox/%C3%8Ele%20%232.gpx' : path;
-}
+  [...disk.files.keys()].filter((path) => /Caches|tmp|Documents\/(Inbox|import-)/.test(path));
 
 test('the first reading is shown before the XML and zip libraries are evaluated', async () => {
   render(<Phone />);
@@ -75,23 +53,23 @@ test('the first reading is shown before the XML and zip libraries are evaluated'
 test('"Open with" shows the preview over the current screen', async () => {
   render(<Phone />);
   await screen.findByTestId('lat');
-  await sendUrl(createIncomingFile(SAMPLE_GPX));
+  await openUrl(createIncomingFile(SAMPLE_GPX));
   expect(screen.getByText('Add these?')).toBeOnTheScreen();
   expect(screen.getByTestId('lat', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('a screen that is launched with a document shows its preview, if it is reported twice too', async () => {
-  launchUrl = createIncomingFile(SAMPLE_GPX);
+  linking.launchUrl = createIncomingFile(SAMPLE_GPX);
   render(<Phone />);
   await runAndWait();
   await runAndWait();
   expect(getStatus().step).toBe('preview');
-  await sendUrl(launchUrl);
+  await openUrl(linking.launchUrl);
   expect(screen.getByText('Add these?')).toBeOnTheScreen();
 });
 
 test('a link to a screen is not opened as a document', async () => {
-  await sendUrl('lubberline://anchor');
+  await openUrl('lubberline://anchor');
   expect(getStatus()).toBeNull();
 });
 
@@ -104,20 +82,20 @@ test.each([
 });
 
 test('a refused document leaves no copy', async () => {
-  await sendUrl(createIncomingFile(SAMPLE_GPX.slice(0, -30)));
+  await openUrl(createIncomingFile(SAMPLE_GPX.slice(0, -30)));
   expect(getStatus().failure).toEqual({ code: 'truncated' });
   expect(listTemporaryFiles()).toEqual([]);
 });
 
 test('a file that is not the app’s copy stays where it is', async () => {
   disk.files.set('/cloud/Inbox/trip.gpx', Buffer.from(SAMPLE_GPX));
-  await sendUrl('file:///cloud/Inbox/trip.gpx');
+  await openUrl('file:///cloud/Inbox/trip.gpx');
   expect(getStatus().step).toBe('preview');
   expect(disk.files.has('/cloud/Inbox/trip.gpx')).toBe(true);
 });
 
 test('a document whose permission has expired is reported', async () => {
-  await sendUrl('content://mail/expired');
+  await openUrl('content://mail/expired');
   expect(getStatus().failure).toEqual({ code: 'unreadable' });
 });
 
@@ -148,7 +126,7 @@ test('a picker that fails is reported', async () => {
 });
 
 test('a shared backup is valid gzip, and restores a deleted track', async () => {
-  await sendUrl(createIncomingFile(SAMPLE_GPX));
+  await openUrl(createIncomingFile(SAMPLE_GPX));
   await runAndWait(app.services.dataImport.confirmImport);
   const { tracks } = app.stores.tracks.getState();
   await runAndWait(app.services.dataExport.exportBackup);
@@ -156,7 +134,7 @@ test('a shared backup is valid gzip, and restores a deleted track', async () => 
   expect(gunzipSync(backup).toString()).toContain('Île <⛵>');
 
   await runAndWait(() => app.services.tracks.removeTrack(tracks[0].id));
-  await sendUrl(createIncomingFile(backup));
+  await openUrl(createIncomingFile(backup));
   await runAndWait(app.services.dataImport.confirmImport);
   expect(app.stores.tracks.getState().tracks).toEqual(tracks);
 });

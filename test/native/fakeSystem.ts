@@ -5,24 +5,28 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { destination } from '../../src/domain/geodesy';
-import { locationAt, receiver, sendToWatches } from './libraries/expoLocation';
+import { locationAt, receiver, sendToWatches, setLocationAccess } from './libraries/expoLocation';
+import { shareSheet } from './libraries/expoSharing';
 import { sendToTasks, taskService } from './libraries/expoTaskManager';
 import { gpsProvider, sendToGpsListeners } from './libraries/geolocation';
 import { keepAliveService } from './libraries/keepAliveService';
-import { tray } from './libraries/notifee';
+import { linking } from './libraries/linking';
+import { resetTray, tray } from './libraries/notifee';
 import { disk } from './libraries/reactNativeFs';
 import { resetSpeaker } from './libraries/volumeManager';
 
 const IS_ANDROID = Platform.OS === 'android';
 const HEADLESS_IDLE_TIMEOUT_MS = 2000;
+const APPROXIMATE_ACCURACY_M = 2000;
 
 export const ANCHOR = { lat: 37.83, lon: -122.44 };
 
 /** Installs the app afresh and opens it. */
 export async function startFakeSystem() {
   /** expo-location's task consumer. It defers only after an activity of its process has paused. */
-  let consumer = { isHostPaused: false, deferred: [], reportedMs: Date.now() };
+  let consumer = { isHostPaused: false, deferred: [], receivedMs: 0, reportedMs: Date.now() };
   let wasStartedByJob = false;
+  let sailedM = 0;
 
   async function runJob(locations) {
     if (system.jobCount >= system.jobQuota) return;
@@ -35,6 +39,8 @@ export async function startFakeSystem() {
   }
 
   async function sendToTaskConsumer(location) {
+    if (location.timestamp - consumer.receivedMs < receiver.taskOptions.timeInterval) return;
+    consumer.receivedMs = location.timestamp;
     consumer.deferred.push(location);
     const intervalMs = consumer.isHostPaused ? receiver.taskOptions.deferredUpdatesInterval : 0;
     if (location.timestamp - consumer.reportedMs < (intervalMs ?? 0)) return;
@@ -44,8 +50,11 @@ export async function startFakeSystem() {
 
   /** The fused provider reports the same second as GPS, with another timestamp and position. */
   async function sendLocations(position) {
-    sendToGpsListeners(locationAt(position, {}, Date.now() - 200));
-    const fusedLocation = locationAt(destination(position, 90, 1));
+    if (receiver.access === 'denied') return;
+    const isPrecise = receiver.access !== 'approximate';
+    if (isPrecise) sendToGpsListeners(locationAt(position, {}, Date.now() - 200));
+    const coords = isPrecise ? {} : { accuracy: APPROXIMATE_ACCURACY_M };
+    const fusedLocation = locationAt(destination(position, 90, 1), coords);
     sendToWatches(fusedLocation);
     if (!receiver.taskOptions) return;
     await (IS_ANDROID ? sendToTaskConsumer(fusedLocation) : sendToTasks([fusedLocation]));
@@ -85,6 +94,14 @@ export async function startFakeSystem() {
       consumer = { ...consumer, isHostPaused: false, deferred: [] };
     },
 
+    async restartApp() {
+      system.killProcess();
+      await system.startProcess('active');
+    },
+
+    listAlertKinds: () => system.app.stores.alarm.getState().activeAlerts.map(({ kind }) => kind),
+    listNoticeTexts: () => system.app.stores.notice.getState().waiting.map(({ text }) => text),
+
     /** Android restarts the service, whose task starts as soon as the bundle has loaded. */
     async redeliverService() {
       const startTask = () => keepAliveService.handleStartCommand(keepAliveService.intent);
@@ -105,6 +122,19 @@ export async function startFakeSystem() {
       await setAppState('background');
     },
 
+    async openApp() {
+      consumer.isHostPaused = false;
+      await setAppState('active');
+    },
+
+    /** At 3 m/s, from `ANCHOR` or from where the last call ended. */
+    async sailNorth(seconds) {
+      for (let second = 0; second < seconds; second += 1) {
+        sailedM += 3;
+        await system.passSeconds(1, destination(ANCHOR, 0, sailedM));
+      }
+    },
+
     /** Without a `position`, no provider has a fix. */
     async passSeconds(seconds, position) {
       for (let second = 0; second < seconds; second += 1) {
@@ -119,7 +149,10 @@ export async function startFakeSystem() {
 
   await AsyncStorage.clear();
   disk.wipe();
-  tray.scheduled.clear();
+  resetTray();
+  setLocationAccess('always');
+  linking.launchUrl = null;
+  Object.assign(shareSheet, { sharedFiles: [], staysOpen: false, closeSheet: null });
   resetSpeaker();
   keepAliveService.stopService();
   keepAliveService.canStartForeground = true;

@@ -5,7 +5,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./libraries/r
 
 beforeEach(disk.wipe);
 
-test('appends land in order, in a folder made for them', async () => {
+test('appends land in order, in a directory created for them', async () => {
   const files = createFiles();
   await Promise.all(['a', 'b', 'c'].map((text) => files.append('tracks/one', text)));
   expect(await files.read('tracks/one')).toBe('abc');
@@ -18,9 +18,11 @@ test('only tracks, waypoints and routes go into the backup', async () => {
   await files.write('navigation/waypoints.json', '{}');
   await files.write('weather/cache', 'Fjörd ⛵');
   expect(await files.read('weather/cache')).toBe('Fjörd ⛵');
-  expect(disk.folders.get('/app/Documents/tracks').NSURLIsExcludedFromBackupKey).toBe(false);
-  expect(disk.folders.get('/app/Documents/navigation').NSURLIsExcludedFromBackupKey).toBe(false);
-  expect(disk.folders.get('/app/Documents/weather').NSURLIsExcludedFromBackupKey).toBe(true);
+  expect(disk.directories.get('/app/Documents/tracks').NSURLIsExcludedFromBackupKey).toBe(false);
+  expect(disk.directories.get('/app/Documents/navigation').NSURLIsExcludedFromBackupKey).toBe(
+    false,
+  );
+  expect(disk.directories.get('/app/Documents/weather').NSURLIsExcludedFromBackupKey).toBe(true);
 });
 
 test.each([
@@ -46,9 +48,9 @@ test.each([0, 1, 2, 3, 4, 5])(
   'a kill after step %i of a replacement leaves one whole file',
   async (steps) => {
     await createFiles().write('charts/ledger', 'old');
-    disk.changesLeft = steps;
+    disk.remainingChangeCount = steps;
     await Promise.allSettled([createFiles().write('charts/ledger', 'new')]);
-    disk.changesLeft = Infinity;
+    disk.remainingChangeCount = Infinity;
 
     const files = createFiles();
     expect(await files.list('charts')).toEqual([{ name: 'ledger', sizeBytes: 3 }]);
@@ -59,3 +61,12 @@ test.each([0, 1, 2, 3, 4, 5])(
     expect(disk.files.size).toBe(0);
   },
 );
+
+test('a replacement on a full disk keeps the old text, and frees what it wrote', async () => {
+  const files = createFiles();
+  await files.write('charts/index', 'old');
+  disk.freeBytes = 4;
+  await expect(files.write('charts/index', 'new and longer')).rejects.toThrow('ENOSPC');
+  expect(await files.read('charts/index')).toBe('old');
+  expect(disk.freeBytes).toBe(4);
+});

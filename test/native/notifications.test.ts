@@ -41,7 +41,7 @@ test.each(['foreground', 'background'])(
 );
 
 if (Platform.OS === 'android') {
-  const channelOf = (id) => tray.channels.get(tray.shown.get(id).android.channelId);
+  const getChannel = (id) => tray.channels.get(tray.shown.get(id).android.channelId);
 
   test('an alarm loops its own siren, opens the app and leaks no wake lock', async () => {
     await notifications.show(ALARM);
@@ -59,19 +59,19 @@ if (Platform.OS === 'android') {
   test('an alarm uses the config plugin’s channel, which Notifee never creates', async () => {
     await notifications.show(ALARM);
     expect(tray.shown.get('a').android.channelId).toBe('siren_no_fix');
-    expect(channelOf('a')).toBeUndefined();
+    expect(getChannel('a').usage).toBe('alarm');
   });
 
   test('a silent update has no sound or vibration', async () => {
     await notifications.show({ ...ALARM, kind: 'news', isSilent: true });
-    expect([channelOf('a').sound, channelOf('a').vibration]).toEqual([undefined, false]);
+    expect([getChannel('a').sound, getChannel('a').vibration]).toEqual([undefined, false]);
   });
 
   test('news chimes, and the ongoing notification is silent and stays', async () => {
     await notifications.show({ ...ALARM, kind: 'news' });
     await notifications.show(ONGOING);
-    expect(channelOf('a').sound).toBe('default');
-    expect(channelOf('o').sound).toBeUndefined();
+    expect(getChannel('a').sound).toBe('default');
+    expect(getChannel('o').sound).toBeUndefined();
     expect(tray.shown.get('o').android).toMatchObject({ ongoing: true, autoCancel: false });
   });
 

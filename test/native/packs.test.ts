@@ -5,8 +5,9 @@ import { PackLimitError } from '../../src/ports/packs';
 import {
   clearData,
   offlineManager,
+  sendError,
   sendProgress,
-  statusOf,
+  createStatus,
   tileStore,
 } from './libraries/mapboxOffline';
 import { createMockLogger } from './mockLogger';
@@ -34,7 +35,7 @@ async function startDownload(packs = open(), cell = CELL) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
   jest.clearAllMocks();
   Object.assign(tileStore, { packs: new Map(), listeners: new Map(), quotas: [] });
 });
@@ -63,12 +64,12 @@ test.each([
 
 test('a download ends when the pack is whole, not when it has been created', async () => {
   const job = await startDownload();
-  sendProgress(job.name, statusOf(1));
+  sendProgress(job.name, createStatus(1));
   await pass(5000);
   expect(job.outcome).toBe('pending');
   expect(job.onProgress.mock.calls).toEqual([[1000]]);
 
-  sendProgress(job.name, statusOf(2));
+  sendProgress(job.name, createStatus(2));
   await pass();
   expect(job.outcome).toEqual({ sizeBytes: 2000, fetched: true });
   expect(jest.getTimerCount()).toBe(0);
@@ -76,29 +77,29 @@ test('a download ends when the pack is whole, not when it has been created', asy
 
 test('0 of 0 resources is not complete, and an end that sends no event is noticed', async () => {
   const job = await startDownload();
-  sendProgress(job.name, statusOf(0, 0));
+  sendProgress(job.name, createStatus(0, 0));
   await pass(5000);
   expect(job.outcome).toBe('pending');
 
-  tileStore.packs.set(job.name, statusOf(2));
+  tileStore.packs.set(job.name, createStatus(2));
   await pass(2000);
   expect(job.outcome).toEqual({ sizeBytes: 2000, fetched: false });
 });
 
 test('a renewal deletes the old pack only once the new one is whole', async () => {
-  tileStore.packs.set(OLD, statusOf(2));
+  tileStore.packs.set(OLD, createStatus(2));
   const job = await startDownload();
   expect(names()).toEqual([OLD, job.name]);
-  sendProgress(job.name, statusOf(2));
+  sendProgress(job.name, createStatus(2));
   await pass();
   expect(names()).toEqual([job.name]);
 });
 
 test.each([
-  ['fails', (job) => tileStore.listeners.get(job.name).onError(null, { message: 'No network' })],
+  ['fails', (job) => sendError(job.name, 'No network')],
   ['is aborted', (job) => job.abort.abort()],
 ])('a renewal that %s leaves the old pack, and no listener or timer', async (_how, end) => {
-  tileStore.packs.set(OLD, statusOf(2));
+  tileStore.packs.set(OLD, createStatus(2));
   const job = await startDownload();
   end(job);
   await pass();
@@ -112,18 +113,18 @@ test.each([
   ['No network', false],
 ])('the error "%s" is the tile pack limit: %s', async (message, expected) => {
   const job = await startDownload();
-  tileStore.listeners.get(job.name).onError(null, { name: job.name, message });
+  sendError(job.name, message);
   await pass();
   expect(job.outcome instanceof PackLimitError).toBe(expected);
 });
 
 test('the list gives each cell once, by its whole pack, and outlives a broken one', async () => {
   tileStore.packs = new Map([
-    [OLD, statusOf(2)],
-    [`${CELL}@2`, statusOf(1)],
-    ['passage-10-24@3', statusOf(0, 0)],
+    [OLD, createStatus(2)],
+    [`${CELL}@2`, createStatus(1)],
+    ['passage-10-24@3', createStatus(0, 0)],
     ['passage-11-24@4', null],
-    ['not ours', statusOf(2)],
+    ['not ours', createStatus(2)],
   ]);
   expect(await open().list()).toEqual([
     { cell: CELL, sizeBytes: 2000, complete: true },
@@ -133,14 +134,14 @@ test('the list gives each cell once, by its whole pack, and outlives a broken on
 });
 
 test('removal frees the disk, but never closes the quota under a running download', async () => {
-  tileStore.packs.set('passage-10-24@3', statusOf(2));
+  tileStore.packs.set('passage-10-24@3', createStatus(2));
   const packs = open();
   const job = await startDownload(packs);
   await packs.remove(['passage-10-24', 'passage-11-24']);
   expect(names()).toEqual([job.name]);
   expect(tileStore.quotas).toEqual([['disk-quota', 'Maps', 20e9]]);
 
-  sendProgress(job.name, statusOf(2));
+  sendProgress(job.name, createStatus(2));
   await pass();
   expect(tileStore.quotas.at(-1)).toEqual(['disk-quota', 'Maps', 0]);
   await packs.remove([CELL]);

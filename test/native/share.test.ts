@@ -9,7 +9,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./libraries/r
 jest.mock('expo-sharing', () => jest.requireActual('./libraries/expoSharing'));
 jest.mock('react-native-view-shot', () => jest.requireActual('./libraries/viewShot'));
 
+beforeEach(disk.wipe);
+
 test('a file is offered as an escaped file URI with its type', async () => {
+  disk.files.set('/app/Documents/exports/Race #2 100%.gpx', Buffer.from('<gpx/>'));
   await createShare().offerFile('exports/Race #2 100%.gpx', 'application/gpx+xml');
   expect(shareAsync).toHaveBeenLastCalledWith(
     'file:///app/Documents/exports/Race%20%232%20100%25.gpx',
@@ -46,7 +49,6 @@ test('an empty capture is rejected', async () => {
 });
 
 test('removePictures deletes the capture and its offered copy', async () => {
-  disk.files.clear();
   const share = createShare();
   await share.offerPicture(await share.capture({}), 'Race.png');
   await share.removePictures();

@@ -16,6 +16,7 @@ NativeModules.RNBackgroundActions = {
   addListener() {},
   removeListeners() {},
   stop: async () => stopOwnService(),
+  updateNotification: async (options) => void (keepAliveService.updatedOptions = options),
   async start(options) {
     stopOwnService();
     hasOwnIntent = true;

@@ -31,10 +31,18 @@ export const picker = {
     if (![type].flat().some((each) => ['*/*', 'application/octet-stream'].includes(each))) {
       throw new Error(`The picker hides the file: type=${type}`);
     }
-    const isProviderUri = Platform.OS === 'android' && !copyToCacheDirectory;
-    const path = `${CachesDirectoryPath}/DocumentPicker/6f1c${extname(name)}`;
-    const uri = isProviderUri ? 'content://downloads/7' : `file://${encodeURI(path)}`;
-    disk.files.set(isProviderUri ? uri : path, Buffer.from(content));
+    let [path, uri] = ['content://downloads/7', 'content://downloads/7'];
+    if (Platform.OS === 'ios') {
+      // The system makes this copy, whatever `copyToCacheDirectory` says.
+      path = `/app/tmp/app.lubberline-Inbox/${name}`;
+      uri = `file:///private/app/tmp/app.lubberline-Inbox/${encodeURIComponent(name)}`;
+    }
+    disk.files.set(path, Buffer.from(content));
+    if (copyToCacheDirectory) {
+      const copyPath = `${CachesDirectoryPath}/DocumentPicker/6f1c${extname(name)}`;
+      disk.files.set(copyPath, Buffer.from(content));
+      uri = `file://${encodeURI(copyPath)}`;
+    }
     resolve({ canceled: false, assets: [{ uri, name, mimeType: 'application/octet-stream' }] });
   },
 };

@@ -7,6 +7,8 @@ let lastTaskId = 0;
 export const keepAliveService = {
   /** The options of the last start, which Android redelivers after a kill. Null once stopped. */
   intent: null,
+  /** The options of the last `updateNotification`. */
+  updatedOptions: null,
   holdsWakeLock: false,
   /** False makes `startForeground` fail, after the library's `start` has resolved. */
   canStartForeground: true,

@@ -1,5 +1,9 @@
 /** Notifee's own JavaScript, so that its validators judge every call, over a native side in memory. */
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
+
+import systemTexts from '../../../assets/systemTexts.json';
+
+const HIGH_IMPORTANCE = 4;
 
 const tray = {
   channels: new Map(),
@@ -12,13 +16,45 @@ const tray = {
   handlers: {},
 };
 
+/** The state of a new installation, once plugins/withAlarmChannels.ts has created its channels. */
+function resetTray() {
+  for (const collection of [tray.channels, tray.shown, tray.scheduled]) collection.clear();
+  tray.settings.authorizationStatus = 1;
+  for (const [id, name] of Object.entries(systemTexts.en.channels)) {
+    const settings = { importance: HIGH_IMPORTANCE, bypassDnd: true, soundURI: id, usage: 'alarm' };
+    tray.channels.set(id, { id, name, ...settings });
+  }
+}
+resetTray();
+
+/** Android changes only these of an existing channel, and never raises its importance. */
+async function createChannel(channel) {
+  const { id, name, bypassDnd, importance, sound } = channel;
+  const existing = tray.channels.get(id);
+  tray.channels.set(
+    id,
+    existing
+      ? { ...existing, name, bypassDnd, importance: Math.min(importance, existing.importance) }
+      : { ...channel, soundURI: sound, usage: 'notification' },
+  );
+}
+
+/** The system drops a notification without an error if it is not allowed, or has no open channel. */
+async function displayNotification(notification) {
+  const hasChannel =
+    Platform.OS === 'ios' || tray.channels.get(notification.android.channelId)?.importance > 0;
+  const isAllowed = tray.settings.authorizationStatus === 1;
+  if (isAllowed && hasChannel) tray.shown.set(notification.id, notification);
+}
+
 const native = {
   ANDROID_API_LEVEL: 36,
   addListener() {},
   removeListeners() {},
-  createChannel: async (channel) => void tray.channels.set(channel.id, channel),
+  createChannel,
+  getChannels: async () => [...tray.channels.values()],
   setNotificationCategories: async (categories) => void (tray.categories = categories),
-  displayNotification: async (notification) => void tray.shown.set(notification.id, notification),
+  displayNotification,
   createTriggerNotification: jest.fn(
     async (notification, trigger) =>
       void tray.scheduled.set(notification.id, { notification, trigger }),
@@ -44,4 +80,4 @@ const library = jest.requireActual('@notifee/react-native');
 library.default.onForegroundEvent = (handler) => void (tray.handlers.foreground = handler);
 library.default.onBackgroundEvent = (handler) => void (tray.handlers.background = handler);
 
-module.exports = { ...library, __esModule: true, tray, native };
+module.exports = { ...library, __esModule: true, tray, native, resetTray };

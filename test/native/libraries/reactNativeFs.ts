@@ -6,97 +6,122 @@ import { Platform } from 'react-native';
 /** A disk in memory that refuses what the library's native code refuses. */
 export const DocumentDirectoryPath = '/app/Documents';
 export const CachesDirectoryPath = '/app/Caches';
+export const TemporaryDirectoryPath =
+  Platform.OS === 'ios' ? '/private/app/tmp/' : CachesDirectoryPath;
 
 export const disk = {
   files: new Map(),
-  folders: new Map(),
+  directories: new Map(),
   /** Changes that still succeed before the app is killed. */
-  changesLeft: Infinity,
+  remainingChangeCount: Infinity,
+  freeBytes: Infinity,
   /** Calls of `writeFile` and `appendFile`. */
   writeCount: 0,
   wipe() {
     disk.files.clear();
-    disk.folders = new Map([
+    disk.directories = new Map([
       [DocumentDirectoryPath, {}],
       [CachesDirectoryPath, {}],
     ]);
-    disk.changesLeft = Infinity;
+    disk.remainingChangeCount = Infinity;
+    disk.freeBytes = Infinity;
   },
 };
 disk.wipe();
 
-const plain = (path) => path.replace(/^file:\/\//, '');
+/** The library does not percent-decode a file URI. On iOS, /private names the same directories. */
+const normalizePath = (path) => path.replace(/^file:\/\//, '').replace(/^\/private/, '');
 
-function bytesOf(path) {
-  if (!disk.files.has(plain(path))) throw new Error(`ENOENT: ${path}`);
-  return disk.files.get(plain(path));
+function getBytes(path) {
+  if (!disk.files.has(normalizePath(path))) throw new Error(`ENOENT: ${path}`);
+  return disk.files.get(normalizePath(path));
 }
 
-function change() {
-  if ((disk.changesLeft -= 1) < 0) throw new Error('killed');
+function countChange() {
+  if ((disk.remainingChangeCount -= 1) < 0) throw new Error('killed');
 }
 
-function put(path, bytes) {
-  if (!disk.folders.has(dirname(path))) throw new Error(`ENOENT: ${dirname(path)}`);
-  change();
-  disk.files.set(path, bytes);
+function checkWritable(path) {
+  if (!disk.directories.has(dirname(path))) throw new Error(`ENOENT: ${dirname(path)}`);
+  countChange();
 }
 
-export const exists = async (path) => disk.files.has(path) || disk.folders.has(path);
-export const mkdir = async (path, options = {}) => void disk.folders.set(path, options);
-export const readFile = async (path, encoding) => bytesOf(path).toString(encoding);
+/** On a full disk it writes what fits, then throws. */
+function storeBytes(path, bytes) {
+  checkWritable(path);
+  const oldLength = disk.files.get(path)?.length ?? 0;
+  const written = bytes.subarray(0, oldLength + disk.freeBytes);
+  disk.files.set(path, written);
+  disk.freeBytes -= written.length - oldLength;
+  if (written.length < bytes.length) throw new Error('ENOSPC (No space left on device)');
+}
 
-/** A content URI has no path, so it can only be read whole or copied. */
+function refuseExistingTarget(path) {
+  if (Platform.OS === 'ios' && disk.files.has(path)) throw new Error(`EEXIST: ${path}`);
+}
+
+export const exists = async (path) => disk.files.has(path) || disk.directories.has(path);
+export const mkdir = async (path, options = {}) => void disk.directories.set(path, options);
+export const readFile = async (path, encoding) => getBytes(path).toString(encoding);
+
+/** A content URI has no path, so it cannot be measured or moved. */
 function refuseContentUri(path) {
   if (path.startsWith('content://')) throw new Error(`ENOENT: ${path}`);
 }
 
 export async function stat(path) {
   refuseContentUri(path);
-  return { size: bytesOf(path).length };
+  return { size: getBytes(path).length };
 }
 
 export async function writeFile(path, text, encoding) {
   disk.writeCount += 1;
-  put(path, Buffer.alloc(0));
-  put(path, Buffer.from(text, encoding));
+  storeBytes(path, Buffer.alloc(0));
+  storeBytes(path, Buffer.from(text, encoding));
 }
 
 export async function appendFile(path, text, encoding) {
   disk.writeCount += 1;
-  put(path, Buffer.concat([disk.files.get(path) ?? Buffer.alloc(0), Buffer.from(text, encoding)]));
+  storeBytes(
+    path,
+    Buffer.concat([disk.files.get(path) ?? Buffer.alloc(0), Buffer.from(text, encoding)]),
+  );
 }
 
 export async function read(path, length, position, encoding) {
-  const bytes = bytesOf(path);
+  const bytes = getBytes(path);
   if (Platform.OS === 'android' && position >= bytes.length) throw new Error('length=-1');
   const end = Platform.OS === 'ios' && length === 0 ? undefined : position + length;
   return bytes.subarray(position, end).toString(encoding);
 }
 
 export async function copyFile(from, to) {
-  if (Platform.OS === 'ios' && disk.files.has(to)) throw new Error(`EEXIST: ${to}`);
-  put(to, bytesOf(from));
+  refuseExistingTarget(to);
+  storeBytes(to, getBytes(from));
 }
 
 export async function moveFile(from, to) {
   refuseContentUri(from);
-  await copyFile(from, to);
-  disk.files.delete(from);
+  refuseExistingTarget(to);
+  checkWritable(to);
+  disk.files.set(to, getBytes(from));
+  disk.files.delete(normalizePath(from));
 }
 
 export async function unlink(path) {
   if (!(await exists(path))) throw new Error(`ENOENT: ${path}`);
-  change();
-  disk.folders.delete(path);
+  countChange();
+  disk.directories.delete(path);
   for (const file of disk.files.keys()) {
-    if (file === path || file.startsWith(`${path}/`)) disk.files.delete(file);
+    if (file !== path && !file.startsWith(`${path}/`)) continue;
+    disk.freeBytes += disk.files.get(file).length;
+    disk.files.delete(file);
   }
 }
 
 export async function readDir(path) {
-  if (!disk.folders.has(path)) throw new Error('Folder does not exist');
-  return [...disk.files.keys(), ...disk.folders.keys()]
+  if (!disk.directories.has(path)) throw new Error('Folder does not exist');
+  return [...disk.files.keys(), ...disk.directories.keys()]
     .filter((each) => dirname(each) === path)
     .map((each) => ({
       name: basename(each),
