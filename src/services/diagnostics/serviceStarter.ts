@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
-import { isOnWatch } from '../../store/backgroundTasksStore';
 import type { AlarmService } from '../alarm';
 import type { ServiceContext } from '../serviceContext';
+import { createStartFailureAlarm } from './startFailureAlarm';
 
 /** By service: the feature that the user loses, and whether an anchor alarm depends on it. */
 const SERVICE_TABLE = {
@@ -36,58 +36,17 @@ const SERVICE_TABLE = {
 } as const;
 
 type ServiceName = keyof typeof SERVICE_TABLE;
+type Feature = (typeof SERVICE_TABLE)[ServiceName]['feature'];
+
+const formatFeature = (feature: Feature) => t(`diagnostics.features.${feature}`);
 
 interface Service {
   start(): void | Promise<void>;
 }
 
-/** Returns a function that sounds an alarm for a feature, and shows it until it is acknowledged. */
-function createStartFailureAlarm(context: ServiceContext, alarm: AlarmService) {
-  const { stores, notify, withdrawNotice, subscribeToSelector, addCleanup } = context;
-  const featureNames = new Set<string>();
-  /** Null unless the alarm is sounding. */
-  let toastText: string | null = null;
-
-  function replaceToast(text: string | null): void {
-    const previousText = toastText;
-    toastText = text;
-    if (previousText) withdrawNotice(previousText);
-    showToastIfMissing();
-  }
-
-  function acknowledgeAlarm(): void {
-    alarm.clearAlert('start-failed');
-    replaceToast(null);
-  }
-
-  /** The toast has the only button that ends the sound, so it returns whenever it times out. */
-  function showToastIfMissing(): void {
-    const isWaiting = stores.notice.getState().waiting.some(({ text }) => text === toastText);
-    if (toastText === null || isWaiting) return;
-    const action = { label: t('diagnostics.startFailed.silence'), run: acknowledgeAlarm };
-    notify({ text: toastText, tone: 'warning', action });
-  }
-
-  function raiseAlarm(): void {
-    if (featureNames.size === 0) return;
-    const features = [...featureNames].join(', ');
-    alarm.raiseAlert({ kind: 'start-failed', features });
-    replaceToast(t('diagnostics.startFailed.criticalToast', { features }));
-  }
-
-  addCleanup(stores.notice.subscribe(showToastIfMissing));
-  // Whoever begins a watch hours after silencing it must be told again.
-  subscribeToSelector(stores.backgroundTasks, isOnWatch, (isActive) => isActive && raiseAlarm());
-
-  return (featureName: string): void => {
-    featureNames.add(featureName);
-    raiseAlarm();
-  };
-}
-
 /** Returns a function that starts services in order. One that fails is reported and stops no other. */
 export function createServiceStarter(context: ServiceContext, alarm: AlarmService) {
-  const raiseStartFailureAlarm = createStartFailureAlarm(context, alarm);
+  const raiseStartFailureAlarm = createStartFailureAlarm(context, alarm, formatFeature);
 
   async function startService(name: ServiceName, service: Service): Promise<void> {
     try {
@@ -95,9 +54,8 @@ export function createServiceStarter(context: ServiceContext, alarm: AlarmServic
     } catch (error) {
       context.logger.logError('app', `start service ${name}`, error);
       const { feature, isCritical } = SERVICE_TABLE[name];
-      const featureName = t(`diagnostics.features.${feature}`);
-      if (isCritical) return raiseStartFailureAlarm(featureName);
-      const text = t('diagnostics.startFailed.toast', { features: featureName });
+      if (isCritical) return raiseStartFailureAlarm(feature);
+      const text = t('diagnostics.startFailed.toast', { features: formatFeature(feature) });
       context.notify({ text, tone: 'warning' });
     }
   }

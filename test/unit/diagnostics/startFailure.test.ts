@@ -1,4 +1,5 @@
 import { launchApp } from '../../../dev/headless/launch';
+import { de } from '../../../src/i18n/de';
 import { readLogEntries } from '../../support/diagnostics';
 import { settle, startHarness } from '../../support/harness';
 
@@ -63,4 +64,13 @@ test('arming raises a silenced start failure again', async () => {
   harness.services.anchor.arm();
   await settle();
   expect(harness.state('alarm').activeAlerts).toMatchObject([{ kind: 'start-failed' }]);
+});
+
+test('a sounding start failure follows a change of language', async () => {
+  const harness = await startWithFailingService('anchor');
+  harness.services.settings.change({ language: 'de' });
+  await settle();
+  const features = de.diagnostics.features.anchor;
+  expect(harness.state('alarm').activeAlerts).toMatchObject([{ features }]);
+  expect(harness.notices()).toEqual([expect.stringContaining(features)]);
 });
