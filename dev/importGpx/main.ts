@@ -1,14 +1,11 @@
 import { openAsBlob } from 'node:fs';
 import { readFile, stat, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { resolveTypedPath, runCommand } from '../commandLine';
 import { importGpx } from './importGpx';
 
 const USAGE = 'Usage: npm run -s import-gpx -- FILE.gpx [--gpx OUT.gpx]';
-
-/** npm runs a script in the project's root, and notes where it was typed. */
-const resolveTypedPath = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 /** A pipe has no size and cannot be read from an offset, so it is read whole. */
 const openFile = async (path: string): Promise<Blob> =>
@@ -34,7 +31,4 @@ async function main(): Promise<void> {
   console.log(JSON.stringify(figures));
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -1,9 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import Papa from 'papaparse';
 
 import { RADIUS_RANGE_M, radiusSchema } from '../../src/domain/anchor/watch';
+import { resolveTypedPath, runCommand } from '../commandLine';
 import { parseLogTime, readLogEntries } from '../logs/readLog';
 import { readFirstRoute } from './readRoute';
 import { replay, type AnchorCircle } from './replay';
@@ -11,9 +11,6 @@ import { replay, type AnchorCircle } from './replay';
 const USAGE =
   'Usage: npm run -s replay -- FILE.csv [--gpx OUT.gpx] [--readings OUT.csv] ' +
   '[--anchor=LAT,LON,RADIUS] [--mob=TIME] [--route FILE.gpx]';
-
-/** npm runs a script in the project's root, and notes where it was typed. */
-const resolveTypedPath = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 function readAnchor(text: string): AnchorCircle {
   const numbers = text.split(',').map((part) => (part.trim() ? Number(part) : NaN));
@@ -105,7 +102,4 @@ async function main(): Promise<void> {
   if (values.gpx) await writeFile(resolveTypedPath(values.gpx), await exportGpx());
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(main);

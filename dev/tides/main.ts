@@ -1,8 +1,4 @@
+import { runCommand } from '../commandLine';
 import { createTideReport } from './tideReport';
 
-createTideReport(process.argv.slice(2))
-  .then((report) => console.log(JSON.stringify(report)))
-  .catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  });
+runCommand(async () => console.log(JSON.stringify(await createTideReport(process.argv.slice(2)))));
