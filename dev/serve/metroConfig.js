@@ -13,6 +13,8 @@ const OUTPUT = new RegExp(
 /** Metro's settings for an Expo project root inside dev/. */
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  // On two cores, Metro's default is a single worker.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   // Without this, Metro does not see app/ and src/.
   config.watchFolders = [REPOSITORY];
   // Nor can it serve a lazy bundle from there, so the development server sends one whole bundle.
