@@ -2,39 +2,49 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-const ban = (regex, message, allowTypeImports = false) => ({ regex, message, allowTypeImports });
-const folders = (...names) => `^(\\.\\.?/)+(src/)?(${names.join('|')})(/|$)`;
+const banImport = (regex, message, allowTypeImports = false) => ({
+  regex,
+  message,
+  allowTypeImports,
+});
+const matchDirectories = (...names) => `^(\\.\\.?/)+(src/)?(${names.join('|')})(/|$)`;
 
-const STAND_INS = ban(folders('dev', 'test'), 'Shipped code never imports dev/ or test/.');
-const NATIVE = ban(folders('native'), 'Only an entry point imports native/.');
-const DEVICE = ban(
+const STAND_INS = banImport(
+  matchDirectories('dev', 'test'),
+  'Shipped code never imports dev/ or test/.',
+);
+const NATIVE = banImport(matchDirectories('native'), 'Only an entry point imports native/.');
+const DEVICE = banImport(
   '^(expo-(?!router)|@notifee/|@rnmapbox/|@dr\\.pogodin/|@react-native-async-storage/' +
     '|@react-native-community/(geolocation|netinfo)|react-native-(background-actions|view-shot|volume-manager))',
   'Only native/ imports a library that touches the device.',
 );
 const DEVICE_APIS = {
-  ...ban('^react-native$', 'Only native/ touches the device.'),
+  ...banImport('^react-native$', 'Only native/ touches the device.'),
   importNames: ['AppState', 'Linking', 'PermissionsAndroid', 'Share', 'Vibration'],
 };
 const COVERS_ALARM = {
-  ...ban('^react-native$', 'It would cover the alarm and the MOB button: use Sheet.'),
+  ...banImport('^react-native$', 'It would cover the alarm and the MOB button: use Sheet.'),
   importNames: ['Alert', 'Modal'],
 };
 const UNLOGGED_BOUNDARY = {
-  ...ban('^react-error-boundary$', 'It would discard the error: use LoggingErrorBoundary.'),
+  ...banImport('^react-error-boundary$', 'It would discard the error: use LoggingErrorBoundary.'),
   importNames: ['ErrorBoundary', 'withErrorBoundary'],
 };
-const REACT = ban('^(@?react|@?expo|zustand$)', 'This folder runs in plain Node.', true);
-const VIEWS = ban(
-  folders('screens', 'widgets', 'components', 'hooks'),
-  'This folder has no views.',
+const REACT = banImport('^(@?react|@?expo|zustand$)', 'This directory runs in plain Node.', true);
+const VIEWS = banImport(
+  matchDirectories('screens', 'widgets', 'components', 'hooks'),
+  'This directory has no views.',
 );
-const NOT_DOMAIN = ban(
-  folders('ports', 'store', 'services', 'presentation', 'theme', 'i18n', 'createApp'),
-  'domain/ imports no other src folder.',
+const NOT_DOMAIN = banImport(
+  matchDirectories('ports', 'store', 'services', 'presentation', 'theme', 'i18n', 'createApp'),
+  'domain/ imports no other src directory.',
 );
-const BEYOND_DOMAIN = ban('/src/(?!domain/)', 'The relay imports only domain/ from src.');
-const HEAVY = ban('^(zod|date-fns)$', 'Import zod/mini, or one date-fns function by its path.');
+const BEYOND_DOMAIN = banImport('/src/(?!domain/)', 'The relay imports only domain/ from src.');
+const HEAVY = banImport(
+  '^(zod|date-fns)$',
+  'Import zod/mini, or one date-fns function by its path.',
+);
 
 const banSyntax = (selector, message) => ({ selector, message });
 
@@ -72,7 +82,7 @@ const RESTRICTED_VIEW_SYNTAX = [
   ),
 ];
 
-const wall = (files, ...patterns) => ({
+const restrictImports = (files, ...patterns) => ({
   files,
   rules: {
     '@typescript-eslint/no-restricted-imports': ['error', { patterns: [STAND_INS, ...patterns] }],
@@ -100,7 +110,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
-  wall(
+  restrictImports(
     ['{app,src}/**/*.{ts,tsx}'],
     HEAVY,
     NATIVE,
@@ -109,13 +119,13 @@ module.exports = defineConfig([
     COVERS_ALARM,
     UNLOGGED_BOUNDARY,
   ),
-  wall(
+  restrictImports(
     ['src/{services,store,ports,presentation,i18n}/**/*.ts', 'src/createApp.ts'],
     ...[HEAVY, NATIVE, DEVICE, REACT, VIEWS],
   ),
-  wall(['src/domain/**/*.ts'], HEAVY, NATIVE, DEVICE, REACT, VIEWS, NOT_DOMAIN),
-  wall(['index.ts', 'src/native/**/*.{ts,tsx}'], HEAVY),
-  wall(['server/**/*.ts'], BEYOND_DOMAIN),
+  restrictImports(['src/domain/**/*.ts'], HEAVY, NATIVE, DEVICE, REACT, VIEWS, NOT_DOMAIN),
+  restrictImports(['index.ts', 'src/native/**/*.{ts,tsx}'], HEAVY),
+  restrictImports(['server/**/*.ts'], BEYOND_DOMAIN),
   {
     files: ['app/**/*.tsx', 'src/{screens,widgets,components,hooks}/**/*.{ts,tsx}'],
     rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, ...RESTRICTED_VIEW_SYNTAX] },

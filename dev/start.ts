@@ -8,7 +8,7 @@ import { readLog } from './logs/readLog';
 import { urlOf } from './serve/addresses';
 import { startBackends } from './serve/backends';
 import { DEV_ROOT, runExpo } from './serve/expoCli';
-import { freePorts } from './serve/freePorts';
+import { findFreePorts } from './serve/freePorts';
 
 const USAGE = `Usage: npm run dev [-- --log FILE]
 
@@ -47,7 +47,7 @@ async function main(): Promise<void> {
   if (values.help) return console.log(USAGE);
   const log = values.log === undefined ? '' : await checkedLog(values.log);
   const wanted = wantedPort();
-  const ports = await freePorts(wanted);
+  const ports = await findFreePorts(wanted);
   if (ports.app !== wanted) {
     console.log(`Port ${wanted} or one of the next two is busy, so the app takes ${ports.app}.`);
   }

@@ -4,8 +4,8 @@ import { CODE_ALPHABET, CODE_LENGTH } from '../src/domain/relay/pairCode';
 
 type Role = 'boat' | 'watcher';
 
-/** What a secret or a watch token proves. `boatId` tells apart two boats that drew one code. */
-export interface Proof {
+/** A valid secret or watch token. `boatId` distinguishes two boats that were given the same code. */
+export interface VerifiedCredential {
   role: Role;
   boatId: string;
   /** The verified secret or token itself. */
@@ -25,16 +25,16 @@ export function createCredentials(key: string) {
   }
 
   return {
-    newSecret: (code: string) => sign(code, 'boat', randomBytes(12).toString('base64url')),
-    watchToken: (code: string, boatId: string) => sign(code, 'watcher', boatId),
+    createSecret: (code: string) => sign(code, 'boat', randomBytes(12).toString('base64url')),
+    createWatchToken: (code: string, boatId: string) => sign(code, 'watcher', boatId),
 
-    verify(code: string, credential: string): Proof | null {
+    verify(code: string, credential: string): VerifiedCredential | null {
       const [role, boatId] = credential.split('.');
       if ((role !== 'boat' && role !== 'watcher') || !boatId) return null;
       const given = Buffer.from(credential);
       const signed = Buffer.from(sign(code, role, boatId));
-      const genuine = given.length === signed.length && timingSafeEqual(given, signed);
-      return genuine ? { role, boatId, credential } : null;
+      const isValid = given.length === signed.length && timingSafeEqual(given, signed);
+      return isValid ? { role, boatId, credential } : null;
     },
   };
 }

@@ -10,12 +10,12 @@ async function main(): Promise<void> {
   const { RELAY_KEY, HOST, PORT, TRUST_PROXY } = readSettings(relaySettingsSchema, process.env);
   const forecasts = openForecastSource(process.env, logger);
   const relay = createRelay({ key: RELAY_KEY, trustProxy: TRUST_PROXY, forecasts, logger });
-  const serving = await serve(relay, HOST, PORT);
-  const signalled = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
-  logger.info(`Relay listening on ${serving.url}`);
+  const server = await serve(relay, HOST, PORT);
+  const stopSignal = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  logger.info(`Relay listening on ${server.url}`);
 
-  await signalled;
-  await serving.close();
+  await stopSignal;
+  await server.close();
   logger.info('Relay stopped');
 }
 

@@ -10,12 +10,12 @@ import {
   type RelayErrorCode,
   type PairingCredentials,
 } from '../src/domain/relay/wire';
-import { generatePairingCode, type Credentials, type Proof } from './credentials';
+import { generatePairingCode, type Credentials, type VerifiedCredential } from './credentials';
 import type { Pairings } from './pairings';
 import { sendError, sendJson } from './responses';
 
 const MAX_BODY_BYTES = 2048;
-const WRONG_CODES_A_MINUTE = 20;
+const MAX_WRONG_CODES_PER_MINUTE = 20;
 
 const ERRORS: Record<RelayErrorCode, [status: number, message: string]> = {
   'bad-request': [400, 'Send a JSON object, as application/json.'],
@@ -42,37 +42,45 @@ const handleBodyError: ErrorRequestHandler = (error: { type?: string }, _req, re
 
 const getClientKey = (req: Request) => ipKeyGenerator(req.ip ?? '');
 
-/** The code that a request names, and what its credential proves. */
-type Identified<Proven = Proof | null> = Response<unknown, { code: string; proof: Proven }>;
+/** `verified` is null unless the request has a valid credential for `code`. */
+type PairResponse<Verified = VerifiedCredential | null> = Response<
+  unknown,
+  { code: string; verified: Verified }
+>;
 
 /**
  * Everything under `/pair`. `authenticatedRoutes` uses only Node's own request and response methods,
  * so it can run outside an Express app. It passes any other request on to `publicRoutes`.
  */
 export function createPairRoutes(pairings: Pairings, credentials: Credentials) {
-  function identify(req: Request, res: Response, next: () => void, named: string): void {
-    const code = parseCode(named) ?? '';
+  function parseCodeAndCredential(
+    req: Request,
+    res: Response,
+    next: () => void,
+    codeParam: string,
+  ): void {
+    const code = parseCode(codeParam) ?? '';
     const bearer = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
-    res.locals = { code, proof: bearer ? credentials.verify(code, bearer) : null };
+    res.locals = { code, verified: bearer ? credentials.verify(code, bearer) : null };
     next();
   }
 
-  function boatOnly(_req: Request, res: Identified, next: () => void): void {
-    if (res.locals.proof?.role === 'boat') next();
+  function requireBoatSecret(_req: Request, res: PairResponse, next: () => void): void {
+    if (res.locals.verified?.role === 'boat') next();
     else sendPairingError(res, 'wrong-secret');
   }
 
-  const guesses = new MemoryStore();
-  const limitGuesses = rateLimit({
-    store: guesses,
+  const wrongCodeCounts = new MemoryStore();
+  const limitWrongCodes = rateLimit({
+    store: wrongCodeCounts,
     windowMs: 60_000,
-    limit: WRONG_CODES_A_MINUTE,
+    limit: MAX_WRONG_CODES_PER_MINUTE,
     keyGenerator: getClientKey,
     handler: (_req, res) => sendPairingError(res, 'too-many-tries'),
   });
 
-  const authenticatedRoutes = Router().param('code', identify);
-  const publicRoutes = Router().param('code', identify);
+  const authenticatedRoutes = Router().param('code', parseCodeAndCredential);
+  const publicRoutes = Router().param('code', parseCodeAndCredential);
 
   publicRoutes.post('/', (_req, res) => {
     let code = generatePairingCode();
@@ -80,14 +88,14 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials) {
     // Nothing is stored until the first PUT, which a proxy may well send to another relay.
     res
       .status(201)
-      .json({ code, secret: credentials.newSecret(code) } satisfies PairingCredentials);
+      .json({ code, secret: credentials.createSecret(code) } satisfies PairingCredentials);
   });
 
   authenticatedRoutes.put(
     '/:code',
-    boatOnly,
+    requireBoatSecret,
     json({ limit: MAX_BODY_BYTES }),
-    (req, res: Identified<Proof>) => {
+    (req, res: PairResponse<VerifiedCredential>) => {
       const message = boatMessageSchema.safeParse(req.body);
       if (!message.success) {
         const fields = message.error.issues.map(({ path }) => path.join('.')).join(', ');
@@ -97,40 +105,46 @@ export function createPairRoutes(pairings: Pairings, credentials: Credentials) {
           fields ? `Missing or not valid: ${fields}.` : undefined,
         );
       }
-      const result = pairings.putMessage(res.locals.code, res.locals.proof.boatId, message.data);
+      const result = pairings.putMessage(res.locals.code, res.locals.verified.boatId, message.data);
       if (typeof result === 'string') sendPairingError(res, result);
       else sendJson(res, 200, result);
     },
   );
 
-  function sendReport(req: Request, res: Identified): void {
-    const { code, proof } = res.locals;
+  function sendReport(req: Request, res: PairResponse): void {
+    const { code, verified } = res.locals;
     const { after } = parse(req.url.split('?')[1] ?? '');
-    // Forgiven now rather than with the answer, or held requests would count as wrong codes.
-    if (!proof && typeof pairings.findMessage(code) !== 'string')
-      void guesses.decrement(getClientKey(req));
+    // Decremented before the response, or a held request would count as a wrong code.
+    if (!verified && typeof pairings.findMessage(code) !== 'string')
+      void wrongCodeCounts.decrement(getClientKey(req));
     if (typeof after === 'object')
       return sendPairingError(res, 'bad-request', 'Give "after" only once.');
 
-    const reader = { boatId: proof?.boatId, isWatcher: proof?.role !== 'boat', after };
+    const reader = { boatId: verified?.boatId, isWatcher: verified?.role !== 'boat', after };
     const cancelRequest = pairings.readMessage(code, reader, (result) => {
       if (typeof result === 'string') return sendPairingError(res, result);
       const watchToken =
-        proof?.role === 'watcher' ? proof.credential : credentials.watchToken(code, result.boatId);
+        verified?.role === 'watcher'
+          ? verified.credential
+          : credentials.createWatchToken(code, result.boatId);
       sendJson(res, 200, { ...result.message, ageS: result.ageS, watchToken } satisfies BoatReport);
     });
     if (cancelRequest) res.on('close', cancelRequest);
   }
 
-  authenticatedRoutes.get('/:code', (req, res: Identified, next) =>
-    res.locals.proof ? sendReport(req, res) : next(),
+  authenticatedRoutes.get('/:code', (req, res: PairResponse, next) =>
+    res.locals.verified ? sendReport(req, res) : next(),
   );
-  publicRoutes.get('/:code', limitGuesses, sendReport);
+  publicRoutes.get('/:code', limitWrongCodes, sendReport);
 
-  authenticatedRoutes.delete('/:code', boatOnly, (_req, res: Identified<Proof>) => {
-    pairings.endPairing(res.locals.code, res.locals.proof.boatId);
-    res.writeHead(204).end();
-  });
+  authenticatedRoutes.delete(
+    '/:code',
+    requireBoatSecret,
+    (_req, res: PairResponse<VerifiedCredential>) => {
+      pairings.endPairing(res.locals.code, res.locals.verified.boatId);
+      res.writeHead(204).end();
+    },
+  );
 
   authenticatedRoutes.use(handleBodyError);
   return { authenticatedRoutes, publicRoutes };

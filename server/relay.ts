@@ -37,7 +37,7 @@ const processClock: RelayClock = {
   },
 };
 
-const noStore: RequestHandler = (_req, res, next) => {
+const disableCaching: RequestHandler = (_req, res, next) => {
   res.setHeader('Cache-Control', 'no-store');
   next();
 };
@@ -76,14 +76,14 @@ export function createRelay(options: RelayOptions) {
   const { authenticatedRoutes, publicRoutes } = createPairRoutes(pairings, createCredentials(key));
   // An Express app replaces the prototype of every request and response, which slows Node's HTTP
   // code. Paired phones make nearly all requests, so their router runs ahead of the app.
-  const pairedRouter = Router().use('/pair', noStore, authenticatedRoutes);
+  const pairedRouter = Router().use('/pair', disableCaching, authenticatedRoutes);
 
   const expressApp = express()
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', trustProxy)
     .use('/pair', publicRoutes)
-    .get('/health', noStore, (_req, res) => {
+    .get('/health', disableCaching, (_req, res) => {
       const usage = { ...pairings.getUsage(), weatherRequests: weatherQueue.getRequestCount() };
       res.json(createHealthReport(usage, limits, getForecastAgeS(forecasts, Date.now())));
     })
@@ -103,7 +103,7 @@ export function createRelay(options: RelayOptions) {
 
   return {
     app,
-    /** Answers every held request and stops all work in the background. */
+    /** Responds to every held request and stops all background work. */
     async close(): Promise<void> {
       pairings.close();
       await forecasts.close();

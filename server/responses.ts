@@ -10,7 +10,7 @@ export function sendJson(res: ServerResponse, status: number, body: object): voi
   res.end(text);
 }
 
-/** Every error has this shape: a fixed word for programs and a sentence for people. */
+/** Every error has this shape: `error` is a stable code and `message` a description. */
 export function sendError(
   res: ServerResponse,
   status: number,

@@ -8,7 +8,7 @@ import type { Relay } from './relay';
 const KEEP_ALIVE_MS = 75_000;
 /** After a restart every boat and watcher connects within seconds. */
 const BACKLOG = 4096;
-const GRACE_MS = 5000;
+const SHUTDOWN_TIMEOUT_MS = 5000;
 
 export interface Serving {
   url: string;
@@ -29,11 +29,11 @@ export async function serve(relay: Relay, host: string, port: number): Promise<S
   return {
     url: `http://${bound.family === 'IPv6' ? `[${bound.address}]` : bound.address}:${bound.port}`,
     async close() {
-      const drain = setInterval(() => server.closeIdleConnections(), 20);
-      const cutOff = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      const idleCheckTimer = setInterval(() => server.closeIdleConnections(), 20);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([once(server.close(), 'close'), relay.close()]);
-      clearInterval(drain);
-      clearTimeout(cutOff);
+      clearInterval(idleCheckTimer);
+      clearTimeout(deadlineTimer);
     },
   };
 }

@@ -8,21 +8,24 @@ export function readSettings<Settings>(
   const trimmed = Object.entries(env).map(([name, value]) => [name, value?.trim()]);
   const parsed = schema.safeParse(Object.fromEntries(trimmed.filter(([, value]) => value)));
   if (parsed.success) return parsed.data;
-  const faults = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-  throw new Error(faults.join('; '));
+  const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  throw new Error(problems.join('; '));
 }
 
-const wholeUpTo = (max: number, error: string) =>
+const createIntegerSchema = (max: number, error: string) =>
   z.pipe(
     z.string().check(z.regex(/^\d+$/, error)),
     z.coerce.number<string>(error).check(z.lte(max, error)),
   );
 
-const KEY_NEEDED = 'set it to 32 characters or more, for example from `openssl rand -hex 32`';
+const KEY_ERROR = 'set it to 32 characters or more, for example from `openssl rand -hex 32`';
 
 export const relaySettingsSchema = z.object({
-  RELAY_KEY: z.string(KEY_NEEDED).check(z.minLength(32, KEY_NEEDED)),
+  RELAY_KEY: z.string(KEY_ERROR).check(z.minLength(32, KEY_ERROR)),
   HOST: z._default(z.string(), '127.0.0.1'),
-  PORT: z._default(wholeUpTo(65_535, 'must be a whole number from 0 to 65535'), 8787),
-  TRUST_PROXY: z._default(wholeUpTo(9, 'must be the number of proxies in front, from 0 to 9'), 0),
+  PORT: z._default(createIntegerSchema(65_535, 'must be a whole number from 0 to 65535'), 8787),
+  TRUST_PROXY: z._default(
+    createIntegerSchema(9, 'must be the number of proxies in front, from 0 to 9'),
+    0,
+  ),
 });

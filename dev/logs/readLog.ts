@@ -49,8 +49,9 @@ function findHeader(lines: string[]): { index: number; delimiter: string; keys: 
     for (const delimiter of DELIMITERS) {
       const keys = line.split(delimiter).map(getColumnKey);
       if (!REQUIRED.every((name) => keys.includes(name))) continue;
-      const twice = keys.find((key, i) => key && keys.indexOf(key) < i);
-      if (twice) throw createLineError(index + 1, `the header names "${twice}" twice.`);
+      const duplicateKey = keys.find((key, i) => key && keys.indexOf(key) < i);
+      if (duplicateKey)
+        throw createLineError(index + 1, `the header names "${duplicateKey}" twice.`);
       return { index, delimiter, keys };
     }
   }

@@ -3,23 +3,23 @@ import type { FakeDevice } from '../headless/fakeDevice';
 
 export const UNREACHABLE = { ok: false, failure: 'unreachable' } as const;
 
-/** Takes one call to the relay and brings its answer back, or fails to. */
+/** Wraps one call to the relay, and may delay or fail it as a network would. */
 export type Carrier = <Value>(
   call: () => Promise<RelayResponse<Value>>,
 ) => Promise<RelayResponse<Value>>;
 
-export const carriedBy = (carry: Carrier, relay: RelayPort): RelayPort => ({
-  open: () => carry(() => relay.open()),
-  send: (ticket, message) => carry(() => relay.send(ticket, message)),
-  read: (code, options) => carry(() => relay.read(code, options)),
-  end: (ticket) => carry(() => relay.end(ticket)),
+export const carriedBy = (transport: Carrier, relay: RelayPort): RelayPort => ({
+  open: () => transport(() => relay.open()),
+  send: (credentials, message) => transport(() => relay.send(credentials, message)),
+  read: (code, options) => transport(() => relay.read(code, options)),
+  end: (credentials) => transport(() => relay.end(credentials)),
 });
 
 /** With the fake device's network off, every call fails. In deep sleep, responses wait for a wake-up. */
 export const overNetwork = ({ appClock, conditions }: FakeDevice, relay: RelayPort): RelayPort =>
   carriedBy(async (call) => {
     if (!conditions.getState().connected) return UNREACHABLE;
-    const answer = await call();
+    const response = await call();
     await appClock.waitUntilAwake();
-    return conditions.getState().connected ? answer : UNREACHABLE;
+    return conditions.getState().connected ? response : UNREACHABLE;
   }, relay);

@@ -10,7 +10,7 @@ import { TEST_RELAY_KEY } from './testKey';
 
 const LOCAL_PAGES = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-/** The real relay on loopback. Unlike a phone, a page on another port needs its leave to call it. */
+/** The real relay on loopback. Unlike a phone, a page on another port needs CORS headers. */
 export function startDevRelay(port: number): Promise<Serving> {
   const { env } = process;
   const logger = createLogger();

@@ -12,15 +12,15 @@ const PROGRAMS = [
 
 /** The Chromium named by CHROMIUM_PATH, or else the first on PATH. */
 export function findChromium(): string {
-  const named = process.env.CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
   const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
-  const candidates = named
-    ? [named]
+  const candidates = configuredPath
+    ? [configuredPath]
     : PROGRAMS.flatMap((name) => directories.map((directory) => join(directory, name)));
   const found = candidates.find((path) => existsSync(path));
   if (found) return found;
   throw new Error(
-    `Chromium is not ${named ? `at ${named}` : 'on PATH'}. ` +
+    `Chromium is not ${configuredPath ? `at ${configuredPath}` : 'on PATH'}. ` +
       'Install it, or set CHROMIUM_PATH to Chromium or Chrome.',
   );
 }

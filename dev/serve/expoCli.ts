@@ -19,7 +19,7 @@ export const runExpo = (args: string[], stdio: StdioOptions, env = {}) =>
     },
   });
 
-/** Makes a production web export of an Expo project root, and returns its folder. */
+/** Makes a production web export of an Expo project root, and returns its output directory. */
 export async function exportWeb(root = DEV_ROOT): Promise<string> {
   const exporter = runExpo(
     ['export', '--platform', 'web', '--source-maps=true', root],

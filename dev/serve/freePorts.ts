@@ -2,7 +2,7 @@ import { createServer } from 'node:net';
 
 import { LOOPBACK, portsFrom } from './addresses';
 
-const TRIES = 50;
+const MAX_ATTEMPTS = 50;
 
 const isFree = (port: number) =>
   new Promise<boolean>((resolve) => {
@@ -11,8 +11,8 @@ const isFree = (port: number) =>
   });
 
 /** The first free set of ports for the app, the relay and the tiles. */
-export async function freePorts(from: number) {
-  for (let port = from; port < from + TRIES; port += 1) {
+export async function findFreePorts(from: number) {
+  for (let port = from; port < from + MAX_ATTEMPTS; port += 1) {
     const ports = portsFrom(port);
     if ((await Promise.all(Object.values(ports).map(isFree))).every(Boolean)) return ports;
   }

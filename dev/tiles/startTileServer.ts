@@ -26,13 +26,13 @@ function bundleCell(cell: Cell, tilesets: Map<string, Tileset>): Bundle {
   const [column, row, gridZoom] = getGridTile(cell);
   const { minZoom, maxZoom } = BANDS[getCellBand(cell)];
   const bundle: Bundle = {};
-  for (const [name, cut] of tilesets) {
+  for (const [name, getTile] of tilesets) {
     for (let z = minZoom; z <= maxZoom; z += 1) {
       const side = 2 ** (z - gridZoom);
       for (let i = 0; i < side * side; i += 1) {
         const x = column * side + (i % side);
         const y = row * side + Math.floor(i / side);
-        const tile = Buffer.from(cut(z, x, y));
+        const tile = Buffer.from(getTile(z, x, y));
         if (tile.length > 0) bundle[`${name}/${z}/${x}/${y}.pbf`] = tile.toString('base64');
       }
     }
@@ -48,7 +48,7 @@ export async function startTileServer(port: number) {
   ]);
   const drawnRanges = new Map<string, Buffer>();
 
-  function glyphs(fontstack: string, first: number): Buffer {
+  function getGlyphRange(fontstack: string, first: number): Buffer {
     const key = `${fontstack}/${first}`;
     const range = drawnRanges.get(key) ?? drawGlyphRange(fontstack, first);
     drawnRanges.set(key, range);
@@ -63,22 +63,22 @@ export async function startTileServer(port: number) {
     else response.status(401).json({ message: 'Not Authorized - Invalid Token' });
   });
   app.get('/fonts/:fontstack/:first-:last.pbf', ({ params }, response) => {
-    response.send(glyphs(params.fontstack, Number(params.first)));
+    response.send(getGlyphRange(params.fontstack, Number(params.first)));
   });
   app.use(({ query: { fault } }, response, next) => {
     if (fault === '429' || fault === '503') response.sendStatus(Number(fault));
     else if (fault !== 'hang') next();
   });
   app.get('/:tileset/:z/:x/:y.pbf', ({ params: { tileset, z, x, y } }, response, next) => {
-    const cut = tilesets.get(tileset);
-    if (cut) response.send(cut(Number(z), Number(x), Number(y)));
+    const getTile = tilesets.get(tileset);
+    if (getTile) response.send(getTile(Number(z), Number(x), Number(y)));
     else next();
   });
   app.get('/packs/glyphs', (_request, response) => {
     const entries = Object.values(PACK_FONTS).flatMap((fonts) =>
       PACKED_GLYPH_RANGES.map((first) => [
         `fonts/${fonts.join()}/${first}-${first + 255}.pbf`,
-        glyphs(fonts.join(), first).toString('base64'),
+        getGlyphRange(fonts.join(), first).toString('base64'),
       ]),
     );
     response.json(Object.fromEntries(entries));

@@ -31,7 +31,7 @@ export function madeUpRun(): Forecast {
 
 /** Plausible weather for US waters at any date, and none elsewhere. */
 export const createMadeUpForecast = (): ForecastSource => ({
-  consult: async (work) => work(madeUpRun()),
+  withForecast: async (work) => work(madeUpRun()),
   newestRunMs,
   close: async () => {},
 });

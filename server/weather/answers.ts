@@ -15,41 +15,47 @@ interface WeatherSample extends LatLon, Conditions {
   fetchedAt: string;
 }
 
-const iso = (timeMs: number) => new Date(timeMs).toISOString();
-const hundredths = (value: number) => Math.round(value * 100) / 100;
+const formatIsoTime = (timeMs: number) => new Date(timeMs).toISOString();
+const roundToHundredths = (value: number) => Math.round(value * 100) / 100;
 
-export function sampleAnswer(
+export function createSampleResponse(
   forecast: Forecast,
-  place: LatLon,
+  position: LatLon,
   timeMs: number,
   nowMs: number,
 ): WeatherSample | null {
-  const reading = forecast.read(onePlace(place), timeMs);
+  const reading = forecast.read(onePlace(position), timeMs);
   const found = reading && conditionsAt(reading.frame, 0);
   if (!found) return null;
   return {
-    ...place,
-    validTime: iso(timeMs),
-    windKn: hundredths(found.windKn),
-    windFromDeg: wrap360(hundredths(found.windFromDeg)),
-    gustKn: found.gustKn && hundredths(found.gustKn),
-    waveM: found.waveM && hundredths(found.waveM),
-    tempC: found.tempC && hundredths(found.tempC),
-    pressureHpa: found.pressureHpa && hundredths(found.pressureHpa),
-    issuedAt: iso(reading.runMs),
-    fetchedAt: iso(nowMs),
+    ...position,
+    validTime: formatIsoTime(timeMs),
+    windKn: roundToHundredths(found.windKn),
+    windFromDeg: wrap360(roundToHundredths(found.windFromDeg)),
+    gustKn: found.gustKn && roundToHundredths(found.gustKn),
+    waveM: found.waveM && roundToHundredths(found.waveM),
+    tempC: found.tempC && roundToHundredths(found.tempC),
+    pressureHpa: found.pressureHpa && roundToHundredths(found.pressureHpa),
+    issuedAt: formatIsoTime(reading.runMs),
+    fetchedAt: formatIsoTime(nowMs),
   };
 }
 
-/** From the step in force at a time to the forecast's end; just the last, if it has ended. */
-function stepsFrom(timesMs: number[], fromMs: number): number[] {
-  const ahead = timesMs.filter((timeMs) => timeMs > fromMs);
-  const inForceMs = timesMs.at(-1 - ahead.length);
-  const leadsIn =
-    inForceMs !== undefined && (ahead.length === 0 || fromMs - inForceMs < MAX_STEP_GAP_MS);
-  const steps = (leadsIn ? [inForceMs, ...ahead] : ahead).slice(0, MAX_STEPS);
-  const gap = steps.findIndex((timeMs, i) => timeMs - (steps[i - 1] ?? timeMs) > MAX_STEP_GAP_MS);
-  return gap < 0 ? steps : steps.slice(0, gap);
+/** The step times from the one that covers `fromMs` onward, or only the last if all are earlier. */
+function selectStepTimes(timesMs: number[], fromMs: number): number[] {
+  const laterTimesMs = timesMs.filter((timeMs) => timeMs > fromMs);
+  const currentStepMs = timesMs.at(-1 - laterTimesMs.length);
+  const includesCurrentStep =
+    currentStepMs !== undefined &&
+    (laterTimesMs.length === 0 || fromMs - currentStepMs < MAX_STEP_GAP_MS);
+  const steps = (includesCurrentStep ? [currentStepMs, ...laterTimesMs] : laterTimesMs).slice(
+    0,
+    MAX_STEPS,
+  );
+  const gapIndex = steps.findIndex(
+    (timeMs, i) => timeMs - (steps[i - 1] ?? timeMs) > MAX_STEP_GAP_MS,
+  );
+  return gapIndex < 0 ? steps : steps.slice(0, gapIndex);
 }
 
 /** `yieldToEventLoop` runs between steps, so that an alarm never waits for a whole grid. */
@@ -59,12 +65,16 @@ export async function gridAnswer(
   fromMs: number,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<WeatherGrid | null> {
-  const places = nodesOf(area);
+  const positions = nodesOf(area);
   const steps: WeatherGrid['steps'] = [];
-  for (const timeMs of stepsFrom(forecast.stepTimes(places, fromMs), fromMs)) {
-    const found = forecast.read(places, timeMs);
+  for (const timeMs of selectStepTimes(forecast.stepTimes(positions, fromMs), fromMs)) {
+    const found = forecast.read(positions, timeMs);
     if (found)
-      steps.push({ validTime: iso(timeMs), issuedAt: iso(found.runMs), ...packFrame(found.frame) });
+      steps.push({
+        validTime: formatIsoTime(timeMs),
+        issuedAt: formatIsoTime(found.runMs),
+        ...packFrame(found.frame),
+      });
     await yieldToEventLoop();
   }
   return steps.length > 0 ? { area, steps } : null;

@@ -14,7 +14,7 @@ import { getErrorReason, type ForecastSource } from './source';
 import { watchForecastDirectory } from './store/directoryWatcher';
 import { createForecastStore } from './store/forecastStore';
 
-const SCAN_EVERY_MS = 1000;
+const SCAN_INTERVAL_MS = 1000;
 const MIRROR_TIMEOUT_MS = 30_000;
 /** 100 requests a minute. NOMADS blocks a client that exceeds 120. */
 const MIRROR_REQUEST_INTERVAL_MS = 600;
@@ -32,7 +32,13 @@ const settingsSchema = z
   .object({
     FORECAST_DIR: z.optional(z.string()),
     FORECAST_SOURCE_URL: z.optional(
-      z.url({ protocol: /^https?$/, error: 'must be an http or https address' }),
+      z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).check(
+        // `fetch` rejects such an address with a message that would put the password in the log.
+        z.refine(
+          (url) => !/^[^/]*\/\/[^/]*@/.test(url),
+          'must not contain a user name or password',
+        ),
+      ),
     ),
     FORECAST_GFS_TEMPLATE: z.optional(templateSchema),
     FORECAST_WAVE_TEMPLATE: z.optional(templateSchema),
@@ -55,17 +61,17 @@ export function openForecastSource(
   const { signal } = closing;
   const logger = relayLogger.child({ module: 'weather' });
 
-  /** Runs until closed, waiting as long as each round says. No failure here may stop the relay. */
-  async function repeat(round: () => Promise<number | void>): Promise<void> {
+  /** `task` returns the delay in ms before its next call. No failure here may stop the relay. */
+  async function repeatUntilClosed(task: () => Promise<number | void>): Promise<void> {
     while (!signal.aborted) {
-      const waitMs = await round().catch((error: unknown) => {
+      const waitMs = await task().catch((error: unknown) => {
         logger.error(`Weather failed: ${getErrorReason(error)}.`);
       });
-      await setTimeout(waitMs ?? SCAN_EVERY_MS, null, { signal }).catch(() => {});
+      await setTimeout(waitMs ?? SCAN_INTERVAL_MS, null, { signal }).catch(() => {});
     }
   }
 
-  async function download(directory: string, baseUrl: string): Promise<void> {
+  async function runDownloader(directory: string, baseUrl: string): Promise<void> {
     const templates = createUrlTemplates(baseUrl, {
       gfs: settings.FORECAST_GFS_TEMPLATE,
       gfswave: settings.FORECAST_WAVE_TEMPLATE,
@@ -76,10 +82,10 @@ export function openForecastSource(
       signal,
     });
     const downloader = createDownloader({ directory, templates }, mirror, logger);
-    await repeat(() => downloader.refresh(Date.now()));
+    await repeatUntilClosed(() => downloader.refresh(Date.now()));
   }
 
-  async function run({ FORECAST_DIR, FORECAST_SOURCE_URL } = settings): Promise<void> {
+  async function loadForecasts({ FORECAST_DIR, FORECAST_SOURCE_URL } = settings): Promise<void> {
     if (!FORECAST_DIR) return logger.info('Weather is off: FORECAST_DIR is not set.');
     if (!(await hasEcCodes(signal)))
       return logger.error(
@@ -93,15 +99,15 @@ export function openForecastSource(
       logger,
     );
     await Promise.all([
-      FORECAST_SOURCE_URL && download(directory, FORECAST_SOURCE_URL),
-      repeat(files.scan),
+      FORECAST_SOURCE_URL && runDownloader(directory, FORECAST_SOURCE_URL),
+      repeatUntilClosed(files.scan),
     ]);
     await files.close();
   }
 
-  const running = run();
+  const running = loadForecasts();
   return {
-    consult: store.consult,
+    withForecast: store.withForecast,
     newestRunMs: store.newestRunMs,
     async close() {
       // Work that the abort interrupts would otherwise be logged as failed.

@@ -7,13 +7,13 @@ import * as z from 'zod/mini';
 import { MAX_AREA_NODES } from '../../src/domain/weather/area';
 import { WEATHER_RETRY_AFTER_S } from '../../src/domain/weather/wire';
 import { sendError } from '../responses';
-import { gridAnswer, sampleAnswer } from './answers';
+import { gridAnswer, createSampleResponse } from './answers';
 import { createWeatherQueue, type WeatherQueue } from './requestQueue';
 import type { Forecast, ForecastSource } from './source';
 
 const NUMBER_FORMS = { number: /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, 'whole number': /^\d+$/ };
 
-function ranged(
+function createRangeSchema(
   name: string,
   min: number,
   max: number,
@@ -43,15 +43,19 @@ const time = z.optional(
   ),
 );
 
-const sampleQuery = z.object({ lat: ranged('lat', -90, 90), lon: ranged('lon', -180, 180), time });
+const sampleQuery = z.object({
+  lat: createRangeSchema('lat', -90, 90),
+  lon: createRangeSchema('lon', -180, 180),
+  time,
+});
 
 const gridQuery = z
   .object({
-    south: ranged('south', -90, 90),
-    west: ranged('west', -180, 180),
-    stepDeg: ranged('stepDeg', 0.01, 30),
-    rows: ranged('rows', 1, MAX_AREA_NODES, 'whole number'),
-    cols: ranged('cols', 1, MAX_AREA_NODES, 'whole number'),
+    south: createRangeSchema('south', -90, 90),
+    west: createRangeSchema('west', -180, 180),
+    stepDeg: createRangeSchema('stepDeg', 0.01, 30),
+    rows: createRangeSchema('rows', 1, MAX_AREA_NODES, 'whole number'),
+    cols: createRangeSchema('cols', 1, MAX_AREA_NODES, 'whole number'),
     time,
   })
   .check(
@@ -106,7 +110,7 @@ export function createWeatherRoutes(
       try {
         const body = await queue.runTask(
           (yieldToEventLoop) =>
-            source.consult((forecast) => buildBody(forecast, query.data, yieldToEventLoop)),
+            source.withForecast((forecast) => buildBody(forecast, query.data, yieldToEventLoop)),
           disconnection.signal,
         );
         if (body) res.json(body);
@@ -121,7 +125,7 @@ export function createWeatherRoutes(
       '/weather',
       admitRequest,
       createHandler(sampleQuery, (forecast, { time = nowMs(), ...position }) =>
-        sampleAnswer(forecast, position, time, nowMs()),
+        createSampleResponse(forecast, position, time, nowMs()),
       ),
     )
     .get(

@@ -16,8 +16,8 @@ export interface Forecast {
 }
 
 export interface ForecastSource {
-  /** Lends the current forecast, which stays whole and readable until `work` ends. */
-  consult<Result>(work: (forecast: Forecast) => Result | Promise<Result>): Promise<Result>;
+  /** Calls `work` with the current forecast, whose files stay open until it settles. */
+  withForecast<Result>(work: (forecast: Forecast) => Result | Promise<Result>): Promise<Result>;
   newestRunMs(nowMs: number): number | null;
   close(): Promise<void>;
 }
@@ -28,7 +28,7 @@ export function getForecastAgeS(source: ForecastSource, nowMs: number): number |
   return runMs === null ? null : Math.round((nowMs - runMs) / 1000);
 }
 
-/** An error's own words, or those of its cause: `fetch` only says that it failed. */
+/** The message of the innermost cause, since that of `fetch` is only "fetch failed". */
 export function getErrorReason(error: unknown): string {
   const { message, cause } = error as Error;
   return (cause ? getErrorReason(cause) : '') || message;

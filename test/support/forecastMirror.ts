@@ -10,7 +10,7 @@ import { createMirror } from '../../server/weather/download/mirror';
 import { createTestLogger } from './relayLogger';
 
 /** The bytes that an inventory describes: GRIB 2 envelopes, each holding its field's name. */
-function* bytesOf(inventory, from, to) {
+function* generateGribBytes(inventory, from, to) {
   const lines = inventory
     .trim()
     .split('\n')
@@ -51,7 +51,7 @@ export async function startMirror(
     if (extension) return res.end(inventory.replace(/d=\d+/g, `d=${run}`));
     const [, from, last] = /(\d+)-(\d*)/.exec(mirror.ignoresRange ? '0-' : req.headers.range);
     res.writeHead(mirror.ignoresRange ? 200 : 206);
-    pipeline(bytesOf(inventory, +from, last ? +last + 1 : Infinity), res).catch(() => {});
+    pipeline(generateGribBytes(inventory, +from, last ? +last + 1 : Infinity), res).catch(() => {});
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -24,7 +24,7 @@ export const settle = () => setImmediate();
 
 /**
  * The whole app on a phone held in memory, with a clock that the test moves.
- * `adapters(fake device)` replaces stand-ins; `records` are stored texts by key.
+ * `adapters(fakeDevice)` replaces stand-ins; `records` are stored texts by key.
  */
 export async function startHarness({
   clock = createManualClock(),

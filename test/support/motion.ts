@@ -1,13 +1,13 @@
 import { settle } from './harness';
 
-const rad = (deg) => (deg * Math.PI) / 180;
+const toRadians = (deg) => (deg * Math.PI) / 180;
 
 /** A vector's coordinates in axes that have been turned, right-handed, about one of their own. */
 function turnAxes(vector, about, deg) {
   const [i, j] = [(about + 1) % 3, (about + 2) % 3];
   const turned = [...vector];
-  turned[i] = vector[i] * Math.cos(rad(deg)) + vector[j] * Math.sin(rad(deg));
-  turned[j] = vector[j] * Math.cos(rad(deg)) - vector[i] * Math.sin(rad(deg));
+  turned[i] = vector[i] * Math.cos(toRadians(deg)) + vector[j] * Math.sin(toRadians(deg));
+  turned[j] = vector[j] * Math.cos(toRadians(deg)) - vector[i] * Math.sin(toRadians(deg));
   return turned;
 }
 
@@ -34,7 +34,11 @@ export function sampleOf({
     const [x, y, z] = turnAxes(turnAxes([starboard, bow, -keel], 0, tiltDeg), 2, turnDeg);
     return { x, y, z };
   }
-  const field = [strengthUt * Math.cos(rad(dipDeg)), 0, strengthUt * Math.sin(rad(dipDeg))];
+  const field = [
+    strengthUt * Math.cos(toRadians(dipDeg)),
+    0,
+    strengthUt * Math.sin(toRadians(dipDeg)),
+  ];
   return { gravity: inPhone([0, 0, 9.81]), field: compass ? inPhone(field) : null, screenDeg };
 }
 

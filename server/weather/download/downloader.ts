@@ -3,22 +3,22 @@ import type { Logger } from '../../logger';
 import { getErrorReason } from '../source';
 import { MirrorBlockedError, type Mirror } from './mirror';
 import { PRODUCTS, type Product } from './products';
-import { openRunDirectory, runsOnDisk } from './runDirectory';
+import { openRunDirectory, listStoredRuns } from './runDirectory';
 
 /** Forecast hours: five days, three-hourly. */
 const STEPS = Array.from({ length: 41 }, (_, step) => String(step * 3).padStart(3, '0'));
-const RUN_EVERY_MS = 6 * HOUR_MS;
+const RUN_INTERVAL_MS = 6 * HOUR_MS;
 const RUNS_TO_TRY = 8;
 
-const CHECK_EVERY_MS = 10 * 60_000;
+const CHECK_INTERVAL_MS = 10 * 60_000;
 const FIRST_RETRY_MS = 2000;
 
 const getFileName = (step: string) => `f${step}.grib2`;
 
 /** As YYYYMMDDHH, newest first. */
-const recentRuns = (nowMs: number) =>
-  Array.from({ length: RUNS_TO_TRY }, (_, back) =>
-    new Date((Math.floor(nowMs / RUN_EVERY_MS) - back) * RUN_EVERY_MS)
+const listRecentRuns = (nowMs: number) =>
+  Array.from({ length: RUNS_TO_TRY }, (_, index) =>
+    new Date((Math.floor(nowMs / RUN_INTERVAL_MS) - index) * RUN_INTERVAL_MS)
       .toISOString()
       .replace(/\D/g, '')
       .slice(0, 10),
@@ -36,7 +36,7 @@ export function createDownloader(
   mirror: Mirror,
   logger: Logger,
 ) {
-  let failuresInARow = 0;
+  let consecutiveFailureCount = 0;
 
   /** The template that last led to a file. It is tried first. */
   const preferredTemplates = new Map<Product, string>();
@@ -57,35 +57,36 @@ export function createDownloader(
     return null;
   }
 
-  /** Stops at the first step that the mirror lacks, and tells how many are on disk before it. */
+  /** Stops at the first step that the mirror lacks, and returns how many are on disk before it. */
   async function fetchSteps(product: Product, run: string, steps: string[]): Promise<number> {
     const files = openRunDirectory(directory, product, run);
-    for (const [done, step] of steps.entries()) {
+    for (const [index, step] of steps.entries()) {
       if (files.has(getFileName(step))) continue;
       const bytes = await fetchStep(product, run, step);
-      if (!bytes) return done;
+      if (!bytes) return index;
       await files.add(getFileName(step), bytes);
-      failuresInARow = 0;
+      consecutiveFailureCount = 0;
     }
     return steps.length;
   }
 
-  async function publish(product: Product, run: string, kept?: string): Promise<void> {
+  async function publishRun(product: Product, run: string, retainedRun?: string): Promise<void> {
     await openRunDirectory(directory, product, run).publish();
-    for (const other of await runsOnDisk(directory, product))
-      if (other < run && other !== kept) await openRunDirectory(directory, product, other).remove();
+    for (const other of await listStoredRuns(directory, product))
+      if (other < run && other !== retainedRun)
+        await openRunDirectory(directory, product, other).remove();
   }
 
-  async function update(product: Product, nowMs: number): Promise<void> {
-    const held = (await runsOnDisk(directory, product)).find((run) =>
-      STEPS.map(getFileName).every(openRunDirectory(directory, product, run).shows),
+  async function updateProduct(product: Product, nowMs: number): Promise<void> {
+    const completeRun = (await listStoredRuns(directory, product)).find((run) =>
+      STEPS.map(getFileName).every(openRunDirectory(directory, product, run).isPublished),
     );
-    const newer = recentRuns(nowMs).filter((run) => run > (held ?? ''));
+    const newerRuns = listRecentRuns(nowMs).filter((run) => run > (completeRun ?? ''));
 
     // Steps appear in order, so starting from the last costs an unfinished run one request a URL.
-    for (const run of newer) {
+    for (const run of newerRuns) {
       if ((await fetchSteps(product, run, [...STEPS].reverse())) < STEPS.length) continue;
-      await publish(product, run);
+      await publishRun(product, run);
       return logger.info({ product, run }, `Downloaded the ${product} run ${run}.`);
     }
     if (mirror.hasOnlyForbidden())
@@ -93,15 +94,15 @@ export function createDownloader(
         { product, status: 403 },
         'The mirror answers 403 to every request. It may be blocking this host.',
       );
-    else if (newer.length > 0 && held)
-      logger.info({ product }, `The ${product} run after ${held} is not published yet.`);
-    if (newer.length < RUNS_TO_TRY) return;
+    else if (newerRuns.length > 0 && completeRun)
+      logger.info({ product }, `The ${product} run after ${completeRun} is not published yet.`);
+    if (newerRuns.length < RUNS_TO_TRY) return;
 
-    // With no recent whole run to be had, the first days of one are better than nothing.
-    for (const run of newer) {
+    // No recent run is complete, so the first steps of an incomplete one are published.
+    for (const run of newerRuns) {
       const stepCount = await fetchSteps(product, run, STEPS);
       if (stepCount === 0) continue;
-      await publish(product, run, held);
+      await publishRun(product, run, completeRun);
       return logger.warn(
         { product, run, stepCount },
         `The mirror has ${stepCount} of ${STEPS.length} steps of the ${product} run ${run}.`,
@@ -115,26 +116,26 @@ export function createDownloader(
   }
 
   return {
-    /** Fetches whatever is new, and tells how many milliseconds to wait before the next call. */
+    /** Fetches whatever is new, and returns the delay in ms before the next call. */
     async refresh(nowMs: number): Promise<number> {
       let failed = false;
       for (const product of Object.keys(PRODUCTS) as Product[]) {
         try {
-          await update(product, nowMs);
+          await updateProduct(product, nowMs);
         } catch (error) {
           logger.warn(
             { product },
             `Could not download ${product}, and will try again: ${getErrorReason(error)}.`,
           );
           // More requests would prolong the block.
-          if (error instanceof MirrorBlockedError) return CHECK_EVERY_MS;
+          if (error instanceof MirrorBlockedError) return CHECK_INTERVAL_MS;
           failed = true;
         }
       }
-      failuresInARow = failed ? failuresInARow + 1 : 0;
+      consecutiveFailureCount = failed ? consecutiveFailureCount + 1 : 0;
       return Math.min(
-        CHECK_EVERY_MS,
-        failed ? FIRST_RETRY_MS * 2 ** (failuresInARow - 1) : Infinity,
+        CHECK_INTERVAL_MS,
+        failed ? FIRST_RETRY_MS * 2 ** (consecutiveFailureCount - 1) : Infinity,
       );
     },
   };

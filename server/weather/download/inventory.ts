@@ -14,7 +14,7 @@ export interface FieldSelection {
  * The parts of a GRIB file that hold the selected fields, from its `.idx` inventory, whose lines read
  * `number:byteOffset:d=YYYYMMDDHH:NAME:level:step:`. Null if the run lacks a required one.
  */
-export function rangesFor(
+export function findByteRanges(
   inventory: string,
   runStamp: string,
   { required, optional }: FieldSelection,

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { rangesFor, type ByteRange, type FieldSelection } from './inventory';
+import { findByteRanges, type ByteRange, type FieldSelection } from './inventory';
 
 /** 416 means that the file is still growing. `fetchUnlessBlocked` explains 403. */
 const UNAVAILABLE_STATUSES = [403, 404, 416];
@@ -136,7 +136,7 @@ export function createMirror({ timeoutMs, requestIntervalMs, signal }: MirrorOpt
       fields: FieldSelection,
     ): Promise<Buffer | null> {
       const inventory = await fetchUnlessBlocked(`${url}.idx`, WHOLE_FILE);
-      let ranges = inventory && rangesFor(inventory.bytes.toString(), runStamp, fields);
+      let ranges = inventory && findByteRanges(inventory.bytes.toString(), runStamp, fields);
       const parts: Buffer[] = [];
       while (ranges?.[0]) {
         const content = await fetchUnlessBlocked(url, ranges[0], ranges.slice(1));

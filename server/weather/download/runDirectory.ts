@@ -4,10 +4,10 @@ import { join } from 'node:path';
 
 import * as z from 'zod/mini';
 
-const RECEIPT = '.downloaded.json';
+const MANIFEST_NAME = '.downloaded.json';
 
 /** Lists what the relay downloaded into a directory. It removes nothing that is not listed. */
-const receiptSchema = z.object({
+const manifestSchema = z.object({
   version: z.literal(1),
   files: z.array(z.string().check(z.regex(/^f\d{3}\.grib2$/))),
 });
@@ -15,40 +15,46 @@ const receiptSchema = z.object({
 /** One product of one run, in a directory of its own. Its files are hidden until it is published. */
 export function openRunDirectory(root: string, product: string, runStamp: string) {
   const directory = join(root, `lubberline-${product}-${runStamp}`);
-  const shown = (name: string) => join(directory, name);
-  const hidden = (name: string) => join(directory, `.${name}`);
-  const unfinished = hidden('part');
+  const getVisiblePath = (name: string) => join(directory, name);
+  const getHiddenPath = (name: string) => join(directory, `.${name}`);
+  const temporaryPath = getHiddenPath('part');
 
-  async function writeWhole(path: string, data: string | Buffer): Promise<void> {
+  async function writeAtomically(path: string, data: string | Buffer): Promise<void> {
     await mkdir(directory, { recursive: true });
-    await writeFile(unfinished, data, { flush: true });
-    await rename(unfinished, path);
+    await writeFile(temporaryPath, data, { flush: true });
+    await rename(temporaryPath, path);
   }
 
-  const downloaded = () =>
-    readFile(shown(RECEIPT), 'utf8')
-      .then((text) => receiptSchema.parse(JSON.parse(text)).files)
+  const listDownloadedFiles = () =>
+    readFile(getVisiblePath(MANIFEST_NAME), 'utf8')
+      .then((text) => manifestSchema.parse(JSON.parse(text)).files)
       .catch((): string[] => []);
 
   return {
-    shows: (name: string) => existsSync(shown(name)),
-    has: (name: string) => existsSync(shown(name)) || existsSync(hidden(name)),
+    isPublished: (name: string) => existsSync(getVisiblePath(name)),
+    has: (name: string) => existsSync(getVisiblePath(name)) || existsSync(getHiddenPath(name)),
 
     async add(name: string, bytes: Buffer): Promise<void> {
-      const files = [...new Set([...(await downloaded()), name])];
-      await writeWhole(shown(RECEIPT), JSON.stringify({ version: 1, files }));
-      await writeWhole(hidden(name), bytes);
+      const files = [...new Set([...(await listDownloadedFiles()), name])];
+      await writeAtomically(getVisiblePath(MANIFEST_NAME), JSON.stringify({ version: 1, files }));
+      await writeAtomically(getHiddenPath(name), bytes);
     },
 
     async publish(): Promise<void> {
-      for (const name of await downloaded())
-        if (existsSync(hidden(name))) await rename(hidden(name), shown(name));
+      for (const name of await listDownloadedFiles())
+        if (existsSync(getHiddenPath(name)))
+          await rename(getHiddenPath(name), getVisiblePath(name));
     },
 
     async remove(): Promise<void> {
-      const names = await downloaded();
+      const names = await listDownloadedFiles();
       if (names.length === 0) return;
-      for (const path of [...names.map(shown), ...names.map(hidden), unfinished, shown(RECEIPT)])
+      for (const path of [
+        ...names.map(getVisiblePath),
+        ...names.map(getHiddenPath),
+        temporaryPath,
+        getVisiblePath(MANIFEST_NAME),
+      ])
         await rm(path, { force: true });
       if ((await readdir(directory)).length === 0) await rmdir(directory);
     },
@@ -56,7 +62,7 @@ export function openRunDirectory(root: string, product: string, runStamp: string
 }
 
 /** The runs of a product that have a directory, newest first. */
-export async function runsOnDisk(root: string, product: string): Promise<string[]> {
+export async function listStoredRuns(root: string, product: string): Promise<string[]> {
   await mkdir(root, { recursive: true });
   const pattern = new RegExp(`^lubberline-${product}-(\\d{10})$`);
   return (await readdir(root))

@@ -1,5 +1,5 @@
 import type { DecodedFile, Field } from '../store/field';
-import { openScratch, toStored } from '../store/scratch';
+import { openScratch, encodeValue } from '../store/scratch';
 import { assertNotCompressed } from './compression';
 import { listMessages, readValues } from './ecCodes';
 import { createFieldLabel, getGridError, getNodeIndex } from './messages';
@@ -9,13 +9,13 @@ import { convertValue, identifyParameter } from './parameters';
 export async function decodeGrib(path: string, signal: AbortSignal): Promise<DecodedFile> {
   await assertNotCompressed(path);
   const messages = await listMessages(path, signal);
-  const leftOut = messages.map(getGridError).find(Boolean) ?? null;
+  const skipReason = messages.map(getGridError).find(Boolean) ?? null;
   const selected = messages.flatMap((message) => {
     const parameter = identifyParameter(message);
     return parameter && !getGridError(message) ? [{ message, parameter }] : [];
   });
   if (selected.length === 0)
-    throw new Error(leftOut ?? 'it holds no surface wind, temperature, pressure or waves');
+    throw new Error(skipReason ?? 'it holds no surface wind, temperature, pressure or waves');
 
   const scratch = await openScratch();
   const counts = selected.map(({ message }) => message.count);
@@ -26,16 +26,19 @@ export async function decodeGrib(path: string, signal: AbortSignal): Promise<Dec
     for (const { message, parameter } of selected) {
       const { quantity } = parameter;
       const nodes = new Int16Array(message.Ni * message.Nj);
-      for (let nth = 0; nth < nodes.length;) {
+      for (let valueIndex = 0; valueIndex < nodes.length;) {
         const { value: batch } = await batches.next();
-        if (!batch || nth + batch.length > nodes.length) throw createSizeError();
+        if (!batch || valueIndex + batch.length > nodes.length) throw createSizeError();
         for (const printed of batch)
-          nodes[getNodeIndex(message, nth++)] = toStored(quantity, convertValue(quantity, printed));
+          nodes[getNodeIndex(message, valueIndex++)] = encodeValue(
+            quantity,
+            convertValue(quantity, printed),
+          );
       }
       fields.push(await scratch.add(createFieldLabel(message, parameter), nodes));
     }
     if (!(await batches.next()).done) throw createSizeError();
-    return { fields, leftOut, close: scratch.close };
+    return { fields, skipReason, close: scratch.close };
   } catch (error) {
     await Promise.all([batches.return(), scratch.close()]);
     throw error;

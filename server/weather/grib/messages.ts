@@ -77,7 +77,7 @@ function getLattice(message: Message): Lattice {
 }
 
 /** From YYYYMMDD and HHMM. */
-const utcMs = (date: number, time: number) =>
+const parseUtcMs = (date: number, time: number) =>
   Date.UTC(
     Math.floor(date / 10_000),
     (Math.floor(date / 100) % 100) - 1,
@@ -93,17 +93,17 @@ export const createFieldLabel = (
   quantity,
   isFallback,
   lattice: getLattice(message),
-  runMs: utcMs(message.dataDate, message.dataTime),
-  validMs: utcMs(message.validityDate, message.validityTime),
+  runMs: parseUtcMs(message.dataDate, message.dataTime),
+  validMs: parseUtcMs(message.validityDate, message.validityTime),
 });
 
-/** Where the nth value of a field belongs on its lattice, for every GRIB scanning mode. */
-export function getNodeIndex(message: Message, nth: number): number {
+/** The lattice index of a field's value at `valueIndex`, for every GRIB scanning mode. */
+export function getNodeIndex(message: Message, valueIndex: number): number {
   const { Ni: cols, Nj: rows, jPointsAreConsecutive: byColumn } = message;
   const lineLength = byColumn ? rows : cols;
-  const line = Math.floor(nth / lineLength);
-  const turnedBack = message.alternativeRowScanning === 1 && line % 2 === 1;
-  const inLine = turnedBack ? lineLength - 1 - (nth % lineLength) : nth % lineLength;
+  const line = Math.floor(valueIndex / lineLength);
+  const isReversed = message.alternativeRowScanning === 1 && line % 2 === 1;
+  const inLine = isReversed ? lineLength - 1 - (valueIndex % lineLength) : valueIndex % lineLength;
   const i = byColumn ? line : inLine;
   const j = byColumn ? inLine : line;
   const southward =

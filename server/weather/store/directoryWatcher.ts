@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Logger } from '../../logger';
 import { getErrorReason } from '../source';
 import type { DecodedFile, Field } from './field';
-import { listForecastFiles, stampOf } from './listing';
+import { listForecastFiles, readFileStamp } from './listing';
 import { hasWind } from './runs';
 import type { ForecastStore } from './forecastStore';
 
@@ -33,57 +33,60 @@ export function watchForecastDirectory(
 ) {
   /** Each file's last readable version. */
   const decoded = new Map<string, DecodedFile>();
-  const tried = new Map<string, { stamp: string; retryAtScan: number }>();
+  const attempts = new Map<string, { stamp: string; retryAtScan: number }>();
   let lastListing = new Map<string, string>();
-  let unlistable = false;
-  let scans = 0;
+  let hasListingFailed = false;
+  let scanCount = 0;
   let servedFields: Field[] = [];
   let changes: { firstScan: number; lastScan: number; failed: boolean } | null = null;
 
-  function noteChange(failed = false): void {
-    changes ??= { firstScan: scans, lastScan: scans, failed };
-    changes.lastScan = scans;
+  function recordChange(failed = false): void {
+    changes ??= { firstScan: scanCount, lastScan: scanCount, failed };
+    changes.lastScan = scanCount;
     changes.failed ||= failed;
   }
 
-  async function forget(name: string): Promise<void> {
+  async function unloadFile(name: string): Promise<void> {
     const file = decoded.get(name);
     decoded.delete(name);
-    if (file && !store.holds(file)) await file.close();
+    if (file && !store.isServing(file)) await file.close();
   }
 
-  async function load(name: string, stamp: string): Promise<void> {
+  async function loadFile(name: string, stamp: string): Promise<void> {
     const path = join(directory, name);
-    tried.set(name, { stamp, retryAtScan: Infinity });
+    attempts.set(name, { stamp, retryAtScan: Infinity });
     try {
       const file = await decode(path);
-      if ((await stampOf(path)) !== stamp) return await file.close();
-      if (file.leftOut)
-        logger.warn({ file: name }, `Skipped part of the forecast file ${name}: ${file.leftOut}.`);
-      await forget(name);
+      if ((await readFileStamp(path)) !== stamp) return await file.close();
+      if (file.skipReason)
+        logger.warn(
+          { file: name },
+          `Skipped part of the forecast file ${name}: ${file.skipReason}.`,
+        );
+      await unloadFile(name);
       decoded.set(name, file);
-      noteChange();
+      recordChange();
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code)
-        tried.set(name, { stamp, retryAtScan: scans + RETRY_AFTER_SCANS });
+        attempts.set(name, { stamp, retryAtScan: scanCount + RETRY_AFTER_SCANS });
       logger.warn({ file: name }, `Skipped the forecast file ${name}: ${getErrorReason(error)}.`);
-      noteChange(true);
+      recordChange(true);
     }
   }
 
-  async function list(): Promise<Map<string, string> | null> {
+  async function listFiles(): Promise<Map<string, string> | null> {
     const listing = await listForecastFiles(directory).catch((error: unknown) => {
-      if (!unlistable) logger.error(`Cannot read FORECAST_DIR: ${getErrorReason(error)}.`);
+      if (!hasListingFailed) logger.error(`Cannot read FORECAST_DIR: ${getErrorReason(error)}.`);
       return null;
     });
-    unlistable = !listing;
+    hasListingFailed = !listing;
     return listing;
   }
 
   async function serveChanges(): Promise<void> {
     if (!changes) return;
     const { firstScan, lastScan, failed } = changes;
-    if (scans - lastScan < QUIET_SCANS && scans - firstScan < MAX_DELAY_SCANS) return;
+    if (scanCount - lastScan < QUIET_SCANS && scanCount - firstScan < MAX_DELAY_SCANS) return;
     changes = null;
     const files = [...decoded.values()].reverse();
     const fields = files.flatMap((file) => file.fields);
@@ -98,25 +101,25 @@ export function watchForecastDirectory(
 
   return {
     async scan(): Promise<void> {
-      const listing = await list();
+      const listing = await listFiles();
       if (!listing) return;
-      scans += 1;
-      if (!isDeepStrictEqual(listing, lastListing)) noteChange();
-      for (const name of tried.keys()) {
-        if (!listing.has(name) && tried.delete(name)) await forget(name);
+      scanCount += 1;
+      if (!isDeepStrictEqual(listing, lastListing)) recordChange();
+      for (const name of attempts.keys()) {
+        if (!listing.has(name) && attempts.delete(name)) await unloadFile(name);
       }
       for (const [name, stamp] of listing) {
-        const last = tried.get(name);
-        const due = last?.stamp !== stamp || scans >= last.retryAtScan;
+        const attempt = attempts.get(name);
+        const isDue = attempt?.stamp !== stamp || scanCount >= attempt.retryAtScan;
         // A file that has changed since the last scan is still being copied.
-        if (due && lastListing.get(name) === stamp) await load(name, stamp);
+        if (isDue && lastListing.get(name) === stamp) await loadFile(name, stamp);
       }
       lastListing = listing;
       await serveChanges();
     },
 
     async close(): Promise<void> {
-      await Promise.all([...decoded.keys()].map(forget));
+      await Promise.all([...decoded.keys()].map(unloadFile));
     },
   };
 }

@@ -22,6 +22,6 @@ export interface Field extends FieldLabel {
 export interface DecodedFile {
   fields: Field[];
   /** Why some of its fields were left out, if any were. */
-  leftOut: string | null;
+  skipReason: string | null;
   close(): Promise<void>;
 }

@@ -41,7 +41,7 @@ const WIND_COMPONENTS = ['eastwardKn', 'northwardKn'] as const;
 export const hasWind = (fields: Field[]): boolean =>
   WIND_COMPONENTS.every((component) => fields.some(({ quantity }) => quantity === component));
 
-const cellSize = ({ lattice }: Field) => lattice.latStepDeg * lattice.lonStepDeg;
+const getCellArea = ({ lattice }: Field) => lattice.latStepDeg * lattice.lonStepDeg;
 
 /** Newest first. Fallback fields form runs of their own, after all others. */
 function sortIntoRuns(fields: ServedField[]): Run[] {
@@ -51,7 +51,7 @@ function sortIntoRuns(fields: ServedField[]): Run[] {
     (a, b) =>
       Number(a.isFallback) - Number(b.isFallback) ||
       b.runMs - a.runMs ||
-      cellSize(a) - cellSize(b) ||
+      getCellArea(a) - getCellArea(b) ||
       a.validMs - b.validMs,
   );
   for (const field of sorted) {
@@ -70,7 +70,8 @@ function sortIntoRuns(fields: ServedField[]): Run[] {
   return [...runs.values()];
 }
 
-const unknownAt = ({ lats, lons }: Places) => new Float32Array(lats.length * lons.length).fill(NaN);
+const createUnknownValues = ({ lats, lons }: Places) =>
+  new Float32Array(lats.length * lons.length).fill(NaN);
 
 function fillGaps(values: Float32Array, readFallback: () => Float32Array): void {
   if (!values.includes(NaN)) return;
@@ -79,7 +80,7 @@ function fillGaps(values: Float32Array, readFallback: () => Float32Array): void 
     if (Number.isNaN(values[i])) values[i] = fallback[i] ?? NaN;
 }
 
-function timesOf(series: Series[]): number[] {
+function listTimesMs(series: Series[]): number[] {
   if (series.length < 2) return series[0]?.timesMs ?? [];
   return [...new Set(series.flatMap(({ timesMs }) => timesMs))].sort((a, b) => a - b);
 }
@@ -88,7 +89,7 @@ const selectSeries = (run: Run, positions: Places): SelectedRun => ({
   runMs: run.runMs,
   selections: byQuantity((quantity) => {
     const series = run.series[quantity].filter(({ lattice }) => reaches(lattice, positions));
-    return { series, timesMs: timesOf(series) };
+    return { series, timesMs: listTimesMs(series) };
   }),
 });
 
@@ -100,8 +101,8 @@ function sortByPreference(runs: SelectedRun[], timeMs: number): SelectedRun[] {
   return [...new Set([...completeRuns, ...runs])];
 }
 
-function valuesOf(selection: Selection, positions: Places, timeMs: number): Float32Array {
-  const values = unknownAt(positions);
+function readSelection(selection: Selection, positions: Places, timeMs: number): Float32Array {
+  const values = createUnknownValues(positions);
   for (const { timesMs, fields } of selection.series) {
     const steps = stepsAround(timesMs, timeMs);
     if (steps)
@@ -113,33 +114,33 @@ function valuesOf(selection: Selection, positions: Places, timeMs: number): Floa
   const steps = stepsAround(timesMs, timeMs);
   if (series.length > 1 && steps && steps.share > 0)
     fillGaps(values, () =>
-      betweenSteps(steps, (i) => valuesOf(selection, positions, timesMs[i] ?? NaN)),
+      betweenSteps(steps, (i) => readSelection(selection, positions, timesMs[i] ?? NaN)),
     );
   return values;
 }
 
-/** A place's wind and gusts all come from one run. Tells whether this run gave any. */
+/** A position's wind and gusts all come from one run. Returns whether this run filled any. */
 function fillWind(frame: Frame, read: (quantity: Quantity) => Float32Array): boolean {
   if (!frame.eastwardKn.includes(NaN)) return false;
   const [eastward, northward, gusts] = [read('eastwardKn'), read('northwardKn'), read('gustKn')];
-  let gave = false;
+  let hasFilledAny = false;
   eastward.forEach((eastwardKn, i) => {
     const northwardKn = northward[i] ?? NaN;
     if (knownAt(frame.eastwardKn, i) !== null || Number.isNaN(eastwardKn + northwardKn)) return;
     frame.eastwardKn[i] = eastwardKn;
     frame.northwardKn[i] = northwardKn;
     frame.gustKn[i] = gusts[i] ?? NaN;
-    gave = true;
+    hasFilledAny = true;
   });
-  return gave;
+  return hasFilledAny;
 }
 
 /**
- * One forecast from any mix of runs, regions and files. Each place takes the newest run that has a
+ * One forecast from any mix of runs, regions and files. Each position takes the newest run that has a
  * value there. A run that lacks wind, such as one of waves alone, only fills what the others leave
- * open.
+ * unknown.
  */
-export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number | null } {
+export function createForecast(fields: Field[]): Forecast & { newestRunMs: number | null } {
   const runs = sortIntoRuns(normalizeGusts(fields));
   /** A grid request reads the same `Places` object at every step. */
   const selectionCache = new WeakMap<Places, SelectedRun[]>();
@@ -155,14 +156,14 @@ export function forecastFrom(fields: Field[]): Forecast & { newestRunMs: number 
     newestRunMs: runs.find(({ series }) => series.eastwardKn.length > 0)?.runMs ?? null,
 
     stepTimes: (positions) =>
-      timesOf(selectRuns(positions).flatMap((run) => run.selections.eastwardKn.series)),
+      listTimesMs(selectRuns(positions).flatMap((run) => run.selections.eastwardKn.series)),
 
     read(positions, timeMs) {
-      const frame = byQuantity(() => unknownAt(positions));
+      const frame = byQuantity(() => createUnknownValues(positions));
       let runMs = Infinity;
       for (const run of sortByPreference(selectRuns(positions), timeMs)) {
         const readValues = (quantity: Quantity) =>
-          valuesOf(run.selections[quantity], positions, timeMs);
+          readSelection(run.selections[quantity], positions, timeMs);
         if (fillWind(frame, readValues)) runMs = Math.min(runMs, run.runMs);
         for (const quantity of ['tempC', 'pressureHpa', 'waveM'] as const)
           fillGaps(frame[quantity], () => readValues(quantity));

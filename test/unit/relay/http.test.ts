@@ -59,7 +59,7 @@ test('a message of exactly 2 KB is taken', async () => {
 test('only the secret can write or end', async () => {
   const ticket = await startPaired();
   const { watchToken } = (await get(ticket)).body;
-  const underOtherKey = createCredentials('another key').newSecret(ticket.code);
+  const underOtherKey = createCredentials('another key').createSecret(ticket.code);
   for (const secret of ['', 'é', watchToken, ticket.secret.slice(0, -1), underOtherKey]) {
     await put({ ...ticket, secret }, boatMessage(2)).expect(401);
     await api().delete(`/pair/${ticket.code}`).set(bearer(secret)).expect(401);
@@ -70,8 +70,11 @@ test('only the secret can write or end', async () => {
 test('two boats that drew one code are kept apart, and so are their watchers', async () => {
   const ticket = await startPaired();
   const credentials = createCredentials(TEST_RELAY_KEY);
-  const secret = credentials.newSecret(ticket.code);
-  const token = credentials.watchToken(ticket.code, credentials.verify(ticket.code, secret).boatId);
+  const secret = credentials.createSecret(ticket.code);
+  const token = credentials.createWatchToken(
+    ticket.code,
+    credentials.verify(ticket.code, secret).boatId,
+  );
   await put({ ...ticket, secret }, boatMessage(2)).expect(409);
   await api().delete(`/pair/${ticket.code}`).set(bearer(secret)).expect(204);
   await get(ticket).set(bearer(token)).expect(404);

@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { rangesFor } from '../../../server/weather/download/inventory';
+import { findByteRanges } from '../../../server/weather/download/inventory';
 import { createUrlTemplates } from '../../../server/weather/download/products';
 import { startMirror } from '../../support/forecastMirror';
 
@@ -28,9 +28,9 @@ afterEach(() => mirror.close());
 
 test('an inventory of another run, or one cut short, gives no ranges', () => {
   const wanted = { required: ['TMP:2 m above ground'], optional: ['GUST:surface'] };
-  expect(rangesFor(GFS, '2026062006', wanted)).toEqual([{ start: 250, end: 400 }]);
-  expect(rangesFor(GFS, '2026062012', wanted)).toBeNull();
-  expect(rangesFor(GFS.slice(0, 90), '2026062006', wanted)).toBeNull();
+  expect(findByteRanges(GFS, '2026062006', wanted)).toEqual([{ start: 250, end: 400 }]);
+  expect(findByteRanges(GFS, '2026062012', wanted)).toBeNull();
+  expect(findByteRanges(GFS.slice(0, 90), '2026062006', wanted)).toBeNull();
 });
 
 test.each([false, true])('only our fields are kept; Range ignored: %s', async (ignoresRange) => {

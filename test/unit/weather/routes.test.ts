@@ -4,7 +4,7 @@ import request from 'supertest';
 import { createMadeUpForecast } from '../../../dev/weather/madeUpForecast';
 import { gridAnswer } from '../../../server/weather/answers';
 import { createWeatherRoutes } from '../../../server/weather/routes';
-import { forecastFrom } from '../../../server/weather/store/runs';
+import { createForecast } from '../../../server/weather/store/runs';
 import { createForecastStore } from '../../../server/weather/store/forecastStore';
 import { openForecast } from '../../../src/domain/weather/forecast';
 import { extractPointForecast, getConditions } from '../../../src/domain/weather/pointForecast';
@@ -199,7 +199,7 @@ describe('GET /weather/grid', () => {
 
   test('yields to the event loop after each step', async () => {
     const yieldToEventLoop = jest.fn();
-    const forecast = forecastFrom(runOf(BREEZE, { hours: [0, 3, 6] }));
+    const forecast = createForecast(runOf(BREEZE, { hours: [0, 3, 6] }));
     await gridAnswer(forecast, AREA, hour(0), yieldToEventLoop);
     expect(yieldToEventLoop).toHaveBeenCalledTimes(3);
   });

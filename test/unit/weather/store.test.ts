@@ -10,7 +10,7 @@ import { hasEcCodes } from '../../../server/weather/grib/ecCodes';
 import { openForecastSource } from '../../../server/weather/open';
 import { getForecastAgeS } from '../../../server/weather/source';
 import { watchForecastDirectory } from '../../../server/weather/store/directoryWatcher';
-import { openScratch, toStored } from '../../../server/weather/store/scratch';
+import { openScratch, encodeValue } from '../../../server/weather/store/scratch';
 import { createForecastStore } from '../../../server/weather/store/forecastStore';
 import { createTestLogger } from '../../support/relayLogger';
 import { BREEZE, CALIFORNIA, hour, runOf } from './fields';
@@ -36,7 +36,8 @@ function watched() {
   return {
     ...{ forecastStore, messages, close, decode },
     put: (name, content) => writeFileSync(join(directory, name), JSON.stringify(content)),
-    tempC: () => forecastStore.consult((forecast) => forecast.read(HERE, hour(3))?.frame.tempC[0]),
+    tempC: () =>
+      forecastStore.withForecast((forecast) => forecast.read(HERE, hour(3))?.frame.tempC[0]),
     async scan(times = 4) {
       for (let done = 0; done < times; done += 1) await files.scan();
     },
@@ -141,7 +142,7 @@ test('a removed file leaves service, but a directory that cannot be read changes
 test('a swap waits for the requests that still read the old files', async () => {
   const { forecastStore, close } = await withOldRun();
   let swapped;
-  await forecastStore.consult(async () => {
+  await forecastStore.withForecast(async () => {
     await null;
     swapped = forecastStore.swap([]);
     await new Promise(setImmediate);
@@ -156,7 +157,7 @@ test('fields come back from disk to within 0.01, and unknown stays unknown', asy
   const lattice = { ...CALIFORNIA, rows: 3, cols: 1 };
   const pressure = fc.double({ min: 860, max: 1090, noNaN: true });
   const roundTrip = fc.asyncProperty(pressure, async (hpa) => {
-    const nodes = Int16Array.from([NaN, 1e9, hpa], (each) => toStored('pressureHpa', each));
+    const nodes = Int16Array.from([NaN, 1e9, hpa], (each) => encodeValue('pressureHpa', each));
     const field = await scratch.add({ quantity: 'pressureHpa', lattice }, nodes);
     const [unknown, absurd, back] = field.at({ lats: [30, 31, 32], lons: [-130] });
     expect([unknown, absurd]).toEqual([NaN, NaN]);
@@ -175,7 +176,7 @@ test.each([
   const source = openForecastSource(env, logger);
   await new Promise(setImmediate);
   expect(messages[0]).toMatch(why);
-  expect(await source.consult((forecast) => forecast.read(HERE, hour(0)))).toBeNull();
+  expect(await source.withForecast((forecast) => forecast.read(HERE, hour(0)))).toBeNull();
   expect(getForecastAgeS(source, hour(0))).toBeNull();
   await source.close();
 });
@@ -183,6 +184,10 @@ test.each([
 test.each([
   [{ FORECAST_DIR: 'forecasts', FORECAST_SOURCE_URL: 'mirror' }, /^FORECAST_SOURCE_URL/],
   [{ FORECAST_SOURCE_URL: 'https://mirror.invalid' }, /^FORECAST_DIR/],
+  [
+    { FORECAST_DIR: 'forecasts', FORECAST_SOURCE_URL: 'https://user:secret@mirror.invalid' },
+    /^FORECAST_SOURCE_URL: must not contain a user name or password$/,
+  ],
   [{ FORECAST_GFS_TEMPLATE: 'gfs.{date}' }, /^FORECAST_GFS_TEMPLATE: must hold/],
 ])('the settings %j are refused by name', (env, message) => {
   expect(() => openForecastSource(env, createTestLogger().logger)).toThrow(message);
