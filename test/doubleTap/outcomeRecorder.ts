@@ -31,6 +31,14 @@ export function createOutcomeRecorder() {
     return document.body.innerText.replace(toastText, '').split('\n').filter(Boolean);
   }
 
+  const listVisibleMaps = () =>
+    [...document.querySelectorAll('[data-testid=chart-surface]')]
+      .filter((surface) => surface.map && surface.checkVisibility({ visibilityProperty: true }))
+      .map(({ map }) => map);
+
+  /** A chart reports its view to the stores only when its animation ends. */
+  const isBusy = () => pendingCallCount > 0 || listVisibleMaps().some((map) => map.isMoving());
+
   const serializeOutcome = () =>
     JSON.stringify(
       {
@@ -44,6 +52,8 @@ export function createOutcomeRecorder() {
     );
 
   return {
+    listZooms: () => listVisibleMaps().map((map) => map.getZoom()),
+
     /** Resolves with the outcome once it has not changed for `quietMs`. */
     async readOutcome(quietMs) {
       const deadlineMs = performance.now() + TIMEOUT_MS;
@@ -56,7 +66,7 @@ export function createOutcomeRecorder() {
         await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
         const previousOutcome = outcome;
         outcome = serializeOutcome();
-        const isUnchanged = outcome === previousOutcome && pendingCallCount === 0;
+        const isUnchanged = outcome === previousOutcome && !isBusy();
         unchangedMs = isUnchanged ? unchangedMs + POLL_INTERVAL_MS : 0;
       }
       return outcome;

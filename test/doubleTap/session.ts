@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { expect } from '../e2e/support';
 import { reachState, type ScreenState } from '../screenshots/catalogue';
 import { skipWebGlDrawing } from '../screenshots/webGl';
 import { createControlFinder } from './controlFinder';
@@ -86,11 +85,8 @@ export async function openSession(state: ScreenState, { openDevice, expectedMess
 
     /** The outcome with the zoom of each chart, which a route's chart holds in no store. */
     async readOutcomeWithZoom() {
-      const surfaces = page.getByTestId('chart-surface').filter({ visible: true });
-      const isMoving = () => surfaces.evaluateAll((all) => all.some(({ map }) => map?.isMoving()));
-      await expect.poll(isMoving).toBe(false);
-      const zooms = await surfaces.evaluateAll((all) => all.map(({ map }) => map?.getZoom()));
-      return { ...(await readOutcome()), zooms };
+      const outcome = await readOutcome();
+      return { ...outcome, zooms: await recorder.evaluate((inPage) => inPage.listZooms()) };
     },
 
     close: () => page.close(),
