@@ -14,7 +14,7 @@ import { request } from '../../src/services/http';
 import { createRelayClient } from '../../src/services/relayClient';
 import { BAY } from '../support/harness';
 
-const BOATS = 24;
+const BOAT_COUNT = 24;
 
 const settings = { TRUST_PROXY: '1' };
 
@@ -23,7 +23,7 @@ let weatherRequestCount = 0;
 let relays = [];
 let fleet = [];
 
-async function freePort() {
+async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
@@ -33,7 +33,7 @@ async function freePort() {
 
 /** Runs the sample configuration as it is, but for its ports and its certificate. */
 async function startNginx() {
-  const port = await freePort();
+  const port = await findFreePort();
   const certificate =
     'req -x509 -newkey rsa:2048 -nodes -days 1 -keyout privkey.pem -out fullchain.pem ' +
     '-subj /CN=relay -addext subjectAltName=IP:127.0.0.1';
@@ -64,34 +64,34 @@ async function startNginx() {
   while (!(await relay.open()).ok && nginx.exitCode === null) await setTimeout(50);
 }
 
-/** Lets the phones' seconds pass until it is so for every pair, which must be before "Link lost". */
-async function until(isSo, distM = 0) {
-  for (let second = 0; second < 45 && !fleet.every(isSo); second += 1) {
+/** Advances the phones until `isMet` for every pair, which must be before "Link lost". */
+async function advanceUntil(isMet, distM = 0) {
+  for (let second = 0; second < 45 && !fleet.every(isMet); second += 1) {
     for (const { boat, watcher } of fleet) {
       [boat, watcher].forEach(({ clock }) => clock.advance(1000));
       boat.emitFix(destination(BAY, 0, distM));
     }
     await setTimeout(1000);
   }
-  expect(fleet.filter(isSo)).toHaveLength(BOATS);
+  expect(fleet.filter(isMet)).toHaveLength(BOAT_COUNT);
 }
 
-/** Every boat sets a new radius, and its watcher comes to know it without having been woken. */
-async function expectWordGetsThrough(radiusM) {
+/** Every boat sets a new radius, and its watcher receives it without a sound. */
+async function expectRadiusDelivered(radiusM) {
   for (const { boat } of fleet) boat.getApp().services.anchor.setRadius(radiusM);
-  await until(
+  await advanceUntil(
     ({ watcher }) =>
       watcher.getApp().stores.watcher.getState().remoteWatch.message.radius === radiusM,
   );
   expect(fleet.filter(({ watcher }) => watcher.getSound())).toHaveLength(0);
 }
 
-async function boatsOn({ url }) {
+async function countBoatsOn({ url }) {
   const links = fleet.map(({ watcher }) => watcher.getApp().stores.watcher.getState().link);
-  const answers = await Promise.all(
+  const responses = await Promise.all(
     links.map((link) => createRelayClient(url).read(link.code, link)),
   );
-  return answers.filter(({ ok }) => ok).length;
+  return responses.filter(({ ok }) => ok).length;
 }
 
 beforeAll(async () => {
@@ -134,27 +134,38 @@ test('nginx answers a flood of weather requests with 503 and Retry-After', async
 });
 
 test('behind nginx, no watcher loses its boat when one of two relays stops or returns', async () => {
-  fleet = Array.from({ length: BOATS }, () => ({
+  fleet = Array.from({ length: BOAT_COUNT }, () => ({
     boat: createPhone({ relay }),
     watcher: createPhone({ relay }),
   }));
   for (const { boat, watcher } of fleet) await setWatch(boat, watcher, BAY, 40);
 
-  const shares = await Promise.all(relays.map(boatsOn));
-  expect(shares[0] + shares[1]).toBe(BOATS);
-  expect(Math.min(...shares)).toBeGreaterThan(0);
+  const boatCounts = await Promise.all(relays.map(countBoatsOn));
+  expect(boatCounts[0] + boatCounts[1]).toBe(BOAT_COUNT);
+  expect(Math.min(...boatCounts)).toBeGreaterThan(0);
 
   expect(await relays[0].stop()).toBe(0);
-  await expectWordGetsThrough(41);
-  expect(await boatsOn(relays[1])).toBe(BOATS);
+  await expectRadiusDelivered(41);
+  expect(await countBoatsOn(relays[1])).toBe(BOAT_COUNT);
 
   relays[0] = await spawnRelay(bundle, { ...settings, PORT: new URL(relays[0].url).port });
   await setTimeout(6000);
-  await expectWordGetsThrough(42);
-  await expectWordGetsThrough(43);
-  expect(await boatsOn(relays[0])).toBeGreaterThan(0);
+  await expectRadiusDelivered(42);
+  await expectRadiusDelivered(43);
+  expect(await countBoatsOn(relays[0])).toBeGreaterThan(0);
 
   await relays[1].stop('SIGKILL');
-  await until(({ watcher }) => watcher.getSound() === 'dragging', 60);
+  await advanceUntil(({ watcher }) => watcher.getSound() === 'dragging', 60);
+});
+
+// These come after the tests that pair, because they use up this address's allowance.
+test.each(['/pair', '/pair/', '/PAIR'])('nginx limits new pairings at %s', async (path) => {
+  let response;
+  for (let count = 0; count < 100 && response?.status !== 429; count += 1)
+    response = await request({ method: 'POST', url: nginxUrl + path });
+  expect(response.status).toBe(429);
+});
+
+test('nginx has logged no path or client address', async () => {
   expect(await readFile(join(directory, 'nginx.log'), 'utf8')).not.toMatch(/pair|client/);
 });
