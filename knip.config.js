@@ -8,7 +8,6 @@ module.exports = {
     'dev/index.tsx',
     'dev/phone/index.ts',
     'dev/bench/{suites,workloads}/*.ts',
-    'dev/bench/empty/{index.ts,app/*.tsx}',
     'test/native/*.bench.tsx',
     'test/screenshots/states/*.ts',
   ],
