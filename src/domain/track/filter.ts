@@ -1,6 +1,7 @@
 import { GOOD_ACCURACY_M } from '../fix/fix';
 import { distanceM, type LatLon } from '../geodesy';
 import type { Settings } from '../settings';
+import { MPS_PER_KN } from '../units';
 import { canBridgeGap, LONG_GAP_MS, MAX_FIX_INTERVAL_MS } from './gaps';
 import { createJumpQuarantine, type ReleasedFixes } from './jumpQuarantine';
 import { isClearlyUnderWay } from './movingWindow';
@@ -125,7 +126,10 @@ export function createTrackFilter(resumeFrom: SegmentEnd | null = null) {
     const dueMs = leg.from.trackMs + options.trackIntervalS * 1000 - INTERVAL_TOLERANCE_MS;
     const noiseM = (fix.accM ?? 0) > POOR_ACCURACY.fromM ? POOR_ACCURACY.minMoveM : 0;
     const minMoveM = Math.max(options.minMoveM, noiseM);
-    if (fix.trackMs >= dueMs && distanceM(leg.from, fix) >= minMoveM) endLeg(fix);
+    // By position alone, a slow boat's noisiest fixes would be the ones that become points.
+    const maxRunM = (leg.maxKn * MPS_PER_KN * (fix.trackMs - leg.from.trackMs)) / 1000;
+    const movedM = Math.min(maxRunM, distanceM(leg.from, fix));
+    if (fix.trackMs >= dueMs && movedM >= minMoveM) endLeg(fix);
   }
 
   function addStationaryFix(fix: TrackFix): void {

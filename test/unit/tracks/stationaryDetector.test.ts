@@ -147,3 +147,8 @@ test('a stop for lunch counts in the duration but not in the average', () => {
   expect(Math.abs(track.movingS - HOUR_S)).toBeLessThan(30);
   expect(track.avgKn).toBeCloseTo(5, 1);
 });
+
+test.each([0.7, 1.2])('2 m of jitter adds under 30%% to the log at %f kn', (kn) => {
+  const { distanceNm } = record(HOUR_S, (s) => [sailedM(s, kn, 0), 0], { jitterM: 2 });
+  expect(Math.abs(distanceNm / kn - 1)).toBeLessThan(0.3);
+});
