@@ -33,6 +33,9 @@ const ROOT_NAME = /^(?:.+:)?gpx$/;
 const ROOT_END_TAG = /<\/(?:[^:<>]+:)?gpx\s*>\s*$/;
 const TAIL_LENGTH = 100;
 
+/** NUL and Ctrl-Z, with which memory cards and old programs fill a file's last block. */
+const PADDING = /[\u0000\u001a]/g;
+
 /**
  * Reads GPX 1.0 or 1.1 chunk by chunk, and keeps no track point. Both methods throw an
  * `ImportError`, so what `handlers` received counts only once `finishReading` has returned.
@@ -106,11 +109,21 @@ export function createGpxReader(handlers: GpxHandlers) {
     parser.write(xml);
   }
 
+  /** Padding is allowed only after the root element. Before its end, it is damage. */
+  function parsePaddedText(decoded: string): void {
+    const paddingIndex = decoded.search(PADDING);
+    if (paddingIndex < 0) return parseText(decoded);
+    parseText(decoded.slice(0, paddingIndex));
+    const isRootClosed = resolveName !== undefined && current === undefined;
+    const rest = decoded.slice(paddingIndex);
+    parseText(isRootClosed ? rest.replace(PADDING, '') : rest);
+  }
+
   return {
     /** The first chunk must hold the whole XML declaration. */
     readChunk(chunk: Uint8Array): void {
       decodeChunk ??= createXmlDecoder(chunk);
-      parseText(decodeChunk(chunk));
+      parsePaddedText(decodeChunk(chunk));
     },
 
     finishReading(): GpxSkippedCounts {

@@ -38,6 +38,15 @@ function getFailure(content: string | Buffer) {
 const createWaypointFile = (name: string, encoding = 'UTF-8') =>
   `<?xml version="1.0" encoding="${encoding}"?><gpx>${' '.repeat(256)}<wpt lat="1" lon="2"><name>${name}</name></wpt></gpx>`;
 
+test.each([
+  ['NUL bytes', '\0'.repeat(600)],
+  ['Ctrl-Z', '\r\n\x1a'],
+])('ignores %s after the end of the file', (_title, padding) => {
+  expect(readGpx(createWaypointFile('Cove') + padding, 100).waypoints).toMatchObject([
+    { name: 'Cove' },
+  ]);
+});
+
 test('reads waypoints, routes and the segments of a track', () => {
   const content = readGpx(`<gpx xmlns="${NAMESPACE}"><metadata><name>File</name></metadata>
     <wpt lat="1" lon="2"><name> Cove </name><cmt>Mud</cmt><desc>4 m</desc></wpt>
@@ -142,6 +151,8 @@ test.each([
     '<gpx>\n<trk><name>A & B</name>\n</trk></gpx>',
     { code: 'malformed', line: 2 },
   ],
+  ['NUL bytes inside the root', '<gpx>\n\0\0</gpx>', { code: 'malformed', line: 2 }],
+  ['a second file after padding', '<gpx/>\0\n<gpx/>', { code: 'malformed', line: 2 }],
   ['two joined files', '<gpx/>\n<gpx/>', { code: 'malformed', line: 2 }],
   [
     'an unknown encoding',
