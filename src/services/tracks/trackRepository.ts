@@ -70,9 +70,11 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
     return [file.getIndexEntry()];
   }
 
-  /** The user may rename a listed track while files are read. */
-  const putRebuiltEntries = (entries: Track[]) =>
-    putEntries(entries.map((entry) => ({ ...entry, name: (findEntry(entry.id) ?? entry).name })));
+  /** While files are read, the user may rename a listed track or undo its Stop. */
+  function putRebuiltEntries(entries: Track[]): void {
+    const finished = entries.filter(({ id }) => id !== getState().recording?.id);
+    putEntries(finished.map((entry) => ({ ...entry, name: (findEntry(entry.id) ?? entry).name })));
+  }
 
   return {
     findEntry,

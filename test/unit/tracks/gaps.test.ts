@@ -217,3 +217,16 @@ describe('a trim', () => {
     expect(harness.track()).toEqual({ ...original, sizeBytes: expect.any(Number) });
   });
 });
+
+test('undoing Stop while the track is being reread keeps it listed as recording', async () => {
+  const harness = await startRecording();
+  await harness.sail(61);
+  const { id } = await harness.stop();
+  jest.spyOn(harness.adapters.clock, 'yieldToEventLoop').mockImplementationOnce(async () => {
+    harness.services.tracks.undoStop(id);
+  });
+  harness.services.tracks.renameTrack(id, 'Race');
+  await harness.services.tracks.waitUntilIdle();
+  await harness.restart();
+  expect(harness.state('tracks').recording).toMatchObject({ id, name: 'Race' });
+});
