@@ -18,7 +18,10 @@ export function RecordingChip() {
   const navigation = useNavigation();
   const distance = useAppStore('tracks', (state) => formatMiles(selectLogNm(state)).text);
   const unsaved = useAppStore('tracks', (state) => state.unsaved);
-  const isPaused = useAppStore('permissions', lacksLocation);
+  const isPaused = useAppStore(
+    'permissions',
+    (grants) => lacksLocation(grants) || grants.preciseLocation === 'denied',
+  );
   const warning = unsaved ? t('tracks.unsaved.chip') : isPaused && t('tracks.recording.pausedChip');
   const status = warning || distance;
   const name = t('tracks.recording.short');

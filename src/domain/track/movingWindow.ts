@@ -1,4 +1,4 @@
-import { getAccuracyM, UNDER_WAY_KN } from '../fix/fix';
+import { getAccuracyM, UNDER_WAY_KN, type FeedFix } from '../fix/fix';
 import { distanceM } from '../geodesy';
 import { speedKn } from '../units';
 import type { TrackFix } from './timeline';
@@ -41,7 +41,7 @@ export interface MovingWindow {
 export const getLegKn = (from: TrackFix, to: TrackFix): number =>
   to.trackMs > from.trackMs ? speedKn(distanceM(from, to), to.trackMs - from.trackMs) : 0;
 
-export const isClearlyUnderWay = ({ reportedSogKn }: TrackFix): boolean =>
+export const isClearlyUnderWay = ({ reportedSogKn }: FeedFix): boolean =>
   (reportedSogKn ?? 0) >= CLEARLY_UNDER_WAY_KN;
 
 /** The lower quartile, or null if most fixes report no speed or zero, which may mean unknown. */

@@ -6,6 +6,7 @@ import { AppIcon } from '../../components/atoms/AppIcon';
 import { AppPressable } from '../../components/atoms/AppPressable';
 import { AppText } from '../../components/atoms/AppText';
 import { InstrumentCard } from '../../components/molecules/InstrumentCard';
+import { isClearlyUnderWay } from '../../domain/track/movingWindow';
 import { createOutlinePath } from '../../domain/track/outline';
 import { useAppStore } from '../../hooks/useAppStore';
 import { formatDateTime } from '../../presentation/dates';
@@ -22,7 +23,10 @@ export function RecordingCard() {
   const { selectedId, openTrack } = useContext(TrackSelectionContext);
   const track = useAppStore('tracks', (tracks) => tracks.recording);
   const line = useAppStore('tracks', (tracks) => tracks.line);
-  const underWay = useAppStore('tracks', (tracks) => tracks.underWay);
+  const isLogging = useAppStore('tracks', (tracks) => tracks.underWay);
+  // The recorder needs up to three minutes to confirm a departure or a jump.
+  const hasSpeed = useAppStore('position', ({ fix }) => fix !== null && isClearlyUnderWay(fix));
+  const statusKey = isLogging || hasSpeed ? 'tracks.recording.underWay' : 'tracks.recording.atRest';
   const warningKey = useAppStore('position', ({ fix, live }) => {
     if (!live) return 'common.noFix';
     return fix?.quality === 'coarse' ? 'tracks.recording.poorFix' : null;
@@ -35,7 +39,7 @@ export function RecordingCard() {
       <InstrumentCard
         title={t('tracks.recording.title')}
         icon="record-circle-outline"
-        note={t(warningKey ?? (underWay ? 'tracks.recording.underWay' : 'tracks.recording.atRest'))}
+        note={t(warningKey ?? statusKey)}
         warn={warningKey !== null}
         style={[styles.card, track.id === selectedId && styles.selected]}
       >

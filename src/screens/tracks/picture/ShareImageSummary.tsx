@@ -32,8 +32,8 @@ function Statistic({ label, value }: { label: string; value: string }) {
     <View>
       <Print style={styles.label}>{label}</Print>
       <View style={styles.value}>
-        {value.split(' ').map((word, i) => (
-          <Print key={i} style={i % 2 === 0 ? styles.digits : styles.unit}>
+        {value.split(' ').map((word, index) => (
+          <Print key={index} style={/\d/.test(word) ? styles.digits : styles.unit}>
             {word}
           </Print>
         ))}
@@ -62,7 +62,8 @@ export function ShareImageSummary({ track, speeds }: { track: Track; speeds: Spe
   const { formatSpeed, speedUnit } = useUnits();
   const trace = plotSpeeds(speeds, speedUnit, TRACE, UNIT, 'movingMs');
   const isTimed = hasTimes(track);
-  const days = new Set([track.startedAt, track.endedAt ?? track.startedAt].map(formatDate));
+  const endTime = track.endedAt ?? speeds.at(-1)?.timeMs ?? track.startedAt;
+  const days = new Set([track.startedAt, endTime].map(formatDate));
   return (
     <View style={styles.summary}>
       <View style={styles.head}>
