@@ -3,14 +3,14 @@ export const tracks = {
   stop: 'Stopp',
   confirmStop: {
     title: 'Aufzeichnung beenden?',
-    body: 'Der Track bleibt erhalten, lässt sich aber nicht fortsetzen. Zeit vor Anker zählt nicht zum Log, er kann also über Nacht weiterlaufen.',
+    body: 'Der Track bleibt erhalten, lässt sich aber nicht fortsetzen. Zeit vor Anker zählt kaum zum Log, er kann also über Nacht weiterlaufen.',
   },
   share: 'Teilen',
   ready: 'Ihre Datei ist bereit zum Teilen.',
   track: 'Track',
   empty: {
     title: 'Noch keine Tracks – zum Aufzeichnen auf „Start“ tippen.',
-    body: 'Lassen Sie ihn den ganzen Törn laufen, auch bei ausgeschaltetem Display. Zeit vor Anker zählt nicht zur Distanz.',
+    body: 'Lassen Sie ihn den ganzen Törn laufen, auch bei ausgeschaltetem Display. Zeit vor Anker zählt kaum zur Distanz.',
   },
   defaultName: {
     morning: 'Törn am Morgen',
@@ -110,7 +110,6 @@ export const tracks = {
     progress: 'GPX wird exportiert',
     tooShort: 'Ein Track mit weniger als zwei Punkten lässt sich nicht exportieren.',
     failed: 'Track nicht exportiert. Evtl. ist das Handy voll oder die Datei beschädigt.',
-    approximateMob: 'Mann über Bord (ungefähre Position)',
   },
   picture: {
     action: 'Bild teilen',

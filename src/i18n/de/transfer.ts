@@ -71,6 +71,7 @@ export const transfer = {
     everything: 'Alles exportieren',
     hint: 'Für ein neues Handy nutzen Sie „Backup erstellen“ in den Einstellungen.',
     progress: 'GPX wird exportiert',
+    busy: 'Ein anderer Export läuft noch. Versuchen Sie es danach erneut.',
     failed: 'Nicht exportiert. Evtl. ist das Handy voll oder ein Track beschädigt.',
   },
   backup: {

@@ -3,14 +3,14 @@ export const tracks = {
   stop: 'Stop',
   confirmStop: {
     title: 'Stop recording?',
-    body: 'The track is kept, but cannot be continued later. Time at anchor adds nothing to the log, so you can leave it running overnight.',
+    body: 'The track is kept, but cannot be continued later. Time at anchor adds little to the log, so you can leave it running overnight.',
   },
   share: 'Share',
   ready: 'Your file is ready to share.',
   track: 'Track',
   empty: {
     title: 'No tracks yet — tap Start to record.',
-    body: 'Leave it running for the whole trip. It works with the screen off. Time at anchor adds no distance.',
+    body: 'Leave it running for the whole trip. It works with the screen off. Time at anchor adds little or no distance.',
   },
   defaultName: {
     morning: 'Morning sail',
@@ -104,7 +104,6 @@ export const tracks = {
     progress: 'Exporting GPX',
     tooShort: 'A track with fewer than two points cannot be exported.',
     failed: 'Could not export the track. The phone may be full, or the file may be damaged.',
-    approximateMob: 'Man overboard (approximate position)',
   },
   picture: {
     action: 'Share image',

@@ -62,6 +62,7 @@ export const transfer = {
     everything: 'Export everything',
     hint: 'To move to a new phone, use Back up in Settings.',
     progress: 'Exporting GPX',
+    busy: 'Another export is still running. Try again when it has finished.',
     failed: 'Could not export. The phone may be full, or a track may be damaged.',
   },
   backup: {

@@ -3,14 +3,14 @@ export const tracks = {
   stop: 'Parar',
   confirmStop: {
     title: '¿Parar la grabación?',
-    body: 'El track se conserva, pero no se podrá continuar. El tiempo fondeado no suma en la corredera, así que puedes dejarlo grabando de noche.',
+    body: 'El track se conserva, pero no se podrá continuar. El tiempo fondeado apenas suma en la corredera, así que puedes dejarlo grabando de noche.',
   },
   share: 'Compartir',
   ready: 'El archivo está listo para compartir.',
   track: 'Track',
   empty: {
     title: 'Aún no hay tracks: toca Grabar.',
-    body: 'Déjalo grabando toda la travesía. Funciona con la pantalla apagada. El tiempo fondeado no suma distancia.',
+    body: 'Déjalo grabando toda la travesía. Funciona con la pantalla apagada. El tiempo fondeado apenas suma distancia.',
   },
   defaultName: {
     morning: 'Salida de mañana',
@@ -104,7 +104,6 @@ export const tracks = {
     progress: 'Exportando GPX',
     tooShort: 'No se puede exportar un track con menos de dos puntos.',
     failed: 'No se ha podido exportar el track. El móvil puede estar lleno o el archivo, dañado.',
-    approximateMob: 'Hombre al agua (posición aproximada)',
   },
   picture: {
     action: 'Enviar imagen',

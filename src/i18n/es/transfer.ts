@@ -67,6 +67,7 @@ export const transfer = {
     everything: 'Exportar todo',
     hint: 'Para cambiar de móvil, usa Crear copia en Ajustes.',
     progress: 'Exportando GPX',
+    busy: 'Hay otra exportación en curso. Vuelve a intentarlo cuando termine.',
     failed: 'No se ha podido exportar. El móvil puede estar lleno o un track, dañado.',
   },
   backup: {

@@ -3,14 +3,14 @@ export const tracks = {
   stop: 'Arrêter',
   confirmStop: {
     title: 'Arrêter l’enregistrement ?',
-    body: 'La trace est conservée, mais ne pourra pas être reprise. Le temps au mouillage n’ajoute rien au loch : vous pouvez laisser tourner la nuit.',
+    body: 'La trace est conservée, mais ne pourra pas être reprise. Le temps au mouillage n’ajoute presque rien au loch : vous pouvez laisser tourner la nuit.',
   },
   share: 'Partager',
   ready: 'Votre fichier est prêt à être partagé.',
   track: 'Trace',
   empty: {
     title: 'Aucune trace — touchez Démarrer pour enregistrer.',
-    body: 'Laissez tourner pendant toute la sortie, même écran éteint. Le temps au mouillage n’ajoute aucune distance.',
+    body: 'Laissez tourner pendant toute la sortie, même écran éteint. Le temps au mouillage n’ajoute presque aucune distance.',
   },
   defaultName: {
     morning: 'Sortie du matin',
@@ -111,7 +111,6 @@ export const tracks = {
     tooShort: 'Une trace de moins de deux points ne peut pas être exportée.',
     failed:
       'Impossible d’exporter la trace. Le téléphone est peut-être plein, ou le fichier endommagé.',
-    approximateMob: 'Homme à la mer (position approximative)',
   },
   picture: {
     action: 'Partager l’image',

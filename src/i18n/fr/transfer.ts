@@ -71,6 +71,7 @@ export const transfer = {
     everything: 'Tout exporter',
     hint: 'Pour changer de téléphone, utilisez Sauvegarder dans Réglages.',
     progress: 'Export GPX en cours',
+    busy: 'Un autre export est en cours. Réessayez quand il sera terminé.',
     failed: 'Export impossible. Le téléphone est peut-être plein, ou une trace endommagée.',
   },
   backup: {

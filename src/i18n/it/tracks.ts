@@ -3,14 +3,14 @@ export const tracks = {
   stop: 'Ferma',
   confirmStop: {
     title: 'Fermare la registrazione?',
-    body: 'La traccia resta, ma non potrai continuarla. Il tempo all’ancora non aggiunge nulla al log, quindi puoi lasciarla attiva di notte.',
+    body: 'La traccia resta, ma non potrai continuarla. Il tempo all’ancora non aggiunge quasi nulla al log, quindi puoi lasciarla attiva di notte.',
   },
   share: 'Condividi',
   ready: 'Il file è pronto da condividere.',
   track: 'Traccia',
   empty: {
     title: 'Nessuna traccia: tocca Avvia per registrare.',
-    body: 'Lasciala attiva per tutto il viaggio. Funziona a schermo spento. Il tempo all’ancora non aggiunge distanza.',
+    body: 'Lasciala attiva per tutto il viaggio. Funziona a schermo spento. Il tempo all’ancora non aggiunge quasi distanza.',
   },
   defaultName: {
     morning: 'Uscita mattutina',
@@ -111,7 +111,6 @@ export const tracks = {
     tooShort: 'Una traccia con meno di due punti non può essere esportata.',
     failed:
       'Impossibile esportare la traccia. Il telefono potrebbe essere pieno o il file danneggiato.',
-    approximateMob: 'Uomo a mare (posizione approssimata)',
   },
   picture: {
     action: 'Invia immagine',

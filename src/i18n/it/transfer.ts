@@ -66,6 +66,7 @@ export const transfer = {
     everything: 'Esporta tutto',
     hint: 'Per cambiare telefono, usa Crea backup in Impostazioni.',
     progress: 'Esportazione GPX',
+    busy: 'È in corso un’altra esportazione. Riprova quando è finita.',
     failed: 'Impossibile esportare. Il telefono potrebbe essere pieno o una traccia danneggiata.',
   },
   backup: {

@@ -18,7 +18,9 @@ export function TrackActions({ track }: { track: Track }) {
   const styles = useStyles();
   const { scale } = useTheme();
   const { exportGpx, cancelExport } = useApp().services.tracks;
-  const progress = useAppStore('tracks', ({ exporting }) => exporting?.progress);
+  const progress = useAppStore('tracks', ({ exporting }) =>
+    exporting?.id === track.id ? exporting.progress : undefined,
+  );
   const hasIcons = useFrame().width >= MIN_WIDTH_WITH_ICONS_PX * scale;
 
   return progress === undefined ? (

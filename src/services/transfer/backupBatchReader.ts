@@ -8,8 +8,7 @@ import { BYTES_PER_MB, getPackTotals } from '../../domain/chartCache/cacheIndex'
 import { getRouteContentKey } from '../../domain/navigation/route';
 import { getWaypointContentKey } from '../../domain/navigation/waypoint';
 import type { Settings } from '../../domain/settings';
-import { decodeEntry, parseTrackId } from '../../domain/track/pointsFile';
-import { TRACKS_DIRECTORY } from '../../domain/track/track';
+import { decodeEntry } from '../../domain/track/pointsFile';
 import type { ImportKind } from '../../store/importStore';
 import { findTrack } from '../../store/tracksStore';
 import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './importBatch';
@@ -17,13 +16,16 @@ import type { ImportContext } from './importContext';
 import {
   createStagedTrackWriter,
   excludeStoredTracks,
+  listTrackFileIds,
   type StagedTrack,
   type StagedTrackWriter,
 } from './stagedTracks';
 import { getStagedPath } from './stagingArea';
 
-/** Stages the tracks of a backup. `usedIds` are those of listed tracks and of all points files. */
-function createTrackCollector(context: ImportContext, usedIds: Set<string | null>) {
+/** Stages the tracks of a backup. `fileIds` are those of this phone's points files. */
+function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
+  const { getState } = context.stores.tracks;
+  const usedIds = new Set([...fileIds, ...getState().tracks.map(({ id }) => id)]);
   const stagedTracks: StagedTrack[] = [];
   let trackCount = 0;
   /** `writer` is null while the entries of a stored track are passed over. */
@@ -35,8 +37,8 @@ function createTrackCollector(context: ImportContext, usedIds: Set<string | null
 
     /** A track that has grown since an earlier backup, or is damaged here, is added under a new id. */
     startTrack({ id, pointCount, trim }: Extract<BackupRecord, { type: 'track' }>): void {
-      const stored = findTrack(context.stores.tracks.getState(), id);
-      const isStored = stored !== undefined && stored.points >= pointCount;
+      const stored = findTrack(getState(), id);
+      const isStored = stored !== undefined && fileIds.has(id) && stored.points >= pointCount;
       const isIdUsed = usedIds.has(id);
       const writer = isStored
         ? null
@@ -58,7 +60,8 @@ function createTrackCollector(context: ImportContext, usedIds: Set<string | null
       if (current?.writer) {
         const { track, run } = current.writer.finishTrack();
         // A GPX copy has the same positions but no speeds, so it does not stand for the original.
-        stagedTracks.push({ track, run: current.isIdUsed ? run : null });
+        if (!current.isIdUsed) stagedTracks.push({ track, run: null });
+        else if (run) stagedTracks.push({ track, run });
       }
       current = null;
     },
@@ -68,14 +71,7 @@ function createTrackCollector(context: ImportContext, usedIds: Set<string | null
 export async function createBackupBatchReader(context: ImportContext): Promise<BatchReader> {
   const { stores, adapters, services, staging } = context;
   const batch = createEmptyBatch();
-  const trackFiles = await adapters.files.list(TRACKS_DIRECTORY);
-  const trackCollector = createTrackCollector(
-    context,
-    new Set([
-      ...trackFiles.map(({ name }) => parseTrackId(name)),
-      ...stores.tracks.getState().tracks.map(({ id }) => id),
-    ]),
-  );
+  const trackCollector = createTrackCollector(context, await listTrackFileIds(adapters.files));
 
   function createItemCollector<Item extends { id: string }>(
     kind: ImportKind,

@@ -19,27 +19,32 @@ export function createDataExport(
   const getWaypoints = () => stores.waypoints.getState().items;
   const getRoutes = () => stores.routes.getState().items;
 
-  function exportGpx(name: string, getItems: () => Omit<GpxContent, 'name' | 'time'>) {
+  /** `title` names the file, in the user's language. The content is not translated. */
+  function exportGpx(title: string, getContent: () => Omit<GpxContent, 'time'>) {
     const time = getIsoTime();
     return fileExport.exportFile({
       id: 'gpx',
-      fileName: getExportFileName({ name, startedAt: time }, 'gpx'),
+      fileName: getExportFileName({ name: title, startedAt: time }, 'gpx'),
       mimeType: GPX_MIME_TYPE,
       failureText: t('transfer.export.failed'),
       async writeContent(output) {
         await waitUntilDataLoaded(services);
-        await writeGpx(output, services.tracks.readEntries, { name, time, ...getItems() });
+        await writeGpx(output, services.tracks.readEntries, { time, ...getContent() });
       },
     });
   }
 
   return {
-    exportWaypoints: () => exportGpx(t('waypoints.title'), () => ({ waypoints: getWaypoints() })),
-    exportRoutes: () => exportGpx(t('routes.title'), () => ({ routes: getRoutes() })),
-    exportRoute: (route: Route) => exportGpx(route.name, () => ({ routes: [route] })),
+    exportWaypoints: () =>
+      exportGpx(t('waypoints.title'), () => ({ name: 'Waypoints', waypoints: getWaypoints() })),
+    exportRoutes: () =>
+      exportGpx(t('routes.title'), () => ({ name: 'Routes', routes: getRoutes() })),
+    exportRoute: (route: Route) =>
+      exportGpx(route.name, () => ({ name: route.name, routes: [route] })),
 
     exportEverything: () =>
       exportGpx(t('common.appName'), () => ({
+        name: t('common.appName'),
         waypoints: getWaypoints(),
         routes: getRoutes(),
         tracks: listCurrentTracks(stores.tracks.getState()).filter(({ points }) => points > 0),

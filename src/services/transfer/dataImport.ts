@@ -42,6 +42,10 @@ export function createDataImport(context: ServiceContext, services: DataServices
     });
   }
 
+  function notifyInterrupted(): void {
+    notify({ text: t('transfer.import.interrupted'), tone: 'warning' });
+  }
+
   function throwIfCancelled(job: ImportJob): void {
     if (job !== currentJob || isStopped()) throw new Error('The import was cancelled');
   }
@@ -118,9 +122,15 @@ export function createDataImport(context: ServiceContext, services: DataServices
       setState({ status: { step: 'saving', summary } });
       await runStep(job, 'writeFailed', async () => {
         job.batch = null;
-        await transaction.saveRollback();
-        throwIfCancelled(job);
-        await transaction.commitBatch(batch, () => throwIfCancelled(job));
+        try {
+          await transaction.saveRollback();
+          throwIfCancelled(job);
+          await transaction.commitBatch(batch, () => throwIfCancelled(job));
+        } catch (error) {
+          // An alarm or a stray tap also closes the sheet, which then looks like success.
+          if (job !== currentJob && !isStopped()) notifyInterrupted();
+          throw error;
+        }
         // A Cancel that came after the commit must not hide that the data was added.
         if (currentJob === job || !currentJob) setState({ status: { step: 'done', summary } });
       });
@@ -137,8 +147,7 @@ export function createDataImport(context: ServiceContext, services: DataServices
 
     start(): void {
       void enqueueTask('roll back interrupted import', async () => {
-        if (!(await transaction.rollBackInterruptedImport())) return;
-        notify({ text: t('transfer.import.interrupted'), tone: 'warning' });
+        if (await transaction.rollBackInterruptedImport()) notifyInterrupted();
       });
       void enqueueCleanup();
       addCleanup(documents.watchIncomingDocuments((document) => void openDocument(document)));

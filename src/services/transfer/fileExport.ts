@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import type { ServiceContext } from '../serviceContext';
 import { createShareSheet } from '../tracks/shareSheet';
 
@@ -33,6 +34,10 @@ export function createFileExport(context: ServiceContext) {
 
   const isCancelled = () => !getState().exporting || isStopped();
 
+  function throwIfCancelled(): void {
+    if (isCancelled()) throw new Error('The export was cancelled');
+  }
+
   /** The receiving app may still be reading when the sheet closes, so a file goes only at the next. */
   async function clearDirectory(): Promise<void> {
     for (const { name } of await files.list(EXPORT_DIRECTORY))
@@ -43,7 +48,7 @@ export function createFileExport(context: ServiceContext) {
     let buffer = '';
 
     async function runWrite(write: () => Promise<void>): Promise<void> {
-      if (isCancelled()) throw new Error('The export was cancelled');
+      throwIfCancelled();
       await write();
       await clock.yieldToEventLoop();
     }
@@ -65,19 +70,20 @@ export function createFileExport(context: ServiceContext) {
       },
     });
     if (buffer) await flushBuffer();
+    throwIfCancelled();
   }
 
   return {
-    /** Resolves to whether the whole file was written. */
-    async exportFile(request: ExportRequest): Promise<boolean> {
-      if (isExporting) return false;
+    /** A failure is shown to the user, and does not reject. */
+    async exportFile(request: ExportRequest): Promise<void> {
+      if (getState().exporting?.id === request.id) return;
+      if (isExporting) return notify({ text: t('transfer.export.busy'), tone: 'warning' });
       const path = `${EXPORT_DIRECTORY}/${request.fileName}`;
       isExporting = true;
       setState({ exporting: { id: request.id, progress: 0 } });
       try {
         await writeFile(path, request);
-        if (!isCancelled()) openShareSheet((share) => share.offerFile(path, request.mimeType));
-        return true;
+        openShareSheet((share) => share.offerFile(path, request.mimeType));
       } catch (error) {
         if (!isCancelled()) {
           logger.logError('tracks', 'export file', error);
@@ -85,7 +91,6 @@ export function createFileExport(context: ServiceContext) {
         }
         // Half a file must not keep the space that a recording needs.
         await clearDirectory().catch(logger.createErrorHandler('tracks', 'remove partial export'));
-        return false;
       } finally {
         isExporting = false;
         setState({ exporting: null });

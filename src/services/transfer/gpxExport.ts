@@ -26,13 +26,15 @@ const formatMobMark = (mark: TrackMobMark) =>
   formatGpxWaypoint({
     ...mark,
     time: mark.at,
-    // The screen's label has a no-break space, which a chart plotter may not display.
-    name: t('mob.point', { number: mark.number }).replaceAll('\u00A0', ' '),
-    note: t(mark.approximate ? 'tracks.gpx.approximateMob' : 'mob.title'),
+    name: `MOB ${mark.number}`,
+    note: mark.approximate ? 'Man overboard (approximate position)' : 'Man overboard',
     symbol: 'Man Overboard',
   });
 
-/** Writes GPX 1.1, and resolves to the number of track points. Rejects if a track's line is lost. */
+/**
+ * Writes GPX 1.1, the same in every language, and resolves to the number of track points. Rejects if
+ * a track's line is lost.
+ */
 export async function writeGpx(
   output: ExportOutput,
   readEntries: PointsFiles['readEntries'],

@@ -1,6 +1,13 @@
 import { createFingerprint, createRunFinder, type PointRun } from '../../domain/track/fingerprint';
-import { isPoint, type Entry } from '../../domain/track/pointsFile';
-import { hasTimes, type Track, type TrackPoint, type TrackTrim } from '../../domain/track/track';
+import { isPoint, parseTrackId, type Entry } from '../../domain/track/pointsFile';
+import {
+  hasTimes,
+  TRACKS_DIRECTORY,
+  type Track,
+  type TrackPoint,
+  type TrackTrim,
+} from '../../domain/track/track';
+import type { FilesPort } from '../../ports/files';
 import { createTrackFile } from '../tracks/trackFile';
 import type { ImportContext } from './importContext';
 import { getStagedPath } from './stagingArea';
@@ -53,6 +60,12 @@ export function createStagedTrackWriter(
 
 export type StagedTrackWriter = ReturnType<typeof createStagedTrackWriter>;
 
+/** The ids of all points files. A listed track without one has lost its points. */
+export async function listTrackFileIds(files: FilesPort): Promise<Set<string>> {
+  const entries = await files.list(TRACKS_DIRECTORY);
+  return new Set(entries.flatMap(({ name }) => parseTrackId(name) ?? []));
+}
+
 function couldContain(stored: Track, { track }: StagedTrack): boolean {
   if (stored.points === track.points) return true;
   const startsAfter = (a: Track, b: Track) => b.endedAt !== null && a.startedAt > b.endedAt;
@@ -64,10 +77,11 @@ function couldContain(stored: Track, { track }: StagedTrack): boolean {
  * in an export of that track. It reads only stored tracks of the same length or time.
  */
 export async function excludeStoredTracks(
-  { stores, services, logger, throwIfCancelled }: ImportContext,
+  { adapters, stores, services, logger, throwIfCancelled }: ImportContext,
   stagedTracks: StagedTrack[],
 ): Promise<Track[]> {
-  const storedTracks = stores.tracks.getState().tracks;
+  const fileIds = await listTrackFileIds(adapters.files);
+  const storedTracks = stores.tracks.getState().tracks.filter(({ id }) => fileIds.has(id));
   const intactTracks = storedTracks.filter(({ hasLostPoints }) => !hasLostPoints);
   const storedKeys = new Set(intactTracks.flatMap(({ importKey }) => importKey ?? []));
   const isNew = ({ track, run }: StagedTrack) => !storedKeys.has(run?.key ?? track.importKey ?? '');

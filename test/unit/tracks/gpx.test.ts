@@ -35,6 +35,16 @@ test('an export has its waypoints first, every point in UTC, and a trkseg for ea
   );
 });
 
+test('an export of a MOB point is the same in German', async () => {
+  const harness = await startRecording();
+  await harness.sail(11);
+  harness.services.mob.press();
+  harness.services.mob.hide();
+  const expected = await harness.exportGpx();
+  harness.services.settings.change({ language: 'de' });
+  expect(await harness.exportGpx()).toBe(expected);
+});
+
 test('a name stays text', async () => {
   const harness = await finished(3, { name: 'Fjörd <&> "⛵" ../x 😀\udc00\u0007\ud83d' });
   expect(await harness.exportGpx()).toContain(
@@ -118,6 +128,32 @@ describe('a long export', () => {
     await harness.services.tracks.exportGpx(harness.track().id);
     expect([harness.adapters.share.offered, harness.notices()]).toEqual([[], []]);
     expect(await harness.adapters.files.list('exports')).toEqual([]);
+  });
+
+  test('leaves no file if its track is deleted during the last write', async () => {
+    const harness = await finished(10);
+    const { files } = harness.adapters;
+    const { append } = files;
+    jest.spyOn(files, 'append').mockImplementationOnce((path, text) => {
+      void harness.services.tracks.removeTrack(harness.track().id);
+      return append(path, text);
+    });
+    await harness.services.tracks.exportGpx(harness.track().id);
+    expect(await files.list('exports')).toEqual([]);
+  });
+
+  test('tells why a backup cannot begin meanwhile', async () => {
+    const harness = await finished(500);
+    midway(harness, harness.services.dataExport.exportBackup);
+    await harness.services.tracks.exportGpx(harness.track().id);
+    expect(harness.notices()).toEqual([expect.stringContaining('Another export')]);
+  });
+
+  test('ignores a second tap', async () => {
+    const harness = await finished(10);
+    const { exportGpx } = harness.services.tracks;
+    await Promise.all([exportGpx(harness.track().id), exportGpx(harness.track().id)]);
+    expect([harness.adapters.share.offered.length, harness.notices()]).toEqual([1, []]);
   });
 
   test('does not open the share sheet over a MOB screen', async () => {

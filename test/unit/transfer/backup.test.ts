@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { createTrackXml, SAMPLE_GPX, wrapGpx } from '../../support/gpxSamples';
 import { startHarness } from '../../support/harness';
 import { startRecording } from '../../support/tracks';
-import { createBackup, importFile, readUserData } from '../../support/transfer';
+import { createBackup, importFile, openFile, readUserData } from '../../support/transfer';
 import { startUsedPhone } from './usedPhone';
 
 const BOAT = { name: 'Tern', callSign: null, mmsi: '235000001', peopleAboard: 2 };
@@ -100,6 +100,33 @@ test('a track whose file is lost is restored as having lost points', async () =>
   await first.adapters.files.remove((await first.stop()).pointsFile);
   await importFile(second, await createBackup(first));
   expect(second.state('tracks').tracks).toMatchObject([{ points: 0, hasLostPoints: true }]);
+});
+
+test('a restore brings back the points of listed tracks whose files are lost', async () => {
+  const harness = await startHarness();
+  await importFile(harness, backup);
+  for (const { pointsFile } of expected.tracks) await harness.adapters.files.remove(pointsFile);
+  const { summary } = await importFile(harness, backup);
+  expect(summary.newCounts.tracks).toBe(expected.tracks.length);
+});
+
+test('a second restore does not repeat a track that has lost all its points', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(60);
+  await first.adapters.files.remove((await first.stop()).pointsFile);
+  const damagedBackup = await createBackup(first);
+  await importFile(second, damagedBackup);
+  await importFile(second, damagedBackup);
+  expect(second.state('tracks').tracks).toHaveLength(1);
+});
+
+test('a restore whose sheet is closed while it saves says that nothing was added', async () => {
+  const harness = await startHarness();
+  await openFile(harness, backup);
+  const saving = harness.services.dataImport.confirmImport();
+  harness.services.dataImport.closeImport();
+  await saving;
+  expect(harness.notices()).toEqual([expect.stringContaining('Nothing was added')]);
 });
 
 test('the settings can be left out of a restore', async () => {

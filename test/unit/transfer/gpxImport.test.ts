@@ -259,3 +259,23 @@ test('a mutated file is imported whole or refused whole', async () => {
   );
   expect(steps).toEqual(new Set(['done', 'failed']));
 });
+
+test('unnamed items are not imported again after a change of language', async () => {
+  const harness = await startHarness();
+  const point = 'lat="1" lon="2"';
+  const gpx = wrapGpx(`<wpt ${point}/><rte><rtept ${point}/></rte><trk><trkpt ${point}/></trk>`);
+  await importFile(harness, gpx);
+  harness.services.settings.change({ language: 'de' });
+  const { summary } = await openFile(harness, gpx);
+  expect(summary.duplicateCounts).toMatchObject({ waypoints: 1, routes: 1, tracks: 1 });
+});
+
+test.each(['exportWaypoints', 'exportRoutes'])('%s writes the same in German', async (method) => {
+  const harness = await startHarness();
+  await importFile(harness, SAMPLE_GPX);
+  await harness.services.dataExport[method]();
+  const expected = await readSharedText(harness);
+  harness.services.settings.change({ language: 'de' });
+  await harness.services.dataExport[method]();
+  expect(await readSharedText(harness)).toBe(expected);
+});

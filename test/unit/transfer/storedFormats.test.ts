@@ -35,7 +35,7 @@ test('a version 1 backup is restored whole', async () => {
 test('stored import keys still match their file', async () => {
   const harness = await restoreFixture();
   for (const { pointsFile } of harness.state('tracks').tracks) {
-    await harness.adapters.files.remove(pointsFile);
+    await harness.adapters.files.write(pointsFile, '');
   }
   expect((await openFile(harness, SAMPLE_GPX)).summary.duplicateCounts.tracks).toBe(2);
 });
