@@ -159,6 +159,22 @@ describe('numbering', () => {
 });
 
 describe('the sound', () => {
+  test.each([
+    [1, 'mob'],
+    [300, null],
+  ])(
+    '%d s after a press in the background, on opening the app, is %s',
+    async (delayS, expected) => {
+      const harness = await startHarness();
+      await harness.set({ foreground: false });
+      harness.services.mob.press();
+      await harness.wait(delayS);
+      await harness.set({ foreground: true });
+      await harness.wait(2);
+      expect(harness.outputs.sound).toBe(expected);
+    },
+  );
+
   test('plays at each press and ends within 3 s', async () => {
     const harness = await startUnderWay();
     for (let pressCount = 0; pressCount < 2; pressCount += 1) {
