@@ -21,12 +21,19 @@ interface Props extends DigitTextProps {
 /** One reading in the digit font, at exactly `fontSize`. */
 export function DigitText({ digits, suffix, color, testID, fontSize, style }: Props) {
   const textProps = { kind: 'digits', color, allowFontScaling: false } as const;
+  if (!suffix) {
+    return (
+      <AppText {...textProps} testID={testID} style={[style, { fontSize }]}>
+        {digits}
+      </AppText>
+    );
+  }
   return (
     <AppText {...textProps} style={[style, { fontSize }]}>
       <AppText {...textProps} testID={testID} style={{ fontSize }}>
         {digits}
       </AppText>
-      {suffix ? <Text style={{ fontSize: getSuffixFontSize(fontSize) }}>{suffix}</Text> : null}
+      <Text style={{ fontSize: getSuffixFontSize(fontSize) }}>{suffix}</Text>
     </AppText>
   );
 }

@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { trueFromMagnetic } from '../../domain/angles';
 import { compareWithCog, type CogComparison } from '../../domain/attitude/cogComparison';
 import { levelMount, type Mount } from '../../domain/attitude/frame';
@@ -49,7 +47,9 @@ export function createAttitude(context: FeatureContext) {
   let publishedMs = -Infinity;
 
   function publishState(sensed: SensedState): void {
-    if (shallow(getState(), { ...getState(), ...sensed })) return;
+    const state = getState();
+    const fields = Object.keys(sensed) as (keyof SensedState)[];
+    if (fields.every((field) => state[field] === sensed[field])) return;
     publishedMs = clock.monoMs();
     setState(sensed);
   }

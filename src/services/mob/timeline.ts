@@ -21,6 +21,7 @@ export function createTimeline({ adapters: { clock }, elapsedClock }: ServiceCon
   let readingBeforeSleep: { lagMs: number; sleptMs: number } | null = null;
 
   function getElapsedMs({ monoMs, sleptMs }: Instant): number {
+    if (clockChanges.length === 0) return monoMs + sleptMs;
     const changedMs = clockChanges.reduce(
       (sumMs, { fromMs, toMs }) => sumMs + Math.max(0, Math.min(sleptMs, toMs) - fromMs),
       0,
