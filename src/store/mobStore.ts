@@ -78,3 +78,5 @@ export function followedMob({ events, followedId }: MobState): MobEvent | null {
   const active = events.filter(isActive);
   return active.find((event) => event.id === followedId) ?? active.at(-1) ?? null;
 }
+
+export const hasActiveMob = ({ events }: MobState): boolean => events.some(isActive);

@@ -12,9 +12,12 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-function enlarged(style: StyleProp<TextStyle>, times: number): TextStyle {
+function scaleFont(style: StyleProp<TextStyle>, multiplier: number): TextStyle {
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
-  return { fontSize: fontSize && fontSize * times, lineHeight: lineHeight && lineHeight * times };
+  return {
+    fontSize: fontSize && fontSize * multiplier,
+    lineHeight: lineHeight && lineHeight * multiplier,
+  };
 }
 
 /** All text in the app. It grows with the system's text size, but never shrinks with it. */
@@ -31,7 +34,7 @@ export const AppText = memo(function AppText({
   const styles = useStyles();
   const { name: themeName, colors, fontScale } = useTheme();
   const role = color ?? (kind === 'label' || kind === 'caption' ? 'secondary' : 'text');
-  const times = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
+  const multiplier = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
   return (
     <Text
       {...text}
@@ -41,7 +44,7 @@ export const AppText = memo(function AppText({
         { color: colors[role] },
         center && { textAlign: 'center' },
         style,
-        times > 1 && enlarged([styles[kind], style], times),
+        multiplier > 1 && scaleFont([styles[kind], style], multiplier),
       ]}
     >
       {themeName === 'red' && typeof children === 'string' ? dimEmoji(children) : children}
@@ -50,19 +53,23 @@ export const AppText = memo(function AppText({
 });
 
 const useStyles = makeStyles(({ scale }) => {
-  const sized = (size: number, line: number, rest?: TextStyle): TextStyle => ({
+  const createTextStyle = (size: number, line: number, rest?: TextStyle): TextStyle => ({
     fontSize: Math.round(size * scale),
     lineHeight: Math.round(line * scale),
     ...rest,
   });
   return {
-    headline: sized(28, 34, { fontWeight: '800' }),
-    title: sized(18, 24, { fontWeight: '700' }),
-    strong: sized(16, 22, { fontWeight: '600' }),
-    body: sized(16, 22),
-    small: sized(14, 18, { fontWeight: '600' }),
-    caption: sized(13, 18),
-    label: sized(12, 16, { fontWeight: '600', letterSpacing: 0.5, textTransform: 'uppercase' }),
+    headline: createTextStyle(28, 34, { fontWeight: '800' }),
+    title: createTextStyle(18, 24, { fontWeight: '700' }),
+    strong: createTextStyle(16, 22, { fontWeight: '600' }),
+    body: createTextStyle(16, 22),
+    small: createTextStyle(14, 18, { fontWeight: '600' }),
+    caption: createTextStyle(13, 18),
+    label: createTextStyle(12, 16, {
+      fontWeight: '600',
+      letterSpacing: 0.5,
+      textTransform: 'uppercase',
+    }),
     digits: {
       fontFamily: DIGIT_FONT,
       fontSize: 16 * scale,

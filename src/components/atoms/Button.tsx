@@ -5,13 +5,18 @@ import { AppIcon, type IconName } from './AppIcon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
-const INK = { primary: 'onPrimary', danger: 'onDanger', plain: 'text', caution: 'danger' } as const;
+const TEXT_COLORS = {
+  primary: 'onPrimary',
+  danger: 'onDanger',
+  plain: 'text',
+  caution: 'danger',
+} as const;
 
 interface Props {
   label: string;
   onPress: () => void;
   /** `caution` is an outlined `danger`, for a step that will still ask. */
-  kind?: keyof typeof INK;
+  kind?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
@@ -20,14 +25,17 @@ interface Props {
   testID?: string;
 }
 
-export function Button({ label, kind = 'plain', icon, grow, style, ...touch }: Props) {
+export function Button({ label, kind = 'plain', icon, grow, style, ...pressableProps }: Props) {
   const styles = useStyles();
   return (
-    <AppPressable {...touch} style={[styles.button, styles[kind], grow && styles.grow, style]}>
-      {icon && <AppIcon name={icon} size={20} color={INK[kind]} />}
+    <AppPressable
+      {...pressableProps}
+      style={[styles.button, styles[kind], grow && styles.grow, style]}
+    >
+      {icon && <AppIcon name={icon} size={20} color={TEXT_COLORS[kind]} />}
       <AppText
         kind="strong"
-        color={INK[kind]}
+        color={TEXT_COLORS[kind]}
         center
         maxFontSizeMultiplier={1.5}
         style={styles.label}

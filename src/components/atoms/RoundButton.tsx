@@ -6,7 +6,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  /** With its own ground, to float over a chart. */
+  /** With its own background, to float over a chart. */
   raised?: boolean;
   /** Filled, for a mode that is on. */
   active?: boolean;
@@ -16,11 +16,11 @@ interface Props {
   testID?: string;
 }
 
-export function RoundButton({ icon, label, raised, active, ...touch }: Props) {
+export function RoundButton({ icon, label, raised, active, ...pressableProps }: Props) {
   const styles = useStyles();
   return (
     <AppPressable
-      {...touch}
+      {...pressableProps}
       aria-label={label}
       style={[styles.round, raised && styles.raised, active && styles.active]}
     >

@@ -29,8 +29,8 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
   const styles = useStyles();
   const { sideways, tablet, tabBarHeight, mobZone } = useTheme();
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
-  const dismiss = insistent ? undefined : () => (dirty ? setAsking(true) : onClose());
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+  const dismiss = insistent ? undefined : () => (dirty ? setConfirmingDiscard(true) : onClose());
   const isAboveMob = !sideways && !tablet;
   // The card's own bottom padding counts toward the clearance from MOB.
   const marginBottom =
@@ -54,10 +54,13 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
         style={StyleSheet.absoluteFill}
       />
       <View
-        style={[styles.place, { marginTop: insets.top + space.sm, marginBottom, marginHorizontal }]}
+        style={[
+          styles.container,
+          { marginTop: insets.top + space.sm, marginBottom, marginHorizontal },
+        ]}
       >
         <View role="dialog" aria-label={title} style={styles.card}>
-          <View style={styles.head}>
+          <View style={styles.header}>
             <AppText kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </AppText>
@@ -71,19 +74,19 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
           >
             {children}
           </ScrollView>
-          {asking && (
+          {isConfirmingDiscard && (
             <AppText kind="strong" role="alert" style={styles.question}>
               {t('common.discard.question')}
             </AppText>
           )}
-          {asking ? (
+          {isConfirmingDiscard ? (
             <View testID="main-actions" style={styles.actions}>
               <Button grow kind="caution" label={t('common.discard.yes')} onPress={onClose} />
               <Button
                 grow
                 kind="primary"
                 label={t('common.discard.no')}
-                onPress={() => setAsking(false)}
+                onPress={() => setConfirmingDiscard(false)}
               />
             </View>
           ) : actions ? (
@@ -99,7 +102,7 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
 
 const useStyles = makeStyles(({ colors, sideways, tablet, target }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  place: {
+  container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: sideways || tablet ? 'center' : 'flex-end',
@@ -114,7 +117,7 @@ const useStyles = makeStyles(({ colors, sideways, tablet, target }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  head: {
+  header: {
     minHeight: target + (sideways ? 0 : space.md),
     flexDirection: 'row',
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function Callout({ title, body, tone = 'warning', icon = 'alert-outline',
     <View aria-live="polite" style={[styles.callout, { borderColor: colors[tone] }]}>
       <View style={styles.message}>
         <AppIcon name={icon} color={tone} />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <AppText kind="small" color={tone}>
             {title}
           </AppText>
@@ -54,6 +54,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.md,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   action: { flexGrow: 1, flexShrink: 1 },
 }));

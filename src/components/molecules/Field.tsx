@@ -26,7 +26,7 @@ export function Field<Typed extends FieldValues, Parsed>({
 }: Props<Typed, Parsed>) {
   const styles = useStyles();
   const theme = useTheme();
-  const [focused, setFocused] = useState(false);
+  const [isFocused, setFocused] = useState(false);
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -53,8 +53,8 @@ export function Field<Typed extends FieldValues, Parsed>({
         style={[
           styles.input,
           input.multiline && styles.multiline,
-          focused && styles.focused,
-          error && styles.wrong,
+          isFocused && styles.focused,
+          error && styles.invalid,
           style,
         ]}
       />
@@ -91,7 +91,7 @@ const useStyles = makeStyles(({ colors, target, scale }) => ({
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
-  wrong: { borderColor: colors.danger, outlineColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   message: { flex: 1 },
 }));

@@ -25,7 +25,7 @@ export function GroupRow({ title, hint, icon, value, onPress, checked, end, chil
   const line = (
     <>
       {icon && <AppIcon name={icon} color="secondary" />}
-      <View style={styles.words}>
+      <View style={styles.text}>
         <AppText>{title}</AppText>
         {hint ? <AppText kind="caption">{hint}</AppText> : null}
       </View>
@@ -74,7 +74,7 @@ const useStyles = makeStyles(({ target }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  text: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
   below: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 }));

@@ -24,18 +24,18 @@ export function Pills<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => {
-        const chosen = option.value === value;
-        const ink = chosen ? 'onPrimary' : 'text';
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'text';
         return (
           <AppPressable
             key={option.value}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, chosen && styles.chosen]}
+            style={[styles.pill, isSelected && styles.selected]}
           >
-            {option.icon && <AppIcon name={option.icon} size={18} color={ink} />}
-            <AppText kind="small" color={ink} maxFontSizeMultiplier={1.5}>
+            {option.icon && <AppIcon name={option.icon} size={18} color={color} />}
+            <AppText kind="small" color={color} maxFontSizeMultiplier={1.5}>
               {option.label}
             </AppText>
           </AppPressable>
@@ -58,5 +58,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

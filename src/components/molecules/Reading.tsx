@@ -7,12 +7,12 @@ import type { ColorRole } from '../../theme/palettes';
 import { FittedDigits, type DigitsProps } from '../atoms/FittedDigits';
 import { AppText } from '../atoms/AppText';
 
-interface Named {
+interface LegendProps {
   label: string;
   unit?: string;
 }
 
-const Legend = memo(function Legend({ label, unit, gap = ' ' }: Named & { gap?: string }) {
+const Legend = memo(function Legend({ label, unit, gap = ' ' }: LegendProps & { gap?: string }) {
   const styles = useStyles();
   return (
     <AppText kind="label" maxFontSizeMultiplier={1.2}>
@@ -37,7 +37,7 @@ export function Reading({
   unit,
   inline,
   ...digitsProps
-}: Partial<Named> & DigitsProps & { inline?: boolean }) {
+}: Partial<LegendProps> & DigitsProps & { inline?: boolean }) {
   const styles = useStyles();
   const { labelUnit, suffix } = getUnitPlacement(digitsProps.digits, unit);
   return (
@@ -53,8 +53,8 @@ export function LesserReading({
   label,
   unit,
   digits,
-  ...words
-}: Named & { digits: string; color?: ColorRole; testID?: string }) {
+  ...textProps
+}: LegendProps & { digits: string; color?: ColorRole; testID?: string }) {
   const styles = useStyles();
   return (
     <View style={styles.lesser}>
@@ -64,7 +64,7 @@ export function LesserReading({
         color="secondary"
         maxFontSizeMultiplier={1.3}
         style={styles.lesserDigits}
-        {...words}
+        {...textProps}
       >
         {digits}
       </AppText>

@@ -32,7 +32,7 @@ export function FullScreenOverlay({ label, ground = 'background', onBack, childr
     <View
       role="alertdialog"
       aria-label={label}
-      style={[styles.takeover, { backgroundColor: colors[ground] }]}
+      style={[styles.overlay, { backgroundColor: colors[ground] }]}
     >
       <View
         style={[
@@ -47,6 +47,6 @@ export function FullScreenOverlay({ label, ground = 'background', onBack, childr
 }
 
 const useStyles = makeStyles(() => ({
-  takeover: { position: 'absolute', inset: 0 },
+  overlay: { position: 'absolute', inset: 0 },
   safe: { flex: 1 },
 }));

@@ -19,16 +19,16 @@ export function GpsQuality({ isStacked, hasText }: Props) {
   const { t } = useTranslation();
   const { formatDistance } = useUnits();
   const styles = useStyles();
-  const off = useAppStore('permissions', lacksLocation);
+  const isOff = useAppStore('permissions', lacksLocation);
   const status = useAppStore('position', getFixStatus);
-  const live = status !== 'stale' && !off;
+  const isLive = status !== 'stale' && !isOff;
   const accM = useAppStore('position', ({ fix }) => (fix?.accM ? Math.ceil(fix.accM) : null));
-  const good = live && status === 'good';
+  const isGood = isLive && status === 'good';
   const isUnasked = useAppStore('permissions', isLocationUnasked);
-  const color = isUnasked ? 'secondary' : good ? 'good' : 'warning';
+  const color = isUnasked ? 'secondary' : isGood ? 'good' : 'warning';
   const accuracy = accM === null ? t('common.gps.on') : `±${formatDistance(accM).text}`;
   const liveQuality = status === 'unconfirmed' ? t('instruments.fix.unconfirmed') : accuracy;
-  const quality = live ? liveQuality : t(off ? 'common.gps.off' : 'common.noFix');
+  const quality = isLive ? liveQuality : t(isOff ? 'common.gps.off' : 'common.noFix');
   return (
     <View
       accessible
@@ -38,7 +38,7 @@ export function GpsQuality({ isStacked, hasText }: Props) {
       style={[styles.quality, !isStacked && styles.inline]}
     >
       <AppIcon
-        name={good ? 'crosshairs-gps' : live ? 'crosshairs-question' : 'crosshairs-off'}
+        name={isGood ? 'crosshairs-gps' : isLive ? 'crosshairs-question' : 'crosshairs-off'}
         size={16}
         color={color}
       />

@@ -19,8 +19,8 @@ export function MobButton() {
   const insets = useSafeAreaInsets();
   const { mob } = useApp().services;
   const pressHandlers = useTouchDownPress(mob.press);
-  const unable = useAppStore('permissions', lacksLocation);
-  const ink = unable ? 'danger' : 'onDanger';
+  const isUnavailable = useAppStore('permissions', lacksLocation);
+  const color = isUnavailable ? 'danger' : 'onDanger';
   const positionStyle = {
     right: insets.right + space.sm,
     bottom: insets.bottom + tabBarHeight + MOB_CLEARANCE_PX,
@@ -31,10 +31,14 @@ export function MobButton() {
       testID="mob-button"
       repeatable
       {...pressHandlers}
-      style={[styles.button, unable && styles.unable, positionStyle]}
+      style={[styles.button, isUnavailable && styles.unavailable, positionStyle]}
     >
-      <AppIcon name={unable ? 'map-marker-off-outline' : 'lifebuoy'} size={20} color={ink} />
-      <AppText kind="strong" color={ink} allowFontScaling={false} style={styles.name}>
+      <AppIcon
+        name={isUnavailable ? 'map-marker-off-outline' : 'lifebuoy'}
+        size={20}
+        color={color}
+      />
+      <AppText kind="strong" color={color} allowFontScaling={false} style={styles.name}>
         {t('mob.short')}
       </AppText>
     </AppPressable>
@@ -53,6 +57,6 @@ const useStyles = makeStyles(({ colors, mobSize }) => ({
     backgroundColor: colors.danger,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   },
-  unable: { backgroundColor: colors.surface, borderColor: colors.danger },
+  unavailable: { backgroundColor: colors.surface, borderColor: colors.danger },
   name: { fontWeight: '800' },
 }));

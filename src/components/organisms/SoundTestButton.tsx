@@ -8,16 +8,16 @@ import { Button } from '../atoms/Button';
 export function SoundTestButton({ grow }: { grow?: boolean }) {
   const { t } = useTranslation();
   const { soundTest } = useApp().services;
-  const testing = useAppStore('alarm', ({ activeAlerts }) =>
+  const isTesting = useAppStore('alarm', ({ activeAlerts }) =>
     activeAlerts.some(({ kind }) => kind === 'sound-test'),
   );
-  const icon = testing ? 'stop' : 'volume-high';
+  const icon = isTesting ? 'stop' : 'volume-high';
   return (
     <Button
       grow={grow}
       icon={grow ? undefined : icon}
-      label={t(testing ? 'alarm.test.stop' : 'alarm.test.start')}
-      onPress={testing ? soundTest.stopTest : soundTest.startTest}
+      label={t(isTesting ? 'alarm.test.stop' : 'alarm.test.start')}
+      onPress={isTesting ? soundTest.stopTest : soundTest.startTest}
     />
   );
 }

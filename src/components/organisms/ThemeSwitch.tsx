@@ -12,11 +12,11 @@ const ICONS = { day: 'white-balance-sunny', night: 'weather-night', red: 'eye-ou
 export function ThemeSwitch() {
   const { t } = useTranslation();
   const { name } = useTheme();
-  const [open, setOpen] = useState(false);
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <RoundButton icon={ICONS[name]} label={t('settings.light')} onPress={() => setOpen(true)} />
-      {open && (
+      {isOpen && (
         <Sheet title={t('settings.light')} onClose={() => setOpen(false)}>
           <LightControls />
         </Sheet>

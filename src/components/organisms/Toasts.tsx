@@ -29,7 +29,7 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
   const marginPx = Math.max(insets.left, insets.right) + (sideways ? mobZone.width : space.md);
   const width = useFrame().width - 2 * marginPx;
   const color = tone ?? 'primary';
-  const act = () => {
+  const runAction = () => {
     action?.run();
     Toast.hide();
   };
@@ -39,7 +39,7 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
       <AppText kind="small" style={styles.text}>
         {text}
       </AppText>
-      {action && <Button kind="primary" label={action.label} onPress={act} />}
+      {action && <Button kind="primary" label={action.label} onPress={runAction} />}
     </View>
   );
 }

@@ -16,7 +16,7 @@ export interface AttitudeReading {
 }
 
 /** The World Magnetic Model's blackout limit: a weaker horizontal field turns no compass. */
-const LEAST_HORIZONTAL_UT = 2;
+const MIN_HORIZONTAL_UT = 2;
 
 /** An edge raised this far points at no landmark, and hands over to the way the phone faces. */
 const EDGE_HANDOVER_DEG = { from: 20, to: 30 };
@@ -30,12 +30,12 @@ export function getAzimuthDeg(
   if (!field) return null;
   const east = cross(down, field);
   const horizontalUt = magnitude(east);
-  if (!Number.isFinite(horizontalUt) || horizontalUt < LEAST_HORIZONTAL_UT) return null;
+  if (!Number.isFinite(horizontalUt) || horizontalUt < MIN_HORIZONTAL_UT) return null;
   const north = cross(east, down);
   return wrap360(toDeg(Math.atan2(dot(direction, east), dot(direction, north))));
 }
 
-function sightLine(edge: Vector, facing: Vector, down: Vector): Vector {
+function getSightLine(edge: Vector, facing: Vector, down: Vector): Vector {
   const { from, to } = EDGE_HANDOVER_DEG;
   const raised = (Math.abs(dipDeg(edge, down)) - from) / (to - from);
   return between(edge, facing, Math.max(0, Math.min(1, raised)));
@@ -51,6 +51,10 @@ export function readAttitude(
     hdgMagDeg: getAzimuthDeg(boat.bow, down, field),
     heelDeg: heelIn(boat, down),
     facingMagDeg: getAzimuthDeg(held.bow, down, field),
-    sightMagDeg: getAzimuthDeg(sightLine(DISPLAY_AXES[screenDeg].top, held.bow, down), down, field),
+    sightMagDeg: getAzimuthDeg(
+      getSightLine(DISPLAY_AXES[screenDeg].top, held.bow, down),
+      down,
+      field,
+    ),
   };
 }

@@ -13,7 +13,7 @@ const DIGITS_DAMPING_MS = 400;
 /** Long enough that the finger on "Set level" does not tip the result. */
 const LEVEL_DAMPING_MS = 700;
 /** A larger change is the phone being moved, and where it was before must not count. */
-const LEVEL_RESTARTS_DEG = 3;
+const LEVEL_RESTART_THRESHOLD_DEG = 3;
 const INTERFERENCE_HOLD_MS = 2000;
 
 /** What an unbroken run of samples has shown so far. */
@@ -34,8 +34,8 @@ interface RunContext {
 }
 
 function dampGravity(before: Vector, gravity: Vector, elapsedMs: number): Vector {
-  const moved = dot(unit(before), unit(gravity)) < Math.cos(toRad(LEVEL_RESTARTS_DEG));
-  return moved ? gravity : between(before, gravity, followedShare(elapsedMs, LEVEL_DAMPING_MS));
+  const hasMoved = dot(unit(before), unit(gravity)) < Math.cos(toRad(LEVEL_RESTART_THRESHOLD_DEG));
+  return hasMoved ? gravity : between(before, gravity, followedShare(elapsedMs, LEVEL_DAMPING_MS));
 }
 
 export function extendRun(
@@ -56,14 +56,14 @@ export function extendRun(
   const latest = readAttitude(sample, frame);
   const before = run?.damped ?? { ...latest, gravity };
   const elapsedMs = run ? monoMs - run.monoMs : 0;
-  const share = followedShare(elapsedMs, DIGITS_DAMPING_MS);
+  const fraction = followedShare(elapsedMs, DIGITS_DAMPING_MS);
   return {
     monoMs,
     rotation,
     latest,
     damped: {
-      hdgMagDeg: dampDirection(before.hdgMagDeg, latest.hdgMagDeg, share),
-      heelDeg: before.heelDeg + (latest.heelDeg - before.heelDeg) * share,
+      hdgMagDeg: dampDirection(before.hdgMagDeg, latest.hdgMagDeg, fraction),
+      heelDeg: before.heelDeg + (latest.heelDeg - before.heelDeg) * fraction,
       gravity: dampGravity(before.gravity, gravity, elapsedMs),
     },
     disturbedMs: hasInterference ? monoMs : (run?.disturbedMs ?? -Infinity),

@@ -15,26 +15,26 @@ import { BearingSheet } from './BearingSheet';
 import { BearingCaution } from './Cautions';
 
 /** Fewer are as quickly swiped away. */
-const DELETE_ALL_FROM = 4;
+const MIN_DELETE_ALL_COUNT = 4;
 
 export function BearingList() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bearings } = useApp().services;
   const taken = useAppStore('bearings', (state) => state.taken);
-  const [opened, setOpened] = useState<Bearing | null>(null);
-  const [clearing, setClearing] = useState(false);
-  const list = useRef<FlatList<Bearing>>(null);
+  const [editedBearing, setEditedBearing] = useState<Bearing | null>(null);
+  const [isConfirmingDeleteAll, setConfirmingDeleteAll] = useState(false);
+  const listRef = useRef<FlatList<Bearing>>(null);
   const [headerSize, onHeaderLayout] = useMeasured();
   const newestAt = taken[0]?.takenAt ?? '';
-  const seenAt = useRef(newestAt);
+  const revealedAtRef = useRef(newestAt);
 
   /** Scrolls the header away for a new bearing. Deleting or labelling one leaves the list still. */
   function revealNewBearing(): void {
-    if (newestAt > seenAt.current) {
-      list.current?.scrollToOffset({ offset: headerSize?.height ?? 0, animated: false });
+    if (newestAt > revealedAtRef.current) {
+      listRef.current?.scrollToOffset({ offset: headerSize?.height ?? 0, animated: false });
     }
-    seenAt.current = newestAt;
+    revealedAtRef.current = newestAt;
   }
 
   const header = (
@@ -46,14 +46,14 @@ export function BearingList() {
     </View>
   );
   const footer =
-    taken.length >= DELETE_ALL_FROM ? (
+    taken.length >= MIN_DELETE_ALL_COUNT ? (
       <Button
         icon="delete-sweep-outline"
         label={t('compass.bearings.deleteAll')}
-        onPress={() => setClearing(true)}
+        onPress={() => setConfirmingDeleteAll(true)}
       />
     ) : null;
-  const empty = (
+  const emptyState = (
     <View style={styles.empty}>
       <AppText kind="strong" center>
         {t('compass.bearings.empty')}
@@ -67,31 +67,33 @@ export function BearingList() {
   return (
     <View style={styles.list}>
       <FlatList
-        ref={list}
+        ref={listRef}
         testID="bearings"
         tabIndex={0}
         data={taken}
         keyExtractor={(bearing) => bearing.id}
         renderItem={({ item }) => (
-          <BearingRow bearing={item} onOpen={setOpened} onDelete={bearings.remove} />
+          <BearingRow bearing={item} onOpen={setEditedBearing} onDelete={bearings.remove} />
         )}
         initialNumToRender={6}
         windowSize={5}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         onContentSizeChange={revealNewBearing}
-        ListEmptyComponent={empty}
+        ListEmptyComponent={emptyState}
         contentContainerStyle={styles.rows}
       />
-      {opened && <BearingSheet bearing={opened} onClose={() => setOpened(null)} />}
-      {clearing && (
+      {editedBearing && (
+        <BearingSheet bearing={editedBearing} onClose={() => setEditedBearing(null)} />
+      )}
+      {isConfirmingDeleteAll && (
         <ConfirmSheet
           danger
           title={t('compass.bearings.deleteAllQuestion', { count: taken.length })}
           body={t('compass.bearings.deleteAllBody')}
           confirmLabel={t('compass.bearings.deleteAll')}
           onConfirm={bearings.removeAll}
-          onClose={() => setClearing(false)}
+          onClose={() => setConfirmingDeleteAll(false)}
         />
       )}
     </View>

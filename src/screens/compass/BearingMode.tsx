@@ -18,7 +18,7 @@ const TAKE_BUTTON_HEIGHT_PX = 64;
 const MIN_LIST_HEIGHT_PX = 104;
 
 /** Take bearing is pressed with the eyes on a landmark, so it is large and far from MOB. */
-export function BearingMode({ foot }: { foot: ReactNode }) {
+export function BearingMode({ footer }: { footer: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bearings } = useApp().services;
@@ -51,7 +51,7 @@ export function BearingMode({ foot }: { foot: ReactNode }) {
         </View>
         <View style={isLandscape ? styles.listBeside : styles.listBelow}>
           {target ? <BearingTargetCard name={target.name} /> : <BearingList />}
-          {foot}
+          {footer}
         </View>
       </View>
     </View>

@@ -14,8 +14,8 @@ import { formatDateTime } from '../../presentation/dates';
 import { formatClock } from '../../presentation/time';
 import { makeStyles, radius, space } from '../../theme';
 
-const SWIPE_TO_DELETE = 96;
-const SLIDE = { mass: 1, stiffness: 500, damping: 35 };
+const DELETE_THRESHOLD_PX = 96;
+const SPRING_CONFIG = { mass: 1, stiffness: 500, damping: 35 };
 
 interface Props {
   bearing: Bearing;
@@ -29,27 +29,27 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
   const styles = useStyles();
   const takenMs = Date.parse(bearing.takenAt);
   const label = bearing.label ?? bearing.object?.name;
-  const today = useAppStore('time', ({ nowMs }) => isSameDay(takenMs, nowMs));
+  const isToday = useAppStore('time', ({ nowMs }) => isSameDay(takenMs, nowMs));
   // A mouse that lets go of a dragged row also clicks it.
-  const dragged = useRef(false);
-  const remove = () => onDelete(bearing.id);
+  const wasDraggedRef = useRef(false);
+  const deleteBearing = () => onDelete(bearing.id);
 
-  const bin = (flexDirection: 'row' | 'row-reverse') => (
-    <View aria-hidden style={[styles.bin, { flexDirection }]}>
+  const renderDeleteAction = (flexDirection: 'row' | 'row-reverse') => (
+    <View aria-hidden style={[styles.deleteAction, { flexDirection }]}>
       <AppIcon name="trash-can-outline" size={26} color="onDanger" />
     </View>
   );
 
   return (
     <Swipeable
-      leftThreshold={SWIPE_TO_DELETE}
-      rightThreshold={SWIPE_TO_DELETE}
-      animationOptions={SLIDE}
-      renderLeftActions={() => bin('row')}
-      renderRightActions={() => bin('row-reverse')}
-      onSwipeableOpenStartDrag={() => (dragged.current = true)}
-      onSwipeableClose={() => (dragged.current = false)}
-      onSwipeableOpen={remove}
+      leftThreshold={DELETE_THRESHOLD_PX}
+      rightThreshold={DELETE_THRESHOLD_PX}
+      animationOptions={SPRING_CONFIG}
+      renderLeftActions={() => renderDeleteAction('row')}
+      renderRightActions={() => renderDeleteAction('row-reverse')}
+      onSwipeableOpenStartDrag={() => (wasDraggedRef.current = true)}
+      onSwipeableClose={() => (wasDraggedRef.current = false)}
+      onSwipeableOpen={deleteBearing}
       containerStyle={styles.slot}
       childrenContainerStyle={styles.card}
     >
@@ -57,8 +57,10 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
         testID="bearing"
         accessibilityHint={t('compass.bearings.rowHint')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
-        onPress={() => !dragged.current && onOpen(bearing)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && deleteBearing()
+        }
+        onPress={() => !wasDraggedRef.current && onOpen(bearing)}
         style={styles.row}
       >
         <View style={styles.line}>
@@ -81,7 +83,9 @@ export const BearingRow = memo(function BearingRow({ bearing, onOpen, onDelete }
           </AppText>
         )}
         <View style={styles.details}>
-          <AppText kind="caption">{today ? formatClock(takenMs) : formatDateTime(takenMs)}</AppText>
+          <AppText kind="caption">
+            {isToday ? formatClock(takenMs) : formatDateTime(takenMs)}
+          </AppText>
           <AppText kind="caption">{formatBearingPosition(bearing)}</AppText>
         </View>
       </AppPressable>
@@ -97,7 +101,7 @@ const useStyles = makeStyles(({ colors, scale }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  bin: {
+  deleteAction: {
     flex: 1,
     alignItems: 'center',
     paddingHorizontal: space.xl,

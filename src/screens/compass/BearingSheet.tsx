@@ -12,7 +12,7 @@ import { createTextSchema } from '../../presentation/typedInput';
 export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: () => void }) {
   const { t } = useTranslation();
   const { bearings } = useApp().services;
-  const remove = () => {
+  const deleteBearing = () => {
     bearings.remove(bearing.id);
     onClose();
   };
@@ -31,7 +31,7 @@ export function BearingSheet({ bearing, onClose }: { bearing: Bearing; onClose: 
         kind="caution"
         icon="trash-can-outline"
         label={t('compass.bearings.delete')}
-        onPress={remove}
+        onPress={deleteBearing}
       />
     </ValueSheet>
   );

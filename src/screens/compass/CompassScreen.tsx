@@ -32,7 +32,7 @@ export function CompassScreen() {
     setSelectedMode(nextMode);
   }
 
-  const toggle = (
+  const modeSwitch = (
     <Pills
       label={t('compass.mode.label')}
       options={[
@@ -55,9 +55,9 @@ export function CompassScreen() {
   return (
     <Screen
       title={t('common.tabs.compass')}
-      dock={!sideways && <View style={styles.docked}>{toggle}</View>}
+      dock={!sideways && <View style={styles.docked}>{modeSwitch}</View>}
     >
-      <Mode foot={sideways && toggle} />
+      <Mode footer={sideways && modeSwitch} />
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ function Steadiness() {
         kind="small"
         color={color}
         maxFontSizeMultiplier={1.4}
-        style={styles.word}
+        style={styles.label}
         testID="steadiness"
       >
         {t(`compass.sight.${steadiness}`)}
@@ -41,7 +41,7 @@ function Steadiness() {
   );
 }
 
-function Sighted({ isDisturbed }: { isDisturbed: boolean }) {
+function SightReading({ isDisturbed }: { isDisturbed: boolean }) {
   const { formatMagneticDirection } = useUnits();
   const digits = useAppStore(
     'bearings',
@@ -70,7 +70,7 @@ export function SightCard() {
       icon="crosshairs"
       lesser={<Steadiness />}
     >
-      <Sighted isDisturbed={isDisturbed} />
+      <SightReading isDisturbed={isDisturbed} />
     </InstrumentCard>
   );
 }
@@ -83,5 +83,5 @@ const useStyles = makeStyles(({ colors, scale }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  word: { flex: 1, textAlign: 'right' },
+  label: { flex: 1, textAlign: 'right' },
 }));

@@ -8,16 +8,16 @@ import { getLiveCogDeg } from '../../store/positionSelectors';
 import { MAIN_READING_CHARS } from '../../widgets/instrumentProps';
 import { useHeadingWarning } from '../../widgets/useHeadingWarning';
 
-function Direction({ of }: { of: 'heading' | 'cog' }) {
+function Direction({ source }: { source: 'heading' | 'cog' }) {
   const units = useUnits();
   const hdgMagDeg = useAppStore('attitude', (attitude) => attitude.hdgMagDeg);
   const cogDeg = useAppStore('position', (position) =>
-    of === 'cog' ? getLiveCogDeg(position) : null,
+    source === 'cog' ? getLiveCogDeg(position) : null,
   );
   const quality = useAppStore('attitude', (attitude) => attitude.headingQuality);
   const isUnreliable = hdgMagDeg !== null && quality !== 'good';
   const { digits, unit } =
-    of === 'cog' ? units.formatTrueDirection(cogDeg) : units.formatMagneticDirection(hdgMagDeg);
+    source === 'cog' ? units.formatTrueDirection(cogDeg) : units.formatMagneticDirection(hdgMagDeg);
   return (
     <Reading
       unit={unit}
@@ -38,19 +38,19 @@ function Cog() {
 /** What the ball shows, in digits: the heading, or COG on a phone with no compass. */
 export function SteeringCard() {
   const { t } = useTranslation();
-  const of = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) =>
+  const source = useAppStore('attitude', ({ hdgMagDeg, headingQuality }) =>
     hdgMagDeg === null && headingQuality !== 'waiting' ? 'cog' : 'heading',
   );
   return (
     <InstrumentCard
-      title={t(`instruments.${of}.title`)}
+      title={t(`instruments.${source}.title`)}
       icon="compass-outline"
       note={useHeadingWarning()}
       warn
-      lesser={of === 'heading' && <Cog />}
+      lesser={source === 'heading' && <Cog />}
       testID="tile-compass-heading"
     >
-      <Direction of={of} />
+      <Direction source={source} />
     </InstrumentCard>
   );
 }

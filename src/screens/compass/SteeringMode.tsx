@@ -15,10 +15,10 @@ import { useBallSource } from './useBallSource';
 import { useTargetMarkerDeg } from './useTargetMarkerDeg';
 
 /** Of the screen's height, when it is upright. */
-const CARDS_SHARE = 0.2;
+const CARDS_HEIGHT_FRACTION = 0.2;
 
-/** The ball, as large as its place allows. */
-function Binnacle() {
+/** The ball, as large as its container allows. */
+function FittedBall() {
   const styles = useStyles();
   const { name } = useTheme();
   const [box, onLayout] = useMeasured();
@@ -42,37 +42,37 @@ function Binnacle() {
   );
 }
 
-export function SteeringMode({ foot }: { foot: ReactNode }) {
+export function SteeringMode({ footer }: { footer: ReactNode }) {
   const styles = useStyles();
   const { tablet } = useTheme();
   const { width, height } = useFrame();
-  const wide = width > height;
-  const stacked = wide && tablet;
+  const isLandscape = width > height;
+  const isStacked = isLandscape && tablet;
   return (
-    <View style={[styles.mode, wide && styles.row]}>
+    <View style={[styles.mode, isLandscape && styles.row]}>
       <View style={styles.ball}>
-        <Binnacle />
+        <FittedBall />
       </View>
-      <View style={wide ? styles.beside : styles.below}>
+      <View style={isLandscape ? styles.beside : styles.below}>
         <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.stack}>
           <View
             style={[
               styles.stack,
-              !stacked && styles.row,
-              !wide && { minHeight: height * CARDS_SHARE },
+              !isStacked && styles.row,
+              !isLandscape && { minHeight: height * CARDS_HEIGHT_FRACTION },
             ]}
           >
-            <View style={stacked ? styles.grow : styles.wider}>
+            <View style={isStacked ? styles.grow : styles.wider}>
               <SteeringCard />
             </View>
-            <View style={stacked ? styles.grow : styles.narrower}>
+            <View style={isStacked ? styles.grow : styles.narrower}>
               <HeelWidget testIDPrefix="compass-" />
             </View>
           </View>
           <SteeringCaution />
           <TargetStrip />
         </ScrollView>
-        {foot}
+        {footer}
       </View>
     </View>
   );

@@ -17,26 +17,26 @@ export function CancelHold({ onHeld }: { onHeld: () => void }) {
   const [progress] = useState(() => new Animated.Value(0));
 
   // Not onLongPress, which gives up when a finger slides 10 px, as one does on a rolling boat.
-  function begin() {
+  function startHold() {
     Animated.timing(progress, {
       toValue: 1,
       duration: HOLD_MS,
       easing: Easing.linear,
       useNativeDriver: false,
-    }).start(({ finished }) => finished && finish());
+    }).start(({ finished }) => finished && completeHold());
   }
 
-  function finish() {
+  function completeHold() {
     haptics.tap();
     onHeld();
   }
 
   return (
     <AppPressable
-      onPressIn={begin}
+      onPressIn={startHold}
       onPressOut={() => progress.setValue(0)}
       accessibilityActions={[{ name: 'longpress', label: t('mob.cancel.label') }]}
-      onAccessibilityAction={finish}
+      onAccessibilityAction={completeHold}
       style={styles.button}
     >
       <AppText kind="strong" maxFontSizeMultiplier={1.05}>

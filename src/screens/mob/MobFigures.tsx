@@ -16,31 +16,28 @@ import { useRangeTo } from './useRangeTo';
 
 export function MobFigures({ event }: { event: MobEvent }) {
   const { t } = useTranslation();
-  const { formatDistance } = useUnits();
+  const { formatDistance, formatSpeed, formatTrueDirection } = useUnits();
   const styles = useStyles();
   const { width, height } = useFrame();
-  const stacked = useTheme().tablet && width > height;
+  const isStacked = useTheme().tablet && width > height;
   const range = useRangeTo(event);
   const distance = formatDistance(range?.distM);
-  const units = useUnits();
-  const bearing = units.formatTrueDirection(range?.trueDeg);
-  const sog = units.formatSpeed(
-    useAppStore('position', ({ fix, live }) => (live ? fix?.sogKn : null)),
-  );
-  const large = {
+  const bearing = formatTrueDirection(range?.trueDeg);
+  const sog = formatSpeed(useAppStore('position', ({ fix, live }) => (live ? fix?.sogKn : null)));
+  const readingProps = {
     chars: 4,
     minHeight: height / 12,
     color: useAppStore('position', getFixStatus) === 'good' ? 'text' : 'stale',
   } as const;
   return (
-    <View style={[styles.figures, stacked && styles.stacked]}>
+    <View style={[styles.figures, isStacked && styles.stacked]}>
       <View style={styles.card}>
         <Reading
           label={t('mob.distance')}
           unit={distance.unit}
           digits={distance.digits}
           testID="mob-distance"
-          {...large}
+          {...readingProps}
         />
         <View style={styles.ruled}>
           <LesserReading
@@ -57,7 +54,7 @@ export function MobFigures({ event }: { event: MobEvent }) {
           unit={bearing.unit}
           digits={bearing.digits}
           testID="mob-bearing"
-          {...large}
+          {...readingProps}
         />
         <View style={styles.ruled}>
           <LesserReading
@@ -90,7 +87,7 @@ export function CasualtyPosition({ event }: { event: MobEvent }) {
 }
 
 const useStyles = makeStyles(({ colors, sideways }) => {
-  const framed = {
+  const cardStyle = {
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderColor: colors.border,
@@ -100,14 +97,14 @@ const useStyles = makeStyles(({ colors, sideways }) => {
   return {
     figures: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
     stacked: { flexDirection: 'column' },
-    card: { ...framed, flex: 1, paddingTop: space.xs },
+    card: { ...cardStyle, flex: 1, paddingTop: space.xs },
     ruled: {
       paddingVertical: sideways ? 2 : space.xs,
       borderTopWidth: 1,
       borderColor: colors.border,
     },
     position: {
-      ...framed,
+      ...cardStyle,
       flexGrow: 1,
       paddingVertical: 2,
       borderColor: colors.danger,

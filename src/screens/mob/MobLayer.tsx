@@ -9,7 +9,7 @@ import { useLocationRemedy } from '../../hooks/useLocationRemedy';
 import { followedMob } from '../../store/mobStore';
 import { MobScreen } from './MobScreen';
 
-function Refusal() {
+function LocationRefusalSheet() {
   const { t } = useTranslation();
   const { mob } = useApp().services;
   const remedy = useLocationRemedy();
@@ -30,6 +30,6 @@ function Refusal() {
 export function MobLayer() {
   const showing = useAppStore('mob', (mob) => mob.showing);
   const event = useAppStore('mob', followedMob);
-  if (showing === 'refusal') return <Refusal />;
+  if (showing === 'refusal') return <LocationRefusalSheet />;
   return showing === 'screen' && event ? <MobScreen event={event} /> : null;
 }

@@ -57,7 +57,7 @@ function MobGuidance({ event, onOpenMayday, onCancelHeld }: GuidanceProps) {
         closeLabel={t('mob.hide')}
         onClose={mob.hide}
       />
-      <View style={[styles.body, isLandscape && styles.abreast]}>
+      <View style={[styles.body, isLandscape && styles.row]}>
         <ScrollView
           tabIndex={0}
           bounces={false}
@@ -99,7 +99,7 @@ export function MobScreen({ event }: { event: MobEvent }) {
   const { t } = useTranslation();
   const { mob } = useApp().services;
   const offered = useAppStore('mob', (state) => state.offered);
-  const [cancelling, setCancelling] = useState<MobEvent | null>(null);
+  const [eventToCancel, setEventToCancel] = useState<MobEvent | null>(null);
   const [isMaydayOpen, setMaydayOpen] = useState(false);
   const closeMayday = () => setMaydayOpen(false);
   // Keeps the heading and its quality current while the Mayday card replaces the dial.
@@ -115,7 +115,7 @@ export function MobScreen({ event }: { event: MobEvent }) {
         <MobGuidance
           event={event}
           onOpenMayday={() => setMaydayOpen(true)}
-          onCancelHeld={() => setCancelling(event)}
+          onCancelHeld={() => setEventToCancel(event)}
         />
       )}
       {offered ? (
@@ -133,16 +133,16 @@ export function MobScreen({ event }: { event: MobEvent }) {
           onConfirm={mob.addOffered}
           onClose={mob.dropOffered}
         />
-      ) : cancelling ? (
+      ) : eventToCancel ? (
         <ConfirmSheet
           frame={SheetFrame}
           danger
-          title={t('mob.cancel.title', formatMobEvent(cancelling))}
-          body={t('mob.cancel.body', formatMobEvent(cancelling))}
-          confirmLabel={t('mob.cancel.confirm', formatMobEvent(cancelling))}
+          title={t('mob.cancel.title', formatMobEvent(eventToCancel))}
+          body={t('mob.cancel.body', formatMobEvent(eventToCancel))}
+          confirmLabel={t('mob.cancel.confirm', formatMobEvent(eventToCancel))}
           cancelLabel={t('mob.cancel.keep')}
-          onConfirm={() => mob.cancel(cancelling.id)}
-          onClose={() => setCancelling(null)}
+          onConfirm={() => mob.cancel(eventToCancel.id)}
+          onClose={() => setEventToCancel(null)}
         />
       ) : null}
     </>
@@ -154,7 +154,7 @@ const useStyles = makeStyles(({ mobSize, mobZone, tabBarHeight, target }) => {
   const canSpanUnderMob = tabBarHeight >= target + space.sm;
   return {
     body: { flex: 1, paddingHorizontal: space.sm },
-    abreast: { flexDirection: 'row', gap: space.sm },
+    row: { flexDirection: 'row', gap: space.sm },
     guide: { flex: 1 },
     guideContent: { flexGrow: 1, gap: space.xs, paddingVertical: space.sm },
     dial: { flexGrow: 1, minHeight: MIN_DIAL_SIZE_PX },

@@ -11,9 +11,9 @@ import { formatMobEvent } from '../../presentation/mob';
 export function PointChoice({ followedId }: { followedId: string }) {
   const { t } = useTranslation();
   const { mob } = useApp().services;
-  const active = useAppStore('mob', (state) => state.events).filter(isActive);
-  if (active.length < 2) return null;
-  const options = active
+  const activeEvents = useAppStore('mob', (state) => state.events).filter(isActive);
+  if (activeEvents.length < 2) return null;
+  const options = activeEvents
     .reverse()
     .map((event) => ({ value: event.id, label: formatMobEvent(event).point }));
   return (

@@ -16,7 +16,7 @@ import {
 } from '../../domain/navigation/route';
 import { NAVIGATION_DIRECTORY } from '../../domain/navigation/waypoint';
 import { t } from '../../i18n';
-import { followedMob } from '../../store/mobStore';
+import { hasActiveMob } from '../../store/mobStore';
 import { navigationRecordSchema } from '../../store/navigationStore';
 import { getGoodFix } from '../../store/positionSelectors';
 import type { AlarmService } from '../alarm';
@@ -46,7 +46,7 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
       finish: null,
     });
     if (previous && previous.targetIndex > 0) offerUndo(t('navigation.replaced'), previous);
-    if (followedMob(stores.mob.getState())) context.notify({ text: t('navigation.paused') });
+    if (hasActiveMob(stores.mob.getState())) context.notify({ text: t('navigation.paused') });
   }
 
   function offerUndo(text: string, previous: ActiveRoute): void {

@@ -13,7 +13,7 @@ import {
 import { createArrivalDetector } from '../../domain/navigation/arrivalDetector';
 import { createClosingSpeedEstimator } from '../../domain/navigation/closingSpeed';
 import { formatTargetName } from '../../presentation/navigation';
-import { followedMob } from '../../store/mobStore';
+import { hasActiveMob } from '../../store/mobStore';
 import type { AlarmService } from '../alarm';
 import { createEmitter } from '../emitter';
 import type { FeatureContext } from '../featureContext';
@@ -114,7 +114,7 @@ export function createRouteFollower(context: FeatureContext, alarm: AlarmService
 
     start(): void {
       arrivalAlert.start();
-      subscribeToSelector(stores.mob, (mob) => followedMob(mob) !== null, setPaused);
+      subscribeToSelector(stores.mob, hasActiveMob, setPaused);
       addCleanup(feed.onGoodFix(handleGoodFix));
       addCleanup(feed.onFix((fix) => fix.quality === 'unconfirmed' && handleUnconfirmedFix(fix)));
     },

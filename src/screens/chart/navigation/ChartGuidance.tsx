@@ -6,8 +6,11 @@ import { ChartCover } from '../ChartCoverage';
 
 const MIN_HEIGHT_WITH_CARD_PX = 780;
 const MIN_HEIGHT_WITH_PANEL_PX = 520;
-/** In landscape, a card or panel stands beside the guidance. */
 const MIN_SHARED_WIDTH_PX = 740;
+
+/** Whether a card, a panel or the plot bar fits beside the guidance in landscape. */
+export const hasRoomBesideGuidance = (view: Size, isGloveMode: boolean): boolean =>
+  !isGloveMode && view.width >= MIN_SHARED_WIDTH_PX;
 
 interface Props {
   view: Size | null;
@@ -24,7 +27,7 @@ export function ChartGuidance({ view, hasCard, hasPanel }: Props) {
   const route = useActiveRoute();
   if (!route || !view) return null;
   const canShare = sideways
-    ? !glove && view.width >= MIN_SHARED_WIDTH_PX
+    ? hasRoomBesideGuidance(view, glove)
     : tablet || view.height >= (hasCard ? MIN_HEIGHT_WITH_CARD_PX : MIN_HEIGHT_WITH_PANEL_PX);
   if ((hasCard || hasPanel) && !canShare) return null;
   return (
