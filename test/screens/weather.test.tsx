@@ -116,6 +116,13 @@ describe('forecast table', () => {
     expect(screen.getByText('Loading the forecast')).toBeOnTheScreen();
   });
 
+  test('gives the age of an outdated model run for a tapped point', async () => {
+    modifySteps(() => ({ issuedAt: new Date(harness.clock.nowMs() - 30 * HOUR_MS).toISOString() }));
+    await renderChartView(<ForecastCard />);
+    act(() => harness.services.weather.selectPoint(BAY));
+    expect(screen.getByText('Issued 30 h ago')).toBeOnTheScreen();
+  });
+
   test('says how far a tapped point is from the boat', async () => {
     await renderChartView(<ForecastCard />);
     const point = destination(harness.state('position').fix, 270, 50 * M_PER_NM);

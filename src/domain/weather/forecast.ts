@@ -1,5 +1,5 @@
 import { latticeOf } from './area';
-import { betweenSteps, stepsAround, type Quantity } from './frame';
+import { betweenSteps, HOUR_MS, stepsAround, type Quantity } from './frame';
 import { resample, type Places } from './lattice';
 import type { SavedForecast } from './saved';
 import { unpack, type WeatherGrid } from './wire';
@@ -37,3 +37,9 @@ export function valuesAt(
 export function issuedMs({ steps, timesMs }: AreaForecast, timeMs: number): number {
   return Date.parse(steps[stepsAround(timesMs, timeMs)?.high ?? 0]?.issuedAt ?? '');
 }
+
+/** Models run several times a day, so an older run means that the relay has stopped updating. */
+const MAX_RUN_AGE_MS = 24 * HOUR_MS;
+
+export const isRunOutdated = (forecast: AreaForecast, timeMs: number, nowMs: number): boolean =>
+  nowMs - issuedMs(forecast, timeMs) > MAX_RUN_AGE_MS;

@@ -14,7 +14,7 @@ export const weather = {
   earlier: 'Eine Stunde früher',
   later: 'Eine Stunde später',
   issued: 'Stand: vor {{age}}',
-  expired: 'Alte Vorhersage, vor {{age}} gespeichert',
+  expired: 'Veraltet, vor {{age}} geladen',
   coarse: 'Grobes Raster: hier evtl. falsch',
   legend: 'Farbskala {{layer}}: {{values}} {{unit}}',
   isobars: 'Isobaren alle {{interval}}',

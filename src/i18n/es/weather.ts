@@ -14,7 +14,7 @@ export const weather = {
   earlier: 'Una hora antes',
   later: 'Una hora después',
   issued: 'Emitida hace {{age}}',
-  expired: 'Previsión antigua, guardada hace {{age}}',
+  expired: 'Antigua, de hace {{age}}',
   coarse: 'Poco detalle: aquí puede fallar',
   legend: '{{layer}}, escala de colores: {{values}} {{unit}}',
   isobars: 'Isobaras cada {{interval}}',

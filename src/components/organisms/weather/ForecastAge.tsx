@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { issuedMs, type AreaForecast } from '../../../domain/weather/forecast';
+import { isRunOutdated, issuedMs, type AreaForecast } from '../../../domain/weather/forecast';
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
 import { formatForecastAge } from '../../../presentation/weather';
 import { AppText } from '../../atoms/AppText';
@@ -10,8 +10,9 @@ export function ForecastAge({ forecast, timeMs }: { forecast: AreaForecast; time
   const { t } = useTranslation();
   const nowMs = useMinuteMs();
   const age = formatForecastAge(nowMs - issuedMs(forecast, timeMs ?? nowMs));
+  const isOutdated = isRunOutdated(forecast, timeMs ?? nowMs, nowMs);
   return (
-    <AppText kind="caption" maxFontSizeMultiplier={1.3}>
+    <AppText kind="caption" color={isOutdated ? 'warning' : undefined} maxFontSizeMultiplier={1.3}>
       {t('weather.issued', { age })}
     </AppText>
   );

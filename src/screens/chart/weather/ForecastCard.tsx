@@ -9,6 +9,7 @@ import { ForecastAge } from '../../../components/organisms/weather/ForecastAge';
 import { ForecastTable } from '../../../components/organisms/weather/ForecastTable';
 import { ForecastWarnings } from '../../../components/organisms/weather/ForecastWarnings';
 import { useRoundedBoatPosition } from '../../../components/organisms/weather/useRoundedBoatPosition';
+import { isRunOutdated } from '../../../domain/weather/forecast';
 import { extractPointForecast } from '../../../domain/weather/pointForecast';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -90,6 +91,9 @@ export const ForecastCard = memo(function ForecastCard() {
       </View>
       <ScrollView style={styles.scroll} contentContainerStyle={styles.body}>
         <ForecastWarnings {...status} />
+        {point !== 'boat' && isRunOutdated(forecast, scene.timeMs, nowMs) && (
+          <ForecastAge forecast={forecast} timeMs={scene.timeMs} />
+        )}
         <ForecastTable
           forecast={pointForecast}
           isLoading={isLoading}
