@@ -47,9 +47,10 @@ export function validateUploadKey(env: Record<string, string | undefined>): void
 }
 
 /** Signs Android release builds with the operator's upload key. */
-const withUploadKey: ConfigPlugin = (config) =>
-  withAppBuildGradle(config, (mod) => {
-    validateUploadKey(process.env);
+const withUploadKey: ConfigPlugin = (config) => {
+  // Outside the mod, so that a failure leaves no half-generated project.
+  validateUploadKey(process.env);
+  return withAppBuildGradle(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({
       src: mod.modResults.contents,
       newSrc: SIGNING_GROOVY,
@@ -60,5 +61,6 @@ const withUploadKey: ConfigPlugin = (config) =>
     }).contents;
     return mod;
   });
+};
 
 export default withUploadKey;
