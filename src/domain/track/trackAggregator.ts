@@ -2,7 +2,7 @@ import { createLine, type TrackLine, type TrackProgress } from './line';
 import { isPoint, type Entry, type Metadata } from './pointsFile';
 import type { SpeedSample } from './speeds';
 import { createTotals, type GapSummary } from './totals';
-import { isWithinTrim, NO_TRIM, type TrackMobMark, type TrackPoint } from './track';
+import { isWithinTrim, NO_TRIM, type TrackMobMark, type TrackPoint, type TrackTrim } from './track';
 import { createTrimPointSampler } from './trimPoints';
 
 /** What is drawn of a track. Its size does not grow with the number of points. */
@@ -34,9 +34,11 @@ const createAccumulators = () => ({
 
 /**
  * Folds the lines of a points file into everything that the app shows of a track. Recording and
- * reading both go through here, so they cannot disagree. Points outside `trim` are skipped.
+ * reading both go through here, so they cannot disagree. Points outside `initialTrim` are
+ * skipped. Without one, a trim line that hides every point so far takes effect as it is read.
  */
-export function createTrackAggregator(trim = NO_TRIM) {
+export function createTrackAggregator(initialTrim?: TrackTrim) {
+  let trim = initialTrim;
   const metadata: Metadata = {};
   let state = createAccumulators();
   let mobMarks: TrackMobMark[] = [];
@@ -82,8 +84,7 @@ export function createTrackAggregator(trim = NO_TRIM) {
     if (entry.segment) segmentStart = entry;
     if (entry.mob) addMobMark(entry.mob);
     if (entry.longGapAt !== undefined) updateLongGap(entry.longGapAt);
-    // A trim of every point so far needs no second pass, so it applies during a recording.
-    if (entry.trim?.fromIndex === nextIndex && trim === NO_TRIM) {
+    if (!trim && entry.trim?.fromIndex === nextIndex) {
       trim = entry.trim;
       state = createAccumulators();
     }
@@ -99,7 +100,7 @@ export function createTrackAggregator(trim = NO_TRIM) {
     /** The newest value of each field. `held` lasts only until a point follows it. */
     metadata: metadata as Readonly<Metadata>,
     /** The trim in effect. If `metadata.trim` differs, the file must be read again with that one. */
-    getTrim: () => trim,
+    getTrim: () => trim ?? NO_TRIM,
     getLongGap: () => longGap,
     getEndPoints: () => ({ first: state.first, last: state.last }),
     getFigures: () => ({ ...state.totals.getFigures(), waypoints: mobMarks }),

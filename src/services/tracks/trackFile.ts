@@ -95,6 +95,9 @@ export function createTrackFile(
     /** The header must be written first. */
     getIndexEntry,
 
+    /** Applies `trim` whatever the file holds. Append it, or the file will disagree. */
+    readFile,
+
     /** The file's own trim applies. Passing it as `expectedTrim` saves a second pass. */
     async loadFile(expectedTrim?: TrackTrim): Promise<void> {
       await readFile(expectedTrim);

@@ -5,7 +5,7 @@ import { TRACKS_RECORD_KEY } from '../../store/tracksStore';
 import { createSerialQueue } from '../serialQueue';
 import type { ServiceContext } from '../serviceContext';
 import type { PointsFiles } from './pointsFiles';
-import { createTrackFile, getDefaultName } from './trackFile';
+import { createTrackFile, getDefaultName, type TrackFile } from './trackFile';
 
 const getSortKey = ({ state, startedAt }: Track) =>
   state === 'recording' ? Number.MAX_SAFE_INTEGER : Date.parse(startedAt);
@@ -44,10 +44,15 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
       notify({ text: t('tracks.lostPoints.notice', { name: damaged.name }), tone: 'warning' });
   }
 
-  /** Reads a track that is not being recorded, and completes its file where that was cut short. */
+  /** Reads a track that is not being recorded. */
   async function rebuildEntry(id: string): Promise<Track[]> {
     const file = createTrackFile(pointsFiles, id);
     await file.loadFile(findEntry(id)?.trim);
+    return completeFile(id, file);
+  }
+
+  /** Appends what a loaded `file` lacks. Returns its entry, or none if it is empty or deleted. */
+  function completeFile(id: string, file: TrackFile): Track[] {
     const { metadata, getEndPoints, getFigures } = file.getAggregator();
     const { first } = getEndPoints();
     const listed = findEntry(id);
@@ -119,10 +124,10 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
     trimTrack: (id: string, trim: TrackTrim) =>
       enqueueTask('unreadable', async () => {
         const file = createTrackFile(pointsFiles, id);
-        await file.loadFile(findEntry(id)?.trim);
+        await file.readFile(trim);
         if (findEntry(id)?.state !== 'done') return;
         file.appendEntries([{ trim }]);
-        putRebuiltEntries(await rebuildEntry(id));
+        putRebuiltEntries(completeFile(id, file));
       }),
 
     /** Moves the finished points files of `entries` into place and lists them. Rejects on a failure. */

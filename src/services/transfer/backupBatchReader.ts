@@ -9,6 +9,7 @@ import { getRouteContentKey } from '../../domain/navigation/route';
 import { getWaypointContentKey } from '../../domain/navigation/waypoint';
 import type { Settings } from '../../domain/settings';
 import { decodeEntry } from '../../domain/track/pointsFile';
+import { NO_TRIM } from '../../domain/track/track';
 import type { ImportKind } from '../../store/importStore';
 import { findTrack } from '../../store/tracksStore';
 import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './importBatch';
@@ -42,7 +43,7 @@ function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
       const isIdUsed = usedIds.has(id);
       const writer = isStored
         ? null
-        : createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim);
+        : createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim ?? NO_TRIM);
       current = { writer, isIdUsed };
       usedIds.add(id);
       trackCount += 1;

@@ -3,6 +3,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { getSettingChanges } from '../../../src/domain/backup/settingChanges';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
+import { NO_TRIM } from '../../../src/domain/track/track';
 import { createTrackXml, SAMPLE_GPX, wrapGpx } from '../../support/gpxSamples';
 import { startHarness } from '../../support/harness';
 import { startRecording } from '../../support/tracks';
@@ -127,6 +128,17 @@ test('a restore whose sheet is closed while it saves says that nothing was added
   harness.services.dataImport.closeImport();
   await saving;
   expect(harness.notices()).toEqual([expect.stringContaining('Nothing was added')]);
+});
+
+test('a track whose false start was restored keeps it in a backup', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(10, { lat: 40 });
+  await first.sail(120);
+  const { id, trim } = await first.stop();
+  expect(trim.fromIndex).toBeGreaterThan(0);
+  await first.services.tracks.trimTrack(id, NO_TRIM);
+  await importFile(second, await createBackup(first));
+  expect(second.state('tracks').tracks).toEqual(first.state('tracks').tracks);
 });
 
 test('the settings can be left out of a restore', async () => {
