@@ -2,9 +2,11 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { createMemoryFiles } from '../../dev/headless/files';
+import { createStores } from '../../src/store';
+import { createPersistence } from '../../src/store/persistence';
 import { startHarness } from '../support/harness';
 
-const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/stored/v1');
+const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/stored');
 
 /** The relative path and the text of every file below `subdirectory`. */
 function readFixtures(subdirectory) {
@@ -15,12 +17,12 @@ function readFixtures(subdirectory) {
 }
 
 const records = Object.fromEntries(
-  readFixtures('records').map(([path, text]) => [basename(path, '.json'), text]),
+  readFixtures('v1/records').map(([path, text]) => [basename(path, '.json'), text]),
 );
 
 function createFixtureFiles(fakeDevice) {
   const files = createMemoryFiles(fakeDevice);
-  for (const [path, text] of readFixtures('files')) void files.write(path, text);
+  for (const [path, text] of readFixtures('v1/files')) void files.write(path, text);
   return files;
 }
 
@@ -44,4 +46,17 @@ test('the app starts on all version 1 fixtures together without a warning', asyn
 test.each(['settings', 'position', 'mob'])('the version 1 %s record loads in full', async (key) => {
   const harness = await startHarnessWithFixtures();
   expect(harness.state(key)).toMatchObject(JSON.parse(records[key]).data);
+});
+
+// A record's file is named `KEY.json` or `KEY.VARIANT.json`.
+test.each(readFixtures('v1.1/records'))('the 1.1 record %s loads in full', async (name, text) => {
+  const [key] = name.split('.');
+  const storage = { get: async (readKey) => (readKey === key ? text : null), set: jest.fn() };
+  const onReadFailure = jest.fn();
+  const listener = { onReadFailure, onWriteFailure: jest.fn(), onWriteRecovery: jest.fn() };
+  const persistence = createPersistence(storage, listener);
+  const stores = createStores(persistence);
+  await persistence.waitUntilLoaded();
+  expect(onReadFailure).not.toHaveBeenCalled();
+  expect(stores[key].getState()).toMatchObject(JSON.parse(text).data);
 });

@@ -1,9 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { startHarness } from '../../support/harness';
 
-const readFixture = (path) => readFileSync(join(__dirname, '../../fixtures/stored', path), 'utf8');
+const FIXTURE_DIRECTORY = join(__dirname, '../../fixtures/stored');
+
+const readFixture = (path) => readFileSync(join(FIXTURE_DIRECTORY, path), 'utf8');
 const readIndex = (release) => JSON.parse(readFixture(`${release}/records/tracks.json`));
 
 async function openFixtures(release, index, editText = (text) => text) {
@@ -54,4 +56,28 @@ test('a track without times is exported without times', async () => {
   await services.tracks.exportGpx('imported');
   const gpx = await adapters.files.read(adapters.share.offered[0].path);
   expect(gpx.match(/<trkpt [^>]*><\/trkpt>/g)).toHaveLength(4);
+});
+
+test('a recording of 1.1 resumes with its MOB point, its loss and its open question', async () => {
+  const index = readFixture('v1.1/records/tracks.recording.json');
+  const [{ pointsFile }] = JSON.parse(index).data.tracks;
+  const harness = await startHarness();
+  await harness.adapters.files.write(pointsFile, readFixture(`v1.1/files/${pointsFile}`));
+  await harness.adapters.storage.set('tracks', index);
+  await harness.restart();
+  expect(harness.state('tracks')).toMatchObject({
+    recording: { points: 8, segments: 2, hasLostPoints: true, waypoints: [{ number: 1 }] },
+    longGap: { lastSeenAt: '2026-06-20T18:00:31.000Z', lastIndex: 6 },
+  });
+});
+
+test('the disk flags of 1.1 report the points that a full disk lost', async () => {
+  const harness = await startHarness();
+  const { files } = harness.adapters;
+  for (const { name } of await files.list('track-flags')) await files.remove(`track-flags/${name}`);
+  for (const name of readdirSync(join(FIXTURE_DIRECTORY, 'v1.1/files/track-flags'))) {
+    await files.write(`track-flags/${name}`, '');
+  }
+  await harness.restart();
+  expect(harness.notices()).toEqual([expect.stringContaining('closed while the phone was full')]);
 });

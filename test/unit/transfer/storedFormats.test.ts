@@ -32,6 +32,27 @@ test('a version 1 backup is restored whole', async () => {
   expect((await harness.services.anchorHistory.readAnchorage(id)).samples).toHaveLength(3);
 });
 
+test('a version 1 backup restores every setting but the dimmer', async () => {
+  const harness = await startHarness();
+  await importFile(harness, readFixture('backups/version-1.language.lubberline'));
+  const { data } = JSON.parse(readFixture('records/settings.language.json').toString());
+  expect(harness.state('settings')).toMatchObject({ ...data, brightness: null });
+});
+
+test('a GPX export of 1.1 is imported whole', async () => {
+  const harness = await startHarness();
+  await importFile(harness, readFixture('exports/everything.gpx'));
+  expect(await readUserData(harness)).toMatchObject({
+    tracks: [{ name: 'Evening sail', points: 8, segments: 2 }],
+    waypoints: [
+      { name: 'Ayala Cove', note: 'Mud & sand' },
+      { name: 'Île <⛵>' },
+      { name: 'MOB 1' },
+    ],
+    routes: [{ points: [{ name: 'Start' }, { lat: 37.87 }, { lon: -122.42 }] }],
+  });
+});
+
 test('stored import keys still match their file', async () => {
   const harness = await restoreFixture();
   for (const { pointsFile } of harness.state('tracks').tracks) {
