@@ -37,6 +37,7 @@ export function createPermissions({
   }
 
   return {
+    checkPermission,
     refresh,
     request,
 

@@ -108,7 +108,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'Die Ankerwache ist nicht gespeichert',
-      body: 'Das Handy ist evtl. voll. Geben Sie Speicher frei und prüfen Sie dann Ankerpunkt und Radius. Nach einem Neustart gelten wieder die alten Werte.',
+      body: 'Das Handy ist evtl. voll. Geben Sie Speicher frei und prüfen Sie dann den Tab „Anker“. Ein Neustart verwirft dort Ihre letzten Änderungen.',
     },
     preciseLocation: {
       title: 'Genauer Standort ist aus',
@@ -121,7 +121,7 @@ export const anchor = {
       remedy: 'Immer zulassen',
     },
     notifications: {
-      title: 'Mitteilungen sind aus',
+      title: 'Mitteilungen sind aus oder stumm',
       body: 'Der Alarm kommt nur als Ton. Sie werden nicht gewarnt, wenn das Handy die App beendet.',
       remedy: 'Mitteilungen erlauben',
     },

@@ -108,7 +108,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'The anchor watch is not saved',
-      body: 'The phone may be full. Free some space, then check the anchor point and radius. A restart brings back the old ones.',
+      body: 'The phone may be full. Free some space, then check the Anchor tab. A restart undoes your last changes there.',
     },
     preciseLocation: {
       title: 'Precise location is off',
@@ -121,7 +121,7 @@ export const anchor = {
       remedy: 'Allow all the time',
     },
     notifications: {
-      title: 'Notifications are off',
+      title: 'Notifications are off or muted',
       body: 'The alarm is sound-only. You get no warning if the phone closes the app.',
       remedy: 'Allow notifications',
     },

@@ -108,7 +108,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'La guardia de fondeo no está guardada',
-      body: 'El móvil puede estar lleno. Libera espacio y comprueba el punto de fondeo y el radio. Al reiniciar vuelven los anteriores.',
+      body: 'El móvil puede estar lleno. Libera espacio y comprueba la pestaña Fondeo. Al reiniciar se pierden tus últimos cambios en ella.',
     },
     preciseLocation: {
       title: 'Ubicación precisa desactivada',
@@ -121,7 +121,7 @@ export const anchor = {
       remedy: 'Permitir siempre',
     },
     notifications: {
-      title: 'Notificaciones desactivadas',
+      title: 'Notificaciones desactivadas o en silencio',
       body: 'La alarma solo será sonora. No habrá aviso si el móvil cierra la app.',
       remedy: 'Permitir notificaciones',
     },

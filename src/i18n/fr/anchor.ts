@@ -108,7 +108,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'La veille n’est pas enregistrée',
-      body: 'Le téléphone est peut-être plein. Libérez de l’espace, puis vérifiez le point de mouillage et le rayon. Un redémarrage rétablit les anciens.',
+      body: 'Le téléphone est peut-être plein. Libérez de l’espace, puis vérifiez l’onglet Ancre. Un redémarrage y annule vos dernières modifications.',
     },
     preciseLocation: {
       title: 'Position exacte désactivée',
@@ -121,7 +121,7 @@ export const anchor = {
       remedy: 'Toujours autoriser',
     },
     notifications: {
-      title: 'Notifications désactivées',
+      title: 'Notifications désactivées ou muettes',
       body: 'L’alarme est seulement sonore. Rien ne vous avertit si le téléphone ferme l’app.',
       remedy: 'Autoriser les notifications',
     },

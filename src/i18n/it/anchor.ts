@@ -112,7 +112,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'La guardia all’ancora non è salvata',
-      body: 'Il telefono potrebbe essere pieno. Libera spazio, poi controlla punto di fonda e raggio. Un riavvio ripristina quelli vecchi.',
+      body: 'Il telefono potrebbe essere pieno. Libera spazio, poi controlla la scheda Ancora. Un riavvio vi annulla le ultime modifiche.',
     },
     preciseLocation: {
       title: 'Posizione esatta disattivata',
@@ -125,7 +125,7 @@ export const anchor = {
       remedy: 'Consenti sempre',
     },
     notifications: {
-      title: 'Notifiche disattivate',
+      title: 'Notifiche disattivate o silenziate',
       body: 'L’allarme è solo sonoro. Non ricevi avvisi se il telefono chiude l’app.',
       remedy: 'Consenti notifiche',
     },

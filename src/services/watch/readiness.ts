@@ -73,7 +73,12 @@ export function createReadiness(context: FeatureContext, alarm: AlarmService) {
   async function checkSystemSettings(): Promise<void> {
     checkedAtMs = elapsedClock.getElapsedMs();
     const handleError = logger.createErrorHandler('device', 'read volume or restrictions');
-    const reads = [...VOLUME_STREAMS.map(readVolume), readRestrictions()];
+    const reads = [
+      ...VOLUME_STREAMS.map(readVolume),
+      readRestrictions(),
+      // Notifications can be muted from the notification shade, with no change of foreground.
+      permissions.checkPermission('notifications'),
+    ];
     await Promise.all(reads.map((read) => read.catch(handleError)));
   }
 

@@ -160,6 +160,14 @@ describe('readiness', () => {
     expect(getIssues(harness)).toEqual(['backgroundRefused']);
   });
 
+  test('notices within 30 s that notifications were muted in the background', async () => {
+    const harness = await anchored({ conditions: { foreground: false } });
+    await harness.lie(5, 5);
+    await harness.grant({ notifications: 'denied' });
+    await harness.lie(5, 30);
+    expect(getIssues(harness)).toEqual(['notifications']);
+  });
+
   test('shows a notification for as long as an issue that arose while armed lasts', async () => {
     const harness = await anchored();
     await harness.set({ foreground: false, silentSwitch: true });
