@@ -3,7 +3,8 @@ import type { TideChange } from '../domain/tides/tideChange';
 import type { WindSample, WindSummary } from '../domain/weather/nightWind';
 import { t } from '../i18n';
 import { formatCompassPoint, formatSpeed } from './quantities';
-import { formatTideChange, formatTideTime } from './tides';
+import { formatTideChange } from './tides';
+import { formatClockMinutes } from './time';
 import { CALM_KN, formatForecastAge } from './weather';
 
 export interface NightWind extends WindSummary {
@@ -26,14 +27,14 @@ function formatNightWind(wind: NightWind, units: Units): string {
     ...changes.map((change) =>
       t('weather.night.change', {
         wind: formatWindSample(change, units, true),
-        time: formatTideTime(change.timeMs),
+        time: formatClockMinutes(change.timeMs),
       }),
     ),
   ].join(', ');
   const notes = [
     staleAgeMs !== null && t('weather.night.stale', { age: formatForecastAge(staleAgeMs) }),
     isCoarse && t('weather.night.coarse'),
-    endsEarlyMs !== null && t('weather.night.endsEarly', { time: formatTideTime(endsEarlyMs) }),
+    endsEarlyMs !== null && t('weather.night.endsEarly', { time: formatClockMinutes(endsEarlyMs) }),
   ]
     .filter(Boolean)
     .join(', ');

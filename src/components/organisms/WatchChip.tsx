@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { isPositionLive } from '../../domain/anchor/boatPosition';
+import { distanceM } from '../../domain/geodesy';
 import { getReportedAlarmSubject, isReportedAlarmResolved } from '../../domain/relay/remoteAlarms';
 import { isLinkLost, type RemoteWatchState } from '../../domain/relay/remoteWatch';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useBoatSwing } from '../../hooks/useSwing';
+import { useAppStorePair } from '../../hooks/useAppStorePair';
 import { useUnits } from '../../hooks/useUnits';
 import type { FormattedValue } from '../../presentation/quantities';
-import { getBoatAlarmSubject, isAnchorIdle } from '../../store/anchorStore';
+import { getBoatAlarmSubject, getSwingArea, isAnchorIdle } from '../../store/anchorStore';
 import { hasWatcherJoined } from '../../store/pairingStore';
 import { StatusChip } from '../molecules/StatusChip';
 import { CAUSE_ICONS } from './causeIcons';
@@ -60,11 +62,16 @@ export function WatchChip() {
   const isUnsaved = useAppStore('readiness', ({ issues }) => issues.includes('notSaved'));
   const isHealthy = watchStatus === 'armed' || watchStatus === 'watching';
   const status = isHealthy && isUnsaved ? 'not-saved' : watchStatus;
-  const { area, distM, isLive } = useBoatSwing();
-  const distance =
-    status === 'armed' && area && isLive
-      ? formatDistanceAndRadius(formatDistance(distM), formatDistance(area.radiusM))
-      : null;
+  const distance = useAppStorePair('anchor', 'time', (anchor, { nowMs, monoMs }) => {
+    const area = getSwingArea(anchor);
+    const position = anchor.boatPosition;
+    if (status !== 'armed' || !area || !position || !isPositionLive(position, nowMs, monoMs))
+      return null;
+    return formatDistanceAndRadius(
+      formatDistance(distanceM(area, position)),
+      formatDistance(area.radiusM),
+    );
+  });
   if (!status) return null;
 
   const statusText = t(`anchor.chip.${status}`);

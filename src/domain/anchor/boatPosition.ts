@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { STALE_AFTER_MS } from '../fix/fix';
+
 export const savedPositionSchema = z.object({
   lat: z.number(),
   lon: z.number(),
@@ -21,3 +23,6 @@ export const getPositionAgeMs = (
   nowMs: number,
   monoMs: number,
 ): number => Math.max(0, nowMs - position.wallMs, monoMs - position.monoMs);
+
+export const isPositionLive = (position: BoatPosition, nowMs: number, monoMs: number): boolean =>
+  getPositionAgeMs(position, nowMs, monoMs) <= STALE_AFTER_MS;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
+import { ZoomButtons } from '../../components/molecules/ZoomButtons';
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useSwingOverlays } from '../../components/organisms/chart/overlays/useSwingOverlays';
 import { getSwingFit } from '../../domain/anchor/swingFit';
@@ -84,24 +85,7 @@ export function SwingChart({ area, state, trail, boat, boatOverlay, endedAtMs, o
           />
         ))}
       <View style={styles.buttons}>
-        {hasZoomButtons && (
-          <>
-            <RoundButton
-              raised
-              repeatable
-              icon="plus"
-              label={t('chart.controls.zoomIn')}
-              onPress={() => changeZoom(1)}
-            />
-            <RoundButton
-              raised
-              repeatable
-              icon="minus"
-              label={t('chart.controls.zoomOut')}
-              onPress={() => changeZoom(-1)}
-            />
-          </>
-        )}
+        {hasZoomButtons && <ZoomButtons onZoom={changeZoom} />}
         {userCamera && (
           <RoundButton
             raised
