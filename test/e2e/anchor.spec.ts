@@ -3,12 +3,12 @@ import { expect, test } from './support';
 
 const AT_REST = { path: '/anchor', calm: true, boat: { speedKn: 0, headingDeg: 60 } };
 
-const watchOf = async (device) => (await device.state('anchor')).watch;
-const inDialog = ({ page }, name) =>
+const getWatch = async (device) => (await device.state('anchor')).watch;
+const getDialogButton = ({ page }, name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 /** The file that the page's speaker is really playing. */
-const heard = ({ page }) =>
+const pollSpeakerFile = ({ page }) =>
   expect.poll(() =>
     page
       .locator('#speaker')
@@ -39,9 +39,9 @@ test('acceptance 7: 30 m from a 20 m circle it sounds within 3 fixes, in the bac
   const { lat, lon } = (await device.state('position')).fix;
   await expect(page.getByRole('alertdialog', { name: 'Anchor dragging' })).toBeVisible();
   await expect(page.getByTestId('alarm-distance')).toHaveText('30 m');
-  await heard(device).toContain('dragging');
+  await pollSpeakerFile(device).toContain('dragging');
   await device.press('Acknowledge');
-  await heard(device).toBe('');
+  await pollSpeakerFile(device).toBe('');
   await device.sail({ distanceM: 30, headingDeg: 180, speedKn: 3 });
   await expect(page.getByTestId('anchor-figures')).toContainText('Armed');
   await expect(page.getByTestId('anchor-max')).toHaveText('30');
@@ -49,7 +49,7 @@ test('acceptance 7: 30 m from a 20 m circle it sounds within 3 fixes, in the bac
   await device.set({ foreground: false });
   await device.place({ lat, lon, speedKn: 0 });
   await device.advance(3);
-  await heard(device).toContain('dragging');
+  await pollSpeakerFile(device).toContain('dragging');
   expect(await device.outputs()).toMatchObject({
     vibrating: true,
     notifications: expect.arrayContaining([expect.objectContaining({ title: 'Anchor dragging' })]),
@@ -68,8 +68,8 @@ test('the anchor is set afterwards off the bow, and arming outside or disarming 
   await device.press('Set anchor');
   await expect(page.getByTestId('anchor-figures')).toContainText('Not armed');
   const boat = (await device.state('position')).fix;
-  expect(distanceM(boat, await watchOf(device))).toBeCloseTo(45.5);
-  expect(Math.abs(bearingDeg(boat, await watchOf(device)) - 60)).toBeLessThan(1);
+  expect(distanceM(boat, await getWatch(device))).toBeCloseTo(45.5);
+  expect(Math.abs(bearingDeg(boat, await getWatch(device)) - 60)).toBeLessThan(1);
 
   await device.press('Arm');
   await expect(page.getByRole('dialog')).toContainText('The boat is outside the circle');
@@ -82,13 +82,13 @@ test('the anchor is set afterwards off the bow, and arming outside or disarming 
   await expect(page.getByText('Must be more than the depth')).toBeVisible();
   await page.getByLabel('Depth').fill('8');
   await device.press('Use it');
-  await expect.poll(() => watchOf(device)).toMatchObject({ state: 'idle', radiusM: 70 });
+  await expect.poll(() => getWatch(device)).toMatchObject({ state: 'idle', radiusM: 70 });
 
   await device.press('Arm');
   await device.press('Disarm');
-  expect((await watchOf(device)).state).toBe('armed');
-  await inDialog(device, 'Disarm').click();
-  expect((await watchOf(device)).state).toBe('idle');
+  expect((await getWatch(device)).state).toBe('armed');
+  await getDialogButton(device, 'Disarm').click();
+  expect((await getWatch(device)).state).toBe('idle');
 });
 
 test('dragging the pin sets the anchor, and asks first once armed', async ({ openDevice }) => {
@@ -105,7 +105,7 @@ test('dragging the pin sets the anchor, and asks first once armed', async ({ ope
 
   await dragEast();
   const boat = (await device.state('position')).fix;
-  const first = await watchOf(device);
+  const first = await getWatch(device);
   expect(bearingDeg(boat, first)).toBeCloseTo(90, 0);
   expect(distanceM(boat, first)).toBeGreaterThan(8);
 
@@ -114,10 +114,10 @@ test('dragging the pin sets the anchor, and asks first once armed', async ({ ope
   await device.press('Adjust');
   await dragEast();
   await expect(page.getByRole('dialog')).toContainText('Move the anchor point?');
-  expect((await watchOf(device)).lon).toBe(first.lon);
-  await inDialog(device, 'Move').click();
-  expect(distanceM(first, await watchOf(device))).toBeGreaterThan(8);
-  expect((await watchOf(device)).state).toBe('armed');
+  expect((await getWatch(device)).lon).toBe(first.lon);
+  await getDialogButton(device, 'Move').click();
+  expect(distanceM(first, await getWatch(device))).toBeGreaterThan(8);
+  expect((await getWatch(device)).state).toBe('armed');
 });
 
 test('a handle turns one edge of the keep-out sector', async ({ openDevice }) => {
@@ -178,13 +178,13 @@ test('arming lists what could silence the alarm, with remedies and the sound tes
   await device.press('Allow notifications');
   await expect(page.getByRole('dialog')).not.toContainText('sound-only');
 
-  await inDialog(device, 'Test sound').click();
-  await heard(device).toContain('dragging');
+  await getDialogButton(device, 'Test sound').click();
+  await pollSpeakerFile(device).toContain('dragging');
   await device.advance(5);
-  await heard(device).toBe('');
+  await pollSpeakerFile(device).toBe('');
   await device.press('Done');
   await expect(page.getByText('only works with the screen on')).toBeVisible();
-  expect((await watchOf(device)).state).toBe('armed');
+  expect((await getWatch(device)).state).toBe('armed');
 });
 
 test('Undo on a drop does not move an anchor point that has since been armed', async ({
@@ -202,5 +202,5 @@ test('Undo on a drop does not move an anchor point that has since been armed', a
     action.run();
     return watch;
   });
-  expect(await watchOf(device)).toMatchObject({ lat: armedWatch.lat, lon: armedWatch.lon });
+  expect(await getWatch(device)).toMatchObject({ lat: armedWatch.lat, lon: armedWatch.lon });
 });

@@ -4,11 +4,11 @@ import { resumePolling } from './support/watcher';
 
 const AT_ANCHOR = { path: '/anchor', calm: true, boat: { lat: 37.83, lon: -122.44, speedKn: 0 } };
 
-const soundOf = (device) => async () => (await device.outputs()).sound;
-const alarmOn = ({ page }, name) => page.getByRole('alertdialog', { name });
+const createSoundReader = (device) => async () => (await device.outputs()).sound;
+const getAlarmDialog = ({ page }, name) => page.getByRole('alertdialog', { name });
 
 /** An armed boat that shows its code, and a second phone that asks for one. */
-async function openBoth(openDevice) {
+async function openBoatAndWatcher(openDevice) {
   const [boat, watcher] = await Promise.all([
     openDevice(AT_ANCHOR),
     openDevice({ path: '/anchor', grants: { location: 'denied' } }),
@@ -24,20 +24,20 @@ async function openBoth(openDevice) {
 test('acceptance 8: a paired watcher rings for the boat’s alarm, and for "Link lost" after 60 s', async ({
   openDevice,
 }) => {
-  const { boat, watcher, code } = await openBoth(openDevice);
+  const { boat, watcher, code } = await openBoatAndWatcher(openDevice);
   await watcher.page.getByLabel('Pairing code').fill(code.toLowerCase());
   await watcher.press('Start watching');
   await expect(watcher.page.getByTestId('remote-details')).toContainText('37° 49.800′ N');
   await boat.advance(10);
   await expect(boat.page.getByRole('dialog')).toContainText('Watcher is listening');
-  expect(await soundOf(watcher)()).toBeNull();
+  expect(await createSoundReader(watcher)()).toBeNull();
 
   await boat.sail({ distanceM: 60 });
   await resumePolling(watcher);
-  await expect(alarmOn(watcher, 'Anchor dragging')).toBeVisible();
-  await expect.poll(soundOf(watcher)).toBe('dragging');
+  await expect(getAlarmDialog(watcher, 'Anchor dragging')).toBeVisible();
+  await expect.poll(createSoundReader(watcher)).toBe('dragging');
   await watcher.press('Acknowledge');
-  expect(await soundOf(boat)()).toBe('dragging');
+  expect(await createSoundReader(boat)()).toBe('dragging');
   await boat.press('Acknowledge');
   await resumePolling(watcher);
   await expect(watcher.page.getByText('Acknowledged on the boat’s phone.')).toBeVisible();
@@ -45,10 +45,10 @@ test('acceptance 8: a paired watcher rings for the boat’s alarm, and for "Link
   await boat.set({ connected: false });
   await watcher.advance(50);
   await expect(watcher.page.getByText('Waiting for the boat')).toBeVisible();
-  expect(await soundOf(watcher)()).toBeNull();
+  expect(await createSoundReader(watcher)()).toBeNull();
   await watcher.advance(10);
-  await expect(alarmOn(watcher, 'Link lost')).toBeVisible();
-  await expect.poll(soundOf(watcher)).toBe('link-lost');
+  await expect(getAlarmDialog(watcher, 'Link lost')).toBeVisible();
+  await expect.poll(createSoundReader(watcher)).toBe('link-lost');
 });
 
 test('a wrong code is refused, a scanned one pairs, and Disarm ends the watch quietly', async ({
@@ -56,7 +56,7 @@ test('a wrong code is refused, a scanned one pairs, and Disarm ends the watch qu
   expectedMessages,
 }) => {
   expectedMessages.push(/status of (404|410)/);
-  const { boat, watcher, code } = await openBoth(openDevice);
+  const { boat, watcher, code } = await openBoatAndWatcher(openDevice);
   await watcher.page.getByLabel('Pairing code').fill('zzz-zzz');
   await watcher.press('Start watching');
   await expect(watcher.page.getByText('Code not valid')).toBeVisible();
@@ -80,7 +80,7 @@ test('a wrong code is refused, a scanned one pairs, and Disarm ends the watch qu
 });
 
 test('joining lists what could silence the watcher’s alarm', async ({ openDevice }) => {
-  const { watcher, code } = await openBoth(openDevice);
+  const { watcher, code } = await openBoatAndWatcher(openDevice);
   await watcher.grant({ notifications: 'unasked' });
   await watcher.advance(2);
   await watcher.page.getByLabel('Pairing code').fill(code);
@@ -89,7 +89,7 @@ test('joining lists what could silence the watcher’s alarm', async ({ openDevi
 });
 
 test('an armed boat warns when its alarm cannot reach the watcher', async ({ openDevice }) => {
-  const { boat } = await openBoth(openDevice);
+  const { boat } = await openBoatAndWatcher(openDevice);
   await boat.press('Done');
   await boat.set({ connected: false });
   await boat.advance(40);

@@ -21,7 +21,7 @@ async function openWatcher(grants = {}) {
   return pair;
 }
 
-test('a code that leads nowhere is refused with its cause, and stays in the field', async () => {
+test('an invalid code is refused with its cause, and stays in the field', async () => {
   const { relay } = await openWatcher();
   async function expectRefusal(typed, message) {
     fireEvent.changeText(screen.getByLabelText('Pairing code'), typed);
@@ -49,12 +49,16 @@ test('scanning asks for the camera, then shows the boat as it was reported', asy
   expect(screen.getByText('Last update 4 s ago')).toBeOnTheScreen();
 });
 
-test('a denied camera leads to Settings, and one that will not start says so', async () => {
+test('a denied camera leads to Settings', async () => {
   const { watcher } = await openWatcher({ camera: 'denied' });
   await press('Scan QR code');
   await press('Open Settings');
   expect(watcher.outputs.settingsOpened).toBe('camera');
-  await act(() => watcher.grant({ camera: 'granted' }));
+});
+
+test('a camera that fails to start shows an error', async () => {
+  const { watcher } = await openWatcher();
+  await press('Scan QR code');
   act(watcher.adapters.scanner.fail);
   expect(screen.getByText('Could not start the camera')).toBeOnTheScreen();
 });

@@ -3,24 +3,24 @@ import type { ScreenState } from '../catalogue';
 
 const options = { path: '/anchor', scenario: 'wind-shift' };
 const IN_FEET = { ...options, settings: { lengthUnit: 'ft' } };
-const HINDERED = {
+const NOT_READY = {
   ...options,
   set: { volume: 0.2, exactAlarms: false, batteryOptimised: true },
   grants: { backgroundLocation: 'denied', notifications: 'denied' },
 };
 
-async function drop(device) {
+async function dropAnchor(device) {
   await advanceInBackground(device, 30);
   await device.press('Drop anchor here');
 }
 
-async function arm(device) {
-  await drop(device);
+async function armWatch(device) {
+  await dropAnchor(device);
   await device.press('Arm');
 }
 
-async function drag(device) {
-  await arm(device);
+async function dragAnchor(device) {
+  await armWatch(device);
   await advanceInBackground(device, 420);
 }
 
@@ -31,7 +31,7 @@ const thenPress = (first, name) => async (device) => {
 };
 
 async function addSector(device) {
-  await arm(device);
+  await armWatch(device);
   await advanceInBackground(device, 300);
   await device.press('Adjust');
   await device.page.getByRole('switch', { name: 'Keep-out sector' }).click();
@@ -39,7 +39,7 @@ async function addSector(device) {
 
 /** A watch with a gap in GPS, an alarm and its acknowledgement. */
 async function recordEvents(device) {
-  await arm(device);
+  await armWatch(device);
   await advanceInBackground(device, 120);
   await device.set({ receiver: 'lost' });
   await advanceInBackground(device, 45);
@@ -59,7 +59,7 @@ async function disarmWatch(device) {
 const openHistory = thenPress(thenPress(disarmWatch, 'Done'), 'History');
 const openAnchorage = thenPress(openHistory, /Alarms: 1/);
 
-const dragging = { ...options, scenario: 'slow-drag' };
+const DRAGGING = { ...options, scenario: 'slow-drag' };
 
 export const states: ScreenState[] = [
   { name: 'start', options },
@@ -69,7 +69,7 @@ export const states: ScreenState[] = [
     name: 'dropped',
     options,
     async reach(device) {
-      await drop(device);
+      await dropAnchor(device);
       await advanceInBackground(device, 90);
     },
   },
@@ -77,18 +77,22 @@ export const states: ScreenState[] = [
     name: 'armed',
     options,
     async reach(device) {
-      await arm(device);
+      await armWatch(device);
       await advanceInBackground(device, 900);
     },
   },
   {
     name: 'offset',
     options,
-    reach: thenPress(thenPress(drop, 'Adjust'), 'Set by distance and bearing'),
+    reach: thenPress(thenPress(dropAnchor, 'Adjust'), 'Set by distance and bearing'),
   },
-  { name: 'radius', options, reach: thenPress(drop, 'Radius 40 m. Change it') },
-  { name: 'armed-feet', options: IN_FEET, reach: arm },
-  { name: 'radius-feet', options: IN_FEET, reach: thenPress(drop, 'Radius 131 ft. Change it') },
+  { name: 'radius', options, reach: thenPress(dropAnchor, 'Radius 40 m. Change it') },
+  { name: 'armed-feet', options: IN_FEET, reach: armWatch },
+  {
+    name: 'radius-feet',
+    options: IN_FEET,
+    reach: thenPress(dropAnchor, 'Radius 131 ft. Change it'),
+  },
   {
     name: 'suggest-feet',
     options: IN_FEET,
@@ -99,7 +103,7 @@ export const states: ScreenState[] = [
       await device.page.getByLabel('Boat length').fill('36');
     },
   },
-  { name: 'suggest-errors', options, reach: thenPress(thenPress(drop, 'Suggest'), 'Use it') },
+  { name: 'suggest-errors', options, reach: thenPress(thenPress(dropAnchor, 'Suggest'), 'Use it') },
   {
     name: 'suggest',
     options,
@@ -112,9 +116,9 @@ export const states: ScreenState[] = [
   },
   {
     name: 'outside',
-    options: dragging,
+    options: DRAGGING,
     async reach(device) {
-      await drop(device);
+      await dropAnchor(device);
       await advanceInBackground(device, 420);
       await device.press('Arm');
     },
@@ -123,39 +127,39 @@ export const states: ScreenState[] = [
     name: 'move',
     options,
     async reach(device) {
-      await arm(device);
+      await armWatch(device);
       await device.press('Adjust');
       const chart = device.page.getByTestId('swing-chart');
       const pin = device.page.getByRole('img', { name: 'Anchor point' });
       await pin.dragTo(chart, { targetPosition: { x: 120, y: 90 }, steps: 10 });
     },
   },
-  { name: 'hindrances', options: HINDERED, reach: arm },
+  { name: 'readiness-sheet', options: NOT_READY, reach: armWatch },
   {
     name: 'muted',
     options: { ...options, set: { alarmVolume: 0.1, silentSwitch: true, doNotDisturb: true } },
-    reach: arm,
+    reach: armWatch,
   },
-  { name: 'hindered', options: HINDERED, reach: thenPress(arm, 'Done') },
+  { name: 'readiness-warning', options: NOT_READY, reach: thenPress(armWatch, 'Done') },
   {
     name: 'sound-test',
     options: { path: '/settings' },
     reach: (device) => device.press('Test sound'),
     settle: ({ page }) => page.getByText('Confirmation time').scrollIntoViewIfNeeded(),
   },
-  { name: 'disarm', options, reach: thenPress(arm, 'Disarm') },
-  { name: 'adjust', options, reach: thenPress(arm, 'Adjust') },
+  { name: 'disarm', options, reach: thenPress(armWatch, 'Disarm') },
+  { name: 'adjust', options, reach: thenPress(armWatch, 'Adjust') },
   { name: 'sector', options, reach: addSector },
   {
     name: 'uncertain',
     options: { ...options, set: { receiver: 'poor' } },
-    reach: drop,
+    reach: dropAnchor,
   },
   {
     name: 'watcher-not-told',
     options,
     async reach(device) {
-      await arm(device);
+      await armWatch(device);
       await device.run(({ app }) => app.services.pairing.pair());
       await device.set({ connected: false });
       await device.run(({ app }) => app.services.anchor.disarm());
@@ -163,31 +167,31 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'history-empty', options, reach: (device) => device.press('History') },
-  { name: 'history-current', options: dragging, reach: thenPress(recordEvents, 'History') },
-  { name: 'history-summary', options: dragging, reach: disarmWatch },
-  { name: 'history-list', options: dragging, reach: openHistory },
-  { name: 'history-anchorage', options: dragging, reach: openAnchorage },
-  { name: 'history-delete', options: dragging, reach: thenPress(openAnchorage, 'Delete') },
+  { name: 'history-current', options: DRAGGING, reach: thenPress(recordEvents, 'History') },
+  { name: 'history-summary', options: DRAGGING, reach: disarmWatch },
+  { name: 'history-list', options: DRAGGING, reach: openHistory },
+  { name: 'history-anchorage', options: DRAGGING, reach: openAnchorage },
+  { name: 'history-delete', options: DRAGGING, reach: thenPress(openAnchorage, 'Delete') },
   {
     name: 'alarm-back-inside',
-    options: dragging,
+    options: DRAGGING,
     async reach(device) {
-      await drag(device);
+      await dragAnchor(device);
       await device.run(({ app }) => app.services.anchor.setRadius(120));
       await device.advance(5);
     },
   },
-  { name: 'alarm-dragging', options: dragging, reach: drag },
+  { name: 'alarm-dragging', options: DRAGGING, reach: dragAnchor },
   {
     name: 'alarm-no-fix',
     options,
     async reach(device) {
-      await arm(device);
+      await armWatch(device);
       await advanceInBackground(device, 60);
       await device.set({ receiver: 'lost' });
       await advanceInBackground(device, 61);
     },
   },
-  { name: 'alarm-in-mob', options: dragging, reach: thenPress(drag, 'MOB, man overboard') },
-  { name: 'acknowledged', options: dragging, reach: thenPress(drag, 'Acknowledge') },
+  { name: 'alarm-in-mob', options: DRAGGING, reach: thenPress(dragAnchor, 'MOB, man overboard') },
+  { name: 'acknowledged', options: DRAGGING, reach: thenPress(dragAnchor, 'Acknowledge') },
 ];

@@ -7,24 +7,24 @@ import type { ScreenState } from '../catalogue';
 const ANCHOR = { lat: 37.8655, lon: -122.4755 };
 const options = { path: '/anchor', boat: { ...destination(ANCHOR, 250, 420), speedKn: 0 } };
 
-const shown = ({ page }, text) => page.getByText(text).first().waitFor();
+const waitForText = ({ page }, text) => page.getByText(text).first().waitFor();
 const chooseWatcher = ({ page }) => page.getByRole('radio', { name: 'Watcher' }).click();
 
 async function openPairing(device, text) {
   await device.press(/^Pair watcher/);
-  await shown(device, text);
+  await waitForText(device, text);
 }
 
-/** Pairs the device with a boat played from here, which swings for a while and then says `last`. */
-async function watchBoat(device, last = {}) {
+/** Pairs the device with a scripted boat, whose seventh message has the fields of `lastFields`. */
+async function watchBoat(device, lastFields = {}) {
   const relay = createRelayClient(urlOf(portsFrom(Number(new URL(device.page.url()).port)).relay));
-  const ticket = (await relay.open()).value;
-  const say = (seq, fields = {}) =>
-    relay.send(ticket, {
+  const credentials = (await relay.open()).value;
+  const sendMessage = (seq, fields = {}) =>
+    relay.send(credentials, {
       pos: { ...destination(ANCHOR, 20 + 14 * seq, 26 + (seq % 3)), accM: 4 },
       anchor: ANCHOR,
       radius: 40,
-      state: last.state === 'idle' ? 'idle' : 'armed',
+      state: lastFields.state === 'idle' ? 'idle' : 'armed',
       batteryPct: 86,
       charging: true,
       sentAt: seq,
@@ -32,17 +32,17 @@ async function watchBoat(device, last = {}) {
       ...fields,
     });
 
-  await say(0);
+  await sendMessage(0);
   await chooseWatcher(device);
-  await device.run(({ app }, code) => app.services.watcher.startWatching(code), ticket.code);
+  await device.run(({ app }, code) => app.services.watcher.startWatching(code), credentials.code);
   for (let seq = 1; seq <= 6; seq += 1) {
-    await say(seq, seq === 6 ? last : {});
+    await sendMessage(seq, seq === 6 ? lastFields : {});
     await expect
       .poll(async () => (await device.state('watcher')).remoteWatch.message.seq)
       .toBe(seq);
     await device.advance(5);
   }
-  return () => relay.end(ticket);
+  return () => relay.end(credentials);
 }
 
 export const states: ScreenState[] = [
@@ -67,7 +67,7 @@ export const states: ScreenState[] = [
       await openPairing(device, 'No watcher yet');
       await device.run(({ app }) => app.stores.pairing.setState({ secret: 'under-an-old-key' }));
       await device.advance(2);
-      await shown(device, 'Get a new code');
+      await waitForText(device, 'Get a new code');
     },
     expectedMessages: [/status of 401/],
   },
@@ -87,7 +87,7 @@ export const states: ScreenState[] = [
       await chooseWatcher(device);
       await device.page.getByLabel('Pairing code').fill('7KU 2MX');
       await device.press('Start watching');
-      await shown(device, 'Code not valid');
+      await waitForText(device, 'Code not valid');
     },
   },
   ...['granted', 'denied'].map((camera) => ({
@@ -171,7 +171,7 @@ export const states: ScreenState[] = [
     async reach(device) {
       const disarm = await watchBoat(device);
       await disarm();
-      await shown(device, 'Enter a new code');
+      await waitForText(device, 'Enter a new code');
     },
     expectedMessages: [/status of 410/],
   },

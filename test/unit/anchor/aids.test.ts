@@ -30,32 +30,34 @@ test.each([
   expect([stepRadius(radiusM, -1, 'm'), stepRadius(radiusM, 1, 'm')]).toEqual([down, up]);
 });
 
-test('the trail of a restless night stays small and still reaches back to its start', () => {
+test('a ten-hour trail is downsampled and keeps its start', () => {
   let trail = [];
-  const swing = (fromS, toS) => {
-    for (let s = fromS; s < toS; s += 10) {
-      trail = extendTrail(trail, { ...destination(BAY, s, 30), wallMs: s * 1000 });
-    }
-  };
-  swing(0, 10 * 3600);
+  for (let timeS = 0; timeS < 10 * 3600; timeS += 10) {
+    trail = extendTrail(trail, { ...destination(BAY, timeS, 30), wallMs: timeS * 1000 });
+  }
   expect(trail.length).toBeLessThanOrEqual(1000);
   expect(trail.filter(({ wallMs }) => wallMs < 3_600_000).length).toBeGreaterThan(20);
-  swing(23 * 3600, 23 * 3600 + 1);
-  expect(trail).toHaveLength(1);
+});
+
+test('the trail drops points older than twelve hours', () => {
+  const newPoint = { ...destination(BAY, 0, 30), wallMs: 12 * 3_600_000 + 1 };
+  expect(extendTrail([{ ...BAY, wallMs: 0 }], newPoint)).toEqual([newPoint]);
 });
 
 test.each(Object.keys(ALARM_PATTERNS_MS))(
-  'the file of %s is loud, and keeps its rhythm',
+  'the file of %s is loud, and follows its pattern',
   (sound) => {
     const wav = new WaveFile(readFileSync(`assets/sounds/${soundFileName(sound)}.wav`));
     const samples = wav.getSamples();
-    let at = 0;
-    const loud = ALARM_PATTERNS_MS[sound].map((ms) => {
-      const part = samples.slice(at, (at += (ms * wav.fmt.sampleRate) / 1000));
+    let endIndex = 0;
+    const loudParts = ALARM_PATTERNS_MS[sound].map((durationMs) => {
+      const startIndex = endIndex;
+      endIndex += (durationMs * wav.fmt.sampleRate) / 1000;
+      const part = samples.slice(startIndex, endIndex);
       const rms = Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length);
       return rms / 2 ** 15 > 0.8;
     });
-    expect(loud).toEqual(ALARM_PATTERNS_MS[sound].map((_, i) => i % 2 === 0));
+    expect(loudParts).toEqual(ALARM_PATTERNS_MS[sound].map((_, index) => index % 2 === 0));
     // iOS plays its default in place of a notification sound of 30 s or more.
     expect(samples.length / wav.fmt.sampleRate).toBeLessThan(30);
   },

@@ -10,6 +10,8 @@ const getActiveOutputs = (harness) => ({
 const ALL = { setSound: true, setVibration: true, setVolume: true, show: true };
 const NONE = { setSound: false, setVibration: false, setVolume: false, show: false };
 
+const LINK_LOST = { kind: 'link-lost', cause: 'boat', messageAgeS: 60, distM: null };
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('ringing', () => {
@@ -39,17 +41,17 @@ describe('ringing', () => {
   const calls = [...Object.keys(ALL), 'getVolume', 'schedule'];
 
   test.each(calls.flatMap((call) => Object.keys(faults).map((fault) => [call, fault])))(
-    'if %s %s the rest still happen, and it joins in once it can',
+    'if %s %s the other outputs still start, and it is retried',
     async (call, fault) => {
       const harness = await anchored({ conditions: { volume: 0.6 } });
       const port =
         call in harness.adapters.alarm ? harness.adapters.alarm : harness.adapters.notifications;
-      const broken = jest.spyOn(port, call).mockImplementation(faults[fault]);
+      const faultSpy = jest.spyOn(port, call).mockImplementation(faults[fault]);
       await harness.lie(5, 10);
       await harness.lie(30, call === 'getVolume' ? 6 : 3);
       expect(getActiveOutputs(harness)).toEqual(call in ALL ? { ...ALL, [call]: false } : ALL);
 
-      broken.mockRestore();
+      faultSpy.mockRestore();
       await harness.lie(30, 10);
       expect(getActiveOutputs(harness)).toEqual(ALL);
       await harness.acknowledge();
@@ -70,7 +72,7 @@ describe('ringing', () => {
 
   test('dragging is heard over an earlier alarm of lower priority', async () => {
     const harness = await anchored();
-    harness.services.alarm.raiseAlert({ kind: 'link-lost', distM: null, radiusM: 40 });
+    harness.services.alarm.raiseAlert(LINK_LOST);
     await harness.lie(30, 3);
     expect(harness.outputs.sound).toBe('dragging');
     expect(harness.state('alarm').activeAlerts.map(({ kind }) => kind)).toEqual([
@@ -81,7 +83,7 @@ describe('ringing', () => {
 
   test('acknowledging the highest alarm sounds the next one', async () => {
     const harness = await anchored();
-    harness.services.alarm.raiseAlert({ kind: 'link-lost', distM: null, radiusM: 40 });
+    harness.services.alarm.raiseAlert(LINK_LOST);
     await harness.lie(30, 3);
     await harness.acknowledge();
     expect(harness.outputs.sound).toBe('link-lost');

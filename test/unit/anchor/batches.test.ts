@@ -31,6 +31,19 @@ async function startWithBatches() {
   return { harness, deliverBatch, passBatches };
 }
 
+test.each([45, 3600])(
+  'setting the clock %s s forward between batches does not ring',
+  async (jumpS) => {
+    const { harness, deliverBatch, passBatches } = await startWithBatches();
+    await harness.wait(5);
+    harness.clock.setWall(harness.clock.nowMs() + jumpS * 1000);
+    await harness.wait(25);
+    await deliverBatch();
+    await passBatches(4);
+    expect(harness.watch().state).toBe('armed');
+  },
+);
+
 test('after deep sleep, the alarm rings 5 s after the next batch was due', async () => {
   const { harness } = await startWithBatches();
   await harness.sleep(600);

@@ -10,7 +10,7 @@ const DRAGGING = { state: 'alarm', cause: 'dragging' };
 const NO_FIX = { state: 'alarm', cause: 'no-fix' };
 
 /** The state after each `[timeMs, distM, accM]`. */
-function statesAfter(fixes, { anchor = BAY, confirmS = 0 } = {}) {
+function listStatesAfter(fixes, { anchor = BAY, confirmS = 0 } = {}) {
   let alarmState = createArmedState(0);
   return fixes.map(([timeMs, distM, accM = 4]) => {
     const fix = { ...destination(anchor, 90, distM), timeMs, monoMs: 0, accM };
@@ -19,8 +19,8 @@ function statesAfter(fixes, { anchor = BAY, confirmS = 0 } = {}) {
   });
 }
 
-const ringsAt = (...args) => statesAfter(...args).indexOf('alarm');
-const eachSecond = (...distances) => distances.map((distM, i) => [i * 1000, distM]);
+const findAlarmIndex = (...args) => listStatesAfter(...args).indexOf('alarm');
+const createFixesEachSecond = (...distances) => distances.map((distM, i) => [i * 1000, distM]);
 
 describe('evaluating fixes', () => {
   test.each([
@@ -40,7 +40,9 @@ describe('evaluating fixes', () => {
     fc.assert(
       fc.property(fc.array(fc.boolean(), { maxLength: 40 }), (outside) => {
         const third = outside.findIndex((out, i) => out && outside[i - 1] && outside[i - 2]);
-        expect(ringsAt(eachSecond(...outside.map((out) => (out ? 900 : 39))))).toBe(third);
+        expect(
+          findAlarmIndex(createFixesEachSecond(...outside.map((out) => (out ? 900 : 39)))),
+        ).toBe(third);
       }),
       { seed: 5 },
     );
@@ -48,28 +50,35 @@ describe('evaluating fixes', () => {
 
   test('fixes under 0.8 s apart count as one', () => {
     const fiveASecond = Array.from({ length: 12 }, (_, i) => [i * 200, 60]);
-    expect(fiveASecond[ringsAt(fiveASecond)][0]).toBe(1600);
+    expect(fiveASecond[findAlarmIndex(fiveASecond)][0]).toBe(1600);
   });
 
   test('a coarse fix neither adds to the count nor starts it again', () => {
-    const fixes = eachSecond(60, 60, 60, 60);
+    const fixes = createFixesEachSecond(60, 60, 60, 60);
     fixes[2].push(100);
-    expect(ringsAt(fixes)).toBe(3);
+    expect(findAlarmIndex(fixes)).toBe(3);
   });
 
-  test('it goes on counting when the receiver’s clock goes back', () => {
-    expect(ringsAt([[9e6, 60], ...eachSecond(60, 60)])).toBe(2);
+  test('it continues counting when the receiver’s clock goes back', () => {
+    expect(findAlarmIndex([[9e6, 60], ...createFixesEachSecond(60, 60)])).toBe(2);
   });
 
   test('a circle across 180° is still one circle', () => {
     const anchor = { lat: -16.8, lon: 179.9999 };
-    expect(ringsAt(eachSecond(39, 39, 39, 41, 41, 41), { anchor })).toBe(5);
+    expect(findAlarmIndex(createFixesEachSecond(39, 39, 39, 41, 41, 41), { anchor })).toBe(5);
   });
 
-  test('a confirmation time lets a shorter excursion pass, even if the clock jumps ahead', () => {
+  test('a confirmation time ignores a shorter excursion', () => {
     const outside = (seconds) => Array(seconds + 1).fill(60);
-    expect(ringsAt(eachSecond(...outside(14), 10, ...outside(15)), { confirmS: 15 })).toBe(31);
-    expect(ringsAt([...eachSecond(60, 60), [9e6, 60]], { confirmS: 15 })).toBe(-1);
+    expect(
+      findAlarmIndex(createFixesEachSecond(...outside(14), 10, ...outside(15)), { confirmS: 15 }),
+    ).toBe(31);
+  });
+
+  test('a clock that jumps ahead does not complete the confirmation time', () => {
+    expect(findAlarmIndex([...createFixesEachSecond(60, 60), [9e6, 60]], { confirmS: 15 })).toBe(
+      -1,
+    );
   });
 
   test('the confirmation time comes from Settings', async () => {
@@ -81,7 +90,7 @@ describe('evaluating fixes', () => {
     expect(harness.watch()).toMatchObject(DRAGGING);
   });
 
-  test('it hears of jumps that the instruments drop', async () => {
+  test('it counts jumps that the instruments drop', async () => {
     const harness = await anchored();
     for (const distM of [500, 1500, 2500]) await harness.lie(distM, 1);
     expect(harness.watch()).toMatchObject({ ...DRAGGING, maxDistM: 0 });

@@ -5,10 +5,10 @@ import { BAY, settle, startHarness } from '../../support/harness';
 import { anchored } from './anchored';
 
 const HOUR_MS = 3_600_000;
-const shiftClock = ({ clock }, byMs) => clock.setWall(clock.nowMs() + byMs);
+const shiftClock = ({ clock }, offsetMs) => clock.setWall(clock.nowMs() + offsetMs);
 
 /** Seconds until the siren sounds. */
-async function secondsToRing(harness, passSecond = () => harness.wait(1)) {
+async function countSecondsToRing(harness, passSecond = () => harness.wait(1)) {
   let seconds = 0;
   for (; harness.outputs.sound === null && seconds < 300; seconds += 1) await passSecond();
   return seconds;
@@ -18,7 +18,7 @@ test('30 m from a 20 m circle it rings at the third fix, with the screen off', a
   const harness = await anchored();
   await harness.set({ foreground: false });
   expect(harness.outputs).toMatchObject({ backgroundGps: 'precise', keptAlive: true });
-  expect(await secondsToRing(harness, () => harness.lie(30, 1))).toBe(3);
+  expect(await countSecondsToRing(harness, () => harness.lie(30, 1))).toBe(3);
 });
 
 describe('setting up', () => {
@@ -32,11 +32,14 @@ describe('setting up', () => {
     expect(harness.state('anchor').watch).toMatchObject({ ...BAY, radiusM: 40, state: 'idle' });
   });
 
-  test.each([9, 9.9, 501, NaN])('a radius of %s is refused and the old one stays', async (bad) => {
-    const harness = await anchored();
-    expect(() => harness.services.anchor.setRadius(bad)).toThrow();
-    expect(harness.watch().radiusM).toBe(20);
-  });
+  test.each([9, 9.9, 501, NaN])(
+    'a radius of %s is refused and the old one stays',
+    async (radiusM) => {
+      const harness = await anchored();
+      expect(() => harness.services.anchor.setRadius(radiusM)).toThrow();
+      expect(harness.watch().radiusM).toBe(20);
+    },
+  );
 
   test('the next anchor starts with the last radius, after a restart too', async () => {
     const harness = await anchored({ radiusM: 65 });
@@ -57,17 +60,21 @@ describe('setting up', () => {
     await harness.lie(32, 2);
     harness.services.anchor.placeAnchor(destination(BAY, 225, 10));
     expect(harness.watch()).toMatchObject({ id, armedAt, state: 'armed', maxDistM: 0 });
-    expect(await secondsToRing(harness, () => harness.lie(22, 1))).toBe(3);
+    expect(await countSecondsToRing(harness, () => harness.lie(22, 1))).toBe(3);
   });
 
-  test('only disarming ends it, and that ends every sound and background task', async () => {
+  test('removing the anchor, changing role and arming again leave a watch running', async () => {
     const harness = await anchored();
     await harness.lie(30, 3);
     harness.services.anchor.weighAnchor();
     harness.services.anchor.setRole('watcher');
     harness.services.anchor.arm();
     expect(harness.state('anchor')).toMatchObject({ role: 'boat', watch: { state: 'alarm' } });
+  });
 
+  test('disarming ends every sound and background task', async () => {
+    const harness = await anchored();
+    await harness.lie(30, 3);
     harness.services.anchor.disarm();
     await harness.wait(200);
     expect(harness.watch()).toMatchObject({ state: 'idle', cause: null, armedAt: null });
@@ -97,7 +104,7 @@ describe('over a restart', () => {
   test('three fixes outside ring although each came to a new process, and it rings on', async () => {
     const harness = await anchored();
     const oneFixALife = () => harness.lie(30, 1).then(() => harness.restart());
-    expect(await secondsToRing(harness, oneFixALife)).toBe(3);
+    expect(await countSecondsToRing(harness, oneFixALife)).toBe(3);
     expect(harness.state('alarm').activeAlerts).toMatchObject([{ distM: expect.closeTo(30) }]);
   });
 
@@ -126,7 +133,7 @@ describe('over a restart', () => {
     await harness.lie(5, 20);
     await harness.wait(20);
     await harness.restart(25);
-    expect(await secondsToRing(harness)).toBe(15);
+    expect(await countSecondsToRing(harness)).toBe(15);
   });
 
   test('a short restart of a quiet watch wakes nobody; a long one rings at once', async () => {
@@ -149,7 +156,7 @@ describe('over a restart', () => {
     await harness.lie(30, 20);
     shiftClock(harness, shiftMs);
     await harness.restart(10);
-    expect(await secondsToRing(harness, () => harness.lie(30, 1))).toBe(seconds);
+    expect(await countSecondsToRing(harness, () => harness.lie(30, 1))).toBe(seconds);
   });
 
   test('a version 1 record opens, and its watch carries on', async () => {
@@ -159,7 +166,7 @@ describe('over a restart', () => {
       watch: { ...BAY, radiusM: 55, state: 'acknowledged', cause: 'dragging', maxDistM: 61 },
       tackle: { rodeM: 30, depthM: 6, boatLengthM: 11 },
     });
-    expect(await secondsToRing(harness)).toBe(45);
+    expect(await countSecondsToRing(harness)).toBe(45);
   });
 });
 
@@ -187,7 +194,7 @@ test.each([
     shiftClock(harness, shiftMs);
     await harness.wait(1);
     await harness.restart();
-    expect(await secondsToRing(harness)).toBe(expectedS);
+    expect(await countSecondsToRing(harness)).toBe(expectedS);
   },
 );
 
