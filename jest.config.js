@@ -10,5 +10,6 @@ module.exports = {
     { ...plainNode, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     phoneProject('ios', ['native', 'screens']),
     phoneProject('android', ['native']),
+    require('./test/startup/jestProject'),
   ],
 };
