@@ -99,11 +99,12 @@ export function getUnitPlacement(
   digits: string,
   unit?: string,
 ): { labelUnit?: string; suffix?: string } {
+  if (!unit) return {};
   const northSymbols: string[] = [
     t('formats.northReference.magnetic'),
     t('formats.northReference.true'),
   ];
-  if (!unit || !northSymbols.includes(unit)) return { labelUnit: unit };
+  if (!northSymbols.includes(unit)) return { labelUnit: unit };
   return digits === UNKNOWN ? {} : { suffix: unit };
 }
 

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
-import axe from 'axe-core';
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../e2e/support';
@@ -12,6 +12,9 @@ import { listAlternatives, USUAL_MAIN_CONTENT } from './mainContent';
 
 const LOOKS = selectCheckLooks(process.env.LOOK, process.env.TRANSLATIONS);
 
+/** The minified build, since every state's page has to receive and parse it. */
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
 /** The pairing QR code and the share preview, once the user has asked to see them. */
 const FULL_COLOUR = /-full-colour$/;
 
@@ -19,9 +22,11 @@ const MAX_GREEN_OR_BLUE = 80;
 
 function findGlare(picture) {
   const { data, width } = PNG.sync.read(picture);
-  const at =
+  const pixelIndex =
     data.findIndex((value, i) => value > MAX_GREEN_OR_BLUE && (i % 4 === 1 || i % 4 === 2)) >> 2;
-  return at < 0 ? [] : [`not red at ${at % width}, ${Math.floor(at / width)}`];
+  return pixelIndex < 0
+    ? []
+    : [`not red at ${pixelIndex % width}, ${Math.floor(pixelIndex / width)}`];
 }
 
 const findAxeViolations = (page) =>
@@ -79,7 +84,7 @@ for (const state of allStates()) {
     });
     const { page } = device;
     const faults = [];
-    await page.evaluate(axe.source);
+    await page.evaluate(AXE_SOURCE);
 
     for (const [index, look] of LOOKS.entries()) {
       await applyLook(device, state, look, LOOKS[index - 1]);
