@@ -3,8 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useRoundedBoatPosition } from '../../../components/organisms/weather/useRoundedBoatPosition';
 import type { LatLon } from '../../../domain/geodesy';
 import type { TideChange } from '../../../domain/tides/tideChange';
-import { issuedMs } from '../../../domain/weather/forecast';
-import { HOUR_MS } from '../../../domain/weather/frame';
+import { isRunOutdated, issuedMs } from '../../../domain/weather/forecast';
 import { getNightEndMs, summarizeWind } from '../../../domain/weather/nightWind';
 import { extractPointForecast } from '../../../domain/weather/pointForecast';
 import { useApp } from '../../../hooks/useApp';
@@ -15,13 +14,9 @@ import { useUnits } from '../../../hooks/useUnits';
 import { formatNightAhead, type NightWind } from '../../../presentation/nightAhead';
 import type { ForecastStatus } from '../../../store/weatherStore';
 
-/** Models run several times a day, so an older run means that the relay has stopped updating. */
-const MAX_RUN_AGE_MS = 24 * HOUR_MS;
-
 function getStaleAgeMs({ forecast, expired }: ForecastStatus, nowMs: number): number | null {
   if (!forecast) return null;
-  const runAgeMs = nowMs - issuedMs(forecast, nowMs);
-  if (runAgeMs > MAX_RUN_AGE_MS) return runAgeMs;
+  if (isRunOutdated(forecast, nowMs, nowMs)) return nowMs - issuedMs(forecast, nowMs);
   return expired ? nowMs - forecast.fetchedMs : null;
 }
 
