@@ -27,6 +27,7 @@ export function formatFixWarning(
   lengthUnit: LengthUnit,
 ): string | null {
   if (!live || !fix) return t(hasRange ? 'mob.noFix' : 'mob.noRange');
-  if (fix.quality !== 'coarse') return null;
+  if (fix.quality === 'good') return null;
+  if (fix.quality === 'unconfirmed') return t('mob.unconfirmedFix');
   return t('mob.coarseFix', { distance: formatDistance(fix.accM, lengthUnit).text });
 }

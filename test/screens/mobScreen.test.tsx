@@ -207,3 +207,11 @@ test.each([
     expect(screen.getByTestId(`tile-${tile}`)).toHaveTextContent(expectedNote);
   }
 });
+
+test('a distance from an unconfirmed fix has a warning', async () => {
+  const harness = await renderSailingApp();
+  pressMob();
+  await act(() => harness.wait(20));
+  await act(async () => harness.fix(destination(harness.at, 0, 400)));
+  expect(screen.getByText(/GPS has not confirmed your position/)).toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ export const mob = {
   noPosition: 'Zeit gespeichert: {{time}}. Der erste GPS-Fix markiert die Position.',
   noFix: 'Kein Fix: Distanz und Peilung ab Ihrer letzten Position',
   noRange: 'Kein Fix seit dem Auslösen: noch keine Distanz oder Peilung',
+  unconfirmedFix: 'GPS hat Ihre Position nicht bestätigt',
   coarseFix: 'GPS schwach: Ihre Position kann um {{distance}} abweichen',
   cancel: {
     label: 'MOB beenden',

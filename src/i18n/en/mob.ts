@@ -19,6 +19,7 @@ export const mob = {
   noPosition: 'Time saved: {{time}}. The first GPS fix will mark the position.',
   noFix: 'No fix: distance and bearing are from your last position',
   noRange: 'No fix since the press: no distance or bearing yet',
+  unconfirmedFix: 'GPS has not confirmed your position',
   coarseFix: 'Weak GPS: your position may be wrong by {{distance}}',
   cancel: {
     label: 'Cancel MOB',

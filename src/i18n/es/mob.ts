@@ -19,6 +19,7 @@ export const mob = {
   noPosition: 'Hora guardada: {{time}}. La primera posición GPS marcará el punto.',
   noFix: 'Sin GPS: distancia y demora desde tu última posición',
   noRange: 'Sin GPS desde que pulsaste: aún no hay distancia ni demora',
+  unconfirmedFix: 'El GPS no ha confirmado tu posición',
   coarseFix: 'GPS débil: tu posición puede tener un error de {{distance}}',
   cancel: {
     label: 'Anular MOB',

@@ -19,6 +19,7 @@ export const mob = {
   noPosition: 'Heure notée : {{time}}. La première position GPS marquera le point.',
   noFix: 'Sans GPS : distance et relèvement depuis votre dernière position',
   noRange: 'Sans GPS depuis l’appui : pas encore de distance ni de relèvement',
+  unconfirmedFix: 'Le GPS n’a pas confirmé votre position',
   coarseFix: 'GPS faible : votre position peut être fausse de {{distance}}',
   cancel: {
     label: 'Annuler MOB',

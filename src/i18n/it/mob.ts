@@ -19,6 +19,7 @@ export const mob = {
   noPosition: 'Ora salvata: {{time}}. Il primo fix GPS segnerà la posizione.',
   noFix: 'Nessun fix: distanza e rilevamento dalla tua ultima posizione',
   noRange: 'Nessun fix da quando hai premuto: mancano distanza e rilevamento',
+  unconfirmedFix: 'Il GPS non ha confermato la tua posizione',
   coarseFix: 'GPS debole: la tua posizione può essere errata di {{distance}}',
   cancel: {
     label: 'Annulla MOB',

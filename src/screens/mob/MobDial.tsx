@@ -11,6 +11,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useArrowReference } from '../../hooks/useArrowReference';
 import { useSmoothHeading } from '../../hooks/useSmoothHeading';
 import { formatCompassPoint } from '../../presentation/quantities';
+import { getFixStatus } from '../../store/positionSelectors';
 import { DIGIT_FONT, makeStyles, useTheme } from '../../theme';
 import { useRangeTo } from './useRangeTo';
 
@@ -79,7 +80,7 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const live = useAppStore('position', (position) => position.live);
+  const hasGoodFix = useAppStore('position', getFixStatus) === 'good';
   const northRef = useAppStore('settings', (settings) => settings.headingRef);
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
   const { source } = useArrowReference();
@@ -120,7 +121,7 @@ export function MobDial({ event, size }: { event: MobEvent; size: number }) {
           </View>
         ) : (
           <Animated.View testID="mob-arrow" style={[StyleSheet.absoluteFill, arrowStyle]}>
-            <Arrow size={size} color={live ? colors.danger : colors.stale} />
+            <Arrow size={size} color={hasGoodFix ? colors.danger : colors.stale} />
           </Animated.View>
         )}
         {hasDirection && (
