@@ -56,7 +56,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
