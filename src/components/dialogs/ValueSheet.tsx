@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { Button } from '../atoms/Button';
 import { Field } from '../molecules/Field';
+import { FormActions } from './FormActions';
 import { Sheet } from './Sheet';
 
 interface Props<Value> {
@@ -33,21 +32,15 @@ export function ValueSheet<Value>({
   children,
   ...field
 }: Props<Value>) {
-  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { value: initial },
     resolver: zodResolver(z.object({ value: schema })),
   });
-  const save = handleSubmit(({ value }) => {
+  const saveValue = handleSubmit(({ value }) => {
     onSave(value);
     onClose();
   });
-  const actions = (
-    <>
-      <Button grow label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="primary" label={t('common.save')} onPress={() => void save()} />
-    </>
-  );
+  const actions = <FormActions onCancel={onClose} onSave={saveValue} />;
   return (
     <Sheet title={title} onClose={onClose} dirty={formState.isDirty} actions={actions}>
       <Field
@@ -55,7 +48,7 @@ export function ValueSheet<Value>({
         name="value"
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => void save()}
+        onSubmitEditing={() => void saveValue()}
         {...field}
       />
       {children}

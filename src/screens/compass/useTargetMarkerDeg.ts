@@ -1,7 +1,7 @@
 import { magneticFromTrue } from '../../domain/angles';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useArrowReference } from '../../hooks/useArrowReference';
-import { useGuidance } from '../../hooks/useGuidance';
+import { useGuidanceValue } from '../../hooks/useGuidance';
 import { getFixStatus } from '../../store/positionSelectors';
 import { useBallSource } from './useBallSource';
 
@@ -10,13 +10,14 @@ import { useBallSource } from './useBallSource';
  * while the ball shows a compass that must not be steered by.
  */
 export function useTargetMarkerDeg(): number | null {
-  const { bearingDeg } = useGuidance();
   const hasGoodFix = useAppStore('position', getFixStatus) === 'good';
   const isBallTrusted = useBallSource() === useArrowReference().source;
   const headingRef = useAppStore('settings', (settings) => settings.headingRef);
   const variationDeg = useAppStore('attitude', (attitude) => attitude.variationDeg);
-  if (bearingDeg === null || variationDeg === null || !hasGoodFix || !isBallTrusted) return null;
-  return Math.round(
-    headingRef === 'true' ? bearingDeg : magneticFromTrue(bearingDeg, variationDeg),
-  );
+  return useGuidanceValue(({ bearingDeg }) => {
+    if (bearingDeg === null || variationDeg === null || !hasGoodFix || !isBallTrusted) return null;
+    return Math.round(
+      headingRef === 'true' ? bearingDeg : magneticFromTrue(bearingDeg, variationDeg),
+    );
+  });
 }

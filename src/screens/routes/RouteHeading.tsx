@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { RoundButton } from '../../components/atoms/RoundButton';
+import { FormActions } from '../../components/dialogs/FormActions';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { Field } from '../../components/molecules/Field';
 import type { Route } from '../../domain/navigation/route';
@@ -33,12 +33,7 @@ function DetailsSheet({ route, editor, onClose }: Props & { onClose: () => void 
     editor.saveChanges(details);
     onClose();
   });
-  const actions = (
-    <>
-      <Button grow label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="primary" label={t('common.save')} onPress={() => void saveDetails()} />
-    </>
-  );
+  const actions = <FormActions onCancel={onClose} onSave={saveDetails} />;
   return (
     <Sheet
       title={t('routes.details')}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/atoms/Button';
 import { RoundButton } from '../../components/atoms/RoundButton';
+import { FormActions } from '../../components/dialogs/FormActions';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { Field } from '../../components/molecules/Field';
 import { findUnusedName } from '../../domain/navigation/search';
@@ -64,8 +64,7 @@ export function WaypointSheet({ onSaved, onClose, ...props }: Props) {
           onPress={() => deleteWaypoint(id)}
         />
       )}
-      <Button grow label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="primary" label={t('common.save')} onPress={() => void saveWaypoint()} />
+      <FormActions onCancel={onClose} onSave={saveWaypoint} />
     </>
   );
 

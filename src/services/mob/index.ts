@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 
 import { createMobEvent, isActive, type MobEvent } from '../../domain/mob';
 import { lacksLocation } from '../../store/permissionsStore';
+import { hasActiveMob } from '../../store/mobStore';
 import type { AlarmService } from '../alarm';
 import type { FeatureContext } from '../featureContext';
 import { createPointLocator } from './pointLocator';
@@ -26,7 +27,7 @@ export function createMob(context: FeatureContext, alarm: AlarmService) {
   let pendingPress: Instant | null = null;
 
   const getAgeMs = (press: Instant) => timeline.getIntervalMs(press, timeline.createInstant());
-  const isEmergencyActive = () => getState().events.some(isActive);
+  const isEmergencyActive = () => hasActiveMob(getState());
 
   function getNextNumber(): number {
     const { events } = getState();
