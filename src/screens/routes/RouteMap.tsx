@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoundButton } from '../../components/atoms/RoundButton';
+import { ZoomButtons } from '../../components/molecules/ZoomButtons';
 import { MARGIN_HEIGHT } from '../../components/organisms/chart/ChartMargin';
 import { ChartView } from '../../components/organisms/chart/ChartView';
 import { useBoatOverlay } from '../../components/organisms/chart/overlays/useBoatOverlay';
@@ -115,24 +116,7 @@ export function RouteMap({ points, editor }: { points: RoutePoint[]; editor: Rou
         />
       )}
       <View style={styles.controls}>
-        {controlCount >= 2 && (
-          <>
-            <RoundButton
-              raised
-              repeatable
-              icon="plus"
-              label={t('chart.controls.zoomIn')}
-              onPress={() => changeZoom(1)}
-            />
-            <RoundButton
-              raised
-              repeatable
-              icon="minus"
-              label={t('chart.controls.zoomOut')}
-              onPress={() => changeZoom(-1)}
-            />
-          </>
-        )}
+        {controlCount >= 2 && <ZoomButtons onZoom={changeZoom} />}
         {controlCount !== 2 && points.length > 1 && (
           <RoundButton
             raised
