@@ -32,13 +32,7 @@ const settingsSchema = z
   .object({
     FORECAST_DIR: z.optional(z.string()),
     FORECAST_SOURCE_URL: z.optional(
-      z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).check(
-        // `fetch` rejects such an address with a message that would put the password in the log.
-        z.refine(
-          (url) => !/^[^/]*\/\/[^/]*@/.test(url),
-          'must not contain a user name or password',
-        ),
-      ),
+      z.url({ protocol: /^https?$/, error: 'must be an http or https address' }),
     ),
     FORECAST_GFS_TEMPLATE: z.optional(templateSchema),
     FORECAST_WAVE_TEMPLATE: z.optional(templateSchema),
@@ -72,6 +66,12 @@ export function openForecastSource(
   }
 
   async function runDownloader(directory: string, baseUrl: string): Promise<void> {
+    const { username, password } = new URL(baseUrl);
+    // `fetch` rejects such an address with a message that would put the password in the log.
+    if (username || password)
+      return logger.error(
+        'Downloads are off: FORECAST_SOURCE_URL must not contain a user name or password.',
+      );
     const templates = createUrlTemplates(baseUrl, {
       gfs: settings.FORECAST_GFS_TEMPLATE,
       gfswave: settings.FORECAST_WAVE_TEMPLATE,

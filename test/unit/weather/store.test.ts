@@ -184,11 +184,22 @@ test.each([
 test.each([
   [{ FORECAST_DIR: 'forecasts', FORECAST_SOURCE_URL: 'mirror' }, /^FORECAST_SOURCE_URL/],
   [{ FORECAST_SOURCE_URL: 'https://mirror.invalid' }, /^FORECAST_DIR/],
-  [
-    { FORECAST_DIR: 'forecasts', FORECAST_SOURCE_URL: 'https://user:secret@mirror.invalid' },
-    /^FORECAST_SOURCE_URL: must not contain a user name or password$/,
-  ],
   [{ FORECAST_GFS_TEMPLATE: 'gfs.{date}' }, /^FORECAST_GFS_TEMPLATE: must hold/],
 ])('the settings %j are refused by name', (env, message) => {
   expect(() => openForecastSource(env, createTestLogger().logger)).toThrow(message);
+});
+
+test('starts without downloads when the mirror URL has a password, and does not log it', async () => {
+  hasEcCodes.mockResolvedValue(true);
+  const { logger, messages } = createTestLogger();
+  const env = {
+    FORECAST_DIR: directory,
+    FORECAST_SOURCE_URL: 'https://user:secret@mirror.invalid',
+  };
+  const source = openForecastSource(env, logger);
+  await new Promise(setImmediate);
+  await source.close();
+  expect(messages).toEqual([
+    'Downloads are off: FORECAST_SOURCE_URL must not contain a user name or password.',
+  ]);
 });
