@@ -8,21 +8,29 @@ import type { DisplayPort } from '../ports/display';
 import type { LoggerPort } from '../ports/logger';
 import { createSerialQueue } from '../services/serialQueue';
 
-/** Android dims the app's window. iOS dims the whole phone, so its level is put back on leaving. */
+/** Returns a function that undoes later changes. Android dims the app's window, and iOS the whole phone. */
+async function saveBrightness(): Promise<() => Promise<void>> {
+  // `getBrightnessAsync` rejects on Android where adaptive brightness has no stored adjustment.
+  if (Platform.OS === 'android') return Brightness.restoreSystemBrightnessAsync;
+  const systemLevel = await Brightness.getBrightnessAsync();
+  return () => Brightness.setBrightnessAsync(systemLevel);
+}
+
+/** Applies the level only while the app is active. */
 function createDimmer(logger: LoggerPort): DisplayPort['setBrightness'] {
   let targetLevel: number | null = null;
-  let systemLevel: number | null = null;
+  /** Null unless the app has set the brightness. */
+  let restoreBrightness: (() => Promise<void>) | null = null;
   const queue = createSerialQueue();
 
   async function applyBrightness(): Promise<void> {
     const level = AppState.currentState === 'active' ? targetLevel : null;
     if (level !== null) {
-      systemLevel ??= await Brightness.getBrightnessAsync();
+      restoreBrightness ??= await saveBrightness();
       await Brightness.setBrightnessAsync(level);
-    } else if (systemLevel !== null) {
-      if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-      else await Brightness.setBrightnessAsync(systemLevel);
-      systemLevel = null;
+    } else if (restoreBrightness) {
+      await restoreBrightness();
+      restoreBrightness = null;
     }
   }
 
@@ -37,14 +45,39 @@ function createDimmer(logger: LoggerPort): DisplayPort['setBrightness'] {
   };
 }
 
-/** These calls reject while Android has no activity, when there is no screen to change either. */
-export const createNativeDisplay = (logger: LoggerPort): DisplayPort => ({
-  keepAwake(tag) {
-    activateKeepAwakeAsync(tag).catch(logger.createErrorHandler('screen', 'keep screen awake'));
-    return () =>
-      void deactivateKeepAwake(tag).catch(logger.createErrorHandler('screen', 'release screen'));
-  },
+/**
+ * On Android the process outlives its activities. expo-keep-awake rejects every call while there is
+ * none, and sets the window's flag only for the first tag, so a new activity would never get it.
+ */
+function createKeepAwake(logger: LoggerPort): DisplayPort['keepAwake'] {
+  const isHeldByTag = new Map<string, boolean>();
 
+  function activateTag(tag: string): void {
+    activateKeepAwakeAsync(tag).catch(logger.createErrorHandler('screen', 'keep screen awake'));
+  }
+
+  function deactivateTag(tag: string): void {
+    deactivateKeepAwake(tag).catch(logger.createErrorHandler('screen', 'release screen'));
+  }
+
+  AppState.addEventListener('change', (state) => {
+    if (Platform.OS !== 'android' || state !== 'active') return;
+    for (const tag of isHeldByTag.keys()) deactivateTag(tag);
+    for (const [tag, isHeld] of isHeldByTag) if (isHeld) activateTag(tag);
+  });
+
+  return (tag) => {
+    isHeldByTag.set(tag, true);
+    activateTag(tag);
+    return () => {
+      isHeldByTag.set(tag, false);
+      deactivateTag(tag);
+    };
+  };
+}
+
+export const createNativeDisplay = (logger: LoggerPort): DisplayPort => ({
+  keepAwake: createKeepAwake(logger),
   setBrightness: createDimmer(logger),
 
   setSystemBars(bars, background) {
@@ -53,6 +86,8 @@ export const createNativeDisplay = (logger: LoggerPort): DisplayPort => ({
     StatusBar.setHidden(bars === 'hidden');
     if (Platform.OS === 'android') {
       NavigationBar.setStyle(bars === 'dark' ? 'dark' : 'light');
+      // The library skips a repeated value, although a new activity starts with its bar showing.
+      NavigationBar.setHidden(false);
       NavigationBar.setHidden(bars === 'hidden');
     }
     setBackgroundColorAsync(background).catch(

@@ -1,1 +1,12 @@
-export const NavigationBar = { setStyle: jest.fn(), setHidden: jest.fn() };
+import { requireWindow } from './activity';
+
+let lastValue;
+
+export const NavigationBar = {
+  setStyle() {},
+  setHidden(isHidden) {
+    if (isHidden === lastValue) return;
+    lastValue = isHidden;
+    requireWindow().isNavigationBarHidden = isHidden;
+  },
+};
