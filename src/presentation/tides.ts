@@ -1,5 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import type { LengthUnit } from '../domain/settings';
 import { MAX_STATION_DISTANCE_M } from '../domain/tides/station';
 import type { TideChange } from '../domain/tides/tideChange';
@@ -8,9 +6,7 @@ import { M_PER_NM } from '../domain/units';
 import { t } from '../i18n';
 import { formatWeekdayDate } from './dates';
 import { formatLength, formatValue, type FormattedValue } from './quantities';
-
-/** Local time: `03:40`. */
-export const formatTideTime = (timeMs: number): string => lightFormat(timeMs, 'HH:mm');
+import { formatClockMinutes } from './time';
 
 /** `1.4 m`, or `≈1.4 m` above a derived datum. */
 export function formatTideHeight(
@@ -49,8 +45,8 @@ export function formatTimeZoneNote(days: TideDay[]): string {
 /** `Sunrise 05:48 · Sunset 20:35` */
 export function formatSunTimes({ sunriseMs, sunsetMs, nightSpans }: TideDay): string {
   const texts: string[] = [];
-  if (sunriseMs !== null) texts.push(t('tides.sunrise', { time: formatTideTime(sunriseMs) }));
-  if (sunsetMs !== null) texts.push(t('tides.sunset', { time: formatTideTime(sunsetMs) }));
+  if (sunriseMs !== null) texts.push(t('tides.sunrise', { time: formatClockMinutes(sunriseMs) }));
+  if (sunsetMs !== null) texts.push(t('tides.sunset', { time: formatClockMinutes(sunsetMs) }));
   if (texts.length > 0) return texts.join(' · ');
   return t(nightSpans.length > 0 ? 'tides.polarNight' : 'tides.polarDay');
 }
@@ -63,6 +59,6 @@ export function formatTideChange(change: TideChange, unit: LengthUnit): string {
   }
   return t(`tides.change.${change.kind}`, {
     height: formatLength(change.changeM, unit, 1).text,
-    time: formatTideTime(change.timeMs),
+    time: formatClockMinutes(change.timeMs),
   });
 }

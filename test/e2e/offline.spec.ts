@@ -142,3 +142,15 @@ test('the tile server refuses a wrong token, and lets no HTTP cache keep a tile'
   expect(await served.text()).toContain('water');
   expect(served.headers()['cache-control']).toBe('no-store');
 });
+
+test('Download is reachable on the lowest screen while location is denied', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({
+    ...ON_CHART,
+    size: 'short',
+    settings: { gloveMode: true },
+    grants: { location: 'denied' },
+  });
+  await expect(getDownloadButton(device)).toBeInViewport();
+});

@@ -6,6 +6,7 @@ import { CREDIT_HEIGHT, MARGIN_HEIGHT } from '../../components/organisms/chart/C
 import { OfflineBadge } from '../../components/organisms/chart/OfflineBadge';
 import type { Viewport } from '../../domain/chart/camera';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLocationRemedy } from '../../hooks/useLocationRemedy';
 import { makeStyles, space, useTheme } from '../../theme';
 import { ChartControls } from './ChartControls';
 import { ChartCover, ChartCoverageRoot, ChartPanelGap } from './ChartCoverage';
@@ -61,6 +62,8 @@ export function ChartControlsLayer({ view, isCardAtTop }: Props) {
   const hasFullWidthControls = sideways && panelCount === 0 && plotBarLayout !== 'panel';
   const hasReadingsAtRight =
     sideways && !hasFullWidthControls && view !== null && view.height < READINGS_AND_PANEL_PX;
+  // The advice about location cannot be closed, and the readings are blank while it shows.
+  const hasLocation = !useLocationRemedy();
   const guidance = (
     <ChartGuidance
       view={view}
@@ -70,7 +73,7 @@ export function ChartControlsLayer({ view, isCardAtTop }: Props) {
   );
   const status = (
     <ChartCover style={[styles.status, sideways && !hasReadingsAtRight && styles.statusRow]}>
-      {hasReadingsAtRight ? <GroundStrip /> : area && <DownloadButton view={area} />}
+      {hasReadingsAtRight && hasLocation ? <GroundStrip /> : area && <DownloadButton view={area} />}
       <OfflineBadge />
     </ChartCover>
   );
