@@ -18,7 +18,7 @@ import { ForecastCard } from '../../src/screens/chart/weather/ForecastCard';
 import { WeatherPanel } from '../../src/screens/chart/weather/WeatherPanel';
 import { BAY, settle, startHarness } from '../support/harness';
 
-jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('expo-router', () => ({ router: {}, usePathname: () => '/chart' }));
 
 const SMALL_CHART = { width: 360, height: 520 };
 const UNCOVERED = { lat: 47.5, lon: -3 };
