@@ -50,6 +50,15 @@ export function createTrackFile(
     ({ sizeBytes, isTorn } = await pointsFiles.readEntries(path, aggregator.addEntries));
   }
 
+  /** The duration by the points' own times, with any stop that followed an untrimmed end. */
+  function getReceiverDurationS(pointsDurationS: number | null): number | null {
+    const heldAt = aggregator.metadata.held?.t;
+    const lastAt = aggregator.getEndPoints().last?.t;
+    const isEndTrimmed = aggregator.getTrim().toIndex !== null;
+    if (pointsDurationS === null || !heldAt || !lastAt || isEndTrimmed) return pointsDurationS;
+    return pointsDurationS + Math.max(0, Date.parse(heldAt) - Date.parse(lastAt)) / 1000;
+  }
+
   function getIndexEntry(): Track {
     const { metadata } = aggregator;
     const { name = '', clockStepS, hasLostPoints, importKey } = metadata;
@@ -73,7 +82,7 @@ export function createTrackFile(
       endedAt,
       state: endedAt ? 'done' : 'recording',
       ...figures,
-      durationS: isClockUsable ? clockS : figures.durationS,
+      durationS: isClockUsable ? clockS : getReceiverDurationS(figures.durationS),
       waypoints: isTrimmed
         ? figures.waypoints.filter(
             ({ at }) => at >= (trimmedStart ?? at) && at <= (trimmedEnd ?? at),

@@ -211,6 +211,15 @@ describe('a trim', () => {
     expect(harness.track()).toEqual(trimmed);
   });
 
+  test('of the start keeps a final stop in the duration, to within two minutes', async () => {
+    const harness = await startRecording();
+    await harness.sail(121);
+    await harness.sail(600, { sogKn: 0 });
+    const { id, durationS } = await harness.stop();
+    await harness.services.tracks.trimTrack(id, { fromIndex: 12, toIndex: null });
+    expect(Math.abs(durationS - 61 - harness.track().durationS)).toBeLessThan(120);
+  });
+
   test('can be removed', async () => {
     const { harness, original } = await recordAndTrim();
     await harness.services.tracks.trimTrack(original.id, NO_TRIM);
