@@ -118,7 +118,7 @@ export const tracks = {
     title: 'Aperçu',
     hidden: 'L’image est en couleurs',
     hiddenBody: 'Elle est trop lumineuse pour votre vision nocturne.',
-    reveal: 'Afficher l’image',
+    reveal: 'Afficher',
     showMob: 'Afficher MOB',
     hideMob: 'Masquer MOB',
     underWay: 'En route',

@@ -118,7 +118,7 @@ export const tracks = {
     title: 'Anteprima',
     hidden: 'L’immagine è a colori',
     hiddenBody: 'È troppo luminosa per la visione notturna.',
-    reveal: 'Mostra l’immagine',
+    reveal: 'Mostra',
     showMob: 'Mostra MOB',
     hideMob: 'Nascondi MOB',
     underWay: 'In moto',

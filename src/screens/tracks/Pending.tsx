@@ -6,30 +6,30 @@ import { Callout } from '../../components/molecules/Callout';
 import { makeStyles, space, useTheme } from '../../theme';
 
 interface Props {
-  work: 'reading' | 'drawing';
-  failed: boolean;
-  retry: () => void;
+  task: 'reading' | 'drawing';
+  hasFailed: boolean;
+  onRetry: () => void;
 }
 
-/** Stands where a map or a picture will be, or tells why it is not. */
-export function Pending({ work, failed, retry }: Props) {
+/** The placeholder of a map or a picture: a spinner, or the failure with a retry button. */
+export function Pending({ task, hasFailed, onRetry }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const busy = t(`tracks.${work}.busy`);
+  const busyText = t(`tracks.${task}.busy`);
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.middle}>
-      {failed ? (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      {hasFailed ? (
         <Callout
-          title={t(`tracks.${work}.failed`)}
-          body={t(`tracks.${work}.cause`)}
-          action={{ label: t('common.tryAgain'), onPress: retry }}
+          title={t(`tracks.${task}.failed`)}
+          body={t(`tracks.${task}.cause`)}
+          action={{ label: t('common.tryAgain'), onPress: onRetry }}
         />
       ) : (
         <>
-          <ActivityIndicator aria-label={busy} size="large" color={colors.primary} />
+          <ActivityIndicator aria-label={busyText} size="large" color={colors.primary} />
           <AppText color="secondary" center>
-            {busy}
+            {busyText}
           </AppText>
         </>
       )}
@@ -38,7 +38,7 @@ export function Pending({ work, failed, retry }: Props) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  middle: {
+  content: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: space.md,

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Screen } from '../../components/organisms/Screen';
-import { hasLine } from '../../domain/track/track';
+import { hasLine, type Track } from '../../domain/track/track';
 import { useApp } from '../../hooks/useApp';
+import { useUnits } from '../../hooks/useUnits';
 import { Pending } from './Pending';
 import { PictureCard } from './picture/PictureCard';
 import { PicturePreview } from './picture/PicturePreview';
@@ -14,13 +15,13 @@ import { usePictureCapture } from './picture/usePictureCapture';
 import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
-export const PictureScreen = withTrack(function TrackPicture(props) {
+function TrackPicture(props: { track: Track }) {
   const { t } = useTranslation();
   const { sharePicture } = useApp().services.tracks;
   // A recording goes on growing; its picture is of the moment when this screen opened.
   const [initialTrack] = useState(props.track);
   const track = initialTrack.state === 'recording' ? initialTrack : props.track;
-  const { drawing, ...reading } = useDrawing(track);
+  const { drawing, ...loadStatus } = useDrawing(track);
   const card = useRef<View>(null);
   const { uri, isCardMounted, hasFailed, onDrawn, restartCapture } = usePictureCapture(card);
   const [showsMob, setShowsMob] = useState(false);
@@ -76,13 +77,20 @@ export const PictureScreen = withTrack(function TrackPicture(props) {
               />
             </View>
           )}
-          <Pending work="drawing" failed={hasFailed} retry={restartCapture} />
+          <Pending task="drawing" hasFailed={hasFailed} onRetry={restartCapture} />
         </View>
       ) : (
-        <Pending work="reading" {...reading} />
+        <Pending task="reading" {...loadStatus} />
       )}
     </Screen>
   );
+}
+
+/** A captured picture is drawn again when the language or the unit of its texts changes. */
+export const PictureScreen = withTrack(function LocalizedPicture({ track }) {
+  const { language } = useTranslation().i18n;
+  const { speedUnit } = useUnits();
+  return <TrackPicture key={`${language} ${speedUnit}`} track={track} />;
 });
 
 /** A chart engine draws only on screen, so the card is there, under an opaque cover. */

@@ -46,7 +46,7 @@ export function RecordingCard() {
         {!sideways && <RecordingFigures />}
         <View style={styles.heading}>
           <Outline path={outline} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <AppText kind="strong">{track.name}</AppText>
             <AppText kind="caption">{formatDateTime(track.startedAt)}</AppText>
             <AppText kind="caption">
@@ -71,5 +71,5 @@ const useStyles = makeStyles(({ colors, sideways }) => ({
     borderTopWidth: sideways ? 0 : 1,
     borderColor: colors.border,
   },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 }));

@@ -7,20 +7,26 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
 import { isLocationUnasked } from '../../store/permissionsStore';
 
-/** Whatever stands in the way of a good recording, each with its remedy. */
-export function RecordingCautions({ recording }: { recording: boolean }) {
+/** Warnings about storage and permissions that affect recording, each with its action. */
+export function RecordingCautions({ isRecording }: { isRecording: boolean }) {
   const { t } = useTranslation();
   const { remedy } = useApp().services.permissions;
   const location = useLocationRemedy();
   const isFirstLaunch = useAppStore('permissions', isLocationUnasked);
-  const unsaved = useAppStore('tracks', (tracks) => tracks.unsaved);
+  const isUnsaved = useAppStore('tracks', (tracks) => tracks.unsaved);
   const isBackgroundRefused = useAppStore('backgroundTasks', ({ isRefused }) => isRefused);
-  const approximate = useAppStore('permissions', (grants) => grants.preciseLocation === 'denied');
-  const unasked = useAppStore('permissions', (grants) => grants.notifications === 'unasked');
+  const isLocationApproximate = useAppStore(
+    'permissions',
+    (grants) => grants.preciseLocation === 'denied',
+  );
+  const isNotificationUnasked = useAppStore(
+    'permissions',
+    (grants) => grants.notifications === 'unasked',
+  );
 
   return (
     <>
-      {unsaved && (
+      {isUnsaved && (
         <Callout tone="danger" title={t('tracks.unsaved.title')} body={t('tracks.unsaved.body')} />
       )}
       {location && (
@@ -30,7 +36,7 @@ export function RecordingCautions({ recording }: { recording: boolean }) {
           {...location}
         />
       )}
-      {!location && approximate && (
+      {!location && isLocationApproximate && (
         <Callout
           title={t('permissions.approximate.title')}
           body={t('tracks.needsPrecise')}
@@ -40,9 +46,11 @@ export function RecordingCautions({ recording }: { recording: boolean }) {
           }}
         />
       )}
-      {recording && isBackgroundRefused && <Callout title={t('common.backgroundTasks.refused')} />}
+      {isRecording && isBackgroundRefused && (
+        <Callout title={t('common.backgroundTasks.refused')} />
+      )}
       {/* iOS has no ongoing notification. */}
-      {recording && unasked && Platform.OS !== 'ios' && (
+      {isRecording && isNotificationUnasked && Platform.OS !== 'ios' && (
         <Callout
           tone="primary"
           icon="bell-outline"

@@ -12,18 +12,18 @@ import { makeStyles, space, useTheme } from '../../theme';
 import { plotSpeeds } from './speedPlot';
 
 /** A screen reader crosses the chart in this many steps. */
-const STEPS = 20;
+const STEP_COUNT = 20;
 
 interface Props {
   speeds: SpeedSample[];
-  chosen: SpeedSample | null;
-  /** What is chosen, in words. */
-  reading: string;
-  timeText: (timeMs: number) => string;
-  onChoose: (sample: SpeedSample | null) => void;
+  selectedSample: SpeedSample | null;
+  /** The speed and time of `selectedSample`, for a screen reader. */
+  valueText: string;
+  formatTime: (timeMs: number) => string;
+  onSelect: (sample: SpeedSample | null) => void;
 }
 
-export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Props) {
+export function SpeedChart({ speeds, selectedSample, valueText, formatTime, onSelect }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -33,14 +33,16 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
     () => plotSpeeds(speeds, speedUnit, size ?? { width: 0, height: 0 }, space.sm),
     [speeds, speedUnit, size],
   );
-  const at = chosen && plot.getSamplePixel(chosen);
-  const fraction = chosen ? plot.getSampleFraction(chosen) : 0;
-  const follow = ({ nativeEvent }: GestureResponderEvent) =>
-    onChoose(plot.findNearestSample(plot.getPixelFraction(nativeEvent.locationX)));
+  const cursor = selectedSample && plot.getSamplePixel(selectedSample);
+  const fraction = selectedSample ? plot.getSampleFraction(selectedSample) : 0;
+  const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
+    onSelect(plot.findNearestSample(plot.getPixelFraction(nativeEvent.locationX)));
 
-  function step(by: number): void {
-    const index = (chosen ? speeds.indexOf(chosen) : 0) + by * Math.ceil(speeds.length / STEPS);
-    onChoose(speeds[Math.max(0, Math.min(speeds.length - 1, index))] ?? null);
+  function moveSelection(direction: number): void {
+    const index =
+      (selectedSample ? speeds.indexOf(selectedSample) : 0) +
+      direction * Math.ceil(speeds.length / STEP_COUNT);
+    onSelect(speeds[Math.max(0, Math.min(speeds.length - 1, index))] ?? null);
   }
 
   return (
@@ -61,14 +63,14 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={Math.round(100 * fraction)}
-          aria-valuetext={reading}
+          aria-valuetext={valueText}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            step(nativeEvent.actionName === 'increment' ? 1 : -1)
+            moveSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
           onStartShouldSetResponder={() => true}
-          onResponderGrant={follow}
-          onResponderMove={follow}
+          onResponderGrant={handleTouch}
+          onResponderMove={handleTouch}
           onLayout={onLayout}
           style={styles.plot}
         >
@@ -83,10 +85,10 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
                 strokeWidth={1.5}
                 strokeLinejoin="round"
               />
-              {at && (
+              {cursor && (
                 <>
-                  <Path d={`M${at.x} 0V${size.height}`} stroke={colors.text} strokeWidth={1} />
-                  <Circle cx={at.x} cy={at.y} r={5} fill={colors.text} />
+                  <Path d={`M${cursor.x} 0V${size.height}`} stroke={colors.text} strokeWidth={1} />
+                  <Circle cx={cursor.x} cy={cursor.y} r={5} fill={colors.text} />
                 </>
               )}
             </Svg>
@@ -94,9 +96,9 @@ export function SpeedChart({ speeds, chosen, reading, timeText, onChoose }: Prop
         </View>
       </View>
       <View style={styles.times}>
-        {[speeds[0], speeds.at(-1)].map((sample, i) => (
-          <AppText key={i} kind="caption" maxFontSizeMultiplier={1.4}>
-            {sample && timeText(sample.timeMs)}
+        {[speeds[0], speeds.at(-1)].map((sample, index) => (
+          <AppText key={index} kind="caption" maxFontSizeMultiplier={1.4}>
+            {sample && formatTime(sample.timeMs)}
           </AppText>
         ))}
       </View>

@@ -44,38 +44,38 @@ export function PassageCard({ track }: { track: Track }) {
   );
 }
 
-interface SpeedProps {
+interface SpeedCardProps {
   track: Track;
   speeds?: SpeedSample[];
-  chosen: SpeedSample | null;
-  onChoose: (sample: SpeedSample | null) => void;
+  selectedSample: SpeedSample | null;
+  onSelect: (sample: SpeedSample | null) => void;
 }
 
-export function SpeedCard({ track, speeds, chosen, onChoose }: SpeedProps) {
+export function SpeedCard({ track, speeds, selectedSample, onSelect }: SpeedCardProps) {
   const { t } = useTranslation();
   const { formatSpeed } = useUnits();
   // In a longer track a weekday may come twice.
-  const timeText = (track.durationS ?? 0) > 6 * secondsInDay ? formatDateTime : formatDayTime;
-  const charted = speeds && speeds.length > 1;
-  const reading = chosen
+  const formatTime = (track.durationS ?? 0) > 6 * secondsInDay ? formatDateTime : formatDayTime;
+  const hasChart = speeds && speeds.length > 1;
+  const valueText = selectedSample
     ? t('tracks.speedChart.reading', {
-        speed: formatSpeed(chosen.kn).text,
-        time: timeText(chosen.timeMs),
+        speed: formatSpeed(selectedSample.kn).text,
+        time: formatTime(selectedSample.timeMs),
       })
     : t('tracks.speedChart.hint');
   return (
     <InstrumentCard
       title={t('tracks.figures.speed')}
       icon="speedometer"
-      note={charted && reading}
+      note={hasChart && valueText}
       lesser={
-        charted && (
+        hasChart && (
           <SpeedChart
             speeds={speeds}
-            chosen={chosen}
-            reading={reading}
-            timeText={timeText}
-            onChoose={onChoose}
+            selectedSample={selectedSample}
+            valueText={valueText}
+            formatTime={formatTime}
+            onSelect={onSelect}
           />
         )
       }

@@ -23,7 +23,7 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
 
   return (
     <View style={styles.heading}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <AppText kind="title" role="heading">
           {name}
         </AppText>
@@ -68,5 +68,5 @@ export function TrackHeading({ track: { id, name, startedAt, state } }: { track:
 
 const useStyles = makeStyles(() => ({
   heading: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, paddingHorizontal: space.xs },
+  text: { flex: 1, paddingHorizontal: space.xs },
 }));

@@ -35,9 +35,9 @@ export function TrackMap({ track, drawing, marker, trimRange }: Props) {
   const palette = useChartPalette();
   const [size, onLayout] = useMeasured();
   const paddingPx = MARGIN_HEIGHT * scale;
-  const [moved, setMoved] = useState<Camera | null>(null);
+  const [manualCamera, setManualCamera] = useState<Camera | null>(null);
 
-  const isMoved = moved !== null;
+  const isMoved = manualCamera !== null;
   const { waypoints } = track;
   const isRecording = track.state === 'recording';
   const fit = useMemo(() => getDrawingBounds(drawing, waypoints), [drawing, waypoints]);
@@ -80,17 +80,17 @@ export function TrackMap({ track, drawing, marker, trimRange }: Props) {
     <View onLayout={onLayout} style={styles.map}>
       <ChartView
         label={t('tracks.map.label')}
-        camera={moved ?? { fit, paddingPx }}
+        camera={manualCamera ?? { fit, paddingPx }}
         overlays={[...trackOverlays, { id: 'moment', level: 'boat', features, layers }]}
-        onHandMove={(_from, to) => setMoved(to)}
+        onHandMove={(_from, to) => setManualCamera(to)}
       >
-        {moved && (
+        {manualCamera && (
           <View style={styles.corner}>
             <RoundButton
               raised
               icon="fit-to-screen-outline"
               label={t('tracks.map.fit')}
-              onPress={() => setMoved(null)}
+              onPress={() => setManualCamera(null)}
             />
           </View>
         )}

@@ -31,7 +31,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }) {
       style={[styles.row, isSelected && styles.selected]}
     >
       <Outline path={track.outline} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <AppText kind="strong">{name}</AppText>
         <AppText kind="caption">{date}</AppText>
         <View style={styles.figures}>
@@ -60,6 +60,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { padding: space.sm - 2, borderWidth: 3, borderColor: colors.primary },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
 }));

@@ -24,16 +24,16 @@ import { TrimActions, TrimPanel } from './TrimPanel';
 import { useDrawing } from './useDrawing';
 import { withTrack } from './withTrack';
 
-function MobMarkRow({ waypoint }: { waypoint: TrackMobMark }) {
+function MobMarkRow({ mark }: { mark: TrackMobMark }) {
   const { t } = useTranslation();
   return (
     <GroupRow
       icon="lifebuoy"
-      title={t(waypoint.approximate ? 'tracks.waypoint.approximate' : 'tracks.waypoint.exact', {
-        point: t('mob.point', { number: waypoint.number }),
-        time: formatDayTime(waypoint.at),
+      title={t(mark.approximate ? 'tracks.waypoint.approximate' : 'tracks.waypoint.exact', {
+        point: t('mob.point', { number: mark.number }),
+        time: formatDayTime(mark.at),
       })}
-      hint={formatPosition(waypoint)}
+      hint={formatPosition(mark)}
     />
   );
 }
@@ -45,39 +45,39 @@ export function TrackDetail({ track }: { track: Track }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useFrame();
-  const { drawing, ...reading } = useDrawing(track);
-  const [chosen, setChosen] = useState<SpeedSample | null>(null);
+  const { drawing, ...loadStatus } = useDrawing(track);
+  const [selectedSample, setSelectedSample] = useState<SpeedSample | null>(null);
   const [trimRange, setTrimRange] = useState<TrimRange | null>(null);
   const { trimTrack } = useApp().services.tracks;
-  const wide = width / height >= MIN_ROW_ASPECT_RATIO;
+  const isSideBySide = width / height >= MIN_ROW_ASPECT_RATIO;
   const points = drawing?.trimPoints ?? [];
   const [start, end] = [points[0], points.at(-1)];
   const trimProps = trimRange && { track, points, range: trimRange, onChange: changeTrimRange };
   const dock = trimProps ? <TrimActions {...trimProps} /> : <TrackActions track={track} />;
 
   function changeTrimRange(range: TrimRange | null): void {
-    setChosen(null);
+    setSelectedSample(null);
     setTrimRange(range);
   }
 
   return (
     <Screen title={t('tracks.track')} back="/tracks" dock={dock}>
-      <View style={wide ? styles.abreast : styles.fill}>
+      <View style={isSideBySide ? styles.row : styles.fill}>
         {track.points > 0 && (
-          <View style={wide ? styles.mapBeside : styles.mapAbove}>
+          <View style={isSideBySide ? styles.mapBeside : styles.mapAbove}>
             {drawing ? (
               <TrackMap
                 drawing={drawing}
                 track={track}
                 trimRange={trimRange}
-                marker={chosen?.position}
+                marker={selectedSample?.position}
               />
             ) : (
-              <Pending work="reading" {...reading} />
+              <Pending task="reading" {...loadStatus} />
             )}
           </View>
         )}
-        <View style={wide ? styles.fill : styles.panelBelow}>
+        <View style={isSideBySide ? styles.fill : styles.panelBelow}>
           <ScrollView contentContainerStyle={styles.panel}>
             {trimProps ? (
               <TrimPanel {...trimProps} />
@@ -91,14 +91,14 @@ export function TrackDetail({ track }: { track: Track }) {
                   <SpeedCard
                     track={track}
                     speeds={drawing?.speeds}
-                    chosen={chosen}
-                    onChoose={setChosen}
+                    selectedSample={selectedSample}
+                    onSelect={setSelectedSample}
                   />
                 )}
                 {track.waypoints.length > 0 && (
                   <Group title={t('mob.points')}>
-                    {track.waypoints.map((waypoint) => (
-                      <MobMarkRow key={waypoint.id} waypoint={waypoint} />
+                    {track.waypoints.map((mark) => (
+                      <MobMarkRow key={mark.id} mark={mark} />
                     ))}
                   </Group>
                 )}
@@ -128,7 +128,7 @@ export const TrackScreen = withTrack(TrackDetail);
 
 const useStyles = makeStyles(({ colors, tablet }) => ({
   fill: { flex: 1 },
-  abreast: { flex: 1, flexDirection: 'row' },
+  row: { flex: 1, flexDirection: 'row' },
   mapAbove: { flex: 4, borderBottomWidth: 1, borderColor: colors.border },
   mapBeside: {
     flex: tablet ? 1.3 : 1,

@@ -24,7 +24,7 @@ function TrackListScreen({ listSwitch }: { listSwitch: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const tracks = useAppStore('tracks', (state) => state.tracks);
-  const recording = useAppStore('tracks', (state) => state.recording !== null);
+  const isRecording = useAppStore('tracks', (state) => state.recording !== null);
   const finished = useMemo(() => tracks.filter(({ state }) => state === 'done'), [tracks]);
 
   return (
@@ -40,12 +40,12 @@ function TrackListScreen({ listSwitch }: { listSwitch: ReactNode }) {
         ListHeaderComponent={
           <>
             {listSwitch}
-            {recording && <RecordingCard />}
-            <RecordingCautions recording={recording} />
+            {isRecording && <RecordingCard />}
+            <RecordingCautions isRecording={isRecording} />
           </>
         }
         ListEmptyComponent={
-          recording ? null : (
+          isRecording ? null : (
             <EmptyState
               icon="map-marker-path"
               title={t('tracks.empty.title')}

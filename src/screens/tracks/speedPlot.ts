@@ -13,7 +13,7 @@ export function plotSpeeds(
 ) {
   const width = size.width - 2 * inset;
   const height = size.height - 2 * inset;
-  const floor = inset + height;
+  const baselineY = inset + height;
   const spanMs = speeds.at(-1)?.[axis] || 1;
   /** In the unit shown, and even, so that the middle rule is a whole number too. */
   const top = 2 * Math.ceil(convertSpeed(Math.max(1, ...speeds.map(({ kn }) => kn)), unit) / 2);
@@ -21,18 +21,18 @@ export function plotSpeeds(
   const getSampleFraction = (sample: SpeedSample) => sample[axis] / spanMs;
   const getSamplePixel = (sample: SpeedSample) => ({
     x: inset + width * getSampleFraction(sample),
-    y: floor - (height * convertSpeed(sample.kn, unit)) / top,
+    y: baselineY - (height * convertSpeed(sample.kn, unit)) / top,
   });
 
   let line = '';
   let area = '';
-  speeds.forEach((sample, i) => {
+  speeds.forEach((sample, index) => {
     const { x, y } = getSamplePixel(sample);
     const point = `${x.toFixed(1)} ${y.toFixed(1)}`;
-    const begins = speeds[i - 1]?.segment !== sample.segment;
-    const ends = speeds[i + 1]?.segment !== sample.segment;
-    line += `${begins ? 'M' : 'L'}${point}`;
-    area += `${begins ? `M${x.toFixed(1)} ${floor}` : ''}L${point}${ends ? `V${floor}Z` : ''}`;
+    const isSegmentStart = speeds[index - 1]?.segment !== sample.segment;
+    const isSegmentEnd = speeds[index + 1]?.segment !== sample.segment;
+    line += `${isSegmentStart ? 'M' : 'L'}${point}`;
+    area += `${isSegmentStart ? `M${x.toFixed(1)} ${baselineY}` : ''}L${point}${isSegmentEnd ? `V${baselineY}Z` : ''}`;
   });
 
   return {

@@ -9,10 +9,10 @@ export function useDrawing({ id, points, trim }: Track) {
   const { adapters, services } = useApp();
   const { loadDrawing } = services.tracks;
   const [drawing, setDrawing] = useState<TrackDrawing | null>(null);
-  const [failed, setFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (failed) return;
+    if (hasFailed) return;
     let isCurrent = true;
     loadDrawing(id).then(
       (result) => {
@@ -20,13 +20,13 @@ export function useDrawing({ id, points, trim }: Track) {
       },
       (error: unknown) => {
         adapters.logger.logError('tracks', 'read track drawing', error);
-        if (isCurrent) setFailed(true);
+        if (isCurrent) setHasFailed(true);
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [adapters, loadDrawing, id, points, trim?.fromIndex, failed]);
+  }, [adapters, loadDrawing, id, points, trim?.fromIndex, hasFailed]);
 
-  return { drawing, failed, retry: () => setFailed(false) };
+  return { drawing, hasFailed, onRetry: () => setHasFailed(false) };
 }

@@ -41,6 +41,10 @@ async function picture(device) {
   await device.page.getByTestId('picture').waitFor();
 }
 
+/** A change of language draws the picture again. */
+const waitForPicture = (device) =>
+  device.page.getByRole('progressbar').waitFor({ state: 'detached' });
+
 export const states: ScreenState[] = [
   { name: 'empty', options },
   { name: 'denied', options: { ...options, grants: { location: 'denied' } } },
@@ -163,10 +167,11 @@ export const states: ScreenState[] = [
       );
     },
   },
-  { name: 'picture', options, reach: picture },
+  { name: 'picture', options, reach: picture, settle: waitForPicture },
   {
     name: 'plain picture',
     options: { ...options, set: { chartToken: 'missing' } },
     reach: picture,
+    settle: waitForPicture,
   },
 ];

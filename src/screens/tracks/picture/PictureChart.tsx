@@ -33,7 +33,7 @@ interface Props {
   onDrawn: () => void;
 }
 
-/** The track on the chart, or on a plain graticule where no chart of it is at hand. */
+/** The track on the chart, or on a plain graticule where no chart of it is available. */
 export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: Props) {
   const { t } = useTranslation();
   const { clock } = useApp().adapters;
@@ -49,19 +49,25 @@ export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: P
       lines: track.maxSogKn > 0 ? createSpeedLines(drawing.line, track.maxSogKn) : null,
     });
   }, [track, drawing, mobMarks, view, t]);
-  const reach = useAppStore('chartCache', (cache) => cache.reachability);
-  const saved = useAppStore('chartCache', ({ packs }) => {
+  const reachability = useAppStore('chartCache', (cache) => cache.reachability);
+  const isSaved = useAppStore('chartCache', ({ packs }) => {
     const cells = listViewCells({ ...view.bounds, zoom: view.zoom });
     return cells.length > 0 && cells.every((cell) => cell in packs);
   });
   const [hasTimedOut, setTimedOut] = useState(false);
   useInView(useCallback(() => clock.after(CHART_TIMEOUT_MS, () => setTimedOut(true)), [clock]));
 
-  const atHand = { unknown: true, online: true, offline: saved, refused: saved, missing: false };
-  return atHand[reach] && !hasTimedOut ? (
+  const isAvailableByReachability = {
+    unknown: true,
+    online: true,
+    offline: isSaved,
+    refused: isSaved,
+    missing: false,
+  };
+  return isAvailableByReachability[reachability] && !hasTimedOut ? (
     // Showing the chart is what asks the server, and until it answers the chart is empty.
     <ChartView
-      key={reach}
+      key={reachability}
       label={t('tracks.map.label')}
       overlays={overlays}
       camera={view}
@@ -69,7 +75,7 @@ export function PictureChart({ track, drawing, mobMarks, fit, size, onDrawn }: P
       offlineBadge={false}
       seamarks={false}
       hatched={false}
-      onDrawn={reach === 'unknown' && !saved ? undefined : onDrawn}
+      onDrawn={reachability === 'unknown' && !isSaved ? undefined : onDrawn}
     />
   ) : (
     <View onLayout={onDrawn}>

@@ -10,9 +10,9 @@ import { makeStyles, space, useTheme } from '../../../theme';
 export function PicturePreview({ uri, name }: { uri: string; name: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [revealed, setRevealed] = useState(false);
+  const [isRevealed, setRevealed] = useState(false);
 
-  if (useTheme().name === 'red' && !revealed) {
+  if (useTheme().name === 'red' && !isRevealed) {
     return (
       <EmptyState
         icon="eye-off-outline"
@@ -24,7 +24,7 @@ export function PicturePreview({ uri, name }: { uri: string; name: string }) {
     );
   }
   return (
-    <View style={styles.mount}>
+    <View style={styles.container}>
       <Image
         testID="picture"
         accessible
@@ -38,6 +38,6 @@ export function PicturePreview({ uri, name }: { uri: string; name: string }) {
 }
 
 const useStyles = makeStyles(() => ({
-  mount: { flex: 1, padding: space.sm, paddingBottom: 0 },
+  container: { flex: 1, padding: space.sm, paddingBottom: 0 },
   picture: { flex: 1 },
 }));

@@ -20,22 +20,22 @@ const TRACE = { width: CARD.width - 2 * MARGIN, height: 28 * UNIT };
 const { text, secondary, accent, rule, panel } = PICTURE_COLORS;
 
 /** The picture is the same whatever text size the phone is set to. */
-const Print = (props: TextProps) => <Text allowFontScaling={false} {...props} />;
+const FixedSizeText = (props: TextProps) => <Text allowFontScaling={false} {...props} />;
 
-const sized = (size: number) => ({ fontSize: size * UNIT, lineHeight: size * 1.3 * UNIT });
+const getFontStyle = (size: number) => ({ fontSize: size * UNIT, lineHeight: size * 1.3 * UNIT });
 
-const nameSize = ({ length }: string) => (length <= 18 ? 22 : length <= 48 ? 17 : 12);
+const getNameFontSize = ({ length }: string) => (length <= 18 ? 22 : length <= 48 ? 17 : 12);
 
 /** Sets the numbers of a text such as "3 h 05 min" large, and its units small. */
 function Statistic({ label, value }: { label: string; value: string }) {
   return (
     <View>
-      <Print style={styles.label}>{label}</Print>
+      <FixedSizeText style={styles.label}>{label}</FixedSizeText>
       <View style={styles.value}>
         {value.split(' ').map((word, index) => (
-          <Print key={index} style={/\d/.test(word) ? styles.digits : styles.unit}>
+          <FixedSizeText key={index} style={/\d/.test(word) ? styles.digits : styles.unit}>
             {word}
-          </Print>
+          </FixedSizeText>
         ))}
       </View>
     </View>
@@ -47,11 +47,11 @@ export function SpeedLegend({ maxKn }: { maxKn: number }) {
   const { formatSpeed } = useUnits();
   return (
     <View style={styles.legend}>
-      <Print style={styles.legendText}>0</Print>
+      <FixedSizeText style={styles.legendText}>0</FixedSizeText>
       {SPEED_COLORS.map((backgroundColor) => (
         <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
       ))}
-      <Print style={styles.legendText}>{formatSpeed(maxKn).text}</Print>
+      <FixedSizeText style={styles.legendText}>{formatSpeed(maxKn).text}</FixedSizeText>
     </View>
   );
 }
@@ -68,12 +68,14 @@ export function ShareImageSummary({ track, speeds }: { track: Track; speeds: Spe
     <View style={styles.summary}>
       <View style={styles.head}>
         <View style={styles.title}>
-          <Print style={[styles.name, sized(nameSize(track.name))]}>{track.name}</Print>
-          {isTimed && <Print style={styles.date}>{[...days].join(' – ')}</Print>}
+          <FixedSizeText style={[styles.name, getFontStyle(getNameFontSize(track.name))]}>
+            {track.name}
+          </FixedSizeText>
+          {isTimed && <FixedSizeText style={styles.date}>{[...days].join(' – ')}</FixedSizeText>}
         </View>
         <View style={styles.brand}>
           <BrandMark size={28 * UNIT} color={text} />
-          <Print style={styles.brandName}>{t('common.appName')}</Print>
+          <FixedSizeText style={styles.brandName}>{t('common.appName')}</FixedSizeText>
         </View>
       </View>
       {isTimed && (
@@ -124,23 +126,23 @@ const styles = StyleSheet.create({
     borderRadius: 4 * UNIT,
     backgroundColor: text,
   },
-  legendText: { ...sized(8), paddingHorizontal: 4 * UNIT, color: panel, fontWeight: '700' },
+  legendText: { ...getFontStyle(8), paddingHorizontal: 4 * UNIT, color: panel, fontWeight: '700' },
   swatch: { width: 9 * UNIT, height: 4 * UNIT },
   head: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 * UNIT },
   title: { flex: 1 },
   name: { color: text, fontWeight: '800' },
-  date: { ...sized(11), color: secondary },
+  date: { ...getFontStyle(11), color: secondary },
   brand: { alignItems: 'center', gap: UNIT },
-  brandName: { ...sized(10), color: text, fontWeight: '700' },
+  brandName: { ...getFontStyle(10), color: text, fontWeight: '700' },
   statistics: { flexDirection: 'row', justifyContent: 'space-between' },
   label: {
-    ...sized(8),
+    ...getFontStyle(8),
     color: secondary,
     fontWeight: '600',
     letterSpacing: 0.8 * UNIT,
     textTransform: 'uppercase',
   },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: 2 * UNIT },
-  digits: { ...sized(18), color: text, fontFamily: DIGIT_FONT },
-  unit: { ...sized(9), color: secondary, fontWeight: '600' },
+  digits: { ...getFontStyle(18), color: text, fontFamily: DIGIT_FONT },
+  unit: { ...getFontStyle(9), color: secondary, fontWeight: '600' },
 });
