@@ -8,6 +8,7 @@ import { startRecording } from '../support/tracks';
 async function openTracksTab(harness) {
   await renderApp(harness);
   fireEvent.press(await screen.findByRole('tab', { name: /Tracks/ }));
+  await act(settle);
 }
 
 test('a recording reads "Under way" before its departure is confirmed', async () => {
