@@ -15,9 +15,9 @@ logUncaughtErrors(adapters.clock, adapters.logger);
 export const app = createApp(adapters);
 
 /** The system may start the process just for this, with no screen, and end it right afterwards. */
-async function runHeadless(work: () => void): Promise<void> {
+async function runHeadless(task: () => void): Promise<void> {
   await app.ready;
-  work();
+  task();
   await app.flush();
 }
 

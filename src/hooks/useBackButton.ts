@@ -3,11 +3,11 @@ import { BackHandler, Platform } from 'react-native';
 
 /** Takes over Android's back button while mounted. The newest caller wins. */
 export function useBackButton(onBack: (() => void) | undefined): void {
-  const back = useEffectEvent(() => onBack?.());
+  const handleBack = useEffectEvent(() => onBack?.());
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      back();
+      handleBack();
       return true;
     });
     return () => subscription.remove();

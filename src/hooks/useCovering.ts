@@ -5,9 +5,9 @@ export const CoverContext = createContext<(change: 1 | -1) => void>(() => {});
 
 /** Hides the tabs from screen readers while mounted. */
 export function useCovering(): void {
-  const count = useContext(CoverContext);
+  const changeOverlayCount = useContext(CoverContext);
   useLayoutEffect(() => {
-    count(1);
-    return () => count(-1);
-  }, [count]);
+    changeOverlayCount(1);
+    return () => changeOverlayCount(-1);
+  }, [changeOverlayCount]);
 }

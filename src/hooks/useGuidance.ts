@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import type { FeedFix } from '../domain/fix/fix';
 import type { ActiveRoute } from '../domain/navigation/activeRoute';
 import { computeGuidance, type Guidance } from '../domain/navigation/guidance';
-import { followedMob } from '../store/mobStore';
+import { hasActiveMob } from '../store/mobStore';
 import { useAppStore } from './useAppStore';
 import { useAppStorePair } from './useAppStorePair';
 
 /** The route that views guide along. It is null during a MOB, which takes precedence. */
 export function useActiveRoute(): ActiveRoute | null {
-  const isMobActive = useAppStore('mob', (mob) => followedMob(mob) !== null);
+  const isMobActive = useAppStore('mob', hasActiveMob);
   return useAppStore('navigation', ({ activeRoute }) => (isMobActive ? null : activeRoute));
 }
 

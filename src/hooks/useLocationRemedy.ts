@@ -4,7 +4,7 @@ import { lacksLocation } from '../store/permissionsStore';
 import { useApp } from './useApp';
 import { useAppStore } from './useAppStore';
 
-/** Why no fix can come and the button that mends it, or null when location is in order. */
+/** Why location is unavailable and the action that enables it, or null if it is available. */
 export function useLocationRemedy() {
   const { t } = useTranslation();
   const { permissions } = useApp().services;

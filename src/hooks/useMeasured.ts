@@ -10,7 +10,9 @@ export function useMeasured() {
     const { width, height } = nativeEvent.layout;
     // A hidden tab may measure nothing; it keeps its size for when it returns.
     if (width === 0 && height === 0) return;
-    setSize((old) => (old?.width === width && old.height === height ? old : { width, height }));
+    setSize((previous) =>
+      previous?.width === width && previous.height === height ? previous : { width, height },
+    );
   }, []);
   return [size, onLayout] as const;
 }

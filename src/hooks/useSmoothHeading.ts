@@ -8,12 +8,12 @@ import { useApp } from './useApp';
 import { useInView } from './useInView';
 import { useMotion } from './useMotion';
 
-/** A card in fluid: it settles without a swing. Without it there would be more motion, not less. */
+/** A spring that barely overshoots. It ignores Reduce Motion, since undamped values move more. */
 const DAMPING = { mass: 1, stiffness: 40, damping: 12, reduceMotion: ReduceMotion.Never };
 
 /**
  * The direction of `source`, and heel, as damped shared values, which move without a React render.
- * It runs the sensors while its screen is on show. With a null `source`, `headingDeg` is stale.
+ * It runs the sensors while its screen is visible. With a null `source`, `headingDeg` is stale.
  *
  * `bow` is the boat's heading; `facing` is where "up" on the display leads, in a mount or in the
  * hand. The heading takes the short way through 000, so it runs on past 0 and 360.
@@ -31,25 +31,27 @@ export function useSmoothHeading(
     let targetDeg: number | null = null;
     const getVariationDeg = () => stores.attitude.getState().variationDeg ?? 0;
 
-    function turnTo(magDeg: number | null): void {
+    function animateHeading(magDeg: number | null): void {
       if (magDeg === null) return;
       const deg = northRef === 'true' ? trueFromMagnetic(magDeg, getVariationDeg()) : magDeg;
       if (targetDeg === null) headingDeg.set((targetDeg = deg));
       else headingDeg.set(withSpring((targetDeg += turnDeg(targetDeg, deg)), DAMPING));
     }
 
-    function turnToCog(): void {
+    function followCog(): void {
       const cogDeg = getLiveCogDeg(stores.position.getState());
-      if (source === 'cog' && cogDeg !== null) turnTo(magneticFromTrue(cogDeg, getVariationDeg()));
+      if (source === 'cog' && cogDeg !== null)
+        animateHeading(magneticFromTrue(cogDeg, getVariationDeg()));
     }
 
-    if (source === 'compass') turnTo(stores.attitude.getState().hdgMagDeg);
-    turnToCog();
+    if (source === 'compass') animateHeading(stores.attitude.getState().hdgMagDeg);
+    followCog();
     const subscriptions = [
-      stores.position.subscribe(turnToCog),
-      stores.attitude.subscribe(turnToCog),
+      stores.position.subscribe(followCog),
+      stores.attitude.subscribe(followCog),
       services.attitude.onAttitude((reading) => {
-        if (source === 'compass') turnTo(axis === 'bow' ? reading.hdgMagDeg : reading.facingMagDeg);
+        if (source === 'compass')
+          animateHeading(axis === 'bow' ? reading.hdgMagDeg : reading.facingMagDeg);
         heelDeg.set(withSpring(reading.heelDeg, DAMPING));
       }),
     ];

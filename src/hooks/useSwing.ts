@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
-import { getPositionAgeMs } from '../domain/anchor/boatPosition';
+import { isPositionLive } from '../domain/anchor/boatPosition';
 import type { TrailPoint } from '../domain/anchor/trail';
 import type { WatchState } from '../domain/anchor/watch';
 import type { SwingArea } from '../domain/anchor/zone';
-import { STALE_AFTER_MS } from '../domain/fix/fix';
 import { distanceM, type LatLon } from '../domain/geodesy';
 import { getReportedArea, hasLiveFix } from '../domain/relay/message';
 import { isLate, type RemoteWatchState } from '../domain/relay/remoteWatch';
@@ -48,8 +47,7 @@ export function useBoatSwing(): Swing {
   const position = useAppStore('anchor', (anchor) => anchor.boatPosition);
   const isLive = useAppStore(
     'time',
-    ({ nowMs, monoMs }) =>
-      position !== null && getPositionAgeMs(position, nowMs, monoMs) <= STALE_AFTER_MS,
+    ({ nowMs, monoMs }) => position !== null && isPositionLive(position, nowMs, monoMs),
   );
   const distances = getDistances(area, position, watch?.armedAt ? watch.maxDistM : undefined);
   return { area, state: watch?.state ?? 'idle', trail, position, isLive, ...distances };

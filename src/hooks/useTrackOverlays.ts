@@ -19,13 +19,18 @@ export function useTrackOverlays(): Overlay[] {
   const simplified = useAppStore('tracks', ({ line }) => line?.simplified);
   const recent = useAppStore('tracks', ({ line }) => line?.recent);
   const bridges = useAppStore('tracks', ({ line }) => line?.bridges);
-  const last = useAppStore('tracks', ({ line, underWay }) => underWay && line?.recent.at(-1));
-  const boat = useAppStore('position', ({ fix }) => (last && fix?.quality === 'good' ? fix : null));
+  const lastPoint = useAppStore('tracks', ({ line, underWay }) => underWay && line?.recent.at(-1));
+  const boatFix = useAppStore('position', ({ fix }) =>
+    lastPoint && fix?.quality === 'good' ? fix : null,
+  );
 
   const layers = useMemo((): OverlayLayer[] => [{ type: 'line', color, widthPx: 3 }], [color]);
   const older = useMemo(() => simplified?.flatMap(toLineFeatures) ?? [], [simplified]);
   const newer = useMemo(() => toLineFeatures(recent), [recent]);
-  const leg = useMemo(() => toLineFeatures(last && boat ? [last, boat] : []), [last, boat]);
+  const leg = useMemo(
+    () => toLineFeatures(lastPoint && boatFix ? [lastPoint, boatFix] : []),
+    [lastPoint, boatFix],
+  );
 
   const gaps = useMemo(
     (): Overlay => ({

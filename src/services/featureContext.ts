@@ -4,7 +4,7 @@ import type { FixFeed } from './fixFeed';
 import type { Permissions } from './permissions';
 import type { Ticker } from './ticker';
 
-/** What a feature's service is handed. */
+/** The dependencies of a feature's service. */
 export interface FeatureContext extends ServiceContext {
   ticker: Ticker;
   permissions: Permissions;

@@ -1,6 +1,6 @@
 import type { PositionState } from './positionStore';
 
-/** The quality of the fix on show, or `stale` if there is no live one. */
+/** The quality of the displayed fix, or `stale` if there is no live one. */
 export const getFixStatus = ({ fix, live }: PositionState) => (live && fix ? fix.quality : 'stale');
 
 /** The live fix, if it is accurate and corroborated. */

@@ -5,7 +5,7 @@ import type { FeedFix } from '../domain/fix/fix';
 import type { Persistence } from './persistence';
 
 const schema = z.object({
-  /** Where the phone last was, noted once a minute and kept over a restart. */
+  /** The last position of any quality, saved once a minute. */
   lastKnown: z.nullable(z.object({ lat: z.number(), lon: z.number(), wallMs: z.number() })),
   /** Likewise the last good fix, from which a MOB press can reckon straight after a restart. */
   lastGoodFix: z.nullable(

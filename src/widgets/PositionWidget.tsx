@@ -43,8 +43,8 @@ export function PositionWidget({
   const styles = useStyles();
   const { scale } = useTheme();
   const frame = useFrame();
-  const [box, onLayout] = useMeasured();
-  const isRow = frame.width > frame.height && (box ?? frame).width >= MIN_ROW_WIDTH_PX * scale;
+  const [size, onLayout] = useMeasured();
+  const isRow = frame.width > frame.height && (size ?? frame).width >= MIN_ROW_WIDTH_PX * scale;
   return (
     <InstrumentCard
       title={t('instruments.position.title')}

@@ -65,16 +65,16 @@ const cleanMeasurement = (value: number | null): number | null =>
 
 /** The fix without impossible values, or null if it has no usable time and position. */
 export function cleanFix({ timeMs, lat, lon, accM, sogKn, cogDeg }: Fix): Fix | null {
-  const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-  if (!onEarth || Number.isNaN(new Date(timeMs).getTime())) return null;
-  const course = cleanMeasurement(cogDeg);
-  const speed = cleanMeasurement(sogKn);
+  const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  if (!isValidPosition || Number.isNaN(new Date(timeMs).getTime())) return null;
+  const validCogDeg = cleanMeasurement(cogDeg);
+  const validSogKn = cleanMeasurement(sogKn);
   return {
     timeMs,
     lat,
     lon,
     accM: cleanMeasurement(accM),
-    sogKn: speed !== null && speed <= MAX_SPEED_KN ? speed : null,
-    cogDeg: course && course % 360,
+    sogKn: validSogKn !== null && validSogKn <= MAX_SPEED_KN ? validSogKn : null,
+    cogDeg: validCogDeg && validCogDeg % 360,
   };
 }

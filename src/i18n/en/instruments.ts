@@ -15,7 +15,7 @@ export const instruments = {
     title: 'Heel',
     port: 'Port',
     starboard: 'Stbd',
-    offMount: 'Off mount',
+    offMount: 'Moved',
   },
   log: { title: 'Log' },
   average: { title: 'Average speed' },

@@ -5,16 +5,16 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { InstrumentProps } from '../../widgets/instrumentProps';
 import type { TileDefinition } from './tileRegistry';
 import { TrackTileControl } from './TrackTileControl';
-import { UnitHold } from './UnitHold';
+import { UnitToggle } from './UnitToggle';
 
 function TileControl({
   titleKey,
-  changes,
+  setting,
   offersRecording,
 }: NonNullable<TileDefinition['control']>) {
   const { t } = useTranslation();
-  if (offersRecording) return <TrackTileControl title={t(titleKey)} changes={changes} />;
-  return changes && <UnitHold title={t(titleKey)} changes={changes} />;
+  if (offersRecording) return <TrackTileControl title={t(titleKey)} setting={setting} />;
+  return setting && <UnitToggle title={t(titleKey)} setting={setting} />;
 }
 
 interface Props extends InstrumentProps {

@@ -7,15 +7,15 @@ import { ConfirmSheet } from '../../components/dialogs/ConfirmSheet';
 import { useApp } from '../../hooks/useApp';
 import { useAppStore } from '../../hooks/useAppStore';
 import { lacksLocation } from '../../store/permissionsStore';
-import { UnitHold, type UnitHoldProps } from './UnitHold';
+import { UnitToggle, type UnitToggleProps } from './UnitToggle';
 
-/** Lies over the Log or Average speed tile. With no recording, a tap offers to start one. */
+/** An overlay on the Log or Average speed tile. With no recording, a tap offers to start one. */
 export function TrackTileControl({
   title,
-  changes,
+  setting,
 }: {
   title: string;
-  changes?: UnitHoldProps['changes'];
+  setting?: UnitToggleProps['setting'];
 }) {
   const { t } = useTranslation();
   const { startRecording } = useApp().services.tracks;
@@ -26,8 +26,8 @@ export function TrackTileControl({
 
   return (
     <>
-      {changes && <UnitHold title={title} changes={changes} onTap={openOffer} />}
-      {!changes && canStart && (
+      {setting && <UnitToggle title={title} setting={setting} onTap={openOffer} />}
+      {!setting && canStart && (
         <AppPressable
           aria-label={t('tracks.notRecording.action', { title })}
           onPress={openOffer}

@@ -12,16 +12,16 @@ import { SogWidget } from '../../widgets/SogWidget';
 import { TimeWidget } from '../../widgets/TimeWidget';
 import { PositionTile } from './PositionTile';
 import type { TileShape } from './tileLayout';
-import type { UnitHoldProps } from './UnitHold';
+import type { UnitToggleProps } from './UnitToggle';
 
 export interface TileDefinition extends TileShape {
   id: string;
   Widget: ComponentType<InstrumentProps>;
-  /** The control that lies over the tile. */
+  /** The control that overlays the tile. */
   control?: {
     titleKey: `instruments.${'heading' | 'sog' | 'cog' | 'log' | 'average'}.title`;
     /** The setting that a long press changes. */
-    changes?: UnitHoldProps['changes'];
+    setting?: UnitToggleProps['setting'];
     /** A tap offers to start a recording. */
     offersRecording?: boolean;
   };
@@ -37,21 +37,21 @@ const TILE_DEFINITIONS: TileDefinition[] = [
     id: 'heading',
     Widget: HeadingWidget,
     heightWeight: 5,
-    control: { titleKey: 'instruments.heading.title', changes: 'headingRef' },
+    control: { titleKey: 'instruments.heading.title', setting: 'headingRef' },
     isBesideChart: true,
   },
   {
     id: 'sog',
     Widget: SogWidget,
     heightWeight: 5,
-    control: { titleKey: 'instruments.sog.title', changes: 'speedUnit' },
+    control: { titleKey: 'instruments.sog.title', setting: 'speedUnit' },
     isBesideChart: true,
   },
   {
     id: 'cog',
     Widget: CogWidget,
     heightWeight: 5,
-    control: { titleKey: 'instruments.cog.title', changes: 'headingRef' },
+    control: { titleKey: 'instruments.cog.title', setting: 'headingRef' },
     isBesideChart: true,
   },
   { id: 'heel', Widget: HeelWidget, heightWeight: 5 },
@@ -67,7 +67,7 @@ const TILE_DEFINITIONS: TileDefinition[] = [
     id: 'average',
     Widget: AverageSpeedWidget,
     heightWeight: 2,
-    control: { titleKey: 'instruments.average.title', changes: 'speedUnit', offersRecording: true },
+    control: { titleKey: 'instruments.average.title', setting: 'speedUnit', offersRecording: true },
   },
   { id: 'time', Widget: TimeWidget, heightWeight: 0 },
 ];

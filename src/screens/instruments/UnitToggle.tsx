@@ -9,24 +9,24 @@ import { useApp } from '../../hooks/useApp';
 import { getUnitSymbol } from '../../presentation/quantities';
 import { makeStyles, radius } from '../../theme';
 
-export interface UnitHoldProps {
+export interface UnitToggleProps {
   title: string;
-  changes: 'speedUnit' | 'headingRef';
+  setting: 'speedUnit' | 'headingRef';
   onTap?: () => void;
 }
 
-/** Lies over a tile, and steps to the next unit when it is held. */
-export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
+/** An overlay on a tile that selects the next unit on a long press. */
+export function UnitToggle({ title, setting, onTap }: UnitToggleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { adapters, services, stores } = useApp();
-  const [held, setHeld] = useState(false);
+  const [isPressed, setPressed] = useState(false);
   const guard = useContext(DoubleTapGuardContext);
   const controlId = useId();
 
-  function nextUnit() {
+  function selectNextUnit() {
     const settings = stores.settings.getState();
-    if (changes === 'speedUnit') {
+    if (setting === 'speedUnit') {
       const speedUnit = SPEED_UNITS[SPEED_UNITS.indexOf(settings.speedUnit) + 1] ?? SPEED_UNITS[0];
       services.settings.change({ speedUnit });
       services.notify({ text: t('instruments.nowSpeed', { unit: getUnitSymbol(speedUnit) }) });
@@ -38,12 +38,12 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
     adapters.haptics.tap();
   }
 
-  const hold = Gesture.LongPress()
+  const longPress = Gesture.LongPress()
     .runOnJS(true)
     .maxDistance(24)
-    .onBegin(() => setHeld(true))
-    .onStart(nextUnit)
-    .onFinalize(() => setHeld(false));
+    .onBegin(() => setPressed(true))
+    .onStart(selectNextUnit)
+    .onFinalize(() => setPressed(false));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(({ absoluteX: pageX, absoluteY: pageY }) => {
@@ -51,15 +51,18 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
     });
 
   return (
-    <GestureDetector gesture={onTap ? Gesture.Exclusive(hold, tap) : hold} touchAction="pan-y">
+    <GestureDetector
+      gesture={onTap ? Gesture.Exclusive(longPress, tap) : longPress}
+      touchAction="pan-y"
+    >
       <View
         accessible
         collapsable={false}
         role="button"
         aria-label={t('instruments.changeUnit', { title })}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={nextUnit}
-        style={[styles.area, held && styles.held]}
+        onAccessibilityAction={selectNextUnit}
+        style={[styles.area, isPressed && styles.pressed]}
       />
     </GestureDetector>
   );
@@ -67,5 +70,5 @@ export function UnitHold({ title, changes, onTap }: UnitHoldProps) {
 
 const useStyles = makeStyles(({ colors }) => ({
   area: { position: 'absolute', inset: 0, borderRadius: radius.card },
-  held: { borderWidth: 2, borderColor: colors.primary },
+  pressed: { borderWidth: 2, borderColor: colors.primary },
 }));
