@@ -15,13 +15,13 @@ const USAGE = `Usage: npm run dev [-- --log FILE]
   --log FILE  play a CSV log in place of the default scenario
   PORT        the app's port (8081); the relay and the tiles take the next two`;
 
-function wantedPort(): number {
+function readRequestedPort(): number {
   const port = Number(process.env.PORT || 8081);
   if (Number.isInteger(port) && port >= 1024 && port <= 65_000) return port;
   throw new Error(`PORT is "${process.env.PORT}", not a whole number from 1024 to 65000.`);
 }
 
-async function checkedLog(file: string): Promise<string> {
+async function validateLogPath(file: string): Promise<string> {
   // npm runs a script in the project's root, and notes where the command was typed.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   await readFile(path, 'utf8')
@@ -32,7 +32,7 @@ async function checkedLog(file: string): Promise<string> {
   return path;
 }
 
-async function announce(url: string): Promise<void> {
+async function printUrlsWhenReady(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => null))?.ok) await setTimeout(250);
   console.log(`
   Lubberline       ${url}
@@ -45,8 +45,8 @@ async function announce(url: string): Promise<void> {
 async function main(): Promise<void> {
   const { values } = parseArgs({ options: { log: { type: 'string' }, help: { type: 'boolean' } } });
   if (values.help) return console.log(USAGE);
-  const log = values.log === undefined ? '' : await checkedLog(values.log);
-  const wanted = wantedPort();
+  const log = values.log === undefined ? '' : await validateLogPath(values.log);
+  const wanted = readRequestedPort();
   const ports = await findFreePorts(wanted);
   if (ports.app !== wanted) {
     console.log(`Port ${wanted} or one of the next two is busy, so the app takes ${ports.app}.`);
@@ -62,7 +62,7 @@ async function main(): Promise<void> {
   metro.stdout?.pipe(process.stdout);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit'])
     process.on(signal, () => metro.kill());
-  void announce(urlOf(ports.app));
+  void printUrlsWhenReady(urlOf(ports.app));
 
   const [status] = await once(metro, 'exit');
   await stopBackends();

@@ -9,9 +9,13 @@ import { applyPaint, LoadedMap } from './chartSource';
 /** Mapbox's engine asks again for a tile that failed. MapLibre has to be told to. */
 const RETRY_TILES_MS = 3000;
 
-const optionsOf = ({ center, zoom, bearingDeg }: Camera) => ({ center, zoom, bearing: bearingDeg });
+const toCameraOptions = ({ center, zoom, bearingDeg }: Camera) => ({
+  center,
+  zoom,
+  bearing: bearingDeg,
+});
 
-const decode = (images: Record<string, ChartImage>) =>
+const decodeImages = (images: Record<string, ChartImage>) =>
   Promise.all(
     Object.entries(images).map(async ([name, { url, scale, sdf }]) => {
       const picture = Object.assign(new Image(), { src: url });
@@ -51,7 +55,7 @@ function openMap(container: HTMLElement, latest: () => SurfaceProps): Map {
   const map = new Map({
     container,
     style: chartStyle as StyleSpecification,
-    ...optionsOf(initialCamera),
+    ...toCameraOptions(initialCamera),
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     attributionControl: false,
@@ -97,7 +101,7 @@ export function MapLibreSurface(props: SurfaceProps) {
   useEffect(() => {
     let opened: Map | undefined;
     let closed = false;
-    void decode(latest.current.images).then((pictures) => {
+    void decodeImages(latest.current.images).then((pictures) => {
       if (closed || !element.current) return;
       const fresh = (opened = openMap(element.current, () => latest.current));
       Object.assign(element.current, { map: fresh });
@@ -123,7 +127,7 @@ export function MapLibreSurface(props: SurfaceProps) {
   useEffect(() => applyPaint(map, chartStyle.layers), [map, chartStyle]);
 
   useImperativeHandle(ref, () => ({
-    moveTo: (camera, duration) => void map?.easeTo({ ...optionsOf(camera), duration }),
+    moveTo: (camera, duration) => void map?.easeTo({ ...toCameraOptions(camera), duration }),
     featuresAt: async ({ x, y }, reach, layers) =>
       map?.queryRenderedFeatures(
         [

@@ -4,7 +4,7 @@ import { createBrowserAdapters } from '.';
 import type { App } from '../../src/createApp';
 import { createFakeDevice, type Conditions } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
-import { bundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
+import { loadBundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
 import { portsFrom, urlOf } from '../serve/addresses';
 import { createSimulator } from '../simulator';
 import { DEFAULT_SCENARIO } from '../simulator/scenario';
@@ -38,7 +38,7 @@ export function createControls(setup: Setup) {
     tilesUrl: urlOf(ports.tiles),
   };
   const adapters = createBrowserAdapters(fakeDevice);
-  const simulator = createSimulator(fakeDevice, bundledScenario(scenario), setup);
+  const simulator = createSimulator(fakeDevice, loadBundledScenario(scenario), setup);
   const status = createStore<Status>(() => ({
     app: null,
     launches: 0,
@@ -120,7 +120,7 @@ export function createControls(setup: Setup) {
     },
 
     playScenario(name: string): void {
-      const next = bundledScenario(name);
+      const next = loadBundledScenario(name);
       if (status.getState().log) clock.setWall(Date.now());
       status.setState({ scenario: name, log: null, problem: null });
       simulator.play(next);

@@ -5,7 +5,7 @@ import type { App } from '../../src/createApp';
 import type { Settings } from '../../src/domain/settings';
 import { MPS_PER_KN } from '../../src/domain/units';
 import type { Conditions } from '../headless/fakeDevice';
-import { FRAMES, turnedSideways } from '../panel/frames';
+import { FRAMES, rotateSize } from '../panel/frames';
 import type { Changes, Placement } from '../simulator';
 import type { Controls } from './controls';
 import type { Setup } from './setup';
@@ -14,9 +14,9 @@ export const SIZES = {
   tiny: { width: 320, height: 568 },
   small: FRAMES.small,
   phone: FRAMES.phone,
-  short: turnedSideways(FRAMES.small),
-  sideways: turnedSideways(FRAMES.phone),
-  tablet: turnedSideways(FRAMES.tablet),
+  short: rotateSize(FRAMES.small),
+  sideways: rotateSize(FRAMES.phone),
+  tablet: rotateSize(FRAMES.tablet),
 };
 
 type SizeName = keyof typeof SIZES;

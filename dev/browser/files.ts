@@ -2,7 +2,7 @@ import { createStore, del, entries, get, set, update } from 'idb-keyval';
 
 import type { FilesPort } from '../../src/ports/files';
 import { listDirectoryEntries } from '../headless/files';
-import { refuseIfFull } from '../headless/fakeDevice';
+import { throwIfDiskFull } from '../headless/fakeDevice';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
 /** Each file is a blob in the device's own IndexedDB database. */
@@ -13,7 +13,7 @@ export function createBrowserFiles(fakeDevice: BrowserFakeDevice): FilesPort {
   const blobs = openBlobStore(fakeDevice);
 
   async function append(path: string, content: BlobPart): Promise<void> {
-    refuseIfFull(fakeDevice);
+    throwIfDiskFull(fakeDevice);
     await update<Blob>(path, (before) => new Blob([before ?? '', content]), blobs);
   }
 
@@ -27,7 +27,7 @@ export function createBrowserFiles(fakeDevice: BrowserFakeDevice): FilesPort {
       await del(fromPath, blobs);
     },
     async write(path, text) {
-      refuseIfFull(fakeDevice);
+      throwIfDiskFull(fakeDevice);
       await set(path, new Blob([text]), blobs);
     },
     read: async (path) => (await get<Blob>(path, blobs))?.text() ?? null,

@@ -3,7 +3,7 @@ import { clear, delMany, entries, keys, set } from 'idb-keyval';
 import { isCell } from '../../src/domain/chartCache/cells';
 import type { PacksPort } from '../../src/ports/packs';
 import { HTTP_TIMEOUT_MS } from '../../src/services/http';
-import { refuseIfFull } from '../headless/fakeDevice';
+import { throwIfDiskFull } from '../headless/fakeDevice';
 import { getReachability } from '../headless/packs';
 import type { Bundle } from '../tiles/protocol';
 import type { BrowserFakeDevice } from './browserFakeDevice';
@@ -21,7 +21,7 @@ export function createBrowserPacks(fakeDevice: BrowserFakeDevice): PacksPort {
     const bundle: Bundle = await (
       await fetchFromTileServer(fakeDevice, `packs/${name}`, signal)
     ).json();
-    refuseIfFull(fakeDevice);
+    throwIfDiskFull(fakeDevice);
     await set(name, bundle, database);
     return getBundleBytes(bundle);
   }

@@ -4,7 +4,7 @@ import Pbf from 'pbf';
 
 import { BANDS, getZoomBand } from '../../src/domain/chartCache/cells';
 import type { Bundle } from '../tiles/protocol';
-import { cutTileset } from '../tiles/tileset';
+import { createTileset } from '../tiles/tileset';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 import { fetchFromTileServer, GLYPH_PACK, getChartDatabase } from './packsStorage';
 
@@ -51,7 +51,7 @@ async function createEnlargedTile(
       layer.feature(i).toGeoJSON(coastal.x, coastal.y, coastal.z),
     ),
   ]);
-  return cutTileset(Object.fromEntries(layers))(tile.z, tile.x, tile.y).slice().buffer;
+  return createTileset(Object.fromEntries(layers))(tile.z, tile.x, tile.y).slice().buffer;
 }
 
 /**

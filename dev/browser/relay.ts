@@ -1,8 +1,8 @@
 import type { LoggerPort } from '../../src/ports/logger';
 import type { RelayPort } from '../../src/ports/relay';
 import { createRelayClient } from '../../src/services/relayClient';
-import { overNetwork } from '../relay/overNetwork';
+import { applyNetworkConditions } from '../relay/networkConditions';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
 export const createBrowserRelay = (fakeDevice: BrowserFakeDevice, logger: LoggerPort): RelayPort =>
-  overNetwork(fakeDevice, createRelayClient(fakeDevice.relayUrl, logger));
+  applyNetworkConditions(fakeDevice, createRelayClient(fakeDevice.relayUrl, logger));

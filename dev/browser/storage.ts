@@ -1,5 +1,5 @@
 import type { StoragePort } from '../../src/ports/storage';
-import { refuseIfFull } from '../headless/fakeDevice';
+import { throwIfDiskFull } from '../headless/fakeDevice';
 import type { BrowserFakeDevice } from './browserFakeDevice';
 
 export function createBrowserStorage(fakeDevice: BrowserFakeDevice): StoragePort {
@@ -7,7 +7,7 @@ export function createBrowserStorage(fakeDevice: BrowserFakeDevice): StoragePort
   return {
     get: async (key) => localStorage.getItem(prefix + key),
     async set(key, text) {
-      refuseIfFull(fakeDevice);
+      throwIfDiskFull(fakeDevice);
       localStorage.setItem(prefix + key, text);
     },
   };

@@ -128,6 +128,6 @@ export function createFakeDevice(clock: DeviceClock) {
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
-export function refuseIfFull({ conditions }: FakeDevice): void {
+export function throwIfDiskFull({ conditions }: FakeDevice): void {
   if (conditions.getState().diskFull) throw new Error('ENOSPC: no space left on device');
 }

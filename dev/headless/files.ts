@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
 import type { FileEntry, FilesPort } from '../../src/ports/files';
-import { refuseIfFull, type FakeDevice } from './fakeDevice';
+import { throwIfDiskFull, type FakeDevice } from './fakeDevice';
 
 /** Of files given as path and size, those directly in a directory. */
 export const listDirectoryEntries = (directory: string, files: [string, number][]): FileEntry[] =>
@@ -14,7 +14,7 @@ export function createMemoryFiles(fakeDevice: FakeDevice): FilesPort {
   const texts = new Map<string, string>();
 
   async function write(path: string, text: string) {
-    refuseIfFull(fakeDevice);
+    throwIfDiskFull(fakeDevice);
     texts.set(path, text);
   }
 

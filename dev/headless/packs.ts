@@ -3,7 +3,7 @@ import type { StoredPack } from '../../src/domain/chartCache/cacheIndex';
 import { countTilePacks, MAPBOX_TILE_PACK_LIMIT } from '../../src/domain/chartCache/tilePacks';
 import { PackLimitError, type PacksPort, type Reachability } from '../../src/ports/packs';
 import { HTTP_TIMEOUT_MS } from '../../src/services/http';
-import { refuseIfFull, type FakeDevice } from './fakeDevice';
+import { throwIfDiskFull, type FakeDevice } from './fakeDevice';
 
 export function getReachability({ conditions }: FakeDevice): Reachability {
   const { chartToken, connected } = conditions.getState();
@@ -53,7 +53,7 @@ export function createMemoryPacks(fakeDevice: FakeDevice) {
       );
       for (const [part, response] of halves) {
         if ((await response) !== 'online') throw new Error(`${cell} is out of reach`);
-        refuseIfFull(fakeDevice);
+        throwIfDiskFull(fakeDevice);
         if (part === 1 || !stored.get(cell)?.complete)
           stored.set(cell, { cell, sizeBytes: part * server.packBytes, complete: part === 1 });
         onProgress(part * server.packBytes);

@@ -1,7 +1,7 @@
 import { createPairings, type RelayClock } from '../../server/pairings';
 import { boatMessageSchema, type PairingCredentials } from '../../src/domain/relay/wire';
 import type { RelayResponse, RelayFailure, RelayPort } from '../../src/ports/relay';
-import { carriedBy, overNetwork, UNREACHABLE } from '../relay/overNetwork';
+import { wrapRelayCalls, applyNetworkConditions, UNREACHABLE } from '../relay/networkConditions';
 import type { FakeDevice } from './fakeDevice';
 
 const getSecret = (code: string) => `secret-of-${code}`;
@@ -53,7 +53,7 @@ export function createRelayStandIn(clock: RelayClock) {
   };
 
   return {
-    ...carriedBy(async (call) => (isRunning ? call() : UNREACHABLE), port),
+    ...wrapRelayCalls(async (call) => (isRunning ? call() : UNREACHABLE), port),
 
     /** Forgets every pairing, as the real process does. */
     stop(): void {
@@ -68,4 +68,4 @@ export function createRelayStandIn(clock: RelayClock) {
 }
 
 export const createMemoryRelay = (fakeDevice: FakeDevice): RelayPort =>
-  overNetwork(fakeDevice, createRelayStandIn(fakeDevice.clock));
+  applyNetworkConditions(fakeDevice, createRelayStandIn(fakeDevice.clock));

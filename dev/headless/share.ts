@@ -1,5 +1,5 @@
 import type { SharePort } from '../../src/ports/share';
-import { refuseIfFull, type FakeDevice } from './fakeDevice';
+import { throwIfDiskFull, type FakeDevice } from './fakeDevice';
 
 /** Notes what the share sheet was opened with. */
 export function createMemoryShare(fakeDevice: FakeDevice) {
@@ -7,7 +7,7 @@ export function createMemoryShare(fakeDevice: FakeDevice) {
   const port: SharePort = {
     offerFile: async (path, mimeType) => void offered.push({ path, mimeType }),
     async capture() {
-      refuseIfFull(fakeDevice);
+      throwIfDiskFull(fakeDevice);
       return 'memory:capture.png';
     },
     offerPicture: async (_uri, path) => void offered.push({ path, mimeType: 'image/png' }),

@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Controls } from '../browser/controls';
-import { FRAMES, turnedSideways, type FrameName } from './frames';
-import { Glass } from './Glass';
+import { FRAMES, rotateSize, type FrameName } from './frames';
+import { DeviceScreen } from './DeviceScreen';
 
 const Panel = lazy(() => import('./Panel'));
 
@@ -23,7 +23,7 @@ function Workbench({ controls }: { controls: Controls }) {
   const sideways = useStore(controls.world, (world) => world.screenDeg % 180 !== 0);
   const bars = useStore(controls.fakeDevice.outputs, (outputs) => outputs.systemBars);
   const onDesk = room.width >= DESK.width && room.height >= DESK.height;
-  const wanted = sideways ? turnedSideways(FRAMES[frame]) : FRAMES[frame];
+  const wanted = sideways ? rotateSize(FRAMES[frame]) : FRAMES[frame];
   // A frame that does not fit is cut down, not scaled: scaling would put gestures and maps out.
   const size = onDesk
     ? {
@@ -44,7 +44,7 @@ function Workbench({ controls }: { controls: Controls }) {
           Simulator <span aria-hidden>{unfolded ? '▴' : '▾'}</span>
         </button>
       )}
-      <Glass controls={controls} {...size} />
+      <DeviceScreen controls={controls} {...size} />
       {(onDesk || unfolded) && (
         <aside
           className="sim-panel"
@@ -62,5 +62,5 @@ function Workbench({ controls }: { controls: Controls }) {
 
 /** The page: the app alone, in a frame beside the panel, or under a strip that unfolds the panel. */
 export function Stage({ controls, withPanel }: { controls: Controls; withPanel: boolean }) {
-  return withPanel ? <Workbench controls={controls} /> : <Glass controls={controls} />;
+  return withPanel ? <Workbench controls={controls} /> : <DeviceScreen controls={controls} />;
 }

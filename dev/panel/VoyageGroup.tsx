@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Controls } from '../browser/controls';
-import { bundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
-import { Choice, Group, Lever } from './fields';
+import { loadBundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
+import { Choice, Group, Slider } from './fields';
 
-const SCENARIOS = SCENARIO_NAMES.map((name) => ({ name, ...bundledScenario(name) })).sort((a, b) =>
-  a.title.localeCompare(b.title),
+const SCENARIOS = SCENARIO_NAMES.map((name) => ({ name, ...loadBundledScenario(name) })).sort(
+  (a, b) => a.title.localeCompare(b.title),
 );
 const SPEEDS = { 0: 'Pause', 1: '1×', 5: '5×', 20: '20×', 100: '100×' };
 
@@ -21,7 +21,7 @@ function Wheel({ controls }: { controls: Controls }) {
 
   return (
     <>
-      <Lever
+      <Slider
         label="Steer"
         value={headingDeg}
         max={359}
@@ -29,7 +29,7 @@ function Wheel({ controls }: { controls: Controls }) {
         shown={`${String(Math.round(headingDeg) % 360).padStart(3, '0')}° T`}
         onChange={(deg) => controls.steer({ headingDeg: deg })}
       />
-      <Lever
+      <Slider
         label="Boat speed"
         value={speedKn}
         max={20}

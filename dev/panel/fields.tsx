@@ -40,7 +40,7 @@ export function Choice<Value extends string>({
   );
 }
 
-export function Lever({
+export function Slider({
   label,
   value,
   onChange,

@@ -11,4 +11,4 @@ export const FRAMES = {
 
 export type FrameName = keyof typeof FRAMES;
 
-export const turnedSideways = ({ width, height }: Size): Size => ({ width: height, height: width });
+export const rotateSize = ({ width, height }: Size): Size => ({ width: height, height: width });

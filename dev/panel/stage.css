@@ -10,7 +10,7 @@
   flex-direction: column;
 }
 
-.sim-glass {
+.sim-device-screen {
   position: relative;
   flex: none;
   width: 100%;
@@ -20,7 +20,7 @@
   background: #000;
 }
 
-.sim-desk .sim-glass {
+.sim-desk .sim-device-screen {
   margin: auto;
   border-radius: 16px;
   box-shadow:

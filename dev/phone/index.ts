@@ -10,14 +10,14 @@ import { Root } from '../../src/Root';
 import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
 import { createSystemAdapters } from '../headless/system';
-import { bundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
+import { loadBundledScenario, SCENARIO_NAMES } from '../scenarios/bundled';
 import { createSimulator } from '../simulator';
 import { DEFAULT_SCENARIO } from '../simulator/scenario';
 
 const real = createNativeAdapters();
 const fakeDevice = createFakeDevice(real.clock);
 const { position, motion } = createSystemAdapters(fakeDevice);
-const simulator = createSimulator(fakeDevice, bundledScenario(DEFAULT_SCENARIO));
+const simulator = createSimulator(fakeDevice, loadBundledScenario(DEFAULT_SCENARIO));
 
 real.keepAlive.registerRedeliveredTasks();
 // The real location task still runs, since it keeps the process awake, but its fixes are dropped.
@@ -37,7 +37,7 @@ const app = launchApp(fakeDevice, {
 
 onMobAction(() => app.ready.then(app.services.mob.press));
 
-for (const scenario of SCENARIO_NAMES.map(bundledScenario)) {
+for (const scenario of SCENARIO_NAMES.map(loadBundledScenario)) {
   DevSettings.addMenuItem(scenario.title, () => simulator.play(scenario));
 }
 

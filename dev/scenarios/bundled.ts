@@ -5,7 +5,7 @@ const files = require.context('.', false, /\.yaml$/);
 export const SCENARIO_NAMES = files.keys().map((path) => path.replace(/^\.\/|\.yaml$/g, ''));
 
 /** A scenario by its file's name, in a bundle. */
-export function bundledScenario(name: string): Scenario {
+export function loadBundledScenario(name: string): Scenario {
   if (!SCENARIO_NAMES.includes(name)) {
     throw new Error(`There is no scenario "${name}". Choose from ${SCENARIO_NAMES.join(', ')}.`);
   }

@@ -24,10 +24,10 @@ const LEEWAY_PER_HEEL = 0.2;
 const ROUNDING_M = 60;
 const SWING_M_PER_S = 0.25;
 
-const limit = (value: number, most: number) => Math.max(-most, Math.min(most, value));
+const clampMagnitude = (value: number, most: number) => Math.max(-most, Math.min(most, value));
 
 /** A cruising yacht's polar: stopped head to wind, fastest on a reach, a little slower on a run. */
-function sailingKn(windKn: number, offWindDeg: number): number {
+function getSailingSpeedKn(windKn: number, offWindDeg: number): number {
   const pointing = Math.min(1, Math.max(0, (offWindDeg - 10) / 42));
   const running = 1 - 0.2 * Math.max(0, (offWindDeg - 110) / 70);
   return HULL_SPEED_KN * Math.tanh(windKn / 9) * pointing * running;
@@ -35,12 +35,12 @@ function sailingKn(windKn: number, offWindDeg: number): number {
 
 function steer(boat: Boat, helm: Helm<'steer'>, { wind, tide }: World): Boat {
   const headingDeg = wrap360(
-    boat.headingDeg + limit(turnDeg(boat.headingDeg, helm.headingDeg), TURN_DEG_PER_S),
+    boat.headingDeg + clampMagnitude(turnDeg(boat.headingDeg, helm.headingDeg), TURN_DEG_PER_S),
   );
   const speedKn = boat.speedKn + (helm.speedKn - boat.speedKn) / 7;
   const windAngle = toRad(turnDeg(headingDeg, wind.fromDeg));
   const pressureDeg = -wind.speedKn * Math.sin(windAngle) * (1 + 0.8 * Math.cos(windAngle));
-  const sailHeelDeg = limit(pressureDeg * Math.min(1, speedKn / 4), 35);
+  const sailHeelDeg = clampMagnitude(pressureDeg * Math.min(1, speedKn / 4), 35);
   const heelDeg = boat.heelDeg + ((helm.heelDeg ?? sailHeelDeg) - boat.heelDeg) / 2;
   const leewayDeg = helm.heelDeg === undefined ? heelDeg * LEEWAY_PER_HEEL : 0;
   const throughWater = destination(boat, headingDeg + leewayDeg, speedKn * MPS_PER_KN);
@@ -61,7 +61,7 @@ function sailCourse(boat: Boat, { marks, laneM }: Helm<'course'>, world: World):
     const side = Math.abs(leftOfLegM) > laneM ? leftOfLegM : turnDeg(fromDeg, boat.headingDeg);
     headingDeg = fromDeg + (side < 0 ? -CLOSE_HAULED_DEG : CLOSE_HAULED_DEG);
   }
-  const speedKn = sailingKn(windKn, Math.abs(turnDeg(boat.headingDeg, fromDeg)));
+  const speedKn = getSailingSpeedKn(windKn, Math.abs(turnDeg(boat.headingDeg, fromDeg)));
   const rounded = boat.rounded + (toGoM < ROUNDING_M ? 1 : 0);
   return steer({ ...boat, rounded }, { mode: 'steer', headingDeg, speedKn }, world);
 }
@@ -78,10 +78,10 @@ function lieToAnchor(boat: Boat, { rodeM, dragKn }: Helm<'anchor'>, { wind }: Wo
   const anchor = destination(wasAt, downwindDeg, dragKn * MPS_PER_KN);
   const position = destination(
     anchor,
-    lyingDeg + limit(turnDeg(lyingDeg, downwindDeg + sheerDeg), swingDeg),
-    outM + limit((stretchM - outM) / 10, SWING_M_PER_S),
+    lyingDeg + clampMagnitude(turnDeg(lyingDeg, downwindDeg + sheerDeg), swingDeg),
+    outM + clampMagnitude((stretchM - outM) / 10, SWING_M_PER_S),
   );
-  const turn = limit(turnDeg(boat.headingDeg, wind.fromDeg + 1.5 * sheerDeg), 1.5);
+  const turn = clampMagnitude(turnDeg(boat.headingDeg, wind.fromDeg + 1.5 * sheerDeg), 1.5);
   const headingDeg = wrap360(boat.headingDeg + turn);
   return { ...boat, ...position, anchor, headingDeg, speedKn: 0, heelDeg: boat.heelDeg / 2 };
 }

@@ -11,7 +11,7 @@ import { playLog } from '../logs/playLog';
 import type { LogRow } from '../logs/readLog';
 import { moveBoat, type Boat } from './boat';
 import { swell } from './noise';
-import { createReceiver, degrade, type GroundTrack } from './receiver';
+import { createReceiver, degradeFix, type GroundTrack } from './receiver';
 import type { Scenario } from './scenario';
 import { createSensors, type Field, type Pose } from './sensors';
 import { FLAT_CALM, type World } from './world';
@@ -52,7 +52,7 @@ export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departu
     nextBoat = moveBoat(boat, world.getState(), elapsedS);
   }
 
-  function pose(): Pose {
+  function getPose(): Pose {
     const part = Math.min(1, (clock.monoMs() - steppedAtMs) / STEP_MS);
     const wave = (periodS: number) => world.getState().rollDeg * swell(elapsedS + part, periodS);
     const turn = turnDeg(boat.headingDeg, nextBoat.headingDeg);
@@ -65,29 +65,29 @@ export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departu
 
   const truth = (): Truth => ({
     ...boat,
-    ...pose(),
+    ...getPose(),
     sogKn: speedKn(distanceM(boat, nextBoat), STEP_MS),
     cogDeg: bearingDeg(boat, nextBoat),
   });
 
-  function report(fix: Fix | null): void {
+  function reportFix(fix: Fix | null): void {
     const wild = fix && wildFixes > 0;
     lastFix = wild ? { ...fix, ...destination(fix, 137 * elapsedS, WILD_FIX_M) } : fix;
     if (wild) wildFixes -= 1;
     if (lastFix && conditions.getState().grants.locationServices === 'granted') gps.emit([lastFix]);
   }
 
-  function sample(): void {
+  function emitSample(): void {
     if (!conditions.getState().foreground) return;
-    sensors.emit(sense(pose(), localField(), world.getState()));
+    sensors.emit(sense(getPose(), localField(), world.getState()));
   }
 
-  function sampleEvery(intervalMs: number | null): void {
+  function setSampleInterval(intervalMs: number | null): void {
     stopSampling();
     if (intervalMs === null) return;
-    stopSampling = clock.every(intervalMs, sample);
+    stopSampling = clock.every(intervalMs, emitSample);
     // A sensor never answers inside the call that subscribes to it.
-    queueMicrotask(sample);
+    queueMicrotask(emitSample);
   }
 
   /** Changes the world or the fake device's conditions. */
@@ -112,7 +112,7 @@ export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departu
 
   function play(scenario: Scenario, otherwise: Departure = {}): void {
     const receive = createReceiver(scenario.seed);
-    const takeFix = () => report(receive(truth(), world.getState().receiver, clock.nowMs()));
+    const takeFix = () => reportFix(receive(truth(), world.getState().receiver, clock.nowMs()));
     const { headingDeg } = scenario.boat;
     const { events = [] } = scenario;
     stopVoyage();
@@ -163,15 +163,15 @@ export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departu
         headingDeg: hdgMagDeg === null ? unloggedDeg : trueFromMagnetic(hdgMagDeg, variationDeg),
         heelDeg: heelDeg ?? boat.heelDeg,
       });
-      report(degrade(fix, world.getState().receiver));
+      reportFix(degradeFix(fix, world.getState().receiver));
       onRow?.(index);
     });
   }
 
   play(first, departure);
-  sampleEvery(outputs.getState().motionIntervalMs);
+  setSampleInterval(outputs.getState().motionIntervalMs);
   outputs.subscribe((now, before) => {
-    if (now.motionIntervalMs !== before.motionIntervalMs) sampleEvery(now.motionIntervalMs);
+    if (now.motionIntervalMs !== before.motionIntervalMs) setSampleInterval(now.motionIntervalMs);
   });
 
   return {
@@ -197,6 +197,6 @@ export function createSimulator(fakeDevice: FakeDevice, first: Scenario, departu
     },
 
     /** Gives an app that has just started the receiver's latest fix, as a warm receiver does. */
-    repeatFix: () => report(lastFix),
+    repeatFix: () => reportFix(lastFix),
   };
 }

@@ -54,7 +54,7 @@ export function createReceiver(seed: number) {
 }
 
 /** A logged fix has its own error, so a fault only withholds it or lowers its claimed accuracy. */
-export function degrade(fix: Fix, quality: World['receiver']): Fix | null {
+export function degradeFix(fix: Fix, quality: World['receiver']): Fix | null {
   if (quality === 'lost') return null;
   return quality === 'poor' ? { ...fix, accM: ERRORS.poor.accM } : fix;
 }

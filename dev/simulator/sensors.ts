@@ -33,25 +33,25 @@ const MOUNTS = {
 };
 
 /** Two components of a vector, in axes turned from the first toward the second. */
-function turned(first: number, second: number, deg: number): [number, number] {
+function rotateAxes(first: number, second: number, deg: number): [number, number] {
   const cos = Math.cos(toRad(deg));
   const sin = Math.sin(toRad(deg));
   return [first * cos + second * sin, second * cos - first * sin];
 }
 
-function inPhoneAxes(earth: Axes, pose: Pose, { mount, screenDeg }: World): Vector {
+function toPhoneAxes(earth: Axes, pose: Pose, { mount, screenDeg }: World): Vector {
   let [ahead, right, down] = earth;
-  [ahead, right] = turned(ahead, right, pose.headingDeg);
-  [down, ahead] = turned(down, ahead, pose.pitchDeg);
-  [right, down] = turned(right, down, pose.heelDeg + MOUNTS[mount].leanDeg);
-  [down, ahead] = turned(down, ahead, MOUNTS[mount].raisedDeg);
-  const [x, y] = turned(right, ahead, screenDeg);
+  [ahead, right] = rotateAxes(ahead, right, pose.headingDeg);
+  [down, ahead] = rotateAxes(down, ahead, pose.pitchDeg);
+  [right, down] = rotateAxes(right, down, pose.heelDeg + MOUNTS[mount].leanDeg);
+  [down, ahead] = rotateAxes(down, ahead, MOUNTS[mount].raisedDeg);
+  const [x, y] = rotateAxes(right, ahead, screenDeg);
   return { x, y, z: -down };
 }
 
-function fieldAxes({ strengthUt, dipDeg, variationDeg }: Field): Axes {
-  const [level, down] = turned(strengthUt, 0, -dipDeg);
-  return [...turned(level, 0, -variationDeg), down];
+function getFieldAxes({ strengthUt, dipDeg, variationDeg }: Field): Axes {
+  const [level, down] = rotateAxes(strengthUt, 0, -dipDeg);
+  return [...rotateAxes(level, 0, -variationDeg), down];
 }
 
 /** Returns a function that gives what a mounted phone's sensors read. */
@@ -68,11 +68,11 @@ export function createSensors(seed: number) {
     const noise = compass === 'perfect' ? 0 : 1;
     const stray = compass === 'disturbed' ? STRAY_FIELD : NO_FIELD;
     return {
-      gravity: measure(inPhoneAxes(GRAVITY, pose, world), noise * GRAVITY_NOISE),
+      gravity: measure(toPhoneAxes(GRAVITY, pose, world), noise * GRAVITY_NOISE),
       field:
         compass === 'none'
           ? null
-          : measure(inPhoneAxes(fieldAxes(field), pose, world), noise * FIELD_NOISE_UT, stray),
+          : measure(toPhoneAxes(getFieldAxes(field), pose, world), noise * FIELD_NOISE_UT, stray),
       screenDeg,
     };
   };

@@ -1,11 +1,14 @@
 import * as z from 'zod/mini';
 
-const within = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
+const createRangeSchema = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
 
-export const direction = within(0, 360);
-export const speed = within(0, 60);
-export const heel = within(-90, 90);
-export const place = z.strictObject({ lat: within(-90, 90), lon: within(-180, 180) });
+export const direction = createRangeSchema(0, 360);
+export const speed = createRangeSchema(0, 60);
+export const heel = createRangeSchema(-90, 90);
+export const place = z.strictObject({
+  lat: createRangeSchema(-90, 90),
+  lon: createRangeSchema(-180, 180),
+});
 
 const helmSchema = z.discriminatedUnion('mode', [
   /** Holds a true heading and a speed. Without `heelDeg`, the wind heels the boat. */
@@ -19,19 +22,23 @@ const helmSchema = z.discriminatedUnion('mode', [
   z.strictObject({
     mode: z.literal('course'),
     marks: z.tuple([place, place], place),
-    laneM: within(50, 5000),
+    laneM: createRangeSchema(50, 5000),
   }),
   /** Lets go where the boat is, and lies to the wind. A dragging anchor moves downwind. */
-  z.strictObject({ mode: z.literal('anchor'), rodeM: within(5, 200), dragKn: within(0, 5) }),
+  z.strictObject({
+    mode: z.literal('anchor'),
+    rodeM: createRangeSchema(5, 200),
+    dragKn: createRangeSchema(0, 5),
+  }),
 ]);
 
 /** All that decides what the phone's receiver and sensors report. */
 export const worldSchema = z.strictObject({
   helm: helmSchema,
   wind: z.strictObject({ fromDeg: direction, speedKn: speed }),
-  tide: z.strictObject({ towardDeg: direction, speedKn: within(0, 10) }),
+  tide: z.strictObject({ towardDeg: direction, speedKn: createRangeSchema(0, 10) }),
   /** How far the waves roll the boat. Pitch and yaw go with it. */
-  rollDeg: within(0, 30),
+  rollDeg: createRangeSchema(0, 30),
   receiver: z.enum(['perfect', 'good', 'poor', 'lost']),
   compass: z.enum(['perfect', 'good', 'disturbed', 'none']),
   mount: z.enum(['flat', 'tilted', 'upright', 'askew']),

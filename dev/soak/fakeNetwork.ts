@@ -1,7 +1,7 @@
 import { RELAY_PERIOD_MS } from '../../src/domain/relay/wire';
 import type { ClockPort } from '../../src/ports/clock';
 import { HTTP_TIMEOUT_MS } from '../../src/services/http';
-import { UNREACHABLE, type Carrier } from '../relay/overNetwork';
+import { UNREACHABLE, type Transport } from '../relay/networkConditions';
 import type { SeededRandom } from './random';
 import type { WorldState } from './world';
 
@@ -35,7 +35,7 @@ export function createFakeNetwork(
       else if (delayMs !== null) clock.after(delayMs, resolve);
     });
 
-  const carrier: Carrier = (call) =>
+  const carrier: Transport = (call) =>
     new Promise((resolve) => {
       const cancelTimeout = clock.after(HTTP_TIMEOUT_MS + RELAY_PERIOD_MS, () =>
         resolve(UNREACHABLE),

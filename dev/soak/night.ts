@@ -4,7 +4,7 @@ import { distanceM } from '../../src/domain/geodesy';
 import type { Adapters } from '../../src/ports';
 import { createManualClock } from '../headless/clock';
 import { createRelayStandIn } from '../headless/relay';
-import { carriedBy } from '../relay/overNetwork';
+import { wrapRelayCalls } from '../relay/networkConditions';
 import { createFakeNetwork } from './fakeNetwork';
 import { createOracle, type NightResult } from './oracle';
 import { createPhone, setWatch } from './phone';
@@ -38,7 +38,7 @@ export async function runNight(seed: number, options: NightOptions = {}): Promis
   const clock = createManualClock();
   const server = createRelayStandIn(clock);
   const network = createFakeNetwork(clock, random, faults);
-  const relay = carriedBy(network.carrier, server);
+  const relay = wrapRelayCalls(network.carrier, server);
   const boat = createPhone({ relay, ...boatOverrides });
   const watcher = createPhone({ relay, ...watcherOverrides });
   const boatDriver = createPhoneDriver(boat, random);

@@ -5,7 +5,7 @@ import { createHeadlessAdapters } from '../headless';
 import { createManualClock } from '../headless/clock';
 import { createFakeDevice } from '../headless/fakeDevice';
 import { launchApp } from '../headless/launch';
-import { overNetwork } from '../relay/overNetwork';
+import { applyNetworkConditions } from '../relay/networkConditions';
 
 /** A fake device with its own clock, on which the whole app can be started and killed. */
 export function createPhone(overrides: Partial<Adapters>) {
@@ -13,7 +13,7 @@ export function createPhone(overrides: Partial<Adapters>) {
   const fakeDevice = createFakeDevice(clock);
   const { appClock } = fakeDevice;
   const adapters = { ...createHeadlessAdapters(fakeDevice), ...overrides };
-  const relay = overNetwork(fakeDevice, adapters.relay);
+  const relay = applyNetworkConditions(fakeDevice, adapters.relay);
   let app: App | null = null;
 
   return {

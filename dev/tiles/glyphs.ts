@@ -31,7 +31,7 @@ function openFont(fontstack: string): Font {
 }
 
 /** A TrueType outline as straight edges. */
-function flatten({ commands }: Glyph['path']): Edge[] {
+function flattenPath({ commands }: Glyph['path']): Edge[] {
   const edges: Edge[] = [];
   let [startX, startY, x, y] = [0, 0, 0, 0];
 
@@ -58,7 +58,7 @@ function flatten({ commands }: Glyph['path']): Edge[] {
 }
 
 /** Distance to the outline, negative inside it. */
-function signedDistance(edges: Edge[], x: number, y: number): number {
+function getSignedDistance(edges: Edge[], x: number, y: number): number {
   let nearestSquared = Infinity;
   let winding = 0;
   for (const { x1, y1, x2, y2 } of edges) {
@@ -77,7 +77,7 @@ function writeGlyph({ font, codePoint }: { font: Font; codePoint: number }, pbf:
   const scale = EM_PX / font.unitsPerEm;
   const glyph = font.glyphForCodePoint(codePoint);
   const outline = glyph.path.scale(scale, scale);
-  const edges = flatten(outline);
+  const edges = flattenPath(outline);
   const box = edges.length > 0 ? outline.bbox : { minX: 0, minY: 0, maxX: 0, maxY: 0 };
   const left = Math.floor(box.minX);
   const top = Math.ceil(box.maxY);
@@ -88,7 +88,7 @@ function writeGlyph({ font, codePoint }: { font: Font; codePoint: number }, pbf:
   const field = Uint8ClampedArray.from({ length: stride * (height + 2 * BORDER_PX) }, (_, i) => {
     const x = left - BORDER_PX + (i % stride) + 0.5;
     const y = top + BORDER_PX - Math.floor(i / stride) - 0.5;
-    return 255 * (EDGE_LEVEL - signedDistance(edges, x, y) / RADIUS_PX);
+    return 255 * (EDGE_LEVEL - getSignedDistance(edges, x, y) / RADIUS_PX);
   });
 
   pbf.writeVarintField(1, codePoint);

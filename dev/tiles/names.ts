@@ -36,7 +36,7 @@ const NATURAL: Name[] = [
   ['Alcatraz Island', 37.8267, -122.4228, 'landform', 10],
 ];
 
-const label = ([name, lat, lon]: Name, fields: object): Feature => ({
+const createLabel = ([name, lat, lon]: Name, fields: object): Feature => ({
   type: 'Feature',
   properties: { name, name_en: name, filterrank: 1, worldview: 'all', ...fields },
   geometry: { type: 'Point', coordinates: [lon, lat] },
@@ -45,7 +45,9 @@ const label = ([name, lat, lon]: Name, fields: object): Feature => ({
 /** A few names, roughly placed, with the fields of Mapbox Streets v8. */
 export const NAME_LAYERS = {
   place_label: PLACES.map((place) =>
-    label(place, { class: 'settlement', type: place[3], symbolrank: place[4] }),
+    createLabel(place, { class: 'settlement', type: place[3], symbolrank: place[4] }),
   ),
-  natural_label: NATURAL.map((place) => label(place, { class: place[3], sizerank: place[4] })),
+  natural_label: NATURAL.map((place) =>
+    createLabel(place, { class: place[3], sizerank: place[4] }),
+  ),
 };

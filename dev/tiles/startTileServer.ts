@@ -16,8 +16,8 @@ import { drawGlyphRange } from './glyphs';
 import { loadMarkLayers, matchesRecipe } from './markLayers';
 import { NAME_LAYERS } from './names';
 import { TEST_TOKEN, type Bundle } from './protocol';
-import { cutTileset, type Tileset } from './tileset';
-import { waterFeatures } from './water';
+import { createTileset, type Tileset } from './tileset';
+import { createWaterFeatures } from './water';
 
 /** Latin letters, and punctuation such as the prime of a minute. */
 const PACKED_GLYPH_RANGES = [0, 8192];
@@ -43,8 +43,8 @@ function bundleCell(cell: Cell, tilesets: Map<string, Tileset>): Bundle {
 /** Stands in for Mapbox on loopback. Port 0 takes any free one. */
 export async function startTileServer(port: number) {
   const tilesets = new Map([
-    ['base', cutTileset({ water: waterFeatures(), ...NAME_LAYERS })],
-    ['seamarks', cutTileset(await loadMarkLayers(), matchesRecipe)],
+    ['base', createTileset({ water: createWaterFeatures(), ...NAME_LAYERS })],
+    ['seamarks', createTileset(await loadMarkLayers(), matchesRecipe)],
   ]);
   const drawnRanges = new Map<string, Buffer>();
 

@@ -27,7 +27,7 @@ export type FeaturePredicate = (
 
 const matchesMinZoom: FeaturePredicate = (_layer, zoom, { minZoom = 0 }) => zoom >= Number(minZoom);
 
-export function cutTileset(
+export function createTileset(
   layers: Record<string, Feature[]>,
   isIncluded = matchesMinZoom,
 ): Tileset {

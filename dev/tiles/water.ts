@@ -7,7 +7,7 @@ import { feature } from 'topojson-client';
 
 import { lonNear, type Bounds } from '../../src/domain/chart/bounds';
 
-const rectangle = ({ west, south, east, north }: Bounds): Polygon => [
+const createRectangle = ({ west, south, east, north }: Bounds): Polygon => [
   [
     [west, south],
     [east, south],
@@ -28,7 +28,7 @@ const entersBay = ([coast = []]: Polygon) =>
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
 /** Lets a ring's longitudes run on past 180° instead of leaping across the map. */
-function unwrap(ring: Position[], shiftDeg: number): Pair[] {
+function unwrapLongitudes(ring: Position[], shiftDeg: number): Pair[] {
   let previous = ring[0]?.[0] ?? 0;
   return ring.map(([lon = 0, lat = 0]) => {
     previous = lonNear(lon, previous);
@@ -37,7 +37,7 @@ function unwrap(ring: Position[], shiftDeg: number): Pair[] {
 }
 
 /** Natural Earth's 1:50m land, which is in the public domain. */
-function worldLand(): Polygon[] {
+function loadWorldLand(): Polygon[] {
   const topology = readJson(require.resolve('world-atlas/land-50m.json'));
   const land = feature(topology, 'land') as unknown as FeatureCollection<MultiPolygon>;
   return land.features
@@ -45,17 +45,19 @@ function worldLand(): Polygon[] {
     .flatMap(([coast = []]) => {
       if (coast.every(([, lat = 0]) => lat < OCEANS.south)) return [];
       const meets180 = coast.some(([lon = 0]) => Math.abs(lon) > 179);
-      return (meets180 ? [-360, 0, 360] : [0]).map((shiftDeg) => [unwrap(coast, shiftDeg)]);
+      return (meets180 ? [-360, 0, 360] : [0]).map((shiftDeg) => [
+        unwrapLongitudes(coast, shiftDeg),
+      ]);
     });
 }
 
 /** The sea: a detailed coast round San Francisco Bay, and a rough one for the rest of the world. */
-export function waterFeatures(): Feature[] {
+export function createWaterFeatures(): Feature[] {
   const bayLand = readJson(path.join(__dirname, '../coast/sf-bay-land.geojson')).coordinates;
-  const roughLand = worldLand().flatMap((land) =>
-    entersBay(land) ? clipping.difference(land, rectangle(BAY)) : [land],
+  const roughLand = loadWorldLand().flatMap((land) =>
+    entersBay(land) ? clipping.difference(land, createRectangle(BAY)) : [land],
   );
-  return clipping.difference(rectangle(OCEANS), roughLand, bayLand).map((coordinates) => ({
+  return clipping.difference(createRectangle(OCEANS), roughLand, bayLand).map((coordinates) => ({
     type: 'Feature',
     properties: {},
     geometry: { type: 'Polygon', coordinates },

@@ -1,7 +1,7 @@
 import type { Forecast, ForecastSource } from '../../server/weather/source';
 import { wrap180 } from '../../src/domain/angles';
 import { byQuantity, hasCoverage, HOUR_MS } from '../../src/domain/weather/frame';
-import { madeUpWeather } from './madeUpWeather';
+import { getSyntheticWeather } from './syntheticWeather';
 
 const RUN_EVERY_MS = 6 * HOUR_MS;
 const PUBLISHED_AFTER_MS = 4 * HOUR_MS;
@@ -21,7 +21,7 @@ export function madeUpRun(): Forecast {
     },
     read({ lats, lons }, timeMs) {
       const found = lats.flatMap((lat) =>
-        lons.map((lon) => madeUpWeather({ lat, lon: wrap180(lon) }, timeMs)),
+        lons.map((lon) => getSyntheticWeather({ lat, lon: wrap180(lon) }, timeMs)),
       );
       const frame = byQuantity((each) => Float32Array.from(found, (here) => here?.[each] ?? NaN));
       return hasCoverage(frame) ? { frame, runMs: runMs ?? newestRunMs(timeMs) } : null;

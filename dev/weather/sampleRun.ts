@@ -10,7 +10,7 @@ export const SAMPLE_RUN_MS = Date.UTC(2026, 5, 20);
 /** Each step is the last one turned round the globe, so that no two compress as copies. */
 const TURN_DEG = 37.25;
 
-const gribSet = (...args: string[]) => promisify(execFile)('grib_set', args);
+const runGribSet = (...args: string[]) => promisify(execFile)('grib_set', args);
 
 /**
  * Writes a global 0.25° run of five days, three-hourly, from the reference data's GFS fields, and
@@ -25,12 +25,20 @@ export async function writeSampleRun(referenceDir: string, workDir: string): Pro
 
   for (const name of ['wind10m-2021060412-f000', 't2m-2022072612', 'prmsl-2026072400-f000'])
     await appendFile(step, await readFile(sample(name)));
-  await gribSet('-r', '-s', 'packingType=grid_simple', sample('wind10m-2021060412-f003'), wind);
+  await runGribSet('-r', '-s', 'packingType=grid_simple', sample('wind10m-2021060412-f003'), wind);
   for (const [from, to] of [
     ['10u', 'offsetValuesBy=25,parameterNumber=22'],
     ['10v', 'offsetValuesBy=25,scaleValuesBy=0.15,discipline=10,parameterCategory=0'],
   ]) {
-    await gribSet('-S', '-w', `shortName=${from}`, '-s', `${to},typeOfLevel=surface`, wind, extra);
+    await runGribSet(
+      '-S',
+      '-w',
+      `shortName=${from}`,
+      '-s',
+      `${to},typeOfLevel=surface`,
+      wind,
+      extra,
+    );
     await appendFile(step, await readFile(extra));
   }
 
@@ -41,7 +49,7 @@ export async function writeSampleRun(referenceDir: string, workDir: string): Pro
       `longitudeOfFirstGridPointInDegrees=${wrap360(n * TURN_DEG)}`,
       `longitudeOfLastGridPointInDegrees=${wrap360(n * TURN_DEG - 0.25)}`,
     ];
-    await gribSet('-s', settings.join(), step, join(folder, `f${n * 3}.grib2`));
+    await runGribSet('-s', settings.join(), step, join(folder, `f${n * 3}.grib2`));
   }
   return folder;
 }

@@ -3,7 +3,7 @@ import { settle } from './harness';
 const toRadians = (deg) => (deg * Math.PI) / 180;
 
 /** A vector's coordinates in axes that have been turned, right-handed, about one of their own. */
-function turnAxes(vector, about, deg) {
+function rotateAxes(vector, about, deg) {
   const [i, j] = [(about + 1) % 3, (about + 2) % 3];
   const turned = [...vector];
   turned[i] = vector[i] * Math.cos(toRadians(deg)) + vector[j] * Math.sin(toRadians(deg));
@@ -28,10 +28,10 @@ export function sampleOf({
   dipDeg = 61,
   compass = true,
 } = {}) {
-  function inPhone(northEastDown) {
-    const level = turnAxes(northEastDown, 2, hdgMagDeg);
-    const [bow, starboard, keel] = turnAxes(turnAxes(level, 1, trimDeg), 0, heelDeg + leanDeg);
-    const [x, y, z] = turnAxes(turnAxes([starboard, bow, -keel], 0, tiltDeg), 2, turnDeg);
+  function toPhoneAxes(northEastDown) {
+    const level = rotateAxes(northEastDown, 2, hdgMagDeg);
+    const [bow, starboard, keel] = rotateAxes(rotateAxes(level, 1, trimDeg), 0, heelDeg + leanDeg);
+    const [x, y, z] = rotateAxes(rotateAxes([starboard, bow, -keel], 0, tiltDeg), 2, turnDeg);
     return { x, y, z };
   }
   const field = [
@@ -39,7 +39,11 @@ export function sampleOf({
     0,
     strengthUt * Math.sin(toRadians(dipDeg)),
   ];
-  return { gravity: inPhone([0, 0, 9.81]), field: compass ? inPhone(field) : null, screenDeg };
+  return {
+    gravity: toPhoneAxes([0, 0, 9.81]),
+    field: compass ? toPhoneAxes(field) : null,
+    screenDeg,
+  };
 }
 
 /** Seconds of samples, twenty a second, in one pose or in `pose(ms)`. */

@@ -1,6 +1,6 @@
 import { createManualClock } from '../../dev/headless/clock';
 import { createRelayStandIn } from '../../dev/headless/relay';
-import { overNetwork } from '../../dev/relay/overNetwork';
+import { applyNetworkConditions } from '../../dev/relay/networkConditions';
 import { destination } from '../../src/domain/geodesy';
 import { BAY, settle, startHarness } from './harness';
 
@@ -27,7 +27,7 @@ export async function startPair({
     startHarness({
       ...options,
       adapters: (fakeDevice) => ({
-        relay: overNetwork(fakeDevice, relay),
+        relay: applyNetworkConditions(fakeDevice, relay),
         ...options.adapters?.(fakeDevice),
       }),
     });

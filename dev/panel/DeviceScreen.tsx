@@ -7,7 +7,7 @@ import type { Size } from './frames';
 
 const DIMMEST_SHADE = 0.8;
 
-function Cover({ children, onOpen }: { children: ReactNode; onOpen(): void }) {
+function BackgroundOverlay({ children, onOpen }: { children: ReactNode; onOpen(): void }) {
   return (
     <div className="sim-cover">
       <p>{children}</p>
@@ -17,7 +17,7 @@ function Cover({ children, onOpen }: { children: ReactNode; onOpen(): void }) {
 }
 
 /** The phone's screen: the app, what hides it when it is not in front, and the backlight. */
-export function Glass({ controls, width, height }: { controls: Controls } & Partial<Size>) {
+export function DeviceScreen({ controls, width, height }: { controls: Controls } & Partial<Size>) {
   const app = useStore(controls.status, (status) => status.app);
   const launches = useStore(controls.status, (status) => status.launches);
   const foreground = useStore(controls.fakeDevice.conditions, (now) => now.foreground);
@@ -38,14 +38,14 @@ export function Glass({ controls, width, height }: { controls: Controls } & Part
   );
 
   return (
-    <div className="sim-glass" style={{ width, height }}>
+    <div className="sim-device-screen" style={{ width, height }}>
       <div className="sim-app" inert={!foreground}>
         {root}
       </div>
       {launches > 0 && !(app && foreground) && (
-        <Cover onOpen={() => controls.set({ foreground: true, appRunning: true })}>
+        <BackgroundOverlay onOpen={() => controls.set({ foreground: true, appRunning: true })}>
           {app ? 'The app is in the background.' : 'The app is not running.'}
-        </Cover>
+        </BackgroundOverlay>
       )}
       {brightness !== null && (
         <div className="sim-shade" style={{ opacity: (1 - brightness) * DIMMEST_SHADE }} />

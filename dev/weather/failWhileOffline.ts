@@ -1,7 +1,10 @@
 import type { WeatherPort } from '../../src/ports/weather';
 import type { FakeDevice } from '../headless/fakeDevice';
 
-export const whileConnected = ({ conditions }: FakeDevice, weather: WeatherPort): WeatherPort => ({
+export const failWhileOffline = (
+  { conditions }: FakeDevice,
+  weather: WeatherPort,
+): WeatherPort => ({
   grid: async (area, fromMs) =>
     conditions.getState().connected ? weather.grid(area, fromMs) : 'unreachable',
 });
