@@ -3,7 +3,7 @@ import { convertSeamarks } from './convert';
 const USAGE = `Usage: npm run seamarks -- IN.geojson OUT.ldgeojson
 
 Turns OpenStreetMap sea marks into one feature a line for the Mapbox Tiling Service.
-IN is a FeatureCollection or a sequence of features. See docs/charts.md.`;
+IN is a FeatureCollection or a sequence of features. See docs/sea-marks.md.`;
 
 const [input, output, ...extra] = process.argv.slice(2);
 
