@@ -12,7 +12,7 @@ export const pairing = {
   unpair: {
     label: 'Trennen',
     question: 'Fernwache trennen?',
-    body: 'Der Code wird ungültig, und kein anderes Handy gibt Alarm. Dieses Handy gibt weiter Alarm.',
+    body: 'Der Code wird ungültig, und kein anderes Handy gibt Alarm. Hier bleibt der Alarm bereit.',
   },
   status: {
     waiting: { title: 'Noch keine Fernwache', body: 'Der Code gilt, bis Sie die Wache beenden.' },
@@ -25,7 +25,7 @@ export const pairing = {
     silent: { title: 'Fernwache nicht auf Empfang', body: 'Zuletzt vor {{age}}.' },
     unreachable: {
       title: 'Fernwache nicht erreichbar',
-      body: 'Dieses Handy gibt weiter Alarm und versucht es erneut.',
+      body: 'Hier bleibt der Alarm bereit. Neuer Versuch läuft.',
     },
     refused: {
       title: 'Code nicht mehr gültig',

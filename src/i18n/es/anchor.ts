@@ -12,7 +12,7 @@ export const anchor = {
   departed: 'El barco ha zarpado. Se ha quitado el punto de fondeo anterior.',
   weighed: 'Punto de fondeo quitado',
   needsFix: 'Sin posición. Lleva el móvil a cielo abierto.',
-  needsGoodFix: 'El GPS es demasiado débil. Espera o arrastra el ancla.',
+  needsGoodFix: 'El GPS es demasiado débil. Espera o mueve el marcador.',
   uncertain: {
     title: 'El punto de fondeo puede estar mal',
     body: 'El GPS era débil al fondear. Compruébalo en la carta.',
@@ -61,7 +61,7 @@ export const anchor = {
   },
   offset: {
     invite: '¿Ya has fondeado?',
-    inviteHint: 'Indica la distancia o arrastra el ancla',
+    inviteHint: 'Indica la distancia o mueve el marcador',
     title: 'Fijar por distancia y demora',
     distance: 'Distancia al ancla',
     bearing: 'Demora al ancla',

@@ -28,9 +28,9 @@ export const alarm = {
     sector: { title: 'Ressorti du secteur', body: 'Le bateau était dans le secteur interdit.' },
     'no-fix': {
       title: 'GPS rétabli',
-      body: 'Le GPS a été perdu. Vérifiez que le bateau n’a pas bougé.',
+      body: 'Le GPS avait été perdu. Vérifiez que le bateau n’a pas bougé.',
     },
-    'link-lost': { title: 'Liaison rétablie', body: 'La liaison avec le bateau a été perdue.' },
+    'link-lost': { title: 'Liaison rétablie', body: 'La liaison avec le bateau avait été perdue.' },
   },
   distance: 'À {{distance}} de l’ancre.',
   lastDistance: 'Dernière position à {{distance}} de l’ancre.',

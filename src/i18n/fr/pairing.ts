@@ -82,7 +82,7 @@ export const pairing = {
     position: 'Bateau',
     lastKnown: 'Bateau, dernière pos.',
     coordinates: 'Position',
-    noOwnFix: 'Ce téléphone est sans GPS',
+    noOwnFix: 'Téléphone sans position',
     stale: '{{distance}} (ancien)',
     fromHere: 'D’ici',
   },

@@ -12,7 +12,7 @@ export const anchor = {
   departed: 'La barca è partita. Il vecchio punto di fonda è stato rimosso.',
   weighed: 'Punto di fonda rimosso',
   needsFix: 'Nessun fix. Porta il telefono a cielo aperto.',
-  needsGoodFix: 'GPS troppo debole. Attendi o trascina l’ancora.',
+  needsGoodFix: 'GPS troppo debole. Attendi o trascina il segnaposto.',
   uncertain: {
     title: 'Il punto di fonda può essere errato',
     body: 'Il GPS era debole quando hai dato fondo. Controlla sulla carta.',
@@ -61,7 +61,7 @@ export const anchor = {
   },
   offset: {
     invite: 'Hai già dato fondo?',
-    inviteHint: 'Inserisci la distanza o trascina l’ancora',
+    inviteHint: 'Inserisci la distanza o sposta il segnaposto',
     title: 'Con distanza e rilevamento',
     distance: 'Distanza dall’ancora',
     bearing: 'Rilevamento dell’ancora',
@@ -112,7 +112,7 @@ export const anchor = {
   readinessIssue: {
     notSaved: {
       title: 'La guardia all’ancora non è salvata',
-      body: 'Il telefono potrebbe essere pieno. Libera spazio, poi controlla la scheda Ancora. Un riavvio vi annulla le ultime modifiche.',
+      body: 'Il telefono potrebbe essere pieno. Libera spazio, poi controlla la scheda Ancora. Un riavvio ne annulla le ultime modifiche.',
     },
     preciseLocation: {
       title: 'Posizione esatta disattivata',
@@ -166,9 +166,9 @@ export const anchor = {
   },
   chip: {
     label: 'Guardia all’ancora: {{status}}',
-    armedLabel: 'Guardia all’ancora: Attiva {{distance}}',
+    armedLabel: 'Guardia all’ancora: Attivata {{distance}}',
     idle: 'Non attiva',
-    armed: 'Attiva',
+    armed: 'Attivata',
     watching: 'In ascolto',
     alarm: 'Allarme',
     'not-saved': 'Non salvata',

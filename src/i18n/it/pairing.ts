@@ -62,9 +62,9 @@ export const pairing = {
     typeInstead: 'Chiudi e digita il codice.',
   },
   watching: {
-    idle: { title: 'Non attiva', body: 'Premi Attiva sul telefono di bordo.' },
+    idle: { title: 'Guardia non attiva', body: 'Premi Attiva sul telefono di bordo.' },
     armed: {
-      title: 'Attiva',
+      title: 'Guardia attiva',
       body: 'Questo telefono suona se l’ancora ara o si perde il contatto.',
     },
     alarm: 'Il telefono di bordo sta suonando.',
