@@ -29,6 +29,8 @@ export const anchorageEventSchema = z.discriminatedUnion('type', [
     type: z.enum(['gps-gap', 'not-running', 'not-recorded']),
     wallMs: z.number(),
     endMs: z.number(),
+    /** The watch's greatest distance at a restart, which the stored samples may lack. */
+    maxDistM: z.optional(z.number()),
   }),
 ]);
 
@@ -62,23 +64,29 @@ export interface Anchorage extends AnchorageHeader {
 }
 
 export function summarizeAnchorage({ samples, events, ...header }: Anchorage): AnchorageSummary {
-  const maxDistM = samples.reduce((max, { distM }) => Math.max(max, distM), 0);
+  const distancesM = [
+    findFarthestSample(samples)?.distM,
+    ...events.map((event) => ('endMs' in event ? event.maxDistM : undefined)),
+  ].filter((distM) => distM !== undefined);
   return {
     ...header,
-    maxDistM: samples.length > 0 ? maxDistM : null,
+    maxDistM: distancesM.length > 0 ? Math.max(...distancesM) : null,
     alarmCount: events.filter(({ type }) => type === 'alarm').length,
   };
 }
+
+export const findFarthestSample = (samples: AnchorageSample[]): AnchorageSample | null =>
+  samples.length > 0
+    ? samples.reduce((farthest, sample) => (sample.distM > farthest.distM ? sample : farthest))
+    : null;
 
 /** At most `MAX_OVERVIEW_POINT_COUNT` samples, each the farthest from the anchor in its period. */
 export function getOverviewTrail({ samples }: Anchorage): TrailPoint[] {
   const groupSize = Math.ceil(samples.length / MAX_OVERVIEW_POINT_COUNT);
   const trail: AnchorageSample[] = [];
   for (let index = 0; index < samples.length; index += groupSize) {
-    const group = samples.slice(index, index + groupSize);
-    trail.push(
-      group.reduce((farthest, sample) => (sample.distM > farthest.distM ? sample : farthest)),
-    );
+    const farthest = findFarthestSample(samples.slice(index, index + groupSize));
+    if (farthest) trail.push(farthest);
   }
   return trail;
 }

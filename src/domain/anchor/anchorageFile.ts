@@ -2,7 +2,9 @@
  * An anchorage as ASCII text with one JSON value on each line:
  * - a header, `{"version":1, ...summary}`. It is the first line, and a later one replaces it;
  * - a sample, `[time in s since 1970, lat, lon, distance in m]`;
- * - an event, `{"type": ...}`.
+ * - an event, `{"type": ...}`;
+ * - in a journal only, `{"setBackMs": ..., "wallMs": ...}`. The phone's clock was set back, which
+ *   moves the start and every earlier sample and event back with it.
  */
 import * as z from 'zod/mini';
 
@@ -22,6 +24,11 @@ const FORMAT_VERSION = 1;
 export const MAX_HEADER_BYTES = 1024;
 
 const headerSchema = z.extend(anchorageSummarySchema, { version: z.literal(FORMAT_VERSION) });
+const clockSetBackSchema = z.object({ setBackMs: z.number() });
+
+/** `wallMs` keeps the lines of two equal changes distinct. */
+export const serializeClockSetBack = (setBackMs: number, wallMs: number): string =>
+  `${JSON.stringify({ setBackMs, wallMs })}\n`;
 
 const serializeSample = ({ wallMs, lat, lon, distM }: AnchorageSample) =>
   `[${Math.round(wallMs / 1000)},${lat.toFixed(6)},${lon.toFixed(6)},${distM.toFixed(2)}]`;
@@ -67,12 +74,23 @@ export function parseAnchorage(text: string, onDamagedLine: (error: unknown) => 
   const samples: AnchorageSample[] = [];
   const events: AnchorageEvent[] = [];
   let summary: AnchorageSummary | null = null;
+  let totalSetBackMs = 0;
+
+  function applyClockSetBack({ setBackMs }: z.infer<typeof clockSetBackSchema>): void {
+    totalSetBackMs += setBackMs;
+    for (const entry of [...samples, ...events]) {
+      entry.wallMs -= setBackMs;
+      if ('endMs' in entry) entry.endMs -= setBackMs;
+    }
+  }
+
   for (const line of new Set(text.split('\n'))) {
     if (line === '') continue;
     try {
-      const value = JSON.parse(line) as unknown[] | { type?: unknown } | null;
+      const value = JSON.parse(line) as unknown[] | Record<string, unknown> | null;
       if (Array.isArray(value)) samples.push(parseSample(value));
       else if (value?.type) events.push(anchorageEventSchema.parse(value));
+      else if (value?.setBackMs) applyClockSetBack(clockSetBackSchema.parse(value));
       else summary = parseHeader(value);
     } catch (error) {
       onDamagedLine(error);
@@ -82,6 +100,7 @@ export function parseAnchorage(text: string, onDamagedLine: (error: unknown) => 
   const { maxDistM: _maxDistM, alarmCount: _alarmCount, ...header } = summary;
   samples.sort(compareByTime);
   events.sort(compareByTime);
-  const endedAtMs = Math.max(header.endedAtMs, samples.at(-1)?.wallMs ?? 0);
-  return { ...header, endedAtMs, samples, events };
+  const startedAtMs = header.startedAtMs - totalSetBackMs;
+  const endedAtMs = Math.max(startedAtMs, header.endedAtMs, samples.at(-1)?.wallMs ?? 0);
+  return { ...header, startedAtMs, endedAtMs, samples, events };
 }

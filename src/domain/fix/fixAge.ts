@@ -22,7 +22,8 @@ export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) 
 
   return (fixMs, wallMs, monoMs) => {
     const monoStepMs = monoMs - previous.monoMs;
-    // Fix time that keeps pace with monotonic time over a whole batch rules out deep sleep.
+    // Fix time that keeps pace with monotonic time over a whole batch indicates a clock change. Deep
+    // sleep between a batch's last fix and its delivery looks the same, for that batch only.
     const hasStayedAwake =
       monoStepMs >= MIN_BATCH_PERIOD_MS &&
       Math.abs(fixMs - previous.fixMs - monoStepMs) <= MAX_BATCH_JITTER_MS;

@@ -27,13 +27,25 @@ export function createAnchorageArchiver(context: FeatureContext, repository: Anc
     if (oldest && others.length >= MAX_ANCHORAGE_COUNT) await repository.removeAnchorage(oldest.id);
   }
 
+  /**
+   * Stores `anchorage`, and resolves to its id there. A restart resumes an archived watch whose
+   * Disarm was not saved, so the rest of that watch needs an id of its own.
+   */
+  async function storeAnchorage(anchorage: Anchorage): Promise<string> {
+    const stored = (await repository.listAnchorages()).find(({ id }) => id === anchorage.id);
+    const isResumed = stored !== undefined && anchorage.endedAtMs > stored.endedAtMs;
+    const id = isResumed ? `${anchorage.id}-${Math.round(anchorage.endedAtMs)}` : anchorage.id;
+    await repository.addAnchorage({ ...anchorage, id });
+    return id;
+  }
+
   /** Resolves to whether it succeeded. If not, `endedWatch` waits for the next retry. */
   async function attemptArchive(endedWatch: EndedWatch): Promise<boolean> {
     const { journal, anchorage } = endedWatch;
     try {
-      if (anchorage) await repository.addAnchorage(anchorage);
+      const storedId = anchorage && (await storeAnchorage(anchorage));
       await journal.removeFile();
-      if (anchorage) await removeOldestIfFull(anchorage.id);
+      if (storedId) await removeOldestIfFull(storedId);
       return true;
     } catch (error) {
       logger.logError('storage', 'archive anchor journal', error);

@@ -2,6 +2,7 @@ import type { Anchorage } from '../../domain/anchor/anchorage';
 import {
   parseAnchorage,
   serializeAnchorage,
+  serializeClockSetBack,
   serializeSamples,
 } from '../../domain/anchor/anchorageFile';
 import { createSerialQueue } from '../serialQueue';
@@ -34,14 +35,22 @@ export function createAnchorageJournal(
     unwrittenText = unwrittenText.slice(text.length);
   }
 
+  function appendText(text: string): void {
+    unwrittenText += text;
+    queue.add(writeText).catch(logger.createErrorHandler('storage', 'append anchor journal'));
+  }
+
   return {
     /** `part` has the current header, and the samples and events since the previous part. */
     appendPart(part: Anchorage): void {
       // Repeating the header with every batch of samples would double the file's size.
       const hasOnlySamples = part.samples.length > 0 && part.events.length === 0;
-      unwrittenText += hasOnlySamples ? serializeSamples(part.samples) : serializeAnchorage(part);
-      queue.add(writeText).catch(logger.createErrorHandler('storage', 'append anchor journal'));
+      appendText(hasOnlySamples ? serializeSamples(part.samples) : serializeAnchorage(part));
     },
+
+    /** Moves all parts so far `setBackMs` earlier. */
+    appendClockSetBack: (setBackMs: number, wallMs: number): void =>
+      appendText(serializeClockSetBack(setBackMs, wallMs)),
 
     /** Joins all parts so far and `lastPart`, which is not stored. Null if there are none. */
     readParts: (lastPart?: Anchorage): Promise<Anchorage | null> =>

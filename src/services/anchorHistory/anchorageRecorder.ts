@@ -15,6 +15,8 @@ const WRITE_PERIOD_MS = 120_000;
 const MIN_GPS_GAP_MS = 30_000;
 /** With no tick or fix for this long, the app was frozen or the phone was in deep sleep. */
 const MIN_SUSPENSION_MS = 60_000;
+/** A smaller change of the clock is too short to reorder two events. */
+const MIN_CLOCK_SET_BACK_MS = 2000;
 
 /** Records one running watch. */
 export function createAnchorageRecorder(
@@ -29,10 +31,10 @@ export function createAnchorageRecorder(
   let writtenAtMs = createdAtMs;
   let lastActiveMs = createdAtMs;
   let lastFixMs = createdAtMs;
+  let wallOffsetMs = createdAtMs - clock.monoMs();
 
   function createPart(events: AnchorageEvent[]): Anchorage {
-    const endedAtMs = Math.max(initialHeader.startedAtMs, clock.nowMs());
-    return { ...initialHeader, area, endedAtMs, samples, events };
+    return { ...initialHeader, area, endedAtMs: clock.nowMs(), samples, events };
   }
 
   function writePart(events: AnchorageEvent[] = []): void {
@@ -44,8 +46,21 @@ export function createAnchorageRecorder(
   const listGpsGaps = (wallMs: number, endMs: number): AnchorageEvent[] =>
     endMs - wallMs >= MIN_GPS_GAP_MS ? [{ type: 'gps-gap', wallMs, endMs }] : [];
 
+  function recordClockSetBack(nowMs: number): void {
+    const previousOffsetMs = wallOffsetMs;
+    wallOffsetMs = nowMs - clock.monoMs();
+    const setBackMs = Math.round(previousOffsetMs - wallOffsetMs);
+    if (setBackMs < MIN_CLOCK_SET_BACK_MS) return;
+    writePart();
+    journal.appendClockSetBack(setBackMs, nowMs);
+    // This part is a header, which gives the end of the watch on the new clock.
+    writePart();
+    lastFixMs -= setBackMs;
+  }
+
   function recordActivity(): void {
     const nowMs = clock.nowMs();
+    recordClockSetBack(nowMs);
     if (nowMs - lastActiveMs >= MIN_SUSPENSION_MS) {
       writePart([
         ...listGpsGaps(lastFixMs, lastActiveMs),
@@ -53,8 +68,6 @@ export function createAnchorageRecorder(
       ]);
       lastFixMs = nowMs;
     }
-    // `nowMs` is the lower after the clock is set back.
-    lastFixMs = Math.min(lastFixMs, nowMs);
     lastActiveMs = nowMs;
   }
 
@@ -75,8 +88,12 @@ export function createAnchorageRecorder(
     id: initialHeader.id,
     journal,
     recordEvent,
-    /** For a coarse position, which does not end a gap in GPS. */
-    addSample,
+
+    /** A coarse position does not end a gap in GPS. */
+    recordCoarseFix(point: TrailPoint): void {
+      recordActivity();
+      addSample(point);
+    },
 
     recordArea(newArea: AnchorageHeader['area']): void {
       area = newArea;
@@ -93,27 +110,40 @@ export function createAnchorageRecorder(
 
     handleTick(): void {
       recordActivity();
-      if (Math.abs(clock.nowMs() - writtenAtMs) >= WRITE_PERIOD_MS) writePart();
+      if (clock.nowMs() - writtenAtMs >= WRITE_PERIOD_MS) writePart();
     },
 
     /**
      * Continues the journal of an earlier process, and resolves to its samples. Call it first.
      * `checkpointedPoints` are that process's last positions, oldest first, which the file may lack.
+     * `maxDistM` is the watch's own greatest distance, or 0 if it has none.
      */
-    async resumeRecording(checkpointedPoints: TrailPoint[]): Promise<AnchorageSample[]> {
+    async resumeRecording(
+      checkpointedPoints: TrailPoint[],
+      maxDistM: number,
+    ): Promise<AnchorageSample[]> {
       const { startedAtMs } = initialHeader;
       const stored = await journal.readParts();
       if (context.isStopped()) return [];
+      const keptMax = maxDistM > 0 ? { maxDistM } : {};
       if (!stored) {
         writePart([
           { type: 'area', wallMs: startedAtMs, area },
-          { type: 'not-recorded', wallMs: startedAtMs, endMs: Math.max(startedAtMs, createdAtMs) },
+          {
+            type: 'not-recorded',
+            wallMs: startedAtMs,
+            endMs: Math.max(startedAtMs, createdAtMs),
+            ...keptMax,
+          },
         ]);
         return [];
       }
 
-      const storedFixMs = stored.samples.at(-1)?.wallMs ?? startedAtMs;
-      const missingPoints = checkpointedPoints.filter(({ wallMs }) => wallMs > storedFixMs);
+      const storedFixMs = stored.samples.at(-1)?.wallMs ?? stored.startedAtMs;
+      // A point from before the clock was set back can lie in the future.
+      const missingPoints = checkpointedPoints.filter(
+        ({ wallMs }) => wallMs > storedFixMs && wallMs <= createdAtMs,
+      );
       const previousFixMs = missingPoints.at(-1)?.wallMs ?? storedFixMs;
       const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored.endedAtMs));
       // A gap in GPS that was open at the previous restart has been recorded up to that restart.
@@ -121,7 +151,7 @@ export function createAnchorageRecorder(
       missingPoints.forEach(addSample);
       writePart([
         ...listGpsGaps(Math.max(previousFixMs, lastGapEndMs), stoppedAtMs),
-        { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs },
+        { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs, ...keptMax },
       ]);
       return stored.samples;
     },

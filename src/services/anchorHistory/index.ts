@@ -53,10 +53,11 @@ export function createAnchorHistory(context: FeatureContext) {
   }
 
   async function readStoredTrail(anchorId: string): Promise<TrailPoint[]> {
-    const { recentTrail, savedPosition } = stores.anchor.getState();
+    const { recentTrail, savedPosition, watch } = stores.anchor.getState();
     if (recorder) {
       return recorder.resumeRecording(
         savedPosition ? [...recentTrail, savedPosition] : recentTrail,
+        watch?.maxDistM ?? 0,
       );
     }
     const summaries = await repository.listAnchorages();
@@ -131,7 +132,7 @@ export function createAnchorHistory(context: FeatureContext) {
       addCleanup(feed.onGoodFix((fix) => recorder?.recordFix(createBoatPosition(fix, clock))));
       addCleanup(
         subscribeToCoarseExcursions(context, (fix) =>
-          recorder?.addSample(createBoatPosition(fix, clock)),
+          recorder?.recordCoarseFix(createBoatPosition(fix, clock)),
         ),
       );
       addCleanup(ticker.onTick(() => recorder?.handleTick()));

@@ -119,6 +119,15 @@ describe('a restart', () => {
     expect(distanceM(trail.at(-1), harness.at)).toBeLessThan(11);
   });
 
+  test('keeps a greatest distance that lies between two points of the trail', async () => {
+    const harness = await anchored({ radiusM: 100 });
+    await harness.lie(5, 20);
+    await harness.sail(60, { sogKn: 2, cogDeg: 0 });
+    await harness.sail(10, { sogKn: 2, cogDeg: 180 });
+    await harness.restart(5);
+    expect(summarizeAnchorage(await readCurrent(harness)).maxDistM).toBe(65);
+  });
+
   test('does not record a ringing alarm again', async () => {
     const harness = await anchored();
     await harness.lie(25, 3);
@@ -169,6 +178,28 @@ describe('with a storage fault', () => {
     expect(await harness.services.anchorHistory.listAnchorages()).toMatchObject([
       { maxDistM: 25, alarmCount: 1 },
     ]);
+  });
+
+  test('a watch that resumes because its Disarm was not saved is archived again', async () => {
+    const harness = await anchored();
+    const setSpy = jest.spyOn(harness.adapters.storage, 'set');
+    setSpy.mockRejectedValue(new Error('ENOSPC'));
+    await disarmWatch(harness);
+    await harness.restart();
+    setSpy.mockRestore();
+    await harness.lie(25, 5);
+    await disarmWatch(harness);
+    const summaries = await harness.services.anchorHistory.listAnchorages();
+    expect(summaries.map(({ alarmCount }) => alarmCount).sort()).toEqual([0, 1]);
+  });
+
+  test('a journal that could not be removed is not archived twice', async () => {
+    const harness = await anchored();
+    await harness.lie(5, 5);
+    jest.spyOn(harness.adapters.files, 'remove').mockRejectedValueOnce(new Error('EIO'));
+    await disarmWatch(harness);
+    await harness.restart(5);
+    expect(await harness.services.anchorHistory.listAnchorages()).toHaveLength(1);
   });
 
   test('a journal that never loads does not delay the alarm', async () => {
@@ -254,6 +285,44 @@ test('a watch armed by version 1.0 is marked as not recorded until the upgrade',
   const anchor = readFileSync('test/fixtures/stored/v1/records/anchor.json', 'utf8');
   const harness = await startHarness({ records: { anchor } });
   expect(listEventTimes(await readCurrent(harness))).toEqual([['not-recorded', 0, 6440]]);
+});
+
+test('a watch armed by version 1.0 keeps its greatest distance in the history', async () => {
+  const anchor = readFileSync('test/fixtures/stored/v1/records/anchor.json', 'utf8');
+  const harness = await startHarness({ records: { anchor } });
+  await harness.sail(5, { sogKn: 0 });
+  await disarmWatch(harness);
+  await harness.restart();
+  expect(await harness.services.anchorHistory.listAnchorages()).toMatchObject([{ maxDistM: 61 }]);
+});
+
+describe('after the clock is set back an hour', () => {
+  /** An alarm at 3 s, the change at 50 s, and the acknowledgement at 60 s. */
+  async function startWithClockSetBack() {
+    const harness = await anchored();
+    await harness.lie(25, 50);
+    harness.clock.setWall(harness.clock.nowMs() - 3_600_000);
+    await harness.lie(25, 10);
+    await harness.acknowledge();
+    return harness;
+  }
+
+  test('the events stay in order', async () => {
+    expect(listEventTimes(await readCurrent(await startWithClockSetBack()))).toEqual([
+      ['alarm', 3],
+      ['acknowledged', 60],
+    ]);
+  });
+
+  test('the archived watch has its true duration, on the new clock', async () => {
+    const harness = await startWithClockSetBack();
+    await harness.restart(10);
+    await disarmWatch(harness);
+    const nowMs = harness.clock.nowMs();
+    expect(await harness.services.anchorHistory.listAnchorages()).toMatchObject([
+      { startedAtMs: nowMs - 70_000, endedAtMs: nowMs },
+    ]);
+  });
 });
 
 describe('data stored by version 1.1', () => {

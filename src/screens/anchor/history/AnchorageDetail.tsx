@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { InstrumentCard } from '../../../components/molecules/InstrumentCard';
 import { LesserReading } from '../../../components/molecules/Reading';
 import {
+  findFarthestSample,
   getOverviewTrail,
   summarizeAnchorage,
   type Anchorage,
@@ -61,7 +62,7 @@ export const AnchorageDetail = memo(function AnchorageDetail({
           area={area}
           state="idle"
           trail={getOverviewTrail(anchorage)}
-          boat={anchorage.samples.find(({ distM }) => distM === maxDistM) ?? null}
+          boat={findFarthestSample(anchorage.samples)}
           endedAtMs={endedAtMs}
         />
       </View>
