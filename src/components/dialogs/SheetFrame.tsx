@@ -23,8 +23,28 @@ export interface SheetProps {
   insistent?: boolean;
 }
 
+interface FrameProps extends SheetProps {
+  /** It stays mounted, so that its content keeps its state and no field takes the focus again. */
+  isHidden?: boolean;
+}
+
+/** Takes Android's back button, and hides the tabs from screen readers. */
+function ModalEffects({ onBack }: { onBack: (() => void) | undefined }) {
+  useBackButton(onBack);
+  useCovering();
+  return null;
+}
+
 /** A card over a scrim, within the thumb's reach and clear of the MOB button and the keyboard. */
-export function SheetFrame({ title, onClose, children, actions, dirty, insistent }: SheetProps) {
+export function SheetFrame({
+  title,
+  onClose,
+  children,
+  actions,
+  dirty,
+  insistent,
+  isHidden,
+}: FrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sideways, tablet, tabBarHeight, mobZone } = useTheme();
@@ -37,15 +57,14 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
     insets.bottom + (isAboveMob ? tabBarHeight + mobZone.height - space.sm : space.sm);
   const marginHorizontal =
     Math.max(insets.left, insets.right) + (isAboveMob ? space.sm : mobZone.width);
-  useBackButton(dismiss);
-  useCovering();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={space.sm - marginBottom}
-      style={styles.scrim}
+      style={[styles.scrim, isHidden && styles.hidden]}
     >
+      {!isHidden && <ModalEffects onBack={dismiss} />}
       <AppPressable
         testID="sheet-backdrop"
         aria-hidden
@@ -102,6 +121,7 @@ export function SheetFrame({ title, onClose, children, actions, dirty, insistent
 
 const useStyles = makeStyles(({ colors, sideways, tablet, target }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  hidden: { display: 'none' },
   container: {
     flex: 1,
     alignItems: 'center',

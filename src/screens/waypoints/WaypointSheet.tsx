@@ -41,11 +41,11 @@ export function WaypointSheet({ onSaved, onClose, ...props }: Props) {
   const { id } = initial;
 
   const saveWaypoint = handleSubmit(async (fields) => {
-    const saved = id
-      ? services.waypoints.updateItem(id, fields)
-      : await services.waypoints.addItem(fields);
+    // The waypoint can be deleted on another tab while an alarm has hidden this form.
+    const updated = id ? services.waypoints.updateItem(id, fields) : null;
+    const saved = updated ?? (await services.waypoints.addItem({ ...fields, id }));
     if (!saved) return;
-    if (!id) void services.waypoints.confirmSaved(t('waypoints.saved'));
+    if (!updated) void services.waypoints.confirmSaved(t('waypoints.saved'));
     onClose();
     onSaved?.(saved);
   });
