@@ -45,6 +45,8 @@ function normalizeText(text: string): string {
   const unlabelled = text
     // Charts print the unit before the decimals: 49'.008
     .replace(/[°º'′’"″]?[.·](?=\d)/g, '.')
+    // So does 49',008 N, whereas the comma in 37°49',122°26' separates two coordinates.
+    .replace(/['′’"″],(?=\d+\s*([A-Z]|$))/gi, '.')
     // Before NFKC, which turns some of these marks into letters and accents.
     .replace(/[°º˚*'′’‘´`"″”“:=()[\]]|\p{Cf}/gu, ' ')
     .normalize('NFKC')

@@ -17,6 +17,7 @@ test.each([
   ' 37º 49’ 00.5” n ',
   `37°49'00.5''N`,
   `37°49'.008 N`,
+  `37°49',008 N`,
   '37-49.008N',
   '37:49:00.5 north',
   'Breite 37° 49,008′ Nord',
@@ -69,6 +70,8 @@ test.each([
   'N37 49,008 W122 26,189',
   `37°49'00.5"N 122°26'11.4"W`,
   `37°49.008'N/122°26.189'W`,
+  `37°49',008 N 122°26',189 W`,
+  `37°49.008',-122°26.189'`,
   '37-49.008N 122-26.189W',
   '122.4365° W, 37.8168° N',
   '37 49.008\n-122 26.189',
@@ -87,6 +90,10 @@ test.each([
   '37 49.008 N 122 62.189 W',
 ])('refuses the position %s', (text) => {
   expect(parseCoordinatePair(text)).toBeNull();
+});
+
+test('reads a comma between a minute mark and more degrees as a separator', () => {
+  expect(parseCoordinatePair(`54°30',10°15'`)).toEqual({ lat: 54.5, lon: 10.25 });
 });
 
 test('reads every position as the app writes it', () => {
