@@ -7,7 +7,7 @@ export const compass = {
       body: 'Aleja el móvil de imanes y acero. Luego muévelo dibujando un 8.',
     },
     followsCog: {
-      title: 'Sin compás: sigue el COG',
+      title: 'Sin compás: se usa el COG',
       body: 'Es el rumbo sobre el fondo, no hacia donde apunta la proa.',
     },
     noDirection: {
@@ -20,7 +20,7 @@ export const compass = {
     },
     offMount: {
       title: 'Movido después de Nivelar',
-      body: 'El rumbo y la escora son ahora los del móvil, no los del barco. Vuelve a colocarlo.',
+      body: 'El rumbo y la escora son ahora los del móvil, no los del barco. Vuelve a colocar el móvil.',
     },
     turned: {
       title: '¿Móvil girado tras Nivelar?',

@@ -20,7 +20,7 @@ export const compass = {
     },
     offMount: {
       title: 'Déplacé depuis le calage',
-      body: 'Le cap et la gîte sont ceux du téléphone, pas du bateau. Remettez-le en place.',
+      body: 'Le cap et la gîte sont ceux du téléphone, pas du bateau. Remettez le téléphone en place.',
     },
     turned: {
       title: 'Téléphone tourné depuis le calage ?',

@@ -20,7 +20,7 @@ export const compass = {
     },
     offMount: {
       title: 'Spostato dopo Livella',
-      body: 'Prua e sbandamento ora sono del telefono, non della barca. Rimettilo a posto.',
+      body: 'Prua e sbandamento ora sono del telefono, non della barca. Rimetti a posto il telefono.',
     },
     turned: {
       title: 'Telefono ruotato dopo Livella?',

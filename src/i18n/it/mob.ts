@@ -16,7 +16,7 @@ export const mob = {
   },
   waitingForGps: 'In attesa del GPS',
   casualty: 'Naufrago: {{point}} alle {{time}}',
-  noPosition: 'Ora salvata: {{time}}. Il primo fix GPS segnerà la posizione.',
+  noPosition: 'Orario salvato: {{time}}. Il primo fix GPS segnerà la posizione.',
   noFix: 'Nessun fix: distanza e rilevamento dalla tua ultima posizione',
   noRange: 'Nessun fix da quando hai premuto: mancano distanza e rilevamento',
   unconfirmedFix: 'Il GPS non ha confermato la tua posizione',

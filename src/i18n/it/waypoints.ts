@@ -26,7 +26,7 @@ export const waypoints = {
     lat: 'Latitudine',
     lon: 'Longitudine',
     pasteHint: 'Digita la posizione o incolla entrambe le coordinate in un campo.',
-    atBoat: 'Sulla barca',
+    atBoat: 'Alla posizione della barca',
     fromBoat: 'A {{distance}} dalla barca, per {{bearing}}',
     errors: {
       letterO: 'O può indicare ovest o est (Ost). Scrivi W o E.',
