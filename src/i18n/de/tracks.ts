@@ -10,7 +10,7 @@ export const tracks = {
   track: 'Track',
   empty: {
     title: 'Noch keine Tracks – zum Aufzeichnen auf „Start“ tippen.',
-    body: 'Lassen Sie ihn den ganzen Törn laufen, auch bei ausgeschaltetem Display. Zeit vor Anker zählt kaum zur Distanz.',
+    body: 'Zeichnen Sie den ganzen Törn auf, auch bei ausgeschaltetem Display. Zeit vor Anker zählt kaum zur Distanz.',
   },
   defaultName: {
     morning: 'Törn am Morgen',
@@ -38,7 +38,7 @@ export const tracks = {
   },
   longGap: {
     title: 'Track fortsetzen?',
-    body: '„{{name}}“ hat eine lange Lücke nach {{time}}. War der Törn da zu Ende, beenden Sie den Track dort.',
+    body: '„{{name}}“ hat eine lange Lücke ab {{time}}. War der Törn da zu Ende, beenden Sie den Track dort.',
     finish: 'Am letzten Punkt beenden',
     continue: 'Fortsetzen',
   },

@@ -34,7 +34,7 @@ export const transfer = {
     points: 'Punkte',
     invalidPosition: 'Die Position fehlt oder ist falsch',
     times: 'Zeiten',
-    invalidTime: 'Nicht lesbar. Ihre Punkte bleiben erhalten.',
+    invalidTime: 'Nicht lesbar. Die Punkte bleiben erhalten.',
   },
   errors: {
     empty: 'Diese Datei ist leer. Exportieren Sie sie erneut aus der anderen App.',

@@ -13,7 +13,7 @@ export const tracks = {
     body: 'Déjalo grabando toda la travesía. Funciona con la pantalla apagada. El tiempo fondeado apenas suma distancia.',
   },
   defaultName: {
-    morning: 'Salida de mañana',
+    morning: 'Salida matinal',
     afternoon: 'Salida de tarde',
     evening: 'Salida al atardecer',
     night: 'Salida nocturna',
@@ -77,7 +77,7 @@ export const tracks = {
     hint: 'Arrastra por la línea',
     reading: '{{speed}} · {{time}}',
   },
-  waypoint: { exact: '{{point}} · {{time}}', approximate: '{{point}} · {{time}} (approximate)' },
+  waypoint: { exact: '{{point}} · {{time}}', approximate: '{{point}} · {{time}} (aproximado)' },
   tooShort: {
     title: 'Demasiado corto para exportar o compartir',
     body: 'Un track necesita al menos dos puntos. Se graban cuando el barco se mueve con GPS fiable.',

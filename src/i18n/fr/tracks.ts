@@ -38,7 +38,7 @@ export const tracks = {
   },
   longGap: {
     title: 'Continuer cette trace ?',
-    body: '« {{name}} » a une longue coupure après {{time}}. Si la sortie a pris fin à ce moment, terminez-y la trace.',
+    body: '« {{name}} » a une longue coupure après le {{time}}. Si la sortie a pris fin à ce moment, terminez-y la trace.',
     finish: 'Finir au dernier point',
     continue: 'Continuer',
   },

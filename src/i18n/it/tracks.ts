@@ -82,9 +82,9 @@ export const tracks = {
     hint: 'Trascina lungo la linea',
     reading: '{{speed}} · {{time}}',
   },
-  waypoint: { exact: '{{point}} · {{time}}', approximate: '{{point}} · {{time}} (approximate)' },
+  waypoint: { exact: '{{point}} · {{time}}', approximate: '{{point}} · {{time}} (approssimato)' },
   tooShort: {
-    title: 'Troppo corta da esportare o condividere',
+    title: 'Troppo corta per esportare o condividere',
     body: 'Una traccia richiede almeno due punti. Si registrano quando la barca si muove con un fix GPS affidabile.',
   },
   gone: { title: 'Questa traccia non c’è più', back: 'Vedi tutte le tracce' },
