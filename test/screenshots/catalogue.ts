@@ -16,6 +16,8 @@ export interface ScreenState {
   reach?(device: Device, openDevice: OpenDevice): Promise<unknown>;
   /** Runs after each change of size or theme, for what takes time to redraw. */
   settle?(device: Device): Promise<unknown>;
+  /** Runs after each switch of language, so it must not look for English texts as `settle` may. */
+  settleTranslation?(device: Device): Promise<unknown>;
   /** Test IDs or control names that must be wholly in view, in place of the screen's usual ones. */
   mainContent?: string[];
   /** Names of controls to double-tap here, even if an earlier state has the same control. */
@@ -105,6 +107,7 @@ export async function applyLook(
   if (!look.language) return;
   await device.changeSettings({ language: look.language });
   await device.page.evaluate(waitForLayout);
+  await state.settleTranslation?.(device);
 }
 
 /** Takes screenshots until two in a row are equal, and returns the last. */

@@ -41,9 +41,11 @@ async function picture(device) {
   await device.page.getByTestId('picture').waitFor();
 }
 
-/** A change of language draws the picture again. */
 const waitForPicture = (device) =>
   device.page.getByRole('progressbar').waitFor({ state: 'detached' });
+
+/** A change of language draws the picture again. */
+const pictureState = { reach: picture, settle: waitForPicture, settleTranslation: waitForPicture };
 
 export const states: ScreenState[] = [
   { name: 'empty', options },
@@ -167,11 +169,10 @@ export const states: ScreenState[] = [
       );
     },
   },
-  { name: 'picture', options, reach: picture, settle: waitForPicture },
+  { name: 'picture', options, ...pictureState },
   {
     name: 'plain picture',
     options: { ...options, set: { chartToken: 'missing' } },
-    reach: picture,
-    settle: waitForPicture,
+    ...pictureState,
   },
 ];
