@@ -77,6 +77,10 @@ export const trackSchema = z.object({
 
 export type Track = z.infer<typeof trackSchema>;
 
+/** The points that a track's file must hold: its own, and those trimmed from its start. */
+export const getMinFilePointCount = ({ points, trim }: Pick<Track, 'points' | 'trim'>): number =>
+  (trim?.fromIndex ?? 0) + points;
+
 /** Fewer than two points make no line: there is nothing to export or to draw. */
 export const hasLine = ({ points }: Pick<Track, 'points'>): boolean => points >= 2;
 

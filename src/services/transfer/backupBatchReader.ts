@@ -9,7 +9,7 @@ import { getRouteContentKey } from '../../domain/navigation/route';
 import { getWaypointContentKey } from '../../domain/navigation/waypoint';
 import type { Settings } from '../../domain/settings';
 import { decodeEntry } from '../../domain/track/pointsFile';
-import { NO_TRIM } from '../../domain/track/track';
+import { getMinFilePointCount, NO_TRIM } from '../../domain/track/track';
 import type { ImportKind } from '../../store/importStore';
 import { findTrack } from '../../store/tracksStore';
 import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './importBatch';
@@ -39,7 +39,11 @@ function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
     /** A track that has grown since an earlier backup, or is damaged here, is added under a new id. */
     startTrack({ id, pointCount, trim }: Extract<BackupRecord, { type: 'track' }>): void {
       const stored = findTrack(getState(), id);
-      const isStored = stored !== undefined && fileIds.has(id) && stored.points >= pointCount;
+      const isStored =
+        stored !== undefined &&
+        fileIds.has(id) &&
+        !stored.hasLostPoints &&
+        getMinFilePointCount(stored) >= getMinFilePointCount({ points: pointCount, trim });
       const isIdUsed = usedIds.has(id);
       const writer = isStored
         ? null

@@ -95,6 +95,30 @@ test('a track that grew since an earlier backup is added once', async () => {
   expect(second.state('tracks').tracks).toMatchObject([{ points }, { points: earlyPointCount }]);
 });
 
+test('a track that grew and lost its start to a trim since an earlier backup is added', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(120);
+  const earlyPointCount = first.track().points;
+  await importFile(second, await createBackup(first));
+  await first.sail(60);
+  const { id } = await first.stop();
+  await first.services.tracks.trimTrack(id, { fromIndex: earlyPointCount, toIndex: null });
+  const { summary } = await importFile(second, await createBackup(first));
+  expect(summary.newCounts.tracks).toBe(1);
+});
+
+test('a restore brings back the lost points of a track that has grown since', async () => {
+  const harness = await startRecording();
+  await harness.sail(60);
+  const earlyBackup = await createBackup(harness);
+  await harness.sail(60);
+  const { pointsFile } = await harness.stop();
+  const { files } = harness.adapters;
+  await files.write(pointsFile, (await files.read(pointsFile)).replace(/\{"t".*\n/, ''));
+  await harness.restart();
+  expect((await importFile(harness, earlyBackup)).summary.newCounts.tracks).toBe(1);
+});
+
 test('a track whose file is lost is restored as having lost points', async () => {
   const [first, second] = [await startRecording(), await startHarness()];
   await first.sail(60);
