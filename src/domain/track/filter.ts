@@ -1,4 +1,4 @@
-import { GOOD_ACCURACY_M } from '../fix/fix';
+import { GOOD_ACCURACY_M, STALE_AFTER_MS } from '../fix/fix';
 import { distanceM, type LatLon } from '../geodesy';
 import type { Settings } from '../settings';
 import { MPS_PER_KN } from '../units';
@@ -128,7 +128,9 @@ export function createTrackFilter(resumeFrom: SegmentEnd | null = null) {
     const minMoveM = Math.max(options.minMoveM, noiseM);
     // By position alone, a slow boat's noisiest fixes would be the ones that become points.
     const maxRunM = (leg.maxKn * MPS_PER_KN * (fix.trackMs - leg.from.trackMs)) / 1000;
-    const movedM = Math.min(maxRunM, distanceM(leg.from, fix));
+    // The speeds on either side of a dropout do not limit the distance across it.
+    const followsDropout = movingMs > STALE_AFTER_MS;
+    const movedM = Math.min(followsDropout ? Infinity : maxRunM, distanceM(leg.from, fix));
     if (fix.trackMs >= dueMs && movedM >= minMoveM) endLeg(fix);
   }
 

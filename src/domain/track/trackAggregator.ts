@@ -101,6 +101,8 @@ export function createTrackAggregator(initialTrim?: TrackTrim) {
     metadata: metadata as Readonly<Metadata>,
     /** The trim in effect. If `metadata.trim` differs, the file must be read again with that one. */
     getTrim: () => trim ?? NO_TRIM,
+    /** Includes the points that the trim hides. */
+    getFilePointCount: () => nextIndex,
     getLongGap: () => longGap,
     getEndPoints: () => ({ first: state.first, last: state.last }),
     getFigures: () => ({ ...state.totals.getFigures(), waypoints: mobMarks }),

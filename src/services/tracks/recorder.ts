@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 
 import type { FeedFix } from '../../domain/fix/fix';
 import { LONG_GAP_MS } from '../../domain/track/gaps';
-import type { Track } from '../../domain/track/track';
+import { getDurationS, type Track } from '../../domain/track/track';
 import { lacksLocation } from '../../store/permissionsStore';
 import type { FeatureContext } from '../featureContext';
 import type { PointsFiles } from './pointsFiles';
@@ -154,19 +154,23 @@ export function createRecorder(
 
     /** Ends the track where the long gap began, and trims whatever was recorded since. */
     finishBeforeGap(): void {
-      const { longGap, line } = getState();
-      if (!current || !longGap) return;
+      const { longGap, line, recording } = getState();
+      if (!current || !longGap || !recording) return;
       const { file } = current;
       const trim = { ...file.getAggregator().getTrim(), toIndex: longGap.lastIndex };
       const hasLaterPoints = line?.recent.at(-1)?.index !== longGap.lastIndex;
-      file.appendEntries([
-        { longGapAt: null, endedAt: longGap.lastSeenAt, ...(hasLaterPoints && { trim }) },
-      ]);
+      // The trim can be removed, so the file's own end must follow the points that it hides.
+      const end = hasLaterPoints
+        ? { endedAt: getIsoTime(), trim }
+        : { endedAt: longGap.lastSeenAt };
+      file.appendEntries([{ longGapAt: null, ...end }]);
       // A size of 0 makes the next start rebuild the entry, should the app be killed first.
       const track = { ...file.getIndexEntry(), sizeBytes: 0 };
       // The rebuild takes time and can fail, so what an export reads is trimmed at once.
       const trimmedFields = {
         trim,
+        endedAt: longGap.lastSeenAt,
+        durationS: getDurationS(recording, Date.parse(longGap.lastSeenAt)),
         points: Math.max(0, trim.toIndex + 1 - trim.fromIndex),
         waypoints: track.waypoints.filter(({ at }) => at <= longGap.lastSeenAt),
       };

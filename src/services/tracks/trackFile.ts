@@ -52,11 +52,13 @@ export function createTrackFile(
 
   /** The duration by the points' own times, with any stop that followed an untrimmed end. */
   function getReceiverDurationS(pointsDurationS: number | null): number | null {
-    const heldAt = aggregator.metadata.held?.t;
+    const { held, endedAt } = aggregator.metadata;
     const lastAt = aggregator.getEndPoints().last?.t;
     const isEndTrimmed = aggregator.getTrim().toIndex !== null;
-    if (pointsDurationS === null || !heldAt || !lastAt || isEndTrimmed) return pointsDurationS;
-    return pointsDurationS + Math.max(0, Date.parse(heldAt) - Date.parse(lastAt)) / 1000;
+    if (pointsDurationS === null || !held?.t || !lastAt || isEndTrimmed) return pointsDurationS;
+    // A track that was finished before a long gap has held positions after its end.
+    const stopEndMs = Math.min(Date.parse(held.t), Date.parse(endedAt ?? held.t));
+    return pointsDurationS + Math.max(0, stopEndMs - Date.parse(lastAt)) / 1000;
   }
 
   function getIndexEntry(): Track {

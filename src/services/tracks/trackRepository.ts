@@ -1,5 +1,10 @@
 import { getPointsFilePath, parseTrackId } from '../../domain/track/pointsFile';
-import { isSameTrim, TRACKS_DIRECTORY, type Track, type TrackTrim } from '../../domain/track/track';
+import {
+  getMinFilePointCount,
+  TRACKS_DIRECTORY,
+  type Track,
+  type TrackTrim,
+} from '../../domain/track/track';
 import { t } from '../../i18n';
 import { TRACKS_RECORD_KEY } from '../../store/tracksStore';
 import { createSerialQueue } from '../serialQueue';
@@ -53,7 +58,7 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
 
   /** Appends what a loaded `file` lacks. Returns its entry, or none if it is empty or deleted. */
   function completeFile(id: string, file: TrackFile): Track[] {
-    const { metadata, getEndPoints, getFigures } = file.getAggregator();
+    const { metadata, getEndPoints, getFilePointCount } = file.getAggregator();
     const { first } = getEndPoints();
     const listed = findEntry(id);
     const startedAt = listed?.startedAt ?? metadata.startedAt ?? first?.t;
@@ -67,8 +72,7 @@ export function createTrackRepository(context: ServiceContext, pointsFiles: Poin
       const lastSeenAt = file.closeSegment()?.lastSeen.t;
       file.appendEntries([{ endedAt: listed?.endedAt ?? lastSeenAt ?? startedAt }]);
     }
-    const hasShrunk =
-      listed && isSameTrim(listed.trim, metadata.trim) && getFigures().points < listed.points;
+    const hasShrunk = listed && getFilePointCount() < getMinFilePointCount(listed);
     if ((hasShrunk || listed?.hasLostPoints) && !metadata.hasLostPoints) {
       file.appendEntries([{ hasLostPoints: true }]);
     }

@@ -133,6 +133,13 @@ describe('opening the app at home after a flat battery', () => {
     expect(harness.track().hasLostPoints).toBeUndefined();
   });
 
+  test('restoring the whole track after finishing counts the time to its real end', async () => {
+    const harness = await openAtHome();
+    harness.services.tracks.finishBeforeGap();
+    await harness.services.tracks.trimTrack(harness.track().id, NO_TRIM);
+    expect(harness.track().durationS).toBe(61 + 1900 + 10);
+  });
+
   async function startTrimmingHome() {
     const harness = await openAtHome();
     const { id } = await harness.stop();
@@ -159,6 +166,17 @@ describe('opening the app at home after a flat battery', () => {
     expect(harness.track()).toMatchObject({ points: 14, distanceNm: expect.closeTo(0.1, 3) });
   });
 });
+
+test.each([61, 62, 63, 64, 65])(
+  'a boat that stops during a dropout after %i s logs the whole distance',
+  async (underWayS) => {
+    const harness = await startRecording();
+    await harness.sail(underWayS);
+    await harness.sail(50, { lat: NaN });
+    await harness.sail(120, { sogKn: 0.05 });
+    expect(harness.track().distanceNm).toBeCloseTo(((underWayS - 1 + 50) * 6) / 3600, 2);
+  },
+);
 
 test('a quick restart after an hour at anchor asks nothing', async () => {
   const harness = await startRecording();
@@ -218,6 +236,25 @@ describe('a trim', () => {
     const { id, durationS } = await harness.stop();
     await harness.services.tracks.trimTrack(id, { fromIndex: 12, toIndex: null });
     expect(Math.abs(durationS - 61 - harness.track().durationS)).toBeLessThan(120);
+  });
+
+  test('of the start leaves out a long gap before which the track was finished', async () => {
+    const harness = await startRecording();
+    await harness.sail(121);
+    await harness.sail(300, { sogKn: 0 });
+    await harness.restart(3600);
+    await harness.sail(10, { sogKn: 0 });
+    harness.services.tracks.finishBeforeGap();
+    const { id, durationS } = harness.track();
+    await harness.services.tracks.trimTrack(id, { fromIndex: 12, toIndex: null });
+    expect(harness.track().durationS).toBe(durationS - 61);
+  });
+
+  test('that is removed after the loss of the file reports the lost points', async () => {
+    const { harness, original } = await recordAndTrim();
+    await harness.adapters.files.remove(original.pointsFile);
+    await harness.services.tracks.trimTrack(original.id, NO_TRIM);
+    expect(harness.track().hasLostPoints).toBe(true);
   });
 
   test('can be removed', async () => {
