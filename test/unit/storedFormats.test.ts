@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { createMemoryFiles } from '../../dev/headless/files';
+import { parseAnchorage } from '../../src/domain/anchor/anchorageFile';
 import { createStores } from '../../src/store';
 import { createPersistence } from '../../src/store/persistence';
 import { startHarness } from '../support/harness';
@@ -59,4 +60,34 @@ test.each(readFixtures('v1.1/records'))('the 1.1 record %s loads in full', async
   await persistence.waitUntilLoaded();
   expect(onReadFailure).not.toHaveBeenCalled();
   expect(stores[key].getState()).toMatchObject(JSON.parse(text).data);
+});
+
+describe.each(['anchorages', 'anchor-journal'])('the 1.1 samples in %s', (directory) => {
+  test.each(readFixtures(`v1.1/files/${directory}`))('%s opens whole', (_name, text) => {
+    const onDamagedLine = jest.fn();
+    const { samples, events } = parseAnchorage(text, onDamagedLine);
+    expect(onDamagedLine).not.toHaveBeenCalled();
+    expect(samples).toHaveLength(text.match(/^\[/gm).length);
+    expect(events).toHaveLength(text.match(/^\{"type"/gm).length);
+  });
+});
+
+const openAnchorage = (directory, startedAtMs) => {
+  const fixtures = readFixtures(`v1.1/files/${directory}`);
+  const [, text] = fixtures.find(([name]) => name.startsWith(`${startedAtMs}-`));
+  return parseAnchorage(text, jest.fn());
+};
+
+test('a 1.1 anchorage keeps the maximum distance of the time that it did not record', () => {
+  expect(openAnchorage('anchorages', 1781971960000).events).toContainEqual({
+    type: 'not-recorded',
+    wallMs: 1781971960000,
+    endMs: 1781978400000,
+    maxDistM: 61,
+  });
+});
+
+test('a 1.1 journal applies the hour by which the clock was set back', () => {
+  const startedAtMs = 1781978405000;
+  expect(openAnchorage('anchor-journal', startedAtMs).startedAtMs).toBe(startedAtMs - 3_600_000);
 });
