@@ -60,7 +60,7 @@ export const seamarks = {
     wreck: 'Wrack',
     rock: 'Fels',
     obstruction: 'Hindernis',
-    mooring: 'Festmacher',
+    mooring: 'Festmachestelle',
     anchorage: 'Ankerplatz',
   },
   symbols: {
