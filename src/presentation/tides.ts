@@ -22,7 +22,7 @@ export const formatMaxStationDistance = (): string =>
   formatValue(MAX_STATION_DISTANCE_M / M_PER_NM, 0, 'nm').text;
 
 /** `UTC`, `UTC−7`, `UTC+5:30` */
-function formatUtcOffset(offsetMin: number): string {
+export function formatUtcOffset(offsetMin: number): string {
   if (offsetMin === 0) return 'UTC';
   const hours = Math.floor(Math.abs(offsetMin) / 60);
   const minutes = Math.abs(offsetMin) % 60;

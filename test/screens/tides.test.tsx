@@ -8,6 +8,7 @@ import { AppProvider } from '../../src/components/AppProvider';
 import { ChartTideSheet } from '../../src/screens/chart/tides/ChartTideSheet';
 import { TideButton } from '../../src/screens/chart/tides/TideButton';
 import { settle, startHarness } from '../support/harness';
+import { simulateOutdatedTimeZone } from '../support/timeZone';
 
 async function openTides({ hasFix = true, pannedTo = null, prepare = (_harness) => {} } = {}) {
   const harness = await startHarness();
@@ -65,6 +66,26 @@ test('an open sheet moves on to a new day', async () => {
   act(() => harness.app.stores.time.setState({ nowMs: new Date(2026, 5, 23, 0, 1).getTime() }));
   expect(screen.getByText('Now, 00:01')).toBeOnTheScreen();
   expect(screen.getByText('Today, Tue 23 Jun')).toBeOnTheScreen();
+});
+
+describe('after a change of time zone', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('an open sheet names the new zone, although its days start at the same instants', async () => {
+    const getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+    getTimezoneOffset.mockReturnValue(-13 * 60);
+    const harness = await openTides();
+    getTimezoneOffset.mockReturnValue(11 * 60);
+    await act(() => harness.wait(1));
+    expect(screen.getByText('Times are in this phone’s zone, UTC−11')).toBeOnTheScreen();
+  });
+
+  test('warns while the engine keeps the former zone', async () => {
+    simulateOutdatedTimeZone();
+    await openTides();
+    expect(screen.getByText(/^Times are still in UTC/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Times are in this phone’s zone/)).toBeNull();
+  });
 });
 
 test('says so when the predictor fails to load', async () => {

@@ -17,6 +17,7 @@ import { buildShadingFeatures } from '../../src/screens/chart/weather/features';
 import { ForecastCard } from '../../src/screens/chart/weather/ForecastCard';
 import { WeatherPanel } from '../../src/screens/chart/weather/WeatherPanel';
 import { BAY, settle, startHarness } from '../support/harness';
+import { simulateOutdatedTimeZone } from '../support/timeZone';
 
 jest.mock('expo-router', () => ({ router: {}, usePathname: () => '/chart' }));
 
@@ -136,6 +137,13 @@ describe('weather panel', () => {
     await renderChartView(<WeatherPanel />);
     act(() => harness.services.weather.togglePicker());
     expect(screen.UNSAFE_getByType(ScrollView).props.children).toMatchObject({ type: Pills });
+  });
+
+  test('names the zone of its times while the engine keeps a former one', async () => {
+    const toLocaleTimeString = simulateOutdatedTimeZone();
+    await renderChartView(<WeatherPanel />);
+    toLocaleTimeString.mockRestore();
+    expect(screen.getByText(/^Times are still in UTC/)).toBeOnTheScreen();
   });
 
   test('day names follow a change of language', async () => {

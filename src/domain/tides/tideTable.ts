@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { getTimes } from 'suncalc';
 
 import type { LatLon } from '../geodesy';
+import { getUtcOffsetMin } from '../timeZone';
 import type { StationPredictor, TideExtreme } from './predictor';
 
 const TABLE_DAY_COUNT = 7;
@@ -22,8 +23,6 @@ export interface TideDay extends TimeSpan {
   sunsetMs: number | null;
   nightSpans: TimeSpan[];
 }
-
-const getUtcOffsetMin = (timeMs: number) => -new Date(timeMs).getTimezoneOffset();
 
 function getSunTimes({ lat, lon }: LatLon, { startMs, endMs }: TimeSpan) {
   const middayMs = (startMs + endMs) / 2;

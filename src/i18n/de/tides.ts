@@ -26,6 +26,8 @@ export const tides = {
   timeZone: 'Zeiten in der Zeitzone des Handys: {{zone}}',
   timeZoneChange:
     'Zeiten in der Zeitzone des Handys: {{zone}}, Wechsel auf {{nextZone}} am {{date}}',
+  outdatedTimeZone:
+    'Die Zeiten sind noch in {{zone}}. Die neue Zeitzone des Handys gilt nach einem Neustart von Lubberline.',
   now: 'Jetzt, {{time}}',
   aboveDatum: 'über Kartennull',
   rising: 'Steigt',

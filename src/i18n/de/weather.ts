@@ -16,6 +16,7 @@ export const weather = {
   issued: 'Stand: vor {{age}}',
   expired: 'Veraltet, vor {{age}} geladen',
   coarse: 'Grobes Raster: hier evtl. falsch',
+  outdatedTimeZone: 'Zeiten noch in {{zone}}',
   legend: 'Farbskala {{layer}}: {{values}} {{unit}}',
   isobars: 'Isobaren alle {{interval}}',
   high: 'H',

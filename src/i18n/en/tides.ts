@@ -25,6 +25,8 @@ export const tides = {
   },
   timeZone: 'Times are in this phone’s zone, {{zone}}',
   timeZoneChange: 'Times are in this phone’s zone: {{zone}}, changing to {{nextZone}} on {{date}}',
+  outdatedTimeZone:
+    'Times are still in {{zone}}. The phone’s new time zone applies after Lubberline restarts.',
   now: 'Now, {{time}}',
   aboveDatum: 'above chart datum',
   rising: 'Rising',

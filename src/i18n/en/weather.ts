@@ -16,6 +16,7 @@ export const weather = {
   issued: 'Issued {{age}} ago',
   expired: 'Old forecast, saved {{age}} ago',
   coarse: 'Low detail: may be wrong here',
+  outdatedTimeZone: 'Times are still in {{zone}}',
   legend: '{{layer}} colour scale: {{values}} {{unit}}',
   isobars: 'Isobars every {{interval}}',
   high: 'H',

@@ -12,7 +12,7 @@ export const tides = {
   },
   negligible: {
     title: 'Aquí apenas hay marea',
-    body: 'Es menor de {{range}}. El viento y la presión atmosférica mueven más el agua.',
+    body: 'La amplitud es inferior a {{range}}. El viento y la presión atmosférica mueven más el agua.',
   },
   estimate: {
     title: 'Las alturas son estimadas',
@@ -25,6 +25,8 @@ export const tides = {
   },
   timeZone: 'Horas en el huso de este móvil, {{zone}}',
   timeZoneChange: 'Horas en el huso de este móvil: {{zone}}, que pasa a {{nextZone}} el {{date}}',
+  outdatedTimeZone:
+    'Las horas siguen en {{zone}}. El nuevo huso del móvil se aplica al reiniciar Lubberline.',
   now: 'Ahora, {{time}}',
   aboveDatum: 'sobre el cero hidrográfico',
   rising: 'Subiendo',
@@ -52,7 +54,7 @@ export const tides = {
   caution: 'No son tablas de mareas oficiales. El tiempo y los ríos cambian el nivel real.',
   credit: 'Datos: {{credit}}',
   change: {
-    falls: 'la marea baja {{height}} hasta las {{time}}',
+    falls: 'la marea desciende {{height}} hasta las {{time}}',
     rises: 'la marea sube {{height}} hasta las {{time}}',
     negligible: 'apenas hay marea',
     noStation: 'sin estación de mareas a menos de {{distance}}',

@@ -16,6 +16,7 @@ export const weather = {
   issued: 'Emitida hace {{age}}',
   expired: 'Antigua, de hace {{age}}',
   coarse: 'Poco detalle: aquí puede fallar',
+  outdatedTimeZone: 'Horas aún en {{zone}}',
   legend: '{{layer}}, escala de colores: {{values}} {{unit}}',
   isobars: 'Isobaras cada {{interval}}',
   high: 'A',

@@ -26,6 +26,8 @@ export const tides = {
   timeZone: 'Heures dans le fuseau de ce téléphone, {{zone}}',
   timeZoneChange:
     'Heures dans le fuseau de ce téléphone : {{zone}}, puis {{nextZone}} à partir du {{date}}',
+  outdatedTimeZone:
+    'Les heures sont encore en {{zone}}. Le nouveau fuseau du téléphone s’applique après un redémarrage de Lubberline.',
   now: 'Maintenant, {{time}}',
   aboveDatum: 'au-dessus du zéro des cartes',
   rising: 'Montante',

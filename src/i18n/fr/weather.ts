@@ -16,6 +16,7 @@ export const weather = {
   issued: 'Émise il y a {{age}}',
   expired: 'Ancienne, reçue il y a {{age}}',
   coarse: 'Maille large : peu fiable ici',
+  outdatedTimeZone: 'Heures encore en {{zone}}',
   legend: '{{layer}}, échelle de couleurs : {{values}} {{unit}}',
   isobars: 'Isobares tous les {{interval}}',
   high: 'A',

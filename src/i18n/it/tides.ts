@@ -12,7 +12,7 @@ export const tides = {
   },
   negligible: {
     title: 'Qui la marea è quasi nulla',
-    body: 'È inferiore a {{range}}. Vento e pressione atmosferica muovono l’acqua di più.',
+    body: 'L’escursione è inferiore a {{range}}. Vento e pressione atmosferica muovono l’acqua di più.',
   },
   estimate: { title: 'Le altezze sono stime', body: 'Possono essere errate di {{error}} o più.' },
   distance: {
@@ -22,7 +22,9 @@ export const tides = {
   },
   timeZone: 'Orari nel fuso di questo telefono, {{zone}}',
   timeZoneChange: 'Orari nel fuso di questo telefono: {{zone}}, poi {{nextZone}} da {{date}}',
-  now: 'Ora, {{time}}',
+  outdatedTimeZone:
+    'Gli orari sono ancora in {{zone}}. Il nuovo fuso del telefono vale dopo il riavvio di Lubberline.',
+  now: 'Adesso, {{time}}',
   aboveDatum: 'sullo zero idrografico',
   rising: 'Crescente',
   falling: 'Calante',

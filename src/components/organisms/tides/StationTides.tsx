@@ -9,6 +9,7 @@ import {
   NEGLIGIBLE_RANGE_M,
   type TideStation,
 } from '../../../domain/tides/station';
+import { getUtcOffsetMin } from '../../../domain/timeZone';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
@@ -71,6 +72,8 @@ export function StationTides({ station, chartCenter }: Props) {
   const { adapters, services } = useApp();
   const [predictor, setPredictor] = useState<StationPredictor | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  // As the table's key, it rebuilds the days when the time zone changes.
+  const utcOffsetMin = useAppStore('time', ({ nowMs }) => getUtcOffsetMin(nowMs));
 
   useEffect(() => {
     services.tides.loadPredictor(station).then(setPredictor, (error: unknown) => {
@@ -84,7 +87,7 @@ export function StationTides({ station, chartCenter }: Props) {
     <View style={styles.body}>
       <StationDistance station={station} chartCenter={chartCenter} />
       <StationCaution station={station} />
-      {predictor && <TideTable predictor={predictor} />}
+      {predictor && <TideTable key={utcOffsetMin} predictor={predictor} />}
       {hasFailed && (
         <Callout title={t('tides.loadFailed.title')} body={t('tides.loadFailed.body')} />
       )}

@@ -7,6 +7,7 @@ import type { StationPredictor } from '../../../domain/tides/predictor';
 import { hasNegligibleTide } from '../../../domain/tides/station';
 import { buildTideTable } from '../../../domain/tides/tideTable';
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
+import { useOutdatedTimeZone } from '../../../hooks/useOutdatedTimeZone';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatTideHeight, formatTimeZoneNote } from '../../../presentation/tides';
 import { formatClockMinutes } from '../../../presentation/time';
@@ -25,6 +26,7 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
   const { scale } = useTheme();
   const { lengthUnit } = useUnits();
   const timeMs = useMinuteMs();
+  const outdatedZone = useOutdatedTimeZone();
   const todayStartMs = startOfDay(timeMs).getTime();
   const days = useMemo(() => buildTideTable(predictor, todayStartMs), [predictor, todayStartMs]);
   const level = useMemo(() => ({ timeMs, ...predictor.getLevel(timeMs) }), [predictor, timeMs]);
@@ -56,7 +58,11 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
           </AppText>
         </View>
       </View>
-      <AppText kind="caption">{formatTimeZoneNote(days)}</AppText>
+      <AppText kind="caption" color={outdatedZone ? 'warning' : undefined}>
+        {outdatedZone
+          ? t('tides.outdatedTimeZone', { zone: outdatedZone })
+          : formatTimeZoneNote(days)}
+      </AppText>
       {days.map((day) => (
         <TideDayCard
           key={day.startMs}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
+import { useOutdatedTimeZone } from '../../../hooks/useOutdatedTimeZone';
 import { formatForecastAge } from '../../../presentation/weather';
 import type { ForecastStatus } from '../../../store/weatherStore';
 import { makeStyles, space } from '../../../theme';
@@ -20,16 +21,18 @@ function WarningLine({ text }: { text: string }) {
   );
 }
 
-/** Marks a forecast that has expired, or whose grid is too coarse for the place. */
+/** Marks a forecast that has expired, is too coarse for the place, or has times in a former zone. */
 export function ForecastWarnings({ forecast, expired, isCoarse }: ForecastStatus) {
   const { t } = useTranslation();
   const nowMs = useMinuteMs();
+  const outdatedZone = useOutdatedTimeZone();
   if (!forecast) return null;
   const age = formatForecastAge(nowMs - forecast.fetchedMs);
   return (
     <>
       {expired && <WarningLine text={t('weather.expired', { age })} />}
       {isCoarse && <WarningLine text={t('weather.coarse')} />}
+      {outdatedZone && <WarningLine text={t('weather.outdatedTimeZone', { zone: outdatedZone })} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { ForecastWarnings } from '../../../components/organisms/weather/Forecast
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
+import { useOutdatedTimeZone } from '../../../hooks/useOutdatedTimeZone';
 import { formatDayTime } from '../../../presentation/dates';
 import { makeStyles, space, useFrame, useTheme } from '../../../theme';
 import type { WeatherScene } from './features';
@@ -27,6 +28,8 @@ export function ForecastTimeControls(scene: WeatherScene) {
   const nowMs = useMinuteMs();
   const status = useAppStore('weather', ({ inView }) => inView);
   const hasPosition = useAppStore('position', ({ fix, lastKnown }) => Boolean(fix ?? lastKnown));
+  const outdatedZone = useOutdatedTimeZone();
+  const hasWarning = status.expired || status.isCoarse || outdatedZone !== null;
 
   function openBoatTable(): void {
     chart.pick(null);
@@ -53,9 +56,7 @@ export function ForecastTimeControls(scene: WeatherScene) {
       <>
         <View style={styles.row}>
           {timeText}
-          <View style={styles.fill}>
-            {status.expired || status.isCoarse ? <ForecastWarnings {...status} /> : ageText}
-          </View>
+          <View style={styles.fill}>{hasWarning ? <ForecastWarnings {...status} /> : ageText}</View>
         </View>
         <View style={styles.row}>
           <View style={styles.fill}>
