@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { parseAnchorage } from '../../domain/anchor/anchorageFile';
+import { isWatching } from '../../domain/anchor/watch';
 import { createBackupReader } from '../../domain/backup/reader';
 import type { BackupRecord } from '../../domain/backup/records';
 import { getSettingChanges } from '../../domain/backup/settingChanges';
@@ -132,6 +133,8 @@ export async function createBackupBatchReader(context: ImportContext): Promise<B
     const savedChartsMb =
       getPackTotals(stores.chartCache.getState().packs).sizeBytes / BYTES_PER_MB;
     batch.settings = getSettingChanges(stores.settings.getState(), settings, savedChartsMb);
+    // An armed watch must ring as it was set.
+    if (isWatching(stores.anchor.getState().watch)) delete batch.settings.anchorConfirmS;
   }
 
   function addRecord(record: BackupRecord): void {

@@ -189,6 +189,16 @@ test('a restore completes the details of the same boat', () => {
   expect(getSettingChanges(current, { boat: BOAT }, 0)).toEqual({ boat: BOAT });
 });
 
+test('a restore leaves the confirmation time of an armed watch alone', async () => {
+  const [first, second] = [await startHarness(), await startHarness()];
+  first.services.settings.change({ anchorConfirmS: 30, speedUnit: 'm/s' });
+  await second.sail(3, { sogKn: 0 });
+  second.services.anchor.dropAnchor();
+  second.services.anchor.arm();
+  await importFile(second, await createBackup(first));
+  expect(second.state('settings')).toMatchObject({ anchorConfirmS: 0, speedUnit: 'm/s' });
+});
+
 test('a restored bearing keeps its object', async () => {
   const object = { name: 'Tower', lat: 37.82, lon: -122.42, trueDeg: 41.5 };
   const taken = [{ ...expected.bearings[0], object }];
