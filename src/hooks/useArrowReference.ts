@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { turnDeg } from '../domain/angles';
-import {
-  getArrowSource,
-  getTrustedHeadingDeg,
-  isCompassUnusable,
-} from '../domain/attitude/headingQuality';
+import { getBowDeg } from '../domain/attitude/bowDirection';
+import { getArrowSource, isCompassUnusable } from '../domain/attitude/headingQuality';
 import { getLiveCogDeg } from '../store/positionSelectors';
 import { useAppStore } from './useAppStore';
+import { useAppStorePair } from './useAppStorePair';
 
 /**
  * What every arrow to a position is drawn against. Pass `source` to `useSmoothHeading`, and show
@@ -25,14 +23,10 @@ export function useArrowReference() {
   return { source: getArrowSource(quality, hasCog), warning };
 }
 
-/**
- * The turn that points the boat at `bearingTrueDeg`, positive to starboard, or null if unknown.
- * COG is preferred to the heading of a phone that was never levelled, which may be in a hand.
- */
+/** The turn that points the boat at `bearingTrueDeg`, positive to starboard, or null if unknown. */
 export function useTurnDeg(bearingTrueDeg: number | null): number | null {
-  const headingDeg = useAppStore('attitude', getTrustedHeadingDeg);
-  const isLevelled = useAppStore('attitude', ({ mount }) => mount !== null);
-  const cogDeg = useAppStore('position', getLiveCogDeg);
-  const boatDeg = isLevelled ? (headingDeg ?? cogDeg) : (cogDeg ?? headingDeg);
-  return boatDeg === null || bearingTrueDeg === null ? null : turnDeg(boatDeg, bearingTrueDeg);
+  const bowDeg = useAppStorePair('attitude', 'position', (attitude, { fix, live }) =>
+    getBowDeg(attitude, live ? fix : null),
+  );
+  return bowDeg === null || bearingTrueDeg === null ? null : turnDeg(bowDeg, bearingTrueDeg);
 }

@@ -93,6 +93,16 @@ describe('the MOB screen', () => {
     ).toBeOnTheScreen();
   });
 
+  test('names no turn while the boat drifts against her heading', async () => {
+    const harness = await renderSailingApp();
+    pressMob();
+    await act(async () => {
+      await harness.sail(30, { sogKn: 1.6 });
+      await sense(harness, 0.5, { hdgMagDeg: 200 });
+    });
+    expect(getText('mob-turn').trim()).toBe('');
+  });
+
   test('gives no range during a GPS gap, and the true one after it', async () => {
     const harness = await renderSailingApp();
     await act(() => harness.wait(40));

@@ -1,7 +1,8 @@
 import { turnDeg } from '../angles';
 import type { Fix } from '../fix/fix';
 
-const MIN_SOG_KN = 3;
+/** Up to this SOG, the COG may be the set of a current and not where the bow points. */
+export const MAX_DRIFT_KN = 3;
 /** A steady COG stays within this angle of its value at the start of the period. */
 const MAX_COG_CHANGE_DEG = 25;
 const MAX_DIFFERENCE_DEG = 45;
@@ -18,6 +19,9 @@ export interface CogComparison {
   isConclusive: boolean;
 }
 
+export const matchesCog = (hdgTrueDeg: number, cogDeg: number): boolean =>
+  Math.abs(turnDeg(hdgTrueDeg, cogDeg)) <= MAX_DIFFERENCE_DEG;
+
 /** Extends or restarts `previous`. Returns null if `fix` is too slow to compare with. */
 export function compareWithCog(
   previous: CogComparison | null,
@@ -25,8 +29,8 @@ export function compareWithCog(
   { sogKn, cogDeg }: Pick<Fix, 'sogKn' | 'cogDeg'>,
   monoMs: number,
 ): CogComparison | null {
-  if (cogDeg === null || sogKn === null || sogKn <= MIN_SOG_KN) return null;
-  const result = Math.abs(turnDeg(hdgTrueDeg, cogDeg)) > MAX_DIFFERENCE_DEG ? 'mismatch' : 'match';
+  if (cogDeg === null || sogKn === null || sogKn <= MAX_DRIFT_KN) return null;
+  const result = matchesCog(hdgTrueDeg, cogDeg) ? 'match' : 'mismatch';
   const isSamePeriod =
     previous?.result === result &&
     Math.abs(turnDeg(previous.startCogDeg, cogDeg)) <= MAX_COG_CHANGE_DEG;

@@ -13,7 +13,7 @@ import { trueFromMagnetic } from '../angles';
 export type HeadingQuality =
   'waiting' | 'interference' | 'noCompass' | 'cogMismatch' | 'offMount' | 'turned' | 'good';
 
-interface QualifiedHeading {
+export interface QualifiedHeading {
   hdgMagDeg: number | null;
   headingQuality: HeadingQuality;
   variationDeg: number | null;
