@@ -22,6 +22,7 @@ export const navigation = {
   nextPoint: 'Nächster Punkt',
   stop: 'Navigation beenden',
   stopped: 'Navigation beendet',
+  continues: '{{message}}. Die Navigation läuft weiter.',
   replaced: 'Sie folgen der Route nicht mehr',
   paused: 'Die Navigation startet, sobald MOB beendet ist',
   arrival: {

@@ -22,6 +22,7 @@ export const navigation = {
   nextPoint: 'Next point',
   stop: 'Stop navigation',
   stopped: 'Navigation stopped',
+  continues: '{{message}}. Navigation continues.',
   replaced: 'You no longer follow the route',
   paused: 'Navigation starts when the MOB is cancelled',
   arrival: {

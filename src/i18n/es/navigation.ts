@@ -22,6 +22,7 @@ export const navigation = {
   nextPoint: 'Punto siguiente',
   stop: 'Parar navegación',
   stopped: 'Navegación detenida',
+  continues: '{{message}}. La navegación continúa.',
   replaced: 'Ya no sigues la ruta',
   paused: 'La navegación empieza al anular el MOB',
   arrival: {

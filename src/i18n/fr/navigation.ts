@@ -22,6 +22,7 @@ export const navigation = {
   nextPoint: 'Point suivant',
   stop: 'Arrêter la navigation',
   stopped: 'Navigation arrêtée',
+  continues: '{{message}}. La navigation continue.',
   replaced: 'Vous ne suivez plus la route',
   paused: 'La navigation démarrera une fois le MOB annulé',
   arrival: {

@@ -22,6 +22,7 @@ export const navigation = {
   nextPoint: 'Prossimo punto',
   stop: 'Ferma navigazione',
   stopped: 'Navigazione fermata',
+  continues: '{{message}}. La navigazione continua.',
   replaced: 'Non segui più la rotta',
   paused: 'La navigazione parte quando annulli il MOB',
   arrival: {

@@ -30,7 +30,7 @@ export type BulkAddResult<Item> =
 
 /** Saved items of one kind, kept in one file because they can outgrow the key-value storage. */
 export function createCollection<Draft extends SavedItemDraft, Item extends SavedItem & Draft>(
-  { adapters: { clock, files }, persistence, notify }: ServiceContext,
+  { adapters: { clock, files }, persistence, stores, notify }: ServiceContext,
   store: StoreApi<CollectionState<Item>>,
   format: CollectionFormat<Item, Draft>,
 ) {
@@ -154,8 +154,11 @@ export function createCollection<Draft extends SavedItemDraft, Item extends Save
       const item = getItems()[index];
       if (!item) return;
       discardItems([item]);
+      const message = t(`${format.name}.deleted`, { name: shortenName(item.name) });
+      const { activeRoute } = stores.navigation.getState();
+      const isFollowed = activeRoute?.sourceId === id && !activeRoute.finish;
       notify({
-        text: t(`${format.name}.deleted`, { name: shortenName(item.name) }),
+        text: isFollowed ? t('navigation.continues', { message }) : message,
         action: { label: t('common.undo'), run: () => restoreItem(item, index) },
       });
     },

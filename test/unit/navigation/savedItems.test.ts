@@ -94,6 +94,14 @@ test('a second waypoint saved on a full disk is reported as unsaved too', async 
   expect(harness.notices()).toEqual([expect.stringMatching(/^Could not save/)]);
 });
 
+test('deleting the destination says that navigation continues', async () => {
+  const harness = await startWithWaypoints(COVE);
+  const [waypoint] = harness.state('waypoints').items;
+  harness.services.navigation.goTo(waypoint);
+  harness.services.waypoints.deleteItem(waypoint.id);
+  expect(harness.notices()).toEqual(['Waypoint deleted: Cove. Navigation continues.']);
+});
+
 test('Undo puts a deleted waypoint back at its index', async () => {
   const harness = await startWithWaypoints({ ...COVE, id: 'cove' }, BUOY);
   harness.services.waypoints.deleteItem('cove');
