@@ -12,7 +12,7 @@ export interface BearingFix {
   position: LatLon;
   /** The triangle of error. Null unless each two of three lines cross. */
   triangle: { corners: LatLon[]; longestSideM: number } | null;
-  /** The smallest angle between two lines, from 0 to 90: bearings 170° apart cross at 10°. */
+  /** The widest angle between two lines, from 0 to 90: bearings 170° apart cross at 10°. */
   crossingDeg: number;
   /** The largest difference between a line's bearing and that of its object from `position`. */
   residualDeg: number;
@@ -106,7 +106,7 @@ export function computeBearingFix(lines: PositionLine[]): BearingFix | null {
   return {
     position,
     triangle: findTriangle(lines),
-    crossingDeg: Math.min(...listPairs(lines).map(getCrossingDeg)),
+    crossingDeg: Math.max(...listPairs(lines).map(getCrossingDeg)),
     residualDeg: Math.max(...lines.map((line) => getResidualDeg(line, position))),
   };
 }

@@ -76,6 +76,10 @@ test.each([
   expect(getPlot(await startWithBearings(10, 10 + angleDeg)).warnings).toEqual(expected);
 });
 
+test('a third bearing opposite one of a good pair adds no warning', async () => {
+  expect(getPlot(await startWithBearings(290, 211, 115)).warnings).toEqual([]);
+});
+
 test.each([
   ['noCrossing', { errorDeg: 180 }],
   ['mismatch', { errorDeg: 25 }],
