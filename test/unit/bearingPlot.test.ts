@@ -142,6 +142,8 @@ test('a line goes with its deleted bearing and returns on Undo', async () => {
 
 test('only the first bearing after choosing an object is linked to it', async () => {
   const harness = await startWithBearings(10);
+  harness.services.bearings.aim();
+  await sense(harness, 1, { hdgMagDeg: 100 });
   harness.services.bearings.take();
   const names = harness.state('bearings').taken.map(({ object }) => object?.name);
   expect(names).toEqual([undefined, '10']);
