@@ -2,8 +2,6 @@ const REQUIRED_DELIVERY_COUNT = 3;
 const STREAM_GAP_MS = 60_000;
 /** Wall time that advances this much more than monotonic time indicates deep sleep. */
 const MIN_SLEEP_MS = 1000;
-const MIN_BATCH_PERIOD_MS = 10_000;
-const MAX_BATCH_JITTER_MS = 2000;
 
 /**
  * Returns a function that gives the age of a delivery's newest fix.
@@ -18,17 +16,11 @@ export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) 
   let minLagMs = Infinity;
   /** The lag that counts as no delay. -Infinity until a stream has established it. */
   let baselineLagMs = -Infinity;
-  let previous = { fixMs: -Infinity, wallMs: -Infinity, monoMs: 0 };
+  let previous = { wallMs: -Infinity, monoMs: 0 };
 
   return (fixMs, wallMs, monoMs) => {
-    const monoStepMs = monoMs - previous.monoMs;
-    // Fix time that keeps pace with monotonic time over a whole batch indicates a clock change. Deep
-    // sleep between a batch's last fix and its delivery looks the same, for that batch only.
-    const hasStayedAwake =
-      monoStepMs >= MIN_BATCH_PERIOD_MS &&
-      Math.abs(fixMs - previous.fixMs - monoStepMs) <= MAX_BATCH_JITTER_MS;
-    const wallStepMs = hasStayedAwake ? monoStepMs : wallMs - previous.wallMs;
-    const sleptMs = wallStepMs - monoStepMs;
+    const wallStepMs = wallMs - previous.wallMs;
+    const sleptMs = wallStepMs - (monoMs - previous.monoMs);
     // Sleep lowers every lag by `sleptMs`. A clock change does not, so the baseline is measured again.
     if (wallStepMs > STREAM_GAP_MS || sleptMs >= MIN_SLEEP_MS) {
       awakeDeliveryCount = 0;
@@ -39,7 +31,7 @@ export function createFixAge(): (fixMs: number, wallMs: number, monoMs: number) 
     streamDeliveryCount = wallStepMs > STREAM_GAP_MS ? 1 : streamDeliveryCount + 1;
     awakeDeliveryCount += 1;
     minLagMs = Math.min(minLagMs, lagMs);
-    previous = { fixMs, wallMs, monoMs };
+    previous = { wallMs, monoMs };
 
     const wallAgeMs = Math.max(0, wallMs - fixMs);
     const isFirstBaseline = streamDeliveryCount === REQUIRED_DELIVERY_COUNT;

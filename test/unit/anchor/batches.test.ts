@@ -2,10 +2,10 @@ import { BAY, settle } from '../../support/harness';
 import { anchored } from './anchored';
 
 /** An armed boat that has received only 30 s batches of fixes for two minutes. */
-async function startWithBatches() {
+async function startWithBatches({ gpsAheadS = 0 } = {}) {
   const harness = await anchored();
   await harness.set({ foreground: false });
-  const gpsOffsetMs = harness.clock.nowMs() - harness.clock.monoMs();
+  const gpsOffsetMs = harness.clock.nowMs() + gpsAheadS * 1000 - harness.clock.monoMs();
 
   async function deliverBatch() {
     const gpsNowMs = gpsOffsetMs + harness.clock.monoMs();
@@ -32,9 +32,9 @@ async function startWithBatches() {
 }
 
 test.each([45, 3600])(
-  'setting the clock %s s forward between batches does not ring',
+  'correcting the clock %s s forward between batches does not ring',
   async (jumpS) => {
-    const { harness, deliverBatch, passBatches } = await startWithBatches();
+    const { harness, deliverBatch, passBatches } = await startWithBatches({ gpsAheadS: jumpS });
     await harness.wait(5);
     harness.clock.setWall(harness.clock.nowMs() + jumpS * 1000);
     await harness.wait(25);
@@ -51,6 +51,30 @@ test('after deep sleep, the alarm rings 5 s after the next batch was due', async
   expect(harness.outputs.sound).toBeNull();
   await harness.wait(1);
   expect(harness.outputs.sound).toBe('no-fix');
+});
+
+describe('a batch that waited through deep sleep', () => {
+  async function startWithOldBatch() {
+    const { harness, deliverBatch } = await startWithBatches();
+    await harness.wait(30);
+    await harness.sleep(600);
+    await deliverBatch();
+    return harness;
+  }
+
+  test('is not shown as live', async () => {
+    expect((await startWithOldBatch()).state('position').live).toBe(false);
+  });
+
+  test('leaves the watchdog sounding', async () => {
+    expect((await startWithOldBatch()).titles('alarm')).toEqual(['Anchor watch has stopped']);
+  });
+
+  test('does not delay the no-fix alarm', async () => {
+    const harness = await startWithOldBatch();
+    await harness.wait(5);
+    expect(harness.outputs.sound).toBe('no-fix');
+  });
 });
 
 test('a second deep sleep gets no more time for the next batch', async () => {
