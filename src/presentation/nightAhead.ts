@@ -48,6 +48,7 @@ export function formatNightAhead(
   wind: NightWind | null,
   tide: TideChange | null,
   units: Units,
+  outdatedTimeZone: string | null = null,
 ): string {
   const text = [
     wind && formatNightWind(wind, units),
@@ -55,5 +56,6 @@ export function formatNightAhead(
   ]
     .filter(Boolean)
     .join(' · ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  const zoneSuffix = text && outdatedTimeZone ? ` (${outdatedTimeZone})` : '';
+  return text.charAt(0).toUpperCase() + text.slice(1) + zoneSuffix;
 }

@@ -3,8 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { InstrumentCard } from '../components/molecules/InstrumentCard';
 import { LesserReading } from '../components/molecules/Reading';
 import { useAppStore } from '../hooks/useAppStore';
+import { useOutdatedTimeZone } from '../hooks/useOutdatedTimeZone';
 import { formatClock, formatUtcClock } from '../presentation/time';
 import { LiveReading } from './LiveReading';
+
+/** A time zone that the phone has left is named in place of `label`. */
+function LocalReading({ label }: { label: string }) {
+  const outdatedTimeZone = useOutdatedTimeZone();
+  return (
+    <LiveReading
+      inline
+      store="time"
+      selectDigits={({ nowMs }) => formatClock(nowMs)}
+      label={outdatedTimeZone ?? label}
+      minHeight={24}
+      testID="time"
+    />
+  );
+}
 
 function UtcReading({ label }: { label: string }) {
   const digits = useAppStore('time', ({ nowMs }) => formatUtcClock(nowMs));
@@ -20,14 +36,7 @@ export function TimeWidget() {
       testID="tile-time"
       lesser={<UtcReading label={t('instruments.time.utc')} />}
     >
-      <LiveReading
-        inline
-        store="time"
-        selectDigits={({ nowMs }) => formatClock(nowMs)}
-        label={t('instruments.time.local')}
-        minHeight={24}
-        testID="time"
-      />
+      <LocalReading label={t('instruments.time.local')} />
     </InstrumentCard>
   );
 }

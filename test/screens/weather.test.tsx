@@ -226,6 +226,13 @@ describe('night-ahead line', () => {
     expect(screen.getAllByTestId('tide-day')).toHaveLength(7);
   });
 
+  test('names the zone of its times while the engine keeps a former one', async () => {
+    const toLocaleTimeString = simulateOutdatedTimeZone();
+    await renderView(<NightAheadRow />);
+    toLocaleTimeString.mockRestore();
+    expect(screen.getByText(/by \d\d:\d\d \(UTC[^)]*\)$/)).toBeOnTheScreen();
+  });
+
   test('gives only the tide with no forecast', async () => {
     await harness.set({ connected: false });
     await renderView(<NightAheadRow />);

@@ -10,6 +10,7 @@ import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useInView } from '../../../hooks/useInView';
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
+import { useOutdatedTimeZone } from '../../../hooks/useOutdatedTimeZone';
 import { useUnits } from '../../../hooks/useUnits';
 import { formatNightAhead, type NightWind } from '../../../presentation/nightAhead';
 import type { ForecastStatus } from '../../../store/weatherStore';
@@ -56,12 +57,13 @@ export function useNightAhead() {
     [forecast, position],
   );
   const wind = useMemo((): NightWind | null => {
-    const summary = pointForecast && summarizeWind(pointForecast, nowMs, getNightEndMs(nowMs));
-    return (
-      summary && { ...summary, isCoarse: status.isCoarse, staleAgeMs: getStaleAgeMs(status, nowMs) }
-    );
+    const windSummary = pointForecast && summarizeWind(pointForecast, nowMs, getNightEndMs(nowMs));
+    if (!windSummary) return null;
+    return { ...windSummary, isCoarse: status.isCoarse, staleAgeMs: getStaleAgeMs(status, nowMs) };
   }, [pointForecast, status, nowMs]);
   const tide = useTideChange(position, nowMs);
+  const outdatedTimeZone = useOutdatedTimeZone();
+  const summary = formatNightAhead(wind, tide, units, outdatedTimeZone);
 
-  return { summary: formatNightAhead(wind, tide, units), position, status, pointForecast };
+  return { summary, position, status, pointForecast };
 }
