@@ -10,9 +10,8 @@ import { getRouteContentKey } from '../../domain/navigation/route';
 import { getWaypointContentKey } from '../../domain/navigation/waypoint';
 import type { Settings } from '../../domain/settings';
 import { decodeEntry } from '../../domain/track/pointsFile';
-import { getMinFilePointCount, NO_TRIM } from '../../domain/track/track';
+import { NO_TRIM } from '../../domain/track/track';
 import type { ImportKind } from '../../store/importStore';
-import { findTrack } from '../../store/tracksStore';
 import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './importBatch';
 import type { ImportContext } from './importContext';
 import {
@@ -30,44 +29,34 @@ function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
   const usedIds = new Set([...fileIds, ...getState().tracks.map(({ id }) => id)]);
   const stagedTracks: StagedTrack[] = [];
   let trackCount = 0;
-  /** `writer` is null while the entries of a stored track are passed over. */
-  let current: { writer: StagedTrackWriter | null; isIdUsed: boolean } | null = null;
+  let current: { writer: StagedTrackWriter; sourceId: string; isIdUsed: boolean } | null = null;
 
   return {
     stagedTracks,
     getTrackCount: () => trackCount,
 
-    /** A track that has grown since an earlier backup, or is damaged here, is added under a new id. */
-    startTrack({ id, pointCount, trim }: Extract<BackupRecord, { type: 'track' }>): void {
-      const stored = findTrack(getState(), id);
-      const isStored =
-        stored !== undefined &&
-        fileIds.has(id) &&
-        !stored.hasLostPoints &&
-        getMinFilePointCount(stored) >= getMinFilePointCount({ points: pointCount, trim });
+    /** A track whose id is in use gets a new one, and is added if this phone lacks any of its points. */
+    startTrack({ id, trim }: Extract<BackupRecord, { type: 'track' }>): void {
       const isIdUsed = usedIds.has(id);
-      const writer = isStored
-        ? null
-        : createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim ?? NO_TRIM);
-      current = { writer, isIdUsed };
+      const writer = createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim ?? NO_TRIM);
+      current = { writer, sourceId: id, isIdUsed };
       usedIds.add(id);
       trackCount += 1;
     },
 
     addEntries(values: unknown[]): void {
       if (!current) throw new Error('Entries record has no track');
-      if (!current.writer) return;
       const entries = values.map(decodeEntry);
       if (entries.some((entry) => 'isInvalid' in entry)) throw new Error('Invalid track entry');
       current.writer.appendEntries(entries);
     },
 
     finishTrack(): void {
-      if (current?.writer) {
+      if (current) {
         const { track, run } = current.writer.finishTrack();
         // A GPX copy has the same positions but no speeds, so it does not stand for the original.
         if (!current.isIdUsed) stagedTracks.push({ track, run: null });
-        else if (run) stagedTracks.push({ track, run });
+        else if (run) stagedTracks.push({ track, run, sourceId: current.sourceId });
       }
       current = null;
     },

@@ -1,7 +1,7 @@
 import { serializeAnchorage } from '../../domain/anchor/anchorageFile';
 import { createBackupWriter } from '../../domain/backup/writer';
 import { FILE_VERSION, isPoint, type Metadata } from '../../domain/track/pointsFile';
-import { isSameTrim, NO_TRIM, type Track } from '../../domain/track/track';
+import { getMinFilePointCount, isSameTrim, NO_TRIM, type Track } from '../../domain/track/track';
 import { listCurrentTracks } from '../../store/tracksStore';
 import type { ServiceContext } from '../serviceContext';
 import type { DataServices } from './dataServices';
@@ -43,7 +43,7 @@ export async function writeBackup(
       }
       return writeRecord({ type: 'entries', entries });
     });
-    const hasLostPoints = track.hasLostPoints || pointCount < track.points;
+    const hasLostPoints = track.hasLostPoints || pointCount < getMinFilePointCount(track);
     const entries = listClosingEntries({ ...track, hasLostPoints }, metadata, getIsoTime());
     await writeRecord({ type: 'entries', entries });
   }

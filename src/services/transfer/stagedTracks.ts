@@ -16,6 +16,8 @@ export interface StagedTrack {
   track: Track;
   /** All of its points. Null if it has none, or is not to be compared with stored tracks. */
   run: PointRun | null;
+  /** Its id in a backup. */
+  sourceId?: string;
 }
 
 /** Writes a points file into the staging area, and computes its index entry in the same pass. */
@@ -66,15 +68,15 @@ export async function listTrackFileIds(files: FilesPort): Promise<Set<string>> {
   return new Set(entries.flatMap(({ name }) => parseTrackId(name) ?? []));
 }
 
-function couldContain(stored: Track, { track }: StagedTrack): boolean {
-  if (stored.points === track.points) return true;
+function couldContain(stored: Track, { track, sourceId }: StagedTrack): boolean {
+  if (stored.id === sourceId || stored.points === track.points) return true;
   const startsAfter = (a: Track, b: Track) => b.endedAt !== null && a.startedAt > b.endedAt;
   return hasTimes(track) && !startsAfter(track, stored) && !startsAfter(stored, track);
 }
 
 /**
  * Leaves out each track that was imported before, or whose points are a run of a stored track's, as
- * in an export of that track. It reads only stored tracks of the same length or time.
+ * in an export of that track. It reads only stored tracks of the same id, length or time.
  */
 export async function excludeStoredTracks(
   { adapters, stores, services, logger, throwIfCancelled }: ImportContext,

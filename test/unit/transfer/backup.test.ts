@@ -107,6 +107,49 @@ test('a track that grew and lost its start to a trim since an earlier backup is 
   expect(summary.newCounts.tracks).toBe(1);
 });
 
+test('a track whose trimmed end holds points that the phone lacks is added', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(120);
+  await importFile(second, await createBackup(first));
+  await first.sail(60);
+  await first.services.tracks.trimTrack((await first.stop()).id, { fromIndex: 0, toIndex: 5 });
+  const { summary } = await importFile(second, await createBackup(first));
+  expect(summary.newCounts.tracks).toBe(1);
+});
+
+test('a track that is trimmed to another part since the backup is not doubled', async () => {
+  const harness = await startRecording();
+  await harness.sail(120);
+  const { id } = await harness.stop();
+  await harness.services.tracks.trimTrack(id, { fromIndex: 0, toIndex: 5 });
+  const earlyBackup = await createBackup(harness);
+  await harness.services.tracks.trimTrack(id, { fromIndex: 10, toIndex: null });
+  expect((await openFile(harness, earlyBackup)).summary.newCounts.tracks).toBe(0);
+});
+
+/** Spoils one point without changing the file's size, so that the app has not noticed. */
+async function damagePoint({ adapters: { files } }, { pointsFile }) {
+  await files.write(pointsFile, (await files.read(pointsFile)).replace('{"t"', '#"t"'));
+}
+
+test('a restore brings back points whose loss has not been noticed', async () => {
+  const harness = await startRecording();
+  await harness.sail(60);
+  const track = await harness.stop();
+  const intactBackup = await createBackup(harness);
+  await damagePoint(harness, track);
+  expect((await importFile(harness, intactBackup)).summary.newCounts.tracks).toBe(1);
+});
+
+test('a backup marks a damaged track with a trimmed start as having lost points', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(60);
+  await first.services.tracks.trimTrack((await first.stop()).id, { fromIndex: 3, toIndex: null });
+  await damagePoint(first, first.track());
+  await importFile(second, await createBackup(first));
+  expect(second.state('tracks').tracks).toMatchObject([{ hasLostPoints: true }]);
+});
+
 test('a restore brings back the lost points of a track that has grown since', async () => {
   const harness = await startRecording();
   await harness.sail(60);
