@@ -9,6 +9,10 @@ export const MAX_FIX_INTERVAL_MS = 60_000;
 /** A gap this long is never bridged, and the user is asked whether the trip had ended. */
 export const LONG_GAP_MS = 30 * 60_000;
 
+/** Whether `at` precedes the long gap that followed `lastSeenAt`. A MOB mark can follow the last fix. */
+export const isBeforeLongGap = (at: string, lastSeenAt: string): boolean =>
+  Date.parse(at) - Date.parse(lastSeenAt) < LONG_GAP_MS;
+
 /** Any boat may have averaged this, whatever her speed at the two ends of a gap. */
 const ALWAYS_PLAUSIBLE_KN = 8;
 const MAX_SPEED_RATIO = 1.75;

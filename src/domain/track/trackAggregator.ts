@@ -17,7 +17,6 @@ export interface TrackDrawing {
   last: TrackPoint | null;
 }
 
-/** A long gap about which the user has not been asked yet. */
 export interface LongGap {
   lastSeenAt: string;
   /** The index of the last point before it. */
@@ -44,6 +43,7 @@ export function createTrackAggregator(initialTrim?: TrackTrim) {
   let mobMarks: TrackMobMark[] = [];
   let segmentStart: Metadata | null = null;
   let longGap: LongGap | null = null;
+  let finishingGap: LongGap | null = null;
   let lastLongGapAt: string | null = null;
   let nextIndex = 0;
   let followsInvalidLine = false;
@@ -83,6 +83,7 @@ export function createTrackAggregator(initialTrim?: TrackTrim) {
     Object.assign(metadata, entry);
     if (entry.segment) segmentStart = entry;
     if (entry.mob) addMobMark(entry.mob);
+    if (entry.endedAt !== undefined) finishingGap = entry.longGapAt === null ? longGap : null;
     if (entry.longGapAt !== undefined) updateLongGap(entry.longGapAt);
     if (!trim && entry.trim?.fromIndex === nextIndex) {
       trim = entry.trim;
@@ -103,7 +104,11 @@ export function createTrackAggregator(initialTrim?: TrackTrim) {
     getTrim: () => trim ?? NO_TRIM,
     /** Includes the points that the trim hides. */
     getFilePointCount: () => nextIndex,
+    /** The long gap about which the user has not answered yet. */
     getLongGap: () => longGap,
+    /** The long gap at which the user finished the track, unless the trim now ends it elsewhere. */
+    getFinishingGap: () =>
+      finishingGap?.lastIndex === (trim?.toIndex ?? nextIndex - 1) ? finishingGap : null,
     getEndPoints: () => ({ first: state.first, last: state.last }),
     getFigures: () => ({ ...state.totals.getFigures(), waypoints: mobMarks }),
     getLine: () => state.line.getLine(),

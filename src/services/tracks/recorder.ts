@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 
 import type { FeedFix } from '../../domain/fix/fix';
-import { LONG_GAP_MS } from '../../domain/track/gaps';
+import { isBeforeLongGap, LONG_GAP_MS } from '../../domain/track/gaps';
 import { getDurationS, type Track } from '../../domain/track/track';
 import { lacksLocation } from '../../store/permissionsStore';
 import type { FeatureContext } from '../featureContext';
@@ -172,7 +172,7 @@ export function createRecorder(
         endedAt: longGap.lastSeenAt,
         durationS: getDurationS(recording, Date.parse(longGap.lastSeenAt)),
         points: Math.max(0, trim.toIndex + 1 - trim.fromIndex),
-        waypoints: track.waypoints.filter(({ at }) => at <= longGap.lastSeenAt),
+        waypoints: track.waypoints.filter(({ at }) => isBeforeLongGap(at, longGap.lastSeenAt)),
       };
       closeSession({ ...track, ...(hasLaterPoints && trimmedFields) });
       void repository.refreshEntry(track.id);

@@ -1,6 +1,7 @@
 import { GOOD_ACCURACY_M, UNDER_WAY_KN } from '../../domain/fix/fix';
 import { distanceM } from '../../domain/geodesy';
 import type { SegmentEnd } from '../../domain/track/filter';
+import { isBeforeLongGap } from '../../domain/track/gaps';
 import { createOutlinePath } from '../../domain/track/outline';
 import {
   encodeEntries,
@@ -8,7 +9,13 @@ import {
   getPointsFilePath,
   type Entry,
 } from '../../domain/track/pointsFile';
-import { isSameTrim, NO_TRIM, type Track, type TrackTrim } from '../../domain/track/track';
+import {
+  isSameTrim,
+  NO_TRIM,
+  type Track,
+  type TrackMobMark,
+  type TrackTrim,
+} from '../../domain/track/track';
 import { createTrackAggregator } from '../../domain/track/trackAggregator';
 import { t } from '../../i18n';
 import type { PointsFiles } from './pointsFiles';
@@ -50,15 +57,27 @@ export function createTrackFile(
     ({ sizeBytes, isTorn } = await pointsFiles.readEntries(path, aggregator.addEntries));
   }
 
-  /** The duration by the points' own times, with any stop that followed an untrimmed end. */
+  /** The time of the last kept point, or of the end of a stop there that no trim has cut off. */
+  function getLastSeenAt(): string | undefined {
+    const heldAt = aggregator.getTrim().toIndex === null ? aggregator.metadata.held?.t : undefined;
+    return aggregator.getFinishingGap()?.lastSeenAt ?? heldAt ?? aggregator.getEndPoints().last?.t;
+  }
+
+  /** The duration by the receiver's times, from the first kept point to `getLastSeenAt`. */
   function getReceiverDurationS(pointsDurationS: number | null): number | null {
-    const { held, endedAt } = aggregator.metadata;
     const lastAt = aggregator.getEndPoints().last?.t;
-    const isEndTrimmed = aggregator.getTrim().toIndex !== null;
-    if (pointsDurationS === null || !held?.t || !lastAt || isEndTrimmed) return pointsDurationS;
-    // A track that was finished before a long gap has held positions after its end.
-    const stopEndMs = Math.min(Date.parse(held.t), Date.parse(endedAt ?? held.t));
-    return pointsDurationS + Math.max(0, stopEndMs - Date.parse(lastAt)) / 1000;
+    if (pointsDurationS === null || !lastAt) return pointsDurationS;
+    const stopMs = Date.parse(getLastSeenAt() ?? lastAt) - Date.parse(lastAt);
+    return pointsDurationS + Math.max(0, stopMs) / 1000;
+  }
+
+  function isMarkKept({ at }: TrackMobMark): boolean {
+    const { fromIndex, toIndex } = aggregator.getTrim();
+    const { first, last } = aggregator.getEndPoints();
+    const finishingGap = aggregator.getFinishingGap();
+    if (fromIndex > 0 && at < (first?.t ?? at)) return false;
+    if (finishingGap) return isBeforeLongGap(at, finishingGap.lastSeenAt);
+    return toIndex === null || at <= (last?.t ?? at);
   }
 
   function getIndexEntry(): Track {
@@ -66,17 +85,19 @@ export function createTrackFile(
     const { name = '', clockStepS, hasLostPoints, importKey } = metadata;
     const figures = aggregator.getFigures();
     const trim = aggregator.getTrim();
-    const { first, last } = aggregator.getEndPoints();
-    const trimmedStart = trim.fromIndex > 0 ? first?.t : undefined;
-    const trimmedEnd = trim.toIndex === null ? undefined : last?.t;
-    const startedAt = trimmedStart ?? metadata.startedAt ?? '';
-    const endedAt = metadata.endedAt ? (trimmedEnd ?? metadata.endedAt) : null;
     const isTrimmed = !isSameTrim(trim, NO_TRIM);
+    // A whole track runs from Start to Stop by the phone's clock, and a part by the receiver's times.
+    const isPart = isTrimmed || aggregator.getFinishingGap() !== null;
+    const part = isPart
+      ? { startedAt: aggregator.getEndPoints().first?.t, endedAt: getLastSeenAt() }
+      : null;
+    const startedAt = part?.startedAt ?? metadata.startedAt ?? '';
+    const endedAt = metadata.endedAt ? (part?.endedAt ?? metadata.endedAt) : null;
 
     const clockS =
       (Date.parse(endedAt ?? startedAt) - Date.parse(startedAt)) / 1000 - (clockStepS ?? 0);
     // The points' own times stand in if the phone's clock was set back while the app was closed.
-    const isClockUsable = !isTrimmed && figures.durationS !== null && clockS >= figures.movingS;
+    const isClockUsable = !isPart && figures.durationS !== null && clockS >= figures.movingS;
     return {
       id,
       name,
@@ -85,11 +106,7 @@ export function createTrackFile(
       state: endedAt ? 'done' : 'recording',
       ...figures,
       durationS: isClockUsable ? clockS : getReceiverDurationS(figures.durationS),
-      waypoints: isTrimmed
-        ? figures.waypoints.filter(
-            ({ at }) => at >= (trimmedStart ?? at) && at <= (trimmedEnd ?? at),
-          )
-        : figures.waypoints,
+      waypoints: isPart ? figures.waypoints.filter(isMarkKept) : figures.waypoints,
       outline: endedAt ? createOutlinePath(aggregator.getLine()) : '',
       pointsFile: path,
       sizeBytes,

@@ -167,6 +167,53 @@ describe('opening the app at home after a flat battery', () => {
   });
 });
 
+describe.each([
+  ['a fix at home', { ...HOME, sogKn: 0 }],
+  ['only coarse fixes at home', { ...HOME, sogKn: 0, accM: 500 }],
+])('finishing after a flat battery at anchor and %s', (_, homeFix) => {
+  async function openAtHome() {
+    const harness = await startRecording();
+    await harness.sail(61);
+    await harness.sail(600, { sogKn: 0 });
+    harness.services.mob.press();
+    await harness.restart(1900);
+    await harness.sail(10, homeFix);
+    return harness;
+  }
+
+  async function finishTrack(harness) {
+    harness.services.tracks.finishBeforeGap();
+    await harness.services.tracks.waitUntilIdle();
+    return harness.track();
+  }
+
+  test('ends at the time that the question names', async () => {
+    const harness = await openAtHome();
+    const { lastSeenAt } = harness.state('tracks').longGap;
+    expect(await finishTrack(harness)).toMatchObject({
+      endedAt: lastSeenAt,
+      durationS: (Date.parse(lastSeenAt) - Date.parse('2026-06-20T18:00:01Z')) / 1000,
+    });
+  });
+
+  test('keeps the MOB mark from the anchorage, and not one from home', async () => {
+    const harness = await openAtHome();
+    harness.services.mob.cancel(harness.state('mob').events[0].id);
+    harness.services.mob.press();
+    expect(harness.track().waypoints).toHaveLength(2);
+    expect((await finishTrack(harness)).waypoints).toMatchObject([
+      { lat: expect.closeTo(BAY.lat, 3) },
+    ]);
+  });
+
+  test('leaves a later clock step out of the duration', async () => {
+    const harness = await openAtHome();
+    harness.clock.setWall(harness.clock.nowMs() - 3_600_000);
+    await harness.wait(2);
+    expect((await finishTrack(harness)).durationS).toBeLessThan(661);
+  });
+});
+
 test.each([61, 62, 63, 64, 65])(
   'a boat that stops during a dropout after %i s logs the whole distance',
   async (underWayS) => {
@@ -247,7 +294,20 @@ describe('a trim', () => {
     harness.services.tracks.finishBeforeGap();
     const { id, durationS } = harness.track();
     await harness.services.tracks.trimTrack(id, { fromIndex: 12, toIndex: null });
-    expect(harness.track().durationS).toBe(durationS - 61);
+    expect(harness.track().durationS).toBe(durationS - 60);
+  });
+
+  test.each([
+    ['start', { fromIndex: 12, toIndex: null }],
+    ['end', { fromIndex: 0, toIndex: 12 }],
+  ])('of the %s has a duration that agrees with its times', async (_, trim) => {
+    const harness = await startRecording();
+    await harness.wait(300);
+    await harness.sail(121);
+    await harness.wait(300);
+    await harness.services.tracks.trimTrack((await harness.stop()).id, trim);
+    const { startedAt, endedAt, durationS } = harness.track();
+    expect([durationS, Date.parse(endedAt) - Date.parse(startedAt)]).toEqual([60, 60_000]);
   });
 
   test('that is removed after the loss of the file reports the lost points', async () => {
