@@ -46,10 +46,12 @@ async function main(): Promise<void> {
   const { values } = parseArgs({ options: { log: { type: 'string' }, help: { type: 'boolean' } } });
   if (values.help) return console.log(USAGE);
   const log = values.log === undefined ? '' : await validateLogPath(values.log);
-  const wanted = readRequestedPort();
-  const ports = await findFreePorts(wanted);
-  if (ports.app !== wanted) {
-    console.log(`Port ${wanted} or one of the next two is busy, so the app takes ${ports.app}.`);
+  const requestedPort = readRequestedPort();
+  const ports = await findFreePorts(requestedPort);
+  if (ports.app !== requestedPort) {
+    console.log(
+      `Port ${requestedPort} or one of the next two is busy, so the app takes ${ports.app}.`,
+    );
   }
 
   const stopBackends = await startBackends(ports);

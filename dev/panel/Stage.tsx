@@ -23,12 +23,12 @@ function Workbench({ controls }: { controls: Controls }) {
   const sideways = useStore(controls.world, (world) => world.screenDeg % 180 !== 0);
   const bars = useStore(controls.fakeDevice.outputs, (outputs) => outputs.systemBars);
   const onDesk = room.width >= DESK.width && room.height >= DESK.height;
-  const wanted = sideways ? rotateSize(FRAMES[frame]) : FRAMES[frame];
+  const requestedSize = sideways ? rotateSize(FRAMES[frame]) : FRAMES[frame];
   // A frame that does not fit is cut down, not scaled: scaling would put gestures and maps out.
   const size = onDesk
     ? {
-        width: Math.min(wanted.width, room.width - PANEL_WIDTH - ROUND_FRAME),
-        height: Math.min(wanted.height, room.height - ROUND_FRAME),
+        width: Math.min(requestedSize.width, room.width - PANEL_WIDTH - ROUND_FRAME),
+        height: Math.min(requestedSize.height, room.height - ROUND_FRAME),
       }
     : { width: room.width, height: room.height - STRIP_HEIGHT };
 

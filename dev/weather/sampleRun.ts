@@ -14,14 +14,14 @@ const runGribSet = (...args: string[]) => promisify(execFile)('grib_set', args);
 
 /**
  * Writes a global 0.25° run of five days, three-hourly, from the reference data's GFS fields, and
- * gives its folder. Gusts and waves have no global sample, so two more wind fields stand for them.
+ * gives its directory. Gusts and waves have no global sample, so two more wind fields stand for them.
  */
 export async function writeSampleRun(referenceDir: string, workDir: string): Promise<string> {
   const sample = (name: string) => join(referenceDir, 'grib', `gfs-0p25-${name}.grib2`);
   const step = join(workDir, 'step');
   const wind = join(workDir, 'wind');
   const extra = join(workDir, 'extra');
-  const folder = join(workDir, 'run');
+  const directory = join(workDir, 'run');
 
   for (const name of ['wind10m-2021060412-f000', 't2m-2022072612', 'prmsl-2026072400-f000'])
     await appendFile(step, await readFile(sample(name)));
@@ -42,14 +42,14 @@ export async function writeSampleRun(referenceDir: string, workDir: string): Pro
     await appendFile(step, await readFile(extra));
   }
 
-  await mkdir(folder);
+  await mkdir(directory);
   for (let n = 0; n <= 40; n += 1) {
     const settings = [
       `dataDate=20260620,dataTime=0,forecastTime=${n * 3}`,
       `longitudeOfFirstGridPointInDegrees=${wrap360(n * TURN_DEG)}`,
       `longitudeOfLastGridPointInDegrees=${wrap360(n * TURN_DEG - 0.25)}`,
     ];
-    await runGribSet('-s', settings.join(), step, join(folder, `f${n * 3}.grib2`));
+    await runGribSet('-s', settings.join(), step, join(directory, `f${n * 3}.grib2`));
   }
-  return folder;
+  return directory;
 }

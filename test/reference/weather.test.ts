@@ -49,11 +49,11 @@ test.each(readdirSync(sample('expected')).map((name) => name.replace(/\.csv$/, '
   },
 );
 
-async function expectAnswersOf(name, folder) {
+async function expectAnswersOf(name, directory) {
   const rows = expectedRows(name);
   expect(rows.length).toBeGreaterThan(50);
   for (const { shortName, lat, lon, validTime, value, index } of rows) {
-    const { body } = await folder.ask({ lat, lon, time: validTime.toISOString() }).expect(200);
+    const { body } = await directory.ask({ lat, lon, time: validTime.toISOString() }).expect(200);
     const [quantity, convert] = OURS[shortName];
     const northward = rows.find(
       (row) => row.shortName === '10v' && row.index === index && +row.validTime === +validTime,
@@ -67,13 +67,13 @@ async function expectAnswersOf(name, folder) {
   }
 }
 
-test('one folder of several regions and years answers for each over HTTP', async () => {
-  const folder = createForecastDirectory();
-  for (const name of [ATLANTIC, PACIFIC, GLOBAL]) copyFileSync(sample(name), folder.path(name));
-  await folder.load();
-  for (const name of [ATLANTIC, PACIFIC, GLOBAL]) await expectAnswersOf(name, folder);
-  await folder.ask({ lat: -30, lon: -20, time: '2023-03-12T06:00:00Z' }).expect(404);
-  await folder.ask({ lat: 40, lon: -40, time: '2020-01-01T00:00:00Z' }).expect(404);
+test('one directory of several regions and years answers for each over HTTP', async () => {
+  const directory = createForecastDirectory();
+  for (const name of [ATLANTIC, PACIFIC, GLOBAL]) copyFileSync(sample(name), directory.path(name));
+  await directory.load();
+  for (const name of [ATLANTIC, PACIFIC, GLOBAL]) await expectAnswersOf(name, directory);
+  await directory.ask({ lat: -30, lon: -20, time: '2023-03-12T06:00:00Z' }).expect(404);
+  await directory.ask({ lat: 40, lon: -40, time: '2020-01-01T00:00:00Z' }).expect(404);
 });
 
 test.each([
@@ -82,35 +82,35 @@ test.each([
   [GLOBAL, '-r -s packingType=grid_jpeg'],
   [GLOBAL, '-r -s packingType=grid_ccsds'],
 ])('%s gives the same answers after grib_set %s', async (name, settings) => {
-  const folder = createForecastDirectory();
-  gribSet(settings, sample(name), folder.path('-a saved forecast (1).GRB'));
-  await folder.load();
-  await expectAnswersOf(name, folder);
+  const directory = createForecastDirectory();
+  gribSet(settings, sample(name), directory.path('-a saved forecast (1).GRB'));
+  await directory.load();
+  await expectAnswersOf(name, directory);
 });
 
 test('unusable files are named, and a file cut short leaves its last good forecast', async () => {
-  const folder = createForecastDirectory();
-  writeFileSync(folder.path('pacific.grb'), readFileSync(sample(PACIFIC)));
-  await folder.load();
-  writeFileSync(folder.path('pacific.grb'), readFileSync(sample(ATLANTIC)).subarray(0, 500_000));
-  writeFileSync(folder.path('page.grb'), '<html>Not found</html>');
-  writeFileSync(folder.path('empty.grb'), '');
-  copyFileSync(sample(ARCTIC), folder.path('arctic.grib2'));
-  await folder.load();
-  expect(folder.lines.filter((line) => line.startsWith('Skipped'))).toEqual([
+  const directory = createForecastDirectory();
+  writeFileSync(directory.path('pacific.grb'), readFileSync(sample(PACIFIC)));
+  await directory.load();
+  writeFileSync(directory.path('pacific.grb'), readFileSync(sample(ATLANTIC)).subarray(0, 500_000));
+  writeFileSync(directory.path('page.grb'), '<html>Not found</html>');
+  writeFileSync(directory.path('empty.grb'), '');
+  copyFileSync(sample(ARCTIC), directory.path('arctic.grib2'));
+  await directory.load();
+  expect(directory.lines.filter((line) => line.startsWith('Skipped'))).toEqual([
     expect.stringMatching(/arctic.grib2: the grid type polar_stereographic is unsupported/),
     expect.stringMatching(/empty.grb: it is not a GRIB file/),
     expect.stringMatching(/pacific.grb: it is damaged or incomplete/),
     expect.stringMatching(/page.grb: it is not a GRIB file/),
   ]);
-  await expectAnswersOf(PACIFIC, folder);
+  await expectAnswersOf(PACIFIC, directory);
 });
 
 test('a source opened from its settings notices a new file by itself', async () => {
-  const folder = createForecastDirectory();
-  const source = openForecastSource({ FORECAST_DIR: folder.path() }, createTestLogger().logger);
+  const directory = createForecastDirectory();
+  const source = openForecastSource({ FORECAST_DIR: directory.path() }, createTestLogger().logger);
   await setTimeout(300);
-  copyFileSync(sample(PACIFIC), folder.path(PACIFIC));
+  copyFileSync(sample(PACIFIC), directory.path(PACIFIC));
   while (source.newestRunMs(0) === null) await setTimeout(100);
   expect(source.newestRunMs(0)).toBe(Date.UTC(2017, 9, 16, 6));
   await source.close();

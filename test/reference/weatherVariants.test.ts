@@ -36,14 +36,14 @@ function messages({ west = 20, mode = 0, step = {}, fields = FIELDS, after = {} 
 }
 
 async function served(edition, ...files) {
-  const folder = createForecastDirectory();
-  files.forEach((file, i) => writeGrib(folder.path(`${i}.grb`), edition, messages(file)));
-  await folder.load();
-  return folder;
+  const directory = createForecastDirectory();
+  files.forEach((file, i) => writeGrib(directory.path(`${i}.grb`), edition, messages(file)));
+  await directory.load();
+  return directory;
 }
 
-async function expectPlanes(folder, { lon = 23.5, time = RUN } = {}) {
-  const { body } = await folder.ask({ lat: 10.75, lon, time }).expect(200);
+async function expectPlanes(directory, { lon = 23.5, time = RUN } = {}) {
+  const { body } = await directory.ask({ lat: 10.75, lon, time }).expect(200);
   expect(body.tempC).toBeCloseTo(kelvinAt(0.75, 3.5) - 273.15, 1);
   expect(body).toMatchObject({ windKn: 19.44, windFromDeg: 0 });
   return body;
@@ -61,9 +61,9 @@ describe.each([1, 2])('edition %i', (edition) => {
     [178, -178.5],
     [-2, 1.5],
   ])('a grid from %i° runs on to %f°, and no further round the world', async (west, lon) => {
-    const folder = await served(edition, { west });
-    await expectPlanes(folder, { lon });
-    await folder.ask({ lat: 11, lon: 90, time: RUN }).expect(404);
+    const directory = await served(edition, { west });
+    await expectPlanes(directory, { lon });
+    await directory.ask({ lat: 11, lon: 90, time: RUN }).expect(404);
   });
 
   test.each([
