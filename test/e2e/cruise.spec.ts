@@ -28,6 +28,7 @@ const START_MS = Date.UTC(2026, 5, 20, 18, 2, 30);
 const STORED_ANCHOR = { lat: 37.83, lon: -122.44 };
 const LAST_STORED_POINT = { lat: 37.8302939, lon: -122.4397058 };
 const STORED_TRACK_M = 93;
+const STORED_MAX_M = 61;
 
 const FAIRWAY = { name: 'Fairway', ...destination(OBSERVER, 135, 600) };
 const MIDBAY = { name: 'Midbay', ...OBSERVER };
@@ -84,6 +85,7 @@ async function resumeAfterUpgrade({ boat }) {
   await expectFigure(boat, 'anchor-distance', expectedM, GPS_TOLERANCE_M);
   await saveScreenshot(boat, 'watch-resumed');
   await disarmWatch(boat);
+  await expectFigure(boat, 'anchorage-max', STORED_MAX_M, 0);
   await saveScreenshot(boat, 'first-summary');
   await weighAnchor(boat);
 }
