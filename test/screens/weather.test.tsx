@@ -218,6 +218,20 @@ describe('night-ahead line', () => {
     ]);
   });
 
+  test('an open forecast table follows a change of time zone within a second', async () => {
+    await renderView(<NightAheadRow />);
+    pressButton(/^The night ahead/);
+    await act(settle);
+    const spies = [
+      jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-345),
+      jest.spyOn(Date.prototype, 'getMinutes').mockReturnValue(45),
+    ];
+    await advanceTime();
+    spies.forEach((spy) => spy.mockRestore());
+    expect(screen.queryAllByLabelText(/^\w+ \d\d:00,/)).toHaveLength(0);
+    expect(screen.getAllByLabelText(/^\w+ \d\d:45,/).length).toBeGreaterThan(0);
+  });
+
   test('opens the forecast table and the tides', async () => {
     await renderView(<NightAheadRow />);
     pressButton(/^The night ahead/);

@@ -9,10 +9,10 @@ import {
   NEGLIGIBLE_RANGE_M,
   type TideStation,
 } from '../../../domain/tides/station';
-import { getUtcOffsetMin } from '../../../domain/timeZone';
 import { useApp } from '../../../hooks/useApp';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useUnits } from '../../../hooks/useUnits';
+import { useUtcOffsetMin } from '../../../hooks/useUtcOffsetMin';
 import { makeStyles, space } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { Callout } from '../../molecules/Callout';
@@ -73,7 +73,7 @@ export function StationTides({ station, chartCenter }: Props) {
   const [predictor, setPredictor] = useState<StationPredictor | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   // As the table's key, it rebuilds the days when the time zone changes.
-  const utcOffsetMin = useAppStore('time', ({ nowMs }) => getUtcOffsetMin(nowMs));
+  const utcOffsetMin = useUtcOffsetMin();
 
   useEffect(() => {
     services.tides.loadPredictor(station).then(setPredictor, (error: unknown) => {

@@ -10,6 +10,7 @@ import {
 import { useMeasured } from '../../../hooks/useMeasured';
 import { useMinuteMs } from '../../../hooks/useMinuteMs';
 import { useUnits } from '../../../hooks/useUnits';
+import { useUtcOffsetMin } from '../../../hooks/useUtcOffsetMin';
 import { FORECAST_ROWS, formatConditions } from '../../../presentation/weather';
 import { makeStyles, space, useTheme } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
@@ -51,6 +52,8 @@ export function ForecastTable({ forecast, isLoading, selectedMs, onSelect }: Pro
   const styles = useStyles();
   const theme = useTheme();
   const nowMs = useMinuteMs();
+  // As each column's key, it renders the times again when the time zone changes.
+  const utcOffsetMin = useUtcOffsetMin();
   const listRef = useRef<FlatList>(null);
   const scrollOffsetRef = useRef(0);
   const [listSize, onLayout] = useMeasured();
@@ -101,6 +104,7 @@ export function ForecastTable({ forecast, isLoading, selectedMs, onSelect }: Pro
         onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.x)}
         renderItem={({ item, index }) => (
           <ForecastTableColumn
+            key={utcOffsetMin}
             column={item}
             previousWindKn={columns[index - 1]?.conditions?.windKn}
             nextWindKn={columns[index + 1]?.conditions?.windKn}
