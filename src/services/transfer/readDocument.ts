@@ -4,8 +4,8 @@ import { waitUntilDataLoaded } from './dataServices';
 import { checkLimits, type BatchReader, type ImportBatch } from './importBatch';
 import type { ImportContext } from './importContext';
 
-/** Each is about 200 track points, which is one short task on a phone. */
-const CHUNK_BYTES = { gpx: 24_000, backup: 8000 };
+/** Each is one short task on a phone. A backup is compressed, so its bytes hold more points. */
+const CHUNK_BYTES = { gpx: 24_000, backup: 4000 };
 
 const GZIP_SIGNATURE = [0x1f, 0x8b];
 
