@@ -76,3 +76,20 @@ test('MOB works over a sheet, survives a restart, and takes a hold and a yes to 
   await expect(page.getByRole('alertdialog')).toBeHidden();
   await expect.poll(() => device.outputs()).toMatchObject({ backgroundGps: 'off' });
 });
+
+test('a toast covers neither the MOB dial nor the way back', async ({ openDevice }) => {
+  const device = await openDevice();
+  const { page } = device;
+  await page.getByTestId('mob-button').click();
+  await device.run(({ app }) =>
+    app.services.notify({ text: 'The anchor watch is not saved', tone: 'warning' }),
+  );
+  // A trial click waits until the toast has slid in.
+  await page.getByTestId('toast').click({ trial: true });
+
+  const toast = await page.getByTestId('toast').boundingBox();
+  const dial = await page.getByRole('img', { name: 'Arrow' }).boundingBox();
+  const back = await page.getByRole('button', { name: 'Back to the app' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual(dial.y);
+  expect(toast.x).toBeGreaterThanOrEqual(back.x + back.width);
+});

@@ -21,13 +21,19 @@ const ICONS = {
   primary: 'information-outline',
 } as const;
 
-function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
+interface NoticeCardProps {
+  notice: Notice;
+  /** The width at the screen's left edge that the toast's area leaves out. */
+  indentPx: number;
+}
+
+function NoticeCard({ notice: { text, tone, action }, indentPx }: NoticeCardProps) {
   const styles = useStyles();
   const { colors, mobZone, sideways } = useTheme();
   const insets = useSafeAreaInsets();
   // In landscape a toast reaches down to the MOB button.
   const marginPx = Math.max(insets.left, insets.right) + (sideways ? mobZone.width : space.md);
-  const width = useFrame().width - 2 * marginPx;
+  const width = useFrame().width - indentPx - 2 * marginPx;
   const color = tone ?? 'primary';
   const runAction = () => {
     action?.run();
@@ -51,8 +57,13 @@ function NoticeCard({ notice: { text, tone, action } }: { notice: Notice }) {
 export function Toasts() {
   const styles = useStyles();
   const { services, stores } = useApp();
-  const { headerHeight } = useTheme();
+  const { headerHeight, target } = useTheme();
   const { top } = useSafeAreaInsets();
+  // On the MOB screen a toast covers the banner's title, and neither its button nor the dial.
+  const isOnMobScreen = useAppStore('mob', (mob) => mob.showing === 'screen');
+  const area = isOnMobScreen
+    ? { top: top - space.xs, left: target - space.md }
+    : { top: top + headerHeight, left: 0 };
   const notice = useAppStore('notice', ({ waiting }) => waiting[0]);
   const isSuperseded = useAppStore(
     'notice',
@@ -80,10 +91,10 @@ export function Toasts() {
 
   return (
     // The library keeps `topOffset` while a toast shows, so a parent follows a rotation instead.
-    <View style={[styles.area, { top: top + headerHeight }]}>
+    <View style={[styles.area, area]}>
       <Toast
         topOffset={space.xs}
-        config={{ notice: () => notice && <NoticeCard notice={notice} /> }}
+        config={{ notice: () => notice && <NoticeCard notice={notice} indentPx={area.left} /> }}
         type="notice"
       />
     </View>
@@ -91,7 +102,7 @@ export function Toasts() {
 }
 
 const useStyles = makeStyles(({ colors, target }) => ({
-  area: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  area: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'box-none' },
   toast: {
     maxWidth: 560,
     minHeight: target + space.sm,
