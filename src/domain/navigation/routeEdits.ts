@@ -1,6 +1,8 @@
 import { interpolateLeg } from './leg';
 import { isSamePosition, type RoutePoint } from './route';
 
+export const MAX_UNDO_STEPS = 100;
+
 const insertPoint = (points: RoutePoint[], index: number, point: RoutePoint): RoutePoint[] => [
   ...points.slice(0, index),
   point,

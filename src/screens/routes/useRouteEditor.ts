@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { Route, RoutePoint } from '../../domain/navigation/route';
+import { MAX_UNDO_STEPS } from '../../domain/navigation/routeEdits';
 import { useApp } from '../../hooks/useApp';
-
-const MAX_UNDO_STEPS = 100;
 
 /** Saves each change at once, so that leaving the screen or a kill loses nothing. */
 export function useRouteEditor(route: Route) {

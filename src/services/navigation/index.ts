@@ -3,7 +3,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import {
   hasSameProgress,
   isOnLastLeg,
-  mapTargetIndex,
   selectTarget,
   toLatLon,
   type ActiveRoute,
@@ -14,6 +13,7 @@ import {
   type RoutePoint,
   type RoutePointDraft,
 } from '../../domain/navigation/route';
+import { createTargetMapper } from '../../domain/navigation/targetMapper';
 import { NAVIGATION_DIRECTORY } from '../../domain/navigation/waypoint';
 import { t } from '../../i18n';
 import { hasActiveMob } from '../../store/mobStore';
@@ -33,10 +33,12 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
     storage: { get: adapters.files.read, set: adapters.files.write },
   });
   const follower = createRouteFollower(context, alarm);
+  let mapTarget = createTargetMapper();
 
   function startNavigation(source: Pick<ActiveRoute, 'sourceId' | 'routeName' | 'points'>): void {
     const fix = getGoodFix(stores.position.getState());
     const previous = getState().activeRoute;
+    mapTarget = createTargetMapper();
     context.withdrawNotice(t('navigation.stopped'));
     follower.setActiveRoute({
       ...source,
@@ -76,7 +78,7 @@ export function createNavigation(context: FeatureContext, alarm: AlarmService) {
     if (hasSamePoints && routeName === route.routeName) return;
     if (points.length === 0) return follower.setActiveRoute(null);
 
-    const targetIndex = hasSamePoints ? route.targetIndex : mapTargetIndex(route, points);
+    const targetIndex = mapTarget(route, points);
     const edited = { ...route, routeName, points, targetIndex };
     // An edit elsewhere must reset neither the ETA nor the approach to the target.
     if (hasSameProgress(route, edited)) setState({ activeRoute: edited });

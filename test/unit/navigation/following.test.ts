@@ -171,6 +171,32 @@ describe('on the leg from B to C of the saved route', () => {
     expect(getTargetName(harness)).toBe(expected);
   });
 
+  test.each([
+    ['the last passed point', ['B']],
+    ['every passed point', ['B', 'A']],
+    ['the target and the rest', ['D', 'C']],
+  ])('Undo after removing %s restores the target', async (_, removedNames) => {
+    const harness = await startOnMiddleLeg();
+    const { id, points } = harness.route;
+    const versions = [points];
+    for (const removedName of removedNames) {
+      versions.push(versions.at(-1).filter(({ name }) => name !== removedName));
+    }
+    for (const version of [...versions, ...versions.toReversed()]) {
+      harness.services.routes.updateItem(id, { points: version });
+    }
+    expect(getTargetName(harness)).toBe('C');
+  });
+
+  test('Undo keeps a target that was chosen after the edit', async () => {
+    const harness = await startOnMiddleLeg();
+    const { id, points } = harness.route;
+    harness.services.routes.updateItem(id, { points: points.slice(1) });
+    harness.services.navigation.selectNextPoint();
+    harness.services.routes.updateItem(id, { points });
+    expect(getTargetName(harness)).toBe('D');
+  });
+
   test('editing a later leg keeps the time to go', async () => {
     const harness = await startOnMiddleLeg();
     const { id, points } = harness.route;
