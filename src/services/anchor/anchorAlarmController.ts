@@ -21,8 +21,6 @@ import { createWatchController } from '../watch/watchController';
 
 /** Time allowed for one new fix from a running receiver. */
 const FIX_GRACE_MS = 5000;
-/** Android's location task delivers a batch about every 30 s. */
-const MAX_BATCH_PERIOD_MS = 35_000;
 /** Time allowed for the first fix after a restart. */
 const FIRST_FIX_GRACE_MS = 20_000;
 const STORAGE_CHECK_TIMEOUT_MS = 2000;
@@ -103,7 +101,6 @@ export function createAnchorAlarmController(context: FeatureContext, alarm: Alar
   const controller = createWatchController<AnchorAlarmState>(context, {
     timeoutMs: NO_FIX_TIMEOUT_MS,
     graceMs: FIX_GRACE_MS,
-    maxBatchPeriodMs: MAX_BATCH_PERIOD_MS,
     convertDeadlines,
     getInputTimeMs: ({ fixDueMs }) => fixDueMs - NO_FIX_TIMEOUT_MS,
     isRinging: ({ state }) => state === 'alarm',

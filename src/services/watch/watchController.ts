@@ -6,7 +6,6 @@ import {
 } from '../../domain/anchor/deadline';
 import { SNOOZE_MS } from '../../domain/anchor/rule';
 import type { FeatureContext } from '../featureContext';
-import { createBatchPredictor } from './batchPredictor';
 import { createWatchdog } from './watchdog';
 
 /**
@@ -23,8 +22,6 @@ interface WatchDefinition<State> {
   timeoutMs: number;
   /** Time allowed for one new input after wall time jumps ahead of the monotonic clock. */
   graceMs: number;
-  /** Inputs that come in batches up to this far apart get `graceMs` from when the next is due. */
-  maxBatchPeriodMs: number;
   convertDeadlines(state: State, convert: DeadlineConverter): State;
   /** The time of the newest input, on the same clock as the state's deadlines. */
   getInputTimeMs(state: State): number;
@@ -50,7 +47,6 @@ export function createWatchController<State>(
   const { clock } = adapters;
   const { graceMs, convertDeadlines, getInputTimeMs } = definition;
   const watchdog = createWatchdog(context);
-  const batchPredictor = createBatchPredictor(definition.maxBatchPeriodMs);
   const takeUnaccountedSleepMs = elapsedClock.createSleepCounter();
   let state: State | null = null;
   /** When the grace period after the latest sleep ends, on the monotonic clock. */
@@ -60,11 +56,10 @@ export function createWatchController<State>(
   function applySleep(current: State, monoMs: number): State {
     const sleptMs = takeUnaccountedSleepMs();
     if (sleptMs === 0) return current;
-    const allowedMs = graceMs + batchPredictor.takeWaitMs(monoMs);
-    graceEndMs = monoMs + allowedMs;
+    graceEndMs = monoMs + graceMs;
     return convertDeadlines(
       current,
-      (dueMs) => monoMs + getRemainingAfterSleepMs(dueMs - monoMs, sleptMs, allowedMs),
+      (dueMs) => monoMs + getRemainingAfterSleepMs(dueMs - monoMs, sleptMs, graceMs),
     );
   }
 
@@ -130,10 +125,7 @@ export function createWatchController<State>(
       const next = transition(current, monoMs);
       const inputTimeMs = getInputTimeMs(next);
       const hasNewInput = inputTimeMs > getInputTimeMs(current);
-      if (hasNewInput) {
-        watchdog.recordEvidence(monoMs - inputTimeMs);
-        batchPredictor.recordInput(monoMs);
-      }
+      if (hasNewInput) watchdog.recordEvidence(monoMs - inputTimeMs);
       setState(hasNewInput ? endSnoozeGrace(next, monoMs) : next, monoMs);
     },
 

@@ -34,7 +34,6 @@ export function createRemoteWatchController(context: FeatureContext, alarm: Alar
   const controller = createWatchController<RemoteWatchState>(context, {
     timeoutMs: LINK_TIMEOUT_MS,
     graceMs: MESSAGE_GRACE_MS,
-    maxBatchPeriodMs: 0,
     convertDeadlines: convertRemoteDeadlines,
     getInputTimeMs: ({ messageAtMs }) => messageAtMs,
     isRinging: (watch) => watch.ringing !== null || watch.isLinkAlarmRinging,
