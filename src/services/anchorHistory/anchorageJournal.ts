@@ -53,14 +53,15 @@ export function createAnchorageJournal(
       appendText(serializeClockSetBack(setBackMs, wallMs)),
 
     /** Joins all parts so far and `lastPart`, which is not stored. Null if there are none. */
-    readParts: (lastPart?: Anchorage): Promise<Anchorage | null> =>
-      queue.add(async () => {
-        const storedText = await files.read(path);
-        const texts = [storedText, unwrittenText, lastPart && serializeAnchorage(lastPart)];
-        const text = texts.filter(Boolean).join('\n');
+    readParts(lastPart?: Anchorage): Promise<Anchorage | null> {
+      // Taken before the file is read, so that parts appended meanwhile are left out.
+      const pendingTexts = [unwrittenText, lastPart && serializeAnchorage(lastPart)];
+      return queue.add(async () => {
+        const text = [await files.read(path), ...pendingTexts].filter(Boolean).join('\n');
         if (text === '') return null;
         return parseAnchorage(text, logger.createErrorHandler('storage', 'parse anchorage line'));
-      }),
+      });
+    },
 
     removeFile: (): Promise<void> => queue.add(() => files.remove(path)),
   };

@@ -1,0 +1,78 @@
+import { summarizeAnchorage } from '../../../src/domain/anchor/anchorage';
+import { distanceM } from '../../../src/domain/geodesy';
+import { BAY, settle } from '../../support/harness';
+import { anchored } from './anchored';
+import { disarmWatch, listEventTimes, readCurrent } from './historyHelpers';
+
+describe('a restart', () => {
+  test('keeps the samples up to the last checkpoint, which is at most 15 s old', async () => {
+    const harness = await anchored({ radiusM: 200 });
+    await harness.sail(350, { sogKn: 1 });
+    await harness.restart();
+    const { samples } = await readCurrent(harness);
+    expect(samples).toHaveLength(17);
+    expect(harness.clock.nowMs() - samples.at(-1).wallMs).toBeLessThanOrEqual(15_000);
+  });
+
+  test.each(['armed', 'disarmed'])('keeps the trail of an anchor that is %s', async (state) => {
+    const harness = await anchored({ radiusM: 200 });
+    await harness.sail(350, { sogKn: 1 });
+    if (state === 'disarmed') await disarmWatch(harness);
+    await harness.restart();
+    const { trail } = harness.state('anchor');
+    expect(distanceM(trail[0], BAY)).toBeLessThan(11);
+    expect(distanceM(trail.at(-1), harness.at)).toBeLessThan(11);
+  });
+
+  test('keeps a greatest distance that lies between two points of the trail', async () => {
+    const harness = await anchored({ radiusM: 100 });
+    await harness.lie(5, 20);
+    await harness.sail(60, { sogKn: 2, cogDeg: 0 });
+    await harness.sail(10, { sogKn: 2, cogDeg: 180 });
+    await harness.restart(5);
+    expect(summarizeAnchorage(await readCurrent(harness)).maxDistM).toBe(65);
+  });
+
+  test('does not record a ringing alarm again', async () => {
+    const harness = await anchored();
+    await harness.lie(25, 3);
+    await harness.restart();
+    expect(summarizeAnchorage(await readCurrent(harness)).alarmCount).toBe(1);
+  });
+});
+
+describe('after a restart with a journal that loads after the alarm has rung', () => {
+  async function restartWithSlowJournal(harness, downS) {
+    const { read } = harness.adapters.files;
+    let allowRead;
+    const canRead = new Promise((resolve) => (allowRead = resolve));
+    harness.adapters.files.read = async (path) => {
+      if (path.startsWith('anchor')) await canRead;
+      return read(path);
+    };
+    await harness.restart(downS);
+    allowRead();
+    await settle();
+  }
+
+  test('the time since the kill is not a gap in GPS', async () => {
+    const harness = await anchored();
+    await harness.lie(5, 31);
+    await restartWithSlowJournal(harness, 300);
+    expect(listEventTimes(await readCurrent(harness))).toEqual([
+      ['not-running', expect.any(Number), 331],
+      ['alarm', 331],
+    ]);
+  });
+
+  test('a watch with no journal is marked as not recorded', async () => {
+    const harness = await anchored();
+    const [{ name }] = await harness.adapters.files.list('anchor-journal');
+    await harness.adapters.files.remove(`anchor-journal/${name}`);
+    await restartWithSlowJournal(harness, 300);
+    expect(listEventTimes(await readCurrent(harness))).toEqual([
+      ['not-recorded', 0, 300],
+      ['alarm', 300],
+    ]);
+  });
+});
