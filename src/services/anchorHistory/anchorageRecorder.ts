@@ -43,6 +43,9 @@ export function createAnchorageRecorder(
     writtenAtMs = clock.nowMs();
   }
 
+  /** Stores the current time as the end of the watch, which a part of only samples does not. */
+  const writeHeader = () => journal.appendPart({ ...createPart([]), samples: [] });
+
   const listGpsGaps = (wallMs: number, endMs: number): AnchorageEvent[] =>
     endMs - wallMs >= MIN_GPS_GAP_MS ? [{ type: 'gps-gap', wallMs, endMs }] : [];
 
@@ -53,8 +56,7 @@ export function createAnchorageRecorder(
     if (setBackMs < MIN_CLOCK_SET_BACK_MS) return;
     writePart();
     journal.appendClockSetBack(setBackMs, nowMs);
-    // This part is a header, which gives the end of the watch on the new clock.
-    writePart();
+    writeHeader();
     lastFixMs -= setBackMs;
   }
 
@@ -165,6 +167,7 @@ export function createAnchorageRecorder(
     stopRecording(): void {
       recordActivity();
       writePart(listGpsGaps(lastFixMs, clock.nowMs()));
+      writeHeader();
     },
   };
 }

@@ -41,6 +41,13 @@ describe('a running watch records', () => {
     expect((await readCurrent(harness)).samples.map(({ distM }) => distM)).toEqual([5, 12, 5]);
   });
 
+  test('its end at Disarm, and not at its last sample', async () => {
+    const harness = await anchored();
+    await harness.lie(5, 35);
+    const { startedAtMs, endedAtMs } = await disarmWatch(harness);
+    expect(endedAtMs - startedAtMs).toBe(35_000);
+  });
+
   test('a drag that only coarse fixes show', async () => {
     const harness = await anchored();
     await harness.lie(150, 5, { accM: 50 });
