@@ -86,6 +86,7 @@ async function resumeAfterUpgrade({ boat }) {
   await saveScreenshot(boat, 'watch-resumed');
   await disarmWatch(boat);
   await expectFigure(boat, 'anchorage-max', STORED_MAX_M, 0);
+  await expect(boat.page.getByRole('dialog')).toContainText(/Not recorded: 1\sh 49\smin/);
   await saveScreenshot(boat, 'first-summary');
   await weighAnchor(boat);
 }
