@@ -16,8 +16,8 @@ import { createDuplicateCheck, createEmptyBatch, type BatchReader } from './impo
 import type { ImportContext } from './importContext';
 import {
   createStagedTrackWriter,
-  excludeStoredTracks,
   listTrackFileIds,
+  selectNewBackupTracks,
   type StagedTrack,
   type StagedTrackWriter,
 } from './stagedTracks';
@@ -29,17 +29,17 @@ function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
   const usedIds = new Set([...fileIds, ...getState().tracks.map(({ id }) => id)]);
   const stagedTracks: StagedTrack[] = [];
   let trackCount = 0;
-  let current: { writer: StagedTrackWriter; sourceId: string; isIdUsed: boolean } | null = null;
+  let current: { writer: StagedTrackWriter; isIdUsed: boolean } | null = null;
 
   return {
     stagedTracks,
     getTrackCount: () => trackCount,
 
-    /** A track whose id is in use gets a new one, and is added if this phone lacks any of its points. */
+    /** A track whose id is in use gets a new one. */
     startTrack({ id, trim }: Extract<BackupRecord, { type: 'track' }>): void {
       const isIdUsed = usedIds.has(id);
       const writer = createStagedTrackWriter(context, isIdUsed ? uuid() : id, trim ?? NO_TRIM);
-      current = { writer, sourceId: id, isIdUsed };
+      current = { writer, isIdUsed };
       usedIds.add(id);
       trackCount += 1;
     },
@@ -53,10 +53,10 @@ function createTrackCollector(context: ImportContext, fileIds: Set<string>) {
 
     finishTrack(): void {
       if (current) {
-        const { track, run } = current.writer.finishTrack();
-        // A GPX copy has the same positions but no speeds, so it does not stand for the original.
-        if (!current.isIdUsed) stagedTracks.push({ track, run: null });
-        else if (run) stagedTracks.push({ track, run, sourceId: current.sourceId });
+        const staged = current.writer.finishTrack();
+        // A track without points or marks can be recognised only by its id.
+        const isEmpty = !staged.run && staged.markIds.length === 0;
+        if (!isEmpty || !current.isIdUsed) stagedTracks.push(staged);
       }
       current = null;
     },
@@ -144,7 +144,7 @@ export async function createBackupBatchReader(context: ImportContext): Promise<B
 
     async finishReading() {
       batch.backupCreatedAt = reader.finishReading().createdAt;
-      batch.tracks = await excludeStoredTracks(context, trackCollector.stagedTracks);
+      batch.tracks = await selectNewBackupTracks(context, trackCollector.stagedTracks);
       batch.duplicateCounts.tracks = trackCollector.getTrackCount() - batch.tracks.length;
       return batch;
     },

@@ -12,7 +12,7 @@ import { createEmptyBatch, type BatchReader } from './importBatch';
 import type { ImportContext } from './importContext';
 import {
   createStagedTrackWriter,
-  excludeStoredTracks,
+  selectNewGpxTracks,
   type StagedTrack,
   type StagedTrackWriter,
 } from './stagedTracks';
@@ -75,7 +75,7 @@ export function createGpxBatchReader(context: ImportContext): BatchReader {
 
     async finishReading() {
       batch.skipped = reader.finishReading();
-      batch.tracks = await excludeStoredTracks(context, stagedTracks);
+      batch.tracks = await selectNewGpxTracks(context, stagedTracks);
       batch.duplicateCounts.tracks = stagedTracks.length - batch.tracks.length;
       return batch;
     },

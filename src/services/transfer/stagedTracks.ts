@@ -14,10 +14,10 @@ import { getStagedPath } from './stagingArea';
 
 export interface StagedTrack {
   track: Track;
-  /** All of its points. Null if it has none, or is not to be compared with stored tracks. */
+  /** All of its points, trimmed ones included. Null if it has none. */
   run: PointRun | null;
-  /** Its id in a backup. */
-  sourceId?: string;
+  /** The ids of all of its MOB marks, trimmed ones included. */
+  markIds: string[];
 }
 
 /** Writes a points file into the staging area, and computes its index entry in the same pass. */
@@ -55,6 +55,10 @@ export function createStagedTrackWriter(
       return {
         track,
         run: firstPoint ? { firstPoint, pointCount, key: fingerprint.getKey() } : null,
+        markIds: file
+          .getAggregator()
+          .getFigures()
+          .waypoints.map(({ id }) => id),
       };
     },
   };
@@ -68,37 +72,83 @@ export async function listTrackFileIds(files: FilesPort): Promise<Set<string>> {
   return new Set(entries.flatMap(({ name }) => parseTrackId(name) ?? []));
 }
 
-function couldContain(stored: Track, { track, sourceId }: StagedTrack): boolean {
-  if (stored.id === sourceId || stored.points === track.points) return true;
+async function listTracksWithFiles({ adapters, stores }: ImportContext): Promise<Track[]> {
+  const fileIds = await listTrackFileIds(adapters.files);
+  return stores.tracks.getState().tracks.filter(({ id }) => fileIds.has(id));
+}
+
+/** Reads the file of `stored`. Returns the keys of the `candidates`' runs in it, and its marks' ids. */
+async function searchStoredTrack(
+  { services, logger, throwIfCancelled }: ImportContext,
+  stored: Track,
+  candidates: StagedTrack[],
+) {
+  const runKeys = new Set<string>();
+  const markIds = new Set<string>();
+  const runs = candidates.flatMap(({ run }) => run ?? []);
+  const checkPoint = createRunFinder(runs, (key) => runKeys.add(key));
+
+  function checkEntry(entry: Entry): void {
+    if (isPoint(entry)) checkPoint(entry);
+    else if (entry.mob) markIds.add(entry.mob.id);
+  }
+
+  if (candidates.length > 0) {
+    await services.tracks
+      .readEntries(stored.pointsFile, (entries) => entries.forEach(checkEntry))
+      .catch(logger.createErrorHandler('tracks', 'compare with stored track'));
+    throwIfCancelled();
+  }
+  return { runKeys, markIds };
+}
+
+function couldContain(stored: Track, { track }: StagedTrack): boolean {
+  if (stored.points === track.points) return true;
   const startsAfter = (a: Track, b: Track) => b.endedAt !== null && a.startedAt > b.endedAt;
   return hasTimes(track) && !startsAfter(track, stored) && !startsAfter(stored, track);
 }
 
 /**
  * Leaves out each track that was imported before, or whose points are a run of a stored track's, as
- * in an export of that track. It reads only stored tracks of the same id, length or time.
+ * in an export of that track. It reads only stored tracks of the same length or time.
  */
-export async function excludeStoredTracks(
-  { adapters, stores, services, logger, throwIfCancelled }: ImportContext,
+export async function selectNewGpxTracks(
+  context: ImportContext,
   stagedTracks: StagedTrack[],
 ): Promise<Track[]> {
-  const fileIds = await listTrackFileIds(adapters.files);
-  const storedTracks = stores.tracks.getState().tracks.filter(({ id }) => fileIds.has(id));
+  const storedTracks = await listTracksWithFiles(context);
   const intactTracks = storedTracks.filter(({ hasLostPoints }) => !hasLostPoints);
   const storedKeys = new Set(intactTracks.flatMap(({ importKey }) => importKey ?? []));
-  const isNew = ({ track, run }: StagedTrack) => !storedKeys.has(run?.key ?? track.importKey ?? '');
+  const isNew = ({ run }: StagedTrack) => !run || !storedKeys.has(run.key);
 
   for (const stored of stagedTracks.some(isNew) ? storedTracks : []) {
     const candidates = stagedTracks.filter(
       (staged) => couldContain(stored, staged) && isNew(staged),
     );
-    const runs = candidates.flatMap(({ run }) => run ?? []);
-    if (runs.length === 0) continue;
-    const checkPoint = createRunFinder(runs, (key) => storedKeys.add(key));
-    await services.tracks
-      .readEntries(stored.pointsFile, (entries) => entries.filter(isPoint).forEach(checkPoint))
-      .catch(logger.createErrorHandler('tracks', 'compare with stored track'));
-    throwIfCancelled();
+    const { runKeys } = await searchStoredTrack(context, stored, candidates);
+    for (const key of runKeys) storedKeys.add(key);
   }
   return stagedTracks.filter(isNew).map(({ track }) => track);
+}
+
+/**
+ * Leaves out each track whose points and MOB marks are all in one stored file. It reads every file,
+ * since a restored copy can have another id and trim, and the index misses unnoticed damage.
+ */
+export async function selectNewBackupTracks(
+  context: ImportContext,
+  stagedTracks: StagedTrack[],
+): Promise<Track[]> {
+  const newTracks = new Set(stagedTracks);
+  for (const stored of await listTracksWithFiles(context)) {
+    // A GPX copy has the same positions but no speeds, so it does not stand for a recording.
+    const candidates = [...newTracks].filter(({ track }) => track.importKey || !stored.importKey);
+    const found = await searchStoredTrack(context, stored, candidates);
+    for (const candidate of candidates) {
+      const { run, markIds } = candidate;
+      const isMatch = run ? found.runKeys.has(run.key) : markIds.length > 0;
+      if (isMatch && markIds.every((id) => found.markIds.has(id))) newTracks.delete(candidate);
+    }
+  }
+  return [...newTracks].map(({ track }) => track);
 }

@@ -141,6 +141,62 @@ test('a restore brings back points whose loss has not been noticed', async () =>
   expect((await importFile(harness, intactBackup)).summary.newCounts.tracks).toBe(1);
 });
 
+test('a restore brings back the points that an imported track has lost unnoticed', async () => {
+  const harness = await startHarness();
+  await importFile(harness, wrapGpx(createTrackXml({ pointCount: 10 })));
+  const intactBackup = await createBackup(harness);
+  await damagePoint(harness, harness.state('tracks').tracks[0]);
+  expect((await importFile(harness, intactBackup)).summary.newCounts.tracks).toBe(1);
+});
+
+describe('after a restore has added a copy beside a damaged track', () => {
+  async function restoreDamagedTrack() {
+    const harness = await startRecording();
+    await harness.sail(120);
+    const damaged = await harness.stop();
+    await harness.services.tracks.trimTrack(damaged.id, { fromIndex: 0, toIndex: 5 });
+    const intactBackup = await createBackup(harness);
+    await damagePoint(harness, damaged);
+    await importFile(harness, intactBackup);
+    const copy = harness.state('tracks').tracks.find(({ id }) => id !== damaged.id);
+    return { harness, intactBackup, damaged, copy };
+  }
+
+  test('a second restore adds nothing if the damaged track was deleted', async () => {
+    const { harness, intactBackup, damaged } = await restoreDamagedTrack();
+    await harness.services.tracks.removeTrack(damaged.id);
+    expect((await openFile(harness, intactBackup)).summary.newCounts.tracks).toBe(0);
+  });
+
+  test('a second restore adds nothing if the copy was trimmed to another part', async () => {
+    const { harness, intactBackup, copy } = await restoreDamagedTrack();
+    await harness.services.tracks.trimTrack(copy.id, { fromIndex: 10, toIndex: null });
+    expect((await openFile(harness, intactBackup)).summary.newCounts.tracks).toBe(0);
+  });
+});
+
+test('a track that gained only a MOB mark since an earlier backup is added once', async () => {
+  const [first, second] = [await startRecording(), await startHarness()];
+  await first.sail(61);
+  await importFile(second, await createBackup(first));
+  first.services.mob.press();
+  const laterBackup = await createBackup(first);
+  await importFile(second, laterBackup);
+  await importFile(second, laterBackup);
+  const markCounts = second.state('tracks').tracks.map(({ waypoints }) => waypoints.length);
+  expect(markCounts).toEqual([1, 0]);
+});
+
+test('a GPX copy does not stand for a recording whose file is lost', async () => {
+  const harness = await startRecording();
+  await harness.sail(60);
+  const { pointsFile } = await harness.stop();
+  const [gpx, intactBackup] = [await harness.exportGpx(), await createBackup(harness)];
+  await harness.adapters.files.remove(pointsFile);
+  await importFile(harness, gpx);
+  expect((await openFile(harness, intactBackup)).summary.newCounts.tracks).toBe(1);
+});
+
 test('a backup marks a damaged track with a trimmed start as having lost points', async () => {
   const [first, second] = [await startRecording(), await startHarness()];
   await first.sail(60);
