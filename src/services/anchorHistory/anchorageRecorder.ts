@@ -112,7 +112,12 @@ export function createAnchorageRecorder(
 
     handleTick(): void {
       recordActivity();
-      if (clock.nowMs() - writtenAtMs >= WRITE_PERIOD_MS) writePart();
+      const nowMs = clock.nowMs();
+      if (nowMs - writtenAtMs < WRITE_PERIOD_MS) return;
+      // Samples from before a gap in GPS do not show that the app has been running since.
+      const isHeaderNeeded = samples.length > 0 && nowMs - lastFixMs >= MIN_GPS_GAP_MS;
+      writePart();
+      if (isHeaderNeeded) writeHeader();
     },
 
     /**
@@ -150,7 +155,9 @@ export function createAnchorageRecorder(
       const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored.endedAtMs));
       // A gap in GPS that was open at the previous restart has been recorded up to that restart.
       const lastGapEndMs = stored.events.findLast((event) => 'endMs' in event)?.endMs ?? 0;
-      missingPoints.forEach(addSample);
+      // A change of area writes all samples so far, whose distances are from the previous anchor point.
+      const areaChangedAtMs = stored.events.findLast(({ type }) => type === 'area')?.wallMs ?? 0;
+      missingPoints.filter(({ wallMs }) => wallMs > areaChangedAtMs).forEach(addSample);
       writePart([
         ...listGpsGaps(Math.max(previousFixMs, lastGapEndMs), stoppedAtMs),
         { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs, ...keptMax },

@@ -1,5 +1,5 @@
 import { summarizeAnchorage } from '../../../src/domain/anchor/anchorage';
-import { distanceM } from '../../../src/domain/geodesy';
+import { destination, distanceM } from '../../../src/domain/geodesy';
 import { BAY, settle } from '../../support/harness';
 import { anchored } from './anchored';
 import { disarmWatch, listEventTimes, readCurrent } from './historyHelpers';
@@ -31,6 +31,27 @@ describe('a restart', () => {
     await harness.sail(10, { sogKn: 2, cogDeg: 180 });
     await harness.restart(5);
     expect(summarizeAnchorage(await readCurrent(harness)).maxDistM).toBe(65);
+  });
+
+  test('does not measure earlier positions from an anchor point that was moved since', async () => {
+    const harness = await anchored({ radiusM: 100 });
+    await harness.lie(10, 30);
+    await harness.wait(20);
+    harness.services.anchor.placeAnchor(destination(BAY, 225, 50));
+    await harness.restart(5);
+    expect(summarizeAnchorage(await readCurrent(harness)).maxDistM).toBeCloseTo(10, 0);
+  });
+
+  test('keeps a gap in GPS up to the last periodic write', async () => {
+    const harness = await anchored();
+    await harness.lie(25, 43);
+    await harness.wait(190);
+    await harness.restart(60);
+    expect(listEventTimes(await readCurrent(harness))).toEqual([
+      ['alarm', 3],
+      ['gps-gap', expect.any(Number), 123],
+      ['not-running', 123, 293],
+    ]);
   });
 
   test('does not record a ringing alarm again', async () => {
