@@ -17,7 +17,7 @@ export const pairing = {
   status: {
     waiting: { title: 'Noch keine Fernwache', body: 'Der Code gilt, bis Sie die Wache beenden.' },
     provisional:
-      'Lassen Sie Lubberline offen, bis die Fernwache gekoppelt ist, oder starten Sie die Wache.',
+      'Lassen Sie diesen Code angezeigt, bis die Fernwache gekoppelt ist, oder starten Sie die Wache.',
     listening: {
       title: 'Fernwache ist auf Empfang',
       body: 'Sie klingelt bei Alarm oder Verlust der Verbindung.',

@@ -16,7 +16,7 @@ export const pairing = {
   },
   status: {
     waiting: { title: 'No watcher yet', body: 'The code works until you disarm.' },
-    provisional: 'Keep Lubberline open until the watcher joins, or arm the watch.',
+    provisional: 'Keep this code on screen until the watcher joins, or arm the watch.',
     listening: { title: 'Watcher is listening', body: 'It rings for an alarm or a lost link.' },
     silent: { title: 'Watcher is not listening', body: 'Last seen {{age}} ago.' },
     unreachable: {

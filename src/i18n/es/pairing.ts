@@ -16,7 +16,7 @@ export const pairing = {
   },
   status: {
     waiting: { title: 'Aún no hay vigía', body: 'El código vale hasta que desactives la guardia.' },
-    provisional: 'Deja Lubberline abierta hasta que se una el vigía, o activa la guardia.',
+    provisional: 'Deja este código en pantalla hasta que se una el vigía, o activa la guardia.',
     listening: {
       title: 'Vigía a la escucha',
       body: 'Suena si hay una alarma o se pierde el enlace.',

@@ -19,8 +19,7 @@ export const pairing = {
       title: 'Aucun veilleur',
       body: 'Le code est valable jusqu’à la désactivation de la veille.',
     },
-    provisional:
-      'Gardez Lubberline à l’écran jusqu’à la connexion du veilleur, ou activez la veille.',
+    provisional: 'Gardez ce code à l’écran jusqu’à la connexion du veilleur, ou activez la veille.',
     listening: {
       title: 'Veilleur à l’écoute',
       body: 'Il sonne en cas d’alarme ou de liaison perdue.',

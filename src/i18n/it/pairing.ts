@@ -16,7 +16,7 @@ export const pairing = {
   },
   status: {
     waiting: { title: 'Nessuna vedetta', body: 'Il codice vale finché non disattivi la guardia.' },
-    provisional: 'Tieni aperta Lubberline finché la vedetta non si collega, o attiva la guardia.',
+    provisional: 'Lascia il codice in vista finché la vedetta non si collega, o attiva la guardia.',
     listening: {
       title: 'Vedetta in ascolto',
       body: 'Suona in caso di allarme o di contatto perso.',
