@@ -111,10 +111,12 @@ export function createTracks(context: FeatureContext, alarm: AlarmService, fileE
       if (liveDrawing) return liveDrawing;
       const file = createTrackFile(pointsFiles, id);
       await file.loadFile((await getUpdatedTrack(id))?.trim);
-      const { getFigures, getDrawing } = file.getAggregator();
+      const { metadata, getFigures, getDrawing } = file.getAggregator();
       const { points } = getFigures();
       if (points === 0 && getTrack(id)?.points) throw new Error('Points file is missing or empty');
-      verifyPointCount(id, points);
+      // After damage, a point from beyond a trimmed end can make up the count.
+      if (metadata.hasLostPoints && !getTrack(id)?.hasLostPoints) void repository.refreshEntry(id);
+      else verifyPointCount(id, points);
       return getDrawing();
     },
 

@@ -1,12 +1,16 @@
 import { serializeAnchorage } from '../../domain/anchor/anchorageFile';
 import { createBackupWriter } from '../../domain/backup/writer';
-import { FILE_VERSION, isPoint, type Metadata } from '../../domain/track/pointsFile';
+import { FILE_VERSION, type Metadata } from '../../domain/track/pointsFile';
 import { getMinFilePointCount, isSameTrim, NO_TRIM, type Track } from '../../domain/track/track';
+import { createTrackAggregator } from '../../domain/track/trackAggregator';
 import { listCurrentTracks } from '../../store/tracksStore';
 import type { ServiceContext } from '../serviceContext';
 import type { DataServices } from './dataServices';
 import type { ExportOutput } from './fileExport';
 import { createTrackReader } from './trackReader';
+
+/** With this trim an aggregator only counts the points and detects damage. */
+const SKIP_ALL_POINTS = { fromIndex: Infinity, toIndex: null };
 
 /** The lines that make a file with `metadata` a finished track that agrees with its index entry. */
 function listClosingEntries(track: Track, metadata: Metadata, backedUpAt: string): Metadata[] {
@@ -15,7 +19,7 @@ function listClosingEntries(track: Track, metadata: Metadata, backedUpAt: string
   if (!metadata.startedAt) entries.push({ version: FILE_VERSION, startedAt });
   if (metadata.name !== name) entries.push({ name });
   if (!isSameTrim(metadata.trim, trim)) entries.push({ trim });
-  if (hasLostPoints && !metadata.hasLostPoints) entries.push({ hasLostPoints });
+  if (hasLostPoints) entries.push({ hasLostPoints });
   if (!metadata.endedAt) entries.push({ endedAt: track.endedAt ?? backedUpAt });
   return entries;
 }
@@ -32,18 +36,15 @@ export async function writeBackup(
   const readTrack = createTrackReader(services.tracks.readEntries, tracks, output);
 
   async function writeTrack(track: Track): Promise<void> {
-    const metadata: Metadata = {};
-    let pointCount = 0;
+    const { addEntries, metadata, getFilePointCount } = createTrackAggregator(SKIP_ALL_POINTS);
     await writeRecord({ type: 'track', id: track.id, pointCount: track.points, trim: track.trim });
     await readTrack(track, (allEntries) => {
+      addEntries(allEntries);
       const entries = allEntries.filter((entry) => !('isInvalid' in entry));
-      for (const entry of entries) {
-        if (isPoint(entry)) pointCount += 1;
-        else Object.assign(metadata, entry);
-      }
       return writeRecord({ type: 'entries', entries });
     });
-    const hasLostPoints = track.hasLostPoints || pointCount < getMinFilePointCount(track);
+    const hasShrunk = getFilePointCount() < getMinFilePointCount(track);
+    const hasLostPoints = track.hasLostPoints || metadata.hasLostPoints || hasShrunk;
     const entries = listClosingEntries({ ...track, hasLostPoints }, metadata, getIsoTime());
     await writeRecord({ type: 'entries', entries });
   }

@@ -206,6 +206,32 @@ test('a backup marks a damaged track with a trimmed start as having lost points'
   expect(second.state('tracks').tracks).toMatchObject([{ hasLostPoints: true }]);
 });
 
+describe('damage to a track with a trimmed end, where a hidden point makes up the count', () => {
+  async function recordDamagedTrack() {
+    const harness = await startRecording();
+    await harness.sail(60);
+    await harness.services.tracks.trimTrack((await harness.stop()).id, {
+      fromIndex: 0,
+      toIndex: 5,
+    });
+    await damagePoint(harness, harness.track());
+    return harness;
+  }
+
+  test('is marked in a backup', async () => {
+    const [first, second] = [await recordDamagedTrack(), await startHarness()];
+    await importFile(second, await createBackup(first));
+    expect(second.state('tracks').tracks).toMatchObject([{ hasLostPoints: true }]);
+  });
+
+  test('is reported when the track is opened', async () => {
+    const harness = await recordDamagedTrack();
+    await harness.services.tracks.loadDrawing(harness.track().id);
+    await harness.services.tracks.waitUntilIdle();
+    expect(harness.track().hasLostPoints).toBe(true);
+  });
+});
+
 test('a restore brings back the lost points of a track that has grown since', async () => {
   const harness = await startRecording();
   await harness.sail(60);
