@@ -10,6 +10,7 @@ import type { ServiceContext } from '../serviceContext';
 
 const DIRECTORY = 'anchor-journal';
 const EXTENSION = '.jsonl';
+const RETRY_PERIOD_MS = 10_000;
 
 export async function listJournalIds({ adapters }: ServiceContext): Promise<string[]> {
   const entries = await adapters.files.list(DIRECTORY);
@@ -20,12 +21,13 @@ export async function listJournalIds({ adapters }: ServiceContext): Promise<stri
 
 /** The append-only file of a running watch. What cannot be written waits in memory. */
 export function createAnchorageJournal(
-  { adapters: { files }, logger }: ServiceContext,
+  { adapters: { clock, files }, logger }: ServiceContext,
   id: string,
 ) {
   const path = `${DIRECTORY}/${id}${EXTENSION}`;
   const queue = createSerialQueue();
   let unwrittenText = '';
+  let retryAtMs = 0;
 
   async function writeText(): Promise<void> {
     const text = unwrittenText;
@@ -35,9 +37,14 @@ export function createAnchorageJournal(
     unwrittenText = unwrittenText.slice(text.length);
   }
 
+  function enqueueWrite(): void {
+    retryAtMs = clock.monoMs() + RETRY_PERIOD_MS;
+    queue.add(writeText).catch(logger.createErrorHandler('storage', 'append anchor journal'));
+  }
+
   function appendText(text: string): void {
     unwrittenText += text;
-    queue.add(writeText).catch(logger.createErrorHandler('storage', 'append anchor journal'));
+    enqueueWrite();
   }
 
   return {
@@ -51,6 +58,11 @@ export function createAnchorageJournal(
     /** Moves all parts so far `setBackMs` earlier. */
     appendClockSetBack: (setBackMs: number, wallMs: number): void =>
       appendText(serializeClockSetBack(setBackMs, wallMs)),
+
+    /** Repeats a failed append, at most once in `RETRY_PERIOD_MS`. */
+    retryFailedWrite(): void {
+      if (unwrittenText !== '' && clock.monoMs() >= retryAtMs) enqueueWrite();
+    },
 
     /** Joins all parts so far and `lastPart`, which is not stored. Null if there are none. */
     readParts(lastPart?: Anchorage): Promise<Anchorage | null> {

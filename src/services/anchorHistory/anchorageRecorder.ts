@@ -112,6 +112,7 @@ export function createAnchorageRecorder(
 
     handleTick(): void {
       recordActivity();
+      journal.retryFailedWrite();
       const nowMs = clock.nowMs();
       if (nowMs - writtenAtMs < WRITE_PERIOD_MS) return;
       // Samples from before a gap in GPS do not show that the app has been running since.

@@ -12,6 +12,28 @@ describe('with a storage fault', () => {
     expect(listEventTimes(await readCurrent(harness))).toContainEqual(['alarm', 3]);
   });
 
+  test('a failed append is repeated within 10 s of the disk having room', async () => {
+    const harness = await anchored();
+    await harness.set({ diskFull: true });
+    await harness.lie(25, 30);
+    await harness.set({ diskFull: false });
+    await harness.lie(25, 10);
+    await harness.restart();
+    expect(listEventTimes(await readCurrent(harness))).toContainEqual(['alarm', 3]);
+  });
+
+  test('a failed append is attempted once in 10 s, and no more after it succeeds', async () => {
+    const harness = await anchored();
+    await harness.set({ diskFull: true });
+    await harness.lie(25, 3);
+    const appendSpy = jest.spyOn(harness.adapters.files, 'append');
+    await harness.lie(25, 25);
+    await harness.set({ diskFull: false });
+    await harness.lie(25, 60);
+    const journalCalls = appendSpy.mock.calls.filter(([path]) => path.startsWith('anchor-journal'));
+    expect(journalCalls).toHaveLength(3);
+  });
+
   test('an append that is cut short and repeated records each event once', async () => {
     const harness = await anchored();
     const { append } = harness.adapters.files;
