@@ -94,13 +94,20 @@ export function getOverviewTrail({ samples }: Anchorage): TrailPoint[] {
 export const sumGapDurationMs = ({ events }: Anchorage, type: GapType): number =>
   events.reduce((sum, event) => (event.type === type ? sum + event.endMs - event.wallMs : sum), 0);
 
-/** Leaves out each change of area that changes nothing, or that the next event replaces at once. */
+/**
+ * Leaves out each change of area that changes nothing, or that the next event replaces at once.
+ * Every anchor point is listed, since distances were measured from it.
+ */
 export function listNotableEvents({ events }: Anchorage): AnchorageEvent[] {
   let previousAreaJson: string | null = null;
   return events.filter((event, index) => {
     if (event.type !== 'area') return true;
     const next = events[index + 1];
-    const isReplaced = next?.type === 'area' && next.wallMs - event.wallMs < ADJUSTMENT_DURATION_MS;
+    const isReplaced =
+      next?.type === 'area' &&
+      next.wallMs - event.wallMs < ADJUSTMENT_DURATION_MS &&
+      next.area.lat === event.area.lat &&
+      next.area.lon === event.area.lon;
     const areaJson = JSON.stringify(event.area);
     if (previousAreaJson !== null && (isReplaced || areaJson === previousAreaJson)) return false;
     previousAreaJson = areaJson;

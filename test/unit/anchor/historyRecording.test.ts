@@ -1,4 +1,6 @@
 import { listNotableEvents, summarizeAnchorage } from '../../../src/domain/anchor/anchorage';
+import { destination } from '../../../src/domain/geodesy';
+import { BAY } from '../../support/harness';
 import { anchored } from './anchored';
 import { disarmWatch, listEventTimes, readCurrent } from './historyHelpers';
 
@@ -62,6 +64,18 @@ describe('a running watch records', () => {
     }
     const events = listNotableEvents(await readCurrent(harness));
     expect(events.map(({ area }) => area.radiusM)).toEqual([20, 35]);
+  });
+
+  test('a move of the anchor point that is undone at once as two adjustments', async () => {
+    const harness = await anchored({ radiusM: 40 });
+    await harness.lie(10, 20);
+    const movedPoint = destination(BAY, 225, 25);
+    const undoMove = harness.services.anchor.createUndo();
+    harness.services.anchor.placeAnchor(movedPoint);
+    await harness.lie(10, 5);
+    undoMove();
+    const events = listNotableEvents(await readCurrent(harness));
+    expect(events.map(({ area }) => area.lat)).toEqual([BAY.lat, movedPoint.lat, BAY.lat]);
   });
 
   test('a quiet ten minutes in five writes', async () => {
