@@ -5,7 +5,9 @@ import {
   type AnchorageHeader,
   type AnchorageSample,
 } from '../../domain/anchor/anchorage';
+import type { BoatPosition } from '../../domain/anchor/boatPosition';
 import type { TrailPoint } from '../../domain/anchor/trail';
+import { isCoarseFix } from '../../domain/fix/fix';
 import { distanceM } from '../../domain/geodesy';
 import type { ServiceContext } from '../serviceContext';
 import { createAnchorageJournal } from './anchorageJournal';
@@ -123,11 +125,12 @@ export function createAnchorageRecorder(
 
     /**
      * Continues the journal of an earlier process, and resolves to its samples. Call it first.
-     * `checkpointedPoints` are that process's last positions, oldest first, which the file may lack.
+     * `recentTrail` and `savedPosition` are that process's last positions, which the file may lack.
      * `maxDistM` is the watch's own greatest distance, or 0 if it has none.
      */
     async resumeRecording(
-      checkpointedPoints: TrailPoint[],
+      recentTrail: TrailPoint[],
+      savedPosition: Omit<BoatPosition, 'monoMs'> | null,
       maxDistM: number,
     ): Promise<AnchorageSample[]> {
       const { startedAtMs } = initialHeader;
@@ -149,18 +152,22 @@ export function createAnchorageRecorder(
 
       const storedFixMs = stored.samples.at(-1)?.wallMs ?? stored.startedAtMs;
       // A point from before the clock was set back can lie in the future.
-      const missingPoints = checkpointedPoints.filter(
-        ({ wallMs }) => wallMs > storedFixMs && wallMs <= createdAtMs,
-      );
+      const isMissing = ({ wallMs }: TrailPoint) => wallMs > storedFixMs && wallMs <= createdAtMs;
+      const missingPoints = recentTrail.filter(isMissing);
+      const lastPosition = savedPosition && isMissing(savedPosition) ? savedPosition : null;
+      // A coarse position shows that the app was running, but does not end a gap in GPS.
+      if (lastPosition && !isCoarseFix(lastPosition)) missingPoints.push(lastPosition);
       const previousFixMs = missingPoints.at(-1)?.wallMs ?? storedFixMs;
-      const stoppedAtMs = Math.min(createdAtMs, Math.max(previousFixMs, stored.endedAtMs));
+      const recordedUntilMs = Math.min(createdAtMs, Math.max(previousFixMs, stored.endedAtMs));
+      const stoppedAtMs = Math.max(recordedUntilMs, lastPosition?.wallMs ?? 0);
       // A gap in GPS that was open at the previous restart has been recorded up to that restart.
       const lastGapEndMs = stored.events.findLast((event) => 'endMs' in event)?.endMs ?? 0;
+      const openGaps = listGpsGaps(Math.max(previousFixMs, lastGapEndMs), recordedUntilMs);
       // A change of area writes all samples so far, whose distances are from the previous anchor point.
       const areaChangedAtMs = stored.events.findLast(({ type }) => type === 'area')?.wallMs ?? 0;
       missingPoints.filter(({ wallMs }) => wallMs > areaChangedAtMs).forEach(addSample);
       writePart([
-        ...listGpsGaps(Math.max(previousFixMs, lastGapEndMs), stoppedAtMs),
+        ...openGaps.map((gap) => ({ ...gap, endMs: stoppedAtMs })),
         { type: 'not-running', wallMs: stoppedAtMs, endMs: createdAtMs, ...keptMax },
       ]);
       return stored.samples;

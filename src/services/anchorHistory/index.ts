@@ -54,12 +54,7 @@ export function createAnchorHistory(context: FeatureContext) {
 
   async function readStoredTrail(anchorId: string): Promise<TrailPoint[]> {
     const { recentTrail, savedPosition, watch } = stores.anchor.getState();
-    if (recorder) {
-      return recorder.resumeRecording(
-        savedPosition ? [...recentTrail, savedPosition] : recentTrail,
-        watch?.maxDistM ?? 0,
-      );
-    }
+    if (recorder) return recorder.resumeRecording(recentTrail, savedPosition, watch?.maxDistM ?? 0);
     const summaries = await repository.listAnchorages();
     const latest = summaries.find((summary) => summary.anchorId === anchorId);
     return (latest && (await repository.readAnchorage(latest.id))?.samples) ?? [];

@@ -54,6 +54,26 @@ describe('a restart', () => {
     ]);
   });
 
+  test('keeps a gap in good GPS during which coarse fixes arrived', async () => {
+    const harness = await anchored({ radiusM: 60 });
+    await harness.lie(5, 30);
+    await harness.lie(5, 400, { accM: 35 });
+    await harness.restart(30);
+    expect(listEventTimes(await readCurrent(harness))).toEqual([
+      ['gps-gap', expect.any(Number), 423],
+      ['not-running', 423, 460],
+    ]);
+  });
+
+  test('does not take unwritten good fixes for a gap if the last fix was coarse', async () => {
+    const harness = await anchored({ radiusM: 60 });
+    await harness.lie(5, 80);
+    await harness.lie(5, 30, { accM: 35 });
+    await harness.restart(30);
+    const { events } = await readCurrent(harness);
+    expect(events.map(({ type }) => type)).toEqual(['area', 'not-running']);
+  });
+
   test('does not record a ringing alarm again', async () => {
     const harness = await anchored();
     await harness.lie(25, 3);
