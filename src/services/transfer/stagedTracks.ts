@@ -12,8 +12,13 @@ import { createTrackFile } from '../tracks/trackFile';
 import type { ImportContext } from './importContext';
 import { getStagedPath } from './stagingArea';
 
+/** Each is compared with up to 1,000 staged tracks between two yields to the event loop. */
+const STORED_TRACKS_PER_TASK = 20;
+
 export interface StagedTrack {
   track: Track;
+  /** The start in its file's header and the time of its first point, whatever its trim. */
+  startTimes: (string | undefined)[];
   /** All of its points, trimmed ones included. Null if it has none. */
   run: PointRun | null;
   /** The ids of all of its MOB marks, trimmed ones included. */
@@ -54,6 +59,7 @@ export function createStagedTrackWriter(
       const pointCount = fingerprint.getPointCount();
       return {
         track,
+        startTimes: [file.getAggregator().metadata.startedAt, firstPoint?.t],
         run: firstPoint ? { firstPoint, pointCount, key: fingerprint.getKey() } : null,
         markIds: file
           .getAggregator()
@@ -131,18 +137,26 @@ export async function selectNewGpxTracks(
   return stagedTracks.filter(isNew).map(({ track }) => track);
 }
 
+/** A restored copy can have another id and trim, and an entry's times omit what its trim hides. */
+function couldContainBackupTrack(stored: Track, staged: StagedTrack): boolean {
+  // A GPX copy has the same positions but no speeds, so it does not stand for a recording.
+  if (stored.importKey && !staged.track.importKey) return false;
+  if (stored.trim || !hasTimes(stored)) return true;
+  return staged.startTimes.includes(stored.startedAt) || couldContain(stored, staged);
+}
+
 /**
- * Leaves out each track whose points and MOB marks are all in one stored file. It reads every file,
- * since a restored copy can have another id and trim, and the index misses unnoticed damage.
+ * Leaves out each track whose points and MOB marks are all in one stored file. Only a file's content
+ * counts as a match, since the index misses unnoticed damage.
  */
 export async function selectNewBackupTracks(
   context: ImportContext,
   stagedTracks: StagedTrack[],
 ): Promise<Track[]> {
   const newTracks = new Set(stagedTracks);
-  for (const stored of await listTracksWithFiles(context)) {
-    // A GPX copy has the same positions but no speeds, so it does not stand for a recording.
-    const candidates = [...newTracks].filter(({ track }) => track.importKey || !stored.importKey);
+  for (const [index, stored] of (await listTracksWithFiles(context)).entries()) {
+    if (index % STORED_TRACKS_PER_TASK === 0) await context.adapters.clock.yieldToEventLoop();
+    const candidates = [...newTracks].filter((staged) => couldContainBackupTrack(stored, staged));
     const found = await searchStoredTrack(context, stored, candidates);
     for (const candidate of candidates) {
       const { run, markIds } = candidate;

@@ -127,6 +127,33 @@ test('a track that is trimmed to another part since the backup is not doubled', 
   expect((await openFile(harness, earlyBackup)).summary.newCounts.tracks).toBe(0);
 });
 
+test('a restore does not read a stored track of another time', async () => {
+  const harness = await startRecording();
+  await harness.sail(60);
+  await harness.stop();
+  const earlyBackup = await createBackup(harness);
+  await harness.wait(60);
+  harness.services.tracks.startRecording();
+  await harness.sail(120);
+  const { pointsFile } = await harness.stop();
+  const readPart = jest.spyOn(harness.adapters.files, 'readPart');
+  await openFile(harness, earlyBackup);
+  const readPaths = readPart.mock.calls.map(([path]) => path);
+  expect(readPaths).toContain(harness.state('tracks').tracks[1].pointsFile);
+  expect(readPaths).not.toContain(pointsFile);
+});
+
+test('a trimmed backup does not double a track during which the clock was set back', async () => {
+  const harness = await startRecording();
+  await harness.sail(120);
+  harness.clock.setWall(harness.clock.nowMs() - 3_600_000);
+  const { id } = await harness.stop();
+  await harness.services.tracks.trimTrack(id, { fromIndex: 3, toIndex: 8 });
+  const trimmedBackup = await createBackup(harness);
+  await harness.services.tracks.trimTrack(id, NO_TRIM);
+  expect((await openFile(harness, trimmedBackup)).summary.newCounts.tracks).toBe(0);
+});
+
 /** Spoils one point without changing the file's size, so that the app has not noticed. */
 async function damagePoint({ adapters: { files } }, { pointsFile }) {
   await files.write(pointsFile, (await files.read(pointsFile)).replace('{"t"', '#"t"'));
