@@ -34,6 +34,8 @@ export function createAnchorageRecorder(
   let lastActiveMs = createdAtMs;
   let lastFixMs = createdAtMs;
   let wallOffsetMs = createdAtMs - clock.monoMs();
+  /** The journal may end `MIN_GPS_GAP_MS` after its last sample, which a restart reads as a gap. */
+  let isFixWriteDue = false;
 
   function createPart(events: AnchorageEvent[]): Anchorage {
     return { ...initialHeader, area, endedAtMs: clock.nowMs(), samples, events };
@@ -86,6 +88,8 @@ export function createAnchorageRecorder(
   function recordEvent(event: AnchorageEvent): void {
     recordActivity();
     writePart([event]);
+    // The last sample can be up to `SAMPLE_PERIOD_MS` older than the last fix.
+    isFixWriteDue = event.wallMs - lastFixMs >= MIN_GPS_GAP_MS - SAMPLE_PERIOD_MS;
   }
 
   return {
@@ -109,7 +113,8 @@ export function createAnchorageRecorder(
       addSample(point);
       const gaps = listGpsGaps(lastFixMs, point.wallMs);
       lastFixMs = Math.max(lastFixMs, point.wallMs);
-      if (gaps.length > 0) writePart(gaps);
+      if (gaps.length > 0 || isFixWriteDue) writePart(gaps);
+      isFixWriteDue = false;
     },
 
     handleTick(): void {

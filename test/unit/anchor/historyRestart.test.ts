@@ -74,6 +74,17 @@ describe('a restart', () => {
     expect(events.map(({ type }) => type)).toEqual(['area', 'not-running']);
   });
 
+  test('does not join two short runs of coarse fixes into a gap if an event fell in the first', async () => {
+    const harness = await anchored({ radiusM: 60 });
+    await harness.lie(5, 38);
+    await harness.lie(5, 15, { accM: 35 });
+    harness.services.anchor.setRadius(70);
+    await harness.lie(5, 80);
+    await harness.lie(5, 20, { accM: 35 });
+    await harness.restart(10);
+    expect(listEventTimes(await readCurrent(harness))).toEqual([['not-running', 142, 163]]);
+  });
+
   test('does not record a ringing alarm again', async () => {
     const harness = await anchored();
     await harness.lie(25, 3);
