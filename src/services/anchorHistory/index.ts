@@ -9,10 +9,11 @@ import { createAnchorageArchiver } from './anchorageArchiver';
 import { createAnchorageJournal, listJournalIds } from './anchorageJournal';
 import { createAnchorageRecorder, type AnchorageRecorder } from './anchorageRecorder';
 import { createAnchorageRepository } from './anchorageRepository';
+import { subscribeToGoodPositions } from './goodPositions';
 
 /** Records each watch from Arm to Disarm. It only reads the watch, so it cannot delay its alarm. */
 export function createAnchorHistory(context: FeatureContext) {
-  const { adapters, stores, feed, ticker, logger, addCleanup } = context;
+  const { adapters, stores, ticker, logger, addCleanup } = context;
   const { clock } = adapters;
   const repository = createAnchorageRepository(context);
   const archiver = createAnchorageArchiver(context, repository);
@@ -124,7 +125,7 @@ export function createAnchorHistory(context: FeatureContext) {
       onAnchorChange(({ watch }) => watch?.armedAt ?? null, handleArmedChange);
       onAnchorChange((anchor) => JSON.stringify(getSwingArea(anchor)), recordArea);
       onAnchorChange(getWatchStateKey, recordWatchState);
-      addCleanup(feed.onGoodFix((fix) => recorder?.recordFix(createBoatPosition(fix, clock))));
+      addCleanup(subscribeToGoodPositions(context, (position) => recorder?.recordFix(position)));
       addCleanup(
         subscribeToCoarseExcursions(context, (fix) =>
           recorder?.recordCoarseFix(createBoatPosition(fix, clock)),

@@ -114,3 +114,22 @@ describe('after the clock is set back an hour', () => {
     ]);
   });
 });
+
+test('a fix that is confirmed only after deep sleep opens no gap in GPS', async () => {
+  const harness = await anchored({ radiusM: 60 });
+  await harness.lie(5, 30);
+  await harness.lie(20, 1);
+  await harness.set({ foreground: false });
+  const sleepStartMs = harness.clock.nowMs();
+  await harness.sleep(32);
+  harness.fakeDevice.gps.emit(
+    Array.from({ length: 32 }, (_, index) => ({
+      ...harness.at,
+      timeMs: sleepStartMs + (index + 1) * 1000,
+      accM: 4,
+      sogKn: 0,
+      cogDeg: null,
+    })),
+  );
+  expect(listEventTimes(await readCurrent(harness))).toEqual([]);
+});
