@@ -78,9 +78,9 @@ export function createPacedClock(startMs: number, startSpeed: number) {
     after: (delayMs, run) => scheduleTimer(monoMs() + delayMs, run),
     every(periodMs, run) {
       let dueMs = monoMs() + periodMs;
-      let stop = scheduleTimer(dueMs, function repeat() {
+      let stop = scheduleTimer(dueMs, function repeatTimer() {
         dueMs += periodMs;
-        stop = scheduleTimer(dueMs, repeat);
+        stop = scheduleTimer(dueMs, repeatTimer);
         run();
       });
       return () => stop();

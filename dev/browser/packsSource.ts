@@ -63,7 +63,8 @@ export async function loadChartResource(
   path: string,
   signal?: AbortSignal,
 ): Promise<ArrayBuffer> {
-  const download = async () => (await fetchFromTileServer(fakeDevice, path, signal)).arrayBuffer();
+  const downloadResource = async () =>
+    (await fetchFromTileServer(fakeDevice, path, signal)).arrayBuffer();
   const [tileset = '', ...numbers] = path.split('/');
   const [z = NaN, x = NaN, y = NaN] = numbers.map((number) => parseInt(number, 10));
   const tile = { tileset, z, x, y };
@@ -72,7 +73,7 @@ export async function loadChartResource(
   if (getZoomBand(z)) {
     const enlarge = async (error: unknown) =>
       (await createEnlargedTile(fakeDevice, tile)) ?? Promise.reject(error);
-    return (await readPackedTile(fakeDevice, tile)) ?? download().catch(enlarge);
+    return (await readPackedTile(fakeDevice, tile)) ?? downloadResource().catch(enlarge);
   }
 
   const glyphs = await get<Bundle>(GLYPH_PACK, getChartDatabase(fakeDevice, 'packs'));
@@ -82,7 +83,7 @@ export async function loadChartResource(
   const ambient = getChartDatabase(fakeDevice, 'ambient');
   const cachedBytes = await get<ArrayBuffer>(path, ambient);
   if (cachedBytes) return cachedBytes;
-  const bytes = await download();
+  const bytes = await downloadResource();
   if (!fakeDevice.conditions.getState().diskFull) await set(path, bytes, ambient);
   return bytes;
 }

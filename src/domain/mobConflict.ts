@@ -20,7 +20,7 @@ interface Run {
 
 /** Fixes that agree with each other, but not with others around the same press. */
 export interface Dispute {
-  /** The observations in doubt. */
+  /** The disputed observations. */
   disputed: Observation[];
   /** The ends of the runs that contradict them. */
   opposing: Observation[];

@@ -76,12 +76,13 @@ export async function downloadPack(
         pack = createdPack;
         handleStatus(status);
         // The library removes both listeners after any "complete" event, even Android's for 0 of 0.
-        if (status.state === 'complete' && !isPackComplete(status)) queueMicrotask(resubscribe);
+        if (status.state === 'complete' && !isPackComplete(status))
+          queueMicrotask(resubscribeToPack);
       }
       function handleError(_pack: Pack, { message }: { message: string }): void {
         reject(createDownloadError(message));
       }
-      function resubscribe(): void {
+      function resubscribeToPack(): void {
         if (!isFinished) offlineManager.subscribe(name, handleProgress, handleError).catch(reject);
       }
       // A pack cannot be deleted before it has been created, so an abort waits for that.

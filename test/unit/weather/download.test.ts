@@ -27,10 +27,10 @@ beforeEach(async () => {
 afterEach(() => mirror.close());
 
 test('an inventory of another run, or one cut short, gives no ranges', () => {
-  const wanted = { required: ['TMP:2 m above ground'], optional: ['GUST:surface'] };
-  expect(findByteRanges(GFS, '2026062006', wanted)).toEqual([{ start: 250, end: 400 }]);
-  expect(findByteRanges(GFS, '2026062012', wanted)).toBeNull();
-  expect(findByteRanges(GFS.slice(0, 90), '2026062006', wanted)).toBeNull();
+  const requestedFields = { required: ['TMP:2 m above ground'], optional: ['GUST:surface'] };
+  expect(findByteRanges(GFS, '2026062006', requestedFields)).toEqual([{ start: 250, end: 400 }]);
+  expect(findByteRanges(GFS, '2026062012', requestedFields)).toBeNull();
+  expect(findByteRanges(GFS.slice(0, 90), '2026062006', requestedFields)).toBeNull();
 });
 
 test.each([false, true])('only our fields are kept; Range ignored: %s', async (ignoresRange) => {
