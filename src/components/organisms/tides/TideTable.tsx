@@ -35,7 +35,7 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
   return (
     <>
       <View style={styles.now}>
-        <View style={styles.status}>
+        <View>
           <AppText kind="label">{t('tides.now', { time: formatClockMinutes(timeMs) })}</AppText>
           {!hasNegligibleTide(predictor.station) && (
             <View style={styles.trend}>
@@ -76,8 +76,7 @@ export const TideTable = memo(function TideTable({ predictor }: { predictor: Sta
 });
 
 const useStyles = makeStyles(() => ({
-  now: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  status: { flex: 1 },
-  height: { alignItems: 'flex-end' },
+  now: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  height: { flexGrow: 1, alignItems: 'flex-end' },
   trend: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));
